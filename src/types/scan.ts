@@ -1,0 +1,104 @@
+import type { FamilyId } from './family';
+
+export const VIEW_NAMES = ['front', 'left', 'right'] as const;
+
+/** "Left" is the user turning to his own left, which is a positive yaw. */
+export type ViewName = (typeof VIEW_NAMES)[number];
+export type ScanStatus = 'capturing' | 'processing' | 'complete' | 'abstained' | 'failed';
+export type ConfidenceBand = 'high' | 'medium' | 'low';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Why a frame may not be captured yet. */
+export type GateFault =
+  | 'noFace'
+  | 'manyFaces'
+  | 'tooDark'
+  | 'tooBright'
+  | 'backlit'
+  | 'tooFar'
+  | 'tooClose'
+  | 'cutOff'
+  | 'turnLeft'
+  | 'turnRight'
+  | 'chinTooHigh'
+  | 'chinTooLow'
+  | 'tilted'
+  | 'mouthOpen'
+  | 'blurry';
+
+/** What cost a scan the most confidence. */
+export type ScanWeakness = 'dim' | 'glare' | 'blur' | 'distance' | 'pose' | 'mismatch';
+
+/** Lengths are in interpupillary distances, and the chin angle is in degrees. */
+export interface Measurement {
+  faceLength: number;
+  cheekWidth: number;
+  jawWidth: number;
+  foreheadWidth: number;
+  chinAngle: number;
+  lengthToWidth: number;
+  jawToCheek: number;
+  foreheadToJaw: number;
+}
+
+/** The measured lines on the front photo, as shares of its width and height. */
+export interface FaceOverlay {
+  /** The photo's width over its height. */
+  aspectRatio: number;
+  outline: Point[];
+  length: [Point, Point];
+  forehead: [Point, Point];
+  cheek: [Point, Point];
+  jaw: [Point, Point];
+  chin: [Point, Point, Point];
+}
+
+export interface ViewReading {
+  yaw: number;
+  brightness: number;
+  sharpness: number;
+  faceBoxRatio: number;
+}
+
+export interface ScanView extends ViewReading {
+  id: string;
+  scanId: string;
+  view: ViewName;
+  /** Relative to the photo folder, because the sandbox moves when iOS updates an app. */
+  imagePath: string;
+}
+
+export interface Scan {
+  id: string;
+  createdAt: string;
+  status: ScanStatus;
+  confidence: number;
+  confidenceBand: ConfidenceBand;
+  familyId: FamilyId | null;
+  /** Set when he sits between two families: "Oval, close to Square". */
+  nearFamilyId: FamilyId | null;
+  /** Null for a High scan. */
+  weakness: ScanWeakness | null;
+  isFreeScan: boolean;
+}
+
+export interface MeasuredScan extends Pick<
+  Scan,
+  'confidence' | 'confidenceBand' | 'familyId' | 'nearFamilyId' | 'weakness'
+> {
+  status: 'complete' | 'abstained';
+  measurement: Measurement;
+  readings: Record<ViewName, ViewReading>;
+}
+
+export interface FailedScan {
+  status: 'failed';
+  view: ViewName;
+  fault: GateFault;
+}
+
+export type ScanAnalysis = MeasuredScan | FailedScan;
