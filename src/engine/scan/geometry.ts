@@ -1,0 +1,47 @@
+import type { FaceLandmarks } from '@/types/observation';
+import type { Point } from '@/types/scan';
+
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
+export const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
+export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+
+export function pointAt<T extends Point>(contour: readonly T[], index: number): T {
+  const point = contour[index];
+  if (!point) throw new RangeError(`A contour of ${contour.length} points has no point ${index}.`);
+  return point;
+}
+
+export function boundsOf(points: readonly Point[]): Box {
+  'worklet';
+  const xs = points.map((point) => point.x);
+  const ys = points.map((point) => point.y);
+  const left = Math.min(...xs);
+  const top = Math.min(...ys);
+  return { left, top, width: Math.max(...xs) - left, height: Math.max(...ys) - top };
+}
+
+export function centerOf(points: readonly Point[]): Point {
+  return {
+    x: points.reduce((sum, point) => sum + point.x, 0) / points.length,
+    y: points.reduce((sum, point) => sum + point.y, 0) / points.length,
+  };
+}
+
+/** The angle at `corner`, in degrees. */
+export function angleAt(from: Point, corner: Point, to: Point): number {
+  const a = { x: from.x - corner.x, y: from.y - corner.y };
+  const b = { x: to.x - corner.x, y: to.y - corner.y };
+  return toDegrees(Math.abs(Math.atan2(a.x * b.y - a.y * b.x, a.x * b.x + a.y * b.y)));
+}
+
+/** Between the eyes' centers, which stay put when he looks aside. */
+export function eyeDistance({ leftEye, rightEye }: FaceLandmarks): number {
+  return distance(centerOf(leftEye), centerOf(rightEye));
+}
