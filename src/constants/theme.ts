@@ -128,3 +128,6 @@ export const typeScale = {
   tiny: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const;
 export type TypeName = keyof typeof typeScale;
+
+/** Text grows to 200% with the system's setting. Titles stop sooner, so their words stay whole. */
+export const largestTextScale = (fontSize: number): number => Math.min(2, 44 / fontSize);

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps): ReactNode {
+  const confirm = (): void => {
+    onClose();
+    onConfirm();
+  };
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={confirmLabel} variant="danger" onPress={confirm} />
+          <Button label={cancelLabel} variant="quiet" onPress={onClose} />
+        </>
+      }
+    >
+      <Text color="secondary">{message}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,89 @@
+import { createContext, use, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space } from '@/constants/theme';
+
+import { Column } from './Layout';
+import { useTheme } from './theme';
+
+/** True inside the tabs, whose bar already keeps content clear of the home bar. */
+export const AboveTabBar = createContext(false);
+
+interface ScreenProps {
+  /** Stays in view above the content: a TopBar, or a ScreenTitle over a list. */
+  header?: ReactNode;
+  /** Scrolls with the content, edge to edge: a Hero. */
+  hero?: ReactNode;
+  /** Stays in view below the content, above the keyboard. */
+  footer?: ReactNode;
+  /** Off for a screen that brings its own list, which then sets its own gutter. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  hero,
+  footer,
+  scroll = true,
+  scrollRef,
+  children,
+}: ScreenProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const bottom = use(AboveTabBar) ? 0 : insets.bottom;
+  const contentBottom = footer ? 0 : bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { backgroundColor: colors.page }]}
+    >
+      <View
+        style={[
+          styles.header,
+          { paddingTop: insets.top },
+          !!hero && { backgroundColor: colors.heroTop },
+        ]}
+      >
+        {header}
+      </View>
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.grow}
+        >
+          {hero}
+          <View
+            style={[
+              styles.content,
+              !!hero && styles.belowHero,
+              { paddingBottom: contentBottom + space.xl },
+            ]}
+          >
+            {children}
+          </View>
+        </ScrollView>
+      ) : (
+        <View style={[styles.screen, { paddingBottom: contentBottom }]}>{children}</View>
+      )}
+      {footer && (
+        <Column gap="xs" style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+          {footer}
+        </Column>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  grow: { flexGrow: 1 },
+  header: { paddingHorizontal: space.gutter },
+  content: { flexGrow: 1, paddingHorizontal: space.gutter, gap: space.xl },
+  belowHero: { paddingTop: space.xl },
+  footer: { paddingHorizontal: space.gutter, paddingTop: space.md },
+});

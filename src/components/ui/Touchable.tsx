@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { motion, TOUCH_TARGET } from '@/constants/theme';
+import { haptics } from '@/services/haptics/haptics';
+
+import { useReducedMotion } from './motion';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  label: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a role, a label, a thumb-sized target and press feedback. */
+export function Touchable({
+  label,
+  onPress,
+  role = 'button',
+  disabled,
+  style,
+  ...rest
+}: TouchableProps): ReactNode {
+  const isStill = useReducedMotion();
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => {
+        haptics.tap();
+        onPress();
+      }}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.dimmed,
+        pressed && !isStill && styles.shrunk,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  dimmed: { opacity: 0.82 },
+  shrunk: { transform: [{ scale: motion.pressedScale }] },
+});
