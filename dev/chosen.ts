@@ -1,0 +1,19 @@
+import { deviceCamera } from '@/services/camera/deviceCamera';
+import type { Services } from '@/services/types';
+
+import { practiceClock } from './clock';
+import { practiceCloudCoach } from './cloud/practiceCloudCoach';
+import { PracticeOverlay } from './panel/PracticeOverlay';
+import { practiceReminders } from './reminders/practiceReminders';
+import { practiceBilling } from './store/practiceBilling';
+import { practiceWidget } from './widget/practiceWidget';
+
+export const services: Services = {
+  clock: practiceClock,
+  cameras: [deviceCamera],
+  billing: practiceBilling,
+  cloudCoach: practiceCloudCoach,
+  reminders: practiceReminders,
+  widget: practiceWidget,
+  Overlay: PracticeOverlay,
+};

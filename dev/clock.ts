@@ -1,0 +1,1 @@
+export { deviceClock as practiceClock } from '@/services/clock/clock';

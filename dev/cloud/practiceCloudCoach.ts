@@ -1,0 +1,3 @@
+import type { CloudCoach } from '@/services/cloud/types';
+
+export const practiceCloudCoach: CloudCoach | null = null;

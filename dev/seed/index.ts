@@ -1,0 +1,13 @@
+import * as billing from './billing';
+import * as coach from './coach';
+import * as guidance from './guidance';
+import * as routine from './routine';
+import * as scans from './scans';
+
+export type Seeds = typeof billing & typeof coach & typeof guidance & typeof routine & typeof scans;
+
+/** Puts the running app into a known state, through its own stores. */
+export async function seed(name: keyof Seeds, args: unknown[]): Promise<unknown> {
+  const seeds: Seeds = { ...billing, ...coach, ...guidance, ...routine, ...scans };
+  return Reflect.apply(seeds[name], undefined, args);
+}

@@ -1,0 +1,3 @@
+import { raiseFlag } from '@/state/flags';
+
+export const givenOnboarded = (): Promise<void> => raiseFlag('onboardingDone');

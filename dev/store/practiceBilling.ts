@@ -1,0 +1,3 @@
+import type { Billing } from '@/services/billing/types';
+
+export const practiceBilling: Billing | null = null;

@@ -1,0 +1,24 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// SQLite in the browser.
+config.resolver.assetExts.push('wasm');
+
+// Stand-ins are chosen here, at build time, so a release bundle holds none of their code.
+const standIns = process.env.CHAIRNOTE_SERVICES;
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    standIns && name === '@/services/chosen' ? path.resolve(__dirname, standIns) : name,
+    platform,
+  );
+
+// A module runs when it is first used, not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;

@@ -1,0 +1,63 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+type Environment = Record<string, string>;
+export const PLATFORMS = ['web', 'ios', 'android'] as const;
+type Platform = (typeof PLATFORMS)[number];
+
+export const PRACTICE_SERVICES: Environment = { CHAIRNOTE_SERVICES: 'dev/chosen' };
+export const PRACTICE_BUILD = '.cache/practice';
+
+/**
+ * The page and the face detector's files. They are gathered outside public/, because Expo would
+ * copy that folder into phone builds too.
+ */
+export function gatherWebFiles(): Environment {
+  const folder = '.cache/public';
+  cpSync('web', folder, { recursive: true });
+  cpSync(dirname(require.resolve('@mediapipe/face_mesh')), `${folder}/face-mesh`, {
+    recursive: true,
+    filter: (path) => !/\.(md|ts|json)$/.test(path),
+  });
+  return { EXPO_PUBLIC_FOLDER: folder };
+}
+
+export function runExpo(args: string[], environment: Environment): ChildProcess {
+  // Expo needs no account or network for any of this. The caller's own settings win.
+  const defaults = {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
+  };
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    stdio: 'inherit',
+    env: { ...defaults, ...process.env, ...environment },
+  });
+}
+
+async function exportApp(
+  platform: Platform,
+  folder: string,
+  environment: Environment,
+  args: string[] = [],
+): Promise<void> {
+  const webFiles = platform === 'web' ? gatherWebFiles() : {};
+  const expo = runExpo(['export', '--platform', platform, '--output-dir', folder, ...args], {
+    ...webFiles,
+    ...environment,
+  });
+  const [code] = await once(expo, 'exit');
+  if (code !== 0) throw new Error(`The ${platform} export failed.`);
+}
+
+export function exportRelease(platform: Platform): Promise<void> {
+  // Hermes ships no compiler for Linux on Arm.
+  const args = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  return exportApp(platform, `dist/${platform}`, { CHAIRNOTE_SERVICES: '' }, args);
+}
+
+/** The web app with dev/ switched on, for browser tests, screenshots and benchmarks. */
+export const exportPractice = (): Promise<void> =>
+  exportApp('web', PRACTICE_BUILD, PRACTICE_SERVICES);

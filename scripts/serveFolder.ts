@@ -1,0 +1,20 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import sirv from 'sirv';
+
+export interface ServedFolder {
+  origin: string;
+  close(): void;
+}
+
+/** Serves a web export on a free loopback port, with index.html for every route. */
+export async function serveFolder(folder: string): Promise<ServedFolder> {
+  const server = createServer(sirv(folder, { single: true, etag: true })).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => server.close().closeAllConnections(),
+  };
+}

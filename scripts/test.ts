@@ -1,0 +1,87 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+
+import { chromiumOptions } from './chromium';
+import { exportPractice, exportRelease, PLATFORMS } from './expo';
+
+interface JestReport {
+  testResults: { assertionResults: { fullName: string; status: string }[] }[];
+}
+
+interface PlaywrightSuite {
+  suites?: PlaywrightSuite[];
+  specs?: { title: string; tests: { status: string }[] }[];
+}
+
+interface Outcome {
+  name: string;
+  status: string;
+}
+
+const REPORTS = '.cache/reports';
+const PASSED = ['passed', 'expected'];
+const SKIPPED = ['pending', 'skipped'];
+
+const outcomes: Outcome[] = [];
+
+const succeeds = (command: string): boolean =>
+  spawnSync(command, { shell: true, stdio: 'inherit' }).status === 0;
+const hasFailed = ({ status }: Outcome): boolean => ![...PASSED, ...SKIPPED].includes(status);
+
+async function check(name: string, run: () => boolean | Promise<void>): Promise<void> {
+  console.log(`\n▸ ${name}`);
+  const result = await Promise.resolve(run()).catch(() => false);
+  outcomes.push({ name, status: result === false ? 'failed' : 'passed' });
+}
+
+function runSuite<Report>(
+  name: string,
+  command: string,
+  read: (report: Report) => Outcome[],
+): void {
+  console.log(`\n▸ ${name}`);
+  const succeeded = succeeds(command);
+  const file = `${REPORTS}/${name}.json`;
+  const results = existsSync(file) ? read(JSON.parse(readFileSync(file, 'utf8'))) : [];
+  outcomes.push(...results);
+  // A file that does not load fails the run without failing a test.
+  if (!succeeded && !results.some(hasFailed)) outcomes.push({ name, status: 'failed' });
+}
+
+const readJest = ({ testResults }: JestReport): Outcome[] =>
+  testResults.flatMap((file) =>
+    file.assertionResults.map(({ fullName, status }) => ({ name: fullName, status })),
+  );
+
+const readPlaywright = ({ suites = [], specs = [] }: PlaywrightSuite): Outcome[] => [
+  ...specs.flatMap(({ title, tests }) => tests.map(({ status }) => ({ name: title, status }))),
+  ...suites.flatMap(readPlaywright),
+];
+
+async function main(): Promise<void> {
+  rmSync(REPORTS, { recursive: true, force: true });
+  mkdirSync(REPORTS, { recursive: true });
+  // Installs the browser now, rather than in several test workers at once.
+  chromiumOptions();
+
+  await check('formatting', () => succeeds('prettier --check .'));
+  await check('lint', () => succeeds('npm run -s lint'));
+  await check('types', () => succeeds('npm run -s typecheck'));
+  for (const platform of PLATFORMS)
+    await check(`${platform} export`, () => exportRelease(platform));
+  await check('practice export', exportPractice);
+  runSuite('jest', `jest --json --outputFile ${REPORTS}/jest.json`, readJest);
+  runSuite('playwright', 'playwright test', readPlaywright);
+
+  const failed = outcomes.filter(hasFailed);
+  const skipped = outcomes.filter(({ status }) => SKIPPED.includes(status));
+  console.log();
+  for (const { name } of skipped) console.log(`Skipped: ${name}`);
+  for (const { name } of failed) console.log(`Failed: ${name}`);
+  console.log(
+    `${outcomes.length - failed.length - skipped.length} passed, ${failed.length} failed`,
+  );
+  process.exitCode = failed.length > 0 ? 1 : 0;
+}
+
+void main();

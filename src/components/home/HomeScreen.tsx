@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+
+export function HomeScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScreenTitle eyebrow="Chairnote" title="Home" />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+
+import { useReducedMotion } from '@/components/ui/motion';
+import { useTheme } from '@/components/ui/theme';
+import { Toast } from '@/components/ui/Toast';
+import { services } from '@/services/chosen';
+import { retryLaunch } from '@/services/relaunch/retryLaunch';
+import { useFlags } from '@/state/flags';
+import { launch, stopBackgroundWork, useLaunch } from '@/state/launch';
+
+import { ErrorScreen } from './ErrorScreen';
+
+/** Holds a screen until his settings are known, so that Pro never flashes locked. */
+function WhenReady({ children }: { children: ReactNode }): ReactNode {
+  return useLaunch(({ phase }) => phase === 'ready') ? children : null;
+}
+
+export function RootStack(): ReactNode {
+  const { colors } = useTheme();
+  const { phase, error } = useLaunch();
+  const onboardingDone = useFlags((flags) => flags.onboardingDone);
+  const isStill = useReducedMotion();
+
+  useEffect(() => {
+    void launch();
+    return stopBackgroundWork;
+  }, []);
+  useEffect(() => {
+    if (phase === 'failed') SplashScreen.hide();
+  }, [phase]);
+
+  if (phase === 'starting') return null;
+  if (phase === 'failed') return <ErrorScreen error={error} retry={() => retryLaunch(launch)} />;
+
+  const rising = {
+    animation: isStill ? 'fade' : 'slide_from_bottom',
+    gestureEnabled: false,
+  } as const;
+  return (
+    <>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isStill ? 'fade' : 'default',
+          contentStyle: { backgroundColor: colors.page },
+        }}
+        screenLayout={({ route, children }) =>
+          route.name === 'onboarding' ? children : <WhenReady>{children}</WhenReady>
+        }
+      >
+        <Stack.Protected guard={onboardingDone}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!onboardingDone}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Screen name="scan" options={rising} />
+        <Stack.Screen name="paywall" options={rising} />
+      </Stack>
+      <Toast />
+      {services.Overlay && <services.Overlay />}
+    </>
+  );
+}

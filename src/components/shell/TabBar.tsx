@@ -1,0 +1,62 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, space } from '@/constants/theme';
+
+export const TABS = [
+  { name: 'index', title: 'Home', icon: 'home' },
+  { name: 'routine', title: 'Routine', icon: 'checkmark-circle' },
+  { name: 'history', title: 'History', icon: 'time' },
+  { name: 'coach', title: 'Coach', icon: 'chatbubble' },
+  { name: 'settings', title: 'Settings', icon: 'settings' },
+] as const satisfies readonly { name: string; title: string; icon: IconName }[];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      role="tablist"
+      aria-label="Main"
+      style={[
+        styles.bar,
+        { backgroundColor: colors.bar, borderColor: colors.hairline, paddingBottom: insets.bottom },
+      ]}
+    >
+      {TABS.map(({ name, title, icon }) => {
+        const isActive = state.routes[state.index]?.name === name;
+        const color = isActive ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            label={title}
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View
+              style={[styles.pill, { backgroundColor: isActive ? colors.accentWash : colors.bar }]}
+            >
+              <Icon name={isActive ? icon : `${icon}-outline`} size={21} color={color} />
+            </View>
+            {/* Five labels share the width, so they grow less than other text, as the system's do. */}
+            <Text variant="tiny" color={color} maxFontSizeMultiplier={1.3}>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.row },
+});

@@ -1,0 +1,26 @@
+export type Tier = 'free' | 'pro' | 'lapsed';
+
+export type Feature =
+  | 'scan'
+  | 'guidance'
+  | 'readHistory'
+  | 'readRoutine'
+  | 'editRoutine'
+  | 'readCoach'
+  | 'askCoach'
+  | 'reminders'
+  | 'widget';
+
+export interface Standing {
+  tier: Tier;
+  freeScanUsed: boolean;
+}
+
+const READABLE_WHEN_LAPSED: readonly Feature[] = ['readHistory', 'readRoutine', 'readCoach'];
+
+/** The one rule for who may do what. Export, deleting and Restore are open to everyone. */
+export function allows({ tier, freeScanUsed }: Standing, feature: Feature): boolean {
+  if (tier === 'pro') return true;
+  if (feature === 'scan') return !freeScanUsed;
+  return tier === 'lapsed' && READABLE_WHEN_LAPSED.includes(feature);
+}

@@ -1,0 +1,1 @@
+export async function excludeFromBackups(): Promise<void> {}

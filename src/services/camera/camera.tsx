@@ -1,0 +1,9 @@
+import type { ScanCamera } from './types';
+
+export const camera: ScanCamera = {
+  requestAccess: async () => 'missing',
+  isAllowed: async () => false,
+  openSettings: null,
+  warmUp() {},
+  Preview: () => null,
+};

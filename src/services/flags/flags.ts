@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export const NO_FLAGS = { onboardingDone: false, freeScanUsed: false };
+
+export type Flags = typeof NO_FLAGS;
+export type FlagName = keyof Flags;
+
+export async function readFlags(): Promise<Flags> {
+  const stored = await AsyncStorage.multiGet(Object.keys(NO_FLAGS));
+  return {
+    ...NO_FLAGS,
+    ...Object.fromEntries(stored.map(([name, value]) => [name, value !== null])),
+  };
+}
+
+export const writeFlag = (name: FlagName): Promise<void> => AsyncStorage.setItem(name, 'true');

@@ -1,0 +1,1 @@
+export const retryLaunch = (launch: () => Promise<void>): void => void launch();

@@ -1,0 +1,3 @@
+import type { Reminders } from '@/services/reminders/types';
+
+export const reminders: Reminders | null = null;

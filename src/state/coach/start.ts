@@ -1,0 +1,3 @@
+export function startCoach(): () => void {
+  return () => {};
+}

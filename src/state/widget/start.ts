@@ -1,0 +1,3 @@
+export function startWidget(): () => void {
+  return () => {};
+}

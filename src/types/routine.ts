@@ -1,0 +1,5 @@
+export interface RoutineSettings {
+  remindersEnabled: boolean;
+}
+
+export const defaultRoutineSettings: RoutineSettings = { remindersEnabled: false };
