@@ -1,0 +1,38 @@
+import { VIEW_BOX } from '@/data/drawings/canvas';
+import type { Inks } from '@/data/drawings/inks';
+import type { Mark } from '@/engine/drawing/marks';
+import { svgParts } from '@/engine/drawing/svg';
+import { useId, type ReactElement, type SVGProps } from 'react';
+
+interface Props extends SVGProps<SVGSVGElement> {
+  marks: readonly Mark[];
+  inks: Inks;
+}
+
+/** The app's marks as plain SVG, which sharp can rasterize. */
+export function Plate({ marks, inks, ...frame }: Props): ReactElement {
+  const { clips, gradients, groups } = svgParts(marks, inks, useId());
+  return (
+    <svg viewBox={VIEW_BOX} strokeLinecap="round" strokeLinejoin="round" {...frame}>
+      {clips.map(({ id, d }) => (
+        <clipPath key={id} id={id}>
+          <path d={d} />
+        </clipPath>
+      ))}
+      {gradients.map(({ line, stops }) => (
+        <linearGradient key={line.id} gradientUnits="userSpaceOnUse" {...line}>
+          {stops.map((stop) => (
+            <stop key={stop.offset} {...stop} />
+          ))}
+        </linearGradient>
+      ))}
+      {groups.map(({ transform, paths }, group) => (
+        <g key={group} transform={transform}>
+          {paths.map((path, index) => (
+            <path key={index} {...path} />
+          ))}
+        </g>
+      ))}
+    </svg>
+  );
+}

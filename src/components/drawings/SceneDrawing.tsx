@@ -1,0 +1,16 @@
+import { useMemo, type ReactElement } from 'react';
+
+import type { SceneName } from '@/data/drawings/scenes';
+import { sceneMarks } from '@/engine/drawing/sceneMarks';
+
+import { Drawing, type DrawingProps } from './Drawing';
+
+interface Props extends DrawingProps {
+  scene: SceneName;
+}
+
+/** A still life for an empty, locked or failed state. */
+export function SceneDrawing({ scene, ...frame }: Props): ReactElement {
+  const marks = useMemo(() => sceneMarks(scene), [scene]);
+  return <Drawing marks={marks} {...frame} />;
+}

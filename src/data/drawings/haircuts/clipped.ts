@@ -1,0 +1,44 @@
+import type { Fade, Figures, HeadView, Layer } from '../types';
+
+const FRONT_CROWN = '60,106! 60,20! 0,20';
+const SIDE_CROWN = '5,107! 3,96! -8,96! -15,108 -19,122 -26,134! -44,138! -70,138! -70,20! 60,20!';
+
+/** The scalp that grows hair. Each runs past the skull, and is trimmed to the head's outline. */
+export const HAIRLINES = {
+  natural: {
+    front: `= 0,57 14,56 26,55.4 31,59 32.6,69 36.6,80 38,92 38,106! ${FRONT_CROWN}`,
+    side: `44,56! 33,57 26,60 26,68 26.6,74 19,84 14,94 13,107! ${SIDE_CROWN}`,
+  },
+  edged: {
+    front: `= 0,58 16,58.2 32,59! 33,75! 37,84 38.4,96 38.6,106! ${FRONT_CROWN}`,
+    side: `44,58! 27,59.6! 28,76! 18,83 13.4,94 12,107! ${SIDE_CROWN}`,
+  },
+  receded: {
+    front: `= 0,54 9,52 18,46.6 27,48 31.6,58 33.6,70 37,81 38,92 38,106! ${FRONT_CROWN}`,
+    side: `42,53! 28,49 15,50 12,58 19,68 21,76 16,86 13,96 12.6,107! ${SIDE_CROWN}`,
+  },
+} satisfies Record<string, Record<HeadView, Figures>>;
+
+interface Clipping {
+  hairline?: keyof typeof HAIRLINES;
+  /** The heights between which the hair thins out. */
+  blend: readonly [top: number, bottom: number];
+  /** How much of the scalp the hair hides above and below the blend. */
+  cover: readonly [top: number, bottom: number];
+}
+
+export const SKIN_FADE: Clipping = { blend: [58, 94], cover: [1, 0.05] };
+export const MID_FADE: Clipping = { blend: [62, 106], cover: [1, 0.1] };
+export const TAPER: Clipping = { blend: [76, 126], cover: [1, 0.22] };
+export const SCISSORED: Clipping = { blend: [104, 140], cover: [1, 0.5] };
+
+/** The hair that lies close to the skull, under whatever is left longer. */
+export function clipped(view: HeadView, { hairline = 'natural', blend, cover }: Clipping): Layer {
+  // From the side, a fade drops toward the back of the head.
+  const drop = view === 'side' ? (blend[1] - blend[0]) * 0.2 : 0;
+  const fade: Fade = [
+    [0, blend[0], cover[0]],
+    [drop, blend[1], cover[1]],
+  ];
+  return { shape: HAIRLINES[hairline][view], fade, within: 'head' };
+}

@@ -1,0 +1,38 @@
+import { schemes, type SchemeName } from '@/constants/theme';
+
+import type { Ink } from './types';
+
+export type Inks = Record<Ink, string>;
+
+// The dark set dims the paper and keeps the ink dark, so hair never turns into a negative.
+// Its disc is what parts dark hair from a dark card.
+export const INKS: Record<SchemeName, Inks> = {
+  light: {
+    line: schemes.light.text,
+    hair: '#28221D',
+    stubble: '#47341F',
+    gloss: '#483C31',
+    sheen: '#9A866B',
+    skin: '#FAEFDD',
+    shade: '#E6D0AF',
+    paper: '#FFFDF8',
+    brass: schemes.light.brass,
+    guide: '#A67C37',
+    accent: schemes.light.accent,
+    disc: '#E4D5BA',
+  },
+  dark: {
+    line: '#1C1713',
+    hair: '#17120F',
+    stubble: '#352616',
+    gloss: '#3A3028',
+    sheen: '#8E7A60',
+    skin: '#E9D8BC',
+    shade: '#CFB58F',
+    paper: schemes.dark.text,
+    brass: schemes.dark.brass,
+    guide: '#9A6F2B',
+    accent: '#E6CFA5',
+    disc: '#6B5940',
+  },
+};

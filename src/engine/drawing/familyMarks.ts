@@ -1,0 +1,32 @@
+import { circle } from '@/data/drawings/canvas';
+import { FACE_SHAPES, MEASURED_SPANS } from '@/data/drawings/faceShapes';
+import { FRONT_HEAD } from '@/data/drawings/frontHead';
+import { NEUTRAL_CUT } from '@/data/drawings/haircuts/neutral';
+import type { Layer } from '@/data/drawings/types';
+import type { FamilyId } from '@/types/family';
+
+import { familyWarp } from './familyWarp';
+import { toMarks, type Mark, type Warp } from './marks';
+import { portrait } from './portrait';
+
+/** Only the ends follow the face, so the lines stay straight. */
+export function measuringLines(warp: Warp): Layer[] {
+  const spans = MEASURED_SPANS.map(([x1, y1, x2, y2]) => [warp([x1, y1]), warp([x2, y2])]);
+  const pins = spans.flat().map(([x, y]) => circle(x, y, 1.9));
+  return [
+    { wire: spans.map((ends) => `M${ends.join('L')}`).join(''), ink: 'guide', width: 0.8 },
+    { solid: pins.join(''), ink: 'brass', outlined: true, width: 0.6 },
+  ];
+}
+
+export function familyMarks(familyId: FamilyId, measured = false): Mark[] {
+  const warp = familyWarp(familyId, 'front');
+  const { emblem } = FACE_SHAPES[familyId];
+  return [
+    ...portrait({ head: FRONT_HEAD, hair: NEUTRAL_CUT.front, warp }),
+    ...toMarks([
+      { contour: emblem, ink: 'guide', width: 1.3 },
+      ...(measured ? measuringLines(warp) : []),
+    ]),
+  ];
+}

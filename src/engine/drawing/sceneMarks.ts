@@ -1,0 +1,11 @@
+import { BACKDROP } from '@/data/drawings/canvas';
+import { SCENES, type SceneName } from '@/data/drawings/scenes';
+
+import { placed, toMarks, type Mark } from './marks';
+
+export function sceneMarks(scene: SceneName): Mark[] {
+  const props = SCENES[scene].flatMap(({ layers, transform }) =>
+    placed(toMarks(layers), transform),
+  );
+  return [...toMarks([BACKDROP]), ...props];
+}

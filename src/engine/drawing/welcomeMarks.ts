@@ -1,0 +1,35 @@
+import { SHORT_BOXED } from '@/data/drawings/beards/shortBoxed';
+import { BACKDROP } from '@/data/drawings/canvas';
+import { FRONT_HEAD } from '@/data/drawings/frontHead';
+import { NEUTRAL_CUT } from '@/data/drawings/haircuts/neutral';
+import { QUIFF } from '@/data/drawings/haircuts/quiff';
+import { SIDE_HEAD } from '@/data/drawings/sideHead';
+import { DIAL, NOTE_CARD, PADLOCK, PHONE, type WelcomePanel } from '@/data/drawings/welcome';
+
+import { measuringLines } from './familyMarks';
+import { placed, toMarks, unwarped, type Mark } from './marks';
+import { portrait } from './portrait';
+
+export function welcomeMarks(panel: WelcomePanel): Mark[] {
+  switch (panel) {
+    case 'measure':
+      return [
+        ...portrait({ head: FRONT_HEAD, hair: NEUTRAL_CUT.front }),
+        ...toMarks([DIAL, ...measuringLines(unwarped)]),
+      ];
+    case 'private':
+      return [
+        ...toMarks([BACKDROP, ...PHONE]),
+        ...placed(
+          portrait({ head: FRONT_HEAD, hair: QUIFF.front, beard: SHORT_BOXED.front }),
+          'translate(0 42) scale(0.38)',
+        ),
+        ...toMarks(PADLOCK),
+      ];
+    case 'honest':
+      return [
+        ...portrait({ head: SIDE_HEAD, hair: QUIFF.side, beard: SHORT_BOXED.side }),
+        ...placed(toMarks(NOTE_CARD), 'translate(-64 152) rotate(-9)'),
+      ];
+  }
+}
