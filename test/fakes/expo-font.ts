@@ -1,0 +1,2 @@
+export const loadAsync = async () => {};
+export const isLoaded = () => true;

@@ -1,0 +1,13 @@
+import { readdirSync } from 'node:fs';
+import { join, parse } from 'node:path';
+
+// Each file in test/fakes stands in for the library that it is named after.
+const fakes = join(__dirname, '../fakes');
+for (const file of readdirSync(fakes)) {
+  jest.doMock(parse(file).name, () => jest.requireActual(join(fakes, file)));
+}
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
