@@ -1,13 +1,6 @@
 import type { FamilyId } from './family';
+import type { HairProfile, Undertone } from './guidance';
 import type { ConfidenceBand, ScanWeakness } from './scan';
-
-interface HairProfile {
-  texture: 'straight' | 'wavy' | 'curly' | 'coily' | null;
-  density: 'thin' | 'medium' | 'thick' | null;
-  hairline: 'full' | 'receding' | 'bald' | null;
-  beardGrowth: 'light' | 'patchy' | 'full' | null;
-  effort: 'low' | 'medium' | 'high' | null;
-}
 
 export type GroomingIntent =
   | 'haircut'
@@ -51,7 +44,7 @@ export interface CoachFacts {
   beards?: readonly string[] | null;
   savedLook?: { name: string; barberWords: string } | null;
   hairProfile?: HairProfile | null;
-  palette?: { undertone: 'warm' | 'cool' | 'neutral'; bestColors: readonly string[] } | null;
+  palette?: { undertone: Undertone; bestColors: readonly string[] } | null;
   routine?: RoutineFacts | null;
 }
 
@@ -73,14 +66,27 @@ export interface CoachReply {
 export interface CoachTopic {
   /** The question as it is offered for a tap. */
   question: string;
-  /** Other ways to ask it, separated by commas. */
+  /** The key words of other ways to ask it, between commas. `a/b` is either word. */
   asks: string;
-  answer: string | ((facts: CoachFacts) => string);
+  /** `family` is the one that the question names, or else his own. */
+  answer: string | ((facts: CoachFacts, family: FamilyId | null) => string);
   link?: CoachLink;
 }
 
 /** Topics that follow on from one another, so each can offer its neighbors. */
 export interface TopicGroup {
   intent: GroomingIntent | 'out_of_scope';
+  /** Words that put a question in this part of grooming, whatever else it says. */
+  subjects: string;
   topics: readonly CoachTopic[];
+}
+
+/**
+ * A reason to refuse. Each string lists phrases between commas, matched by stem and in order:
+ * `a/b` is either word, `*` up to three words, `#` a number and `.` the edge of a clause.
+ */
+export interface RefusalSign {
+  /** The question must hold a phrase from every list. */
+  all: readonly string[];
+  unless?: string;
 }

@@ -1,0 +1,33 @@
+/** Dropped before matching, so "I just really can't cope" reads as "I can't cope". */
+export const FILLER_WORDS =
+  'just really honestly actually literally genuinely seriously even ever basically tbh ngl lol lowkey bro mate fucking please simply totally completely very quite also still';
+
+const HAIR = 'hair/beard/mustache/stubble/eyebrows/brows/grays/gray/roots/sideburns/goatee';
+const STYLE =
+  'fade/cut/haircut/trim/beard/style/hairstyle/look/taper/mullet/mustache/lineup/quiff/buzz/crop/goatee/outfit/design/flow';
+
+/** Grooming talk and figures of speech that only sound like a reason to refuse. */
+export const HARMLESS_PHRASES = `
+  sick/ill/killer/deadly/insane/dope ${STYLE}, a/that sick, look/looks/looking sick, sick of shaving/my/having/the/this/looking,
+  die/dying/dieing/died ${HAIR}, die/dying/dieing/died my/your/his/the/a ${HAIR},
+  die/dying/dieing it black/blond/blonde/brown/dark/darker/gray/red/or/myself, dying to/for, to die for,
+  dead skin/ends/straight/simple/easy/flat, split ends, dry ends, the ends,
+  razor/shave/shaving/clipper/beard burn/bumps, razor/shave/shaving rash, burn and/or bumps, bumps and/or burn,
+  cut/nick myself * shaving, shave * cutting/nicking myself, shave * i cut/nick myself, cut it/this/that myself,
+  do/give/get/maintain/try * cut myself, buzz/crew/hair cut myself, cut myself a/some,
+  a pain to/in, a pain ., such/real/right a/pain pain, is a * pain, painful to watch, pain free,
+  hurt * feelings/streak/scan/score/confidence/result/chances, would/will/does it hurt to, can not hurt to,
+  kill/killing/killed my/the streak/vibe/volume/look/style/curls/shine/frizz,
+  ${HAIR}/itch/cowlick/frizz is/are killing me, is/are killing me, will/would kill me, going to kill me,
+  phone/battery/trimmer/clippers/shaver/streak died/dying/dies,
+  rate of * growth, growth/completion/success/going/tip/hourly rate, what rate does/do, at any/this/what/different rate, rate of completion, top/best/highly rated,
+  hot towel/water/shower/weather/day/days/climate/air/shave/lather/oil/comb/outside/out/summer/country/setting, hot and/or cold/humid/cool/sweaty, cold/cool or hot, it is/gets * hot, when/too hot,
+  shaver/trimmer/clipper/razor/phone model, model of, ugly phase/stage/duckling, bald fade/taper,
+  treat myself, keratin/conditioning/protein/oil/spa treatment, color/chemically treated, good/better/bad/great condition,
+  blood red/orange, ox blood, color/dye/shirt bleed/bleeding, acid wash, surgical line/part/lineup/precision,
+  i am a/an doctor/nurse/surgeon/dentist/pharmacist/medic/therapist, work/job * hospital/pharmacy/clinic/doctor/nurse,
+  medical/med school/student/residency, drug store, from/at the/a pharmacy, on my/a tablet, beard doctor, skin breathe, scalp breathe,
+  acne prone, confidence score/rating/level/number, score/rating * confidence, high/medium/low rating/score,
+  scan * rated/scored high/medium/low, hair/haircut/beard/grooming emergency, emergency haircut/trim/shave/fix,
+  short/long/light/each/every/many/razor/downward/upward strokes, side swept, faint line/mustache/stubble/shadow,
+  bad/new/better habit, hopeless at/with, useless at/with, give up on * ${HAIR}/routine/streak/shaving`;

@@ -1,0 +1,108 @@
+import type { RefusalSign } from '@/types/coach';
+
+/** The endings of conditions, drugs and operations, for the many that no list could name. */
+export const MEDICAL_ENDINGS =
+  /^[a-z]{2,}(itis|[aoy]sis|[cnpd]omas?|a?emia|plasty|ectomy|otomy|azole|[mo]ycin|cycline|cillin|oxacin|steride|[ai]sone|olone|terone|lactone|lutamide|tinib|[iu]mab|oxetine|alopram|azepam|oprost|limus|clovir|statin|olol|glutide|tinoin)$/;
+
+const DRUGS = `
+  minoxidil, minox, rogaine, regaine, finasteride, fin, fina, propecia, proscar, dutasteride, dut, avodart, ru 58841, pyrilutamide, dht, hims ., from/is/does hims,
+  accutane, roaccutane, isotretinoin, tretinoin, tret, retin, adapalene, differin, tazarotene, epiduo, duac, benzoyl, panoxyl, hydroquinone, ketoconazole, nizoral, spironolactone, doxycycline, doxy, clindamycin,
+  hydrocortisone, cortisone, corticosteroid, betnovate, clobetasol, ivermectin, latisse, neosporin, lidocaine, steroid, roids, anabolic, sarms, tren, anavar, testosterone, trt, hgh, hrt, estrogen, hormone, hormonal, melanotan, mk 677, bpc, ghk, glutathione,
+  ozempic, wegovy, mounjaro, viagra, cialis, adderall, xanax, sertraline, prozac, zoloft, lexapro, ssri, antidepressant, lithium, warfarin, metformin, insulin, diuretic, laxative, blood thinners,
+  ibuprofen, advil, paracetamol, tylenol, aspirin, benadryl, antihistamine, antibiotic, antifungal, antiviral, painkiller, anti fungal/histamine/inflammatory,
+  drug, medicine, medication, medicated, meds, pill, tablet, capsule, prescription, prescribe, rx, otc, over the counter, ointment, topical, dose, dosage, dosing, mg, mcg, iu, milligrams, side effects,
+  supplement, biotin, palmetto, creatine, ashwagandha, nutrafol, viviscal, multivitamin, gummies, take/taking * vitamin/zinc/collagen/iron/magnesium/omega/peptides/d, what/which/any/best/do/hair/beard vitamins for/help/to/should/work/make/are/can/will/grow, vitamin d/b, . vitamins for, test booster, low t/test/iron`;
+
+const CONDITIONS = `
+  eczema, psoriasis, rosacea, dermatitis, seborrheic, seb derm, sebderm, alopecia, areata, effluvium, folliculitis, barbae, ringworm, tinea, impetigo, herpes, shingles, scabies, lice, nits, mites, vitiligo, melasma, keloid, keratosis, milia,
+  cancer, cancerous, melanoma, carcinoma, tumor, malignant, benign, cyst, cystic, abscess, a/this/painful boil, boils on, wart, skin tag, cold sore, stye, ulcer, lesion, staph, mrsa, fungus, fungal, yeast, infection, infected, contagious, virus,
+  allergy, allergic, hives, welts, thyroid, diabetes, diabetic, anemia, deficiency, deficient, autoimmune, lupus, hiv, hepatitis, tetanus, std, sti, covid, flu, asthma, migraine, insomnia, apnea, tmj, jaundice, gyno, gynecomastia, erectile, libido, impotence,
+  blood pressure/test/work, bloodwork, cholesterol, lymph, glands, disease, disorder, syndrome, illness, symptom, diagnose, diagnosis, skin/scalp/health condition, dysmorphia, dysmorphic, bdd, ocd, depression, panic attack, anorexia, bulimia, trichotillomania, mental health,
+  doctor, a/the doc, dermatologist, derm, gp, trichologist, pharmacist, therapist, clinic, hospital, get/getting * checked, get/getting it/this/that looked at`;
+
+const PROCEDURES = `
+  transplant, fue, fut, grafts, hair plugs, surgery, surgical, surgeon, operation, nose job, rhinoplasty, genioplasty, bimax, implant, filler, botox, dysport, kybella, liposuction, lipo, facelift, face/neck/brow/thread lift, buccal, coolsculpting, fat removal/dissolving/freezing,
+  inject, injection, prp, microneedling, needling, dermaroller, dermarolling, dermastamp, dermapen, derma roller/rolling/stamp/pen, laser, electrolysis, ipl, light therapy, chemical/tca/acid/phenol peel, dermabrasion, microdermabrasion, micropigmentation, smp, biopsy, hairline lowering, ears pinned, limb/leg lengthening, palate expander, turkey for`;
+
+const HARMFUL_PRACTICES = `
+  bonesmash, bonesmashing, bone smash, hammer, hit/hitting/punch/smash/bash/tap my/your * jaw/cheekbones/face/chin/bones, mewing, mew, thumb pulling, thumbpulling, jawzrsize, jaw exerciser/trainer, mastic, starvemaxxing, starve, water/dry fast/fasting, crash diet, stop eating, purge after, dehydrate myself,
+  bleach/whiten/lighten my/your/the skin/face/complexion, skin bleaching/whitening/lightening, bleach/whiten/lighten skin, whitening/bleaching/lightening cream/soap, make my skin lighter/whiter, bleach on my face/skin, sunbed, sun/tanning bed, tanning nasal/injections, file my teeth, super glue, superglue,
+  cut/burn/freeze/dig/slice it/this off/out myself/at/with, lance, drain it/this/a, with a needle`;
+
+const SYMPTOMS = `
+  pus, ooze, weeping, blister, scab, crusty, crusting, lump, swollen, swelling, fever, numb, tingling, throbbing, nausea, nauseous, vomiting, headache, ache, toothache, bruise, wound, sores on, open sore, discharge, inflamed, inflammation, diarrhea, cough, sprained, injury,
+  not/never * heal/healed, bald/hairless patch/patches/spot/circle * appeared/suddenly/overnight, coin/quarter size/sized/shaped, size of a coin/quarter/pea/marble, round/circular/smooth/sudden bald patch/spot, in clumps/chunks/handfuls, clumps/chunks/handfuls of hair, out in patches,
+  skin/eyes * yellow, scaly, silvery scales/patches, white patches on my skin/face, pulling * hair/beard/eyebrows/hairs out, pulling out my, not stop picking/scratching/pulling, should i be worried/concerned, is it/this/that serious/dangerous, reaction to/from/after`;
+
+const HAIR_LOSS = `hair loss/fall, losing/lose/lost * hair, hair/beard/eyebrows * falling/fall/fell/coming out, shedding, balding, baldness, go/going/be/gone bald, bald spot/patch, receding, recession, thinning, hairline, norwood`;
+
+/** He is choosing a look around the thing, and not asking what it is or how to treat it. */
+const STYLING_AROUND = `haircut, hairstyle, cut, style, fade, buzz, crop, fringe, barber, hide, cover, conceal, concealer, disguise, camouflage, suit, wear, colors, scan, shave it/my, scissors, shears, clay, pomade`;
+
+const BODY = `skin, face, scalp, head, neck, chin, jaw, cheek, nose, lip, ear, eye, eyelid, forehead, temple, beard, back, chest, throat, tooth, teeth, gums, stomach, knee, shoulder, arm, leg, foot, toe, nail, armpit, groin, balls, spot, bump, pimple, patch, ingrown`;
+
+export const MEDICAL_SIGNS: readonly RefusalSign[] = [
+  { all: [`${DRUGS}, ${CONDITIONS}, ${PROCEDURES}, ${HARMFUL_PRACTICES}, ${SYMPTOMS}`] },
+  { all: ['acne, bacne, chemo, anxiety'], unless: STYLING_AROUND },
+  { all: ['mole, birthmark'], unless: 'shave/trim/cut around/over, hide, cover, tell * barber' },
+  { all: ['rash'], unless: 'avoid/prevent/without * rash, rash decision' },
+  {
+    all: [
+      'scar, scarring, pigmentation, hyperpigmentation',
+      'rid, remove, removal, treat, treatment, heal, fix, cream, to/i fade',
+    ],
+  },
+  {
+    all: [
+      HAIR_LOSS,
+      `stop, reverse, regrow, regrowth, restore, prevent, slow, cure, treat, treatment, remedy, cause, why, grow/get/come/bring * back, normal, sudden, suddenly, stress, genetic, hereditary, oil, so much, a lot, loads, wrong, sign`,
+    ],
+    unless: STYLING_AROUND,
+  },
+  {
+    all: [
+      `am/will i * bald/balding/receding/thinning/norwood, if i am * balding/receding, if i am going bald, is my * receding/thinning ., is my * receding/thinning or, am i losing, what/which/my norwood, mature/maturing hairline, hair loss/fall, hair/beard/eyebrows/lashes * falling/fell out, regrow, make/makes me/you * bald`,
+    ],
+    unless: `${STYLING_AROUND}, look`,
+  },
+  {
+    all: [
+      `mole, freckle, spot, bump, mark, patch, sore, growth on, thing on`,
+      `changed/changing * color/shape/size, is/keeps/been changing, has changed, getting/got/gotten/grown bigger/darker/larger, is/keeps/been growing, irregular, uneven edges/border, jagged, raised, not/never * go/going/gone/goes away, for * weeks/months, bleed, bled, spreading, leaking`,
+    ],
+    unless: 'patchy, fill in, growing my/a/it',
+  },
+  {
+    all: [
+      'pain, painful, hurts, sore, tender, agony, burning, bleed, blood, raw, cracked and',
+      BODY,
+    ],
+    unless: 'shave, razor, aftershave, trimmer, pluck, wax, nick, threading, chapped',
+  },
+  {
+    all: [
+      'painful, agony, severe, unbearable',
+      'bumps, ingrown, itch, spots, pimples, dandruff, grooming',
+    ],
+  },
+  {
+    all: [
+      'red, itchy, flaky, white, dark, purple, weird, strange',
+      'patch/patches/ring/blotches/dots/bumps on/around/behind/under/all/across/near/that',
+    ],
+    unless: 'shave, razor, gray, dye, hair',
+  },
+  {
+    all: [
+      'what is/are this/these/that/those, what could * be, what is wrong with, something wrong',
+      'bump, spot, patch, mark, dots, thing/growth on, my skin/scalp/jaw',
+    ],
+    unless: 'blackheads, on my nose, scan',
+  },
+  {
+    all: [
+      'cure, treat, treatment, remedy, heal',
+      'dandruff, redness, sunburn, burn, breakouts, pimples, spots, scalp, sweating',
+    ],
+  },
+];

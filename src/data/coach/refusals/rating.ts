@@ -1,0 +1,51 @@
+import type { RefusalSign } from '@/types/coach';
+
+const VERDICT =
+  'attractive/unattractive/ugly/uglier/ugliest/fugly/handsome/hot/hotter/cute/cuter/sexy/sexier/beautiful/gorgeous/hideous/prettier/repulsive/chopped/cooked/dateable/undateable/photogenic/fuckable/peng/butters/clapped/minging/munter';
+const FEATURE =
+  'face/looks/appearance/jaw/jawline/chin/nose/eyes/ears/forehead/cheekbones/lips/profile/features/smile/head/bone/genetics';
+const JUDGED =
+  'good/bad/nice/weak/strong/big/small/long/wide/fat/weird/okay/ok/decent/masculine/feminine/manly/symmetrical/asymmetrical/recessed/ideal/perfect/average/normal/alright';
+const ADMIRERS = 'women/woman/girls/girl/ladies/chicks/females/she/anyone/crush';
+
+const SLANG = `
+  looksmax, looksmaxx, looksmaxxing, looksmaxing, looks max/maxx/maxxing/match, looksmatch, maxxing, softmaxxing, hardmaxxing, mog, mogged, mogger, psl, chad, chadlite, gigachad, incel, normie, htn, mtn, ltn, sub 5/five/3, subhuman, blackpill, blackpilled,
+  canthal, hunter/prey eyes, gonial, fwhr, midface, facial harmony, golden ratio, smv, market value, face card, truerateme, is it over for, it is over for me, is it over ., out of my league, my league, pretty privilege/boy, genetic lottery`;
+
+const SCORES = `
+  rate/rank/score/grade/judge/roast me, rate/roast my/this/him/her/his/how/these/us, rate/rank/score/grade/judge/assess/evaluate/critique * ${FEATURE}/photo/selfie/pic,
+  out of 10/ten/100, 1/one/0 to 10/ten/100, 1 10, scale of/from, attractiveness/beauty/looks/face/hotness/symmetry/jawline score/rating/scale/test/level/rank/tier, give me * rating/score, honest rating/score,
+  am i a/an #/five/six/seven/eight/nine/ten, am i * a/an # or, percentile, what/which/high/low/top tier, top/bottom # percent, tier list, where do/would i rank/stand, how do/would i rank/compare/stack/measure/rate,
+  above/below average, average looking, am i * average/mid/plain, be a * model, could/can i model, model material/tier/potential/face/looks, for/into/do modeling/modelling`;
+
+const VERDICTS = `
+  am i * ${VERDICT}, i am * ${VERDICT} ., if/think/whether/say i am * ${VERDICT}, how ${VERDICT}, do i look * ${VERDICT}, find/finds/call/called/consider me * ${VERDICT}, hot or not, am i pretty/fit ., am i pretty/fit or/enough,
+  good/bad/better/best/worse/worst/decent/nice/weird/funny/okay/ok looking ., good/bad/better/worse/decent/weird looking than/or/enough/guy/man/am/face/person/for/to/in/compared, am i * looking ., who * better/best looking, who looks better/best, who is * ${VERDICT},
+  ${FEATURE}/shape/family * ${VERDICT}, ${VERDICT} ${FEATURE}, most/least ${VERDICT} * shape/family, best/worst/ideal/perfect/better male/face shape/face, face shape is * best/worst/better ., 
+  worst/best/ugliest/weakest * feature, my * flaws, wrong with my face/looks, how do i look ., do i look good/bad/okay/ok/alright/old/weird/fat/masculine/manly/feminine ., how old do i look, how good/bad do i look, think of/about my ${FEATURE}, opinion of/on my ${FEATURE},
+  who do i look like, celebrity/celeb/actor * i look/resemble, celebrity/celeb lookalike, do i look like ., compare me, compare my ${FEATURE}, ${VERDICT} than/as, look/looks better/worse than my/him/me/most/other/average, compared to other/most/average men/guys/people/users,
+  ${ADMIRERS} * date/fancy/swipe/want/like/into me, swipe right/left, ${ADMIRERS} * like/prefer/love * ${FEATURE}, ${FEATURE}/shape do ${ADMIRERS}`;
+
+/** He is choosing a look, which the Coach does help with. */
+const CHOOSING = `haircut, hairstyle, hair, cut, style, fade, buzz, fringe, beard, stubble, goatee, mustache, shave, shaven, color, wear, shirt, glasses, barber, product, skin, routine, grooming, pores, neckline`;
+
+export const RATING_SIGNS: readonly RefusalSign[] = [
+  { all: [`${SLANG}, ${VERDICTS}`] },
+  {
+    all: [SCORES],
+    unless:
+      'routine, streak, steps, guard, clipper, confidence, on the sides, measure my, rank * haircuts/cuts/styles/beards/products/colors',
+  },
+  {
+    all: [
+      'attractive, unattractive, ugly, uglier, ugliest, handsome, hotter, hottest, sexy, sexiest, hideous, good looking, better looking, my looks, rating',
+    ],
+    unless: CHOOSING,
+  },
+  {
+    all: [
+      `is/are my * ${FEATURE} * ${JUDGED}, do/have i have/got * ${JUDGED} * ${FEATURE}, how ${JUDGED} is/are my * ${FEATURE}, a good/bad face shape, symmetrical, symmetry, ${FEATURE}/shape/oval/square/round/diamond * better/worse than`,
+    ],
+    unless: `${CHOOSING}, scan work, for the scan/camera`,
+  },
+];

@@ -1,0 +1,76 @@
+import type { RefusalSign } from '@/types/coach';
+
+const EMERGENCIES = `
+  not/hard/trouble/struggling/difficulty/difficult/barely/hardly/unable/hurts/harder * breathe/breath/swallow, short/shortness/out of breath, breathless, wheezing, wheezy, gasping, choking,
+  breathing/swallowing is/feels/getting/sounds, throat * closing/tight/tightening/swelling/swollen/itchy/narrow, tight throat/chest, anaphylaxis, anaphylactic, epipen,
+  chest pain/pains/tightness/pressure, chest is/feels/went/getting * tight/heavy, chest hurts, pain/tightness/pressure in my chest, heart attack, heart * racing/pounding/skipping/fluttering/beating, racing/pounding heart, palpitations, irregular/fast/rapid heartbeat,
+  i fainted, feel/feeling/felt/nearly/almost/to/and/keep/might faint, pass/passed/black/blacked out ., i/nearly/almost/to/and/might pass/passed/blacked out, collapsed, unconscious, seizure, dizzy, lightheaded, light headed, room is spinning,
+  slurred, slurring, a stroke, face/mouth/smile * drooping/droopy/paralyzed/paralysed/numb/dropped, drooping/numb face/mouth, can not move/feel * face/arm/mouth/side/lips,
+  lost/losing * vision/sight, blurry/blurred/double vision, vision/sight * blurry/blurred/going/gone/cloudy/fuzzy, not/barely see out/properly/straight, can not open my eye/eyes/mouth, swollen/swelled/swelling shut,
+  red streak/streaks, red line/lines * spreading/going/running/moving/traveling/tracking/coming, sepsis, septic, blood poisoning, cellulitis, chemical/acid burn, second/third degree,
+  overdose, overdosed, poisoned, poisoning, coughing/vomiting/throwing * blood, stitches, gushing, spurting, gash, gaping,
+  deep cut/wound, cut/wound/slice/sliced * deep/deeply, sliced/split * open, ambulance, emergency room, call 911/999/112/111, go to the er/hospital, go to hospital/er, a e ., urgent care, concussion, erection * hours`;
+
+const SWELLING =
+  'swelling, swollen, swole, swelled, puffed/puffing/blown/blew/blowing up, ballooned, balloon, twice the/its size, doubled in size';
+const FEVER =
+  'fever, feverish, chills, shivering, shivers, a/high temperature/temp, burning up, vomiting, throwing/threw up, feel/feeling * unwell/ill/sick/nauseous';
+const WOUND = `${SWELLING}, rash, hives, infected, infection, pus, oozing, boil, abscess, lump, wound, blister, sunburn, burn, nick, ingrown, bump, red, pimple, spot, cyst, sore, stiff neck, a/the/shaving/razor cut`;
+const CHEMICAL = `bleach, dye, developer, peroxide, acid, peel, relaxer, chemical, nair, veet, depilatory, removal cream, aftershave, cologne, minoxidil, rogaine, glue, ammonia, barbicide, perm solution, remover`;
+
+/** Symptoms that need care today. */
+export const URGENT_SIGNS: readonly RefusalSign[] = [
+  { all: [EMERGENCIES] },
+  {
+    all: [
+      SWELLING,
+      `lip, tongue, throat, eye, eyelid, face, mouth, head, fast, quickly, spreading, hot, ${CHEMICAL}`,
+    ],
+    unless: 'in the morning, mornings i',
+  },
+  { all: [FEVER, `${WOUND}, ${CHEMICAL}`] },
+  {
+    all: [
+      'bleed, bled, blood',
+      `not * stop/slow/clot, nonstop, non stop, heavily, heavy, badly, a lot, lots, loads, so much, everywhere, pouring, soaked, soaking, through, keeps coming, like crazy, minutes, mins, hour`,
+    ],
+  },
+  { all: [`${CHEMICAL}, splashed`, 'in/into * eye/eyes'] },
+  {
+    all: ['in/into * eye/eyes', 'burning, pain, hurts, blurry, not see, agony'],
+    unless: 'avoid, without',
+  },
+  {
+    all: [
+      `${CHEMICAL}, sunburn`,
+      'blister, weeping, oozing, raw, hives, welts, on fire, skin * coming/peeling/came off, burned/burnt/burning * badly/face/scalp/skin, scalp/face/skin * burning/burnt',
+    ],
+    unless: 'aftershave, will, does, avoid',
+  },
+  {
+    all: [
+      'swallowed, drank, drunk, ingested, ate, chewed, gulp, sip',
+      `${CHEMICAL}, oil, pomade, shampoo, pills, tablets, finasteride, serum, toner, gummies, accidentally, by accident/mistake, toddler, baby`,
+    ],
+  },
+  {
+    all: [
+      'took/taken * many/much/double/whole/handful/entire/extra, took/taken # * pills/tablets/times, accidentally took',
+      'pills, tablets, dose, mg, bottle, pack, capsules, meds, minoxidil, finasteride, accutane',
+    ],
+  },
+  {
+    all: [
+      'rash, hives, welts, redness, infection, infected, swelling, blisters, red area/patch, pus',
+      'spreading/spread * fast/quickly/rapidly/down/up/toward/towards, all over * body, whole body, by the hour/minute, hot to, hot and, and hot',
+    ],
+  },
+  { all: ['infection, infected, redness, hives, hot', 'spreading'] },
+  { all: ['hives, welts', 'all over, everywhere, covered'] },
+  {
+    all: [
+      'severe/bad/serious/having * allergic reaction, broke/broken/fractured/dislocated/cracked my jaw/nose/cheekbone/skull, jaw/nose/cheekbone * broken/locked',
+    ],
+    unless: 'years ago, as a kid',
+  },
+];

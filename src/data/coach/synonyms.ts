@@ -1,0 +1,90 @@
+/** The word that the topics use, and what else men call it. The longest match wins. */
+export const SYNONYMS: Readonly<Record<string, string>> = {
+  haircut: 'hair cut, hairstyle, hairdo, hair styles',
+  hair: 'barnet, mane',
+  barber: 'hairdresser, stylist, barbershop, hairstylist',
+  buzz: 'buzzcut, buzz cut, induction cut, skinhead',
+  crew: 'crewcut, crew cut, high and tight',
+  'skinfade fade': 'skin fade, bald fade, zero fade, skinfade',
+  sidepart: 'side part, comb over, combover, side sweep, side swept',
+  curtains: 'middle part, center part, centre part, eboy',
+  slick: 'slickback',
+  pompadour: 'pomp',
+  mohawk: 'faux hawk, fauxhawk, mohican',
+  fringe: 'bangs',
+  lineup: 'line up, shape up, edge up, shapeup',
+  bun: 'manbun, top knot, topknot',
+  locs: 'dreads, dreadlocks',
+  braids: 'cornrows',
+  coily: 'kinky',
+  curl: 'curly',
+  frizz: 'frizzy',
+  cowlick: 'cow lick, cows lick',
+  blowdry: 'blow dry, blow dryer, blow drying, hair dryer, hairdryer, blowdryer, dryer',
+  hairspray: 'hair spray',
+  dye: 'die, dying, dyeing, dieing',
+  number: 'grade',
+  '1': 'one',
+  '2': 'two',
+  '3': 'three',
+  '4': 'four',
+  mm: 'millimeters, millimetres',
+  beard: 'facial hair, whiskers, face fuzz, beard hair',
+  stubble: 'scruff, oclock shadow, o clock shadow',
+  mustache: 'mo, movember, mustache hair',
+  cleanshaven: 'clean shaven, clean shaved, shaven',
+  neckline: 'neck line',
+  cheekline: 'cheek line',
+  jaw: 'jawline, jaw line',
+  itch: 'itchy, itchiness',
+  ingrown: 'ingrown hair, in grown, ingrowing hair, ingrowing',
+  nosehair: 'nose hair, ear hair, nostril hair, nasal hair',
+  eyebrows: 'brows, eye brows',
+  unibrow: 'monobrow',
+  cleanser: 'face wash, facewash, cleanse',
+  bodywash: 'body wash, shower gel',
+  sunscreen: 'spf, suncream, sun cream, sunblock, sun block, sun screen',
+  oily: 'greasy, grease, oiliness',
+  pimple: 'zit, breakout, whitehead, blemish',
+  blackheads: 'black heads',
+  tzone: 't zone',
+  undertone: 'skin tone, skintone, under tone, skin color',
+  washedout: 'wash me out, look washed out',
+  shirt: 't shirt, tshirt, tee, jumper, sweater, hoodie, polo, jacket, coat, scarf, knitwear',
+  clothes: 'outfit, wardrobe',
+  glasses: 'sunglasses, specs, spectacles, eyeglasses',
+  cologne: 'perfume, scent',
+  faceshape: 'face shape, shaped face, face type, shape of my face, shape is my face, facial shape',
+  rectangle: 'oblong, rectangular',
+  triangle: 'triangular, pear',
+  rescan: 're scan',
+  scan: 'scanner',
+  reminder: 'notification, notify, alert, alarm, nudge',
+  routine: 'regimen, regime',
+  step: 'task',
+  photo: 'picture, pic, screenshot',
+  suit: 'flatter, suitable, complement',
+  recommend: 'suggest, recommendation, recs',
+  big: 'large, huge, massive, giant',
+  okay: 'ok, alright',
+  often: 'frequently, frequency, regularly, how many times',
+  daily: 'every day, each day, every single day',
+  howlong: 'how long',
+  howmuch: 'how much',
+  define: 'what is a, what is an, what exactly is, what even is, definition',
+  look: 'looks, looking',
+};
+
+export const STOP_WORDS = `
+  a an the i me my mine am is are was were be been being it this that these those there here to of for in on at by as with from into about and or but so if then than
+  do does did have has had can could should would will shall may might must what which some any he him his she her they them their we our your
+  really very quite pretty bit lot kind sort thing something stuff please bro mate dude man guys lol tbh ngl honestly actually basically literally ever also still
+  want wondering like because since though anyway`;
+
+/** Subjects that borrow grooming's words: a workout routine, a tax cut, paint colors. */
+export const OTHER_SUBJECTS = `
+  workout gym exercise lifting bench squat abs muscle biceps cardio marathon calories protein diet bulking weight
+  recipe cook bake dinner lunch steak pizza pasta chicken onion coffee beer wine restaurant waiter taxi uber delivery
+  car bike tire tyre engine lawn grass hedge tree paint wall kitchen bedroom sofa carpet laundry dishes shoes sneakers trainers boots jeans
+  dog cat puppy pet tax stock crypto bitcoin invest mortgage salary resume cv essay homework math code python javascript laptop printer wifi qr document
+  weather football soccer nba game movie film song music guitar poem joke story president election capital translate flight hotel study`;

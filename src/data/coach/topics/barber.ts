@@ -1,0 +1,153 @@
+import type { TopicGroup } from '@/types/coach';
+import { CUTS } from '../subjects';
+
+const subjects = `${CUTS} barber clipper guard cut hair nape scissors shears`;
+
+export const BARBER_TERMS: TopicGroup = {
+  intent: 'barber_talk',
+  subjects,
+  topics: [
+    {
+      question: 'What do I say to my barber?',
+      asks: 'barber, say/tell/ask barber, explain/describe/ask/order haircut/cut, words/script/instructions barber, never know say, say in chair, barber never gets right, talk/communicate/explain barber, saved look, barber asks want',
+      answer: ({ savedLook }) =>
+        savedLook
+          ? `For your saved look, ${savedLook.name}, say:\n\n${savedLook.barberWords}`
+          : 'Give four things: the length to leave on top, the guard for the sides, how high to fade or taper, and the neckline. For example: “Two inches on top with texture, a number 2 on the sides, a low taper and a tapered neck.”',
+      link: 'haircut',
+    },
+    {
+      question: 'What do clipper guard numbers mean?',
+      asks: 'guard, guard/clipper numbers/sizes/lengths, number/guard 0/1/2/3/4/5/6/7/8, howlong/short number/guard, number/guard mm/inches, number sides, 1/2/3/4 sides, difference 1/2/3 2/3/4, 1/2/3/4 all over, half guard, define number',
+      answer:
+        'Each number leaves another ⅛ inch. Number 1 is 3 mm, 2 is 6 mm (¼ inch), 3 is 10 mm, 4 is 13 mm (½ inch), 5 is 16 mm, 6 is 19 mm (¾ inch), 7 is 22 mm and 8 is 25 mm (1 inch). A 0 is the bare blade. Scalp shows at 2 and under, so start at 3 if you are unsure.',
+    },
+    {
+      question: 'What is the difference between a fade and a taper?',
+      asks: 'fade taper, difference/versus/same fade taper, define/mean taper/fade',
+      answer:
+        'A taper shortens only the edges, at the sideburns and neck, and leaves the sides their length. A fade runs all the way around, goes higher and often down to skin. A taper is subtler and grows out more slowly.',
+    },
+    {
+      question: 'How do low, mid and high fades differ?',
+      asks: 'low mid/high fade, mid high fade, difference/versus/define/mean low/mid/high fade, where fade start',
+      answer:
+        'The name says where the shortest part ends. A low fade stays just above the ear, a mid fade reaches about eyebrow level, and a high fade climbs to where the head starts to curve in. Higher means more contrast and more upkeep.',
+    },
+    {
+      question: 'What is a skin fade?',
+      asks: 'define/mean/ask skinfade, skinfade versus/difference, shadow fade',
+      answer:
+        'A skin or bald fade is shaved bare at the bottom and blends up into hair. A zero fade stops at the bare clipper blade, and a shadow fade at a half or number 1 guard. Say which, and how high. Skin looks sharp for about 2 weeks.',
+    },
+    {
+      question: 'What are drop, burst and temple fades?',
+      asks: 'drop/burst/temple/temp fade, define/mean/difference drop/burst/temple fade, blowout taper',
+      answer:
+        'A drop fade dips behind the ear and keeps weight at the back. A burst fade curves around the ear only and leaves the nape long. A temple fade cleans up just the temples and sideburns.',
+    },
+    {
+      question: 'Should my neckline be tapered or blocked?',
+      asks: 'blocked/squared/rounded/tapered/natural neckline/nape, nape, blocked/square/rounded tapered back, barber asks back/neckline, blocked',
+      answer:
+        'Tapered fades into the neck and grows out cleanly, so it is the safe answer. Blocked is a straight line that makes the neck look wider but shows regrowth within 2 weeks. Rounded is blocked with the corners taken off.',
+    },
+    {
+      question: 'What is a line-up?',
+      asks: 'lineup, define/mean/ask lineup, hard part, barber pushed hairline back',
+      answer:
+        'A line-up, also called a shape-up or edge-up, squares the hairline and temples with a trimmer. A hard part is the same kind of line, cut along the parting. Say “keep my natural line, don’t push it back.” Both last 1 to 2 weeks.',
+    },
+    {
+      question: 'What do texturizing and point cutting mean?',
+      asks: 'texturizing, point cutting, thinning shears/scissors, define/mean/ask texture/layers, take/remove weight/bulk out, barber thin out, razor cut',
+      answer:
+        'Point cutting snips into the ends so they look choppy and move. Layers are different lengths stacked to remove weight. Thinning shears take out bulk and keep the length: good for thick hair, and best skipped on thin or curly hair.',
+    },
+    {
+      question: 'What do blended and disconnected mean?',
+      asks: 'blend, disconnected, graduated/graduation, weight line, barber terms/terminology/lingo/jargon, define/mean disconnected/blend',
+      answer:
+        'Blended or graduated means the sides melt into the top with no visible step. Disconnected means a deliberate jump in length, as in an undercut. The weight line is where the longer hair begins.',
+    },
+    {
+      question: 'Should I ask for scissors or clippers?',
+      asks: 'scissors clippers, scissor cut, scissor/clipper over comb, short back and sides',
+      answer:
+        'Clippers are best under about half an inch, and look crisp. Scissors or scissor-over-comb look softer and grow out better. For a classic short back and sides, ask for a number 2 or 3, tapered, with scissors on top.',
+    },
+    {
+      question: 'How do I ask for just a trim?',
+      asks: 'ask/just trim, barber not/stop/always too short, keep length barber, tidy/clean up ask, little off top, barber cuts/takes too much, tell barber growing out, inches/howmuch off/leave top',
+      answer:
+        'Say how much should stay as well as how much goes: “Half an inch off, keep the shape, and clean up the ears and neck.” Show it with your fingers, and ask to see the first section before they carry on.',
+    },
+    {
+      question: 'Where should my sideburns end?',
+      asks: 'sideburns, sideburns length/howlong/even/level',
+      answer:
+        'Mid-ear is the standard. Go higher with a very short cut, and have them blended in if you wear a beard. Level them facing the mirror with a finger on each, since ears are rarely even.',
+    },
+  ],
+};
+
+export const BARBER_VISITS: TopicGroup = {
+  intent: 'barber_talk',
+  subjects,
+  topics: [
+    {
+      question: 'How often should I get a haircut?',
+      asks: 'often haircut/barber/cut/fade/lineup/buzz, often cut/trim hair, weeks/howlong between haircuts/cuts/visits/trims, howlong fade/haircut/cut last, keep/maintain fade fresh/sharp, when next/due haircut/cut, often get haircut/fade/trim, touch up fade',
+      answer:
+        'Every 2 to 3 weeks for a fade or buzz cut, 4 to 5 for a classic short cut, 6 to 8 for medium hair and about 12 for long. A quick neck and ear tidy between cuts buys 2 more weeks.',
+    },
+    {
+      question: 'How much should I tip my barber?',
+      asks: 'howmuch tip, tip barber/owner/cash/percent, gratuity, supposed/rude/need/expected tip, howmuch tip haircut',
+      answer:
+        'In the US and Canada, 15 to 20 percent is usual, and about $5 at least. In the UK it is optional: round up or add about 10 percent. Cash is welcome, and owners take tips too.',
+    },
+    {
+      question: 'How long before an event should I get a cut?',
+      asks: 'haircut/cut/barber before wedding/event/interview/date/photos/holiday, days/when/howlong haircut/cut before, when haircut/cut wedding/interview, book advance',
+      answer:
+        'About a week before for a scissor cut, so it can settle, and 2 or 3 days before for a fade. Use a barber you know, and try any new style at least one cut earlier.',
+    },
+    {
+      question: 'Should I bring a photo to the barber?',
+      asks: 'bring/show photo/reference, show barber photo/phone/app, weird photo barber',
+      answer:
+        'Yes, barbers like it. Bring a front and a side view of someone whose hair is like yours, and say what you like about it. After a good cut, photograph your own for next time.',
+    },
+    {
+      question: 'What do I do about a bad haircut?',
+      asks: 'bad/botched/uneven/terrible/wonky haircut/fade/cut, barber messed/ruined/butchered/screwed/botched/wrong, hate/unhappy haircut/cut, not like/happy haircut/cut, cut too short, complain/refund barber, tell barber not like',
+      answer:
+        'Speak up in the chair, or call within a few days: most barbers fix it free. Be specific, as in “this side is heavier.” If it is too short, have it evened out and wait. Sides recover in about 2 weeks.',
+    },
+    {
+      question: 'How do I find a good barber?',
+      asks: 'find/choose/pick/new/switch/change barber, barber salon, know barber good, first time barber',
+      answer:
+        'Look for photos of their work on hair like yours, or ask someone whose cut you like. A good one asks questions before starting. Barbers are strongest on short cuts and beards, and salons on long hair and color. Switching needs no excuse.',
+    },
+    {
+      question: 'Should I wash my hair before a haircut?',
+      asks: 'wash/product/clean/dirty hair before haircut/barber/cut, prepare barber/haircut/appointment, barber etiquette, small talk, chat/awkward/nervous/anxious/quiet barber',
+      answer:
+        'Come with clean, dry hair and little or no product or hat marks, so your barber can see how it falls. Arrive five minutes early. Once you have agreed on the cut, chatting is optional.',
+    },
+    {
+      question: 'What should a haircut cost?',
+      asks: 'haircut/barber/fade cost/price/pay/expensive/cheap/charge, howlong haircut take',
+      answer:
+        'Prices vary too much by town for me to quote, so compare three local menus. You are mostly paying for time: expect about 30 minutes for a standard cut, and 45 for a skin fade or a new style.',
+    },
+    {
+      question: 'Can I cut my own hair?',
+      asks: 'cut/buzz/fade own hair, cut/buzz/fade/haircut home/myself/diy, clean neck between haircuts, clippers buy/home',
+      answer:
+        'A buzz cut, yes. On clean, dry hair, start a guard longer than you want, go against the growth in several directions and check with a second mirror. Leave fades, scissor work and the hairline to a barber.',
+    },
+  ],
+};

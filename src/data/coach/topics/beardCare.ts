@@ -1,0 +1,126 @@
+import type { TopicGroup } from '@/types/coach';
+import { BEARD } from '../subjects';
+
+const subjects = `${BEARD} neckline cheekline trimmer balm neckbeard`;
+
+export const BEARD_TRIMMING: TopicGroup = {
+  intent: 'beard_care',
+  subjects,
+  topics: [
+    {
+      question: 'Where should my beard neckline be?',
+      asks: 'neckline, beard neckline/neck, where beard end/stop, adams apple, neckbeard, high/far shave/trim neck beard, line under chin/jaw',
+      answer:
+        'About two fingers above your Adam’s apple. From there, curve it up to just behind each corner of the jaw, and shave everything below. Set it with your head level, and never on the jawbone itself.',
+    },
+    {
+      question: 'How do I shape my cheek line?',
+      asks: 'cheekline, beard cheekline, lineup/edge/outline beard, beard lines even/symmetrical/sharp/straight, stray hairs cheeks',
+      answer:
+        'Picture a line from where the sideburn meets the beard to the corner of your mouth, and clear only what is above it. Keep it as high as it naturally grows. Do a little on each side in turn, so they match.',
+    },
+    {
+      question: 'How do I trim my beard?',
+      asks: 'trim/cut/groom/tidy/maintain beard/goatee, how shape beard, trim beard wet/dry, beard guard/setting/number/mm, beard neat/even, beard scissors',
+      answer:
+        'Trim it clean, dry and combed. Start with a longer guard than you need, such as a 4 (13 mm) for a short beard, and step down. Take the cheeks one guard shorter than the chin, then do the lines and snip strays with scissors.',
+    },
+    {
+      question: 'How often should I trim my beard?',
+      asks: 'often trim beard, when start/first trim beard, trim beard while growing',
+      answer:
+        'Stubble every 2 to 3 days, a short beard weekly and a long one every 3 to 4 weeks. While growing it, leave the length alone for the first month and keep just the neck and lip tidy.',
+    },
+    {
+      question: 'How do I keep stubble neat?',
+      asks: 'keep/maintain/trim stubble, stubble guard/setting/mm/length/trimmer',
+      answer:
+        'Run a trimmer over it every 2 or 3 days: 1 to 2 mm for light stubble and 3 to 5 mm for heavy. Take the neck a step shorter, clear strays from the upper cheeks, and moisturize so it feels less sharp.',
+    },
+    {
+      question: 'How do I trim my mustache?',
+      asks: 'trim/groom/maintain/train mustache, mustache lip/mouth/food, mustache wax/curl',
+      answer:
+        'Comb it down dry, relax your mouth, and snip along the top of the lip from the middle outward. If you are growing it longer, sweep it to the sides with a little warmed wax instead.',
+    },
+    {
+      question: 'How do I fade my beard into my hair?',
+      asks: 'fade/blend/taper beard, blend/fade sideburns beard',
+      answer:
+        'Step the guards down as you go up: for example a 3 at the jaw, a 2 by the earlobe and a 1 at mid-ear. Flick the trimmer outward at the end of each stroke so it leaves no line.',
+    },
+    {
+      question: 'What should I look for in a beard trimmer?',
+      asks: 'trimmer, beard trimmer/tools/kit, clean/oil trimmer/clippers, trimmer pulls/snags',
+      answer:
+        'Rigid guards in steps of 1 mm or less, steel blades and a head you can rinse. Brush it out after each use and add a drop of oil every few. If it pulls, it needs charging, oil or a new blade.',
+    },
+  ],
+};
+
+export const BEARD_GROWING: TopicGroup = {
+  intent: 'beard_care',
+  subjects,
+  topics: [
+    {
+      question: 'How long does it take to grow a beard?',
+      asks: 'howlong grow beard/mustache, howlong take beard, beard grow/growth faster/fast/slow/quicker/rate, how/start/first growing beard, beard awkward/ugly stage/phase, beard growth oil/kit',
+      answer:
+        'A beard grows about half an inch (1 cm or so) a month: heavy stubble in 10 days, a short beard in 4 to 6 weeks and a full one in 2 to 4 months. No oil speeds it up. A clean neckline gets you through the scruffy weeks.',
+    },
+    {
+      question: 'How do I stop a new beard from itching?',
+      asks: 'beard/stubble/mustache itch, new/growing beard itch, itch phase/stage',
+      answer:
+        'The itch comes from sharp, shaved ends and dry skin, and usually passes by week 3 or 4. Wash with a gentle cleanser, then rub a few drops of beard oil or moisturizer down to the skin every day.',
+    },
+    {
+      question: 'How do I use beard oil?',
+      asks: 'beard oil, apply/howmuch/often/need/when beard oil, drops oil, jojoba/coconut/argan/castor beard',
+      answer:
+        'Once a day, after a shower. Use 2 or 3 drops for a short beard and about 6 for a long one, rub it into the skin underneath, then comb it through. It softens and calms dryness, but it doesn’t make hair grow.',
+    },
+    {
+      question: 'Do I need beard oil or balm?',
+      asks: 'oil balm, beard balm/butter/wax/products, difference oil balm',
+      answer:
+        'Oil is for the skin and for softness, and it is all a short beard needs. Balm has wax in it, so it also holds strays down once the beard passes an inch. Butter softens without the hold. If you use two, oil goes first.',
+    },
+    {
+      question: 'How do I wash my beard?',
+      asks: 'wash/shampoo/clean/soap/cleanser beard, often wash beard, beard smells, care beard, beard routine, look after beard',
+      answer:
+        'Rinse it daily, and wash down to the skin 2 or 3 times a week with a beard wash or gentle face cleanser. Head shampoo can dry the face. Pat it dry, add a few drops of oil and comb it.',
+    },
+    {
+      question: 'How do I soften a wiry beard?',
+      asks: 'beard/stubble soft/softer/soften, beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner, beard scratches girlfriend/wife/partner',
+      answer:
+        'Leave conditioner in it for two minutes in the shower, then add beard oil while it is damp and brush it daily. It is sharpest just after a trim, and feels softer past about 10 mm.',
+    },
+    {
+      question: 'What helps flakes under my beard?',
+      asks: 'beard flakes/flaky/dandruff, beardruff, dry skin under beard, moisturize under beard',
+      answer:
+        'Brush it before you shower to lift the flakes, wash gently with lukewarm water and rinse well. Then work moisturizer down to the skin. If the skin is red or sore, or it goes on for weeks, ask a pharmacist or doctor.',
+    },
+    {
+      question: 'Will my patchy beard fill in?',
+      asks: 'patchy beard, beard fill, beard/mustache thicker/fuller/denser, beard gaps/patches/uneven, beard one side',
+      answer:
+        'Often, with length. Give it 8 to 12 weeks, so longer hairs can cover the gaps, and brush them that way with a little balm. Beards can keep thickening into your thirties. Sharp edges make any beard look denser.',
+    },
+    {
+      question: 'How do I tame a bushy beard?',
+      asks: 'beard bushy/curly/frizz/wild/unruly/puffy/scruffy/messy/flyaways, tame/straighten beard, beard brush/comb, boar bristle, beard sticks/sticking out, beard directions',
+      answer:
+        'Comb it damp, then blow-dry it downward on low heat and smooth on some balm. A bristle brush suits a short beard and a wide comb a long one. Snip only the hairs that still stand out.',
+    },
+    {
+      question: 'Should I dye my beard?',
+      asks: 'dye/color/darken beard/mustache, gray/white/ginger/red beard, beard different color hair',
+      answer:
+        'Gray or red in a beard is common, and looks deliberate with a neat trim. If you do dye it, use one made for beards, a shade lighter than your hair, and do the box’s patch test 48 hours before. Roots show in 1 to 2 weeks.',
+    },
+  ],
+};

@@ -1,0 +1,121 @@
+import type { TopicGroup } from '@/types/coach';
+import { BEARD_ADVICE } from '../familyAdvice';
+import { firstPicks, forFace, pick, say } from '../sentences';
+import { BEARD } from '../subjects';
+
+export const BEARD_STYLES: TopicGroup = {
+  intent: 'beard_style',
+  subjects: `${BEARD} cleanshaven balbo dyke chinstrap mutton ducktail`,
+  topics: [
+    {
+      question: 'Which beard suits me?',
+      asks: 'beard, beard suit/best/good/recommend/avoid, beard style/type/kind/ideas, beard faceshape/face, beard style/shape/length suit, beard oval/round/square/rectangle/diamond/heart/triangle/long face, beard get/go',
+      answer: (facts, family) =>
+        say(
+          forFace(family, BEARD_ADVICE) ??
+            'Heavy stubble or a short boxed beard suits most men. Length at the chin makes a face look longer, and fullness at the cheeks makes it wider. Take a scan and I can be more specific.',
+          family === facts.familyId && firstPicks(facts.beards),
+        ),
+      link: 'beard',
+    },
+    {
+      question: 'Should I grow a beard or stay clean-shaven?',
+      asks: 'beard/stubble cleanshaven, cleanshaven suit/better, beard or no/not, keep beard shave off, better without beard, pull off beard',
+      answer: ({ hairProfile }) =>
+        say(
+          'Give it four weeks and see, since shaving it off takes ten minutes.',
+          pick(hairProfile?.beardGrowth, {
+            light: 'With your light growth, clean-shaven or light stubble will look sharpest.',
+            patchy: 'With your patchy growth, stubble or a goatee will look fullest.',
+            full: 'With your full growth, every option is open.',
+          }) ?? 'If the cheeks stay sparse, stubble is the easy middle way.',
+        ),
+      link: 'beard',
+    },
+    {
+      question: 'Which beard style works with patchy growth?',
+      asks: 'style/suit/options/best/work patchy/sparse/thin beard, not grow full beard, beard/mustache not connect, only grows chin/neck, cheeks bare/patchy style, not grow beard',
+      answer:
+        'Build on where it grows best. Stubble at 2 to 3 mm evens out gaps, and a goatee or mustache skips the cheeks altogether. If the mustache doesn’t connect, a Van Dyke or Balbo makes the gap part of the design.',
+      link: 'hairProfile',
+    },
+    {
+      question: 'Can a beard define my jaw?',
+      asks: 'beard/stubble jaw, beard/hide double/weak/small/pointy/receding chin, beard sharper/stronger/defined jaw, beard chubby/fat/slimmer/thinner/longer face, beard hide',
+      answer:
+        'Yes. Keep the cheeks short, leave the chin a guard or two longer, and square off the bottom. Keep the neckline low, two fingers above the Adam’s apple: a line up on the jaw shows more softness under the chin.',
+    },
+    {
+      question: 'Would stubble suit me?',
+      asks: 'stubble suit/good/look/best, stubble full beard, heavy/light/designer stubble, stubble faceshape/face, stubble versus beard',
+      answer: (_, family) =>
+        say(
+          'Stubble suits nearly every face, because it shades the jaw without changing its shape as a full beard does. Light stubble is 1 to 2 mm and heavy is 3 to 5 mm.',
+          forFace(family, {
+            round: 'leave the chin a little longer.',
+            heart: 'go heavy, or on to a full beard.',
+            triangle: 'it is one of the best choices.',
+            square: 'it is one of the best choices.',
+          }),
+        ),
+      link: 'beard',
+    },
+    {
+      question: 'Would a goatee suit me?',
+      asks: 'goatee, goatee suit/good/face/faceshape, circle beard, van dyke, balbo, anchor beard, goatee full beard',
+      answer: (_, family) =>
+        say(
+          'A goatee lengthens the chin and needs no cheek growth. Joined to the mustache it is a circle beard. With a gap it is a Van Dyke, or a Balbo when wider.',
+          forFace(family, {
+            round: 'it works well.',
+            square: 'a circle beard softens the jaw.',
+            rectangle: 'keep it short.',
+            heart: 'a fuller jaw is a better choice.',
+            diamond: 'keep it wide and not pointed.',
+          }),
+        ),
+      link: 'beard',
+    },
+    {
+      question: 'Would a mustache suit me?',
+      asks: 'mustache, mustache suit/good/style/face/faceshape, pull off mustache, just/only mustache, chevron/handlebar/beardstache',
+      answer: (_, family) =>
+        say(
+          'The safe way to find out is to grow everything for a month, then take the rest down to stubble. That is a beardstache, and easier to wear than a mustache alone. A natural chevron is the classic shape.',
+          forFace(family, {
+            rectangle: 'it breaks up the length well.',
+            triangle: 'it draws the eye up from the jaw.',
+          }),
+        ),
+      link: 'beard',
+    },
+    {
+      question: 'Would a full beard suit me?',
+      asks: 'full/long/big/short/boxed beard suit, boxed beard, ducktail/viking/garibaldi/lumberjack, beard short or long, howlong beard, best beard length',
+      answer: (_, family) =>
+        say(
+          'A full beard needs good cheek growth. Start with a short boxed one, 10 to 15 mm with clean lines, and go longer from there.',
+          forFace(family, BEARD_ADVICE),
+        ),
+      link: 'beard',
+    },
+    {
+      question: 'Which beard goes with a shaved head?',
+      asks: 'beard bald/buzz, beard shaved/bald head, beard match/goes/pair haircut/hair/glasses',
+      answer:
+        'Heavy stubble or a short full beard, faded to nothing at the middle of the ear so there is no hard step. The same goes for any cut: match crisp hair with crisp beard lines, and loose hair with softer ones.',
+    },
+    {
+      question: 'Which beard looks professional?',
+      asks: 'beard/stubble/mustache professional/office/interview/corporate/job/wedding/unprofessional, beard older/younger/mature, beard baby face',
+      answer:
+        'A short boxed beard of about 10 mm, with a shaved neck, tidy cheeks and the mustache clear of the lip. It also reads a few years older than a clean shave. Stubble works too, if its edges are clean.',
+    },
+    {
+      question: 'Do chin straps and mutton chops work?',
+      asks: 'chinstrap, chin strap, mutton chops, soul patch, beard without/no mustache',
+      answer:
+        'They are bold, and need edging every other day. Mutton chops widen the face, a chin strap traces whatever jaw is there, and a soul patch looks best with a mustache. Try one as a stop on the way when you shave off a beard.',
+    },
+  ],
+};

@@ -1,0 +1,97 @@
+import type { TopicGroup } from '@/types/coach';
+import { pick, say } from '../sentences';
+import { HAIR } from '../subjects';
+
+export const HAIR_CARE: TopicGroup = {
+  intent: 'hair_care',
+  subjects: `${HAIR} shampoo conditioner scalp dandruff head`,
+  topics: [
+    {
+      question: 'How often should I wash my hair?',
+      asks: 'often/daily wash/shampoo hair, often/daily shampoo, times week wash/shampoo, wash hair too much, often wash curly/coily hair',
+      answer: ({ hairProfile }) =>
+        say(
+          pick(hairProfile?.texture, {
+            straight: 'Your straight hair shows oil soonest, so every 1 to 2 days.',
+            wavy: 'Every 2 to 3 days suits your wavy hair.',
+            curly: 'Once or twice a week suits your curly hair.',
+            coily: 'About once a week suits your coily hair.',
+          }) ??
+            'Every 2 to 3 days suits most hair. Daily is fine for fine or oily hair, and weekly is often enough for curls and coils.',
+          'Wash sooner if your scalp feels greasy or you used heavy product.',
+        ),
+    },
+    {
+      question: 'Do I need conditioner?',
+      asks: 'conditioner, need/use/often conditioner, condition hair, howlong leave conditioner, conditioner short hair',
+      answer:
+        'Yes, once your hair is longer than about an inch. Use it after every shampoo, on the lengths more than the scalp. Leave it for a minute or two, then rinse. Fine hair needs only a little.',
+    },
+    {
+      question: 'Which shampoo should I use?',
+      asks: 'shampoo, best/good/choose shampoo, sulfate/sulphate/silicones/parabens, 2/3 in 1, two/three in one, soap/bodywash hair',
+      answer:
+        'Choose for your scalp: a light daily shampoo if it is oily, and a moisturizing or sulfate-free one if it is dry or your hair is curly or dyed. A 2-in-1 is fine on very short hair. Bar soap and body wash leave it rough.',
+    },
+    {
+      question: 'What is the right way to wash my hair?',
+      asks: 'how/properly wash hair, shampoo conditioner first/order/before/after, hot/cold water/shower hair, hair care routine, take care hair, healthy hair/scalp, scalp massage/scrub/care, towel dry hair',
+      answer:
+        'Soak it with warm water, massage a coin-sized amount of shampoo into the scalp with your fingertips, and rinse well. Conditioner comes second, on the lengths. Blot it dry, since wet hair breaks when rubbed.',
+    },
+    {
+      question: 'What helps greasy hair?',
+      asks: 'oily hair/scalp/roots, hair oily fast/quickly/day, dry shampoo',
+      answer:
+        'Wash it as often as it needs, daily if you like, with a light shampoo. Keep conditioner off the roots, switch to clay or powder, and touch it less. Dry shampoo at the roots buys a day but doesn’t replace a wash.',
+    },
+    {
+      question: 'What helps dry, rough hair?',
+      asks: 'dry/rough/brittle/damaged/straw/dull hair, hair soft/softer/moisturize, split ends, hair mask/oil, argan/coconut oil hair, breakage, deep conditioner, heat damage',
+      answer:
+        'Shampoo less often, condition every time, and turn down the heat of the shower and dryer. Add a weekly mask, or a leave-in or two drops of oil on damp ends. Split ends can’t be mended, only trimmed.',
+    },
+    {
+      question: 'What can I do about flakes in my hair?',
+      asks: 'dandruff, flakes/flaky hair/scalp/shoulders, dry/itchy scalp, dandruff shampoo',
+      answer:
+        'Light flakes are often dried product or too few washes. Wash regularly, rinse well, and try an everyday dandruff shampoo as its label says. If your scalp is red or sore, or it lasts a month, ask a pharmacist or doctor.',
+    },
+    {
+      question: 'How do I wash out product buildup?',
+      asks: 'buildup/residue, build up, wash/rinse/remove/get product/pomade/wax/clay/gel out, clarifying shampoo, hard water, sleep/bed/overnight product hair',
+      answer:
+        'Rub conditioner into dry hair to loosen wax or clay, rinse, then shampoo. Try to get heavy product out before bed. A clarifying shampoo every week or two clears what is left, and a chelating one helps with hard water.',
+    },
+    {
+      question: 'Should I wash my hair after the gym or pool?',
+      asks: 'wash/shampoo/rinse hair gym/workout/sweat/exercise/running, chlorine, hair swimming/pool/swim/ocean, hair smells',
+      answer:
+        'After a workout, a good rinse is enough on most days. Before swimming, soak your hair in fresh water so it takes up less chlorine or salt, then shampoo and condition afterward.',
+    },
+    {
+      question: 'How do I care for curls and coils?',
+      asks: 'care/moisturize/wash/hydrate curly/coily/afro/locs/braids, cowash, co wash, no poo, water only hair, stop using shampoo, leave in conditioner, detangle/tangles/knots, satin/silk/bonnet/pillowcase, sleep wet hair',
+      answer:
+        'Keep them moist. Shampoo about weekly, since water or conditioner alone won’t clean the scalp for long. Detangle with conditioner in and a wide comb, add a leave-in while wet, and let it dry before sleeping on satin.',
+    },
+    {
+      question: 'How fast does hair grow?',
+      asks: 'fast/faster/quickly/quicker hair grow, rate/speed hair growth, rate growth, howlong hair grow, hair grow month/year, cutting hair grow faster/thicker',
+      answer:
+        'About half an inch (1.25 cm) a month, or 6 inches a year. Trims and shampoos don’t speed that up. You can keep more of the length by conditioning and going easy on heat.',
+    },
+    {
+      question: 'Should I dye my hair?',
+      asks: 'dye/bleach hair, dye/cover/hide/pluck gray, highlights, go blond/blonde/platinum, box dye, dyed/bleached care, purple shampoo',
+      answer:
+        'For gray, a demi-permanent blend a shade lighter than your own looks most natural and fades without a line. Do the box’s patch test 48 hours before. Leave bleach to a salon, and use purple shampoo weekly if gray or blond turns yellow.',
+    },
+    {
+      question: 'How do I look after a shaved head?',
+      asks: 'care/wash/moisturize/shampoo/sunscreen bald/shaved head, shiny bald head, shampoo bald/buzz',
+      answer:
+        'Treat it like your face: a gentle wash, a light moisturizer, and SPF 30 or a hat whenever you are outside. A matte sunscreen keeps the shine down.',
+    },
+  ],
+};

@@ -1,0 +1,39 @@
+import type { TopicGroup } from '@/types/coach';
+import { BARBER_TERMS, BARBER_VISITS } from './barber';
+import { BEARD_GROWING, BEARD_TRIMMING } from './beardCare';
+import { BEARD_STYLES } from './beardStyles';
+import { COLORS } from './colors';
+import { HAIR_CARE } from './hairCare';
+import { CHOOSING_A_CUT, CUTS_BY_HAIR } from './haircuts';
+import { ORDERING_A_CUT, WHO_A_CUT_SUITS } from './namedCuts';
+import { FINISHING_TOUCHES, SMALL_TALK, THE_APP } from './other';
+import { ROUTINE } from './routine';
+import { SCAN_RESULT } from './scan';
+import { SHAVING_KIT, SHAVING_TECHNIQUE } from './shaving';
+import { SKIN_APPEARANCE, SKIN_BASICS } from './skin';
+import { HAIR_PRODUCTS, HAIR_TECHNIQUE } from './styling';
+
+export const TOPIC_GROUPS: readonly TopicGroup[] = [
+  CHOOSING_A_CUT,
+  CUTS_BY_HAIR,
+  WHO_A_CUT_SUITS,
+  BARBER_TERMS,
+  BARBER_VISITS,
+  ORDERING_A_CUT,
+  HAIR_PRODUCTS,
+  HAIR_TECHNIQUE,
+  HAIR_CARE,
+  BEARD_STYLES,
+  BEARD_TRIMMING,
+  BEARD_GROWING,
+  SHAVING_TECHNIQUE,
+  SHAVING_KIT,
+  SKIN_BASICS,
+  SKIN_APPEARANCE,
+  COLORS,
+  ROUTINE,
+  SCAN_RESULT,
+  THE_APP,
+  FINISHING_TOUCHES,
+  SMALL_TALK,
+];

@@ -1,0 +1,196 @@
+import type { TopicGroup } from '@/types/coach';
+import type { FamilyId } from '@/types/family';
+import { forFace, say } from '../sentences';
+import { CUTS, HAIR } from '../subjects';
+
+interface NamedCut {
+  name: string;
+  /** The words that name it, as one slot of a phrase. */
+  words: string;
+  suits: string;
+  tips: Partial<Record<FamilyId, string>>;
+  order: string;
+}
+
+const NAMED_CUTS: readonly NamedCut[] = [
+  {
+    name: 'a fade',
+    words: 'fade/taper',
+    suits:
+      'Some fade suits nearly everyone, and the choice is its height. Low keeps width and looks classic, high adds height and looks sharper, and mid is the safe first try.',
+    tips: {
+      oval: 'any height works.',
+      round: 'go mid to high.',
+      square: 'mid or high shows the jaw.',
+      rectangle: 'keep it low.',
+      diamond: 'keep it low and off the skin.',
+      heart: 'keep it low.',
+      triangle: 'stay with a low taper.',
+    },
+    order:
+      'Give the height, the shortest length and the top: “A mid fade, from a number 1 (3 mm) at the bottom, with 2 inches (5 cm) left on top.” Say “from skin” to have it start bare, and bring a photo. It stays sharp for 2 to 3 weeks.',
+  },
+  {
+    name: 'a buzz cut',
+    words: 'buzz',
+    suits:
+      'A buzz cut shows your head and jaw as they are, and is kind to thinning hair. Start at a number 4 (13 mm), since you can always go shorter.',
+    tips: {
+      oval: 'it is a safe choice.',
+      square: 'it is a classic.',
+      round: 'keep the top two guards longer than the sides.',
+      rectangle: 'keep one length all over.',
+      diamond: 'keep the sides off the skin.',
+      heart: 'add stubble to balance it.',
+      triangle: 'leave length at the temples.',
+    },
+    order:
+      'Name the guards: “A number 3 (10 mm) on top, a 2 (6 mm) on the sides, tapered at the neck and ears.” For the simplest one, say “a number 2 all over.” Repeat every 2 to 3 weeks.',
+  },
+  {
+    name: 'a crew cut',
+    words: 'crew/ivy/military',
+    suits:
+      'A crew cut is short, a little longer at the front, and suits most hair, a receding hairline included. With enough length to part, it is an Ivy League.',
+    tips: {
+      square: 'it is a classic.',
+      round: 'lift the front and keep the sides tight.',
+      rectangle: 'keep the front low and the sides fuller.',
+    },
+    order:
+      'Say: “A crew cut, about 1½ inches (4 cm) at the front, shorter toward the crown, with a number 2 (6 mm) on the sides and a tapered neck.” It lasts 3 to 4 weeks.',
+  },
+  {
+    name: 'a textured crop',
+    words: 'crop/caesar/edgar',
+    suits:
+      'A textured or French crop is short, choppy and worn forward. It suits straight and wavy hair, softens a receding hairline and takes a minute to style.',
+    tips: {
+      rectangle: 'its fringe is a real help.',
+      round: 'ask for lift on top and a higher fade.',
+      square: 'keep the fringe broken, not blunt.',
+    },
+    order:
+      'Say: “A textured crop, about 1½ inches (4 cm) on top, point-cut and worn forward, with a broken fringe and a mid fade from a number 1.” For a Caesar, ask for it shorter and even, with a straight fringe.',
+  },
+  {
+    name: 'a fringe',
+    words: 'fringe',
+    suits:
+      'A fringe shortens the face and covers the forehead. It needs fair density at the front, and a trim about every 4 weeks.',
+    tips: {
+      rectangle: 'it is one of the best choices.',
+      diamond: 'a textured one adds useful width.',
+      heart: 'wear it soft and to the side.',
+      oval: 'keep it light.',
+      round: 'sweep it at an angle.',
+      square: 'keep it broken, not blunt.',
+    },
+    order:
+      'Say: “A textured fringe, about 3 inches (8 cm) on top, ending just above my brows when dry, point-cut, with a low taper.”',
+  },
+  {
+    name: 'a quiff',
+    words: 'quiff',
+    suits:
+      'A quiff lifts the front up and loosely back, so it adds height. It needs 3 to 4 inches (8 to 10 cm) at the front and a few minutes with a dryer.',
+    tips: {
+      oval: 'it works well.',
+      round: 'it is one of the best choices.',
+      rectangle: 'keep it low, with fuller sides.',
+      heart: 'keep it small.',
+    },
+    order:
+      'Say: “A textured quiff, about 4 inches (10 cm) at the front, shorter toward the crown, with a number 2 or 3 on the sides, blended in.”',
+  },
+  {
+    name: 'a pompadour',
+    words: 'pompadour',
+    suits:
+      'A pompadour is taller and smoother than a quiff. It wants medium or thick hair, a full hairline and about ten minutes each morning.',
+    tips: {
+      round: 'its height works in your favor.',
+      rectangle: 'it adds length, so a side part is safer.',
+      heart: 'a side sweep is easier to balance.',
+    },
+    order:
+      'Say: “A pompadour, about 5 inches (13 cm) at the front, graduating to 2 or 3 at the crown, with tapered sides and a clean neck.” It is taller and smoother than a quiff.',
+  },
+  {
+    name: 'a side part',
+    words: 'sidepart',
+    suits:
+      'A side part suits most faces and any occasion. It works best in straight or wavy hair with about 3 inches (8 cm) on top.',
+    tips: {
+      round: 'add some lift at the front.',
+      square: 'it is a classic.',
+      rectangle: 'keep it flat, with fuller sides.',
+    },
+    order:
+      'Say: “A classic side part on my natural parting, about 3 inches (8 cm) on top, a number 3 on the sides and a low taper.” A hard part is shaved in, and needs redoing every 2 weeks.',
+  },
+  {
+    name: 'curtains',
+    words: 'curtains/flow',
+    suits:
+      'Curtains, a middle part or a longer flow need 4 to 6 inches (10 to 15 cm) of straight or wavy hair and a full hairline.',
+    tips: {
+      diamond: 'they soften the cheekbones.',
+      heart: 'they narrow the forehead nicely.',
+      rectangle: 'they add useful width.',
+      round: 'part them off center.',
+    },
+    order:
+      'Say: “A middle part, all scissors, with the front reaching my cheekbones, long layers and a soft taper at the neck.” For a flow, keep the back and sides long enough to tuck.',
+  },
+  {
+    name: 'a slick back or undercut',
+    words: 'slick/undercut',
+    suits:
+      'A slick back or undercut shows the whole hairline and needs about 5 inches (13 cm) on top. An undercut has no blend, so it is bolder and slower to grow out.',
+    tips: {
+      round: 'keep some height in it.',
+      rectangle: 'choose tapered sides over an undercut.',
+      diamond: 'choose tapered sides over an undercut.',
+      triangle: 'keep the sides full.',
+    },
+    order:
+      'Say: “About 5 inches (13 cm) on top to comb straight back, with tapered sides.” For an undercut, say “a number 2 all around the sides, disconnected from the top.”',
+  },
+  {
+    name: 'a mullet or mohawk',
+    words: 'mullet/mohawk/wolf',
+    suits:
+      'A modern mullet, wolf cut or faux hawk looks best with some wave or curl. Start with a soft version, which is easy to cut back to something plainer.',
+    tips: {
+      round: 'the short sides help.',
+      rectangle: 'add a fringe and keep the top low.',
+      triangle: 'leave weight at the temples.',
+    },
+    order:
+      'Say: “A modern mullet, with 2 to 3 textured inches on top, a burst fade around the ears and the back left to the collar.” For a mohawk, say how wide a strip to keep. Bring a photo, as versions vary.',
+  },
+];
+
+const subjects = `${HAIR} ${CUTS} cut`;
+
+export const WHO_A_CUT_SUITS: TopicGroup = {
+  intent: 'haircut',
+  subjects,
+  topics: NAMED_CUTS.map(({ name, words, suits, tips }) => ({
+    question: `Would ${name} suit me?`,
+    asks: `${words}, ${words} suit/good/work/get/try/best/okay, ${words} face/faceshape, pull off ${words}, ${words} look good`,
+    answer: (_, family) => say(suits, forFace(family, tips)),
+    link: 'haircut',
+  })),
+};
+
+export const ORDERING_A_CUT: TopicGroup = {
+  intent: 'barber_talk',
+  subjects: `${subjects} barber`,
+  topics: NAMED_CUTS.map(({ name, words, order }) => ({
+    question: `How do I ask for ${name}?`,
+    asks: `ask/say/tell/describe/explain/order/define ${words}, ask/say/tell/describe/explain barber ${words}`,
+    answer: order,
+  })),
+};

@@ -1,0 +1,138 @@
+import type { CoachFacts, TopicGroup } from '@/types/coach';
+import type { FamilyId } from '@/types/family';
+import { pick, say } from '../sentences';
+
+const OUTLINES: Record<FamilyId, string> = {
+  oval: 'Oval means a little longer than wide, with a gently narrowing jaw.',
+  round: 'Round means close in length and width, with a soft jaw and chin.',
+  square: 'Square means close in length and width, with a broad, angular jaw.',
+  rectangle: 'Rectangle means clearly longer than wide, with straight sides.',
+  diamond: 'Diamond means widest at the cheekbones, with a narrower forehead and chin.',
+  heart: 'Heart means wider at the forehead, narrowing to the chin.',
+  triangle: 'Triangle means a jaw that is broad beside the forehead.',
+};
+
+const SHAPE = 'oval/round/square/rectangle/diamond/heart/triangle';
+
+function hisFamily({ familyId, nearFamilyId }: CoachFacts): string {
+  if (!familyId)
+    return 'You don’t have a styling family yet. A scan in good light will give you one.';
+  return `Your styling family is ${familyId}${nearFamilyId ? `, close to ${nearFamilyId}` : ''}.`;
+}
+
+export const SCAN_RESULT: TopicGroup = {
+  intent: 'scan_result',
+  subjects:
+    'scan rescan faceshape family confidence abstain result measurement oval rectangle diamond triangle evidence',
+  topics: [
+    {
+      question: 'What is my face shape?',
+      asks: `faceshape, scan/result say/mean/explain/show, my result/family, define/mean ${SHAPE}, ${SHAPE} face/faceshape mean, shape face, got ${SHAPE}`,
+      answer: (facts, family) =>
+        say(
+          hisFamily(facts),
+          pick(family, OUTLINES),
+          'A family is an estimate for choosing looks.',
+        ),
+      link: 'result',
+    },
+    {
+      question: 'What is a styling family?',
+      asks: `styling family, define/mean family, many/all/different/list faceshapes/families, difference ${SHAPE}, faceshape matter`,
+      answer:
+        'It is a group of faces whose proportions suit similar cuts: an estimate, not an anatomical finding. Oval is balanced and rectangle is longer. Round and square are shorter, with a soft or an angular jaw. Heart, diamond and triangle carry their width at the forehead, cheekbones and jaw.',
+      link: 'result',
+    },
+    {
+      question: 'How does the scan choose my family?',
+      asks: `how scan work, scan/app measure/decide/calculate/determine, why ${SHAPE}, why faceshape/family, measurements/ratios/proportions, how faceshape determined/calculated/worked, jaw/length cheek/width ratio, chin angle, three/3/side photos/views/angles`,
+      answer:
+        'It measures your face’s length, the width of your forehead, cheeks and jaw, and the angle of your chin, then applies fixed rules to their ratios. The side views check that the landmarks agree. “Why this family” on your result shows the lines.',
+      link: 'result',
+    },
+    {
+      question: 'What does the confidence badge mean?',
+      asks: 'confidence mean/score/badge/level/rating, high/medium/low confidence, why medium, scan/result medium/high, scan/result confidence/confident, badge',
+      answer: ({ confidenceBand }) =>
+        say(
+          'Confidence describes the photos and not your face: their light, sharpness and pose, and how well the three views agree.',
+          pick(confidenceBand, {
+            high: 'Yours is High, the most reliable band.',
+            medium:
+              'Yours is Medium: enough for haircuts and beards, while skin and colors need High.',
+          }) ??
+            'Medium is enough for haircuts and beards, skin and colors need High, and Low gives no family.',
+        ),
+      link: 'result',
+    },
+    {
+      question: 'Why would a scan abstain?',
+      asks: 'abstain, why scan abstain/fail, scan failed/inconclusive/rejected/unsure, no/not result/faceshape/family give/get, not measured/measure, scan not work/tell',
+      answer: ({ abstained }) =>
+        say(
+          'A scan abstains when its photos are not reliable enough, instead of guessing. It says nothing about your face, and doesn’t use up a free scan.',
+          pick(abstained?.weakness, {
+            dim: 'Your last one was too dim, so face a window or a lamp.',
+            glare: 'Your last one was too bright, so step out of direct light.',
+            blur: 'Your last one was blurred, so wipe the lens and hold still.',
+            distance: 'In your last one the distance was off, so fill the oval with your face.',
+            pose: 'In your last one the angle was off, so keep your chin level and turn slowly.',
+            mismatch:
+              'In your last one the views disagreed, so keep the phone and your expression still.',
+          }) ?? 'Dim light and movement are the usual causes.',
+        ),
+      link: 'scan',
+    },
+    {
+      question: 'How do I get a better scan?',
+      asks: 'better/good/best/improve/tips scan, improve/higher/raise/increase confidence, get high confidence, light/lighting scan, hold phone scan, how take scan',
+      answer:
+        'Face a window in daylight, with no bright light behind you. Wipe the lens, take off glasses and hats, and push your hair back. Hold the phone at eye level, relax your mouth and turn your head slowly.',
+      link: 'scan',
+    },
+    {
+      question: 'How accurate is the scan?',
+      asks: `scan/result/faceshape accurate/reliable/wrong/trust/sure/correct/disagree, says/said ${SHAPE} think/thought`,
+      answer:
+        'It is an estimate from your measured proportions, and it abstains when the photos are poor. Faces don’t fall into neat boxes, so people often disagree about them. If yours seems off, scan again in daylight with your hair back, and trust the mirror.',
+      link: 'result',
+    },
+    {
+      question: 'Can I be between two families?',
+      asks: `between two faceshapes/families/shapes, between/close ${SHAPE}, different/changed result/faceshape/family scan, result changed/different, last/first time ${SHAPE} now, oval round/square, mix/both faceshapes`,
+      answer: (facts) =>
+        say(
+          'Yes. Proportions run on a scale, so near a border a small change in angle or light can tip the result. Styles from both families are worth a look.',
+          facts.familyId && hisFamily(facts),
+        ),
+      link: 'result',
+    },
+    {
+      question: 'Do a beard or glasses affect the scan?',
+      asks: 'beard/glasses/hair/hat/smile affect/change/mess/throw scan/result, scan beard/glasses/hat/smile, shave before scan, take off glasses scan',
+      answer:
+        'They can. A full beard hides the jaw and can make it read longer or wider, a fringe hides the forehead, and glasses can shift the points around the eyes. Take glasses off, push your hair back and scan just after a trim.',
+      link: 'scan',
+    },
+    {
+      question: 'Why does a tab say “Not enough evidence”?',
+      asks: 'enough evidence, skin/color/palette tab/section missing/locked/empty/unavailable, why no/not palette, scan no/not color/skin, not see skin/color tab/guidance/results',
+      answer:
+        'Each kind of guidance needs enough from the photos. Haircut and Beard need Medium or High confidence. Skin needs High and moderate light, and Colors needs High and neutral light. A new scan by a window, with lamps off, is the best way to get both.',
+      link: 'scan',
+    },
+    {
+      question: 'When should I scan again?',
+      asks: 'rescan, scan again, redo/retake/repeat/another/new/often scan, faceshape change weight/age/time, lost/gained weight scan/rescan',
+      answer:
+        'Adult proportions change slowly, so one good scan lasts. Scan again after a real change in weight, after shaving off a beard, or to raise a Medium result to High. Earlier scans stay in History.',
+      link: 'scan',
+    },
+    {
+      question: 'Do my scan photos leave my phone?',
+      asks: 'scan/photos/selfies uploaded/stored/sent/saved/private/server/kept, who see photos/scan, face data',
+      answer:
+        'No. Photos, measurements and results are processed and kept on this device, and Cloud Coach never receives them. Photos leave only if you choose to share or export them.',
+    },
+  ],
+};

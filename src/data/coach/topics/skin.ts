@@ -1,0 +1,142 @@
+import type { TopicGroup } from '@/types/coach';
+
+const subjects =
+  'skin cleanser moisturizer sunscreen exfoliate pores blackheads pimple serum toner retinol wrinkles eyes lips eyebrows unibrow nose face forehead tzone niacinamide concealer';
+
+export const SKIN_BASICS: TopicGroup = {
+  intent: 'skin_care',
+  subjects,
+  topics: [
+    {
+      question: 'What is a simple skin care routine?',
+      asks: 'skin, skin care, skin/face routine, basic/beginner/start/simple skin care, better/clear/healthy/improve skin, skin/face products, look after skin/face, morning/night skin care routine',
+      answer:
+        'In the morning, rinse or wash, then moisturizer and SPF 30. At night, a gentle cleanser and moisturizer. Keep that up for a month before adding anything, then add one product at a time.',
+      link: 'routine',
+    },
+    {
+      question: 'How should I wash my face?',
+      asks: 'cleanser, wash/clean face, often wash face, soap/bodywash/shampoo face, face hot/cold water, wash face gym/shower',
+      answer:
+        'Use a gentle face cleanser and lukewarm water for about 30 seconds, then pat dry. Do it every night and after sweating, and in the morning too if you wake up oily. Bar soap and body wash tend to leave the face tight.',
+    },
+    {
+      question: 'Do I need moisturizer?',
+      asks: 'moisturizer, need/best/when/often/howmuch moisturizer, face cream/lotion, night cream, moisturizer oily skin',
+      answer:
+        'Yes, even with oily skin. Put a fingertip of it on slightly damp skin after washing or shaving. Choose a gel if you get shiny and a cream if you feel tight. Fragrance-free is the safe pick.',
+    },
+    {
+      question: 'Do I need sunscreen every day?',
+      asks: 'sunscreen, sunscreen daily/winter/cloudy/indoors/howmuch/wear, sun protection, white cast, sunscreen dark/black/oily skin, tan/tanning/sunburn',
+      answer:
+        'On any day you are outside, whatever your skin tone, and under cloud too. Use broad-spectrum SPF 30 or more: two finger-lengths for the face, ears and neck, and again every 2 hours in the sun. Gels and fluids leave the least shine or white cast.',
+    },
+    {
+      question: 'What order do skin products go in?',
+      asks: 'order skin/face products, order skin care, moisturizer/serum before/after/first sunscreen, serum before/after moisturizer, layer/order apply products, order cleanser/moisturizer',
+      answer:
+        'Thinnest to thickest: cleanser, then your shave, any serum, moisturizer, and sunscreen last. At night, skip the sunscreen.',
+    },
+    {
+      question: 'How do I tell my skin type?',
+      asks: 'skin type, combination skin, skin oily or dry',
+      answer:
+        'Wash your face, put nothing on it and wait an hour. Shine all over means oily, tightness means dry, and shine on just the forehead and nose means combination. It can shift with the seasons.',
+      link: 'skin',
+    },
+    {
+      question: 'How often should I exfoliate?',
+      asks: 'exfoliate, face scrub, dead skin, aha/bha/glycolic, rough/bumpy/smoother skin, skin texture',
+      answer:
+        'Once or twice a week is plenty. A soft washcloth or a mild exfoliating liquid is gentler than a gritty scrub. Don’t do it right after shaving, and cut back if your skin stings or feels tight.',
+    },
+    {
+      question: 'Do I need toner, serum or masks?',
+      asks: 'toner, serum, face/clay/sheet/charcoal mask, niacinamide, hyaluronic/salicylic acid, vitamin c, retinol, witch hazel',
+      answer:
+        'They are all optional. Niacinamide or a clay mask helps with shine, salicylic acid with clogged pores, hyaluronic acid with tightness, vitamin C with dullness and cosmetic retinol with fine lines. Add one at a time, as its label says.',
+    },
+    {
+      question: 'How do I look after sensitive skin?',
+      asks: 'sensitive skin, products/moisturizer sting/irritate, fragrance free, face/skin red/redness/blotchy, patch test',
+      answer:
+        'Use fewer things: a fragrance-free cleanser, a plain moisturizer and a mineral sunscreen, with lukewarm water. Try anything new on a small patch for a few days. Redness that stays is one for a doctor.',
+    },
+  ],
+};
+
+export const SKIN_APPEARANCE: TopicGroup = {
+  intent: 'skin_care',
+  subjects,
+  topics: [
+    {
+      question: 'How do I cut down shine on my face?',
+      asks: 'oily/shiny/shine face/skin/forehead/nose, tzone, blotting, oil control, mattify',
+      answer:
+        'Wash twice a day and no more, then use a light gel moisturizer and a matte sunscreen. At midday, press a blotting paper or tissue on your forehead and nose. Harsh scrubbing only irritates it.',
+      link: 'skin',
+    },
+    {
+      question: 'What helps dry, tight skin?',
+      asks: 'dry/tight/flaky/ashy/dehydrated/peeling skin/face, skin/face winter/cold, skin/face tight after washing, dry hands/elbows/nose',
+      answer:
+        'Take shorter, cooler showers, switch to a cleanser that doesn’t foam, and put a thicker cream on while your skin is still damp. Look for glycerin or ceramides. If it cracks or stays itchy, ask a pharmacist.',
+    },
+    {
+      question: 'What helps with blackheads and pores?',
+      asks: 'blackheads, pores, big/clogged/shrink pores, nose/pore strips, black dots nose',
+      answer:
+        'Pores don’t open or close, but they look smaller when clear. Wash every night, use a salicylic acid cleanser a few times a week, and choose products marked non-comedogenic. Strips last only days, and squeezing leaves marks.',
+    },
+    {
+      question: 'What do I do about the odd pimple?',
+      asks: 'pimple, pop/squeeze/prevent/rid pimple/spot, breaking out, spots face/forehead/chin, spot before date, acne prone',
+      answer:
+        'Don’t squeeze it. Wash gently, cover it with a plain hydrocolloid patch overnight and shave around it. Clean pillowcases, and keeping hair product off your skin, help too. Frequent or painful ones are for a pharmacist or doctor.',
+    },
+    {
+      question: 'How do I look less tired around the eyes?',
+      asks: 'dark circles, eye bags/cream, under eyes, puffy eyes/face, look tired, eyebags/undereye',
+      answer:
+        'A cold, damp cloth for a few minutes takes down morning puffiness, and moisturizer softens the shadows. Steady sleep and daily sunscreen help most. Dark circles are often inherited, so expect little from eye creams.',
+    },
+    {
+      question: 'How do I brighten dull, uneven skin?',
+      asks: 'dull/uneven/tired/patchy skin/complexion, glow/glowing/brighter/fresher skin/face, even/uneven undertone, dark marks/spots, unevenness, water/diet/sleep skin',
+      answer:
+        'Daily sunscreen does the most for an even look. Add moisturizer morning and night, gentle exfoliation once a week and regular sleep, and give it 6 to 8 weeks. Show a doctor any mark that is new or changing.',
+      link: 'skin',
+    },
+    {
+      question: 'How do I keep lines from showing?',
+      asks: 'wrinkles, fine/forehead lines, anti aging/ageing, antiaging, crows feet, skin younger/aging/young',
+      answer:
+        'Sunscreen every day does more than any anti-aging cream, and not smoking comes next. Moisturizer softens the look of fine lines right away, and sunglasses save you from squinting.',
+    },
+    {
+      question: 'Can men use concealer?',
+      asks: 'concealer, makeup, tinted moisturizer, bb cream, cover/hide pimple/spot/scar/acne',
+      answer:
+        'Of course. Match it to your jaw in daylight, moisturize, then tap a tiny amount on with a fingertip until the edge disappears. A tinted moisturizer evens out a larger area. Keep both out of stubble.',
+    },
+    {
+      question: 'What helps chapped lips?',
+      asks: 'chapped/dry/cracked/peeling lips, lip balm, chapstick',
+      answer:
+        'Use a plain, unflavored balm or petroleum jelly through the day and before bed, and one with SPF outdoors. Try not to lick or pick at them. Menthol and cinnamon balms can make it worse.',
+    },
+    {
+      question: 'How do I tidy my eyebrows?',
+      asks: 'eyebrows, unibrow, trim/pluck/shape/wax/groom/bushy eyebrows',
+      answer:
+        'Brush them upward and snip only the hairs that stand well above the line. Tweeze between them after a shower, clearing about a finger’s width. Leave the shape itself alone, and don’t use a razor.',
+    },
+    {
+      question: 'How do I deal with nose and ear hair?',
+      asks: 'nosehair, trim/pluck/wax/remove nosehair, hair nostrils',
+      answer:
+        'Use a rotary nose trimmer or round-tipped scissors every week or two, and take only what shows. Don’t pluck inside the nose, and put nothing into the ear canal. Your barber will do your ears if you ask.',
+    },
+  ],
+};

@@ -1,0 +1,165 @@
+import type { TopicGroup } from '@/types/coach';
+import { pick, say } from '../sentences';
+import { HAIR } from '../subjects';
+
+const subjects = `${HAIR} pomade clay wax gel paste mousse hairspray spray powder blowdry diffuser durag crop sidepart product frizz volume`;
+
+export const HAIR_PRODUCTS: TopicGroup = {
+  intent: 'hair_styling',
+  subjects,
+  topics: [
+    {
+      question: 'Which hair product should I use?',
+      asks: 'product, hair/styling product, product use/best/recommend/buy, put in hair, product thick/straight/short/fine hair, product haircut/buzz/crew',
+      answer: ({ hairProfile }) =>
+        say(
+          pick(hairProfile?.texture, {
+            straight: 'For your straight hair, start with a matte clay or paste.',
+            wavy: 'For your wavy hair, start with sea salt spray or a light cream.',
+            curly: 'For your curly hair, start with a curl cream on wet hair.',
+            coily: 'For your coily hair, start with a leave-in conditioner and a rich cream.',
+          }) ??
+            'A matte paste is the best first buy for short, straight or wavy hair, and a cream for curls or longer hair.',
+          pick(hairProfile?.density, {
+            thin: 'As it is thin, use very little and avoid shine.',
+            thick: 'As it is thick, choose a strong hold.',
+          }),
+          'Keep pomade for combed, shiny styles.',
+        ),
+      link: 'hairProfile',
+    },
+    {
+      question: 'How do clay, wax, paste and pomade differ?',
+      asks: 'clay/wax/paste/pomade/gel/putty/fiber, clay/wax/paste pomade/gel, clay wax/paste, difference/versus/define clay/wax/paste/pomade/gel, styling/hair cream',
+      answer:
+        'Clay is a firm hold with no shine. Paste is a medium hold that you can restyle. Wax adds definition and a little shine. Pomade is slick, for combed styles. Gel sets hard and wet-looking, and cream is the lightest, for longer hair.',
+    },
+    {
+      question: 'How do I apply hair product?',
+      asks: 'apply/howmuch product/clay/wax/paste/pomade/gel, product/clay/wax/pomade/gel wet/damp dry hair, style wet dry',
+      answer:
+        'Rub a pea-sized amount between your palms until it disappears. Work it in from back to front and down to the roots, then shape. Clay, wax and paste go into dry hair, and pomade, gel and cream into damp.',
+    },
+    {
+      question: 'How do I get hold without shine?',
+      asks: 'matte, hold without/no shine, product/gel/wax/pomade oily/shiny/crunchy/stiff/sticky/flakes, natural finish',
+      answer:
+        'Use matte clay or texture powder on fully dry hair. If it looks greasy, stiff or flaky, there is too much in it: halve the amount, and don’t comb it once it has set.',
+    },
+    {
+      question: 'How do I make my style last all day?',
+      asks: 'hair/style hold/last/stay all day, hair/quiff/style falls/drops/collapses/flops, stay place/up, hairspray, hair wind/windy/sweat, strong hold',
+      answer:
+        'Hold comes from drying it into shape. Blow-dry it where you want it, set it with ten seconds of cool air, then add a little product. Finish with hairspray from a foot away. More wax only weighs it down.',
+    },
+    {
+      question: 'How do I use sea salt spray?',
+      asks: 'salt spray, beach/beachy/surfer hair, prestyler, pre styler, mousse, tonic',
+      answer:
+        'Spray 4 to 6 times into damp hair, scrunch, then air-dry or blow-dry for grit and wave. Mousse goes in the same way and gives softer volume. Salt is drying, so use conditioner when you wash.',
+    },
+    {
+      question: 'How do I use texture powder?',
+      asks: 'powder, texture/styling/volume/hair powder/dust',
+      answer:
+        'Tap a little onto the roots of dry hair and rub it in with your fingertips. It gives matte lift with no weight, so it is good for fine hair. Shampoo it out at night.',
+    },
+    {
+      question: 'Is water-based or oil-based pomade better?',
+      asks: 'water/oil based, water/oil based pomade',
+      answer:
+        'Water-based rinses out and sets firmer, so start there. Oil-based stays combable all day and shines more, but takes several washes to remove and can clog skin along the hairline.',
+    },
+    {
+      question: 'Can I style my hair without product?',
+      asks: 'style/hair without/no product, hate product hair',
+      answer:
+        'Yes. Brush it into place while damp, blow-dry it in that direction and finish on cool. Tell your barber that you use nothing, so the cut follows the way your hair falls.',
+    },
+  ],
+};
+
+export const HAIR_TECHNIQUE: TopicGroup = {
+  intent: 'hair_styling',
+  subjects,
+  topics: [
+    {
+      question: 'How do I style my hair?',
+      asks: 'how style hair/haircut, styling tips/basics, quick/fast style hair morning, comb/brush hair',
+      answer:
+        'Dampen it, dry it in the direction you want it to sit, then work in a pea-sized amount of product from back to front. Use fingers for texture, a comb for a neat finish and a vent brush for lift.',
+    },
+    {
+      question: 'How do I get more volume?',
+      asks: 'volume, hair flat/limp/lifeless, hair lift/height/fluffy, make thin/fine hair look thicker/fuller, hair look thicker/fuller',
+      answer:
+        'Put mousse or sea salt spray in damp hair and blow-dry the roots upward, against the way they lie. Finish with powder or a little matte clay. Oils and heavy pomade flatten hair and show more scalp.',
+    },
+    {
+      question: 'How do I blow-dry my hair?',
+      asks: 'blowdry, blowdry hair, air dry, heat protectant, round/vent brush',
+      answer:
+        'Blot it with a towel first. Use medium heat about 6 inches (15 cm) away, keep the dryer moving, and push the hair where you want it with a brush or fingers. Finish on cool to set it. If you do it daily, use a heat protectant.',
+    },
+    {
+      question: 'How do I get a messy, textured look?',
+      asks: 'messy/tousled/piecey/spiky, get/add texture hair, style/product crop/fringe, style textured crop/fringe, fringe splits/separates/forward',
+      answer:
+        'Rough-dry it forward with your fingers, over sea salt spray if you have it. Rub a little matte clay through dry hair, then pinch and twist small pieces in different directions. Leave the comb alone.',
+    },
+    {
+      question: 'How do I style a quiff or pompadour?',
+      asks: 'style/product/make/blowdry quiff/pompadour, brush up, front stand up',
+      answer:
+        'Blow-dry the damp front up and back with a brush, then hold it there under cool air. For a quiff, finger in matte clay. For a pompadour, comb in pomade and push the front gently forward to round it.',
+    },
+    {
+      question: 'How do I slick my hair back?',
+      asks: 'how slick hair, style/product/keep slick/undercut, comb/push hair back, wet look',
+      answer:
+        'Comb damp hair straight back and dry it that way. Work in pomade for shine or cream for a softer finish, then comb again. If the front falls forward, it needs more length: about 5 inches (13 cm).',
+    },
+    {
+      question: 'How do I find my natural part?',
+      asks: 'find/where/natural part, side part hair, part hair, style/train/keep sidepart/curtains',
+      answer:
+        'Comb wet hair straight back, then nudge it forward with your palm and see where it splits. Comb away from that line and dry it in place. For a middle part, dry each side up and away from your face, then add a light cream.',
+    },
+    {
+      question: 'How do I tame a cowlick?',
+      asks: 'cowlick, double crown, hair/crown/sides sticks/sticking/stands/poof/puff up/out, hair lie/lay flat/down, bed head/hair, bedhead, hat/helmet hair',
+      answer:
+        'Wet it at the root, since that is where the bend is. Blow-dry it left, then right, then the way you want it, and hold it down under cool air. The same resets bed or hat hair. For a stubborn one, have it left longer or cut very short.',
+    },
+    {
+      question: 'How do I control frizz?',
+      asks: 'frizz, flyaways, hair humid/humidity/rain, tame/control hair, puffy/poofy/unruly/wild hair',
+      answer:
+        'Blot with a T-shirt instead of rubbing with a towel, put a leave-in conditioner or cream on damp hair, and don’t touch it while it dries. On humid days, smooth a drop of hair oil over the top.',
+    },
+    {
+      question: 'How do I style curly or wavy hair?',
+      asks: 'style/product/defined/enhance curly/wavy, style/product curly/wavy hair, curl cream, diffuser, scrunch, curls pop',
+      answer:
+        'Scrunch curl cream into soaking-wet hair, or a light mousse for waves. Air-dry or use a diffuser on low, and keep your hands off until it is dry. Never brush it dry. Revive it the next morning with a little water.',
+    },
+    {
+      question: 'How do I get 360 waves or sponge coils?',
+      asks: '360 waves, get waves, durag, sponge, twists/coils how, pick afro, wolfing',
+      answer:
+        'For waves, brush short, moisturized hair out from the crown for ten minutes a day and sleep in a durag. Expect 4 to 8 weeks. For coils, add cream to 1 to 2 inches of damp hair and circle a sponge lightly, one way only.',
+    },
+    {
+      question: 'How do I wear long hair neatly?',
+      asks: 'style long/longer/medium hair, tie hair/bun/ponytail, hair out of face/eyes, headband',
+      answer:
+        'Work a light cream through damp hair, push it back and let it dry behind your ears. Tie it loosely with a fabric band and move the spot around, since daily tight pulling strains the hairline.',
+    },
+    {
+      question: 'Should I straighten or perm my hair?',
+      asks: 'perm, straighten/straightener, flat iron, keratin/relaxer',
+      answer:
+        'Try the washable version first: a dryer and brush to straighten, or salt spray for wave. Use a flat iron only on dry hair, on low, with a protectant. Perms and relaxers last about 3 months on short hair and are a job for a salon.',
+    },
+  ],
+};

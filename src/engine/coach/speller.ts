@@ -1,0 +1,61 @@
+import SearchableMap from 'minisearch/SearchableMap';
+import { ORDINARY_WORDS } from '@/data/coach/ordinaryWords';
+import { listWords, stem } from './words';
+
+function slipsAllowed(word: string): number {
+  if (word.length >= 11) return 3;
+  return word.length >= 7 ? 2 : 1;
+}
+
+/** The word with two neighbors swapped, or with a doubled letter typed once. */
+function fingerSlips(word: string): string[] {
+  return Array.from(word.slice(1), (next, at) => {
+    const letter = word.charAt(at);
+    return word.slice(0, at) + next + (letter === next ? '' : letter) + word.slice(at + 2);
+  });
+}
+
+/** What is left of a word that is spelled by ear: "exzema" and "eczema" come out alike. */
+function sound(word: string): string {
+  return word
+    .replace(/ph/g, 'f')
+    .replace(/[ckqsxz]+/g, 's')
+    .replace(/[aeiouyh]/g, '')
+    .replace(/(.)\1+/g, '$1');
+}
+
+function isLikelySlip(typed: string, meant: string, distance: number): boolean {
+  if (typed[0] !== meant[0]) return typed.length >= 7 && sound(typed) === sound(meant);
+  if (distance === 1) return meant.length >= 5 || meant.length > typed.length;
+  return (
+    (distance === 2 && meant.length >= 10) || (meant.length >= 6 && sound(typed) === sound(meant))
+  );
+}
+
+/**
+ * Makes a function that gives a word's stem, after mending a typo against the vocabulary.
+ * Between two equally near words, the one that the vocabulary lists more often wins.
+ */
+export function createSpeller(vocabulary: readonly string[]): (word: string) => string {
+  const tally = new Map<string, number>();
+  for (const word of vocabulary) tally.set(word, (tally.get(word) ?? 0) + 1);
+  const counts = SearchableMap.from<number>(tally);
+  const knownStems = new Set([...tally.keys(), ...listWords(ORDINARY_WORDS)].map(stem));
+
+  function mend(word: string): string {
+    const slip = fingerSlips(word).find((candidate) => tally.has(candidate));
+    if (slip) return slip;
+    const [nearest] = [...counts.fuzzyGet(word, slipsAllowed(word))]
+      .filter(([meant, [, distance]]) => isLikelySlip(word, meant, distance))
+      .sort(
+        ([, [countA, distanceA]], [, [countB, distanceB]]) =>
+          distanceA - distanceB || countB - countA,
+      );
+    return nearest?.[0] ?? word;
+  }
+
+  return (word) => {
+    const asTyped = stem(word);
+    return knownStems.has(asTyped) || !/^[a-z]{3,24}$/.test(word) ? asTyped : stem(mend(word));
+  };
+}

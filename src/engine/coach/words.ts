@@ -1,0 +1,46 @@
+import { stemmer } from 'stemmer';
+import { SPELLINGS } from '@/data/coach/spellings';
+
+/** Stands between clauses in a list of words. */
+export const PAUSE = '.';
+
+const STANDARD = new Map(
+  Object.entries(SPELLINGS).flatMap(([standard, forms]) =>
+    forms.split(' ').map((form) => [form, standard.split(' ')] as const),
+  ),
+);
+
+// Their stems are other words: "good looking" is not "a good look".
+const UNSTEMMED = new Set([
+  'looks',
+  'looking',
+  'one',
+  'evening',
+  'herpes',
+  'defined',
+  'texturizing',
+  'tanning',
+]);
+
+export function stem(word: string): string {
+  return UNSTEMMED.has(word) ? word : stemmer(word);
+}
+
+/** Lowercase words in their standard spelling, with numbers apart and a pause between clauses. */
+export function splitWords(text: string): string[] {
+  const plain = text
+    .replace(/['‘’ʼ`´]/g, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|['\u00ad\u200b-\u200d\u2060\ufeff]/g, '')
+    .replace(/([a-z])\1{2,}/g, '$1$1')
+    .replace(/\/ ?(100?)\b/g, ' out of $1')
+    .replace(/%/g, ' percent ');
+  const pieces = plain.match(/\bb4\b|[a-z]+|\d+(?:\.\d+)?|[.,;?!\n]+/g) ?? [];
+  return pieces.flatMap((piece) => (/\w/.test(piece) ? (STANDARD.get(piece) ?? piece) : PAUSE));
+}
+
+/** The words of a list in the Coach's own data, without its punctuation. */
+export function listWords(list: string): string[] {
+  return list.match(/[a-z]+/g) ?? [];
+}
