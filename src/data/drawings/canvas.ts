@@ -17,3 +17,4 @@ export function box(x: number, y: number, width: number, height: number, radius:
 /** The barber's round mirror, which every drawing stands in. */
 export const DISC = circle(0, 100, 99);
 export const BACKDROP: Layer = { solid: DISC, ink: 'disc' };
+export const RIM: Layer = { wire: DISC, ink: 'brass', width: 1.4 };

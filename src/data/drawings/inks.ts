@@ -8,9 +8,9 @@ export type Inks = Record<Ink, string>;
 // Its disc is what parts dark hair from a dark card.
 export const INKS: Record<SchemeName, Inks> = {
   light: {
-    line: schemes.light.text,
+    line: '#28221D',
     hair: '#28221D',
-    stubble: '#47341F',
+    stubble: '#6E4C28',
     gloss: '#483C31',
     sheen: '#9A866B',
     skin: '#FAEFDD',
@@ -19,12 +19,12 @@ export const INKS: Record<SchemeName, Inks> = {
     brass: schemes.light.brass,
     guide: '#A67C37',
     accent: schemes.light.accent,
-    disc: '#E4D5BA',
+    disc: '#E9DCC4',
   },
   dark: {
-    line: '#1C1713',
+    line: '#17120F',
     hair: '#17120F',
-    stubble: '#352616',
+    stubble: '#5C3E1F',
     gloss: '#3A3028',
     sheen: '#8E7A60',
     skin: '#E9D8BC',

@@ -77,7 +77,7 @@ export const SCENES: Record<SceneName, readonly Prop[]> = {
     },
   ],
   routine: [
-    { layers: comb(), transform: 'translate(-47 98) rotate(-97) scale(0.6)' },
+    { layers: comb(), transform: 'translate(-49 96) rotate(-94) scale(0.56)' },
     {
       layers: [
         piece('M-64 106h38l-3 36q0 4 -4 4h-24q-4 0 -4 -4Z', 'brass'),

@@ -75,7 +75,7 @@ export type Beard = Record<HeadView, readonly Layer[]>;
 
 export interface Head {
   outline: Figures;
-  /** Stands behind the head, and keeps its shape in every family. */
+  /** Whatever of the neck and shirt stands behind the head. */
   bust: readonly Layer[];
   shading: readonly Layer[];
   collar: readonly Layer[];

@@ -22,6 +22,9 @@ export function pointAt(points: readonly Point[], index: number): Point {
   return points[Math.max(0, Math.min(points.length - 1, index))] ?? ORIGIN;
 }
 
+export const chord = (curve: Curve): number =>
+  distance(pointAt(curve, 0), pointAt(curve, curve.length));
+
 /** Repeatable noise from 0 to 1, so that a drawing is irregular yet the same every time. */
 export function wobble(seed: number): number {
   const mixed = Math.imul(Math.round(seed * 97) + 7919, 0x9e3779b1);
@@ -103,11 +106,11 @@ export function spline(knots: readonly Knot[], closed = false): Curve {
   const curve = [around(0)];
   for (let index = 0; index < (closed ? count : count - 1); index++) {
     const [from, to] = [around(index), around(index + 1)];
-    const chord = heading(from, to);
-    const reflected = (tangent = chord): Point =>
-      plus(plus(ORIGIN, tangent, -1), chord, 2 * dot(tangent, chord));
+    const ahead = heading(from, to);
+    const reflected = (tangent = ahead): Point =>
+      plus(plus(ORIGIN, tangent, -1), ahead, 2 * dot(tangent, ahead));
     const reach = (tangent: Point): number =>
-      (2 * distance(from, to)) / (3 * (1 + Math.max(0, dot(tangent, chord))));
+      (2 * distance(from, to)) / (3 * (1 + Math.max(0, dot(tangent, ahead))));
     const leaving = tangents[index] ?? reflected(tangents[(index + 1) % count]);
     const arriving = tangents[(index + 1) % count] ?? reflected(tangents[index]);
     curve.push(plus(from, leaving, reach(leaving)), plus(to, arriving, -reach(arriving)), to);

@@ -22,11 +22,12 @@ export function measuringLines(warp: Warp): Layer[] {
 export function familyMarks(familyId: FamilyId, measured = false): Mark[] {
   const warp = familyWarp(familyId, 'front');
   const { emblem } = FACE_SHAPES[familyId];
+  const setting: Layer[] = [
+    { shape: emblem, ink: 'brass', opacity: 0.55 },
+    { contour: emblem, ink: 'accent', width: 0.8 },
+  ];
   return [
-    ...portrait({ head: FRONT_HEAD, hair: NEUTRAL_CUT.front, warp }),
-    ...toMarks([
-      { contour: emblem, ink: 'guide', width: 1.3 },
-      ...(measured ? measuringLines(warp) : []),
-    ]),
+    ...portrait({ head: FRONT_HEAD, hair: NEUTRAL_CUT.front, setting, warp }),
+    ...toMarks(measured ? measuringLines(warp) : []),
   ];
 }

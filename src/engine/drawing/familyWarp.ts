@@ -7,6 +7,8 @@ import { readFigures } from './figures';
 import type { Warp } from './marks';
 
 const CENTER: Point = [0, 96];
+const BROW_LEVEL = 82;
+const NOSE_LEVEL = 122;
 const SIDE_JAW: Point = [6, 140];
 const SIDE_CHIN: Point = [44, 156];
 
@@ -41,7 +43,7 @@ function frontWarp(familyId: FamilyId): Warp {
   return (point) => {
     const angle = bearing(point);
     const reach = drawn(angle);
-    const pull = Math.min(1, distance(CENTER, point) / reach) ** 1.5;
+    const pull = Math.min(1, distance(CENTER, point) / reach) ** 2.5;
     return plus(point, heading(CENTER, point), (wanted(angle) - reach) * pull);
   };
 }
@@ -51,7 +53,9 @@ function sideWarp(familyId: FamilyId): Warp {
   return (point) => {
     const near = (spot: Point): number => Math.exp(-((distance(spot, point) / 20) ** 2));
     const [x, y] = plus(plus(point, jaw, near(SIDE_JAW)), chin, near(SIDE_CHIN));
-    return [x, CENTER[1] + (y - CENTER[1]) * stretch];
+    // Only the skull and the jaw stretch: from brow to nose he stays as drawn.
+    const held = Math.max(BROW_LEVEL, Math.min(NOSE_LEVEL, y));
+    return [x, held + (y - held) * stretch];
   };
 }
 

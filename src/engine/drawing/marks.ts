@@ -1,7 +1,7 @@
 import { DISC } from '@/data/drawings/canvas';
 import type { Fade, FadeStop, Figures, Ink, Layer } from '@/data/drawings/types';
 
-import { subdivide, type Curve, type Point } from './curve';
+import { chord, subdivide, type Curve, type Point } from './curve';
 import { readFigures } from './figures';
 import { combed, scattered, swell, twisted } from './texture';
 
@@ -25,7 +25,7 @@ export type Warp = (point: Point) => Point;
 
 const PEN_WIDTH = 1.1;
 /** Only a segment's four points are warped, so a long one would not follow the jaw. */
-const LONGEST_SEGMENT = 12;
+const LONGEST_SEGMENT = 9;
 
 function pathData(curves: readonly Curve[], warp: Warp, closed: boolean): string {
   const print = (point: Point): string => {
@@ -51,9 +51,9 @@ function inked(layer: Layer, warp: Warp): Mark {
     holes: 'shape' in layer,
   });
   const stroked = (d: string): Mark => ({ d, stroke: ink ?? 'line', width, dashed: layer.dashed });
-  const penned = (curves: readonly Curve[]): Mark => ({
+  const penned = (curves: readonly Curve[], widthOf = (_: Curve): number => width): Mark => ({
     d: pathData(
-      curves.map((curve) => swell(curve, width)),
+      curves.map((curve) => swell(curve, widthOf(curve))),
       warp,
       true,
     ),
@@ -66,11 +66,14 @@ function inked(layer: Layer, warp: Warp): Mark {
   if ('line' in layer) return stroked(pathData(readFigures(layer.line, false), warp, false));
   if ('contour' in layer) return stroked(pathData(readFigures(layer.contour, true), warp, true));
   if ('strokes' in layer) return penned(readFigures(layer.strokes, false));
-  if ('comb' in layer)
-    return penned(combed(readFigures(layer.comb, false), layer.count, layer.broken ?? 1));
+  if ('comb' in layer) {
+    const strands = combed(readFigures(layer.comb, false), layer.count, layer.broken ?? 1);
+    // A short strand at full width would look like a seed.
+    return penned(strands, (strand) => Math.min(width, chord(strand) / 11));
+  }
   if ('twists' in layer) {
     const turns = readFigures(layer.twists, false).flatMap(twisted);
-    return ink === 'hair' ? stroked(pathData(turns, warp, false)) : penned(turns);
+    return stroked(pathData(turns, warp, false));
   }
   const motifs = scattered(readFigures(layer.scatter, true), layer.motif, layer.gap);
   return layer.motif === 'dot' ? stroked(pathData(motifs, warp, false)) : penned(motifs);

@@ -1,4 +1,4 @@
-import { BACKDROP } from '@/data/drawings/canvas';
+import { BACKDROP, RIM } from '@/data/drawings/canvas';
 import { SCENES, type SceneName } from '@/data/drawings/scenes';
 
 import { placed, toMarks, type Mark } from './marks';
@@ -7,5 +7,5 @@ export function sceneMarks(scene: SceneName): Mark[] {
   const props = SCENES[scene].flatMap(({ layers, transform }) =>
     placed(toMarks(layers), transform),
   );
-  return [...toMarks([BACKDROP]), ...props];
+  return [...toMarks([BACKDROP]), ...props, ...toMarks([RIM])];
 }

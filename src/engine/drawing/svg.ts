@@ -1,4 +1,5 @@
 import type { Inks } from '@/data/drawings/inks';
+import type { Fade, Ink } from '@/data/drawings/types';
 
 import type { Mark } from './marks';
 
@@ -6,7 +7,7 @@ interface PathAttributes {
   d: string;
   fill: string;
   fillRule?: 'evenodd';
-  stroke?: string;
+  stroke: string;
   strokeWidth?: number;
   strokeDasharray?: string;
   opacity?: number;
@@ -26,8 +27,16 @@ export interface SvgParts {
 }
 
 // A fade eases in and out, or the eye sees a band where it starts.
-const FADE_OFFSETS = [0, 0.2, 0.8, 1];
+const FADE_OFFSETS = [0, 0.15, 0.35, 0.6, 0.85, 1];
 const eased = (share: number): number => share * share * (3 - 2 * share);
+
+function blend(from: string, to: string, share: number): string {
+  const channels = [1, 3, 5].map((start) => {
+    const level = (hex: string): number => parseInt(hex.slice(start, start + 2), 16);
+    return Math.round(level(from) + (level(to) - level(from)) * share);
+  });
+  return `rgb(${channels.join(',')})`;
+}
 
 /** Colors the marks. Every id starts with `prefix`, since ids are global on a web page. */
 export function svgParts(marks: readonly Mark[], inks: Inks, prefix: string): SvgParts {
@@ -35,9 +44,9 @@ export function svgParts(marks: readonly Mark[], inks: Inks, prefix: string): Sv
   const clipId = (area: string): string => `${prefix}-clip${areas.indexOf(area)}`;
   const gradients: Gradient[] = [];
 
-  function paint({ fill, fade }: Mark): string {
-    if (!fill) return 'none';
-    if (!fade) return inks[fill];
+  function paint(ink?: Ink, fade?: Fade): string {
+    if (!ink) return 'none';
+    if (!fade) return inks[ink];
     const [[x1, y1, from], [x2, y2, to]] = fade;
     const id = `${prefix}-fade${gradients.length}`;
     gradients.push({
@@ -45,8 +54,9 @@ export function svgParts(marks: readonly Mark[], inks: Inks, prefix: string): Sv
       stops: FADE_OFFSETS.map((offset) => {
         const stopOpacity = from + (to - from) * eased(offset);
         // Thinned black turns gray on skin, so short hair takes a warmer ink.
-        const ink = fill === 'hair' && stopOpacity < 0.8 ? 'stubble' : fill;
-        return { offset, stopColor: inks[ink], stopOpacity };
+        const stopColor =
+          ink === 'hair' ? blend(inks.stubble, inks.hair, stopOpacity ** 2) : inks[ink];
+        return { offset, stopColor, stopOpacity };
       }),
     });
     return `url(#${id})`;
@@ -59,9 +69,9 @@ export function svgParts(marks: readonly Mark[], inks: Inks, prefix: string): Sv
       groups.push({ transform, paths: [] });
     groups.at(-1)?.paths.push({
       d: mark.d,
-      fill: paint(mark),
+      fill: paint(mark.fill, mark.fade),
       fillRule: mark.holes ? 'evenodd' : undefined,
-      stroke: mark.stroke && inks[mark.stroke],
+      stroke: paint(mark.stroke, mark.fade),
       strokeWidth: mark.width,
       strokeDasharray: mark.dashed ? '3 4' : undefined,
       opacity: mark.opacity,

@@ -40,11 +40,12 @@ export function combed(guides: readonly Curve[], count: number, pieces: number):
     if (!near || !far) return [];
     // Neighbors break at different places, like courses of brick.
     const shift = pieces > 1 ? (strand % 2) * 0.5 : 0;
+    const overlap = pieces > 1 ? 0.3 : 0;
     const span = pieces > 1 ? pieces + 0.5 : 1;
     return series(pieces, (piece) => {
       const seed = near.length + strand * 7 + piece * 3;
-      const from = (piece + shift + wobble(seed) * 0.22) / span;
-      const to = (piece + shift + 1 - wobble(seed + 1) * 0.3) / span;
+      const from = Math.max(0, piece + shift - overlap + wobble(seed) * 0.2) / span;
+      const to = (piece + shift + 1 - wobble(seed + 1) * 0.26) / span;
       const steps = Math.max(2, Math.round((near.length * (to - from)) / 8));
       return through(
         series(steps + 1, (step) => {

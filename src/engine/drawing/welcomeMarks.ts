@@ -1,5 +1,5 @@
 import { SHORT_BOXED } from '@/data/drawings/beards/shortBoxed';
-import { BACKDROP } from '@/data/drawings/canvas';
+import { BACKDROP, RIM } from '@/data/drawings/canvas';
 import { FRONT_HEAD } from '@/data/drawings/frontHead';
 import { NEUTRAL_CUT } from '@/data/drawings/haircuts/neutral';
 import { QUIFF } from '@/data/drawings/haircuts/quiff';
@@ -19,7 +19,7 @@ export function welcomeMarks(panel: WelcomePanel): Mark[] {
       ];
     case 'private':
       return [
-        ...toMarks([BACKDROP, ...PHONE]),
+        ...toMarks([BACKDROP, RIM, ...PHONE]),
         ...placed(
           portrait({ head: FRONT_HEAD, hair: QUIFF.front, beard: SHORT_BOXED.front }),
           'translate(0 42) scale(0.38)',

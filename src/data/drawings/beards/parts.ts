@@ -1,30 +1,42 @@
-import type { Figures, HeadView, Layer } from '../types';
+import type { Fade, Figures, HeadView, Layer } from '../types';
 
-/** The top of a full beard. From the front it ends under the nose; from the side it starts at the ear. */
+/** The top of a full beard, from the sideburn to under the nose. */
 export const CHEEK_LINE: Record<HeadView, Figures> = {
-  front: '38,100! 35.6,113 27,122.6 17,126! 9,123.2 0,124',
-  side: '4.4,100! 13.4,100! 16,112 26,121.6 38,125! 44,123 49.4,122.6!',
+  front: '42,92! 38,92! 37.4,105 34,116 26,124 17.6,127! 9,123.6 0,124.4',
+  side: '3.6,92! 14.4,92! 14,104 18,115 27,122.6 37.6,126.4! 43.6,123.6 49.2,122.8!',
 };
 
-/** The bare skin of the lips, cut out of a beard. */
-export const FRONT_LIPS = '= 0,131.6 7,131.8 14,134.6! 10,139.6 4.6,140.2 0,139.4';
-export const SIDE_LIPS = '52,127 52.4,131.6! 45,132 38.6,134.6! 42,139 48,139.6!';
+/** A beard thins toward the ear, so that it meets any haircut without a seam. */
+export const INTO_SIDEBURN: Fade = [
+  [0, 92, 0],
+  [0, 110, 1],
+];
+
+/** The bare skin under the mustache: a hole from the front, a notch from the side. */
+export const FRONT_LIPS = '= 0,132.4 5,132.4 12.6,134.4! 8,137.8 3.6,138.4 0,138';
+export const SIDE_LIPS = '51.6,127 52,132.4! 46,132.6 40,134.6! 44,137.4 48.6,138!';
+
+export function whiskers(guides: Figures, count: number, broken = 1): Layer[] {
+  return [
+    { comb: guides, count: count + 3, broken, ink: 'gloss', width: 1.3 },
+    { comb: guides, count, broken, width: 0.55 },
+  ];
+}
 
 export const CHEVRON: Record<HeadView, Layer[]> = {
   front: [
-    { shape: '= 0,123.6! 6,122.4 14,125.4 19,131 20.4,136.4! 12,133.6 5,132.6 0,131.6!' },
+    { shape: '= 0,124! 6,122.8 13,125.4 17.6,130 19.4,135! 12,133.8 5,133.2 0,132.4!' },
     {
       strokes:
-        '= 3,125 4.4,127.6 5,131; = 7.4,125 9.8,128 11,131.6; = 12.4,126.6 15.4,130 17,133.6',
-      width: 0.7,
+        '= 2.6,125 4,127.6 4.6,132; = 7,125 9.4,128 10.6,132.4; = 12,126.6 14.8,130 16.4,133.4',
+      width: 0.55,
     },
   ],
   side: [
-    { shape: '49,122! 52.6,126.6 53.4,132.6! 45,133 35.6,136.6! 37.6,129.6 43,123.8' },
+    { shape: '48.8,122.4! 52,126.6 53,133! 45,133.4 36.6,135! 38.6,129 43,124.4' },
     {
-      strokes:
-        '49,124.6 50.4,127.6 50.6,131; 46,125 45.6,128 44.6,131.6; 42.6,126.6 40.4,130 39,133.6',
-      width: 0.7,
+      strokes: '48.6,124.6 50.2,127.6 50.6,132; 46,125 45.8,128 45,132.4; 43,126.6 41,130 40,133.4',
+      width: 0.55,
     },
   ],
 };

@@ -1,10 +1,12 @@
+import { stipple } from '../textures';
 import type { Fade, Figures, HeadView, Layer } from '../types';
 
-const FRONT_CROWN = '60,106! 60,20! 0,20';
-const SIDE_CROWN = '5,107! 3,96! -8,96! -15,108 -19,122 -26,134! -44,138! -70,138! -70,20! 60,20!';
+const FRONT_CROWN = '45,106! 45,50! 26,31! 0,31';
+const SIDE_CROWN =
+  '5,107! 3,96! -8,96! -15,108 -19,122 -26,134! -44,138! -58,100! -58,54! -32,31! 26,31!';
 
 /** The scalp that grows hair. Each runs past the skull, and is trimmed to the head's outline. */
-export const HAIRLINES = {
+const HAIRLINES = {
   natural: {
     front: `= 0,57 14,56 26,55.4 31,59 32.6,69 36.6,80 38,92 38,106! ${FRONT_CROWN}`,
     side: `44,56! 33,57 26,60 26,68 26.6,74 19,84 14,94 13,107! ${SIDE_CROWN}`,
@@ -33,7 +35,10 @@ export const TAPER: Clipping = { blend: [76, 126], cover: [1, 0.22] };
 export const SCISSORED: Clipping = { blend: [104, 140], cover: [1, 0.5] };
 
 /** The hair that lies close to the skull, under whatever is left longer. */
-export function clipped(view: HeadView, { hairline = 'natural', blend, cover }: Clipping): Layer {
+export function clipped(
+  view: HeadView,
+  { hairline = 'natural', blend, cover }: Clipping,
+): Layer & { shape: Figures } {
   // From the side, a fade drops toward the back of the head.
   const drop = view === 'side' ? (blend[1] - blend[0]) * 0.2 : 0;
   const fade: Fade = [
@@ -41,4 +46,10 @@ export function clipped(view: HeadView, { hairline = 'natural', blend, cover }: 
     [drop, blend[1], cover[1]],
   ];
   return { shape: HAIRLINES[hairline][view], fade, within: 'head' };
+}
+
+/** Clipped so short that the cut ends show. */
+export function buzzed(view: HeadView, clipping: Clipping): Layer[] {
+  const close = clipped(view, clipping);
+  return [close, { ...stipple(close.shape, 2.9, 1), fade: close.fade }];
 }
