@@ -1,3 +1,26 @@
+import { momentOf, shiftDate } from '@/engine/routine/calendar';
+import { runEndsAt } from '@/engine/routine/run';
+import { services } from '@/services/chosen';
+
+import { reportFailure } from '../toast';
+import { loadRoutine, useRoutine } from './store';
+
+const reload = (): void => reportFailure(loadRoutine(), 'Your routine could not be opened.');
+
+/** Loads the routine, and again on foreground, at midnight and when a run is out of time. */
 export function startRoutine(): () => void {
-  return () => {};
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const stops = [
+    useRoutine.subscribe(({ loaded, today, run }) => {
+      clearTimeout(timer);
+      if (!loaded) return;
+      const midnight = momentOf(shiftDate(today, 1)).getTime();
+      const due = Math.min(midnight, run ? runEndsAt(run).getTime() : Infinity);
+      timer = setTimeout(reload, due - services.clock.now().getTime());
+    }),
+    services.clock.onResume(reload),
+    () => clearTimeout(timer),
+  ];
+  reload();
+  return () => stops.forEach((stop) => stop());
 }

@@ -1,0 +1,47 @@
+import type { RoutineStep } from '@/types/routine';
+
+export const TITLE_LIMIT = 60;
+export const STEP_LIMIT = 100;
+
+// Joiners and variation selectors stay in a title, since emoji and some scripts need them.
+const SHOWS_NOTHING = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
+
+/** A title as it is saved: on one line, with single spaces. */
+export const tidyTitle = (typed: string): string =>
+  typed
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}\u200B]+/gu, ' ')
+    .trim();
+
+/** Counts code points, as SQLite does, so an emoji is not two characters. */
+export const titleLength = (typed: string): number => Array.from(tidyTitle(typed)).length;
+
+export function findTitleFault(typed: string): string | null {
+  if (SHOWS_NOTHING.test(tidyTitle(typed))) return 'Give this step a title, such as “Wash face”.';
+  const length = titleLength(typed);
+  return length > TITLE_LIMIT
+    ? `That title has ${length} characters. Shorten it to ${TITLE_LIMIT} or fewer.`
+    : null;
+}
+
+export function hasStepTitled(steps: readonly RoutineStep[], title: string): boolean {
+  const wanted = tidyTitle(title).toLowerCase();
+  return steps.some((step) => step.title.toLowerCase() === wanted);
+}
+
+export const nextOrder = (steps: readonly RoutineStep[]): number =>
+  Math.max(-1, ...steps.map((step) => step.order)) + 1;
+
+/** Moves a step to a position in its card. The card's steps trade the orders they already hold. */
+export function reorder(
+  steps: readonly RoutineStep[],
+  moved: RoutineStep,
+  position: number,
+): RoutineStep[] {
+  const card = steps.filter(
+    (step) => step.timeOfDay === moved.timeOfDay && step.active === moved.active,
+  );
+  const arranged = card.filter(({ id }) => id !== moved.id);
+  arranged.splice(Math.max(0, position), 0, moved);
+  return arranged.map((step, index) => ({ ...step, order: (card[index] ?? step).order }));
+}

@@ -1,0 +1,91 @@
+import { dateKeyOf, shiftDate } from '@/engine/routine/calendar';
+import { chainStreaks, completionRate, currentStreak, fillDays } from '@/engine/routine/days';
+import { progressOf } from '@/engine/routine/progress';
+import { isRunOpen } from '@/engine/routine/run';
+import { services } from '@/services/chosen';
+import { uses24HourClock } from '@/services/clock/hourCycle';
+import { query, transaction, type Database } from '@/services/database/connection';
+import {
+  readBestStreak,
+  readDays,
+  readDaysSince,
+  writeDays,
+} from '@/services/database/routineDays';
+import { readRun, writeRun } from '@/services/database/routineRuns';
+import { readDoneIds, readSteps } from '@/services/database/routineSteps';
+import type { DateKey, Routine } from '@/types/routine';
+
+import { requireAccess } from '../access';
+import { createStore } from '../createStore';
+
+interface RoutineState extends Routine {
+  /** Nothing else here means anything until this is true. */
+  loaded: boolean;
+  uses24Hours: boolean;
+}
+
+/** Holds only what is saved, so whatever he has seen ticked survives a kill. */
+export const useRoutine = createStore<RoutineState>({
+  loaded: false,
+  uses24Hours: false,
+  today: '',
+  steps: [],
+  doneIds: [],
+  week: [],
+  streak: { current: 0, best: 0 },
+  completionRate7d: 0,
+  run: null,
+});
+
+/** A few indexed reads, however long his history is. */
+async function readRoutine(db: Database): Promise<Routine> {
+  const now = services.clock.now();
+  const today = dateKeyOf(now);
+  const weekStart = shiftDate(today, -6);
+  const [steps, doneIds, recorded, best, savedRun] = await Promise.all([
+    readSteps(db),
+    readDoneIds(db, today),
+    readDays(db, weekStart, today),
+    readBestStreak(db),
+    readRun(db),
+  ]);
+  const run = savedRun && isRunOpen(steps, savedRun, now) ? savedRun : null;
+  // Otherwise unticking one of its steps would reopen a run that is over.
+  if (savedRun && !run) await writeRun(db, null);
+  const week = fillDays(recorded, weekStart, today);
+  const streak = { current: currentStreak(week), best };
+  return { today, steps, doneIds, week, streak, completionRate7d: completionRate(week), run };
+}
+
+export async function loadRoutine(): Promise<void> {
+  const routine = await query(readRoutine);
+  useRoutine.setState({ ...routine, loaded: true, uses24Hours: uses24HourClock() });
+}
+
+/** Every change is one transaction. They run in the order of his taps, each seeing the last. */
+export async function changeRoutine<Result>(
+  change: (db: Database, today: DateKey) => Promise<Result>,
+): Promise<Result> {
+  requireAccess('editRoutine');
+  const today = dateKeyOf(services.clock.now());
+  const { result, routine } = await transaction(async (db) => ({
+    result: await change(db, today),
+    routine: await readRoutine(db),
+  }));
+  useRoutine.setState(routine);
+  return result;
+}
+
+/** Stores a day's count and streak. No other day's count is ever touched. */
+export async function recordDay(db: Database, date: DateKey): Promise<void> {
+  const [steps, doneIds, nearby] = await Promise.all([
+    readSteps(db),
+    readDoneIds(db, date),
+    readDaysSince(db, shiftDate(date, -1)),
+  ]);
+  const { done, total } = progressOf(steps, doneIds);
+  const dayBefore = nearby.find((day) => day.date < date) ?? null;
+  // After a flight west there can be a later day, whose streak builds on this one.
+  const later = nearby.filter((day) => day.date > date);
+  await writeDays(db, chainStreaks(dayBefore, [{ date, done, total }, ...later]));
+}
