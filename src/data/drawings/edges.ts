@@ -16,6 +16,6 @@ export const EDGES: Record<string, Edge> = {
   backTufts: { step: 9, height: 3.2, lean: -0.7 },
   wisps: { step: 7, height: 1.4, lean: 0.6 },
   backWisps: { step: 7, height: 1.4, lean: -0.6 },
-  ripples: { step: 9, height: 0.9 },
+  ripples: { step: 11, height: 1.3 },
   snips: { step: 5, height: 3.4, lean: 0.2 },
 };

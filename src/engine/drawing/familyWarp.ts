@@ -2,11 +2,12 @@ import { FACE_SHAPES } from '@/data/drawings/faceShapes';
 import type { Figures, HeadView } from '@/data/drawings/types';
 import type { FamilyId } from '@/types/family';
 
-import { distance, flatten, heading, plus, type Point } from './curve';
+import { between, distance, flatten, heading, plus, type Point } from './curve';
 import { readFigures } from './figures';
 import type { Warp } from './marks';
 
 const CENTER: Point = [0, 96];
+const SELF_SUPPORTING_LENGTH = 16;
 const BROW_LEVEL = 82;
 const NOSE_LEVEL = 122;
 const SIDE_JAW: Point = [6, 140];
@@ -33,18 +34,24 @@ function reachOf(outline: Figures): (angle: number) => number {
   };
 }
 
-// The oval's outline lands on the family's. Whatever lies outside moves with it, so hair keeps its
-// thickness, and the pull dies away toward the center, so he keeps his nose.
+// The oval's outline lands on the family's. The pull dies away toward the nose, and also outside the
+// head, where length gives hair a shape of its own: a square beard stays square on a narrow chin.
 function frontWarp(familyId: FamilyId): Warp {
-  const [drawn, wanted] = [
-    reachOf(FACE_SHAPES.oval.outline),
-    reachOf(FACE_SHAPES[familyId].outline),
-  ];
+  const drawn = reachOf(FACE_SHAPES.oval.outline);
+  const wanted = reachOf(FACE_SHAPES[familyId].outline);
+  const growth = (angle: number): number => wanted(angle) / drawn(angle);
+  const [up, wide, down] = [growth(0), growth(Math.PI / 2), growth(Math.PI)];
+
   return (point) => {
     const angle = bearing(point);
     const reach = drawn(angle);
-    const pull = Math.min(1, distance(CENTER, point) / reach) ** 2.5;
-    return plus(point, heading(CENTER, point), (wanted(angle) - reach) * pull);
+    const far = distance(CENTER, point);
+    const pull = Math.min(1, far / reach) ** 2.5;
+    const bent = plus(point, heading(CENTER, point), (wanted(angle) - reach) * pull);
+    if (far <= reach) return bent;
+    const [x, y] = plus(point, CENTER, -1);
+    const scaled = plus(CENTER, [x * wide, y * (y < 0 ? up : down)]);
+    return between(bent, scaled, Math.min(1, (far - reach) / SELF_SUPPORTING_LENGTH));
   };
 }
 

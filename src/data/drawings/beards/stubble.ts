@@ -1,6 +1,6 @@
 import { stipple } from '../textures';
 import type { Beard, HeadView, Layer } from '../types';
-import { CHEEK_LINE, CHEVRON, FRONT_LIPS, SIDE_LIPS } from './parts';
+import { CHEEK_LINE, CHEVRON, FRONT_LIPS, INTO_SIDEBURN, SIDE_LIPS } from './parts';
 
 const GROWTH = {
   front: `= 0,162 30,150 44,120   ${CHEEK_LINE.front}; ${FRONT_LIPS}`,
@@ -16,7 +16,7 @@ const stubble = (view: HeadView, opacity: number, gap: number): Layer[] => [
     ],
     within: 'head',
   },
-  stipple(GROWTH[view], gap, 0.3 + opacity * 0.7),
+  { ...stipple(GROWTH[view], gap, 0.3 + opacity * 0.7), fade: INTO_SIDEBURN },
 ];
 
 export const STUBBLE_BEARDS = {

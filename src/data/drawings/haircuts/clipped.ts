@@ -27,6 +27,8 @@ interface Clipping {
   blend: readonly [top: number, bottom: number];
   /** How much of the scalp the hair hides above and below the blend. */
   cover: readonly [top: number, bottom: number];
+  /** How steeply the blend falls toward the back of the head. */
+  slope?: number;
 }
 
 export const SKIN_FADE: Clipping = { blend: [58, 94], cover: [1, 0.05] };
@@ -37,10 +39,9 @@ export const SCISSORED: Clipping = { blend: [104, 140], cover: [1, 0.5] };
 /** The hair that lies close to the skull, under whatever is left longer. */
 export function clipped(
   view: HeadView,
-  { hairline = 'natural', blend, cover }: Clipping,
+  { hairline = 'natural', blend, cover, slope = 0.2 }: Clipping,
 ): Layer & { shape: Figures } {
-  // From the side, a fade drops toward the back of the head.
-  const drop = view === 'side' ? (blend[1] - blend[0]) * 0.2 : 0;
+  const drop = view === 'side' ? (blend[1] - blend[0]) * slope : 0;
   const fade: Fade = [
     [0, blend[0], cover[0]],
     [drop, blend[1], cover[1]],

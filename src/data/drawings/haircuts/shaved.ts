@@ -3,8 +3,9 @@ import type { Haircut } from '../types';
 import { buzzed, clipped } from './clipped';
 
 const SHADOW = { hairline: 'receded', blend: [90, 140], cover: [0.3, 0.14] } as const;
-const BUZZED = { blend: [36, 120], cover: [0.9, 0.66] } as const;
-const BUZZED_TO_SKIN = { blend: [42, 94], cover: [0.94, 0.03] } as const;
+const BUZZED = { blend: [36, 120], cover: [0.96, 0.72] } as const;
+const BUZZED_TO_SKIN = { blend: [42, 94], cover: [0.97, 0.03] } as const;
+const TIGHT = { blend: [48, 70], cover: [1, 0.04], slope: -0.06 } as const;
 
 const HORSESHOE_BASE =
   '-70,138! -44,138! -26,134! -19,122 -15,108 -8,96! 3,96! 5,107! 12.6,107! 13,94';
@@ -91,22 +92,19 @@ export const SHAVED_CUTS = {
   'high-and-tight': {
     front: {
       on: [
-        clipped('front', { blend: [44, 70], cover: [1, 0.04] }),
-        {
-          shape:
-            '= 0,29.6 bristles 17,30.6 30,36.6 smooth 35.6,50.6! 29,49 23,55.6! 13,56.2 0,57.2',
-        },
-        ...strands('-22,54 -26,46 -28,37; 0,56 0,43 0,30; 22,54 26,46 28,37', 13, 2),
+        clipped('front', TIGHT),
+        { shape: '= 0,29.4 bristles 18,30.4 31,36 smooth 37.4,54! 31,48 24,55! 13,56 0,57' },
+        ...strands('-24,54 -28,46 -29,37; 0,56 0,43 0,30; 24,54 28,46 29,37', 14, 3),
       ],
     },
     side: {
       on: [
-        clipped('side', { blend: [42, 70], cover: [1, 0.04] }),
+        clipped('side', TIGHT),
         {
           shape:
-            '40,56.4! 41,47 38,36! bristles 16,30.4 -10,30.4 -30,36 smooth -42,47! -4,43 18,48 29,57.6!',
+            '40,56.4! 41,47 38,36! bristles 16,30.4 -10,30.4 -31,36 smooth -46,52! -32,44 12,47 31,57.4!',
         },
-        ...strands('33,56 37,47 36,37; 2,48 5,40 7,31; -34,47 -31,42 -26,36', 14),
+        ...strands('33,56 37,47 36,37; 2,50 5,40 7,31; -37,50 -33,43 -27,36', 16, 2),
       ],
     },
   },
