@@ -6,11 +6,14 @@ import { dueSteps } from '@/engine/routine/progress';
 import { nextOrder } from '@/engine/routine/steps';
 import { writeDays } from '@/services/database/routineDays';
 import { insertStep, readSteps } from '@/services/database/routineSteps';
+import { turnRemindersOn } from '@/state/routine/reminders';
 import { recordTick } from '@/state/routine/steps';
 import { changeRoutine, recordDay } from '@/state/routine/store';
 import type { StepDetails } from '@/types/routine';
 
 export { startRun as givenRun } from '@/state/routine/run';
+
+export const givenReminders = (): Promise<unknown> => turnRemindersOn();
 
 type SeedStep = Partial<StepDetails> & { title: string; active?: boolean };
 

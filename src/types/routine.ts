@@ -59,14 +59,14 @@ export interface Routine {
 
 export interface RoutineSettings {
   remindersEnabled: boolean;
-  /** He switched reminders off himself, so saving a timed step leaves them off. */
-  remindersTurnedOff: boolean;
+  /** Why they are off: he chose that, or the system denied permission. Null before he is asked. */
+  remindersOffReason: 'chosen' | 'denied' | null;
   dailyReminderTime: ClockTime;
 }
 
 export const defaultRoutineSettings: RoutineSettings = {
   remindersEnabled: false,
-  remindersTurnedOff: false,
+  remindersOffReason: null,
   dailyReminderTime: '08:00',
 };
 

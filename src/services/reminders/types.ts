@@ -4,6 +4,8 @@ export interface Reminders {
   hasPermission(): Promise<boolean>;
   /** Shows the system's question, if it can still be asked. */
   requestPermission(): Promise<boolean>;
+  /** Opens the system's page where he can give the permission that he denied. */
+  openSettings(): void;
   /** Makes these, and no others, the scheduled reminders. */
   schedule(planned: readonly PlannedReminder[]): Promise<void>;
   /** Cancels everything scheduled and removes everything shown. */

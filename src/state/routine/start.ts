@@ -3,6 +3,7 @@ import { runEndsAt } from '@/engine/routine/run';
 import { services } from '@/services/chosen';
 
 import { reportFailure } from '../toast';
+import { startReminders } from './reminders';
 import { loadRoutine, useRoutine } from './store';
 
 const reload = (): void => reportFailure(loadRoutine(), 'Your routine could not be opened.');
@@ -20,6 +21,7 @@ export function startRoutine(): () => void {
     }),
     services.clock.onResume(reload),
     () => clearTimeout(timer),
+    startReminders(),
   ];
   reload();
   return () => stops.forEach((stop) => stop());

@@ -13,6 +13,7 @@ import {
 } from '@/services/database/routineSteps';
 import type { DateKey, RoutineStep, StepDetails } from '@/types/routine';
 
+import { offerReminders } from './reminders';
 import { changeRoutine, recordDay } from './store';
 
 function checkedTitle(typed: string): string {
@@ -45,6 +46,7 @@ export async function addStep({ title, timeOfDay, reminderTime }: StepDetails): 
     requireRoom(steps);
     return insertStep(db, { ...details, id: randomUUID(), order: nextOrder(steps), active: true });
   });
+  if (reminderTime) offerReminders();
 }
 
 export async function editStep(
@@ -57,6 +59,7 @@ export async function editStep(
     const order = step.timeOfDay === before.timeOfDay ? step.order : nextOrder(steps);
     return updateStep(db, { ...step, title: checkedTitle(step.title), order });
   });
+  if (changes.reminderTime) offerReminders();
 }
 
 export const deleteStep = (id: string): Promise<void> => changeSteps((db) => deleteStepRow(db, id));
