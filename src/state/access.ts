@@ -1,14 +1,10 @@
 import { allows, type Feature, type Tier } from '@/engine/access/access';
+import { knownEnd } from '@/engine/access/deadlines';
+import { tierOf } from '@/engine/access/planStatus';
 import { Refusal } from '@/engine/failure';
-import type { Settings } from '@/types/settings';
 
 import { useFlags } from './flags';
 import { useSettings } from './settings';
-
-function tierOf({ entitlement, entitlementSource }: Settings): Tier {
-  if (entitlement === 'pro') return 'pro';
-  return entitlementSource ? 'lapsed' : 'free';
-}
 
 export const useTier = (): Tier => useSettings(tierOf);
 export const currentTier = (): Tier => tierOf(useSettings.getState());
@@ -16,6 +12,18 @@ export const currentTier = (): Tier => tierOf(useSettings.getState());
 export function onTierChange(listener: () => void): () => void {
   return useSettings.subscribe((settings, before) => {
     if (tierOf(settings) !== tierOf(before)) listener();
+  });
+}
+
+/** When Pro is known to stop. Null while it renews, and for Lifetime or a plan with no date. */
+export function proEndsAt(): Date | null {
+  const end = knownEnd(useSettings.getState());
+  return end === null ? null : new Date(end);
+}
+
+export function onProEndChange(listener: () => void): () => void {
+  return useSettings.subscribe((settings, before) => {
+    if (knownEnd(settings) !== knownEnd(before)) listener();
   });
 }
 

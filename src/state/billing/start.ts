@@ -1,3 +1,22 @@
+import { services } from '@/services/chosen';
+import { defaultBillingSettings } from '@/types/billing';
+
+import { useSettings } from '../settings';
+import { checkEntitlement } from './check';
+import { useBilling } from './store';
+import { StoreLine } from './storeLine';
+
 export function startBilling(): () => void {
-  return () => {};
+  const line = services.billing && new StoreLine(services.billing);
+  // With no store, nothing vouches for a record that another build left behind.
+  if (!line) useSettings.setState(defaultBillingSettings);
+  useBilling.setState({ ...useBilling.getInitialState(), line });
+
+  void checkEntitlement();
+  const stopListening = services.clock.onResume(() => void checkEntitlement());
+  return () => {
+    stopListening();
+    line?.close();
+    useBilling.setState({ line: null });
+  };
 }

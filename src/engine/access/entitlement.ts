@@ -1,0 +1,95 @@
+import type { BillingSettings, Entitlement, Plan, ProductId, SteadyClock } from '@/types/billing';
+
+import { noteTime, steadyTime } from './steadyClock';
+
+const isInForce = (plan: Plan | null): boolean =>
+  plan?.state === 'active' || plan?.state === 'grace';
+
+const hasEndedBy = (plan: Plan | null, time: number): boolean =>
+  !!plan?.endsAt && Date.parse(plan.endsAt) <= time;
+
+const grantsPro = ({ entitlement, source, plan }: Entitlement): boolean =>
+  entitlement === 'pro' && source !== null && isInForce(plan);
+
+/**
+ * Whether the result of a purchase or restore unlocks by itself. A store can replay an old
+ * transaction as a success, so one that is past its end, or below Lifetime, waits for a check.
+ */
+export function unlocksAtOnce(record: BillingSettings, result: Entitlement, now: number): boolean {
+  const isOutranked = ownsLifetime(record) && result.source !== 'lifetime';
+  return grantsPro(result) && !hasEndedBy(result.plan, now) && !isOutranked;
+}
+
+export const ownsLifetime = ({ entitlement, entitlementSource }: BillingSettings): boolean =>
+  entitlement === 'pro' && entitlementSource === 'lifetime';
+
+/** Stores sometimes answer with nothing by mistake, so one such answer takes nothing away. */
+export function needsSecondAsk(record: BillingSettings, answer: Entitlement): boolean {
+  const dropsPending = record.pendingPurchase !== null && answer.pending === null;
+  return answer.plan === null && (record.entitlement === 'pro' || dropsPending);
+}
+
+/** Whether he has this product and will keep it, so that buying it would change nothing. */
+export function holds(record: BillingSettings, productId: ProductId): boolean {
+  const { entitlement, entitlementSource, plan } = record;
+  const renewsAs = entitlement === 'pro' && plan?.renews && (plan.queued ?? entitlementSource);
+  return ownsLifetime(record) || renewsAs === productId;
+}
+
+/** A plan that is in force past its end shows that the clock was wrongly ahead, then put right. */
+function clockAfter(clock: SteadyClock, answer: Entitlement, now: number): SteadyClock {
+  const wasAhead = grantsPro(answer) && hasEndedBy(answer.plan, steadyTime(clock, now));
+  return wasAhead ? { seenAt: now, setBackBy: 0 } : noteTime(clock, now);
+}
+
+/** The last known plan, once the store has stopped listing it. */
+function asEnded(plan: Plan, now: number): Plan {
+  return {
+    ...plan,
+    state: plan.state === 'refunded' ? 'refunded' : 'expired',
+    renews: false,
+    endsAt: !plan.renews && hasEndedBy(plan, now) ? plan.endsAt : null,
+    queued: null,
+    stillRenewing: null,
+  };
+}
+
+function pendingAfter(
+  record: BillingSettings,
+  { pending }: Entitlement,
+): BillingSettings['pendingPurchase'] {
+  const known = record.pendingPurchase;
+  const productId = pending === 'unknown' ? known?.productId : pending;
+  if (!productId || holds(record, productId)) return null;
+  return known?.productId === productId ? known : { productId, since: record.planConfirmedAt };
+}
+
+/** The record once the store has answered. Its word wins over the device's clock. */
+export function withAnswer(
+  record: BillingSettings,
+  answer: Entitlement,
+  now: number,
+): BillingSettings {
+  const billingClock = clockAfter(record.billingClock, answer, now);
+  const confirmed: BillingSettings = {
+    ...record,
+    entitlement: grantsPro(answer) ? 'pro' : 'none',
+    entitlementSource: answer.source ?? record.entitlementSource,
+    plan: answer.plan ?? (record.plan && asEnded(record.plan, now)),
+    planConfirmedAt: steadyTime(billingClock, now),
+    billingClock,
+  };
+  return { ...confirmed, pendingPurchase: pendingAfter(confirmed, answer) };
+}
+
+export function withPendingPurchase(
+  record: BillingSettings,
+  productId: ProductId,
+  now: number,
+): BillingSettings {
+  return {
+    ...record,
+    pendingPurchase: { productId, since: steadyTime(record.billingClock, now) },
+    billingClock: noteTime(record.billingClock, now),
+  };
+}
