@@ -1,28 +1,28 @@
 import type { Figures, Layer } from './types';
 
 /** Combed hair: broad dark locks under fine bright strands. */
-export function strands(guides: Figures, count: number, broken = 1): Layer[] {
+export function strands(guides: Figures, count: number, pieces = 1): Layer[] {
   return [
-    { comb: guides, count: Math.max(2, count - 1), broken, ink: 'gloss', width: 2.4 },
-    { comb: guides, count, broken, width: 0.75 },
+    { comb: guides, count: Math.max(2, count - 1), pieces, ink: 'gloss', width: 2.4 },
+    { comb: guides, count, pieces, width: 0.75 },
   ];
 }
 
 export function curls(area: Figures): Layer[] {
   return [
     { scatter: area, motif: 'curl', gap: 8.6, ink: 'gloss', width: 2.2 },
-    { scatter: area, motif: 'coil', gap: 8.6, width: 0.85 },
+    { scatter: area, motif: 'coil', gap: 8.6, width: 1.3 },
   ];
 }
 
 export function coils(area: Figures): Layer[] {
   return [
-    { scatter: area, motif: 'coil', gap: 5.6, ink: 'gloss', width: 1.2 },
+    { scatter: area, motif: 'coil', gap: 5.6, ink: 'gloss', width: 1.8 },
     {
       scatter: area,
       motif: 'coil',
       gap: 5.6,
-      width: 0.6,
+      width: 0.85,
       fade: [
         [-20, 14, 1],
         [4, 64, 0],

@@ -46,12 +46,10 @@ export type Layer = Finish &
   (
     | { shape: Figures }
     | { line: Figures }
-    /** A closed line. */
-    | { contour: Figures }
     /** Pen strokes that swell in the middle. */
     | { strokes: Figures }
-    /** `count` pen strokes spread between guide lines, as a comb leaves them. */
-    | { comb: Figures; count: number; broken?: number }
+    /** `count` pen strokes spread between guide lines, each cut into `pieces` for short hair. */
+    | { comb: Figures; count: number; pieces?: number }
     /** A motif repeated about every `gap` across an area. */
     | { scatter: Figures; motif: Motif; gap: number }
     /** The slanted turns of a rope along each line. */

@@ -3,23 +3,34 @@ export type Point = readonly [x: number, y: number];
 /** A start point, then two handles and an end point for each cubic Bézier segment. */
 export type Curve = readonly Point[];
 
-export const ORIGIN: Point = [0, 0];
+const ORIGIN: Point = [0, 0];
 
+// These run thousands of times a drawing on an engine with no JIT, so each does its own arithmetic.
 export const plus = (a: Point, b: Point, times = 1): Point => [
   a[0] + b[0] * times,
   a[1] + b[1] * times,
 ];
-export const between = (a: Point, b: Point, share: number): Point => plus(a, plus(b, a, -1), share);
-export const distance = (a: Point, b: Point): number => Math.hypot(b[0] - a[0], b[1] - a[1]);
-export const across = ([x, y]: Point): Point => [y, -x];
+export const between = (a: Point, b: Point, share: number): Point => [
+  a[0] + (b[0] - a[0]) * share,
+  a[1] + (b[1] - a[1]) * share,
+];
+export const across = (direction: Point): Point => [direction[1], -direction[0]];
+const dot = (a: Point, b: Point): number => a[0] * b[0] + a[1] * b[1];
+
+export function distance(a: Point, b: Point): number {
+  const x = b[0] - a[0];
+  const y = b[1] - a[1];
+  return Math.sqrt(x * x + y * y);
+}
 
 export function heading(from: Point, to: Point): Point {
-  return plus(ORIGIN, plus(to, from, -1), 1 / (distance(from, to) || 1));
+  const length = distance(from, to) || 1;
+  return [(to[0] - from[0]) / length, (to[1] - from[1]) / length];
 }
 
 /** An index past either end gives that end. */
 export function pointAt(points: readonly Point[], index: number): Point {
-  return points[Math.max(0, Math.min(points.length - 1, index))] ?? ORIGIN;
+  return points[index] ?? points[index < 0 ? 0 : points.length - 1] ?? ORIGIN;
 }
 
 export const chord = (curve: Curve): number =>
@@ -58,30 +69,37 @@ export function flatten(curve: Curve, step: number): Point[] {
   return subdivide(curve, step).filter((_, index) => index % 3 === 0);
 }
 
-export interface Track {
+interface Track {
   length: number;
   /** The point that lies `share` of the way along. */
   at: (share: number) => Point;
 }
 
+/** Where `goal` falls in a rising list, as an index with a fraction. */
+export function placeIn(rising: readonly number[], goal: number): number {
+  let low = 0;
+  let high = rising.length - 1;
+  while (high - low > 1) {
+    const middle = (low + high) >> 1;
+    if ((rising[middle] ?? 0) < goal) low = middle;
+    else high = middle;
+  }
+  const floor = rising[low] ?? 0;
+  return low + (goal - floor) / ((rising[high] ?? 0) - floor || 1);
+}
+
+export function pointAlong(points: readonly Point[], place: number): Point {
+  const index = Math.floor(place);
+  return between(pointAt(points, index), pointAt(points, index + 1), place - index);
+}
+
 export function track(curve: Curve): Track {
-  const points = flatten(curve, 3);
+  const points = flatten(curve, 4);
   let length = 0;
   const reached = points.map(
     (point, index) => (length += distance(pointAt(points, index - 1), point)),
   );
-  return {
-    length,
-    at(share) {
-      const goal = Math.min(1, share) * length;
-      const index = Math.max(
-        1,
-        reached.findIndex((far) => far >= goal),
-      );
-      const [from, to] = [pointAt(points, index - 1), pointAt(points, index)];
-      return plus(from, heading(from, to), goal - (reached[index - 1] ?? 0));
-    },
-  };
+  return { length, at: (share) => pointAlong(points, placeIn(reached, share * length)) };
 }
 
 export interface Knot {
@@ -89,31 +107,41 @@ export interface Knot {
   corner?: boolean;
 }
 
-const dot = (a: Point, b: Point): number => a[0] * b[0] + a[1] * b[1];
+/** The direction at one end of a circular arc, given the direction at its other end. */
+function mirrored(tangent: Point | undefined, ahead: Point): Point {
+  return tangent ? plus(plus(ORIGIN, tangent, -1), ahead, 2 * dot(tangent, ahead)) : ahead;
+}
+
+/** The share of its chord that a handle takes when the segment is a circular arc. */
+const handleShare = (tangent: Point, ahead: Point): number =>
+  2 / (3 * (1 + Math.max(0, dot(tangent, ahead))));
 
 /** Joins knots with near-circular arcs, which is how a hand draws through points. */
 export function spline(knots: readonly Knot[], closed = false): Curve {
   const count = knots.length;
-  const points = knots.map((knot) => knot.point);
-  const around = (index: number): Point => pointAt(points, (index + count) % count);
+  const around = (index: number): Point => knots[(index + count) % count]?.point ?? ORIGIN;
   const tangents = knots.map(({ point, corner }, index) => {
     if (corner || (!closed && (index === 0 || index === count - 1))) return undefined;
-    const [before, after] = [around(index - 1), around(index + 1)];
-    const share = distance(before, point) / (distance(before, point) + distance(point, after) || 1);
+    const before = around(index - 1);
+    const after = around(index + 1);
+    const behind = distance(before, point);
+    const share = behind / (behind + distance(point, after) || 1);
     return heading(ORIGIN, between(heading(before, point), heading(point, after), share));
   });
 
   const curve = [around(0)];
   for (let index = 0; index < (closed ? count : count - 1); index++) {
-    const [from, to] = [around(index), around(index + 1)];
+    const from = around(index);
+    const to = around(index + 1);
     const ahead = heading(from, to);
-    const reflected = (tangent = ahead): Point =>
-      plus(plus(ORIGIN, tangent, -1), ahead, 2 * dot(tangent, ahead));
-    const reach = (tangent: Point): number =>
-      (2 * distance(from, to)) / (3 * (1 + Math.max(0, dot(tangent, ahead))));
-    const leaving = tangents[index] ?? reflected(tangents[(index + 1) % count]);
-    const arriving = tangents[(index + 1) % count] ?? reflected(tangents[index]);
-    curve.push(plus(from, leaving, reach(leaving)), plus(to, arriving, -reach(arriving)), to);
+    const length = distance(from, to);
+    const leaving = tangents[index] ?? mirrored(tangents[(index + 1) % count], ahead);
+    const arriving = tangents[(index + 1) % count] ?? mirrored(tangents[index], ahead);
+    curve.push(
+      plus(from, leaving, length * handleShare(leaving, ahead)),
+      plus(to, arriving, -length * handleShare(arriving, ahead)),
+      to,
+    );
   }
   return curve;
 }

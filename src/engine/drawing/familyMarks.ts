@@ -6,11 +6,11 @@ import type { Layer } from '@/data/drawings/types';
 import type { FamilyId } from '@/types/family';
 
 import { familyWarp } from './familyWarp';
-import { toMarks, type Mark, type Warp } from './marks';
+import { areaPath, toMarks, type Mark, type Warp } from './marks';
 import { portrait } from './portrait';
 
 /** Only the ends follow the face, so the lines stay straight. */
-export function measuringLines(warp: Warp): Layer[] {
+export function measuringLines(warp: Warp = (point) => point): Layer[] {
   const spans = MEASURED_SPANS.map(([x1, y1, x2, y2]) => [warp([x1, y1]), warp([x2, y2])]);
   const pins = spans.flat().map(([x, y]) => circle(x, y, 1.9));
   return [
@@ -21,10 +21,10 @@ export function measuringLines(warp: Warp): Layer[] {
 
 export function familyMarks(familyId: FamilyId, measured = false): Mark[] {
   const warp = familyWarp(familyId, 'front');
-  const { emblem } = FACE_SHAPES[familyId];
+  const emblem = areaPath(FACE_SHAPES[familyId].emblem);
   const setting: Layer[] = [
-    { shape: emblem, ink: 'brass', opacity: 0.55 },
-    { contour: emblem, ink: 'accent', width: 0.8 },
+    { solid: emblem, ink: 'brass', opacity: 0.55 },
+    { wire: emblem, ink: 'accent', width: 0.8 },
   ];
   return [
     ...portrait({ head: FRONT_HEAD, hair: NEUTRAL_CUT.front, setting, warp }),

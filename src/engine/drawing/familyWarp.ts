@@ -2,7 +2,16 @@ import { FACE_SHAPES } from '@/data/drawings/faceShapes';
 import type { Figures, HeadView } from '@/data/drawings/types';
 import type { FamilyId } from '@/types/family';
 
-import { between, distance, flatten, heading, plus, type Point } from './curve';
+import {
+  between,
+  distance,
+  flatten,
+  heading,
+  placeIn,
+  plus,
+  pointAlong,
+  type Point,
+} from './curve';
 import { readFigures } from './figures';
 import type { Warp } from './marks';
 
@@ -14,24 +23,15 @@ const SIDE_JAW: Point = [6, 140];
 const SIDE_CHIN: Point = [44, 156];
 
 /** 0 at the crown and π at the chin, on either side of the face. */
-const bearing = ([x, y]: Point): number => Math.atan2(Math.abs(x), CENTER[1] - y);
+const bearing = (point: Point): number => Math.atan2(Math.abs(point[0]), CENTER[1] - point[1]);
 
 /** How far the outline lies from the center of the face at each bearing. */
 function reachOf(outline: Figures): (angle: number) => number {
-  const rim = readFigures(outline, true)
+  const rightHalf = readFigures(outline, true)
     .flatMap((curve) => flatten(curve, 3).slice(0, -1))
-    .filter(([x]) => x >= 0)
-    .map((point) => ({ angle: bearing(point), reach: distance(CENTER, point) }));
-  return (angle) => {
-    const index = Math.max(
-      1,
-      rim.findIndex((spoke) => spoke.angle >= angle),
-    );
-    const [before, after] = [rim[index - 1], rim[index]];
-    if (!before || !after) throw new Error('An outline runs from the crown to the chin.');
-    const share = (angle - before.angle) / (after.angle - before.angle);
-    return before.reach + (after.reach - before.reach) * share;
-  };
+    .filter((point) => point[0] >= 0);
+  const bearings = rightHalf.map(bearing);
+  return (angle) => distance(CENTER, pointAlong(rightHalf, placeIn(bearings, angle)));
 }
 
 // The oval's outline lands on the family's. The pull dies away toward the nose, and also outside the

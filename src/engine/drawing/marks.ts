@@ -26,67 +26,64 @@ export type Warp = (point: Point) => Point;
 const PEN_WIDTH = 1.1;
 /** Only a segment's four points are warped, so a long one would not follow the jaw. */
 const LONGEST_SEGMENT = 9;
+/** A strand any stouter than this looks like a seed. */
+const LENGTHS_PER_WIDTH = 11;
 
-function pathData(curves: readonly Curve[], warp: Warp, closed: boolean): string {
-  const print = (point: Point): string => {
-    const [x, y] = warp(point);
-    return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
-  };
+const printed = (point: Point): string =>
+  `${Math.round(point[0] * 10) / 10} ${Math.round(point[1] * 10) / 10}`;
+
+function pathData(curves: readonly Curve[], closed: boolean): string {
   return curves
     .map((curve) => {
-      const straight = curve.length === 2;
-      const [start, ...rest] = (straight ? curve : subdivide(curve, LONGEST_SEGMENT)).map(print);
-      return `M${start}${straight ? 'L' : 'C'}${rest.join(' ')}${closed ? 'Z' : ''}`;
+      const points = curve.map(printed);
+      return `M${points[0]}${curve.length === 2 ? 'L' : 'C'}${points.slice(1).join(' ')}${closed ? 'Z' : ''}`;
     })
     .join('');
 }
 
-function inked(layer: Layer, warp: Warp): Mark {
+// Figures are warped before they are textured: it is far fewer points, and curls stay round.
+function bent(figures: Figures, closed: boolean, warp?: Warp): Curve[] {
+  const curves = readFigures(figures, closed);
+  return warp ? curves.map((curve) => subdivide(curve, LONGEST_SEGMENT).map(warp)) : curves;
+}
+
+export const areaPath = (figures: Figures, warp?: Warp): string =>
+  pathData(bent(figures, true, warp), true);
+
+function inked(layer: Layer, warp?: Warp): Mark {
   const { ink, width = PEN_WIDTH } = layer;
+  const lines = (figures: Figures): Curve[] => bent(figures, false, warp);
   const filled = (d: string): Mark => ({
     d,
     fill: ink ?? 'hair',
     stroke: layer.outlined ? 'line' : undefined,
     width,
-    holes: 'shape' in layer,
   });
   const stroked = (d: string): Mark => ({ d, stroke: ink ?? 'line', width, dashed: layer.dashed });
-  const penned = (curves: readonly Curve[], widthOf = (_: Curve): number => width): Mark => ({
-    d: pathData(
-      curves.map((curve) => swell(curve, widthOf(curve))),
-      warp,
-      true,
-    ),
+  const penned = (outlines: readonly Curve[]): Mark => ({
+    d: pathData(outlines, true),
     fill: ink ?? 'sheen',
   });
+  const full = (curve: Curve): Curve => swell(curve, width);
+  const slender = (curve: Curve): Curve =>
+    swell(curve, Math.min(width, chord(curve) / LENGTHS_PER_WIDTH));
 
   if ('solid' in layer) return filled(layer.solid);
   if ('wire' in layer) return stroked(layer.wire);
-  if ('shape' in layer) return filled(pathData(readFigures(layer.shape, true), warp, true));
-  if ('line' in layer) return stroked(pathData(readFigures(layer.line, false), warp, false));
-  if ('contour' in layer) return stroked(pathData(readFigures(layer.contour, true), warp, true));
-  if ('strokes' in layer) return penned(readFigures(layer.strokes, false));
+  if ('shape' in layer) return { ...filled(areaPath(layer.shape, warp)), holes: true };
+  if ('line' in layer) return stroked(pathData(lines(layer.line), false));
+  if ('strokes' in layer) return penned(lines(layer.strokes).map(full));
+  if ('twists' in layer) return stroked(pathData(lines(layer.twists).flatMap(twisted), false));
   if ('comb' in layer) {
-    const strands = combed(readFigures(layer.comb, false), layer.count, layer.broken ?? 1);
-    // A short strand at full width would look like a seed.
-    return penned(strands, (strand) => Math.min(width, chord(strand) / 11));
+    return penned(combed(lines(layer.comb), layer.count, layer.pieces ?? 1).map(slender));
   }
-  if ('twists' in layer) {
-    const turns = readFigures(layer.twists, false).flatMap(twisted);
-    return stroked(pathData(turns, warp, false));
-  }
-  const motifs = scattered(readFigures(layer.scatter, true), layer.motif, layer.gap);
-  return layer.motif === 'dot' ? stroked(pathData(motifs, warp, false)) : penned(motifs);
+  const motifs = scattered(bent(layer.scatter, true, warp), layer.motif, layer.gap);
+  return layer.motif === 'dot' ? stroked(pathData(motifs, false)) : penned(motifs.map(full));
 }
 
-export const unwarped: Warp = (point) => point;
-
-export function toMarks(layers: readonly Layer[], warp = unwarped, headOutline?: Figures): Mark[] {
-  const clips = {
-    disc: DISC,
-    head: headOutline && pathData(readFigures(headOutline, true), warp, true),
-  };
-  const moved = ([x, y, opacity]: FadeStop): FadeStop => [...warp([x, y]), opacity];
+export function toMarks(layers: readonly Layer[], warp?: Warp, headPath?: string): Mark[] {
+  const clips = { disc: DISC, head: headPath };
+  const moved = ([x, y, opacity]: FadeStop): FadeStop => [...(warp?.([x, y]) ?? [x, y]), opacity];
   return layers.map((layer) => ({
     ...inked(layer, warp),
     opacity: layer.opacity,

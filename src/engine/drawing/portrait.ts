@@ -1,7 +1,7 @@
 import { BACKDROP, RIM } from '@/data/drawings/canvas';
 import type { HairLayers, Head, Layer } from '@/data/drawings/types';
 
-import { toMarks, unwarped, type Mark, type Warp } from './marks';
+import { areaPath, toMarks, type Mark, type Warp } from './marks';
 
 interface Sitter {
   head: Head;
@@ -15,25 +15,20 @@ interface Sitter {
 const JAW_CORNER = [33, 138] as const;
 
 /** His brows and nose are left unwarped, so he is the same man in every family. */
-export function portrait({
-  head,
-  hair,
-  beard = [],
-  setting = [],
-  warp = unwarped,
-}: Sitter): Mark[] {
+export function portrait({ head, hair, beard = [], setting = [], warp }: Sitter): Mark[] {
   const { behind = [], on, over = [] } = hair;
-  const fitted = (layers: readonly Layer[]): Mark[] => toMarks(layers, warp, head.outline);
+  const outline = areaPath(head.outline, warp);
+  const fitted = (layers: readonly Layer[]): Mark[] => toMarks(layers, warp, outline);
   // A wider jaw needs a wider neck under it, or it reads as jowls.
-  const build = (warp(JAW_CORNER)[0] / JAW_CORNER[0]) ** 0.6;
+  const build = warp ? (warp(JAW_CORNER)[0] / JAW_CORNER[0]) ** 0.6 : 1;
   return [
     ...toMarks([BACKDROP, ...setting]),
     ...fitted(behind),
-    ...toMarks(head.bust, ([x, y]) => [x * build, y]),
+    ...toMarks(head.bust, warp && ((point) => [point[0] * build, point[1]])),
     ...fitted([
-      { shape: head.outline, ink: 'skin', within: 'disc' },
+      { solid: outline, ink: 'skin', within: 'disc' },
       ...head.shading,
-      { contour: head.outline, within: 'disc' },
+      { wire: outline, within: 'disc' },
       ...head.collar,
       ...on,
       ...head.ears,

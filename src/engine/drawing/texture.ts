@@ -19,16 +19,16 @@ const series = <Item>(length: number, item: (index: number) => Item): Item[] =>
 
 /** The outline of a pen stroke along the curve: pointed at both ends, `width` in the middle. */
 export function swell(curve: Curve, width: number): Curve {
-  const side = (sign: number): Point[] =>
-    curve.map((point, index) => {
-      const normal = across(heading(pointAt(curve, index - 1), pointAt(curve, index + 1)));
-      return plus(
-        point,
-        normal,
-        sign * width * 0.55 * Math.sin((Math.PI * index) / (curve.length - 1)),
-      );
-    });
-  return [...side(1), ...side(-1).reverse().slice(1)];
+  const last = curve.length - 1;
+  const out: Point[] = [];
+  const back: Point[] = [];
+  curve.forEach((point, index) => {
+    const normal = across(heading(pointAt(curve, index - 1), pointAt(curve, index + 1)));
+    const reach = width * 0.55 * Math.sin((Math.PI * index) / last);
+    out.push(plus(point, normal, reach));
+    if (index < last) back.push(plus(point, normal, -reach));
+  });
+  return out.concat(back.reverse());
 }
 
 /** Strands spread evenly from the first guide to the last, each in `pieces` uneven lengths. */
@@ -46,7 +46,7 @@ export function combed(guides: readonly Curve[], count: number, pieces: number):
       const seed = near.length + strand * 7 + piece * 3;
       const from = Math.max(0, piece + shift - overlap + wobble(seed) * 0.2) / span;
       const to = (piece + shift + 1 - wobble(seed + 1) * 0.26) / span;
-      const steps = Math.max(2, Math.round((near.length * (to - from)) / 8));
+      const steps = Math.max(2, Math.round((near.length * (to - from)) / 17));
       return through(
         series(steps + 1, (step) => {
           const share = from + ((to - from) * step) / steps;
@@ -67,34 +67,35 @@ function crossings(polygons: readonly Point[][], y: number): number[] {
         found.push(between(from, to, (y - from[1]) / (to[1] - from[1]))[0]);
     });
   }
-  return found;
+  return found.sort((a, b) => a - b);
 }
 
 function motifAt(center: Point, motif: Motif, gap: number, seed: number): Curve {
   if (motif === 'dot') return [center, plus(center, [wobble(seed) * 0.4 - 0.2, 0.6])];
   const start = wobble(seed) * 2 * Math.PI;
   const radius = gap * (0.27 + 0.14 * wobble(seed + 1));
-  return through(
-    series(motif === 'curl' ? 4 : 3, (index) => {
-      const angle = start + index * 1.55;
-      return plus(center, [Math.cos(angle), Math.sin(angle)], radius * (1.1 - index * 0.14));
-    }),
-  );
+  const at = (turn: number, share: number): Point =>
+    plus(center, [Math.cos(start + turn), Math.sin(start + turn)], radius * share);
+  // A coil is the first half turn of a curl, in a single segment because there are hundreds.
+  if (motif === 'coil') return [at(0, 1.1), at(0.9, 1.7), at(2.2, 1.5), at(3.1, 0.82)];
+  return through([at(0, 1.1), at(1.55, 0.96), at(3.1, 0.82), at(4.65, 0.68)]);
 }
 
 /** A motif on a loose honeycomb across the area. A figure inside another is a hole. */
 export function scattered(area: readonly Curve[], motif: Motif, gap: number): Curve[] {
   const polygons = area.map((curve) => flatten(curve, 8));
+  const looseness = gap * (motif === 'dot' ? 0.7 : 0.36);
   const motifs: Curve[] = [];
   for (let row = 0, y = 0; y < 200; row++, y += gap * 0.87) {
     const edges = crossings(polygons, y);
-    for (let x = -100 + (row % 2) * gap * 0.5, last = Math.max(...edges); x < last; x += gap) {
-      if (edges.filter((edge) => edge < x).length % 2 === 0) continue;
-      const seed = row * 211 + x;
-      const nudge: Point = [wobble(seed + 0.3) - 0.5, wobble(seed + 0.6) - 0.5];
-      motifs.push(
-        motifAt(plus([x, y], nudge, gap * (motif === 'dot' ? 0.7 : 0.36)), motif, gap, seed),
-      );
+    const offset = (row % 2) * gap * 0.5;
+    for (let pair = 0; pair < edges.length; pair += 2) {
+      const [from = 0, to = 0] = edges.slice(pair);
+      for (let x = Math.ceil((from - offset) / gap) * gap + offset; x < to; x += gap) {
+        const seed = row * 211 + x;
+        const nudge: Point = [wobble(seed + 0.3) - 0.5, wobble(seed + 0.6) - 0.5];
+        motifs.push(motifAt(plus([x, y], nudge, looseness), motif, gap, seed));
+      }
     }
   }
   return motifs;

@@ -7,7 +7,7 @@ import { SIDE_HEAD } from '@/data/drawings/sideHead';
 import { DIAL, NOTE_CARD, PADLOCK, PHONE, type WelcomePanel } from '@/data/drawings/welcome';
 
 import { measuringLines } from './familyMarks';
-import { placed, toMarks, unwarped, type Mark } from './marks';
+import { placed, toMarks, type Mark } from './marks';
 import { portrait } from './portrait';
 
 export function welcomeMarks(panel: WelcomePanel): Mark[] {
@@ -15,7 +15,7 @@ export function welcomeMarks(panel: WelcomePanel): Mark[] {
     case 'measure':
       return [
         ...portrait({ head: FRONT_HEAD, hair: NEUTRAL_CUT.front }),
-        ...toMarks([DIAL, ...measuringLines(unwarped)]),
+        ...toMarks([DIAL, ...measuringLines()]),
       ];
     case 'private':
       return [

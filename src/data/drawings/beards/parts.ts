@@ -16,10 +16,10 @@ export const INTO_SIDEBURN: Fade = [
 export const FRONT_LIPS = '= 0,132.4 5,132.4 12.6,134.4! 8,137.8 3.6,138.4 0,138';
 export const SIDE_LIPS = '51.6,127 52,132.4! 46,132.6 40,134.6! 44,137.4 48.6,138!';
 
-export function whiskers(guides: Figures, count: number, broken = 1): Layer[] {
+export function whiskers(guides: Figures, count: number, pieces = 1): Layer[] {
   return [
-    { comb: guides, count: count + 3, broken, ink: 'gloss', width: 1.3 },
-    { comb: guides, count, broken, width: 0.55 },
+    { comb: guides, count: count + 3, pieces, ink: 'gloss', width: 1.3 },
+    { comb: guides, count, pieces, width: 0.55 },
   ];
 }
 

@@ -1,6 +1,6 @@
 import { coils } from '../textures';
 import type { Figures, Haircut, HeadView, Layer } from '../types';
-import { clipped, MID_FADE, SCISSORED, SKIN_FADE, TAPER } from './clipped';
+import { clipped, MID_FADE, SCISSORED, TAPER } from './clipped';
 
 const edged = (view: HeadView, sides = TAPER): Layer =>
   clipped(view, { ...sides, hairline: 'edged' });
@@ -13,7 +13,7 @@ const ropes = (lines: Figures): Layer[] => [
 
 const spongeCoils = (area: Figures): Layer[] => [
   { scatter: area, motif: 'dot', gap: 6.4, ink: 'gloss', width: 4 },
-  { scatter: area, motif: 'coil', gap: 6.4, width: 0.7 },
+  { scatter: area, motif: 'coil', gap: 6.4, width: 1.1 },
 ];
 
 const ripples = (lines: Figures): Layer[] => [
@@ -60,19 +60,19 @@ export const COILY_CUTS = {
   'flat-top': {
     front: {
       on: [
-        edged('front', SKIN_FADE),
-        { shape: '= 0,18 20,18 37,18.2! 39.4,19.2 40.4,21.6! 41.6,46 42,72! 35,58 0,50' },
-        ...coils('= 0,22 37,22! 37,54! 0,54'),
+        edged('front', MID_FADE),
+        { shape: '= 0,21 20,21 36,21.2! 38.4,22.2 39.4,24.6! 41,48 42,72! 35,58 0,50' },
+        ...coils('= 0,25 36,25! 37,54! 0,54'),
       ],
     },
     side: {
       on: [
-        edged('side', SKIN_FADE),
+        edged('side', MID_FADE),
         {
           shape:
-            '41,58.2! 43,23! 42,20.6 39.6,19.6! -43,20.6! -45.6,21.6 -47,24! -52,50 -54.4,76! -30,58 20,52',
+            '41,58.2! 43,25! 42,22.6 39.6,21.6! -43,22.6! -45.6,23.6 -47,26! -52,50 -54.4,76! -30,58 20,52',
         },
-        ...coils('38,54! 39,24! -43,25! -49,58!'),
+        ...coils('38,54! 39,26! -43,27! -49,58!'),
       ],
     },
   },
