@@ -45,6 +45,13 @@ export class AppDriver {
     await this.text(text).waitFor();
   }
 
+  async scrollTo(text: string | RegExp): Promise<void> {
+    await this.text(text).evaluate((element) => {
+      element.style.scrollMarginTop = '16px';
+      element.scrollIntoView();
+    });
+  }
+
   // Tabs that are out of view stay laid out, and are hidden only from screen readers.
   private onScreen(locator: Locator): Locator {
     return locator.and(this.page.locator(':visible:not([aria-hidden="true"] *)'));

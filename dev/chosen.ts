@@ -1,6 +1,7 @@
 import { deviceCamera } from '@/services/camera/deviceCamera';
 import type { Services } from '@/services/types';
 
+import { practiceCamera } from './camera/practiceCamera';
 import { practiceClock } from './clock';
 import { practiceCloudCoach } from './cloud/practiceCloudCoach';
 import { PracticeOverlay } from './panel/PracticeOverlay';
@@ -10,7 +11,7 @@ import { practiceWidget } from './widget/practiceWidget';
 
 export const services: Services = {
   clock: practiceClock,
-  cameras: [deviceCamera],
+  cameras: [deviceCamera, practiceCamera],
   billing: practiceBilling,
   cloudCoach: practiceCloudCoach,
   reminders: practiceReminders,

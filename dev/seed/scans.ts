@@ -1,3 +1,51 @@
+import { subDays } from 'date-fns/subDays';
+
+import { services } from '@/services/chosen';
+import { photos } from '@/services/photos/photos';
 import { raiseFlag } from '@/state/flags';
+import { useScans } from '@/state/scan/library';
+import { measureAndSave, type Capture } from '@/state/scan/save';
+import type { FamilyId } from '@/types/family';
+import type { ViewName } from '@/types/scan';
+
+import { exposeFrame, takeStill, VIEW_YAWS } from '../camera/sensor';
+import { findShape, LIGHT_PRESETS, useSitter, type LightPreset } from '../camera/sitter';
 
 export const givenOnboarded = (): Promise<void> => raiseFlag('onboardingDone');
+
+export const givenSitter = (sitter: Partial<ReturnType<typeof useSitter.getState>>): void =>
+  useSitter.setState(sitter);
+
+interface GivenScan {
+  familyId?: FamilyId;
+  light?: LightPreset;
+  daysAgo?: number;
+  /** Saves the same views this many times, a day apart. */
+  count?: number;
+}
+
+/** Puts the practice head through the real rules. Gives the newest scan's ID. */
+export async function givenScan({
+  familyId = 'oval',
+  light = 'good',
+  daysAgo = 0,
+  count = 1,
+}: GivenScan = {}): Promise<string> {
+  const shape = findShape(familyId);
+  const capture = (view: ViewName): Capture => {
+    const frame = exposeFrame(shape, VIEW_YAWS[view], LIGHT_PRESETS[light]);
+    return { frames: [frame.observation], still: takeStill(frame) };
+  };
+  const captures = { front: capture('front'), left: capture('left'), right: capture('right') };
+
+  // With no earlier family to lean on, the scan gives the one that was asked for.
+  useScans.setState({ latest: null });
+  let scanId = '';
+  for (let age = daysAgo + count - 1; age >= daysAgo; age--) {
+    const outcome = await measureAndSave(captures, subDays(services.clock.now(), age));
+    if (!('scan' in outcome)) throw new Error(`The practice head failed a gate: ${outcome.fault}`);
+    scanId = outcome.scan.id;
+  }
+  await photos.discardCaptures();
+  return scanId;
+}

@@ -4,20 +4,22 @@ import { excludeFromBackups } from '@/services/backups/backups';
 import { startBilling } from './billing/start';
 import { startCoach } from './coach/start';
 import { createStore } from './createStore';
-import { loadFlags } from './flags';
+import { loadFlags, useFlags } from './flags';
 import { startRoutine } from './routine/start';
 import { loadScans, sweepPhotos } from './scan/library';
 import { loadSettings } from './settings';
 import { reportFailure } from './toast';
 import { startWidget } from './widget/start';
+import { wipeDevice } from './wipe';
 
 interface Launch {
   /** From "opening" on, the flags are known, which is all that Onboarding needs. */
   phase: 'starting' | 'opening' | 'ready' | 'failed';
   error: unknown;
+  mustErase: boolean;
 }
 
-export const useLaunch = createStore<Launch>({ phase: 'starting', error: null });
+export const useLaunch = createStore<Launch>({ phase: 'starting', error: null, mustErase: false });
 
 let stops: (() => void)[] = [];
 
@@ -29,12 +31,14 @@ export function stopBackgroundWork(): void {
 export async function launch(): Promise<void> {
   stopBackgroundWork();
   try {
-    const firstFrame = Promise.all([loadFlags(), loadFonts()]).then(() =>
-      useLaunch.setState({ phase: 'opening' }),
-    );
-    // Both must settle, or a late first frame would hide a database failure.
-    await loadSettings().finally(() => firstFrame);
-    await Promise.all([loadScans(), excludeFromBackups()]);
+    await loadFlags();
+    if (useLaunch.getState().mustErase || useFlags.getState().erasing) {
+      await wipeDevice();
+      await loadFlags();
+    }
+    await loadFonts();
+    useLaunch.setState({ phase: 'opening', mustErase: false });
+    await Promise.all([loadSettings(), loadScans(), excludeFromBackups()]);
     stops = [startBilling(), startRoutine(), startWidget(), startCoach()];
     useLaunch.setState({ phase: 'ready', error: null });
     reportFailure(sweepPhotos(), 'Photos from an unfinished scan could not be removed.');

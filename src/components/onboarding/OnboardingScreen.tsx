@@ -1,12 +1,90 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { RestoreButton } from '@/components/billing/RestoreButton';
+import { Button } from '@/components/ui/Button';
+import { FixedSchemeRoute } from '@/components/ui/FixedSchemeRoute';
+import { Row } from '@/components/ui/Layout';
+import { useReducedMotion } from '@/components/ui/motion';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { Text } from '@/components/ui/Text';
+import { useSize } from '@/components/ui/useSize';
+import { radius, schemes, space } from '@/constants/theme';
+import { raiseFlag } from '@/state/flags';
+import { reportFailure } from '@/state/toast';
+
+import { Panel, PANELS } from './Panel';
+
+const finish = (): void =>
+  reportFailure(raiseFlag('onboardingDone'), 'Your progress could not be saved.');
+
+function startScan(): void {
+  router.navigate('/scan');
+  finish();
+}
 
 export function OnboardingScreen(): ReactNode {
+  const pager = useRef<ScrollView>(null);
+  const [size, onLayout] = useSize();
+  const [page, setPage] = useState(0);
+  const isStill = useReducedMotion();
+  useEffect(
+    () => pager.current?.scrollTo({ x: page * size.width, animated: !isStill }),
+    [page, size.width, isStill],
+  );
+
+  const header = (
+    <Row justify="space-between" style={styles.header}>
+      <Text variant="heading">Chairnote</Text>
+      <Row accessible role="img" aria-label={`Page ${page + 1} of ${PANELS.length}`} gap="sm">
+        {PANELS.map(({ id }, index) => (
+          <View key={id} style={[styles.dot, index === page && styles.currentDot]} />
+        ))}
+      </Row>
+    </Row>
+  );
+  const footer = (
+    <>
+      {page === PANELS.length - 1 ? (
+        <Button label="Start scan" icon="scan-outline" onPress={startScan} />
+      ) : (
+        <Button label="Continue" onPress={() => setPage(page + 1)} />
+      )}
+      <Row wrap justify="space-around">
+        <RestoreButton />
+        <Button label="Not now" variant="quiet" compact onPress={finish} />
+      </Row>
+    </>
+  );
   return (
-    <Screen>
-      <ScreenTitle eyebrow="Chairnote" title="Onboarding" />
-    </Screen>
+    <FixedSchemeRoute scheme="dark">
+      <Screen scroll={false} header={header} footer={footer}>
+        <ScrollView
+          ref={pager}
+          horizontal
+          pagingEnabled
+          tabIndex={0}
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={50}
+          onLayout={onLayout}
+          onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+            const nearest = Math.round(contentOffset.x / layoutMeasurement.width);
+            const hasSettled = Math.abs(contentOffset.x - nearest * layoutMeasurement.width) < 1;
+            if (hasSettled) setPage(nearest);
+          }}
+        >
+          {PANELS.map((panel, index) => (
+            <Panel key={panel.id} panel={panel} size={size} isShown={index === page} />
+          ))}
+        </ScrollView>
+      </Screen>
+    </FixedSchemeRoute>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingTop: space.lg },
+  dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: schemes.dark.edge },
+  currentDot: { width: 22, backgroundColor: schemes.dark.accent },
+});

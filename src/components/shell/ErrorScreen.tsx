@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { SceneDrawing } from '@/components/drawings/SceneDrawing';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { describeFailure } from '@/engine/failure';
+import { describeFailure, Refusal } from '@/engine/failure';
 
 // A browser lets one tab hold the database.
 const HELD_BY_ANOTHER_TAB = /NoModificationAllowedError|Access Handle|Invalid VFS state/i;
@@ -16,11 +17,14 @@ export function ErrorScreen({ error, retry }: { error: unknown; retry: () => unk
       }
     : {
         title: 'Something went wrong',
-        message: `Your scans and notes are untouched. ${describeFailure(error)}`,
+        message:
+          error instanceof Refusal
+            ? error.message
+            : `Your scans and notes are untouched. ${describeFailure(error)}`,
       };
   return (
     <Screen footer={<Button label="Try again" onPress={retry} />}>
-      <EmptyState drawing={null} {...words} />
+      <EmptyState drawing={<SceneDrawing scene="error" size={150} />} {...words} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { ComponentType, Ref } from 'react';
 
 import type { Observation, Still } from '@/types/observation';
 
-export type CameraFault = 'denied' | 'missing' | 'busy' | 'detectorFailed';
+export type CameraFault = 'denied' | 'missing' | 'busy' | 'detectorFailed' | 'photoFailed';
 
 export interface CameraHandle {
   capture(): Promise<Still>;

@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { Refusal } from '@/engine/failure';
 import { takeTurns } from '@/engine/takeTurns';
@@ -37,7 +37,7 @@ async function open(): Promise<SQLiteDatabase> {
   const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > migrations.length)
-    throw new Refusal('They were saved by a newer Chairnote. Update the app to open them.');
+    throw new Refusal('Your notes were saved by a newer Chairnote. Update the app to open them.');
   if (version < migrations.length) {
     const steps = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`];
     await transact(db, () => db.execAsync(steps.join('\n')));
@@ -59,5 +59,14 @@ export function closeDatabase(): Promise<void> {
   return inTurn(async () => {
     await connection?.closeAsync();
     connection = null;
+  });
+}
+
+export function destroyDatabase(): Promise<void> {
+  return inTurn(async () => {
+    // Opening first clears any journal that a killed process left beside the file.
+    await (connection ?? (await open())).closeAsync();
+    connection = null;
+    await deleteDatabaseAsync(DATABASE_NAME);
   });
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-export const NO_FLAGS = { onboardingDone: false, freeScanUsed: false };
+export const NO_FLAGS = { onboardingDone: false, freeScanUsed: false, erasing: false };
 
 export type Flags = typeof NO_FLAGS;
 export type FlagName = keyof Flags;
@@ -14,3 +14,5 @@ export async function readFlags(): Promise<Flags> {
 }
 
 export const writeFlag = (name: FlagName): Promise<void> => AsyncStorage.setItem(name, 'true');
+
+export const clearFlags = (): Promise<void> => AsyncStorage.multiRemove(Object.keys(NO_FLAGS));

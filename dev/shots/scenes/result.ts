@@ -1,0 +1,31 @@
+import type { Scene } from '../shoot';
+
+export const scene: Scene = async (app, shoot) => {
+  await app.given('givenOnboarded');
+  await app.see('The seven families');
+  await shoot('home-empty');
+  await app.tap('About Square');
+  await shoot('family-sheet');
+
+  await app.open(`/result/${await app.given('givenScan', { light: 'dim' })}`);
+  await app.see('Abstained');
+  await shoot('abstained');
+
+  await app.given('givenScan', { familyId: 'rectangle', light: 'medium' });
+  await app.tap('Back');
+  await app.see('View result');
+  await shoot('home-free');
+
+  await app.given('givenScan', { familyId: 'square' });
+  await app.tap('View result');
+  await app.see('Why this family');
+  await shoot('family');
+  await app.scrollTo('Why this family');
+  await shoot('why');
+  await app.tap('Delete');
+  await shoot('delete');
+
+  await app.open('/result/gone');
+  await app.see('This scan is not here');
+  await shoot('missing');
+};

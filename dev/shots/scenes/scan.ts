@@ -1,0 +1,37 @@
+import type { Scene } from '../shoot';
+
+export const scene: Scene = async (app, shoot) => {
+  for (const panel of [1, 2, 3]) {
+    await app.see('Not now');
+    await shoot(`onboarding-${panel}`);
+    await app.tap(panel < 3 ? 'Continue' : 'Start scan');
+  }
+  await app.given('givenSitter', { trouble: 'denied' });
+  await app.tap('Use the practice camera');
+  await shoot('denied');
+  await app.tap('Open settings');
+  await shoot('site-settings');
+  await app.given('givenSitter', { trouble: 'busy' });
+  await app.tap('Check again');
+  await shoot('busy');
+  await app.given('givenSitter', { trouble: 'staysFacingFront' });
+  await app.tap('Try again');
+  await shoot('tips');
+
+  await app.tap('Begin');
+  await app.see('Turn further left');
+  await shoot('turning');
+  await app.see('Keep trying');
+  await shoot('stuck');
+  await app.given('givenSitter', { trouble: 'leavesThePhoto' });
+  await app.tap('Keep trying');
+  await app.see('See my result');
+  await shoot('review');
+  await app.tap('See my result');
+  await app.see('Scan could not be measured');
+  await shoot('unmeasured');
+
+  await app.tap('Practice controls');
+  await app.tap('Camera');
+  await shoot('practice-controls');
+};

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { WelcomeDrawing } from '@/components/drawings/WelcomeDrawing';
+import { Text } from '@/components/ui/Text';
+import type { Size } from '@/components/ui/useSize';
+import { space } from '@/constants/theme';
+
+export const PANELS = [
+  {
+    id: 'measure',
+    eyebrow: 'What it does',
+    title: 'Know what to ask for in the chair',
+    text: 'A three-view scan finds your face-shape styling family, the starting point for cuts and beards.',
+  },
+  {
+    id: 'private',
+    eyebrow: 'Where it happens',
+    title: 'Your face stays on your phone',
+    text: 'Scans are measured and kept on this device. No account, no uploads, no ads.',
+  },
+  {
+    id: 'honest',
+    eyebrow: 'What it will not do',
+    title: 'An estimate, never a verdict',
+    text: 'No ratings, no diagnoses, no promises. When a scan is unclear, Chairnote says so.',
+  },
+] as const;
+
+const ROOM_FOR_WORDS = 200;
+
+interface PanelProps {
+  panel: (typeof PANELS)[number];
+  size: Size;
+  isShown: boolean;
+}
+
+export function Panel({ panel, size: { width, height }, isShown }: PanelProps): ReactNode {
+  const drawingSize = Math.min(width - 2 * space.gutter, height - ROOM_FOR_WORDS);
+  return (
+    <ScrollView
+      aria-hidden={!isShown}
+      tabIndex={isShown ? 0 : -1}
+      style={{ width, height }}
+      contentContainerStyle={styles.panel}
+    >
+      <View style={styles.drawing}>
+        {drawingSize > 0 && <WelcomeDrawing panel={panel.id} size={drawingSize} />}
+      </View>
+      <Text variant="eyebrow" color="accent">
+        {panel.eyebrow}
+      </Text>
+      <Text role="heading" variant="display">
+        {panel.title}
+      </Text>
+      <Text color="secondary">{panel.text}</Text>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.md },
+  drawing: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,31 @@
+import { useState, type ReactNode } from 'react';
+
+import { IconButton } from '@/components/ui/Button';
+import { goBack } from '@/components/ui/navigation';
+import { TopBar } from '@/components/ui/TopBar';
+import { formatDate } from '@/engine/dates';
+import type { Scan } from '@/types/scan';
+
+import { DeleteScanSheet } from './DeleteScanSheet';
+
+export function ResultBar({ scan }: { scan: Scan }): ReactNode {
+  const [isConfirming, setConfirming] = useState(false);
+  return (
+    <>
+      <TopBar
+        title={formatDate(scan.createdAt)}
+        action={
+          <IconButton
+            icon="trash-outline"
+            label="Delete"
+            color="secondary"
+            onPress={() => setConfirming(true)}
+          />
+        }
+      />
+      {isConfirming && (
+        <DeleteScanSheet scanId={scan.id} onClose={() => setConfirming(false)} onDeleted={goBack} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { photoStyles } from '@/components/result/ScanPhoto';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Loading } from '@/components/ui/Loading';
+import { Screen } from '@/components/ui/Screen';
+import { useTheme } from '@/components/ui/theme';
+import { motion, radius } from '@/constants/theme';
+import { boundsOf } from '@/engine/scan/geometry';
+import { useSession } from '@/state/scan/session';
+import type { Still } from '@/types/observation';
+
+import { TracedPath } from './TracedPath';
+
+function TracedPhoto({ still: { uri, pixels, landmarks } }: { still: Still }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      aria-hidden
+      style={[photoStyles.frame, styles.photo, { aspectRatio: pixels.width / pixels.height }]}
+    >
+      <View style={photoStyles.mirrored}>
+        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+        {landmarks && (
+          <Svg viewBox={`0 0 ${pixels.width} ${pixels.height}`} style={StyleSheet.absoluteFill}>
+            <TracedPath
+              d={`M${landmarks.oval.map(({ x, y }) => `${x} ${y}`).join('L')}z`}
+              length={Math.PI * boundsOf(landmarks.oval).height}
+              duration={motion.entrance}
+              stroke={colors.text}
+              strokeWidth={pixels.width / 120}
+            />
+          </Svg>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function Processing(): ReactNode {
+  const still = useSession(({ captures }) => captures.front?.still);
+  return (
+    <Screen>
+      <EmptyState
+        drawing={still && <TracedPhoto still={still} />}
+        title="Measuring"
+        message="On this device. Nothing is uploaded."
+      >
+        <Loading label="Measuring your scan" />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: '68%', borderRadius: radius.hero } });

@@ -1,0 +1,32 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
+import { finishScan } from '@/state/scan/session';
+
+import { ViewSlots } from './ViewSlots';
+
+const TITLE = 'All three views are in';
+
+/** The pause that lets the last view be retaken too. */
+export function Review(): ReactNode {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+  return (
+    <Screen
+      header={<TopBar leave="Cancel" />}
+      footer={<Button label="See my result" onPress={() => void finishScan()} />}
+    >
+      <EmptyState
+        drawing={<Icon name="checkmark-circle" size={56} color="good" />}
+        title={TITLE}
+        message="Retake any view where hair or glasses hide your outline."
+      >
+        <ViewSlots />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { randomUUID } from 'expo-crypto';
+
+import { deriveGuidance } from '@/engine/guidance/derive';
+import { analyzeScan } from '@/engine/scan/analyze';
+import { traceOverlay } from '@/engine/scan/overlay';
+import type { Observation, Still } from '@/types/observation';
+import { VIEW_NAMES, type FailedScan, type ViewName } from '@/types/scan';
+import type { ScanRecord } from '@/types/scanRecord';
+
+import { currentTier } from '../access';
+import { addScan, useScans } from './library';
+
+export interface Capture {
+  frames: Observation[];
+  still: Still;
+}
+
+export type Captures = Record<ViewName, Capture>;
+
+/** Measures three captured views and saves the result. A scan that fails leaves no record. */
+export async function measureAndSave(
+  captures: Captures,
+  takenAt: Date,
+): Promise<ScanRecord | FailedScan> {
+  const { front, left, right } = captures;
+  const { landmarks, pixels } = front.still;
+  const faceless = VIEW_NAMES.find((view) => !captures[view].still.landmarks);
+  if (faceless || !landmarks)
+    return { status: 'failed', view: faceless ?? 'front', fault: 'noFace' };
+
+  const earlierFamilyId = useScans.getState().latest?.familyId ?? null;
+  const analysis = analyzeScan(
+    { front: front.frames, left: left.frames, right: right.frames },
+    earlierFamilyId,
+  );
+  if (analysis.status === 'failed') return analysis;
+
+  const { measurement, readings, ...result } = analysis;
+  const scanId = randomUUID();
+  const record: ScanRecord = {
+    scan: {
+      ...result,
+      id: scanId,
+      createdAt: takenAt.toISOString(),
+      isFreeScan: currentTier() !== 'pro',
+    },
+    views: VIEW_NAMES.map((view) => ({
+      ...readings[view],
+      id: randomUUID(),
+      scanId,
+      view,
+      imagePath: `${scanId}-${view}.jpg`,
+    })),
+    measurement,
+    overlay: traceOverlay(landmarks, pixels.width, pixels.height),
+  };
+  const stills = { front: front.still, left: left.still, right: right.still };
+  await addScan(record, stills, deriveGuidance(analysis, front.still));
+  return record;
+}

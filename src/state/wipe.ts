@@ -1,0 +1,18 @@
+import { Refusal } from '@/engine/failure';
+import { destroyDatabase } from '@/services/database/connection';
+import { clearFlags } from '@/services/flags/flags';
+import { photos } from '@/services/photos/photos';
+
+/** Removes all that the app has stored. Each part is tried, whatever becomes of the others. */
+export async function wipeDevice(): Promise<void> {
+  const outcomes = await Promise.allSettled([
+    destroyDatabase(),
+    photos.keepOnly([]),
+    photos.discardCaptures(),
+  ]);
+  if (outcomes.some(({ status }) => status === 'rejected')) {
+    throw new Refusal('Some of your data could not be deleted yet. Try again to finish.');
+  }
+  // Last, since one of the flags is what says that the work is unfinished.
+  await clearFlags();
+}
