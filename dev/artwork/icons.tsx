@@ -43,7 +43,7 @@ interface Icon {
 const SAFE_ZONE = 66 / 108;
 
 const ICONS: Record<string, Icon> = {
-  icon: { size: 1024, share: 0.86, ground: schemes.dark.page },
+  icon: { size: 1024, share: 0.88, ground: schemes.dark.page },
   'adaptive-icon': { size: 1024, share: SAFE_ZONE },
   'monochrome-icon': { size: 1024, share: SAFE_ZONE, stencil: true },
   'splash-icon': { size: 768, share: 1 },

@@ -33,6 +33,6 @@ export const INKS: Record<SchemeName, Inks> = {
     brass: schemes.dark.brass,
     guide: '#9A6F2B',
     accent: '#E6CFA5',
-    disc: '#6B5940',
+    disc: '#766144',
   },
 };

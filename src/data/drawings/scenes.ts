@@ -4,7 +4,7 @@ import type { Layer } from './types';
 
 export type SceneName = 'camera' | 'light' | 'routine' | 'history' | 'coach' | 'chair' | 'error';
 
-function comb(brokenTooth?: number): Layer[] {
+function pocketComb(brokenTooth?: number): Layer[] {
   const teeth = repeated(11, (index) =>
     index === brokenTooth ? 'h-4v7l-2 -3l-3 2v-6' : 'h-4v25a2.5 2.5 0 0 1 -5 0v-25',
   );
@@ -77,7 +77,7 @@ export const SCENES: Record<SceneName, readonly Prop[]> = {
     },
   ],
   routine: [
-    { layers: comb(), transform: 'translate(-49 96) rotate(-94) scale(0.56)' },
+    { layers: pocketComb(), transform: 'translate(-49 96) rotate(-94) scale(0.56)' },
     {
       layers: [
         piece('M-64 106h38l-3 36q0 4 -4 4h-24q-4 0 -4 -4Z', 'brass'),
@@ -113,17 +113,26 @@ export const SCENES: Record<SceneName, readonly Prop[]> = {
         piece('M0 56Q-28 45 -68 52V143Q-28 137 0 146Q28 137 68 143V52Q28 45 0 56Z', 'paper'),
         tint('M0 57l7 -2.2v88l-7 2.2Z', 'shade'),
         wire('M0 56v90'),
-        { shape: '-34,68 -18,84 -21,108 -34,120 -47,108 -50,84', ink: 'skin', outlined: true },
+        tint(circle(-34, 90, 27), 'shade'),
+        {
+          shape: '-49,88 -46,92 -47,98 -50,94; -19,88 -22,92 -21,98 -18,94',
+          ink: 'skin',
+          outlined: true,
+          width: 0.9,
+        },
+        {
+          shape: '-34,71 -22,78 -20.6,92 -23,104 -30,111 -38,111 -45,104 -47.4,92 -46,78',
+          ink: 'skin',
+          outlined: true,
+          width: 0.9,
+        },
         {
           shape:
-            '-50,94! -52,76 -42,65 -26,63 -18,62! -20,66! -16,77 -18,94! -23,79! -34,79 -45,78!',
+            '-47.4,93! -48.6,80 -44,71.6! -36,67.4 -24,67! -25,69! -20,76 -20.6,93! -24,79! -34,79.4 -44,78.6!',
         },
-        { strokes: '-44,75 -38,68 -26,66; -36,76 -30,71 -21,70' },
-        {
-          strokes: '-45,92 -41,90.4 -37,91.4; -31,91.4 -27,90.4 -23,92; -35,95 -37,103 -33,105',
-          ink: 'line',
-          width: 1.3,
-        },
+        { strokes: '-42,77 -38,71 -29,69; -36,77 -31,73 -24,73', width: 0.8 },
+        wire('M-43 87.6l2 -0.6l4 0.4M-25 87.6l-2 -0.6l-4 0.4', 'line', 1.3),
+        wire('M-35 91l-1.4 7l3 0.8', 'line', 0.7),
         wire('M-46 129h24', 'guide'),
         wire(
           repeated(4, (row) => `M16 ${72 + row * 17}l3 3l5 -7`),
@@ -153,7 +162,7 @@ export const SCENES: Record<SceneName, readonly Prop[]> = {
         ),
       ],
     },
-    { layers: SCISSORS, transform: 'translate(52 108) rotate(10) scale(0.88)' },
+    { layers: SCISSORS, transform: 'translate(54 103) rotate(10) scale(0.88)' },
   ],
   chair: [
     {
@@ -190,7 +199,7 @@ export const SCENES: Record<SceneName, readonly Prop[]> = {
     },
   ],
   error: [
-    { layers: comb(4), transform: 'translate(0 86) rotate(-10) scale(1.14)' },
+    { layers: pocketComb(4), transform: 'translate(0 86) rotate(-10) scale(1.14)' },
     {
       layers: [piece('M-2.5 -10l3 -2l2 3v19a2.5 2.5 0 0 1 -5 0Z', 'paper')],
       transform: 'translate(25 146) rotate(-48) scale(1.14)',

@@ -13,11 +13,10 @@ const tick = (index: number): string => {
 
 export const DIAL = wire(repeated(71, tick), 'accent', 0.7);
 
-export const PHONE_SCREEN = box(-41, 23, 82, 154, 11);
 export const PHONE: readonly Layer[] = [
   piece(box(43, 58, 5, 20, 1.5) + box(-48, 52, 5, 12, 1.5) + box(-48, 68, 5, 12, 1.5), 'brass'),
   piece(box(-45, 19, 90, 162, 15), 'hair'),
-  tint(PHONE_SCREEN, 'paper'),
+  tint(box(-41, 23, 82, 154, 11), 'paper'),
   tint(box(-11, 27, 22, 6, 3), 'hair'),
   wire('M-28 132h36', 'line', 2.6),
   wire('M-28 143h44M-28 151h38M-28 159h24', 'brass', 1.6),

@@ -29,7 +29,7 @@ export function welcomeMarks(panel: WelcomePanel): Mark[] {
     case 'honest':
       return [
         ...portrait({ head: SIDE_HEAD, hair: QUIFF.side, beard: SHORT_BOXED.side }),
-        ...placed(toMarks(NOTE_CARD), 'translate(-64 152) rotate(-9)'),
+        ...placed(toMarks(NOTE_CARD), 'translate(-68 158) rotate(-9) scale(0.92)'),
       ];
   }
 }
