@@ -1,12 +1,63 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { LockedState } from '@/components/billing/LockedState';
+import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
+import { SceneDrawing } from '@/components/drawings/SceneDrawing';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { space } from '@/constants/theme';
+import { useAccess } from '@/state/access';
+import { useExchanges } from '@/state/coach/thread';
 
-export function CoachScreen(): ReactNode {
+import { Composer } from './Composer';
+import { EarlierMessages } from './EarlierMessages';
+import { ModeChip } from './ModeChip';
+import { Starters } from './Starters';
+import { Thread } from './Thread';
+
+const title = { eyebrow: 'Chairnote', title: 'Coach' };
+
+function LockedCoach(): ReactNode {
   return (
     <Screen>
-      <ScreenTitle eyebrow="Chairnote" title="Coach" />
+      <ScreenTitle {...title} />
+      <LockedState
+        reason="coach"
+        drawing={<SceneDrawing scene="coach" size={168} />}
+        title="Ask what you’d ask a good barber"
+        message="Straight answers on haircuts, beards, shaving, skin and color, drawn from your scan and your routine. It runs on this device."
+      />
     </Screen>
   );
 }
+
+export function CoachScreen(): ReactNode {
+  const canRead = useAccess('readCoach');
+  const canAsk = useAccess('askCoach');
+  const exchanges = useExchanges();
+  const isEmpty = exchanges?.length === 0;
+  if (!canRead || (isEmpty && !canAsk)) return <LockedCoach />;
+
+  const footer = canAsk ? (
+    <Composer />
+  ) : (
+    <ReadOnlyNotice reason="coach" message="Pro has ended. You can still read this conversation." />
+  );
+  return (
+    <Screen
+      scroll={isEmpty}
+      header={
+        <View style={styles.header}>
+          <ScreenTitle {...title} accessory={canAsk && <ModeChip />} />
+        </View>
+      }
+      footer={exchanges && footer}
+    >
+      {!exchanges && <EarlierMessages />}
+      {exchanges && (isEmpty ? <Starters /> : <Thread exchanges={exchanges} canAsk={canAsk} />)}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: space.md } });

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { Text } from '@/components/ui/Text';
+import { dateKeyOf } from '@/engine/routine/calendar';
+import { useRoutine } from '@/state/routine/store';
+
+const dayOf = (moment: string): string => dateKeyOf(new Date(moment));
+
+/** The date, above the first question of each day. */
+export function DayMark({
+  createdAt,
+  previous,
+}: {
+  createdAt: string;
+  previous?: string;
+}): ReactNode {
+  const today = useRoutine((routine) => routine.today);
+  const day = dayOf(createdAt);
+  if (previous && dayOf(previous) === day) return null;
+  return (
+    <Text variant="eyebrow" color="muted" align="center">
+      {day === today ? 'Today' : new Date(createdAt).toDateString()}
+    </Text>
+  );
+}
