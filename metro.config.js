@@ -7,6 +7,13 @@ const config = getDefaultConfig(__dirname);
 // SQLite in the browser.
 config.resolver.assetExts.push('wasm');
 
+// What the scripts write must not refresh the running app.
+config.resolver.blockList.push(
+  ...['dist', 'shots', '.cache'].map(
+    (folder) => new RegExp(`^${path.join(__dirname, folder, '/').replace(/\W/g, '\\$&')}`),
+  ),
+);
+
 // Stand-ins are chosen here, at build time, so a release bundle holds none of their code.
 const standIns = process.env.CHAIRNOTE_SERVICES;
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -28,7 +28,7 @@ export function FamilyGallery(): ReactNode {
             onPress={() => setOpened(family)}
             style={styles.card}
           >
-            <FamilyDrawing familyId={family.id} size={84} />
+            <FamilyDrawing familyId={family.id} size={80} />
             <Text variant="label">{family.name}</Text>
           </TouchableCard>
         ))}
@@ -51,7 +51,6 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.md,
+    padding: space.sm,
   },
 });

@@ -13,7 +13,7 @@ export function Invitation(): ReactNode {
   const price = mayScan ? ' Your first scan is free.' : ' Further scans are part of Pro.';
   return (
     <>
-      <Row>
+      <Row gap="md">
         <Text role="heading" variant="display" fill>
           Find your styling family
         </Text>

@@ -27,7 +27,7 @@ export const PANELS = [
   },
 ] as const;
 
-const ROOM_FOR_WORDS = 200;
+const ROOM_FOR_WORDS = 224;
 
 interface PanelProps {
   panel: (typeof PANELS)[number];

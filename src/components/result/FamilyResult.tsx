@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GuidanceTabs } from '@/components/guidance/GuidanceTabs';
+import { Button } from '@/components/ui/Button';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Hero } from '@/components/ui/Hero';
+import { useReducedMotion } from '@/components/ui/motion';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { families } from '@/data/families';
@@ -13,7 +15,7 @@ import type { ScanRecord } from '@/types/scanRecord';
 
 import { ScanHeadline } from './ScanHeadline';
 import { ResultBar } from './ResultBar';
-import { useOpeningScroll } from './useOpeningScroll';
+import { useScrollTarget } from './useScrollTarget';
 import { ViewPhotos } from './ViewPhotos';
 import { WhyThisFamily } from './WhyThisFamily';
 
@@ -25,7 +27,10 @@ export function FamilyResult({
   familyId: FamilyId;
 }): ReactNode {
   const { tab } = useLocalSearchParams();
-  const { scrollRef, onHeroLayout, onTargetLayout } = useOpeningScroll(tab !== undefined);
+  const isStill = useReducedMotion();
+  const { scrollRef, scrollToTarget, onHeroLayout, onTargetLayout } = useScrollTarget(
+    tab !== undefined,
+  );
   return (
     <Screen
       scrollRef={scrollRef}
@@ -37,6 +42,13 @@ export function FamilyResult({
               <ScanHeadline scan={record.scan} />
             </FadeIn>
             <Text color="secondary">{families[familyId].description}</Text>
+            <Button
+              label="See what suits you"
+              variant="secondary"
+              compact
+              icon="arrow-down"
+              onPress={() => scrollToTarget(!isStill)}
+            />
           </Hero>
         </View>
       }

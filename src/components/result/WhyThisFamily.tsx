@@ -63,8 +63,8 @@ export function WhyThisFamily({
         />
       )}
       <Text variant="caption" color="muted">
-        Each scale compares you with other men, and no place on it is better than another. A family
-        is an estimate for choosing looks. A full beard is measured as part of the jaw.
+        A family is an estimate for choosing looks, and no place on a scale is better than another.
+        A full beard is measured as part of the jaw.
       </Text>
     </Section>
   );

@@ -23,7 +23,7 @@ export function Review(): ReactNode {
       <EmptyState
         drawing={<Icon name="checkmark-circle" size={56} color="good" />}
         title={TITLE}
-        message="Retake any view where hair or glasses hide your outline."
+        message="If hair or glasses hide the edge of your face in one of them, take that view again."
       >
         <ViewSlots />
       </EmptyState>

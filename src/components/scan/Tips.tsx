@@ -43,28 +43,8 @@ export function Tips({
           message="Its photos were discarded, and it did not count."
         />
       )}
-      <Text role="heading" variant="display">
-        Three views, taken for you
-      </Text>
-      <Column gap="lg">
-        <IconLine
-          icon="sunny-outline"
-          title="Face the light"
-          text="A window or a bright room works best."
-        />
-        <IconLine
-          icon="glasses-outline"
-          title="Clear your outline"
-          text="Push hair back and take glasses off."
-        />
-        <IconLine
-          icon="phone-portrait-outline"
-          title="Hold it at eye level"
-          text="Turn slowly, and pause when the oval starts to fill."
-        />
-      </Column>
-      <Card>
-        <Row gap="xs">
+      <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
+        <Row gap="md">
           {VIEW_NAMES.map((view) => (
             <Column key={view} fill gap="sm">
               <TurnDrawing view={view} />
@@ -74,7 +54,20 @@ export function Tips({
             </Column>
           ))}
         </Row>
-      </Card>
+        <Column gap="xs">
+          <Text role="heading" variant="title" align="center">
+            Three quick views
+          </Text>
+          <Text color="secondary" align="center">
+            Each is taken as you hold still.
+          </Text>
+        </Column>
+        <Card>
+          <IconLine icon="glasses-outline" text="Push hair back, and take glasses off." />
+          <IconLine icon="sunny-outline" text="Face a window or a bright light." />
+          <IconLine icon="phone-portrait-outline" text="Hold the camera at eye level." />
+        </Card>
+      </Column>
     </Screen>
   );
 }

@@ -6,14 +6,15 @@ import { space } from '@/constants/theme';
 // The target's content loads just after the screen opens, and only then is there room to scroll.
 const SETTLING_MS = 1500;
 
-interface OpeningScroll {
+interface ScrollTarget {
   scrollRef: RefObject<ScrollView | null>;
+  scrollToTarget: (animated: boolean) => void;
   onHeroLayout: (event: LayoutChangeEvent) => void;
   onTargetLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Opens a screen at a view below its hero, when a link asked for that view. */
-export function useOpeningScroll(isAsked: boolean): OpeningScroll {
+/** Scrolls to a view below a screen's hero, and opens there when a link asked for it. */
+export function useScrollTarget(isAsked: boolean): ScrollTarget {
   const scrollRef = useRef<ScrollView>(null);
   const place = useRef({ isOpening: isAsked, hero: 0, target: 0 });
   useEffect(() => {
@@ -21,12 +22,17 @@ export function useOpeningScroll(isAsked: boolean): OpeningScroll {
     return () => clearTimeout(timer);
   }, []);
 
+  const scrollToTarget = (animated: boolean): void =>
+    scrollRef.current?.scrollTo({
+      y: place.current.hero + place.current.target - space.lg,
+      animated,
+    });
   const follow = (change: { hero: number } | { target: number }): void => {
-    const { isOpening, hero, target } = Object.assign(place.current, change);
-    if (isOpening) scrollRef.current?.scrollTo({ y: hero + target - space.lg, animated: false });
+    if (Object.assign(place.current, change).isOpening) scrollToTarget(false);
   };
   return {
     scrollRef,
+    scrollToTarget,
     onHeroLayout: ({ nativeEvent }) => follow({ hero: nativeEvent.layout.height }),
     onTargetLayout: ({ nativeEvent }) => follow({ target: nativeEvent.layout.y }),
   };
