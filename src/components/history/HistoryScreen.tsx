@@ -1,12 +1,98 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { SceneDrawing } from '@/components/drawings/SceneDrawing';
+import { DeleteScanSheet } from '@/components/result/DeleteScanSheet';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column, Row } from '@/components/ui/Layout';
+import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useAccess } from '@/state/access';
+import { useRoutineLoaded } from '@/state/routine/store';
+import { useScanList } from '@/state/scan/library';
 
-export function HistoryScreen(): ReactNode {
+import { LockedStreakCard } from './LockedStreakCard';
+import { ScanRow } from './ScanRow';
+import { StreakCard } from './StreakCard';
+
+/** A little more than a tall phone shows, so a long history opens as quickly as a short one. */
+const FIRST_PAGE = 7;
+const NEXT_PAGE = 30;
+
+function NoScans(): ReactNode {
   return (
-    <Screen>
-      <ScreenTitle eyebrow="Chairnote" title="History" />
-    </Screen>
+    <EmptyState
+      drawing={<SceneDrawing scene="history" size={136} />}
+      title="No scans yet"
+      message="Each scan is kept here, on this device only."
+    >
+      <Button label="New scan" icon="scan-outline" onPress={() => router.navigate('/scan')} />
+    </EmptyState>
   );
 }
+
+export function HistoryScreen(): ReactNode {
+  const hasChart = useAccess('readHistory');
+  const isRoutineLoaded = useRoutineLoaded();
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const scans = useScanList(limit);
+  const [isEditing, setIsEditing] = useState(false);
+  const [deletingId, setDeletingId] = useState<string | null>(null);
+
+  const header = (
+    <Column gap="xl">
+      <ScreenTitle eyebrow="Your record" title="History" />
+      {isRoutineLoaded && hasChart && <StreakCard />}
+      {!!scans?.length && (
+        <Row style={styles.heading}>
+          <Text role="heading" variant="heading" fill>
+            Scans
+          </Text>
+          <Button
+            label={isEditing ? 'Done' : 'Edit'}
+            variant="quiet"
+            compact
+            onPress={() => setIsEditing(!isEditing)}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+  return (
+    <GestureHandlerRootView>
+      <Screen scroll={false}>
+        <FlatList
+          data={scans}
+          renderItem={({ item }) => (
+            <ScanRow scan={item} showsDelete={isEditing} onDelete={setDeletingId} />
+          )}
+          ListHeaderComponent={header}
+          ListEmptyComponent={scans ? <NoScans /> : <Loading />}
+          ListFooterComponent={
+            isRoutineLoaded && !hasChart && scans?.length ? <LockedStreakCard /> : null
+          }
+          ListFooterComponentStyle={styles.footer}
+          onEndReached={() => scans?.length === limit && setLimit(limit + NEXT_PAGE)}
+          onEndReachedThreshold={0.25}
+          contentContainerStyle={styles.list}
+        />
+        {deletingId !== null && (
+          <DeleteScanSheet scanId={deletingId} onClose={() => setDeletingId(null)} />
+        )}
+      </Screen>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.xl },
+  // The button's word, not its touch target, lines up with the gutter.
+  heading: { marginTop: -space.sm, marginRight: -space.md },
+  footer: { marginTop: space.lg },
+});

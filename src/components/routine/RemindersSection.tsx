@@ -1,5 +1,89 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+
+import { openPaywall } from '@/components/billing/paywallLink';
+import { Badge } from '@/components/ui/Badge';
+import { ListGroup, ListRow, SwitchRow } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { Section } from '@/components/ui/Section';
+import { formatTime } from '@/engine/routine/clockTime';
+import { services } from '@/services/chosen';
+import { useAccess } from '@/state/access';
+import {
+  DEVICE_CAN_REMIND,
+  openNotificationSettings,
+  turnRemindersOff,
+  turnRemindersOn,
+} from '@/state/routine/reminders';
+import { useRoutine } from '@/state/routine/store';
+import { useSettings } from '@/state/settings';
+import { reportFailure } from '@/state/toast';
+
+import { DailyTimeSheet } from './DailyTimeSheet';
+
+const IN_A_BROWSER =
+  'A browser can’t schedule reminders or show the widget. Both need the phone app.';
+
+const reminderRow = (detail: string) =>
+  ({
+    icon: 'notifications-outline',
+    title: 'Reminders',
+    detail: DEVICE_CAN_REMIND ? detail : IN_A_BROWSER,
+  }) as const;
+
+const setReminders = (isOn: boolean): void =>
+  reportFailure(isOn ? turnRemindersOn() : turnRemindersOff(), 'Reminders could not be changed.');
+
+function ReminderControls(): ReactNode {
+  const { remindersEnabled, remindersOffReason, dailyReminderTime } = useSettings();
+  const hasSteps = useRoutine(({ steps }) => steps.some((step) => step.active));
+  const time = useRoutine(({ uses24Hours }) => formatTime(dailyReminderTime, uses24Hours));
+  const [isEditingTime, setIsEditingTime] = useState(false);
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          {...reminderRow('Once a day, and at each step’s own time')}
+          value={remindersEnabled}
+          disabled={!services.reminders}
+          onChange={setReminders}
+        />
+        {services.reminders && (
+          <ListRow
+            icon="time-outline"
+            title="Daily reminder time"
+            detail={hasSteps ? time : `${time}, once your routine has a step`}
+            onPress={() => setIsEditingTime(true)}
+          />
+        )}
+      </ListGroup>
+      {remindersOffReason === 'denied' && (
+        <Notice
+          tone="caution"
+          message="Notifications are not allowed for Chairnote, so reminders are off. Allow them in your phone’s settings."
+          action={openNotificationSettings}
+        />
+      )}
+      {isEditingTime && <DailyTimeSheet current={time} onClose={() => setIsEditingTime(false)} />}
+    </>
+  );
+}
 
 export function RemindersSection(): ReactNode {
-  return null;
+  const isAllowed = useAccess('reminders');
+  const wereOn = useSettings((settings) => settings.remindersEnabled);
+  return (
+    <Section minor title="Your routine">
+      {isAllowed ? (
+        <ReminderControls />
+      ) : (
+        <ListGroup>
+          <ListRow
+            {...reminderRow(wereOn ? 'Stopped until you renew' : 'For your routine and its steps')}
+            accessory={<Badge label="Pro" icon="lock-closed" />}
+            onPress={() => openPaywall('reminders')}
+          />
+        </ListGroup>
+      )}
+    </Section>
+  );
 }

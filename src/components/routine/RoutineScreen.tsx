@@ -1,12 +1,94 @@
 import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
+import { SceneDrawing } from '@/components/drawings/SceneDrawing';
+import { Button, IconButton } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Loading } from '@/components/ui/Loading';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { dayName } from '@/engine/routine/wording';
+import { useAccess } from '@/state/access';
+import { useRoutine, useRoutineLoaded } from '@/state/routine/store';
+
+import { NEW_STEP, openStepEditor } from './links';
+import { PausedSteps } from './PausedSteps';
+import { ProgressCard } from './ProgressCard';
+import { RoutineLocked } from './RoutineLocked';
+import { StarterSteps } from './StarterSteps';
+import { StepCard } from './StepCard';
+import { TIMES_OF_DAY } from './timesOfDay';
+
+const SUGGEST_BELOW = 4;
+
+const writeStep = (): void => openStepEditor(NEW_STEP);
+
+function Overview(): ReactNode {
+  const steps = useRoutine((routine) => routine.steps);
+  if (steps.some((step) => step.active)) return <ProgressCard />;
+  if (steps.length > 0) {
+    return <Notice icon="pause-circle-outline" message="Every step is paused. Nothing is due." />;
+  }
+  return (
+    <EmptyState
+      drawing={<SceneDrawing scene="routine" size={136} />}
+      title="No steps yet"
+      message="Two or three steps are enough to begin. Tap one below, or write your own."
+    >
+      <Button label="Write your own step" variant="secondary" onPress={writeStep} />
+    </EmptyState>
+  );
+}
+
+function Checklist(): ReactNode {
+  const canRead = useAccess('readRoutine');
+  const canEdit = useAccess('editRoutine');
+  const stepCount = useRoutine(({ steps }) => steps.length);
+  if (!canRead || (!canEdit && stepCount === 0)) return <RoutineLocked />;
+  return (
+    <>
+      {!canEdit && (
+        <ReadOnlyNotice
+          reason="routine"
+          message="Your routine is kept. Checking off steps, edits and reminders need Pro."
+        />
+      )}
+      <Overview />
+      {TIMES_OF_DAY.map((timeOfDay) => (
+        <StepCard key={timeOfDay} timeOfDay={timeOfDay} />
+      ))}
+      <PausedSteps />
+      {canEdit && stepCount < SUGGEST_BELOW && <StarterSteps />}
+    </>
+  );
+}
 
 export function RoutineScreen(): ReactNode {
+  const canEdit = useAccess('editRoutine');
+  const isLoaded = useRoutineLoaded();
+  const today = useRoutine((routine) => routine.today);
   return (
-    <Screen>
-      <ScreenTitle eyebrow="Chairnote" title="Routine" />
-    </Screen>
+    <GestureHandlerRootView>
+      <Screen>
+        <ScreenTitle
+          eyebrow={isLoaded ? dayName(today) : 'Today'}
+          title="Routine"
+          accessory={
+            canEdit && (
+              <IconButton
+                icon="add"
+                label="Add step"
+                color="onAccent"
+                fill="accent"
+                onPress={writeStep}
+              />
+            )
+          }
+        />
+        {isLoaded ? <Checklist /> : <Loading />}
+      </Screen>
+    </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,48 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { openPaywall } from '@/components/billing/paywallLink';
+import { Badge } from '@/components/ui/Badge';
+import { TouchableCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
+import { progressOf } from '@/engine/routine/progress';
+import { describeCount } from '@/engine/routine/wording';
+import { useAccess } from '@/state/access';
+import { useRoutine } from '@/state/routine/store';
+
+import { describeNext, TodaySummary } from './TodaySummary';
+
+const openRoutine = (): void => router.navigate('/routine');
+
 export function TodayCard(): ReactNode {
-  return null;
+  const canRead = useAccess('readRoutine');
+  const canEdit = useAccess('editRoutine');
+  const { loaded, steps, doneIds } = useRoutine();
+  if (!loaded) return null;
+
+  const progress = progressOf(steps, doneIds);
+  return (
+    <Section title="Today’s routine">
+      {canRead && progress.total > 0 ? (
+        <TouchableCard
+          label={`Today’s routine: ${describeCount(progress)}. ${describeNext(progress)}`}
+          onPress={openRoutine}
+        >
+          <TodaySummary accessory={<Icon name="chevron-forward" size={18} color="muted" />} />
+        </TouchableCard>
+      ) : (
+        <ListGroup>
+          <ListRow
+            icon="checkmark-circle-outline"
+            title="Build a daily routine"
+            detail="A short checklist, with reminders and a streak"
+            accessory={canEdit ? undefined : <Badge label="Pro" icon="lock-closed" />}
+            onPress={canEdit ? openRoutine : () => openPaywall('routine', '/routine')}
+          />
+        </ListGroup>
+      )}
+    </Section>
+  );
 }

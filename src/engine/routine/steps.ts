@@ -1,3 +1,4 @@
+import { starterSteps } from '@/data/starterSteps';
 import type { RoutineStep } from '@/types/routine';
 
 export const TITLE_LIMIT = 60;
@@ -28,6 +29,9 @@ export function hasStepTitled(steps: readonly RoutineStep[], title: string): boo
   const wanted = tidyTitle(title).toLowerCase();
   return steps.some((step) => step.title.toLowerCase() === wanted);
 }
+
+export const tipFor = (step: RoutineStep): string | undefined =>
+  starterSteps.find(({ title }) => hasStepTitled([step], title))?.tip;
 
 export const nextOrder = (steps: readonly RoutineStep[]): number =>
   Math.max(-1, ...steps.map((step) => step.order)) + 1;

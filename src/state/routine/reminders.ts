@@ -5,7 +5,7 @@ import { services } from '@/services/chosen';
 import { reminders as deviceReminders } from '@/services/reminders/reminders';
 import type { ClockTime } from '@/types/routine';
 
-import { hasAccess, requireAccess } from '../access';
+import { hasAccess, proEndsAt, requireAccess } from '../access';
 import { saveSettings, useSettings } from '../settings';
 import { reportFailure, showToast } from '../toast';
 import { useRoutine } from './store';
@@ -17,6 +17,10 @@ export const openNotificationSettings = {
   label: 'Open settings',
   onPress: (): void => services.reminders?.openSettings(),
 };
+
+/** Whether giving a step a time would bring a reminder. */
+export const useWillRemind = (): boolean =>
+  useSettings(({ remindersOffReason }) => DEVICE_CAN_REMIND && remindersOffReason === null);
 
 const savePermission = (isGranted: boolean): Promise<void> =>
   saveSettings({ remindersEnabled: isGranted, remindersOffReason: isGranted ? null : 'denied' });
@@ -55,7 +59,7 @@ function currentFacts(): ReminderFacts {
     isOn: settings.remindersEnabled && hasAccess('reminders'),
     steps: useRoutine.getState().steps,
     dailyTime: settings.dailyReminderTime,
-    planEndsAt: null,
+    planEndsAt: proEndsAt(),
     now: services.clock.now(),
   };
 }

@@ -2,27 +2,29 @@ import { momentOf, shiftDate } from '@/engine/routine/calendar';
 import { runEndsAt } from '@/engine/routine/run';
 import { services } from '@/services/chosen';
 
-import { reportFailure } from '../toast';
 import { startReminders } from './reminders';
 import { loadRoutine, useRoutine } from './store';
 
-const reload = (): void => reportFailure(loadRoutine(), 'Your routine could not be opened.');
+const reload = (): void => void loadRoutine();
 
 /** Loads the routine, and again on foreground, at midnight and when a run is out of time. */
 export function startRoutine(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const stops = [
-    useRoutine.subscribe(({ loaded, today, run }) => {
+    useRoutine.subscribe(({ loaded, loadError, today, run }) => {
       clearTimeout(timer);
-      if (!loaded) return;
+      if (!loaded || loadError) return;
       const midnight = momentOf(shiftDate(today, 1)).getTime();
       const due = Math.min(midnight, run ? runEndsAt(run).getTime() : Infinity);
       timer = setTimeout(reload, due - services.clock.now().getTime());
     }),
     services.clock.onResume(reload),
-    () => clearTimeout(timer),
     startReminders(),
   ];
   reload();
-  return () => stops.forEach((stop) => stop());
+  return () => {
+    stops.forEach((stop) => stop());
+    clearTimeout(timer);
+    useRoutine.setState({ loadError: null });
+  };
 }

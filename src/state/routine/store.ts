@@ -21,12 +21,17 @@ import { createStore } from '../createStore';
 interface RoutineState extends Routine {
   /** Nothing else here means anything until this is true. */
   loaded: boolean;
+  loadError: unknown;
+  /** Rises with every saved change. */
+  revision: number;
   uses24Hours: boolean;
 }
 
 /** Holds only what is saved, so whatever he has seen ticked survives a kill. */
 export const useRoutine = createStore<RoutineState>({
   loaded: false,
+  loadError: null,
+  revision: 0,
   uses24Hours: false,
   today: '',
   steps: [],
@@ -58,22 +63,37 @@ async function readRoutine(db: Database): Promise<Routine> {
 }
 
 export async function loadRoutine(): Promise<void> {
-  const routine = await query(readRoutine);
-  useRoutine.setState({ ...routine, loaded: true, uses24Hours: uses24HourClock() });
+  try {
+    const routine = await query(readRoutine);
+    useRoutine.setState({
+      ...routine,
+      loaded: true,
+      loadError: null,
+      uses24Hours: uses24HourClock(),
+    });
+  } catch (loadError) {
+    useRoutine.setState({ loadError });
+  }
+}
+
+/** A failure goes to the error screen, which offers to try again. */
+export function useRoutineLoaded(): boolean {
+  const loadError = useRoutine((routine) => routine.loadError);
+  if (loadError) throw loadError;
+  return useRoutine((routine) => routine.loaded);
 }
 
 /** Every change is one transaction. They run in the order of his taps, each seeing the last. */
-export async function changeRoutine<Result>(
-  change: (db: Database, today: DateKey) => Promise<Result>,
-): Promise<Result> {
+export async function changeRoutine(
+  change: (db: Database, today: DateKey) => Promise<void>,
+): Promise<void> {
   requireAccess('editRoutine');
   const today = dateKeyOf(services.clock.now());
-  const { result, routine } = await transaction(async (db) => ({
-    result: await change(db, today),
-    routine: await readRoutine(db),
-  }));
-  useRoutine.setState(routine);
-  return result;
+  const routine = await transaction(async (db) => {
+    await change(db, today);
+    return readRoutine(db);
+  });
+  useRoutine.setState(({ revision }) => ({ ...routine, revision: revision + 1 }));
 }
 
 /** Stores a day's count and streak. No other day's count is ever touched. */

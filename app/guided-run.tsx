@@ -1,0 +1,1 @@
+export { GuidedRunScreen as default } from '@/components/routine/GuidedRunScreen';

@@ -1,0 +1,1 @@
+export { StepEditorScreen as default } from '@/components/routine/StepEditorScreen';

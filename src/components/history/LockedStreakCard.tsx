@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { openPaywall } from '@/components/billing/paywallLink';
+import { Badge } from '@/components/ui/Badge';
+import { TouchableCard } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { radius } from '@/constants/theme';
+import { blankChartPage } from '@/state/routine/chart';
+import { useRoutine } from '@/state/routine/store';
+
+import { Bars } from './StreakBars';
+
+export function LockedStreakCard(): ReactNode {
+  const { days } = blankChartPage(useRoutine(({ today }) => today));
+  // An even ramp, which nobody could take for his own record.
+  const filler = days.map((day, index) => ({ ...day, done: index + 1, total: days.length }));
+  return (
+    <TouchableCard
+      label="Streak chart, unlock with Pro"
+      onPress={() => openPaywall('history')}
+      style={styles.card}
+    >
+      <Row gap="md" align="flex-start">
+        <Column fill>
+          <Text variant="heading">Your streak</Text>
+          <Text variant="caption" color="secondary">
+            Every day you finish your routine, on one chart.
+          </Text>
+        </Column>
+        <Badge label="Pro" icon="lock-closed" />
+      </Row>
+      <View aria-hidden style={styles.filler}>
+        <Bars days={filler} />
+      </View>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.feature },
+  filler: { opacity: 0.35 },
+});

@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { radius, space } from '@/constants/theme';
+import { formatDate } from '@/engine/dates';
+import { momentOf } from '@/engine/routine/calendar';
+import { isComplete } from '@/engine/routine/days';
+import { progressOf } from '@/engine/routine/progress';
+import { countDays, describeCount, monthAndDay } from '@/engine/routine/wording';
+import { useChartPage } from '@/state/routine/chart';
+import { useRoutine } from '@/state/routine/store';
+
+import { StreakBars } from './StreakBars';
+
+function Figure({ label, days }: { label: string; days: number }): ReactNode {
+  return (
+    <Column fill accessible role="group" aria-label={`${label}: ${countDays(days)}`}>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text variant="title">{countDays(days)}</Text>
+    </Column>
+  );
+}
+
+export function StreakCard(): ReactNode {
+  const { steps, doneIds, streak } = useRoutine();
+  const [pagesBack, setPagesBack] = useState(0);
+  const { first, last, days, hasEarlier } = useChartPage(pagesBack);
+  const today = progressOf(steps, doneIds);
+  return (
+    <Card style={styles.card}>
+      <Row gap="md" align="flex-end">
+        <Figure label="Current streak" days={streak.current} />
+        <Figure label="Best streak" days={streak.best} />
+      </Row>
+      <StreakBars days={days} />
+      <Row style={styles.pager}>
+        <IconButton
+          icon="chevron-back"
+          label="Earlier days"
+          disabled={!hasEarlier}
+          onPress={() => setPagesBack(pagesBack + 1)}
+        />
+        <Column fill aria-live="polite">
+          <Text variant="label" align="center">
+            {monthAndDay(first)} – {formatDate(momentOf(last))}
+          </Text>
+          <Text variant="caption" color="muted" align="center">
+            {pagesBack > 0
+              ? `${countDays(days.filter(isComplete).length)} complete`
+              : `Today: ${describeCount(today)}`}
+          </Text>
+        </Column>
+        <IconButton
+          icon="chevron-forward"
+          label="Later days"
+          disabled={pagesBack === 0}
+          onPress={() => setPagesBack(pagesBack - 1)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.feature, paddingBottom: space.md },
+  pager: { marginHorizontal: -space.sm },
+});

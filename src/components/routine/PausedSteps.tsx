@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
+import { useAccess } from '@/state/access';
+import { useRoutine } from '@/state/routine/store';
+
+import { openStepEditor } from './links';
+import { timeOfDayLooks } from './timesOfDay';
+
+export function PausedSteps(): ReactNode {
+  const canEdit = useAccess('editRoutine');
+  const paused = useRoutine(({ steps }) => steps).filter((step) => !step.active);
+  if (paused.length === 0) return null;
+  return (
+    <Section minor title="Paused">
+      <ListGroup>
+        {paused.map(({ id, title, timeOfDay }) => (
+          <ListRow
+            key={id}
+            icon="pause"
+            title={title}
+            detail={timeOfDayLooks[timeOfDay].name}
+            onPress={canEdit ? () => openStepEditor(id) : undefined}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

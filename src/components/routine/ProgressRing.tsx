@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
+import { isComplete } from '@/engine/routine/days';
+
+interface RingProps {
+  done: number;
+  total: number;
+  size: number;
+}
+
+export function Ring({ done, total, size }: RingProps): ReactNode {
+  const { colors } = useTheme();
+  const strokeWidth = Math.round(2 + size / 24);
+  const center = size / 2;
+  const circle = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth, fill: 'none' };
+  const length = 2 * Math.PI * circle.r;
+  return (
+    <Svg width={size} height={size}>
+      <Circle {...circle} stroke={colors.hairline} />
+      {done > 0 && (
+        <Circle
+          {...circle}
+          stroke={isComplete({ done, total }) ? colors.good : colors.accent}
+          strokeLinecap="round"
+          strokeDasharray={[(length * done) / total, length]}
+          transform={`rotate(-90 ${center} ${center})`}
+        />
+      )}
+    </Svg>
+  );
+}
+
+/** A ring around a count such as 2/4. */
+export function ProgressRing({ done, total, size }: RingProps): ReactNode {
+  const count = `${done}/${total}`;
+  const roomPerDigit = size / count.length;
+  return (
+    <View style={styles.center}>
+      <Ring done={done} total={total} size={size} />
+      <Text
+        variant={roomPerDigit > 30 ? 'display' : roomPerDigit > 15 ? 'heading' : 'label'}
+        maxFontSizeMultiplier={1.2}
+        style={styles.count}
+      >
+        {count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { alignItems: 'center', justifyContent: 'center' },
+  count: { position: 'absolute' },
+});

@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SceneDrawing } from '@/components/drawings/SceneDrawing';
+import { Button } from '@/components/ui/Button';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { Column, Row } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
+import { TopBar } from '@/components/ui/TopBar';
+import { radius, space } from '@/constants/theme';
+import { runSteps } from '@/engine/routine/run';
+import { tipFor } from '@/engine/routine/steps';
+import { endRun, markRunStep } from '@/state/routine/run';
+import { useRoutine } from '@/state/routine/store';
+import { reportFailure } from '@/state/toast';
+import type { GuidedRun, RoutineStep } from '@/types/routine';
+
+import { backToRoutine } from './links';
+import { timeOfDayLooks } from './timesOfDay';
+
+const MOST_SPACED_SEGMENTS = 20;
+
+function Segments({ count, position }: { count: number; position: number }): ReactNode {
+  const { colors } = useTheme();
+  const inkOf = (index: number): string =>
+    index < position ? colors.accent : index === position ? colors.brass : colors.hairline;
+  return (
+    <Row aria-hidden gap={count > MOST_SPACED_SEGMENTS ? undefined : 'xs'}>
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} style={[styles.segment, { backgroundColor: inkOf(index) }]} />
+      ))}
+    </Row>
+  );
+}
+
+const mark = (...call: Parameters<typeof markRunStep>): void =>
+  reportFailure(markRunStep(...call), 'That step could not be saved.');
+
+function close(): void {
+  backToRoutine();
+  reportFailure(endRun(), 'The routine could not be ended.');
+}
+
+/** The step that a guided run is on. */
+export function RunStep({ run, step }: { run: GuidedRun; step: RoutineStep }): ReactNode {
+  const steps = runSteps(
+    useRoutine((routine) => routine.steps),
+    run,
+  );
+  const position = steps.findIndex(({ id }) => id === step.id);
+  const previous = steps[position - 1];
+  const following = steps[position + 1];
+  const tip = tipFor(step);
+  return (
+    <Screen
+      header={
+        <>
+          <TopBar title={`Step ${position + 1} of ${steps.length}`} leave="Close" onLeave={close} />
+          <Segments count={steps.length} position={position} />
+        </>
+      }
+      footer={
+        <>
+          <Text
+            variant="caption"
+            color="muted"
+            align="center"
+            numberOfLines={1}
+            style={styles.then}
+          >
+            {following ? `Then: ${following.title}` : 'Last step'}
+          </Text>
+          <Button label="Done" icon="checkmark" onPress={() => mark(step.id, 'done')} />
+          <Row justify="space-between">
+            <Button
+              label="Previous"
+              variant="quiet"
+              compact
+              disabled={!previous}
+              onPress={() => previous && mark(previous.id, 'waiting')}
+            />
+            <Button label="Skip" variant="quiet" compact onPress={() => mark(step.id, 'skipped')} />
+          </Row>
+        </>
+      }
+    >
+      <Column gap="xl" align="center" justify="center" aria-live="polite" style={styles.stage}>
+        <View style={styles.drawing}>
+          <SceneDrawing scene="routine" />
+        </View>
+        <FadeIn key={step.id} style={styles.words}>
+          <Text variant="eyebrow" color="accent" align="center">
+            {timeOfDayLooks[step.timeOfDay].name}
+          </Text>
+          <Text role="heading" variant="display" align="center">
+            {step.title}
+          </Text>
+          {tip !== undefined && (
+            <Text color="secondary" align="center">
+              {tip}
+            </Text>
+          )}
+        </FadeIn>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { flex: 1, height: space.xs, borderRadius: radius.pill },
+  stage: { flexGrow: 1, paddingTop: space.lg },
+  drawing: { width: '54%' },
+  words: { alignSelf: 'stretch', gap: space.sm },
+  then: { marginBottom: space.sm },
+});

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+
+import { Icon } from '@/components/ui/Icon';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
+import { starterSteps, type StarterStep } from '@/data/starterSteps';
+import { hasStepTitled } from '@/engine/routine/steps';
+import { addStep } from '@/state/routine/steps';
+import { useRoutine } from '@/state/routine/store';
+import { reportFailure } from '@/state/toast';
+
+import { timeOfDayLooks } from './timesOfDay';
+
+export function StarterSteps(): ReactNode {
+  const steps = useRoutine((routine) => routine.steps);
+  const [isAdding, setIsAdding] = useState(false);
+
+  const add = ({ title, timeOfDay }: StarterStep): void => {
+    setIsAdding(true);
+    reportFailure(
+      addStep({ title, timeOfDay, reminderTime: null }).finally(() => setIsAdding(false)),
+      'The step could not be added.',
+    );
+  };
+  return (
+    <Section minor title="Add with a tap">
+      <ListGroup>
+        {starterSteps
+          .filter(({ title }) => !hasStepTitled(steps, title))
+          .map((starter) => (
+            <ListRow
+              key={starter.title}
+              icon={timeOfDayLooks[starter.timeOfDay].icon}
+              title={starter.title}
+              detail={`Add to your ${starter.timeOfDay}`}
+              accessory={<Icon name="add-circle-outline" size={26} />}
+              disabled={isAdding}
+              onPress={() => add(starter)}
+            />
+          ))}
+      </ListGroup>
+    </Section>
+  );
+}

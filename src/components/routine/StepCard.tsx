@@ -1,0 +1,139 @@
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { useAnimatedNumber, useReducedMotion } from '@/components/ui/motion';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
+import { CARD_SHADOW, motion, radius } from '@/constants/theme';
+import { dropPosition, stepAside } from '@/engine/routine/drag';
+import { dueSteps, progressOf } from '@/engine/routine/progress';
+import { describeCount } from '@/engine/routine/wording';
+import { haptics } from '@/services/haptics/haptics';
+import { moveStep } from '@/state/routine/steps';
+import { useRoutine } from '@/state/routine/store';
+import { reportFailure } from '@/state/toast';
+import type { TimeOfDay } from '@/types/routine';
+
+import { MoveHandle } from './MoveHandle';
+import { StepRow } from './StepRow';
+import { timeOfDayLooks } from './timesOfDay';
+
+interface Drag {
+  id: string;
+  from: number;
+  to: number;
+  height: number;
+}
+
+interface SlidingRowProps {
+  position: number;
+  drag: Drag | null;
+  onHeight: (height: number) => void;
+  children: (offset: Animated.Value) => ReactNode;
+}
+
+function SlidingRow({ position, drag, onHeight, children }: SlidingRowProps): ReactNode {
+  const { colors } = useTheme();
+  const duration = useReducedMotion() ? 0 : motion.quick;
+  const offset = useAnimatedNumber(0);
+  const isLifted = drag?.from === position;
+  const aside = drag && stepAside(position, drag.from, drag.to) * drag.height;
+
+  // Driven from JavaScript, so that the offsets clear in the very frame that shows the new order.
+  useLayoutEffect(() => {
+    if (aside === null) offset.setValue(0);
+    else if (!isLifted)
+      Animated.timing(offset, { toValue: aside, duration, useNativeDriver: false }).start();
+  }, [aside, duration, isLifted, offset]);
+
+  return (
+    <Animated.View
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      style={[
+        position > 0 && { borderTopWidth: 1, borderColor: drag ? 'transparent' : colors.hairline },
+        isLifted && [styles.lifted, { backgroundColor: colors.accentWash }],
+        { transform: [{ translateY: offset }] },
+      ]}
+    >
+      {children(offset)}
+    </Animated.View>
+  );
+}
+
+/** One time of day's steps, which he can drag into order. */
+export function StepCard({ timeOfDay }: { timeOfDay: TimeOfDay }): ReactNode {
+  const routine = useRoutine();
+  const heights = useRef(new Map<string, number>());
+  const [lastDrag, setDrag] = useState<Drag | null>(null);
+
+  const steps = dueSteps(routine.steps).filter((step) => step.timeOfDay === timeOfDay);
+  if (steps.length === 0) return null;
+  // A dropped row stays where it was let go until the new order is saved.
+  const drag = lastDrag && steps[lastDrag.from]?.id === lastDrag.id ? lastDrag : null;
+
+  const heightOf = (id: string): number => heights.current.get(id) ?? 0;
+  const landing = (from: number, distance: number): number =>
+    dropPosition(
+      steps.map(({ id }) => heightOf(id)),
+      from,
+      distance,
+    );
+  const hover = (id: string, from: number, to: number): void => {
+    if (drag?.to === to) return;
+    haptics.tap();
+    setDrag({ id, from, to, height: heightOf(id) });
+  };
+  const move = (id: string, to: number): void =>
+    reportFailure(
+      moveStep(id, to).finally(() => setDrag(null)),
+      'The new order could not be saved.',
+    );
+
+  return (
+    <Section
+      title={timeOfDayLooks[timeOfDay].name}
+      accessory={
+        <Text variant="caption" color="muted">
+          {describeCount(progressOf(steps, routine.doneIds))}
+        </Text>
+      }
+    >
+      <Card style={styles.card}>
+        {steps.map((step, position) => (
+          <SlidingRow
+            key={step.id}
+            position={position}
+            drag={drag}
+            onHeight={(height) => heights.current.set(step.id, height)}
+          >
+            {(offset) => (
+              <StepRow
+                step={step}
+                handle={
+                  <MoveHandle
+                    title={step.title}
+                    position={position}
+                    count={steps.length}
+                    onMove={(to) => move(step.id, to)}
+                    onDrag={(distance) => {
+                      offset.setValue(distance);
+                      hover(step.id, position, landing(position, distance));
+                    }}
+                    onDrop={(distance) => move(step.id, landing(position, distance))}
+                  />
+                }
+              />
+            )}
+          </SlidingRow>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  lifted: { zIndex: 1, borderRadius: radius.row, boxShadow: CARD_SHADOW },
+});

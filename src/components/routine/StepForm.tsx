@@ -1,0 +1,173 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
+import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListGroup, ListRow, SwitchRow } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { TopBar } from '@/components/ui/TopBar';
+import { describeFailure } from '@/engine/failure';
+import { formatTime } from '@/engine/routine/clockTime';
+import { draftOf, draftTime, type StepDraft } from '@/engine/routine/draft';
+import { findTitleFault, TITLE_LIMIT, titleLength } from '@/engine/routine/steps';
+import { useAccess } from '@/state/access';
+import { useWillRemind } from '@/state/routine/reminders';
+import { addStep, deleteStep, editStep, restoreStep } from '@/state/routine/steps';
+import { useRoutine } from '@/state/routine/store';
+import { reportFailure, showToast } from '@/state/toast';
+import type { RoutineStep } from '@/types/routine';
+
+import { DiscardGuard } from './DiscardGuard';
+import { backToRoutine } from './links';
+import { TimeField, UNREADABLE_TIME } from './TimeField';
+import { timeOfDayLooks, TIMES_OF_DAY } from './timesOfDay';
+
+async function deleteWithUndo(step: RoutineStep): Promise<void> {
+  await deleteStep(step.id);
+  showToast(`Deleted “${step.title}”`, {
+    label: 'Undo',
+    onPress: () => reportFailure(restoreStep(step), 'The step could not be restored.'),
+  });
+}
+
+function describeTime(time: string | null, willRemind: boolean): string {
+  if (!time) return willRemind ? 'Optional. Add one to be reminded.' : 'Optional.';
+  return willRemind ? `Reminds you every day at ${time}.` : `Every day at ${time}.`;
+}
+
+/** Edits a step, or writes a new one. */
+export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
+  const canEdit = useAccess('editRoutine');
+  const willRemind = useWillRemind();
+  const uses24Hours = useRoutine((routine) => routine.uses24Hours);
+  const [original] = useState(() => draftOf(step, uses24Hours));
+  const [draft, setDraft] = useState(original);
+  const [phase, setPhase] = useState<'typing' | 'refused' | 'saving' | 'saved'>('typing');
+  const [failure, setFailure] = useState<string | null>(null);
+  const titleField = useRef<TextInput>(null);
+  const timeField = useRef<TextInput>(null);
+
+  // Leaves after a render, by when the guard knows that there is nothing to lose.
+  useEffect(() => {
+    if (phase === 'saved') backToRoutine();
+  }, [phase]);
+
+  const reminderTime = draftTime(draft, uses24Hours);
+  const titleFault = findTitleFault(draft.title);
+  const timeFault = !reminderTime && draft.time.trim() ? UNREADABLE_TIME : null;
+  const showsFaults = phase === 'refused';
+  const isBusy = phase === 'saving' || phase === 'saved';
+
+  const change = (changes: Partial<StepDraft>): void =>
+    setDraft((before) => ({ ...before, ...changes }));
+
+  const finish = async (work: Promise<void>, whatFailed: string): Promise<void> => {
+    setPhase('saving');
+    setFailure(null);
+    try {
+      await work;
+      setPhase('saved');
+    } catch (error) {
+      setPhase('typing');
+      setFailure(`${whatFailed} ${describeFailure(error)}`);
+    }
+  };
+
+  const save = (): void => {
+    if (isBusy) return;
+    if (titleFault || timeFault) {
+      setPhase('refused');
+      (titleFault ? titleField : timeField).current?.focus();
+      return;
+    }
+    const { title, timeOfDay, active } = draft;
+    const details = { title, timeOfDay, reminderTime };
+    const work = step ? editStep(step.id, { ...details, active }) : addStep(details);
+    void finish(work, 'This step was not saved.');
+  };
+
+  return (
+    <Screen
+      header={<TopBar title="Routine" leave="Cancel" onLeave={backToRoutine} />}
+      footer={
+        <Column gap="sm">
+          {failure !== null && <Notice tone="bad" message={failure} />}
+          <Button label="Save step" busy={isBusy} disabled={!canEdit} onPress={save} />
+        </Column>
+      }
+    >
+      <Text role="heading" variant="display">
+        {step ? 'Edit step' : 'New step'}
+      </Text>
+      {!canEdit && (
+        <ReadOnlyNotice reason="routine" message="Saving needs Pro. What you typed stays here." />
+      )}
+      <TextField
+        ref={titleField}
+        label="Title"
+        placeholder="What will you do?"
+        autoFocus={!step}
+        returnKeyType="done"
+        readOnly={!canEdit}
+        value={draft.title}
+        error={showsFaults || titleLength(draft.title) > TITLE_LIMIT ? titleFault : null}
+        onChangeText={(title) => change({ title })}
+        onSubmitEditing={save}
+      />
+      <Column gap="xs">
+        <Text variant="label" color="secondary">
+          When
+        </Text>
+        <Row wrap gap="sm" role="radiogroup" aria-label="When">
+          {TIMES_OF_DAY.map((timeOfDay) => (
+            <Chip
+              key={timeOfDay}
+              label={timeOfDayLooks[timeOfDay].name}
+              icon={timeOfDayLooks[timeOfDay].icon}
+              selected={timeOfDay === draft.timeOfDay}
+              disabled={!canEdit}
+              onPress={() => change({ timeOfDay })}
+            />
+          ))}
+        </Row>
+      </Column>
+      <TimeField
+        ref={timeField}
+        label="Time"
+        placeholder={`Such as ${formatTime(draft.timeOfDay === 'evening' ? '21:30' : '07:30', uses24Hours)}`}
+        readOnly={!canEdit}
+        value={draft.time}
+        hint={describeTime(reminderTime && formatTime(reminderTime, uses24Hours), willRemind)}
+        error={showsFaults ? timeFault : null}
+        onChangeText={(time) => change({ time })}
+        onSubmitEditing={save}
+      />
+      {step && canEdit && (
+        <ListGroup>
+          <SwitchRow
+            icon="pause"
+            title="Pause this step"
+            detail="Not due and no reminder while paused"
+            value={!draft.active}
+            onChange={(isPaused) => change({ active: !isPaused })}
+          />
+          <ListRow
+            icon="trash-outline"
+            tone="bad"
+            title="Delete step"
+            accessory={false}
+            disabled={isBusy}
+            onPress={() => void finish(deleteWithUndo(step), 'This step was not deleted.')}
+          />
+        </ListGroup>
+      )}
+      <DiscardGuard hasChanges={phase !== 'saved' && !shallow(draft, original)} />
+    </Screen>
+  );
+}

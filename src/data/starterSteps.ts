@@ -1,0 +1,41 @@
+import type { TimeOfDay } from '@/types/routine';
+
+export interface StarterStep {
+  title: string;
+  timeOfDay: TimeOfDay;
+  /** Shown in the guided run, for any step with this title. */
+  tip: string;
+}
+
+export const starterSteps: readonly StarterStep[] = [
+  {
+    title: 'Wash face',
+    timeOfDay: 'morning',
+    tip: 'Lukewarm water and a gentle cleanser. Pat dry.',
+  },
+  {
+    title: 'Moisturize',
+    timeOfDay: 'morning',
+    tip: 'A thin layer while your skin is still damp.',
+  },
+  {
+    title: 'Apply sunscreen',
+    timeOfDay: 'morning',
+    tip: 'SPF 30 or higher. Cover your ears, neck and any bare scalp.',
+  },
+  {
+    title: 'Style hair',
+    timeOfDay: 'morning',
+    tip: 'Warm a little product in your palms and start at the back.',
+  },
+  {
+    title: 'Wash off the day',
+    timeOfDay: 'evening',
+    tip: 'Take off sunscreen and sweat, right up to the hairline.',
+  },
+  {
+    title: 'Apply beard oil',
+    timeOfDay: 'evening',
+    tip: 'Work a few drops down to the skin, then comb through.',
+  },
+];
