@@ -48,6 +48,8 @@ const ICONS: Record<string, Icon> = {
   'monochrome-icon': { size: 1024, share: SAFE_ZONE, stencil: true },
   'splash-icon': { size: 768, share: 1 },
   'notification-icon': { size: 96, share: 0.94, stencil: true },
+  // For the widget, which refuses large images.
+  emblem: { size: 312, share: 1 },
   favicon: { size: 96, share: 1 },
 };
 

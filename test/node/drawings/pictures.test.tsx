@@ -52,7 +52,7 @@ test('every drawing has sound path data in few nodes', () => {
   ];
   for (const marks of drawings) {
     expect(marks.length).toBeLessThan(45);
-    expect(marks.filter(({ d }) => !/^M[-\d., achlmqsvz]+$/i.test(d))).toEqual([]);
+    expect(marks.filter(({ d }) => !/^M[-\d., achlmqstvz]+$/i.test(d))).toEqual([]);
   }
 });
 
