@@ -192,6 +192,7 @@ export const families: Record<FamilyId, StylingFamily> = {
       'ivy-league',
       'crew-cut',
       'line-up',
+      'buzz-cut',
       'shadow-shave',
       'close-horseshoe',
       'clean-shave',

@@ -1,0 +1,27 @@
+import { writeBarberCard } from '@/engine/guidance/barberCard';
+import { isHaircut, type StyleId } from '@/engine/guidance/catalog';
+import { shareText } from '@/services/shareText/shareText';
+import type { Look } from '@/types/guidance';
+
+import { requireAccess } from '../access';
+import { saveSettings, useSettings } from '../settings';
+import { showToast } from '../toast';
+
+export const useLook = (): Look => useSettings(({ look }) => look);
+
+export const useIsKept = (id: StyleId): boolean =>
+  useSettings(({ look }) => look.haircut === id || look.beard === id);
+
+/** A look is one cut and one beard, so keeping a style replaces the last of its kind. */
+export async function toggleKept(id: StyleId): Promise<void> {
+  requireAccess('guidance');
+  const { look } = useSettings.getState();
+  const kind = isHaircut(id) ? 'haircut' : 'beard';
+  await saveSettings({ look: { ...look, [kind]: look[kind] === id ? null : id } });
+}
+
+export async function shareBarberCard(look: Look): Promise<void> {
+  requireAccess('guidance');
+  const outcome = await shareText(writeBarberCard(look, useSettings.getState().hairProfile));
+  if (outcome === 'copied') showToast('Copied. Paste it into a message.');
+}
