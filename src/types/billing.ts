@@ -65,6 +65,7 @@ export interface BillingSettings {
   planConfirmedAt: number;
   pendingPurchase: { productId: ProductId; since: number } | null;
   billingClock: SteadyClock;
+  lapseNoticeDismissed: boolean;
 }
 
 export const defaultBillingSettings: BillingSettings = {
@@ -74,4 +75,5 @@ export const defaultBillingSettings: BillingSettings = {
   planConfirmedAt: 0,
   pendingPurchase: null,
   billingClock: { seenAt: 0, setBackBy: 0 },
+  lapseNoticeDismissed: false,
 };

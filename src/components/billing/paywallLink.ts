@@ -1,9 +1,12 @@
 import { router, type Href } from 'expo-router';
 
+import { goBack } from '@/components/ui/navigation';
 import type { GuidanceKind } from '@/types/guidance';
 
 export type PaywallReason =
   GuidanceKind | 'scan' | 'routine' | 'history' | 'coach' | 'reminders' | 'plan';
+
+const IN_APP_PATH = /^(?!\/paywall)(\/[\w-]+)+(\?[\w=&-]*)?$/;
 
 /** Success goes on to `next`, or back to the screen beneath when there is none. */
 export function paywallHref(reason: PaywallReason, next?: string): Href {
@@ -12,4 +15,10 @@ export function paywallHref(reason: PaywallReason, next?: string): Href {
 
 export function openPaywall(reason: PaywallReason, next?: string): void {
   router.navigate(paywallHref(reason, next));
+}
+
+/** `next` comes from the URL, which anyone can write, so it may lead only within the app. */
+export function continueFromPaywall(next: unknown): void {
+  if (typeof next === 'string' && IN_APP_PATH.test(next)) router.replace(next);
+  else goBack();
 }

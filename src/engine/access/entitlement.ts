@@ -78,6 +78,7 @@ export function withAnswer(
     plan: answer.plan ?? (record.plan && asEnded(record.plan, now)),
     planConfirmedAt: steadyTime(billingClock, now),
     billingClock,
+    lapseNoticeDismissed: record.lapseNoticeDismissed && !grantsPro(answer),
   };
   return { ...confirmed, pendingPurchase: pendingAfter(confirmed, answer) };
 }

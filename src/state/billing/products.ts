@@ -29,5 +29,5 @@ export function refreshOffers(): void {
 export function enterPaywall(): () => void {
   useBilling.setState({ isPaywallOpen: true });
   refreshOffers();
-  return () => useBilling.setState({ isPaywallOpen: false });
+  return () => useBilling.setState({ isPaywallOpen: false, products: null });
 }

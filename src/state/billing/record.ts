@@ -14,6 +14,7 @@ const billingPart = (settings: BillingSettings): BillingSettings => ({
   planConfirmedAt: settings.planConfirmedAt,
   pendingPurchase: settings.pendingPurchase,
   billingClock: settings.billingClock,
+  lapseNoticeDismissed: settings.lapseNoticeDismissed,
 });
 
 export const useBillingRecord = (): BillingSettings => useSettings(useShallow(billingPart));
@@ -41,4 +42,8 @@ export function keepRecord(record: BillingSettings): void {
   }
   if (record.entitlement === 'pro') announceLateUnlock(before);
   reportFailure(written, 'Your plan could not be saved for offline use.');
+}
+
+export function dismissLapseNotice(): void {
+  keepRecord({ ...billingRecord(), lapseNoticeDismissed: true });
 }

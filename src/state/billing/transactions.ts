@@ -19,7 +19,8 @@ export type PurchaseFailure = FailureReason | 'notDelivered';
 export type PurchaseOutcome = 'bought' | 'pending' | 'cancelled' | PurchaseFailure;
 
 /** After "found", the record holds the plan, which may be one that has ended. */
-export type RestoreOutcome = 'found' | 'pending' | 'nothing' | 'cancelled' | 'offline' | 'failed';
+export type RestoreOutcome =
+  'found' | 'pending' | 'nothing' | 'cancelled' | 'offline' | 'failed' | 'noStore';
 
 /** Good news counts as the newest answer: a check made while the sheet was up may have missed it. */
 function unlockFrom(result: PurchaseResult | RestoreResult): boolean {
@@ -75,6 +76,7 @@ async function runRestore(line: StoreLine): Promise<RestoreOutcome> {
 
 /** Gives null, without asking the store, while another purchase or restore is running. */
 export async function restore(): Promise<RestoreOutcome | null> {
+  if (!services.billing) return 'noStore';
   const state = useBilling.getState();
   if (!state.line || !isFreeToRestore(state)) return null;
   useBilling.setState({ isRestoring: true });

@@ -1,0 +1,70 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FadeIn } from '@/components/ui/FadeIn';
+import { Column } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+
+import type { PlanAction } from '../planActions';
+import { Medallion, type Seal } from './Medallion';
+import { useIsShort } from './useIsShort';
+
+interface PaywallMessageProps {
+  drawing: ReactNode;
+  seal?: Seal;
+  title: string;
+  message?: string;
+  action: PlanAction;
+  /** Goes under the main button. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The paywall when it has nothing to sell. */
+export function PaywallMessage({
+  drawing,
+  seal,
+  title,
+  message,
+  action,
+  footer,
+  children,
+}: PaywallMessageProps): ReactNode {
+  const size = useIsShort() ? 128 : 216;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+  return (
+    <Screen
+      header={<TopBar leave="Close" title="Chairnote Pro" />}
+      footer={
+        <>
+          <Button {...action} />
+          {footer}
+        </>
+      }
+    >
+      <Column gap="lg" justify="center" style={{ flexGrow: 1 }}>
+        <FadeIn style={{ alignSelf: 'center' }}>
+          <Medallion size={size} seal={seal}>
+            {drawing}
+          </Medallion>
+        </FadeIn>
+        <Column gap="sm">
+          <Text role="heading" variant="title" align="center">
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text color="secondary" align="center">
+              {message}
+            </Text>
+          )}
+        </Column>
+        {children}
+      </Column>
+    </Screen>
+  );
+}

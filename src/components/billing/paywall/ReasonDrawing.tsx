@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { FamilyDrawing } from '@/components/drawings/FamilyDrawing';
+import { SceneDrawing } from '@/components/drawings/SceneDrawing';
+import { StyleDrawing } from '@/components/drawings/StyleDrawing';
+import { useScans } from '@/state/scan/library';
+import type { FamilyId } from '@/types/family';
+
+import type { PaywallReason } from '../paywallLink';
+
+export const useDrawnFamily = (): FamilyId => useScans(({ latest }) => latest?.familyId ?? 'oval');
+
+/** The thing he tapped. The head has his family's outline, but the styles are not his guidance. */
+export function ReasonDrawing({
+  reason,
+  size,
+}: {
+  reason: PaywallReason;
+  size?: number;
+}): ReactNode {
+  const head = { familyId: useDrawnFamily(), size };
+  switch (reason) {
+    case 'plan':
+      return <StyleDrawing {...head} view="front" haircutId="side-part" beardId="short-boxed" />;
+    case 'haircut':
+      return <StyleDrawing {...head} view="front" haircutId="quiff" />;
+    case 'beard':
+      return <StyleDrawing {...head} view="front" haircutId="crew-cut" beardId="rounded-full" />;
+    case 'skin':
+      return <StyleDrawing {...head} view="front" haircutId="buzz-fade" />;
+    case 'color':
+      return <StyleDrawing {...head} view="front" haircutId="curly-layers" />;
+    case 'scan':
+      return <FamilyDrawing {...head} measured />;
+    case 'reminders':
+      return <SceneDrawing scene="routine" size={size} />;
+    default:
+      return <SceneDrawing scene={reason} size={size} />;
+  }
+}

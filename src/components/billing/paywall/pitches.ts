@@ -1,0 +1,49 @@
+import type { Words } from '../outcomeWords';
+import type { PaywallReason } from '../paywallLink';
+
+/** Why the paywall opened, in terms of the thing he tapped. */
+export const PITCHES: Record<PaywallReason, Words> = {
+  plan: {
+    title: 'Know what to ask for',
+    message: 'Pro turns your scan into cuts, beards and the words to say in the chair.',
+  },
+  haircut: {
+    title: 'See the cuts that suit you',
+    message: 'Haircut guidance is part of Pro, with lengths and the words for your barber.',
+  },
+  beard: {
+    title: 'Find your beard',
+    message: 'Beard guidance is part of Pro, with lengths and where to draw the lines.',
+  },
+  skin: {
+    title: 'Simple care for your skin',
+    message: 'Notes on how your skin looks are part of Pro. They are cosmetic, never medical.',
+  },
+  color: {
+    title: 'Wear your best colors',
+    message: 'Your palette is part of Pro, with swatches to hold near your face.',
+  },
+  scan: {
+    title: 'Scan as often as you like',
+    message: 'You have used your free scan. With Pro, rescan after any cut or shave.',
+  },
+  routine: {
+    title: 'Keep it sharp every day',
+    message: 'The daily routine is part of Pro, with reminders and a home-screen widget.',
+  },
+  reminders: {
+    title: 'A nudge at the right time',
+    message: 'Reminders are part of Pro, for your whole routine or a single step.',
+  },
+  history: {
+    title: 'Keep your own record',
+    message: 'History is part of Pro, with every scan and your routine streak.',
+  },
+  coach: {
+    title: 'Ask between visits',
+    message: 'The Coach is part of Pro. It answers grooming questions on your phone.',
+  },
+};
+
+export const isPaywallReason = (value: unknown): value is PaywallReason =>
+  typeof value === 'string' && Object.hasOwn(PITCHES, value);
