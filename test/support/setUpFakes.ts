@@ -1,6 +1,10 @@
 import { readdirSync } from 'node:fs';
 import { join, parse } from 'node:path';
 
+import { nativeModules } from './nativeModules';
+
+Object.assign(globalThis.expo.modules, nativeModules);
+
 // Each file in test/fakes stands in for the library that it is named after.
 const fakes = join(__dirname, '../fakes');
 for (const file of readdirSync(fakes)) {

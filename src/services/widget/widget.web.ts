@@ -1,0 +1,3 @@
+import type { Widget } from './types';
+
+export const widget: Widget | null = null;

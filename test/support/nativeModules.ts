@@ -1,0 +1,47 @@
+import { cardAt } from '@/engine/widget/snapshot';
+import { APP_GROUP, SNAPSHOT_KEY } from '@/services/widget/names';
+
+import { onUninstall } from './device';
+
+const fresh = () => ({
+  /** What the iOS widget read when it was last told to reload. */
+  widgetSnapshot: null,
+  liveActivity: null,
+  liveActivityFault: null,
+  excludedFromBackups: [],
+  widgetAlarm: null,
+  lensDegrees: null,
+});
+
+/** What the pretend phone's system holds outside the app, so that it outlives a kill. */
+export const system = fresh();
+const groupDefaults = new Map();
+
+onUninstall(() => {
+  Object.assign(system, fresh());
+  groupDefaults.clear();
+});
+
+/** The card on the iOS home screen at this moment. */
+export const homeScreenCard = () => cardAt(system.widgetSnapshot, new Date());
+
+/** The native halves of @bacons/apple-targets and of modules/chairnote. */
+export const nativeModules = {
+  ExtensionStorage: {
+    setString: (key, value, group) => void groupDefaults.set(`${group}/${key}`, value),
+    remove: (key, group) => void groupDefaults.delete(`${group}/${key}`),
+    reloadWidget() {
+      system.widgetSnapshot = JSON.parse(groupDefaults.get(`${APP_GROUP}/${SNAPSHOT_KEY}`) ?? null);
+    },
+  },
+  ChairnoteLiveActivity: {
+    async show(json) {
+      if (system.liveActivityFault) throw system.liveActivityFault;
+      system.liveActivity = JSON.parse(json);
+    },
+    end: async () => void (system.liveActivity = null),
+  },
+  ChairnoteBackups: { exclude: async (uri) => void system.excludedFromBackups.push(uri) },
+  ChairnoteWidgetAlarm: { redrawAt: (time) => void (system.widgetAlarm = time) },
+  ChairnoteLens: { longSideDegrees: () => system.lensDegrees },
+};
