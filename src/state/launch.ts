@@ -1,5 +1,6 @@
-import { loadFonts } from '@/services/fonts/fonts';
 import { excludeFromBackups } from '@/services/backups/backups';
+import { archive } from '@/services/export/archive';
+import { loadFonts } from '@/services/fonts/fonts';
 
 import { startBilling } from './billing/start';
 import { startCoach } from './coach/start';
@@ -41,7 +42,10 @@ export async function launch(): Promise<void> {
     await Promise.all([loadSettings(), loadScans(), excludeFromBackups()]);
     stops = [startBilling(), startRoutine(), startWidget(), startCoach()];
     useLaunch.setState({ phase: 'ready', error: null });
-    reportFailure(sweepPhotos(), 'Photos from an unfinished scan could not be removed.');
+    reportFailure(
+      Promise.all([sweepPhotos(), archive.discard()]),
+      'Files from an unfinished scan or export could not be removed.',
+    );
   } catch (error) {
     useLaunch.setState({ phase: 'failed', error });
   }

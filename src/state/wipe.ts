@@ -1,5 +1,8 @@
 import { Refusal } from '@/engine/failure';
+import { services } from '@/services/chosen';
+import { deleteAnonymousId } from '@/services/cloud/anonymousId';
 import { destroyDatabase } from '@/services/database/connection';
+import { archive } from '@/services/export/archive';
 import { clearFlags } from '@/services/flags/flags';
 import { photos } from '@/services/photos/photos';
 
@@ -7,7 +10,10 @@ import { photos } from '@/services/photos/photos';
 export async function wipeDevice(): Promise<void> {
   const outcomes = await Promise.allSettled([
     destroyDatabase(),
-    photos.keepOnly([]),
+    photos.list().then(photos.remove),
+    archive.discard(),
+    deleteAnonymousId(),
+    services.reminders?.clear(),
     photos.discardCaptures(),
   ]);
   if (outcomes.some(({ status }) => status === 'rejected')) {

@@ -1,15 +1,19 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 
 import { PlanSection } from '@/components/billing/PlanSection';
 import { CloudSection } from '@/components/coach/CloudSection';
 import { HairProfileRow } from '@/components/guidance/HairProfileRow';
 import { RemindersSection } from '@/components/routine/RemindersSection';
-import { ListGroup } from '@/components/ui/List';
+import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Section } from '@/components/ui/Section';
 
+import { DeleteAllSheet } from './DeleteAllSheet';
+
 export function SettingsScreen(): ReactNode {
+  const [isDeleting, setDeleting] = useState(false);
   return (
     <Screen>
       <ScreenTitle eyebrow="Chairnote" title="Settings" />
@@ -21,6 +25,43 @@ export function SettingsScreen(): ReactNode {
         </ListGroup>
       </Section>
       <CloudSection />
+      <Section minor title="About">
+        <ListGroup>
+          <ListRow
+            icon="information-circle-outline"
+            title="Limits and about"
+            onPress={() => router.navigate('/about')}
+          />
+          <ListRow
+            icon="shield-checkmark-outline"
+            title="Privacy"
+            onPress={() => router.navigate('/privacy')}
+          />
+          <ListRow
+            icon="document-text-outline"
+            title="Terms"
+            onPress={() => router.navigate('/terms')}
+          />
+        </ListGroup>
+      </Section>
+      <Section minor title="Your data">
+        <ListGroup>
+          <ListRow
+            icon="share-outline"
+            title="Export"
+            detail="A ZIP of everything you have stored"
+            onPress={() => router.navigate('/export')}
+          />
+          <ListRow
+            icon="trash-outline"
+            tone="bad"
+            title="Delete all data"
+            detail="Leaves the app as it was installed"
+            onPress={() => setDeleting(true)}
+          />
+        </ListGroup>
+      </Section>
+      {isDeleting && <DeleteAllSheet onClose={() => setDeleting(false)} />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { Directory, Paths } from 'expo-file-system';
 
-function folder(parent: Directory, name: string): Directory {
+export function folder(parent: Directory, name: string): Directory {
   const directory = new Directory(parent, name);
   directory.create({ idempotent: true });
   return directory;

@@ -11,9 +11,13 @@ export const photos: Photos = {
     return file.exists ? file.uri : null;
   },
 
-  async keepOnly(paths) {
-    const kept = new Set(paths);
-    for (const file of photoFolder().list()) if (!kept.has(file.name)) file.delete();
+  list: async () =>
+    photoFolder()
+      .list()
+      .map(({ name }) => name),
+
+  async remove(paths) {
+    for (const path of paths) new File(photoFolder(), path).delete();
   },
 
   async discardCaptures() {

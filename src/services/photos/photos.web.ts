@@ -10,14 +10,9 @@ export const photos: Photos = {
 
   locate: async (path) => (await get<string>(path, store)) ?? null,
 
-  async keepOnly(paths) {
-    const kept = new Set(paths);
-    const stored = await keys<string>(store);
-    await delMany(
-      stored.filter((path) => !kept.has(path)),
-      store,
-    );
-  },
+  list: () => keys<string>(store),
+
+  remove: (paths) => delMany(paths, store),
 
   discardCaptures: () => Promise.resolve(),
 };

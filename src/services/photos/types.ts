@@ -4,8 +4,8 @@ export interface Photos {
   keep(stillUri: string, path: string): Promise<void>;
   /** An address that an Image can show, or null when the photo is missing. */
   locate(path: string): Promise<string | null>;
-  /** Deletes every photo but these. */
-  keepOnly(paths: readonly string[]): Promise<void>;
+  list(): Promise<string[]>;
+  remove(paths: string[]): Promise<void>;
   /** Deletes the camera's stills. */
   discardCaptures(): Promise<void>;
 }

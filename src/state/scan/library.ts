@@ -47,7 +47,10 @@ export async function loadScans(): Promise<void> {
   if (mayBeUnrecorded && (await hasCompleteFreeScan())) await spendFreeScan();
 }
 
-const deleteOrphanPhotos = async (): Promise<void> => photos.keepOnly(await listImagePaths());
+async function deleteOrphanPhotos(): Promise<void> {
+  const kept = new Set(await listImagePaths());
+  await photos.remove((await photos.list()).filter((path) => !kept.has(path)));
+}
 
 /** Deletes every photo that belongs to no saved scan. */
 export async function sweepPhotos(): Promise<void> {

@@ -1,0 +1,120 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconLine } from '@/components/ui/IconLine';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { Text } from '@/components/ui/Text';
+import { TopBar } from '@/components/ui/TopBar';
+import { space } from '@/constants/theme';
+import { describeFailure } from '@/engine/failure';
+import { exportData } from '@/state/exportData';
+import { useScanList } from '@/state/scan/library';
+
+import { ScanChoice, TickCard } from './ExportChoices';
+
+type Outcome = ComponentProps<typeof Notice>;
+
+// To SQLite, a negative limit is none.
+const EVERY_SCAN = -1;
+
+function describeExport(missingPhotos: number): Outcome {
+  if (missingPhotos === 0) return { tone: 'good', message: 'Your export was created.' };
+  const count = missingPhotos === 1 ? '1 photo that is' : `${missingPhotos} photos that are`;
+  return {
+    tone: 'caution',
+    message: `Your export was created without ${count} no longer on this device.`,
+  };
+}
+
+export function ExportScreen(): ReactNode {
+  const [withPhotos, setWithPhotos] = useState(false);
+  const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());
+  const [progress, setProgress] = useState<number | null>(null);
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const scans = useScanList(withPhotos ? EVERY_SCAN : 0) ?? [];
+
+  const toggle = (id: string): void => {
+    const next = new Set(unticked);
+    if (!next.delete(id)) next.add(id);
+    setUnticked(next);
+  };
+  const run = (): void => {
+    setOutcome(null);
+    setProgress(0);
+    void exportData((scanId) => withPhotos && !unticked.has(scanId), setProgress)
+      .then(describeExport, (error: unknown): Outcome => ({
+        tone: 'bad',
+        message: `The export could not be created. ${describeFailure(error)}`,
+      }))
+      .then(setOutcome)
+      .finally(() => setProgress(null));
+  };
+
+  const introduction = (
+    <Column gap="lg">
+      <ScreenTitle eyebrow="Your data" title="Export" />
+      <Text color="secondary">
+        One ZIP file with everything Chairnote has stored, as JSON. You choose where it goes.
+      </Text>
+      <Card>
+        <IconLine icon="scan-outline" text="Scans, measurements and guidance" />
+        <IconLine icon="checkmark-circle-outline" text="Routine steps and every tick" />
+        <IconLine icon="chatbubble-outline" text="Your Coach thread" />
+        <IconLine icon="options-outline" text="Hair profile and settings" />
+      </Card>
+      <TickCard
+        title="Include photos"
+        detail="Anyone with the file will see your face."
+        isTicked={withPhotos}
+        onPress={() => setWithPhotos(!withPhotos)}
+      />
+      {scans.length > 0 && (
+        <Row>
+          <Text role="heading" variant="eyebrow" color="muted" fill>
+            Photos from
+          </Text>
+          <Button
+            label={unticked.size > 0 ? 'Select all' : 'Select none'}
+            variant="quiet"
+            compact
+            onPress={() => setUnticked(new Set(unticked.size > 0 ? [] : scans.map(({ id }) => id)))}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+  const footer = (
+    <Column gap="sm">
+      {outcome && <Notice {...outcome} />}
+      {progress !== null && <ProgressBar label="Export progress" share={progress} />}
+      <Button label="Create export" icon="share-outline" busy={progress !== null} onPress={run} />
+    </Column>
+  );
+  return (
+    <Screen scroll={false} header={<TopBar />} footer={footer}>
+      <FlatList
+        data={scans}
+        extraData={unticked}
+        ListHeaderComponent={introduction}
+        renderItem={({ item }) => (
+          <ScanChoice
+            scan={item}
+            isTicked={!unticked.has(item.id)}
+            onPress={() => toggle(item.id)}
+          />
+        )}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.xl },
+});
