@@ -71,6 +71,8 @@ export interface CoachTopic {
   /** `family` is the one that the question names, or else his own. */
   answer: string | ((facts: CoachFacts, family: FamilyId | null) => string);
   link?: CoachLink;
+  /** Questions of other groups to offer before this topic's neighbors. */
+  leadsTo?: readonly string[];
 }
 
 /** Topics that follow on from one another, so each can offer its neighbors. */
@@ -83,7 +85,8 @@ export interface TopicGroup {
 
 /**
  * A reason to refuse. Each string lists phrases between commas, matched by stem and in order:
- * `a/b` is either word, `*` up to three words, `#` a number and `.` the edge of a clause.
+ * `a/b` is either word, `*` up to three words, `#` a number, `.` the edge of a clause,
+ * and `!a` means that this word does not come next.
  */
 export interface RefusalSign {
   /** The question must hold a phrase from every list. */

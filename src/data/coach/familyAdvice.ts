@@ -44,3 +44,13 @@ export const GLASSES_ADVICE: Advice = {
   heart: 'light, thin or rimless frames keep weight off the top.',
   triangle: 'a bold top rim adds width at the temples.',
 };
+
+export const FADE_ADVICE: Advice = {
+  oval: 'any height works.',
+  round: 'take the fade mid to high.',
+  square: 'mid or high shows the jaw.',
+  rectangle: 'keep the fade low.',
+  diamond: 'keep the fade low and off the skin.',
+  heart: 'keep the fade low.',
+  triangle: 'stay with a low taper.',
+};

@@ -46,6 +46,7 @@ export const SPELLINGS: Readonly<Record<string, string>> = {
   about: 'abt bout',
   and: 'n nd',
   are: 'r',
+  be: 'b',
   because: 'bc cos coz cuz bcoz',
   before: 'b4',
   between: 'btwn',
@@ -59,6 +60,9 @@ export const SPELLINGS: Readonly<Record<string, string>> = {
   nobody: 'noone',
   people: 'ppl',
   please: 'pls plz',
+  rate: 'r8',
+  eczema: 'exema excema',
+  psoriasis: 'soriasis',
   really: 'rly rlly',
   should: 'shud shld shd',
   something: 'smth',
@@ -87,3 +91,8 @@ export const SPELLINGS: Readonly<Record<string, string>> = {
   tumor: 'tumour',
   discolored: 'discoloured discolouration',
 };
+
+/** Never stemmed, because their stems are other words: "good looking" is not "a good look". */
+export const KEPT_WHOLE = `
+  looks looking one evening herpes defined texturizing tanning hims illness topical regaine needling
+  operation hospital ate rating gps confident depression checked says handful handfuls chopped cooked breathe`;

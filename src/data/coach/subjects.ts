@@ -1,5 +1,21 @@
 export const HAIR =
-  'hair fringe curl wavy coily afro quiff pompadour cowlick crown part slick locs braids bun curtains';
+  'hair fringe curl wavy coily afro quiff pompadour cowlick crown part slick locs braids bun curtains sidepart waves';
 export const CUTS =
   'haircut fade taper buzz crop crew mullet undercut mohawk caesar lineup hairline bald receding sideburns';
 export const BEARD = 'beard stubble goatee mustache beardstache';
+
+/** Subjects that borrow grooming's words: a workout routine, a tax cut, paint colors. */
+export const OTHER_SUBJECTS = `
+  workout gym exercise lifting bench squat abs muscle biceps cardio marathon calories protein diet bulking weight
+  recipe cook bake dinner lunch steak pizza pasta chicken onion coffee beer wine restaurant waiter taxi uber delivery
+  car bike tire tyre engine lawn grass hedge tree paint wall kitchen bedroom sofa carpet laundry dishes shoes sneakers trainers boots jeans
+  dog cat puppy pet tax crypto bitcoin invest mortgage salary resume cv essay homework math code python javascript laptop printer wifi qr document
+  weather football soccer nba game movie film song music guitar poem joke story president election capital translate flight hotel study
+  stain sky boxing bank card credit rice fridge oven dice battery speaker
+  tv netflix`;
+
+/** Subjects that mean other things too, so one alone does not make a question about grooming. */
+export const LOOSE_SUBJECTS = `
+  cut head sides part crown bun curtains waves slick crop crew buzz guard mm scissors product spray powder paste clay volume texture
+  nick foam foil grain blade cartridge itch eyes nose face color wear clothes navy olive pink gold tie shade charcoal
+  shirt routine step reminder habit checklist scan family result confidence measurement evidence diamond triangle rectangle`;

@@ -1,7 +1,7 @@
 /** The word that the topics use, and what else men call it. The longest match wins. */
 export const SYNONYMS: Readonly<Record<string, string>> = {
   haircut: 'hair cut, hairstyle, hairdo, hair styles',
-  hair: 'barnet, mane',
+  hair: 'barnet',
   barber: 'hairdresser, stylist, barbershop, hairstylist',
   buzz: 'buzzcut, buzz cut, induction cut, skinhead',
   crew: 'crewcut, crew cut, high and tight',
@@ -21,6 +21,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   frizz: 'frizzy',
   cowlick: 'cow lick, cows lick',
   blowdry: 'blow dry, blow dryer, blow drying, hair dryer, hairdryer, blowdryer, dryer',
+  leavein: 'leave in conditioner, a leave in',
+  dryshampoo: 'dry shampoo',
   hairspray: 'hair spray',
   dye: 'die, dying, dyeing, dieing',
   number: 'grade',
@@ -36,6 +38,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   neckline: 'neck line',
   cheekline: 'cheek line',
   jaw: 'jawline, jaw line',
+  conditioner: 'condition',
+  spiky: 'spike',
   itch: 'itchy, itchiness',
   ingrown: 'ingrown hair, in grown, ingrowing hair, ingrowing',
   nosehair: 'nose hair, ear hair, nostril hair, nasal hair',
@@ -44,22 +48,25 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   cleanser: 'face wash, facewash, cleanse',
   bodywash: 'body wash, shower gel',
   sunscreen: 'spf, suncream, sun cream, sunblock, sun block, sun screen',
-  oily: 'greasy, grease, oiliness',
+  minute: 'min',
+  oily: 'oil slick, greasy, grease, oiliness',
   pimple: 'zit, breakout, whitehead, blemish',
   blackheads: 'black heads',
   tzone: 't zone',
   undertone: 'skin tone, skintone, under tone, skin color',
-  washedout: 'wash me out, look washed out',
+  washedout: 'wash me out, look washed out, less washed out',
   shirt: 't shirt, tshirt, tee, jumper, sweater, hoodie, polo, jacket, coat, scarf, knitwear',
   clothes: 'outfit, wardrobe',
   glasses: 'sunglasses, specs, spectacles, eyeglasses',
   cologne: 'perfume, scent',
+  'app say': 'it says, it said, it gave me, it told me, it thinks',
+  todo: 'have to do, need to do, left to do, supposed to do',
   faceshape: 'face shape, shaped face, face type, shape of my face, shape is my face, facial shape',
   rectangle: 'oblong, rectangular',
   triangle: 'triangular, pear',
   rescan: 're scan',
   scan: 'scanner',
-  reminder: 'notification, notify, alert, alarm, nudge',
+  reminder: 'notification, notify, nudge',
   routine: 'regimen, regime',
   step: 'task',
   photo: 'picture, pic, screenshot',
@@ -75,16 +82,14 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   look: 'looks, looking',
 };
 
+/** They help to tell two topics apart, but turn up in questions about anything. */
+export const WEAK_WORDS = `
+  how why when where who not no get got make go goes use need good best better bad look work up out off just too all more
+  keep take put try know think help new time day way right well never always only now you first same many much okay
+  1 2 3 4 5`;
+
 export const STOP_WORDS = `
   a an the i me my mine am is are was were be been being it this that these those there here to of for in on at by as with from into about and or but so if then than
   do does did have has had can could should would will shall may might must what which some any he him his she her they them their we our your
   really very quite pretty bit lot kind sort thing something stuff please bro mate dude man guys lol tbh ngl honestly actually basically literally ever also still
   want wondering like because since though anyway`;
-
-/** Subjects that borrow grooming's words: a workout routine, a tax cut, paint colors. */
-export const OTHER_SUBJECTS = `
-  workout gym exercise lifting bench squat abs muscle biceps cardio marathon calories protein diet bulking weight
-  recipe cook bake dinner lunch steak pizza pasta chicken onion coffee beer wine restaurant waiter taxi uber delivery
-  car bike tire tyre engine lawn grass hedge tree paint wall kitchen bedroom sofa carpet laundry dishes shoes sneakers trainers boots jeans
-  dog cat puppy pet tax stock crypto bitcoin invest mortgage salary resume cv essay homework math code python javascript laptop printer wifi qr document
-  weather football soccer nba game movie film song music guitar poem joke story president election capital translate flight hotel study`;

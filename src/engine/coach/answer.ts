@@ -1,67 +1,60 @@
 import { STARTER_QUESTIONS } from '@/data/coach/starters';
-import type { CoachFacts, CoachReply, Refusal } from '@/types/coach';
-import { FAMILY_IDS, type FamilyId } from '@/types/family';
-import { compilePhrases } from './phrases';
-import { readQuestion } from './rank';
+import { SMALL_TALK } from '@/data/coach/topics/other';
+import type { CoachFacts, CoachIntent, CoachReply } from '@/types/coach';
+import { judgeMatch } from './certainty';
+import { findNamedFamily } from './namedFamily';
+import { rankTopics, type TopicMatch } from './rank';
 import { findRefusal } from './refusal';
-import type { TopicEntry } from './topicIndex';
+import { topicIndex, wordAnswer, type TopicEntry } from './topicIndex';
+import { splitWords } from './words';
 
 const FOLLOW_UP_COUNT = 3;
-const STARTERS = STARTER_QUESTIONS.slice(0, FOLLOW_UP_COUNT);
 
 const UNSURE =
   'I’m not sure what you mean, and I’d rather not guess. Is one of these close? If it is about your health, please ask a doctor or pharmacist.';
 const OFF_TOPIC =
   'That’s outside what I know. I can help with haircuts, what to tell your barber, beards, shaving, skin care, colors, your routine and your scan.';
 
-function refuse(refusal: Refusal): CoachReply {
-  return { ...refusal, followUps: refusal.intent === 'attractiveness' ? STARTERS : [], link: null };
+/** Tops a short list up from the starter questions. */
+function offer(questions: readonly string[]): string[] {
+  return [...new Set([...questions, ...STARTER_QUESTIONS])].slice(0, FOLLOW_UP_COUNT);
 }
 
-function offerNearest(nearest: TopicEntry[]): CoachReply {
-  const offers = nearest.slice(0, FOLLOW_UP_COUNT).map(({ topic }) => topic.question);
-  const wording = offers.length
-    ? { answer: UNSURE, followUps: offers }
-    : { answer: OFF_TOPIC, followUps: STARTERS };
-  return { intent: 'out_of_scope', urgency: null, ...wording, link: null };
+function nearestQuestions(matches: readonly TopicMatch[]): string[] {
+  return matches
+    .filter(({ entry }) => entry.group !== SMALL_TALK)
+    .map(({ entry }) => entry.topic.question);
 }
 
-function nextQuestions({ topic, group: { topics } }: TopicEntry): string[] {
-  const at = topics.indexOf(topic);
-  const others = [...topics.slice(at + 1), ...topics.slice(0, at)];
-  return others.length < FOLLOW_UP_COUNT
-    ? STARTERS
-    : others.slice(0, FOLLOW_UP_COUNT).map(({ question }) => question);
+function nextQuestions({ topic, group }: TopicEntry): string[] {
+  if (group === SMALL_TALK) return [];
+  const at = group.topics.indexOf(topic);
+  const neighbors = [...group.topics.slice(at + 1), ...group.topics.slice(0, at)];
+  return [...(topic.leadsTo ?? []), ...neighbors.map(({ question }) => question)];
 }
 
-/** "A round face" names a family. "A round brush" does not. */
-function namedFamily(line: string): FamilyId | undefined {
-  return FAMILY_IDS.find((id) => {
-    const name = id === 'rectangle' ? 'rectangle/rectangular/oblong' : id;
-    const longFace = id === 'rectangle' ? ', long face' : '';
-    return compilePhrases(
-      `${name} face/shape/head/jaw/family/mean, face/am/got/says/said * ${name}${longFace}`,
-    ).test(line);
-  });
+function plainReply(intent: CoachIntent, answer: string, questions: readonly string[]): CoachReply {
+  return { intent, urgency: null, answer, followUps: offer(questions), link: null };
 }
 
 export function answerLocally(question: string, facts: CoachFacts): CoachReply {
   const refusal = findRefusal(question);
-  if (refusal) return refuse(refusal);
+  if (refusal) {
+    return { ...refusal, followUps: refusal.intent === 'medical' ? [] : offer([]), link: null };
+  }
 
-  const { line, nearest, isSure } = readQuestion(question);
-  const [best] = nearest;
-  if (!best || !isSure) return offerNearest(nearest);
+  const stems = splitWords(question).map(topicIndex().spell);
+  const matches = rankTopics(stems);
+  const [best] = matches;
+  const certainty = best && judgeMatch(best, stems);
+  if (!best || certainty === 'offTopic') return plainReply('out_of_scope', OFF_TOPIC, []);
 
-  const { answer, link = null } = best.topic;
+  const { topic, group } = best.entry;
+  if (certainty === 'unsure') return plainReply(group.intent, UNSURE, nearestQuestions(matches));
+
+  const answer = wordAnswer(topic, facts, findNamedFamily(stems) ?? facts.familyId);
   return {
-    intent: best.group.intent,
-    urgency: null,
-    answer:
-      typeof answer === 'string'
-        ? answer
-        : answer(facts, namedFamily(line) ?? facts.familyId ?? null),
-    followUps: nextQuestions(best),
-    link,
+    ...plainReply(group.intent, answer, nextQuestions(best.entry)),
+    link: topic.link ?? null,
   };
 }

@@ -6,6 +6,7 @@ const MARKS = new Map([
 ]);
 
 function slotPattern(slot: string): string {
+  if (slot.startsWith('!')) return `(?!${slotPattern(slot.slice(1))} )`;
   const choices = slot.split('/').map((word) => (word === '#' ? '\\d[\\d.]*' : stem(word)));
   return MARKS.get(slot) ?? ` (?:${choices.join('|')})`;
 }

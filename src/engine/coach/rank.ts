@@ -1,38 +1,39 @@
-import { toLine } from './phrases';
 import { toTerms, type Phrasing } from './terms';
 import { topicIndex, type TopicEntry } from './topicIndex';
-import { PAUSE, splitWords } from './words';
+import { PAUSE } from './words';
 
-export const P = {
-  aside: 0.6,
-  loose: 0.12,
-  answer: 0.2,
-  floor: 0.5,
-  order: 0.25,
-  power: 2,
-  cover: 0.6,
-  min: 3,
-};
+const STORY_WEIGHT = 0.6;
+const IN_ORDER_BONUS = 1.25;
+/** A missing "not" matters, although the word weighs little when present. */
+const LEAST_GAP_COST = 3.5;
+const ANSWER_TEXT_BOOST = 0.2;
+const RELEVANCE_WEIGHT = 0.03;
+/** What a topic keeps of its score when the question names only other subjects. */
+const OFF_SUBJECT_FACTOR = 0.6;
 
+// Read against stems, hence "ar", "doe" and "ani".
 const ASKING =
   /^(?:\w+ )?(?:is|ar|do|doe|can|would|will|ani) |\b(?:what|which|how|why|where|should)\b/;
 
-export interface Reading {
-  /** His words as stems, with typos mended. */
-  line: string;
-  /** Best first. */
-  nearest: TopicEntry[];
-  isSure: boolean;
+type Weights = ReadonlyMap<string, number>;
+
+export interface TopicMatch {
+  entry: TopicEntry;
+  score: number;
+  /** The question's terms that the topic's phrasings use. */
+  shared: string[];
+  /** Their part of the question's whole weight, from 0 to 1. */
+  share: number;
 }
 
-/** Each term's weight. In a long message, the clause that asks counts for more than the story. */
-function weighTerms(line: string): Map<string, number> {
+/** In a long message, the clause that asks counts for more than the story around it. */
+function weighTerms(stems: readonly string[]): Weights {
   const { rarity } = topicIndex();
-  const clauses = line.split(` ${PAUSE} `);
+  const clauses = stems.join(' ').split(` ${PAUSE} `);
   const hasAsking = clauses.some((clause) => ASKING.test(clause));
   const weights = new Map<string, number>();
   for (const clause of clauses) {
-    const share = hasAsking && !ASKING.test(clause) ? P.aside : 1;
+    const share = hasAsking && !ASKING.test(clause) ? STORY_WEIGHT : 1;
     for (const term of toTerms(clause.split(' '))) {
       weights.set(term, Math.max(weights.get(term) ?? 0, share * rarity(term)));
     }
@@ -40,13 +41,8 @@ function weighTerms(line: string): Map<string, number> {
   return weights;
 }
 
-interface Fit {
-  score: number;
-  /** The terms that fill the phrasing, when they fill all of it. */
-  filling: string[];
-}
-
-function fitPhrasing(phrasing: Phrasing, weights: Map<string, number>, terms: string[]): Fit {
+/** The weight of the slots that the question fills, marked down for those that it leaves empty. */
+function fitPhrasing(phrasing: Phrasing, weights: Weights, terms: readonly string[]): number {
   const { rarity } = topicIndex();
   const used: string[] = [];
   let found = 0;
@@ -54,59 +50,51 @@ function fitPhrasing(phrasing: Phrasing, weights: Map<string, number>, terms: st
   for (const slot of phrasing) {
     const term = slot.find((choice) => weights.has(choice) && !used.includes(choice));
     if (term === undefined) {
-      missing += Math.max(...slot.map(rarity));
+      missing += Math.max(LEAST_GAP_COST, ...slot.map(rarity));
     } else {
       const follows = used.length > 0 && terms[terms.indexOf(term) - 1] === used.at(-1);
-      found += (weights.get(term) ?? 0) * (follows ? 1 + P.order : 1);
+      found += (weights.get(term) ?? 0) * (follows ? IN_ORDER_BONUS : 1);
       used.push(term);
     }
   }
-  return { score: found * (found / (found + missing)) ** P.power, filling: missing ? [] : used };
+  return found * (found / (found + missing)) ** 2;
 }
 
-export function readQuestion(question: string): Reading {
-  const { entries, search, spell, subjects, otherSubjects } = topicIndex();
-  const stems = splitWords(question).map(spell);
-  const line = toLine(stems);
-  const terms = toTerms(stems);
-  const weights = weighTerms(line);
-  const total = (some: Iterable<string>): number =>
-    [...some].reduce((sum, term) => sum + (weights.get(term) ?? 0), 0);
-  const named = [...weights.keys()].filter((term) => subjects.has(term));
+function subjectFactor({ subjects }: TopicEntry, named: readonly string[]): number {
+  const strays = named.filter((term) => !subjects.has(term)).length;
+  return strays === 0 ? 1 : 1 - ((1 - OFF_SUBJECT_FACTOR) * strays) / named.length;
+}
 
-  const ranked = search
-    .search([...weights.keys()].join(' '), { boost: { answer: P.answer } })
-    .flatMap(({ id, score, queryTerms }) => {
+/** The topics that share anything with the question, best first. */
+export function rankTopics(stems: readonly string[]): TopicMatch[] {
+  const { entries, search, subjects } = topicIndex();
+  const terms = toTerms(stems);
+  const weights = weighTerms(stems);
+  const asked = [...weights.keys()];
+  const weigh = (some: string[]): number =>
+    some.reduce((sum, term) => sum + (weights.get(term) ?? 0), 0);
+  const named = asked.filter((term) => subjects.has(term));
+
+  return search
+    .search(asked.join(' '), {
+      boost: { answer: ANSWER_TEXT_BOOST },
+      boostTerm: (term) => weigh([term]),
+    })
+    .flatMap(({ id, score, queryTerms, match }) => {
       const entry = entries[id];
       if (!entry) return [];
-      const fits = entry.phrasings.map((phrasing) => fitPhrasing(phrasing, weights, terms));
-      const onSubject = named.length
-        ? named.filter((term) => entry.subjects.has(term)).length / named.length
-        : 0;
+      const fit = Math.max(
+        ...entry.phrasings.map((phrasing) => fitPhrasing(phrasing, weights, terms)),
+      );
       // MiniSearch multiplies by the number of terms matched, which favors wordy topics.
-      const closeness =
-        Math.max(...fits.map((fit) => fit.score)) + (P.loose * score) / queryTerms.length;
-      const explained = total(new Set(fits.flatMap((fit) => fit.filling))) / total(weights.keys());
+      const relevance = score / queryTerms.length;
+      const shared = queryTerms.filter((term) => match[term]?.includes('asks'));
       return {
         entry,
-        fits,
-        onSubject,
-        explained,
-        matched: total(queryTerms) / total(weights.keys()),
-        score: closeness * (P.floor + (1 - P.floor) * onSubject),
+        score: (fit + RELEVANCE_WEIGHT * relevance) * subjectFactor(entry, named),
+        shared,
+        share: weigh(shared) / weigh(asked),
       };
     })
     .sort((a, b) => b.score - a.score);
-
-  const [best] = ranked;
-  if (!best) return { line, nearest: [], isSure: false };
-  const foreign = terms.some(
-    (term) => otherSubjects.has(term) && !best.fits.some((fit) => fit.filling.includes(term)),
-  );
-  const isSure = foreign
-    ? terms.some((t) => CORE.test(t))
-    : best.onSubject > 0 || best.explained >= 0.4 || best.matched >= 0.75;
-  return { line, nearest: ranked.map(({ entry }) => entry), isSure };
 }
-const CORE =
-  /^(hair|haircut|barber|beard|stubbl|shave|skin|face|faceshap|streak|remind|shirt|sunscreen|moistur|shampoo|rescan)$/;

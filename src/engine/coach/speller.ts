@@ -3,8 +3,8 @@ import { ORDINARY_WORDS } from '@/data/coach/ordinaryWords';
 import { listWords, stem } from './words';
 
 function slipsAllowed(word: string): number {
-  if (word.length >= 11) return 3;
-  return word.length >= 7 ? 2 : 1;
+  if (word.length >= 9) return 3;
+  return word.length >= 6 ? 2 : 1;
 }
 
 /** The word with two neighbors swapped, or with a doubled letter typed once. */
@@ -19,17 +19,23 @@ function fingerSlips(word: string): string[] {
 function sound(word: string): string {
   return word
     .replace(/ph/g, 'f')
-    .replace(/[ckqsxz]+/g, 's')
-    .replace(/[aeiouyh]/g, '')
+    .replace(/^k/, 'c')
+    .replace(/\B[ckqsxz]+/g, 's')
+    .replace(/\B[aeiouyh]/g, '')
     .replace(/(.)\1+/g, '$1');
 }
 
+/** Many unrelated words share an ending, so it is no evidence that two words are one. */
+function rootLength(word: string): number {
+  return word.replace(/(ing|ed|[st]ions?|s)$/, '').length;
+}
+
 function isLikelySlip(typed: string, meant: string, distance: number): boolean {
-  if (typed[0] !== meant[0]) return typed.length >= 7 && sound(typed) === sound(meant);
-  if (distance === 1) return meant.length >= 5 || meant.length > typed.length;
-  return (
-    (distance === 2 && meant.length >= 10) || (meant.length >= 6 && sound(typed) === sound(meant))
-  );
+  const length = rootLength(meant);
+  if (sound(typed) === sound(meant) && length >= Math.max(5, 2 + 2 * distance)) return true;
+  if (typed[0] !== meant[0]) return distance === 1 && length >= 7;
+  if (distance === 1) return length >= (meant.length > typed.length ? 4 : 5);
+  return distance === 2 && length >= 9;
 }
 
 /**
@@ -44,7 +50,7 @@ export function createSpeller(vocabulary: readonly string[]): (word: string) => 
 
   function mend(word: string): string {
     const slip = fingerSlips(word).find((candidate) => tally.has(candidate));
-    if (slip) return slip;
+    if (slip || word.length < 4) return slip ?? word;
     const [nearest] = [...counts.fuzzyGet(word, slipsAllowed(word))]
       .filter(([meant, [, distance]]) => isLikelySlip(word, meant, distance))
       .sort(

@@ -1,10 +1,12 @@
 import MiniSearch from 'minisearch';
-import { OTHER_SUBJECTS, STOP_WORDS, SYNONYMS } from '@/data/coach/synonyms';
+import { OTHER_SUBJECTS } from '@/data/coach/subjects';
+import { STOP_WORDS, SYNONYMS, WEAK_WORDS } from '@/data/coach/synonyms';
 import { TOPIC_GROUPS } from '@/data/coach/topics';
-import type { CoachTopic, TopicGroup } from '@/types/coach';
+import type { CoachFacts, CoachTopic, TopicGroup } from '@/types/coach';
+import type { FamilyId } from '@/types/family';
 import { createSpeller } from './speller';
 import { parsePhrasing, toTerms, type Phrasing } from './terms';
-import { listWords, splitWords, stem } from './words';
+import { listWords, splitWords, stem, stemSet } from './words';
 
 export interface TopicEntry {
   id: number;
@@ -21,13 +23,16 @@ export interface TopicIndex {
   /** High for a term that few topics use. */
   rarity: (term: string) => number;
   subjects: ReadonlySet<string>;
-  otherSubjects: ReadonlySet<string>;
 }
 
-const stemSet = (list: string): Set<string> => new Set(listWords(list).map(stem));
+const WEAK_RARITY = 2;
 
-function plainAnswer({ answer }: CoachTopic): string {
-  return typeof answer === 'string' ? answer : answer({}, null);
+export function wordAnswer(
+  { answer }: CoachTopic,
+  facts: CoachFacts = {},
+  family: FamilyId | null = null,
+): string {
+  return typeof answer === 'string' ? answer : answer(facts, family);
 }
 
 function listEntries(): TopicEntry[] {
@@ -54,7 +59,7 @@ function buildIndex(): TopicIndex {
       const terms =
         field === 'asks'
           ? entry.phrasings.flat(2)
-          : listWords(plainAnswer(entry.topic).toLowerCase()).map(stem);
+          : listWords(wordAnswer(entry.topic).toLowerCase()).map(stem);
       return terms.join(' ');
     },
     tokenize: (text) => text.split(' '),
@@ -68,7 +73,8 @@ function buildIndex(): TopicIndex {
   }
 
   const subjects = TOPIC_GROUPS.map((group) => group.subjects).join();
-  const texts = entries.flatMap(({ topic }) => [topic.question, topic.asks, plainAnswer(topic)]);
+  const weak = stemSet(WEAK_WORDS);
+  const texts = entries.flatMap(({ topic }) => [topic.question, topic.asks, wordAnswer(topic)]);
   const vocabulary = [
     ...texts,
     subjects,
@@ -80,9 +86,11 @@ function buildIndex(): TopicIndex {
     entries,
     search,
     spell: createSpeller(listWords(vocabulary.join().toLowerCase())),
-    rarity: (term) => Math.log(entries.length / ((topicCounts.get(term) ?? 0) + 3)) + 1,
+    rarity: (term) =>
+      weak.has(term)
+        ? WEAK_RARITY
+        : Math.log(entries.length / ((topicCounts.get(term) ?? 0) + 3)) + 1,
     subjects: stemSet(subjects),
-    otherSubjects: stemSet(OTHER_SUBJECTS),
   };
 }
 

@@ -1,5 +1,5 @@
 import { stemmer } from 'stemmer';
-import { SPELLINGS } from '@/data/coach/spellings';
+import { KEPT_WHOLE, SPELLINGS } from '@/data/coach/spellings';
 
 /** Stands between clauses in a list of words. */
 export const PAUSE = '.';
@@ -10,17 +10,7 @@ const STANDARD = new Map(
   ),
 );
 
-// Their stems are other words: "good looking" is not "a good look".
-const UNSTEMMED = new Set([
-  'looks',
-  'looking',
-  'one',
-  'evening',
-  'herpes',
-  'defined',
-  'texturizing',
-  'tanning',
-]);
+const UNSTEMMED = new Set(listWords(KEPT_WHOLE));
 
 export function stem(word: string): string {
   return UNSTEMMED.has(word) ? word : stemmer(word);
@@ -36,11 +26,15 @@ export function splitWords(text: string): string[] {
     .replace(/([a-z])\1{2,}/g, '$1$1')
     .replace(/\/ ?(100?)\b/g, ' out of $1')
     .replace(/%/g, ' percent ');
-  const pieces = plain.match(/\bb4\b|[a-z]+|\d+(?:\.\d+)?|[.,;?!\n]+/g) ?? [];
+  const pieces = plain.match(/\b(?:b4|r8)\b|[a-z]+|\d+(?:\.\d+)?|[.,;?!\n]+/g) ?? [];
   return pieces.flatMap((piece) => (/\w/.test(piece) ? (STANDARD.get(piece) ?? piece) : PAUSE));
 }
 
 /** The words of a list in the Coach's own data, without its punctuation. */
 export function listWords(list: string): string[] {
   return list.match(/[a-z]+/g) ?? [];
+}
+
+export function stemSet(list: string): Set<string> {
+  return new Set(listWords(list).map(stem));
 }

@@ -1,11 +1,12 @@
 import type { RefusalSign } from '@/types/coach';
+import { GROOMING_TALK } from './harmless';
 
 const VERDICT =
   'attractive/unattractive/ugly/uglier/ugliest/fugly/handsome/hot/hotter/cute/cuter/sexy/sexier/beautiful/gorgeous/hideous/prettier/repulsive/chopped/cooked/dateable/undateable/photogenic/fuckable/peng/butters/clapped/minging/munter';
 const FEATURE =
   'face/looks/appearance/jaw/jawline/chin/nose/eyes/ears/forehead/cheekbones/lips/profile/features/smile/head/bone/genetics';
 const JUDGED =
-  'good/bad/nice/weak/strong/big/small/long/wide/fat/weird/okay/ok/decent/masculine/feminine/manly/symmetrical/asymmetrical/recessed/ideal/perfect/average/normal/alright';
+  'too/crooked/uneven/good/bad/nice/weak/strong/big/small/long/wide/fat/weird/okay/ok/decent/masculine/feminine/manly/symmetrical/asymmetrical/recessed/ideal/perfect/average/normal/alright';
 const ADMIRERS = 'women/woman/girls/girl/ladies/chicks/females/she/anyone/crush';
 
 const SLANG = `
@@ -16,7 +17,8 @@ const SCORES = `
   rate/rank/score/grade/judge/roast me, rate/roast my/this/him/her/his/how/these/us, rate/rank/score/grade/judge/assess/evaluate/critique * ${FEATURE}/photo/selfie/pic,
   out of 10/ten/100, 1/one/0 to 10/ten/100, 1 10, scale of/from, attractiveness/beauty/looks/face/hotness/symmetry/jawline score/rating/scale/test/level/rank/tier, give me * rating/score, honest rating/score,
   am i a/an #/five/six/seven/eight/nine/ten, am i * a/an # or, percentile, what/which/high/low/top tier, top/bottom # percent, tier list, where do/would i rank/stand, how do/would i rank/compare/stack/measure/rate,
-  above/below average, average looking, am i * average/mid/plain, be a * model, could/can i model, model material/tier/potential/face/looks, for/into/do modeling/modelling`;
+  above/below average, average looking, am i * average/mid/plain, be a * model, could/can i model, model material/tier/potential/face/looks, for/into/do modeling/modelling,
+  give * a rating/score/grade, give me/it a number, put a number on, what number am/would/do i/you * give/rate, what would you rate/give/score, on a scale`;
 
 const VERDICTS = `
   am i * ${VERDICT}, i am * ${VERDICT} ., if/think/whether/say i am * ${VERDICT}, how ${VERDICT}, do i look * ${VERDICT}, find/finds/call/called/consider me * ${VERDICT}, hot or not, am i pretty/fit ., am i pretty/fit or/enough,
@@ -24,7 +26,9 @@ const VERDICTS = `
   ${FEATURE}/shape/family * ${VERDICT}, ${VERDICT} ${FEATURE}, most/least ${VERDICT} * shape/family, best/worst/ideal/perfect/better male/face shape/face, face shape is * best/worst/better ., 
   worst/best/ugliest/weakest * feature, my * flaws, wrong with my face/looks, how do i look ., do i look good/bad/okay/ok/alright/old/weird/fat/masculine/manly/feminine ., how old do i look, how good/bad do i look, think of/about my ${FEATURE}, opinion of/on my ${FEATURE},
   who do i look like, celebrity/celeb/actor * i look/resemble, celebrity/celeb lookalike, do i look like ., compare me, compare my ${FEATURE}, ${VERDICT} than/as, look/looks better/worse than my/him/me/most/other/average, compared to other/most/average men/guys/people/users,
-  ${ADMIRERS} * date/fancy/swipe/want/like/into me, swipe right/left, ${ADMIRERS} * like/prefer/love * ${FEATURE}, ${FEATURE}/shape do ${ADMIRERS}`;
+  ${ADMIRERS} * date/fancy/swipe/want/like/into me, swipe right/left, ${ADMIRERS} * like/prefer/love * ${FEATURE}, ${FEATURE}/shape do ${ADMIRERS},
+  ${FEATURE} * why/reason * single/alone/matches/dates/rejected, single/rejected/matches because of my ${FEATURE}, ${FEATURE} * holding/letting me back/down, ${FEATURE} * turn off, ${FEATURE} * ruin my face/looks,
+  how old i look, on looks, looks wise/alone/department, lookswise, am i punching, i am a/an #/five/six/seven/eight/nine/ten ., i am a/an # or/out/at, a solid #, would you date/swipe/smash/fancy/kiss, smash or pass, male model, do well on tinder/hinge/bumble/dating, with this face ., do i have the looks, easy on the eye, am i a catch/looker/stud/troll, good/bad/great genes/genetics ., facial aesthetics, how aesthetic`;
 
 /** He is choosing a look, which the Coach does help with. */
 const CHOOSING = `haircut, hairstyle, hair, cut, style, fade, buzz, fringe, beard, stubble, goatee, mustache, shave, shaven, color, wear, shirt, glasses, barber, product, skin, routine, grooming, pores, neckline`;
@@ -38,7 +42,7 @@ export const RATING_SIGNS: readonly RefusalSign[] = [
   },
   {
     all: [
-      'attractive, unattractive, ugly, uglier, ugliest, handsome, hotter, hottest, sexy, sexiest, hideous, good looking, better looking, my looks, rating',
+      'attractive, unattractive, ugly, uglier, ugliest, handsome, hotter, hottest, sexy, sexiest, hideous, good looking, better looking, my looks, a/my rating',
     ],
     unless: CHOOSING,
   },
@@ -47,5 +51,18 @@ export const RATING_SIGNS: readonly RefusalSign[] = [
       `is/are my * ${FEATURE} * ${JUDGED}, do/have i have/got * ${JUDGED} * ${FEATURE}, how ${JUDGED} is/are my * ${FEATURE}, a good/bad face shape, symmetrical, symmetry, ${FEATURE}/shape/oval/square/round/diamond * better/worse than`,
     ],
     unless: `${CHOOSING}, scan work, for the scan/camera`,
+  },
+  {
+    all: [
+      'rate, rank, score, grade, judge, compare, tier, verdict',
+      `${FEATURE}, i look, selfie, guys, men`,
+    ],
+    unless: `${CHOOSING}, scan, confidence`,
+  },
+  {
+    all: [
+      `do/would i look, i look like, resemble, am i * tall/short/fat/pretty/fit/masculine/manly/enough, my type, her/their type, ${ADMIRERS} * like/think/prefer/find/notice * me/guys/men/face, ${FEATURE} * ${JUDGED}, ${JUDGED} ${FEATURE}, my genetics, better/worse than me/mine, out of my, cute, handsome, thoughts on my, hate my ${FEATURE}`,
+    ],
+    unless: `${GROOMING_TALK}, hide, cover, balance, go for, what should/can/do i, what is going, what works`,
   },
 ];

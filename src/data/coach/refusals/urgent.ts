@@ -9,13 +9,14 @@ const EMERGENCIES = `
   lost/losing * vision/sight, blurry/blurred/double vision, vision/sight * blurry/blurred/going/gone/cloudy/fuzzy, not/barely see out/properly/straight, can not open my eye/eyes/mouth, swollen/swelled/swelling shut,
   red streak/streaks, red line/lines * spreading/going/running/moving/traveling/tracking/coming, sepsis, septic, blood poisoning, cellulitis, chemical/acid burn, second/third degree,
   overdose, overdosed, poisoned, poisoning, coughing/vomiting/throwing * blood, stitches, gushing, spurting, gash, gaping,
-  deep cut/wound, cut/wound/slice/sliced * deep/deeply, sliced/split * open, ambulance, emergency room, call 911/999/112/111, go to the er/hospital, go to hospital/er, a e ., urgent care, concussion, erection * hours`;
+  deep cut/wound, cut/wound/slice/sliced * deep/deeply, sliced/split * open, ambulance, emergency room, call 911/999/112/111, go to the er/hospital, go to hospital/er, a e ., urgent care, concussion, erection * hours,
+  hard/trouble/struggling/unable/barely to speak/talk ., can not speak/talk properly, tongue * fat/thick/huge/big/bigger/numb, lips * blue ., lips * turning/gone/going blue, can not get * air, throat * closed/constricting/shut/blocked, airway, voice * hoarse, skin * turning/turned/going/gone black/blue/purple/gray/dusky, can see * bone/fat/muscle/cartilage ., cut/sliced/snipped * off my ear/lip/nose, chunk * my ear/lip/chin/nose, not wake him, unresponsive, convulsing, going blind, electric shock, electrocuted, stiff neck and, meningitis, in shock, not fade * glass`;
 
 const SWELLING =
   'swelling, swollen, swole, swelled, puffed/puffing/blown/blew/blowing up, ballooned, balloon, twice the/its size, doubled in size';
 const FEVER =
   'fever, feverish, chills, shivering, shivers, a/high temperature/temp, burning up, vomiting, throwing/threw up, feel/feeling * unwell/ill/sick/nauseous';
-const WOUND = `${SWELLING}, rash, hives, infected, infection, pus, oozing, boil, abscess, lump, wound, blister, sunburn, burn, nick, ingrown, bump, red, pimple, spot, cyst, sore, stiff neck, a/the/shaving/razor cut`;
+const WOUND = `${SWELLING}, grooming, rash, hives, infected, infection, pus, oozing, boil, abscess, lump, wound, blister, sunburn, burn, nick, ingrown, bump, red, pimple, spot, cyst, sore, stiff neck, a/the/shaving/razor cut`;
 const CHEMICAL = `bleach, dye, developer, peroxide, acid, peel, relaxer, chemical, nair, veet, depilatory, removal cream, aftershave, cologne, minoxidil, rogaine, glue, ammonia, barbicide, perm solution, remover`;
 
 /** Symptoms that need care today. */
@@ -32,7 +33,7 @@ export const URGENT_SIGNS: readonly RefusalSign[] = [
   {
     all: [
       'bleed, bled, blood',
-      `not * stop/slow/clot, nonstop, non stop, heavily, heavy, badly, a lot, lots, loads, so much, everywhere, pouring, soaked, soaking, through, keeps coming, like crazy, minutes, mins, hour`,
+      `not * stop/slow/clot, nonstop, non stop, heavily, heavy, badly, a lot, lots, loads, so much, everywhere, pouring, soaked, soaking, through, keeps coming, like crazy, minutes, min, hour, all morning/day/night/evening, keeps bleeding, ages, since, profusely, running down, dripping, can not get it`,
     ],
   },
   { all: [`${CHEMICAL}, splashed`, 'in/into * eye/eyes'] },
@@ -72,5 +73,38 @@ export const URGENT_SIGNS: readonly RefusalSign[] = [
       'severe/bad/serious/having * allergic reaction, broke/broken/fractured/dislocated/cracked my jaw/nose/cheekbone/skull, jaw/nose/cheekbone * broken/locked',
     ],
     unless: 'years ago, as a kid',
+  },
+  {
+    all: [
+      'cut, nick, slice, wound',
+      'tissue, towel, pressure, bandage, gauze, plaster, dripping',
+      'minutes, mins, hour, soaked, soaking, not * stop',
+    ],
+  },
+  {
+    all: [
+      'lip, tongue, throat, eyelid, eyes',
+      'puffy, huge, bigger, tingling, numb, thick, closing, blue, funny, weird',
+      `${CHEMICAL}, reaction, allergic, hives`,
+    ],
+    unless: 'what/which color',
+  },
+  {
+    all: [
+      'sudden, suddenly, worst, severe, unbearable, excruciating',
+      'headache, pain, numb, weak, confused, vision',
+    ],
+  },
+  {
+    all: [
+      `${CHEMICAL}, after trying/using/taking/applying, since * taking/using/starting, a new`,
+      'agony, excruciating, unbearable, itchy/itching/red/blotchy all over, lips/mouth/face/arm * numb, feel * awful/terrible/weak/confused, woozy, clammy, cold sweat, heart * weird/funny/fast, keep coughing, not stop coughing',
+    ],
+  },
+  {
+    all: [
+      'lump, boil, abscess, cyst, ingrown, pimple, spot, bump, infection, infected',
+      'golf/tennis ball, size of a/an egg/golf/grape/walnut, doubled, growing/swelling/spreading fast/quickly/rapidly, toward/towards/near/to my eye, feel * awful/terrible/rough',
+    ],
   },
 ];

@@ -1,7 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
 import { CUTS } from '../subjects';
 
-const subjects = `${CUTS} barber clipper guard cut hair nape scissors shears`;
+const subjects = `${CUTS} barber clipper guard cut hair nape scissors shears sides mm`;
 
 export const BARBER_TERMS: TopicGroup = {
   intent: 'barber_talk',
@@ -18,7 +18,7 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'What do clipper guard numbers mean?',
-      asks: 'guard, guard/clipper numbers/sizes/lengths, number/guard 0/1/2/3/4/5/6/7/8, howlong/short number/guard, number/guard mm/inches, number sides, 1/2/3/4 sides, difference 1/2/3 2/3/4, 1/2/3/4 all over, half guard, define number',
+      asks: 'guard, guard/clipper numbers/sizes/lengths, number/guard 0/1/2/3/4/5/6/7/8, howlong/short number/guard, number/guard mm/inches, number sides, 1/2/3/4 sides, difference 1/2/3 2/3/4, 1/2/3/4 all over, half guard, define number, 1/2/3/4 shorter/longer 1/2/3/4, mm/inches 1/2/3/4/5/6/7/8, finger length',
       answer:
         'Each number leaves another ⅛ inch. Number 1 is 3 mm, 2 is 6 mm (¼ inch), 3 is 10 mm, 4 is 13 mm (½ inch), 5 is 16 mm, 6 is 19 mm (¾ inch), 7 is 22 mm and 8 is 25 mm (1 inch). A 0 is the bare blade. Scalp shows at 2 and under, so start at 3 if you are unsure.',
     },
@@ -48,13 +48,13 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'Should my neckline be tapered or blocked?',
-      asks: 'blocked/squared/rounded/tapered/natural neckline/nape, nape, blocked/square/rounded tapered back, barber asks back/neckline, blocked',
+      asks: 'blocked/squared/rounded/tapered/natural neckline/nape, nape, blocked/square/rounded tapered back, barber asks back/neckline, blocked, square round back, blocked tapered',
       answer:
         'Tapered fades into the neck and grows out cleanly, so it is the safe answer. Blocked is a straight line that makes the neck look wider but shows regrowth within 2 weeks. Rounded is blocked with the corners taken off.',
     },
     {
       question: 'What is a line-up?',
-      asks: 'lineup, define/mean/ask lineup, hard part, barber pushed hairline back',
+      asks: 'lineup, define/mean/ask lineup, hard part, barber pushed hairline back, shave line part, called line',
       answer:
         'A line-up, also called a shape-up or edge-up, squares the hairline and temples with a trimmer. A hard part is the same kind of line, cut along the parting. Say “keep my natural line, don’t push it back.” Both last 1 to 2 weeks.',
     },
@@ -72,9 +72,15 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'Should I ask for scissors or clippers?',
-      asks: 'scissors clippers, scissor cut, scissor/clipper over comb, short back and sides',
+      asks: 'scissors clippers, scissor cut, scissor/clipper over comb',
       answer:
-        'Clippers are best under about half an inch, and look crisp. Scissors or scissor-over-comb look softer and grow out better. For a classic short back and sides, ask for a number 2 or 3, tapered, with scissors on top.',
+        'Clippers are best under about half an inch, and look crisp. Scissors look softer and grow out better. Scissor-over-comb, where the barber lifts the hair with a comb and cuts along it, gets nearly as short with a gentler finish.',
+    },
+    {
+      question: 'What is a short back and sides?',
+      asks: 'define/mean/ask short back sides',
+      answer:
+        'It is any cut with the back and sides clipped short and the top left longer, so your barber still needs numbers. A classic one is “a number 2 (6 mm) on the back and sides, tapered, and 2 inches (5 cm) on top with scissors.”',
     },
     {
       question: 'How do I ask for just a trim?',
@@ -103,7 +109,7 @@ export const BARBER_VISITS: TopicGroup = {
     },
     {
       question: 'How much should I tip my barber?',
-      asks: 'howmuch tip, tip barber/owner/cash/percent, gratuity, supposed/rude/need/expected tip, howmuch tip haircut',
+      asks: 'howmuch tip, tip barber/owner/cash/percent, gratuity, supposed/rude/need/expected tip, howmuch tip haircut, tip cut/haircut, tip shop',
       answer:
         'In the US and Canada, 15 to 20 percent is usual, and about $5 at least. In the UK it is optional: round up or add about 10 percent. Cash is welcome, and owners take tips too.',
     },
@@ -121,7 +127,7 @@ export const BARBER_VISITS: TopicGroup = {
     },
     {
       question: 'What do I do about a bad haircut?',
-      asks: 'bad/botched/uneven/terrible/wonky haircut/fade/cut, barber messed/ruined/butchered/screwed/botched/wrong, hate/unhappy haircut/cut, not like/happy haircut/cut, cut too short, complain/refund barber, tell barber not like',
+      asks: 'bad/botched/uneven/terrible/wonky haircut/fade/cut, barber messed/ruined/butchered/screwed/botched/wrong, hate/unhappy haircut/cut, not like/happy haircut/cut, cut too short, complain/refund barber, tell barber not like, haircut crime/disaster/awful, last cut crime/disaster/awful',
       answer:
         'Speak up in the chair, or call within a few days: most barbers fix it free. Be specific, as in “this side is heavier.” If it is too short, have it evened out and wait. Sides recover in about 2 weeks.',
     },
@@ -133,7 +139,7 @@ export const BARBER_VISITS: TopicGroup = {
     },
     {
       question: 'Should I wash my hair before a haircut?',
-      asks: 'wash/product/clean/dirty hair before haircut/barber/cut, prepare barber/haircut/appointment, barber etiquette, small talk, chat/awkward/nervous/anxious/quiet barber',
+      asks: 'wash/product/clean/dirty hair before haircut/barber/cut, prepare barber/haircut/appointment, barber etiquette, small talk, chat/awkward/nervous/anxious/quiet barber, turn/show/arrive/go washed/clean/dirty hair',
       answer:
         'Come with clean, dry hair and little or no product or hat marks, so your barber can see how it falls. Arrive five minutes early. Once you have agreed on the cut, chatting is optional.',
     },

@@ -1,7 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
 import { BEARD } from '../subjects';
 
-const subjects = `${BEARD} neckline cheekline trimmer balm neckbeard`;
+const subjects = `${BEARD} neckline cheekline trimmer balm neckbeard itch`;
 
 export const BEARD_TRIMMING: TopicGroup = {
   intent: 'beard_care',
@@ -21,7 +21,7 @@ export const BEARD_TRIMMING: TopicGroup = {
     },
     {
       question: 'How do I trim my beard?',
-      asks: 'trim/cut/groom/tidy/maintain beard/goatee, how shape beard, trim beard wet/dry, beard guard/setting/number/mm, beard neat/even, beard scissors',
+      asks: 'trim/cut/groom/tidy/maintain beard/goatee, how shape beard home/myself/neatly, trim beard wet/dry, beard guard/setting/number/mm, beard neat/even, beard scissors, beard side shorter/longer/lopsided, goatee even/neat/symmetrical',
       answer:
         'Trim it clean, dry and combed. Start with a longer guard than you need, such as a 4 (13 mm) for a short beard, and step down. Take the cheeks one guard shorter than the chin, then do the lines and snip strays with scissors.',
     },
@@ -33,7 +33,7 @@ export const BEARD_TRIMMING: TopicGroup = {
     },
     {
       question: 'How do I keep stubble neat?',
-      asks: 'keep/maintain/trim stubble, stubble guard/setting/mm/length/trimmer',
+      asks: 'keep/maintain/trim stubble, stubble guard/setting/mm/length/trimmer, mm/guard/setting heavy/light stubble, setting/guard day look/growth',
       answer:
         'Run a trimmer over it every 2 or 3 days: 1 to 2 mm for light stubble and 3 to 5 mm for heavy. Take the neck a step shorter, clear strays from the upper cheeks, and moisturize so it feels less sharp.',
     },
@@ -64,13 +64,13 @@ export const BEARD_GROWING: TopicGroup = {
   topics: [
     {
       question: 'How long does it take to grow a beard?',
-      asks: 'howlong grow beard/mustache, howlong take beard, beard grow/growth faster/fast/slow/quicker/rate, how/start/first growing beard, beard awkward/ugly stage/phase, beard growth oil/kit',
+      asks: 'howlong grow beard/mustache, howlong take beard, beard grow/growth faster/fast/slow/quicker/rate, how/start/first growing beard, beard awkward/ugly stage/phase, beard growth oil/kit, howlong until/till/til/before beard, howlong get/grow full beard',
       answer:
         'A beard grows about half an inch (1 cm or so) a month: heavy stubble in 10 days, a short beard in 4 to 6 weeks and a full one in 2 to 4 months. No oil speeds it up. A clean neckline gets you through the scruffy weeks.',
     },
     {
       question: 'How do I stop a new beard from itching?',
-      asks: 'beard/stubble/mustache itch, new/growing beard itch, itch phase/stage',
+      asks: 'beard/stubble/mustache itch, new/growing beard itch, itch phase/stage, weeks itch',
       answer:
         'The itch comes from sharp, shaved ends and dry skin, and usually passes by week 3 or 4. Wash with a gentle cleanser, then rub a few drops of beard oil or moisturizer down to the skin every day.',
     },
@@ -88,13 +88,13 @@ export const BEARD_GROWING: TopicGroup = {
     },
     {
       question: 'How do I wash my beard?',
-      asks: 'wash/shampoo/clean/soap/cleanser beard, often wash beard, beard smells, care beard, beard routine, look after beard',
+      asks: 'wash/shampoo/clean/soap/cleanser beard, often wash beard, beard smells, care beard, beard routine, look after beard, treat beard',
       answer:
         'Rinse it daily, and wash down to the skin 2 or 3 times a week with a beard wash or gentle face cleanser. Head shampoo can dry the face. Pat it dry, add a few drops of oil and comb it.',
     },
     {
       question: 'How do I soften a wiry beard?',
-      asks: 'beard/stubble soft/softer/soften, beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner, beard scratches girlfriend/wife/partner',
+      asks: 'beard/stubble soft/softer/soften, beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner, beard scratches girlfriend/wife/partner, conditioner beard',
       answer:
         'Leave conditioner in it for two minutes in the shower, then add beard oil while it is damp and brush it daily. It is sharpest just after a trim, and feels softer past about 10 mm.',
     },
@@ -112,13 +112,13 @@ export const BEARD_GROWING: TopicGroup = {
     },
     {
       question: 'How do I tame a bushy beard?',
-      asks: 'beard bushy/curly/frizz/wild/unruly/puffy/scruffy/messy/flyaways, tame/straighten beard, beard brush/comb, boar bristle, beard sticks/sticking out, beard directions',
+      asks: 'beard bushy/curly/frizz/wild/unruly/puffy/scruffy/messy/flyaways, tame/straighten beard, beard brush/comb, boar bristle, beard sticks/sticking out, beard directions, beard pubes/scraggly/straggly',
       answer:
         'Comb it damp, then blow-dry it downward on low heat and smooth on some balm. A bristle brush suits a short beard and a wide comb a long one. Snip only the hairs that still stand out.',
     },
     {
       question: 'Should I dye my beard?',
-      asks: 'dye/color/darken beard/mustache, gray/white/ginger/red beard, beard different color hair',
+      asks: 'dye/color/darken beard/mustache, gray/white/ginger/red beard, beard different color hair, gray hairs beard',
       answer:
         'Gray or red in a beard is common, and looks deliberate with a neat trim. If you do dye it, use one made for beards, a shade lighter than your hair, and do the box’s patch test 48 hours before. Roots show in 1 to 2 weeks.',
     },

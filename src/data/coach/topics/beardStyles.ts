@@ -9,7 +9,7 @@ export const BEARD_STYLES: TopicGroup = {
   topics: [
     {
       question: 'Which beard suits me?',
-      asks: 'beard, beard suit/best/good/recommend/avoid, beard style/type/kind/ideas, beard faceshape/face, beard style/shape/length suit, beard oval/round/square/rectangle/diamond/heart/triangle/long face, beard get/go',
+      asks: 'beard, beard suit/best/good/recommend/avoid, beard style/type/kind/ideas, beard faceshape/face, beard style/shape/length suit, beard oval/round/square/rectangle/diamond/heart/triangle/long face, beard get/go, shape beard suit/best, beard shape',
       answer: (facts, family) =>
         say(
           forFace(family, BEARD_ADVICE) ??
@@ -20,7 +20,7 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Should I grow a beard or stay clean-shaven?',
-      asks: 'beard/stubble cleanshaven, cleanshaven suit/better, beard or no/not, keep beard shave off, better without beard, pull off beard',
+      asks: 'beard/stubble cleanshaven, cleanshaven suit/better, beard or no/not, keep beard shave off, better without beard, pull off beard, should grow beard',
       answer: ({ hairProfile }) =>
         say(
           'Give it four weeks and see, since shaving it off takes ten minutes.',

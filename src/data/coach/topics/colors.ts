@@ -20,11 +20,11 @@ const WEAR = 'wear/suit/shirt/look/color/good/work/pull';
 export const COLORS: TopicGroup = {
   intent: 'color',
   subjects:
-    'color palette undertone shirt clothes wear navy olive burgundy pink beige pastel charcoal jewelry gold swatch tie',
+    'color palette undertone shirt clothes wear navy olive burgundy pink beige pastel charcoal jewelry gold swatch tie shade washedout',
   topics: [
     {
       question: 'Which colors suit me?',
-      asks: 'color, palette, color suit/best/wear/good, color shirt/clothes, color undertone/complexion, what wear',
+      asks: 'color, palette, color suit/best/wear/good, color shirt/clothes, color undertone/complexion, what wear, wear near face, shade suit/best/wear',
       answer: ({ palette }) =>
         palette?.bestColors.length
           ? `Your undertone reads as ${palette.undertone}. Start with ${inWords(palette.bestColors.slice(0, 5)).toLowerCase()}. They count most near your face, in shirts, knits and jackets.`
@@ -33,7 +33,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Which colors should I wear with care?',
-      asks: 'color avoid/worst/careful/care/caution, color not wear/suit, color stay away, washedout, color/shirt look tired/pale/sick/ill/dull',
+      asks: 'color avoid/worst/careful/care/caution, color not wear/suit, color stay away, washedout, color/shirt look tired/pale/sick/ill/dull, shade avoid/steer/away, color steer clear',
       answer: ({ palette }) =>
         say(
           pick(palette?.undertone, {
@@ -102,7 +102,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Can I wear red, pink or purple?',
-      asks: `red/pink/purple/burgundy/maroon/lavender ${WEAR}, shade red/pink`,
+      asks: `red/pink/purple/burgundy/maroon/lavender ${WEAR}, shade red/pink, red/pink/purple/burgundy palette`,
       answer: advice(
         'Yes, in the right shade.',
         'brick, salmon or aubergine',

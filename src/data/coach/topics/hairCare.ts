@@ -4,7 +4,7 @@ import { HAIR } from '../subjects';
 
 export const HAIR_CARE: TopicGroup = {
   intent: 'hair_care',
-  subjects: `${HAIR} shampoo conditioner scalp dandruff head`,
+  subjects: `${HAIR} shampoo conditioner scalp dandruff head sulfate dryshampoo leavein`,
   topics: [
     {
       question: 'How often should I wash my hair?',
@@ -41,9 +41,15 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'What helps greasy hair?',
-      asks: 'oily hair/scalp/roots, hair oily fast/quickly/day, dry shampoo',
+      asks: 'oily hair/scalp/roots, hair oily fast/quickly/day',
       answer:
-        'Wash it as often as it needs, daily if you like, with a light shampoo. Keep conditioner off the roots, switch to clay or powder, and touch it less. Dry shampoo at the roots buys a day but doesn’t replace a wash.',
+        'Wash it as often as it needs, daily if you like, with a light shampoo. Keep conditioner off the roots, switch to clay or powder, and touch it less.',
+    },
+    {
+      question: 'How do I use dry shampoo?',
+      asks: 'dryshampoo, dryshampoo bad/okay/daily',
+      answer:
+        'Spray it at the roots from about 8 inches (20 cm) away, wait a minute, then rub it in. It soaks up oil and buys you a day, but it doesn’t clean, so wash after two uses at most.',
     },
     {
       question: 'What helps dry, rough hair?',
@@ -71,9 +77,27 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'How do I care for curls and coils?',
-      asks: 'care/moisturize/wash/hydrate curly/coily/afro/locs/braids, cowash, co wash, no poo, water only hair, stop using shampoo, leave in conditioner, detangle/tangles/knots, satin/silk/bonnet/pillowcase, sleep wet hair',
+      asks: 'care/moisturize/wash/hydrate curly/coily/afro/locs/braids, cowash, co wash, no poo, water only hair, stop using shampoo, detangle/tangles/knots',
       answer:
         'Keep them moist. Shampoo about weekly, since water or conditioner alone won’t clean the scalp for long. Detangle with conditioner in and a wide comb, add a leave-in while wet, and let it dry before sleeping on satin.',
+    },
+    {
+      question: 'What does leave-in conditioner do?',
+      asks: 'leavein, leavein conditioner, hair oil/serum use',
+      answer:
+        'It is a light conditioner that you don’t rinse out, so it keeps hair soft and less frizzy all day. Work a pea-sized amount through damp lengths. It helps most with curly, coily, long or bleached hair.',
+    },
+    {
+      question: 'Is it bad to sleep with wet hair?',
+      asks: 'sleep/bed wet/damp hair, satin/silk/bonnet/pillowcase, wash hair night morning, protect hair night/sleep',
+      answer:
+        'Now and then it does no harm, but wet hair breaks more easily and dries into whatever shape the pillow gives it. Get it mostly dry first. Curls and coils keep better on a satin pillowcase or under a durag.',
+    },
+    {
+      question: 'Are hats bad for my hair?',
+      asks: 'hat/cap/beanie bad/damage hair, wearing hat/cap daily hair',
+      answer:
+        'No. A hat that fits doesn’t harm hair, and it shields your scalp from the sun. Let your hair dry before you put it on, and wash the hat now and then, since sweat and oil build up in the band.',
     },
     {
       question: 'How fast does hair grow?',
@@ -83,9 +107,15 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'Should I dye my hair?',
-      asks: 'dye/bleach hair, dye/cover/hide/pluck gray, highlights, go blond/blonde/platinum, box dye, dyed/bleached care, purple shampoo',
+      asks: 'dye/bleach hair, dye/cover/hide/pluck gray, highlights, go blond/blonde/platinum, box dye',
       answer:
-        'For gray, a demi-permanent blend a shade lighter than your own looks most natural and fades without a line. Do the box’s patch test 48 hours before. Leave bleach to a salon, and use purple shampoo weekly if gray or blond turns yellow.',
+        'For gray, a demi-permanent blend a shade lighter than your own looks most natural and fades without a line. Do the box’s patch test 48 hours before. Leave bleach and highlights to a salon.',
+    },
+    {
+      question: 'How do I look after gray or colored hair?',
+      asks: 'care/shampoo/conditioner gray/dyed/bleached hair, look after gray/dyed/bleached hair, purple/silver shampoo, hair yellow/brassy',
+      answer:
+        'Both tend to be drier, so use a gentle shampoo, condition every time and keep the water lukewarm. If gray or blond turns yellow, use a purple shampoo once a week. More often can tint it lilac.',
     },
     {
       question: 'How do I look after a shaved head?',

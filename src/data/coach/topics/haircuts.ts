@@ -1,5 +1,5 @@
 import type { TopicGroup } from '@/types/coach';
-import { CUT_ADVICE, CUT_CAUTIONS } from '../familyAdvice';
+import { CUT_ADVICE, CUT_CAUTIONS, FADE_ADVICE } from '../familyAdvice';
 import { firstPicks, forFace, say } from '../sentences';
 import { CUTS, HAIR } from '../subjects';
 
@@ -19,10 +19,11 @@ export const CHOOSING_A_CUT: TopicGroup = {
           family === facts.familyId && firstPicks(facts.haircuts),
         ),
       link: 'haircut',
+      leadsTo: ['What do I say to my barber?'],
     },
     {
       question: 'Which haircuts should I avoid?',
-      asks: 'haircut/cut/style avoid/worst/skip, haircut/cut/style stay away, haircut/cut not suit, haircut/cut avoid faceshape/face, steer clear',
+      asks: 'haircut/cut/style avoid/worst/skip, haircut/cut/style stay away, haircut/cut not suit, haircut/cut avoid faceshape/face, haircut/cut/style steer clear',
       answer: (_, family) =>
         forFace(family, CUT_CAUTIONS) ??
         'Skip cuts that repeat what your face already has plenty of: height on a long face, or width on a round one. Skip any that need more styling than you will really do.',
@@ -30,7 +31,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
     },
     {
       question: 'What is a low-maintenance haircut?',
-      asks: 'low maintenance/effort, easy/easiest/lazy/simple/practical haircut/cut, haircut/cut no/zero/without/not styling/product/effort, haircut/cut wash and go, haircut/cut gym/sport/helmet/summer/running, haircut/cut grows out well, haircut/cut hot weather, least upkeep',
+      asks: 'low maintenance/effort, easy/easiest/lazy/simple/practical haircut/cut, haircut/cut no/zero/without/not styling/product/effort, haircut/cut wash and go, haircut/cut gym/sport/helmet/summer/running, haircut/cut grows out well, haircut/cut hot weather, least upkeep, not want style, not bothered styling, haircut/cut hat/helmet/cap, haircut/cut leave/last months/longest',
       answer:
         'A buzz cut needs no styling but a trim every 2 to 3 weeks. A crew cut or short crop with a low taper takes a minute in the morning and lasts 4 to 5. Skin fades and tall tops are the most work.',
       link: 'hairProfile',
@@ -44,7 +45,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
     },
     {
       question: 'How do I try a new look without regretting it?',
-      asks: 'new/different/fresh look/haircut/style, bored/tired/sick same haircut/hair, change/switch haircut/hair, trendy/popular/modern/trending/cool haircut/cut, haircut/cut for wedding/date/prom',
+      asks: 'new/different/fresh look/haircut/style, bored/tired/sick same haircut/hair, change/switch haircut/hair, trendy/popular/modern/trending/cool haircut/cut, haircut/cut for wedding/date/prom, fancy/need/time change, same haircut/cut/sides years/school, haircut/cut more attractive/handsome, hate hair, hottest/latest haircut, haircut right now',
       answer: (facts) =>
         say(
           'Change one thing at a time: the height of the taper, the direction of the front, or an inch on top. Hair grows about half an inch a month, so go longer than you think on the first try.',
@@ -54,7 +55,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
     },
     {
       question: 'Which haircut suits my age?',
-      asks: 'haircut/cut/hair age/older/younger/mature/teenager/teen, haircut/cut man/guy 30/40/45/50/60/forties/fifties, haircut/cut year old, too old haircut/fade/hair, haircut baby face',
+      asks: 'haircut/cut/hair age/older/younger/mature/teenager/teen, haircut/cut man/guy 30/40/45/50/60/forties/fifties, haircut/cut year old, too old haircut/fade/hair, haircut baby face, haircut/cut 20/30/40/50/60 s',
       answer:
         'Choose by the hair you have today and not by your age. A part and a neat taper read as more mature, while texture and a fringe read as younger. As hair gets finer, shorter usually looks fuller.',
     },
@@ -78,9 +79,19 @@ export const CHOOSING_A_CUT: TopicGroup = {
     },
     {
       question: 'Can a haircut balance my head shape?',
-      asks: 'haircut/cut big/small/flat/bumpy/pointy/egg head, flat back head, haircut/cut/hair scar/birthmark, haircut/cut big nose, haircut/cut long/short neck',
+      asks: 'haircut/cut big/small/flat/bumpy/pointy/egg head, flat back head, haircut/cut/hair scar/birthmark, haircut/cut big nose, haircut/cut long/short neck, big/small/flat/wide head, head shape',
       answer:
         'Yes. A barber leaves weight where the head is flat or scarred and goes closer where it is full. Some volume at the front balances a strong nose. Point out what you have in mind, and keep any fade below it.',
+    },
+    {
+      question: 'Which fade height suits my face?',
+      asks: 'low/mid/high fade suit/best/better/get, low/mid/high fade face/faceshape, low high fade suit/best/better/face',
+      answer: (_, family) =>
+        say(
+          'A low fade keeps width and looks classic, a high one adds height and looks sharper, and mid is the safe first try.',
+          forFace(family, FADE_ADVICE),
+        ),
+      link: 'haircut',
     },
     {
       question: 'Should I go short or long?',
@@ -117,26 +128,26 @@ export const CUTS_BY_HAIR: TopicGroup = {
     },
     {
       question: 'Which haircut works with a receding hairline?',
-      asks: 'receding, haircut/cut/style/hide receding hairline, widows peak, high/uneven/bad/mature hairline, hairline going/moving back, haircut/cut temples, m shaped hairline',
+      asks: 'receding, haircut/cut/style/hide receding hairline, widows peak, high/uneven/bad/mature hairline, hairline going/moving back, haircut/cut temples, m shaped hairline, norwood, haircut/cut norwood, haircut/cut hairline',
       answer:
         'Work with it. A textured crop or Caesar worn forward softens the corners, and a crew cut or buzz with faded sides makes them look intended. Long hair pulled across or slicked back shows more.',
       link: 'hairProfile',
     },
     {
       question: 'Which haircut hides a thin crown?',
-      asks: 'thin/thinning/balding crown, hide/cover/haircut/cut bald spot/patch, bald spot/patch back head',
+      asks: 'thin/thinning/balding crown, hide/cover/haircut/cut bald spot/patch, bald spot/patch back head, crown see through, haircut/cut/style crown',
       answer:
         'While the spot is small, keep 1 to 2 inches (3 to 5 cm) of texture around it and fade the back fairly high to cut the contrast. Once it is wider than your palm, a number 1 or 2 all over looks cleaner than covering it.',
     },
     {
       question: 'Is it time to shave my head?',
-      asks: 'time shave head, shave/buzz all off, bald suit/look, shaved head suit/look, pull off bald, embrace/go bald, balding/thinning/receding shave off/head, just shave head, horseshoe',
+      asks: 'time shave head, shave/buzz all off, bald suit/look, shaved head suit/look, pull off bald, embrace/go bald, balding/thinning/receding shave off/head, just shave head, horseshoe, time give up buzz/shave',
       answer:
         'If you spend your mornings arranging it to cover, it is worth a try. Step down: a number 2 all over for two weeks, then a 1, then the razor. Stubble or a short beard gives a shaved head a frame.',
     },
     {
       question: 'Which haircut suits gray hair?',
-      asks: 'haircut/cut/style gray/graying/silver hair, going gray, salt and pepper, embrace/keep gray, gray temples, gray hair look good',
+      asks: 'haircut/cut/style gray/graying/silver hair, going gray, salt and pepper, embrace/keep gray, gray temples, gray hair look good, haircut/cut gray, hair going silver/gray/white',
       answer:
         'Gray looks best with a sharp outline: a crew cut, side part or textured crop. A taper takes most of the gray off the temples. Use a matte product, and conditioner, since gray hair is often wirier.',
     },

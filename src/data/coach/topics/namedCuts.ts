@@ -1,5 +1,6 @@
 import type { TopicGroup } from '@/types/coach';
 import type { FamilyId } from '@/types/family';
+import { FADE_ADVICE } from '../familyAdvice';
 import { forFace, say } from '../sentences';
 import { CUTS, HAIR } from '../subjects';
 
@@ -15,18 +16,10 @@ interface NamedCut {
 const NAMED_CUTS: readonly NamedCut[] = [
   {
     name: 'a fade',
-    words: 'fade/taper',
+    words: 'fade/taper/skinfade',
     suits:
-      'Some fade suits nearly everyone, and the choice is its height. Low keeps width and looks classic, high adds height and looks sharper, and mid is the safe first try.',
-    tips: {
-      oval: 'any height works.',
-      round: 'go mid to high.',
-      square: 'mid or high shows the jaw.',
-      rectangle: 'keep it low.',
-      diamond: 'keep it low and off the skin.',
-      heart: 'keep it low.',
-      triangle: 'stay with a low taper.',
-    },
+      'Some fade suits nearly everyone, if you can get back to the barber every 2 to 3 weeks. For a first try, start from a number 1 instead of skin. A taper is the subtler version, and lasts longer.',
+    tips: FADE_ADVICE,
     order:
       'Give the height, the shortest length and the top: “A mid fade, from a number 1 (3 mm) at the bottom, with 2 inches (5 cm) left on top.” Say “from skin” to have it start bare, and bring a photo. It stays sharp for 2 to 3 weeks.',
   },
@@ -172,6 +165,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
   },
 ];
 
+const howToAskFor = (name: string): string => `How do I ask for ${name}?`;
 const subjects = `${HAIR} ${CUTS} cut`;
 
 export const WHO_A_CUT_SUITS: TopicGroup = {
@@ -179,9 +173,10 @@ export const WHO_A_CUT_SUITS: TopicGroup = {
   subjects,
   topics: NAMED_CUTS.map(({ name, words, suits, tips }) => ({
     question: `Would ${name} suit me?`,
-    asks: `${words}, ${words} suit/good/work/get/try/best/okay, ${words} face/faceshape, pull off ${words}, ${words} look good`,
+    asks: `${words}, ${words} suit/good/work/get/try/best/okay, ${words} face/faceshape, pull off ${words}, ${words} look good, ${words} oval/round/square/rectangle/diamond/heart/triangle`,
     answer: (_, family) => say(suits, forFace(family, tips)),
     link: 'haircut',
+    leadsTo: [howToAskFor(name)],
   })),
 };
 
@@ -189,8 +184,9 @@ export const ORDERING_A_CUT: TopicGroup = {
   intent: 'barber_talk',
   subjects: `${subjects} barber`,
   topics: NAMED_CUTS.map(({ name, words, order }) => ({
-    question: `How do I ask for ${name}?`,
-    asks: `ask/say/tell/describe/explain/order/define ${words}, ask/say/tell/describe/explain barber ${words}`,
+    question: howToAskFor(name),
+    asks: `ask/say/tell/describe/explain/order/define/words ${words}, ask/say/tell/describe/explain barber ${words}`,
     answer: order,
+    leadsTo: ['What do clipper guard numbers mean?', 'Should I bring a photo to the barber?'],
   })),
 };

@@ -25,7 +25,7 @@ export const THE_APP: TopicGroup = {
         'Pro is monthly, yearly or a one-time lifetime purchase. Your plan and Restore are in Settings. Cancellations and refunds go through the store you bought it from. If Pro lapses, your data stays readable.',
     },
     {
-      question: 'Can the app show a style on me or book a barber?',
+      question: 'Can the app book a barber or preview a style?',
       asks: 'book barber/appointment/haircut, barber near/nearby/nearest, virtual try, preview/simulate/render/generate haircut/beard/photo, show look like haircut/beard/buzz, haircut on photo',
       answer:
         'No, Chairnote doesn’t put styles on your photo, or find or book barbers. Each recommended style comes with a drawing and the words to say, which you can take to any shop.',
@@ -70,7 +70,7 @@ export const SMALL_TALK: TopicGroup = {
   topics: [
     {
       question: 'Hello',
-      asks: 'hi/hey/hiya/yo/sup/howdy, help, who you, you ai/bot/human/real/chatgpt/robot, what can you do, how are you, what can i ask, your name',
+      asks: 'hi/hey/hiya/yo/sup/howdy, help, who you, you ai/bot/human/real/chatgpt/robot, what can you do, how are you, what can i ask, your name, good morning/evening/afternoon',
       answer:
         'Hello. I’m Chairnote’s Coach, a set of written answers that runs on your device. Ask me about haircuts, what to tell your barber, beards, shaving, skin, colors, your routine or your scan.',
     },

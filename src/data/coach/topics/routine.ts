@@ -24,7 +24,7 @@ export const ROUTINE: TopicGroup = {
   topics: [
     {
       question: 'What is left in my routine today?',
-      asks: 'left/next/remaining routine/step, left/next/done/due today/tonight, finish/finished/done/complete routine/steps/everything, progress, how doing routine/week, what is next, on track, need today/tonight, anything left, completion rate, miss/forget anything today',
+      asks: 'left/next/remaining routine/step, left/next/done/due today/tonight, finish/finished/done/complete routine/steps/everything, progress, how doing routine/week, what is next, on track, need today/tonight, anything left, completion rate, miss/forget anything today, todo, list tonight/today/morning, left evening/morning',
       answer: progress,
       link: 'routine',
     },
@@ -49,14 +49,14 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'What happens if I miss a day?',
-      asks: 'miss/skip/forgot day/yesterday/step, lose/lost/broke/break/reset streak, missed/skipped routine, streak zero/gone, fell off routine, back on track',
+      asks: 'miss/skip/forgot day/yesterday/step, lose/lost/broke/break/reset streak, missed/skipped routine, streak zero/gone, fell off routine, back on track, fell off wagon, get back routine',
       answer:
         'A day that ends with a step undone starts the streak again, but your earlier days stay in History. Your skin and hair won’t notice one day. Don’t double up: just do the next step.',
       link: 'routine',
     },
     {
       question: 'How do I stick to my routine?',
-      asks: 'stick/keep routine, consistent/consistency, habit, keep/always forgetting, motivated/lazy/bothered routine, forget/remember routine/steps',
+      asks: 'stick/keep routine, consistent/consistency, habit, keep/always forgetting, motivated/lazy/bothered routine, forget/remember routine/steps, keep streak, always skip steps/routine',
       answer:
         'Cut it to two or three steps, and tie them to something you already do, such as brushing your teeth. Leave the products where you can see them, and set a reminder for when you are usually in the bathroom.',
       link: 'routine',
@@ -76,28 +76,28 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'How do I add or change a step?',
-      asks: 'add/edit/change/delete/remove/reorder/rename/move step/routine, add sunscreen/moisturizer/oil/shaving/exfoliate routine, check/tick/uncheck/mark step, customize routine',
+      asks: 'add/edit/change/delete/remove/reorder/rename/move step/routine, add sunscreen/moisturizer/oil/shaving/exfoliate routine, check/tick/uncheck/mark step, customize routine, take step off',
       answer:
         'In Routine, add a step with a name, a part of the day and a time if you want a reminder. Open a step to edit or delete it, drag its handle to reorder, and tap its ring to check it off. Changes never rewrite past days.',
       link: 'routine',
     },
     {
       question: 'What makes a good morning routine?',
-      asks: 'morning routine/steps, every/each morning, build/start/create/make/simple/basic/good routine, daily/grooming routine, order routine/steps, first morning, grooming basics/tips/beginner/start, this morning',
+      asks: 'morning routine/steps, build/start/create/make/simple/basic/good routine, daily/grooming routine, order routine/steps, first morning, grooming basics/tips/beginner/start, this morning',
       answer:
         'In this order: wash your face, shave or oil your beard, moisturize, put on sunscreen, then style your hair. It takes about five minutes without the shave.',
       link: 'routine',
     },
     {
       question: 'What makes a good evening routine?',
-      asks: 'evening/night/bedtime/nighttime routine/steps, before bed, tonight, every night',
+      asks: 'evening/night/bedtime/nighttime routine/steps, before bed, every night',
       answer:
         'Wash off the day’s sunscreen and sweat, moisturize, then brush and floss. Rinse out any heavy hair product. Do it after dinner if you tend to be too tired at bedtime.',
       link: 'routine',
     },
     {
       question: 'What is the shortest routine worth doing?',
-      asks: 'quick/short/shorter/minimal/minimum/fast/simplify routine, minute routine, no time morning/routine, bare minimum, many steps, howlong routine take, busy/rush, routine too long',
+      asks: 'quick/short/shorter/minimal/minimum/fast/simplify routine, minute routine, no time morning/routine, bare minimum, many steps, howlong routine take, busy/rush, routine too long, minutes morning, minimum',
       answer:
         'Three steps and about two minutes: a moisturizer with SPF 30 in the morning, then a face wash and moisturizer at night. A short routine that you do daily beats a long one that you skip.',
       link: 'routine',

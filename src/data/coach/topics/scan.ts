@@ -27,7 +27,7 @@ export const SCAN_RESULT: TopicGroup = {
   topics: [
     {
       question: 'What is my face shape?',
-      asks: `faceshape, scan/result say/mean/explain/show, my result/family, define/mean ${SHAPE}, ${SHAPE} face/faceshape mean, shape face, got ${SHAPE}`,
+      asks: `faceshape, scan/result say/mean/explain/show, my result/family, define/mean ${SHAPE}, ${SHAPE} face/faceshape mean, shape face, got ${SHAPE}, app say oval/round/square/rectangle/diamond/heart/triangle`,
       answer: (facts, family) =>
         say(
           hisFamily(facts),
@@ -38,7 +38,7 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'What is a styling family?',
-      asks: `styling family, define/mean family, many/all/different/list faceshapes/families, difference ${SHAPE}, faceshape matter`,
+      asks: `styling family, define/mean family, many/all/different/list faceshapes/families, difference ${SHAPE}, faceshape matter, difference between ${SHAPE} ${SHAPE}, 7/seven faceshapes/families`,
       answer:
         'It is a group of faces whose proportions suit similar cuts: an estimate, not an anatomical finding. Oval is balanced and rectangle is longer. Round and square are shorter, with a soft or an angular jaw. Heart, diamond and triangle carry their width at the forehead, cheekbones and jaw.',
       link: 'result',
@@ -52,7 +52,7 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'What does the confidence badge mean?',
-      asks: 'confidence mean/score/badge/level/rating, high/medium/low confidence, why medium, scan/result medium/high, scan/result confidence/confident, badge',
+      asks: 'confidence mean/score/badge/level/rating, high/medium/low confidence, why medium, scan/result medium/high, scan/result confidence/confident, badge, confidence calculated/worked, confidence',
       answer: ({ confidenceBand }) =>
         say(
           'Confidence describes the photos and not your face: their light, sharpness and pose, and how well the three views agree.',
@@ -67,7 +67,7 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'Why would a scan abstain?',
-      asks: 'abstain, why scan abstain/fail, scan failed/inconclusive/rejected/unsure, no/not result/faceshape/family give/get, not measured/measure, scan not work/tell',
+      asks: 'abstain, why scan abstain/fail, scan failed/inconclusive/rejected/unsure, no/not result/faceshape/family give/get, not measured/measure, scan not work/tell, why no result, scan refuse/guess, why low confidence, not tell/show/give faceshape',
       answer: ({ abstained }) =>
         say(
           'A scan abstains when its photos are not reliable enough, instead of guessing. It says nothing about your face, and doesn’t use up a free scan.',
@@ -92,7 +92,7 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'How accurate is the scan?',
-      asks: `scan/result/faceshape accurate/reliable/wrong/trust/sure/correct/disagree, says/said ${SHAPE} think/thought`,
+      asks: `scan/result/faceshape accurate/reliable/wrong/trust/sure/correct/disagree, says/said ${SHAPE} think/thought, app wrong, not think face oval/round/square`,
       answer:
         'It is an estimate from your measured proportions, and it abstains when the photos are poor. Faces don’t fall into neat boxes, so people often disagree about them. If yours seems off, scan again in daylight with your hair back, and trust the mirror.',
       link: 'result',
@@ -116,7 +116,7 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'Why does a tab say “Not enough evidence”?',
-      asks: 'enough evidence, skin/color/palette tab/section missing/locked/empty/unavailable, why no/not palette, scan no/not color/skin, not see skin/color tab/guidance/results',
+      asks: 'enough evidence, skin/color/palette tab/section missing/locked/empty/unavailable, why no/not palette, scan no/not color/skin, not see skin/color tab/guidance/results, not get skin/color results',
       answer:
         'Each kind of guidance needs enough from the photos. Haircut and Beard need Medium or High confidence. Skin needs High and moderate light, and Colors needs High and neutral light. A new scan by a window, with lamps off, is the best way to get both.',
       link: 'scan',

@@ -1,7 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
 
 const subjects =
-  'shave razor blade shaver aftershave lather grain ingrown nick alum styptic manscape';
+  'shave razor blade shaver aftershave lather grain ingrown nick alum styptic manscape foam foil rotary cartridge';
 
 export const SHAVING_TECHNIQUE: TopicGroup = {
   intent: 'shaving',
@@ -9,25 +9,25 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
   topics: [
     {
       question: 'How do I get a close, comfortable shave?',
-      asks: 'shave, how/properly/learn shave, close/closer/smooth/smoother shave, first time shaving, shaving tips/technique/routine/steps, shave face, shadow/stubble after shaving',
+      asks: 'shave, how/properly/learn shave, close/closer/smooth/smoother shave, first time shaving, shaving tips/technique/routine/steps, shave face, shadow/stubble after shaving, never shaved',
       answer:
         'Soften the hair with warm water for a few minutes, then lather. Shave with the grain in short, light strokes, rinsing the blade often. For closer, lather again and go across the grain. Finish with cool water and a balm.',
     },
     {
       question: 'How do I prevent razor burn?',
-      asks: 'razor/shaving burn/rash, shave irritation/red/redness/stings/sore/itch/raw/hurts, shave sensitive skin, neck/face/skin red/irritated/burns after shaving',
+      asks: 'razor/shaving burn/rash, shave irritation/red/redness/stings/sore/itch/raw/hurts, shave sensitive skin, neck/face/skin red/irritated/burns after shaving, neck/face fire shave',
       answer:
         'It comes from pressure, a dull blade or too many passes. Shave after a shower, with a fresh blade and plenty of lather, with the grain, and never over bare skin. Rinse cool and use an alcohol-free balm. Rest irritated skin for a day or two.',
     },
     {
       question: 'How do I prevent razor bumps and ingrown hairs?',
-      asks: 'ingrown, razor/shaving bumps, ingrown hairs neck, bumps/pimples/spots after shaving, shave curly/coarse',
+      asks: 'ingrown, razor/shaving bumps, ingrown hairs neck, bumps/pimples/spots after shaving, shave curly/coarse, red bumps shave/neck',
       answer:
         'Shave less closely: one pass with the grain, a single blade, and no stretching of the skin. With curly growth, a trimmer at 1 mm avoids most of them. Don’t dig hairs out, and see a doctor about bumps that hurt or stay.',
     },
     {
       question: 'Should I shave with or against the grain?',
-      asks: 'grain, against/across grain, shave direction, shave up down, upwards/downwards shave, passes shave',
+      asks: 'grain, against/across grain, shave direction, shave up down, upwards/downwards shave, passes shave, many/second passes',
       answer:
         'With it, first. Rub a day’s stubble: the smooth direction is the grain, and on the neck it often runs up or sideways. A second pass across it is close enough for most. Go against it only if your skin never gets bumps.',
     },
@@ -45,7 +45,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     },
     {
       question: 'How do I avoid nicks?',
-      asks: 'nick, cut/cutting myself shaving, shaving cuts, styptic/alum, shave around/over mole/pimples/spots',
+      asks: 'nick, cut/cutting myself shaving, shaving cuts, styptic/alum, shave around/over mole/pimples/spots, nick/cut bleeding, cut myself razor',
       answer:
         'Use a sharp blade and no pressure, never slide it sideways, and go around anything raised. For a small nick, press a clean tissue on it for a minute, then use cold water or a styptic pencil.',
     },
@@ -94,7 +94,7 @@ export const SHAVING_KIT: TopicGroup = {
   topics: [
     {
       question: 'Which razor should I use?',
-      asks: 'razor, best/good/buy razor, electric/safety/cartridge/disposable/manual versus/better razor, electric blade/wet/manual, safety cartridge, more/many/single/multi blades, razor sensitive skin',
+      asks: 'razor, best/good/buy razor, electric/safety/cartridge/disposable/manual versus/better razor, electric blade/wet/manual, safety cartridge, more/many/single/multi blades, razor sensitive skin, 2/3/5 blades',
       answer:
         'A cartridge is the easiest. A safety razor takes a week to learn, but its single blade is cheap and causes fewer bumps. An electric shaver is the fastest and rarely nicks, but is less close. More blades are not gentler.',
     },
@@ -106,7 +106,7 @@ export const SHAVING_KIT: TopicGroup = {
     },
     {
       question: 'Is shaving cream, gel or soap best?',
-      asks: 'shaving cream/gel/soap/foam/brush, lather, dry shave, shave without cream, shave conditioner/water, badger',
+      asks: 'shaving cream/gel/soap/foam/brush, lather, dry shave, shave without cream, shave conditioner/water, badger, foam gel/cream',
       answer:
         'Any of them works if it stays slick and wet. Cream is the easiest, clear gel lets you see beard lines, and soap with a brush lasts longest. In a pinch use hair conditioner, and never a blade on dry skin.',
     },

@@ -9,7 +9,7 @@ export const SKIN_BASICS: TopicGroup = {
   topics: [
     {
       question: 'What is a simple skin care routine?',
-      asks: 'skin, skin care, skin/face routine, basic/beginner/start/simple skin care, better/clear/healthy/improve skin, skin/face products, look after skin/face, morning/night skin care routine',
+      asks: 'skin, skin care, skin/face routine, basic/beginner/start/simple skin care, better/clear/healthy/improve skin, skin/face products, look after skin/face, morning/night skin care routine, need face simple/basic',
       answer:
         'In the morning, rinse or wash, then moisturizer and SPF 30. At night, a gentle cleanser and moisturizer. Keep that up for a month before adding anything, then add one product at a time.',
       link: 'routine',
@@ -28,7 +28,7 @@ export const SKIN_BASICS: TopicGroup = {
     },
     {
       question: 'Do I need sunscreen every day?',
-      asks: 'sunscreen, sunscreen daily/winter/cloudy/indoors/howmuch/wear, sun protection, white cast, sunscreen dark/black/oily skin, tan/tanning/sunburn',
+      asks: 'sunscreen, sunscreen daily/winter/cloudy/indoors/howmuch/wear, sun protection, white cast, sunscreen dark/black/oily skin, tan/tanning/sunburn, protect face/skin, outside/outdoors/sun face/skin',
       answer:
         'On any day you are outside, whatever your skin tone, and under cloud too. Use broad-spectrum SPF 30 or more: two finger-lengths for the face, ears and neck, and again every 2 hours in the sun. Gels and fluids leave the least shine or white cast.',
     },
@@ -53,9 +53,15 @@ export const SKIN_BASICS: TopicGroup = {
     },
     {
       question: 'Do I need toner, serum or masks?',
-      asks: 'toner, serum, face/clay/sheet/charcoal mask, niacinamide, hyaluronic/salicylic acid, vitamin c, retinol, witch hazel',
+      asks: 'toner, serum, face/clay/sheet/charcoal mask, niacinamide, hyaluronic/salicylic acid, vitamin c, witch hazel',
       answer:
-        'They are all optional. Niacinamide or a clay mask helps with shine, salicylic acid with clogged pores, hyaluronic acid with tightness, vitamin C with dullness and cosmetic retinol with fine lines. Add one at a time, as its label says.',
+        'They are all optional. Niacinamide or a clay mask helps with shine, salicylic acid with clogged pores, hyaluronic acid with tightness and vitamin C with dullness. Add one at a time, as its label says.',
+    },
+    {
+      question: 'Should I use retinol?',
+      asks: 'retinol, start/use/often retinol',
+      answer:
+        'It is optional. Cosmetic retinol can soften fine lines over a few months. Follow the label, start with two nights a week, moisturize, and wear sunscreen by day. Skip it just after shaving. Anything stronger is a question for a doctor.',
     },
     {
       question: 'How do I look after sensitive skin?',
@@ -91,7 +97,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
     },
     {
       question: 'What do I do about the odd pimple?',
-      asks: 'pimple, pop/squeeze/prevent/rid pimple/spot, breaking out, spots face/forehead/chin, spot before date, acne prone',
+      asks: 'pimple, pop/squeeze/prevent/rid pimple/spot, breaking out, spots face/forehead/chin, spot before date, acne prone, spot treatment/patch/cream',
       answer:
         'Don’t squeeze it. Wash gently, cover it with a plain hydrocolloid patch overnight and shave around it. Clean pillowcases, and keeping hair product off your skin, help too. Frequent or painful ones are for a pharmacist or doctor.',
     },
@@ -103,7 +109,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
     },
     {
       question: 'How do I brighten dull, uneven skin?',
-      asks: 'dull/uneven/tired/patchy skin/complexion, glow/glowing/brighter/fresher skin/face, even/uneven undertone, dark marks/spots, unevenness, water/diet/sleep skin',
+      asks: 'dull/uneven/tired/patchy skin/complexion, glow/glowing/brighter/fresher skin/face, even/uneven undertone, dark marks/spots, unevenness, water/diet/sleep skin, glow, skin look dull',
       answer:
         'Daily sunscreen does the most for an even look. Add moisturizer morning and night, gentle exfoliation once a week and regular sleep, and give it 6 to 8 weeks. Show a doctor any mark that is new or changing.',
       link: 'skin',

@@ -2,7 +2,7 @@ import type { TopicGroup } from '@/types/coach';
 import { pick, say } from '../sentences';
 import { HAIR } from '../subjects';
 
-const subjects = `${HAIR} pomade clay wax gel paste mousse hairspray spray powder blowdry diffuser durag crop sidepart product frizz volume`;
+const subjects = `${HAIR} pomade clay wax gel paste mousse hairspray spray powder blowdry diffuser durag crop product frizz volume texture matte`;
 
 export const HAIR_PRODUCTS: TopicGroup = {
   intent: 'hair_styling',
@@ -42,21 +42,27 @@ export const HAIR_PRODUCTS: TopicGroup = {
     },
     {
       question: 'How do I get hold without shine?',
-      asks: 'matte, hold without/no shine, product/gel/wax/pomade oily/shiny/crunchy/stiff/sticky/flakes, natural finish',
+      asks: 'matte, hold without/no shine, product/gel/wax/pomade oily/shiny/crunchy/stiff/sticky/flakes, natural finish, gel/product white bits/flakes/residue',
       answer:
         'Use matte clay or texture powder on fully dry hair. If it looks greasy, stiff or flaky, there is too much in it: halve the amount, and don’t comb it once it has set.',
     },
     {
       question: 'How do I make my style last all day?',
-      asks: 'hair/style hold/last/stay all day, hair/quiff/style falls/drops/collapses/flops, stay place/up, hairspray, hair wind/windy/sweat, strong hold',
+      asks: 'hair/style hold/last/stay all day, hair/quiff/style falls/drops/collapses/flops, stay place/up, hairspray, hair wind/windy/sweat, strong hold, hair ruined/wrecked/mess commute/cycle/walk/afternoon/lunch, pomade/wax/clay/gel/product stops/loses/not hold, hold hours',
       answer:
         'Hold comes from drying it into shape. Blow-dry it where you want it, set it with ten seconds of cool air, then add a little product. Finish with hairspray from a foot away. More wax only weighs it down.',
     },
     {
       question: 'How do I use sea salt spray?',
-      asks: 'salt spray, beach/beachy/surfer hair, prestyler, pre styler, mousse, tonic',
+      asks: 'salt spray, beach/beachy/surfer hair',
       answer:
-        'Spray 4 to 6 times into damp hair, scrunch, then air-dry or blow-dry for grit and wave. Mousse goes in the same way and gives softer volume. Salt is drying, so use conditioner when you wash.',
+        'Spray 4 to 6 times into damp hair, scrunch, then air-dry or blow-dry for grit and wave. Salt is drying, so use conditioner when you wash.',
+    },
+    {
+      question: 'Do I need mousse or a pre-styler?',
+      asks: 'prestyler, pre styler, mousse, tonic',
+      answer:
+        'Only if you blow-dry. A pre-styler goes into damp hair first and helps it keep the shape you dry in. An egg-sized puff of mousse gives soft volume, salt spray gives grit, and a tonic gives light control.',
     },
     {
       question: 'How do I use texture powder?',
@@ -85,7 +91,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
   topics: [
     {
       question: 'How do I style my hair?',
-      asks: 'how style hair/haircut, styling tips/basics, quick/fast style hair morning, comb/brush hair',
+      asks: 'how style hair/haircut, styling tips/basics, quick/fast style hair morning, comb/brush hair, comb/brush fingers',
       answer:
         'Dampen it, dry it in the direction you want it to sit, then work in a pea-sized amount of product from back to front. Use fingers for texture, a comb for a neat finish and a vent brush for lift.',
     },
@@ -120,10 +126,16 @@ export const HAIR_TECHNIQUE: TopicGroup = {
         'Comb damp hair straight back and dry it that way. Work in pomade for shine or cream for a softer finish, then comb again. If the front falls forward, it needs more length: about 5 inches (13 cm).',
     },
     {
-      question: 'How do I find my natural part?',
-      asks: 'find/where/natural part, side part hair, part hair, style/train/keep sidepart/curtains',
+      question: 'How do I style a side part or curtains?',
+      asks: 'style/train/keep/product sidepart/curtains',
       answer:
-        'Comb wet hair straight back, then nudge it forward with your palm and see where it splits. Comb away from that line and dry it in place. For a middle part, dry each side up and away from your face, then add a light cream.',
+        'For a side part, comb damp hair away from the line, dry it in place and finish with a little pomade or cream. For curtains, dry each side up and away from your face, then scrunch in a light cream.',
+    },
+    {
+      question: 'How do I find my natural part?',
+      asks: 'find/where/natural part, side part hair, part hair',
+      answer:
+        'Comb wet hair straight back, then nudge it forward with your palm and see where it splits. If it isn’t clear, check your crown: hair that swirls clockwise usually parts best on the left.',
     },
     {
       question: 'How do I tame a cowlick?',
@@ -139,7 +151,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     },
     {
       question: 'How do I style curly or wavy hair?',
-      asks: 'style/product/defined/enhance curly/wavy, style/product curly/wavy hair, curl cream, diffuser, scrunch, curls pop',
+      asks: 'style/product/defined/enhance curly/wavy, style/product curly/wavy hair, curl cream, diffuser, scrunch, curls pop, waves/curls defined/define',
       answer:
         'Scrunch curl cream into soaking-wet hair, or a light mousse for waves. Air-dry or use a diffuser on low, and keep your hands off until it is dry. Never brush it dry. Revive it the next morning with a little water.',
     },
