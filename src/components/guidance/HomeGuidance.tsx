@@ -1,7 +1,22 @@
-import type { ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 
+import { openPaywall } from '@/components/billing/paywallLink';
+import { Loading } from '@/components/ui/Loading';
+import { useAccess } from '@/state/access';
 import type { ScanSummary } from '@/types/scanRecord';
 
-export function HomeGuidance(props: { scan: ScanSummary }): ReactNode {
-  return null;
+import { tabHref } from './links';
+import { LockedCards } from './LockedCards';
+
+// The catalog and its drawings stay off the launch path.
+const HomeCards = lazy(async () => ({ default: (await import('./HomeCards')).HomeCards }));
+
+export function HomeGuidance({ scan: { id, familyId } }: { scan: ScanSummary }): ReactNode {
+  if (!useAccess('guidance'))
+    return <LockedCards onOpen={(kind) => openPaywall(kind, tabHref(id, kind))} />;
+  return (
+    <Suspense fallback={<Loading />}>
+      {familyId && <HomeCards scanId={id} familyId={familyId} />}
+    </Suspense>
+  );
 }

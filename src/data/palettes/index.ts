@@ -182,3 +182,9 @@ export const palettes: Record<Undertone, Record<Depth, Palette>> = {
     ),
   },
 };
+
+export const UNDERTONE_NAMES: Record<Undertone, string> = {
+  warm: 'Warm undertone',
+  neutral: 'Neutral undertone',
+  cool: 'Cool undertone',
+};

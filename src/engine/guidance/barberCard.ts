@@ -1,9 +1,9 @@
 import { beards } from '@/data/styles/beards';
 import { haircuts } from '@/data/styles/haircuts';
-import type { HairProfile, Look } from '@/types/guidance';
+import type { HairProfile } from '@/types/guidance';
 import type { Cutting } from '@/types/style';
 
-import { isHaircut, styleOf, stylesIn, type StyleId } from './catalog';
+import { isHaircut, styleOf, type StyleId } from './catalog';
 import { describeLength } from './lengths';
 
 export interface Instruction {
@@ -22,7 +22,9 @@ function listCuttings(id: StyleId): [string, Cutting][] {
 export function summarizeLengths(id: StyleId): string[] {
   const grown = listCuttings(id).filter(([, { length }]) => length !== 'shaved');
   if (grown.length === 0) return ['Shaved smooth'];
-  return grown.map(([part, { length }]) => `${part} ${describeLength(length)[0].toLowerCase()}`);
+  return grown
+    .slice(0, 2)
+    .map(([part, { length }]) => `${part} ${describeLength(length)[0].toLowerCase()}`);
 }
 
 /** What a barber would add on seeing his hair. */
@@ -52,7 +54,7 @@ export function listInstructions(id: StyleId, profile: HairProfile): Instruction
   ];
 }
 
-export function writeBarberCard(look: Look, profile: HairProfile): string {
+export function writeBarberCard(ids: readonly StyleId[], profile: HairProfile): string {
   const write = (id: StyleId): string =>
     [
       styleOf(id).name,
@@ -62,5 +64,5 @@ export function writeBarberCard(look: Look, profile: HairProfile): string {
         length ? `${part}: ${length}. ${how}` : `${part}: ${how}`,
       ),
     ].join('\n');
-  return stylesIn(look).map(write).join('\n\n');
+  return ids.map(write).join('\n\n');
 }

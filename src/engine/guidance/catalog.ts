@@ -1,6 +1,6 @@
 import { beards } from '@/data/styles/beards';
 import { haircuts } from '@/data/styles/haircuts';
-import type { Look } from '@/types/guidance';
+import type { BeardGrowth, Look, StyleKind } from '@/types/guidance';
 import type { Style } from '@/types/style';
 import { BEARD_IDS, HAIRCUT_IDS, type BeardId, type HaircutId } from '@/types/styleIds';
 
@@ -15,7 +15,20 @@ export const styleOf = (id: StyleId): Style => (isHaircut(id) ? haircuts[id] : b
 export const stylesIn = ({ haircut, beard }: Look): StyleId[] =>
   [haircut, beard].filter((id) => id !== null);
 
-export const nameLook = (look: Look): string =>
-  stylesIn(look)
-    .map((id) => styleOf(id).name)
-    .join(' + ');
+export const isStyle = (id: unknown): id is StyleId => isHaircut(id) || isBeard(id);
+export const kindOf = (id: StyleId): StyleKind => (isHaircut(id) ? 'haircut' : 'beard');
+
+export const nameStyles = (ids: readonly StyleId[]): string =>
+  ids.map((id) => styleOf(id).name).join(' + ');
+
+const GROWTH_FITS: Record<BeardGrowth, string> = {
+  light: 'For any growth.',
+  patchy: 'Works with patchy cheeks.',
+  full: 'Needs dense growth.',
+};
+
+/** The hair that can wear a style. */
+export function describeFit(id: StyleId): string {
+  if (isBeard(id)) return GROWTH_FITS[beards[id].needs];
+  return `For ${haircuts[id].textures.join(', ').replace(/, (\w+)$/, ' or $1')} hair.`;
+}

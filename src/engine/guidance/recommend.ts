@@ -4,7 +4,7 @@ import { beards } from '@/data/styles/beards';
 import { baldAdvice, haircutAdvice, recedingPitfall } from '@/data/styles/haircutAdvice';
 import { haircuts } from '@/data/styles/haircuts';
 import type { FamilyId } from '@/types/family';
-import type { BeardGrowth, Effort, HairProfile } from '@/types/guidance';
+import type { BeardGrowth, Effort, HairProfile, StyleKind } from '@/types/guidance';
 import type { Advice, Haircut, Style } from '@/types/style';
 import type { BeardId, HaircutId } from '@/types/styleIds';
 
@@ -73,4 +73,12 @@ export function recommendBeards(familyId: FamilyId, profile: HairProfile): Recom
   const { aim, avoid } = beardAdvice[familyId];
   const advice = { aim, avoid: growth === 'full' ? avoid : [...avoid, sparseBeardPitfall] };
   return shortlist(wearable, beards, advice, profile.effort);
+}
+
+export function recommendStyles(
+  kind: StyleKind,
+  familyId: FamilyId,
+  profile: HairProfile,
+): Recommendation<HaircutId | BeardId> {
+  return (kind === 'haircut' ? recommendHaircuts : recommendBeards)(familyId, profile);
 }

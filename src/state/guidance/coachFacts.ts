@@ -1,5 +1,5 @@
 import { palettes } from '@/data/palettes';
-import { nameLook, styleOf, stylesIn, type StyleId } from '@/engine/guidance/catalog';
+import { nameStyles, styleOf, stylesIn, type StyleId } from '@/engine/guidance/catalog';
 import { recommendBeards, recommendHaircuts } from '@/engine/guidance/recommend';
 import { readGuidance } from '@/services/database/guidance';
 import type { CoachFacts } from '@/types/coach';
@@ -32,7 +32,7 @@ export async function readGuidanceFacts(): Promise<GuidanceFacts> {
     hairProfile,
     haircuts: familyId && recommendHaircuts(familyId, hairProfile).styleIds.map(nameOf),
     beards: familyId && recommendBeards(familyId, hairProfile).styleIds.map(nameOf),
-    savedLook: barberWords ? { name: nameLook(look), barberWords } : null,
+    savedLook: barberWords ? { name: nameStyles(stylesIn(look)), barberWords } : null,
     palette: latest && (await readPalette(latest.id)),
   };
 }

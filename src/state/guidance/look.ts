@@ -1,5 +1,5 @@
 import { writeBarberCard } from '@/engine/guidance/barberCard';
-import { isHaircut, type StyleId } from '@/engine/guidance/catalog';
+import { kindOf, type StyleId } from '@/engine/guidance/catalog';
 import { shareText } from '@/services/shareText/shareText';
 import type { Look } from '@/types/guidance';
 
@@ -16,12 +16,14 @@ export const useIsKept = (id: StyleId): boolean =>
 export async function toggleKept(id: StyleId): Promise<void> {
   requireAccess('guidance');
   const { look } = useSettings.getState();
-  const kind = isHaircut(id) ? 'haircut' : 'beard';
-  await saveSettings({ look: { ...look, [kind]: look[kind] === id ? null : id } });
+  const kind = kindOf(id);
+  const kept = look[kind] === id ? null : id;
+  await saveSettings({ look: { ...look, [kind]: kept } });
+  showToast(kept ? 'Kept. Your look is on Home.' : 'Removed from your look.');
 }
 
-export async function shareBarberCard(look: Look): Promise<void> {
+export async function shareBarberCard(ids: readonly StyleId[]): Promise<void> {
   requireAccess('guidance');
-  const outcome = await shareText(writeBarberCard(look, useSettings.getState().hairProfile));
+  const outcome = await shareText(writeBarberCard(ids, useSettings.getState().hairProfile));
   if (outcome === 'copied') showToast('Copied. Paste it into a message.');
 }

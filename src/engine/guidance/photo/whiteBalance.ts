@@ -12,7 +12,7 @@ const NEUTRAL: Tint = { amber: 0.14, green: 0.055 };
 const EYE_WHITE: Tint = { amber: 0.22, green: -0.035 };
 const EYE_SPREAD: Tint = { amber: 0.085, green: 0.04 };
 /** In spreads: the eyes confirm a light nearer than the first, and rule out one past the second. */
-const EYES_CONFIRM = 2.4;
+const EYES_CONFIRM = 3;
 const EYES_RULE_OUT = 3.8;
 
 const isReadable = (color: Rgb): boolean =>

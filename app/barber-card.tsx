@@ -1,0 +1,1 @@
+export { BarberCardScreen as default } from '@/components/guidance/styles/BarberCardScreen';

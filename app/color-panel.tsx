@@ -1,0 +1,1 @@
+export { ColorPanelScreen as default } from '@/components/guidance/colors/ColorPanelScreen';

@@ -1,0 +1,1 @@
+export { HairProfileScreen as default } from '@/components/guidance/HairProfileScreen';

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import type { StyleId } from '@/engine/guidance/catalog';
+import { toggleKept, useIsKept } from '@/state/guidance/look';
+import { reportFailure } from '@/state/toast';
+
+export function KeepButton({ id }: { id: StyleId }): ReactNode {
+  const isKept = useIsKept(id);
+  const word = isKept ? 'Kept' : 'Keep';
+  return (
+    <Button
+      label={word}
+      aria-label={`${word} as my look`}
+      icon={isKept ? 'bookmark' : 'bookmark-outline'}
+      variant="secondary"
+      onPress={() => reportFailure(toggleKept(id), 'Your look could not be saved.')}
+    />
+  );
+}

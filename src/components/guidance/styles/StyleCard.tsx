@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListGroup } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/theme';
+import { summarizeLengths } from '@/engine/guidance/barberCard';
+import { styleOf, type StyleId } from '@/engine/guidance/catalog';
+import { explainStyle } from '@/engine/guidance/reason';
+import { useIsKept } from '@/state/guidance/look';
+import type { FamilyId } from '@/types/family';
+import type { ScanRecord } from '@/types/scanRecord';
+
+import { openBarberCard } from '../links';
+import { StylePortrait } from './StylePortrait';
+
+interface StyleCardProps {
+  id: StyleId;
+  familyId: FamilyId;
+  record: ScanRecord;
+}
+
+export function StyleCard({ id, familyId, record }: StyleCardProps): ReactNode {
+  const { name } = styleOf(id);
+  const why = explainStyle(id, familyId, record.measurement)?.line;
+  const isKept = useIsKept(id);
+  return (
+    <ListGroup>
+      <Touchable
+        label={name}
+        accessibilityHint={why}
+        onPress={() => router.navigate(`/style/${id}?scanId=${record.scan.id}`)}
+        style={styles.main}
+      >
+        <Column style={styles.portrait}>
+          <StylePortrait styleIds={[id]} familyId={familyId} view="front" />
+        </Column>
+        <Column fill gap="xs">
+          {isKept && (
+            <Row>
+              <Badge label="Your look" tone="good" icon="bookmark" />
+            </Row>
+          )}
+          <Row>
+            <Text variant="heading" fill>
+              {name}
+            </Text>
+            <Icon name="chevron-forward" size={18} color="muted" />
+          </Row>
+          <Text color="secondary">{why}</Text>
+        </Column>
+      </Touchable>
+      <Row wrap justify="space-between" style={styles.foot}>
+        <Column style={styles.lengths}>
+          {summarizeLengths(id).map((line) => (
+            <Text key={line} variant="caption" color="muted">
+              {line}
+            </Text>
+          ))}
+        </Column>
+        <Button
+          label="Barber card"
+          aria-label={`Barber card: ${name}`}
+          icon="reader-outline"
+          variant="quiet"
+          compact
+          onPress={() => openBarberCard([id], familyId)}
+        />
+      </Row>
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  portrait: { width: '36%' },
+  foot: { padding: space.xs },
+  lengths: { paddingHorizontal: space.md, paddingVertical: space.xs },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import type { DrawingProps } from '@/components/drawings/Drawing';
+import { StyleDrawing } from '@/components/drawings/StyleDrawing';
+import { Column, Row } from '@/components/ui/Layout';
+import type { HeadView } from '@/data/drawings/types';
+import { isBeard, isHaircut, nameStyles, type StyleId } from '@/engine/guidance/catalog';
+import { recommendHaircuts } from '@/engine/guidance/recommend';
+import { useHairProfile } from '@/state/guidance/hairProfile';
+import { useLook } from '@/state/guidance/look';
+import type { FamilyId } from '@/types/family';
+
+export interface Sitting {
+  /** A cut, a beard or one of each. */
+  styleIds: readonly StyleId[];
+  familyId: FamilyId;
+}
+
+/** A beard on its own is drawn under hair like his, where that is known. */
+export function StylePortrait({
+  styleIds,
+  ...drawing
+}: Sitting & DrawingProps & { view: HeadView }): ReactNode {
+  const profile = useHairProfile();
+  const kept = useLook().haircut;
+  const [likely] =
+    profile.texture || profile.hairline
+      ? recommendHaircuts(drawing.familyId, profile).styleIds
+      : [];
+  return (
+    <StyleDrawing
+      haircutId={styleIds.find(isHaircut) ?? kept ?? likely}
+      beardId={styleIds.find(isBeard)}
+      {...drawing}
+    />
+  );
+}
+
+export function FrontAndSide(sitting: Sitting): ReactNode {
+  return (
+    <Row gap="md">
+      {(['front', 'side'] as const).map((view) => (
+        <Column key={view} fill>
+          <StylePortrait
+            {...sitting}
+            view={view}
+            label={`${nameStyles(sitting.styleIds)}, from the ${view}`}
+          />
+        </Column>
+      ))}
+    </Row>
+  );
+}
