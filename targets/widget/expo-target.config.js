@@ -19,5 +19,5 @@ module.exports = ({ name, ios }) => ({
       { light: schemes.light[color], dark: schemes.dark[color] },
     ]),
   ),
-  images: { emblem: '../../assets/splash-icon.png' },
+  images: { emblem: '../../assets/emblem.png' },
 });

@@ -108,7 +108,7 @@ function StepList({ card, colors }: PartProps): ReactElement {
 function Emblem({ size }: { size: number }): ReactElement {
   return (
     <ImageWidget
-      image={require('../../../../assets/splash-icon.png')}
+      image={require('../../../../assets/emblem.png')}
       imageWidth={size}
       imageHeight={size}
     />
