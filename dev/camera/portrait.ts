@@ -1,80 +1,131 @@
+import { flatten, placeIn, pointAlong, through, type Point as Spot } from '@/engine/drawing/curve';
+import { readFigures } from '@/engine/drawing/figures';
+import type { Warp } from '@/engine/drawing/marks';
+import { swell } from '@/engine/drawing/texture';
+import { ramp } from '@/engine/scan/statistics';
 import type { Point } from '@/types/scan';
 
+import { AVERAGE_SHAPE, project, shapeOval, type HeadShape } from './head';
 import {
-  ellipse,
-  findLandmarks,
-  FRAME,
-  mirror,
-  project,
-  shapeOval,
-  type HeadShape,
-  type Vertex,
-} from './head';
-
-type Rgb = readonly [number, number, number];
+  CHEEK_LINE,
+  EAR,
+  EYES,
+  HAIRCUT,
+  LIPS,
+  NOSE,
+  SHOULDERS,
+  SKIN,
+  STUBBLE,
+  WALL,
+  type Part,
+  type Rgb,
+} from './likeness';
 
 export interface Patch {
   color: Rgb;
   outline: Point[];
 }
 
-const WALL: Rgb = [172, 171, 169];
-const SHIRT: Rgb = [58, 62, 66];
-const WHITE: Rgb = [226, 226, 225];
-const SKIN: Rgb = [204, 160, 130];
-const SHADE: Rgb = [180, 136, 108];
-const LIP: Rgb = [170, 116, 98];
-const HAIR: Rgb = [52, 42, 36];
-
-/** Rounds a polygon by cutting its corners. */
-function soften(outline: Point[], rounds = 2): Point[] {
-  const cut = outline.flatMap((from, index) => {
-    const to = outline[(index + 1) % outline.length] ?? from;
-    return [0.25, 0.75].map((share) => ({
-      x: from.x + (to.x - from.x) * share,
-      y: from.y + (to.y - from.y) * share,
-    }));
-  });
-  return rounds > 1 ? soften(cut, rounds - 1) : cut;
+interface Piece {
+  color: Rgb;
+  spots: readonly Spot[];
 }
 
-const bothSides = (half: Vertex[]): Vertex[] => [...half, ...[...half].reverse().map(mirror)];
+const STEP = 5;
+const FULL_TURN = 30;
+
+/** Where a full turn to the picture's right carries each distance from the center line. */
+// prettier-ignore
+const TURNED: readonly Spot[] = [
+  [-131, -136], [-112, -100], [-90, -56], [-50, -13], [0, 36], [50, 73], [90, 99], [112, 106], [131, 116],
+];
+const UNTURNED = TURNED.map(([x]) => x);
+
+function cut(parts: readonly Part[]): Piece[] {
+  return parts.flatMap(([color, figures, width]) =>
+    readFigures(figures, !width).map((curve) => ({
+      color,
+      spots: flatten(width ? swell(curve, width) : curve, STEP),
+    })),
+  );
+}
+
+const PIECES = {
+  shoulders: cut(SHOULDERS),
+  ear: cut(EAR),
+  eyes: cut(EYES),
+  nose: cut(NOSE),
+  lips: cut(LIPS),
+  hair: cut(HAIRCUT),
+};
+const CHEEKS = readFigures(CHEEK_LINE, false).flatMap((curve) => flatten(curve, STEP));
+
+const moved = (pieces: readonly Piece[], warp: Warp): Piece[] =>
+  pieces.map(({ color, spots }) => ({ color, spots: spots.map(warp) }));
+
+function skullOf(shape: HeadShape): { jaw: Spot[]; temple: number; ear: number; top: number } {
+  const oval = shapeOval(shape).map(([x, y]): Spot => [x * 100, y * 100]);
+  const widthAbove = (level: number): number =>
+    Math.max(...oval.filter(([, y]) => y < level).map(([x]) => x));
+  return {
+    jaw: flatten(through(oval.filter(([, y]) => y > -40)), STEP),
+    temple: widthAbove(0),
+    ear: widthAbove(50),
+    top: Math.min(...oval.map(([, y]) => y)),
+  };
+}
+
+const AVERAGE = skullOf(AVERAGE_SHAPE);
+
+/** `turn` runs from -1 to 1. */
+function drawHead(shape: HeadShape, turn: number): Piece[] {
+  const { jaw, temple, ear, top } = skullOf(shape);
+  const toward = Math.sign(turn);
+  const ears = [-1, 1]
+    .filter((side) => side * turn < 0.6)
+    .flatMap((side) => moved(PIECES.ear, ([x, y]) => [side * (x + ear - AVERAGE.ear), y]));
+  // The nose and lips stand out from the face, so they swing further than it does.
+  const proud =
+    (reach: number, halfWidth: number): Warp =>
+    ([x, y]) => [x + turn * reach * ramp(Math.abs(x), halfWidth, 0) * ramp(y, -30, 50), y];
+
+  const facingFront = [
+    ...ears,
+    { color: SKIN, spots: [...jaw, [-95, -130], [95, -130]] satisfies Spot[] },
+    { color: STUBBLE, spots: [...jaw.filter(([, y]) => y > 20), ...CHEEKS] },
+    ...PIECES.eyes,
+    ...moved(PIECES.lips, proud(12, 60)),
+    ...moved(PIECES.nose, proud(22, 44)),
+    ...moved(PIECES.hair, ([x, y]) => [(x * temple) / AVERAGE.temple, y + top - AVERAGE.top]),
+  ];
+  return moved(facingFront, ([x, y]) => {
+    const [, turned] = pointAlong(TURNED, placeIn(UNTURNED, x * toward));
+    // The corners of the jaw and the crown lie deeper, near the axis of the turn.
+    const lag = (ramp(y, 50, 140) * Math.abs(x)) / 8 + ramp(y, -120, -200) * 14;
+    return [x + turn * (turned - lag - x * toward), y];
+  });
+}
+
+const BACKDROP: Piece = {
+  color: WALL,
+  spots: [
+    [-400, -400],
+    [400, -400],
+    [400, 400],
+    [-400, 400],
+  ],
+};
 
 /** The practice head as flat patches, back to front. A `light` of 1 is a bright room. */
-// prettier-ignore
 export function paintPortrait(shape: HeadShape, yaw: number, light: number): Patch[] {
-  const face = findLandmarks(shape, yaw);
-  const oval = shapeOval(shape);
-  const hairline = Math.min(...oval.map(([, y]) => y)) - 0.4;
-  const temple = Math.max(...oval.filter(([, y]) => y < 0).map(([x]) => x));
-  const turned = (vertices: Vertex[]): Point[] => soften(project(vertices, yaw));
-  const still = (vertices: Vertex[]): Point[] => soften(project(vertices, 0));
-  // The skull is round, so turning moves its outline without narrowing it.
-  const skull = (half: Vertex[]): Point[] => still(bothSides(half).map(([x, y, z]) => [x - yaw / 260, y, z]));
-  const ears = [-1, 1].filter((side) => side * yaw < 10).map((side) => still(ellipse([side * 1.15 - yaw / 900, 0.3, 0], 0.17, 0.36)));
-  const brow = (top: Point[]): Point[] => soften([...top, ...top.map(({ x, y }, index) => ({ x, y: y + 2 + index * 1.5 })).reverse()]);
-
-  const patches: [Rgb, Point[]][] = [
-    [WALL, [{ x: 0, y: 0 }, { x: FRAME.width, y: 0 }, { x: FRAME.width, y: FRAME.height }, { x: 0, y: FRAME.height }]],
-    [SHIRT, still(bothSides([[0.7, 2, 0], [1.2, 2.4, 0], [2.3, 2.7, 0], [2.9, 3.6, 0], [2.9, 5, 0]]))],
-    [WHITE, still(ellipse([0, 2.3, 0], 0.98, 0.56))],
-    [SHADE, still(bothSides([[0.8, 0.6, 0], [0.76, 1.7, 0], [0.88, 2.3, 0], [0.5, 2.72, 0]]))],
-    [SHADE, skull([[1, -0.6, 0], [1.12, 0.2, 0], [0.95, 0.9, 0], [0.6, 1.5, 0]])],
-    [HAIR, skull([[0.6, hairline - 0.55, 0], [temple + 0.12, hairline + 0.05, 0], [temple + 0.14, -0.3, 0], [1.12, 0.4, 0], [0.6, 0.5, 0]])],
-    ...ears.map((ear): [Rgb, Point[]] => [SHADE, ear]),
-    [SKIN, turned(bothSides([[0.4, hairline, 0], [temple - 0.22, hairline - 0.04, 0.35], [temple - 0.08, -0.6, 0.45], [temple, -0.1, 0.74], [0.8, 0.6, 0.6]]))],
-    [SKIN, turned(bothSides([[0.6, hairline + 0.1, 0.1], [0.92, -0.4, 0.15], [0.94, 0.4, 0.15], [0.8, 1.1, 0.2], [0.4, 1.6, 0]]))],
-    [SKIN, soften(face.oval)],
-    [WHITE, face.leftEye],
-    [WHITE, face.rightEye],
-    [HAIR, turned(ellipse([-0.5, 0, 0], 0.085, 0.075))],
-    [HAIR, turned(ellipse([0.5, 0, 0], 0.085, 0.075))],
-    [HAIR, brow(face.leftBrow)],
-    [HAIR, brow(face.rightBrow)],
-    [SHADE, turned([[-0.08, -0.1, -0.25], [-0.06, 0.55, -0.62], [0.3, 0.58, -0.35], [0.2, 0.7, -0.3], [0, 0.74, -0.4], [-0.32, 0.68, -0.27], [-0.2, 0.35, -0.27]])],
-    [LIP, soften([...face.upperLipTop, ...face.lowerLipBottom])],
-  ];
-  return patches.map(([[red, green, blue], outline]) => ({ color: [red * light, green * light, blue * light], outline }));
+  const pieces = [BACKDROP, ...PIECES.shoulders, ...drawHead(shape, yaw / FULL_TURN)];
+  return pieces.map(({ color: [red, green, blue], spots }) => ({
+    color: [red * light, green * light, blue * light],
+    outline: project(
+      spots.map(([x, y]) => [x / 100, y / 100, 0]),
+      0,
+    ),
+  }));
 }
 
 export const patchPath = ({ outline }: Patch): string =>

@@ -23,7 +23,7 @@ export function familyMarks(familyId: FamilyId, measured = false): Mark[] {
   const warp = familyWarp(familyId, 'front');
   const emblem = areaPath(FACE_SHAPES[familyId].emblem);
   const setting: Layer[] = [
-    { solid: emblem, ink: 'brass', opacity: 0.55 },
+    { solid: emblem, ink: 'brass', opacity: 0.8 },
     { wire: emblem, ink: 'accent', width: 0.8 },
   ];
   return [
