@@ -20,6 +20,7 @@ const androidWidget: WithAndroidWidgetsParams = {
       targetCellWidth: 2,
       targetCellHeight: 2,
       resizeMode: 'horizontal',
+      previewImage: './assets/widget-preview.png',
     },
   ],
 };

@@ -70,7 +70,9 @@ function Message({ card, isWide }: WidgetSketchProps): ReactNode {
         <Emblem size={44} />
       )}
       <View>
-        <Line variant={isWide ? 'title' : 'heading'}>{card.title}</Line>
+        <Line variant={isWide ? 'title' : 'heading'} numberOfLines={2}>
+          {card.title}
+        </Line>
         <Line variant="caption" color="secondary" numberOfLines={3}>
           {card.detail}
         </Line>
@@ -84,7 +86,7 @@ export function WidgetSketch({ card, isWide }: WidgetSketchProps): ReactNode {
   const hasSteps = card.total > 0;
   return (
     <Paper label={card.summary} style={isWide ? styles.wide : styles.small}>
-      <Row fill gap="xl">
+      <Row gap="xl" style={styles.content}>
         {hasSteps ? <Progress card={card} /> : <Message card={card} isWide={isWide} />}
         {isWide && (hasSteps ? <StepList card={card} /> : <Emblem size={104} />)}
       </Row>
@@ -93,8 +95,9 @@ export function WidgetSketch({ card, isWide }: WidgetSketchProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  small: { width: 164, height: 164 },
-  wide: { maxWidth: 350, height: 164 },
+  small: { width: 164, minHeight: 164 },
+  wide: { maxWidth: 350, minHeight: 164 },
+  content: { flexGrow: 1 },
   main: { flex: 4, alignSelf: 'stretch' },
   list: { flex: 5 },
 });

@@ -14,7 +14,7 @@ function messageCard(title: string, detail: string): WidgetCard {
 export const BLANK_CARD = messageCard('Your routine', 'Open Chairnote to begin.');
 export const FREE_CARD = messageCard('Your routine', 'Comes with Chairnote Pro.');
 export const LAPSED_CARD = messageCard('On pause', 'Your steps are saved. Renew Pro to go on.');
-export const EMPTY_CARD = messageCard('No steps yet', 'Tap to add your first one.');
+export const EMPTY_CARD = messageCard('No steps yet', 'Tap to add one.');
 
 export interface RoutineFacts {
   steps: readonly RoutineStep[];
@@ -34,7 +34,7 @@ function describeDay(
   const { title, reminderTime } = next;
   return {
     title,
-    detail: reminderTime ? `Next, at ${formatTime(reminderTime, uses24Hours)}` : 'Up next',
+    detail: reminderTime ? `Next, ${formatTime(reminderTime, uses24Hours)}` : 'Up next',
   };
 }
 

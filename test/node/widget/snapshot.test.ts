@@ -15,9 +15,9 @@ test('the card names the next step, with its time as the phone writes times', ()
     done: 1,
     total: 2,
     title: 'Shave',
-    detail: 'Next, at 7:30 PM',
+    detail: 'Next, 7:30 PM',
   });
-  expect(routineCard({ ...routine, uses24Hours: true }).detail).toBe('Next, at 19:30');
+  expect(routineCard({ ...routine, uses24Hours: true }).detail).toBe('Next, 19:30');
 });
 
 test('a finished day shows the streak once there is one', () => {

@@ -115,7 +115,7 @@ function Emblem({ size }: { size: number }): ReactElement {
   );
 }
 
-function Message({ card, colors, isWide }: PartProps & { isWide: boolean }): ReactElement {
+function Message({ card, colors, isTall, isWide }: PartProps & { isWide: boolean }): ReactElement {
   return (
     <FlexWidget style={{ flex: 1, width: 0, height: 'match_parent' }}>
       {isWide ? (
@@ -124,7 +124,12 @@ function Message({ card, colors, isWide }: PartProps & { isWide: boolean }): Rea
         <Emblem size={44} />
       )}
       <FlexWidget style={{ flex: 1 }} />
-      <Line text={card.title} variant={isWide ? 'title' : 'heading'} color={colors.text} />
+      <Line
+        text={card.title}
+        variant={isWide ? 'title' : 'heading'}
+        color={colors.text}
+        lines={isTall ? 2 : 1}
+      />
       <Line text={card.detail} variant="caption" color={colors.secondary} lines={3} />
     </FlexWidget>
   );
