@@ -1,5 +1,6 @@
 import { servePracticeModel } from '../dev/cloud/practiceModel';
 import { listenOrExit } from '../server/listen';
+import { onStop } from '../server/onStop';
 import { gatherWebFiles, PRACTICE_SERVICES, runExpo } from './expo';
 
 /** The server and the practice model run in this process on free ports, so they end with it. */
@@ -20,8 +21,7 @@ async function start(args: string[]): Promise<void> {
     EXPO_PUBLIC_COACH_URL,
   });
   expo.on('exit', (code) => process.exit(code ?? 1));
-  for (const ending of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit'])
-    process.on(ending, () => expo.kill());
+  onStop(() => expo.kill());
 }
 
 void start(process.argv.slice(2));

@@ -1,6 +1,5 @@
 import { listenOrExit } from './listen';
+import { onStop } from './onStop';
 
-void listenOrExit(process.env).then(({ close }) => {
-  // Questions already with the model are answered first. A second signal ends it at once.
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close);
-});
+// Closing first answers the questions that are already with the model.
+void listenOrExit(process.env).then(({ close }) => onStop(close));

@@ -47,6 +47,10 @@ export async function buildServer(
     ajv: { customOptions: { removeAdditional: false, coerceTypes: false } },
   });
   reportOutcomes(server);
+  server.addHook('onSend', async (_request, reply) => {
+    // A kept-alive connection would hold a stopping server open for over a minute.
+    if (!server.server.listening) reply.header('Connection', 'close');
+  });
   await server.register(cors, {
     origin: settings.allowedOrigins,
     methods: ['POST'],

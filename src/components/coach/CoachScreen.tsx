@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { LockedState } from '@/components/billing/LockedState';
 import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { space } from '@/constants/theme';
 import { useAccess } from '@/state/access';
-import { useExchanges } from '@/state/coach/thread';
+import { onNewAnswer, useExchanges } from '@/state/coach/thread';
 
 import { Composer } from './Composer';
 import { EarlierMessages } from './EarlierMessages';
@@ -16,7 +16,7 @@ import { ModeChip } from './ModeChip';
 import { Starters } from './Starters';
 import { Thread } from './Thread';
 
-const title = { eyebrow: 'Chairnote', title: 'Coach' };
+const title = { eyebrow: 'Ask the', title: 'Coach' };
 
 function LockedCoach(): ReactNode {
   return (
@@ -37,6 +37,8 @@ export function CoachScreen(): ReactNode {
   const canAsk = useAccess('askCoach');
   const exchanges = useExchanges();
   const isEmpty = exchanges?.length === 0;
+  // A screen reader's focus stays in the composer, so each answer is read out.
+  useEffect(() => onNewAnswer((text) => AccessibilityInfo.announceForAccessibility(text)), []);
   if (!canRead || (isEmpty && !canAsk)) return <LockedCoach />;
 
   const footer = canAsk ? (

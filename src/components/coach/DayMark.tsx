@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
+import { formatDate } from '@/engine/dates';
 import { dateKeyOf } from '@/engine/routine/calendar';
 import { useRoutine } from '@/state/routine/store';
 
@@ -19,7 +20,7 @@ export function DayMark({
   if (previous && dayOf(previous) === day) return null;
   return (
     <Text variant="eyebrow" color="muted" align="center">
-      {day === today ? 'Today' : new Date(createdAt).toDateString()}
+      {day === today ? 'Today' : formatDate(createdAt)}
     </Text>
   );
 }

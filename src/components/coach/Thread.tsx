@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
-import { loadNextPage, useThread } from '@/state/coach/thread';
+import { loadNextPage } from '@/state/coach/thread';
 import type { Exchange } from '@/types/coachMessage';
 
 import { AnswerBubble } from './AnswerBubble';
@@ -13,15 +13,6 @@ import { QuestionBubble } from './Bubble';
 import { DayMark } from './DayMark';
 import { EarlierMessages } from './EarlierMessages';
 import { Suggestions } from './Suggestions';
-
-/** A screen reader's focus stays in the composer, so each new answer is read out. */
-function announceAnswers(): () => void {
-  return useThread.subscribe(({ exchanges }, before) => {
-    const answer = exchanges?.[0]?.answer;
-    if (answer?.status === 'sent' && answer !== before.exchanges?.[0]?.answer)
-      AccessibilityInfo.announceForAccessibility(answer.text);
-  });
-}
 
 interface ThreadProps {
   /** Newest first. */
@@ -36,7 +27,6 @@ export function Thread({ exchanges, canAsk }: ThreadProps): ReactNode {
   const [newestHeight, setNewestHeight] = useState(0);
   const [newest] = exchanges;
 
-  useEffect(announceAnswers, []);
   // A long answer is shown from its start, not its end.
   useEffect(() => {
     const offset = Math.max(0, newestHeight - listHeight.current);

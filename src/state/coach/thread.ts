@@ -57,6 +57,13 @@ export function useExchanges(): Loaded<Exchange[]> {
   return exchanges;
 }
 
+export function onNewAnswer(listener: (text: string) => void): () => void {
+  return useThread.subscribe(({ exchanges }, { exchanges: before }) => {
+    const answer = exchanges?.[0]?.answer;
+    if (before && answer?.status === 'sent' && answer !== before[0]?.answer) listener(answer.text);
+  });
+}
+
 export async function deleteConversation(): Promise<void> {
   await query(deleteExchanges);
   dropCoachWork();
