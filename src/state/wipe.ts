@@ -14,6 +14,7 @@ export async function wipeDevice(): Promise<void> {
     archive.discard(),
     deleteAnonymousId(),
     services.reminders?.clear(),
+    services.widget?.clear(),
     photos.discardCaptures(),
   ]);
   if (outcomes.some(({ status }) => status === 'rejected')) {
