@@ -1,3 +1,4 @@
+import { writeContactSheet } from './contactSheet';
 import { writeIcons } from './icons';
 
-void writeIcons();
+void Promise.all([writeIcons(), writeContactSheet('light'), writeContactSheet('dark')]);

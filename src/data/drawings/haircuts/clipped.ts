@@ -32,8 +32,8 @@ interface Clipping {
 }
 
 export const SKIN_FADE: Clipping = { blend: [58, 94], cover: [1, 0.05] };
-export const MID_FADE: Clipping = { blend: [62, 106], cover: [1, 0.1] };
-export const TAPER: Clipping = { blend: [76, 126], cover: [1, 0.22] };
+export const MID_FADE: Clipping = { blend: [66, 112], cover: [1, 0.14] };
+export const TAPER: Clipping = { blend: [82, 138], cover: [1, 0.2] };
 export const SCISSORED: Clipping = { blend: [104, 140], cover: [1, 0.5] };
 
 /** The hair that lies close to the skull, under whatever is left longer. */

@@ -1,6 +1,6 @@
 import { coils } from '../textures';
 import type { Figures, Haircut, HeadView, Layer } from '../types';
-import { clipped, MID_FADE, SCISSORED, TAPER } from './clipped';
+import { clipped, MID_FADE, SCISSORED, SKIN_FADE, TAPER } from './clipped';
 
 const edged = (view: HeadView, sides = TAPER): Layer =>
   clipped(view, { ...sides, hairline: 'edged' });
@@ -44,14 +44,14 @@ export const COILY_CUTS = {
   'line-up': {
     front: {
       on: [
-        edged('front', { blend: [74, 100], cover: [1, 0.04] }),
+        edged('front', { blend: [82, 112], cover: [1, 0.04] }),
         { shape: '= 0,28.6 coils 23,32 39,46 43.6,62 smooth 42,78! 35,58 0,50' },
         ...coils('= 0,31 22,35 37,50 30,55 0,55'),
       ],
     },
     side: {
       on: [
-        edged('side', { blend: [76, 106], cover: [1, 0.04] }),
+        edged('side', { blend: [84, 116], cover: [1, 0.04] }),
         { shape: '41,58.2! 42,50 coils 24,33 -6,28.6 -40,39 -56,64 smooth -54,88! -30,60 20,52' },
         ...coils('38,53 22,36 -6,32 -38,42 -51,66 -20,70 18,62'),
       ],
@@ -60,17 +60,17 @@ export const COILY_CUTS = {
   'flat-top': {
     front: {
       on: [
-        edged('front', MID_FADE),
-        { shape: '= 0,21 20,21 36,21.2! 38.4,22.2 39.4,24.6! 41,48 42,72! 35,58 0,50' },
+        edged('front', SKIN_FADE),
+        { shape: '= 0,21 20,21 36,21.2! 38.4,22.2 39.4,24.6! 41,48 42,72! 40.4,58! 0,50' },
         ...coils('= 0,25 36,25! 37,54! 0,54'),
       ],
     },
     side: {
       on: [
-        edged('side', MID_FADE),
+        edged('side', SKIN_FADE),
         {
           shape:
-            '41,58.2! 43,25! 42,22.6 39.6,21.6! -43,22.6! -45.6,23.6 -47,26! -52,50 -54.4,76! -30,58 20,52',
+            '41,58.2! 43,25! 42,22.6 39.6,21.6! -43,22.6! -45.6,23.6 -47,26! -52,50 -54.4,76! -50,62! 20,52',
         },
         ...coils('38,54! 39,26! -43,27! -49,58!'),
       ],
@@ -99,17 +99,17 @@ export const COILY_CUTS = {
     front: {
       behind: [{ shape: '= 0,11 coils 43,25 64,67 57,101 40,116! smooth 0,110' }],
       on: [
-        edged('front', SCISSORED),
+        clipped('front', SCISSORED),
         { shape: '= 0,28 28,34 45,56 45,88! 36,58 0,50' },
         ...coils('= 0,15 41,28 60,67 55,94 50,84 41,76 35,55 0,54'),
       ],
     },
     side: {
       on: [
-        edged('side', SCISSORED),
+        clipped('side', SCISSORED),
         {
           shape:
-            '41,58.2! coils 47,46 33,23 -11,11 -55,29 -73,72 -63,111 -38,134 -26,133! smooth -19,121 -14,104 -10,70 20,54',
+            '40,56.4! coils 47,46 33,23 -11,11 -55,29 -73,72 -63,111 -38,134 -26,133! smooth -19,121 -14,104 -10,70 20,54',
         },
         ...coils('42,51 30,26 -11,15 -52,32 -70,72 -61,108 -38,125 -22,100 -14,82 12,78 22,57'),
       ],

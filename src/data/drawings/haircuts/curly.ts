@@ -1,6 +1,6 @@
 import { curls } from '../textures';
 import type { Figures, Haircut, Layer } from '../types';
-import { clipped, MID_FADE, SCISSORED, TAPER } from './clipped';
+import { clipped, SCISSORED, SKIN_FADE, TAPER } from './clipped';
 
 /** Ringlets that spring clear of the mass. */
 const ringlets = (lines: Figures): Layer[] => [
@@ -12,19 +12,20 @@ export const CURLY_CUTS = {
   'curly-top-fade': {
     front: {
       on: [
-        clipped('front', MID_FADE),
+        clipped('front', SKIN_FADE),
         {
           shape:
-            '-42,72! -42.4,54 curls -36,35 -20,24 2,20 23,24 38,36 42.4,54 smooth 42,72! 33,57! curls 16,57 -2,58 -18,56 -33,57! smooth',
+            '-42,72! -42.4,54 curls -36,35 -20,24 2,20 23,24 38,36 42.4,54 smooth 42,72! 41,59! 33,57! curls 16,57 -2,58 -18,56 -33,57! smooth -41,59!',
         },
         ...curls('= 0,24 21,27 34,38 37,50! 0,54'),
       ],
     },
     side: {
       on: [
-        clipped('side', MID_FADE),
+        clipped('side', SKIN_FADE),
         {
-          shape: '-54.4,78! -52,58 curls -42,39 -21,27 8,22 32,26 45,40 42,56 24,58! smooth -20,60',
+          shape:
+            '-54.4,78! -52,58 curls -42,39 -21,27 8,22 32,26 45,40 42,56 24,58! smooth -50,64!',
         },
         ...curls('-46,60 -38,42 -20,30 8,25 30,29 42,41 37,53 -8,56'),
       ],
