@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 
+import { PLAN_NAMES } from '@/components/billing/planWords';
 import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { PLAN_NAMES } from '@/components/billing/planWords';
 import { stopBackgroundWork } from '@/state/launch';
 
 import { choices } from './conditions';
@@ -49,9 +49,8 @@ export function StoreSheet(): ReactNode {
       <ListGroup>
         <ListRow
           icon="pricetag-outline"
-          title={`Chairnote Pro ${PLAN_NAMES[product.id]}`}
+          title={`Pro ${PLAN_NAMES[product.id]}, ${product.priceText}`}
           detail={choices.account[account]}
-          accessory={<Text variant="heading">{product.priceText}</Text>}
         />
         {behavior !== 'succeeds' && (
           <ListRow

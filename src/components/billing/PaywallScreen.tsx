@@ -13,6 +13,7 @@ import { RESTORED_TITLE } from './outcomeWords';
 import { Awaiting, NoStore, Suspended, Unlocked } from './paywall/messages';
 import { Offers } from './paywall/Offers';
 import { isPaywallReason } from './paywall/pitches';
+import { Room } from './paywall/Room';
 import { usePurchase } from './paywall/usePurchase';
 import { continueFromPaywall } from './paywallLink';
 import { useRestore } from './useRestore';
@@ -20,7 +21,7 @@ import { useRestore } from './useRestore';
 const planInForce = ({ entitlement, entitlementSource }: BillingSettings): ProductId | null =>
   entitlement === 'pro' ? entitlementSource : null;
 
-export function PaywallScreen(): ReactNode {
+function Paywall(): ReactNode {
   const params = useLocalSearchParams();
   const reason = isPaywallReason(params.reason) ? params.reason : 'plan';
   const record = useBillingRecord();
@@ -58,5 +59,13 @@ export function PaywallScreen(): ReactNode {
       {purchase.sheet}
       {restore.sheet}
     </>
+  );
+}
+
+export function PaywallScreen(): ReactNode {
+  return (
+    <Room>
+      <Paywall />
+    </Room>
   );
 }

@@ -6,7 +6,8 @@ import { restore, type RestoreOutcome } from '@/state/billing/transactions';
 
 import { OutcomeSheet } from './OutcomeSheet';
 import { restoreWords } from './outcomeWords';
-import type { PlanAction } from './planActions';
+import { openPaywall } from './paywallLink';
+import { remedyFor, type PlanAction } from './planActions';
 
 export interface RestoreControl extends PlanAction {
   busy: boolean;
@@ -22,6 +23,10 @@ interface Restore {
 
 const WORTH_RETRYING: readonly RestoreOutcome[] = ['cancelled', 'offline', 'failed'];
 
+function showPlans(): void {
+  if (!useBilling.getState().isPaywallOpen) openPaywall('plan');
+}
+
 export function useRestore(): Restore {
   const record = useBillingRecord();
   const busy = useBilling(({ isRestoring }) => isRestoring);
@@ -29,13 +34,19 @@ export function useRestore(): Restore {
   const [outcome, setOutcome] = useState<RestoreOutcome | null>(null);
   const onPress = (): void => void restore().then(setOutcome);
 
+  const nextStep = (after: RestoreOutcome): PlanAction | undefined => {
+    if (WORTH_RETRYING.includes(after)) return { label: 'Try again', onPress };
+    if (after !== 'found' || record.entitlement === 'pro') return undefined;
+    return remedyFor(record) ?? { label: 'See plans', onPress: showPlans };
+  };
+
   return {
     control: { label: 'Restore purchase', onPress, busy, disabled: !isFree && !busy },
     outcome,
     sheet: outcome && (
       <OutcomeSheet
         {...restoreWords(outcome, record)}
-        nextStep={WORTH_RETRYING.includes(outcome) ? { label: 'Try again', onPress } : undefined}
+        nextStep={nextStep(outcome)}
         onClose={() => setOutcome(null)}
       />
     ),

@@ -6,6 +6,8 @@ import { useTheme } from '@/components/ui/theme';
 import type { Tone } from '@/components/ui/tone';
 import { radius, space } from '@/constants/theme';
 
+const RIM = 4;
+
 export interface Seal {
   icon: IconName;
   tone: Tone;
@@ -15,16 +17,16 @@ interface MedallionProps {
   size: number;
   seal?: Seal;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  draw: (size: number) => ReactNode;
 }
 
 /** A drawing in a brass ring. */
-export function Medallion({ size, seal, style, children }: MedallionProps): ReactNode {
+export function Medallion({ size, seal, style, draw }: MedallionProps): ReactNode {
   const { colors } = useTheme();
-  const ring = { width: size, backgroundColor: colors.heroTop, borderColor: colors.brass };
+  const ring = { backgroundColor: colors.heroTop, borderColor: colors.brass };
   return (
     <View style={[styles.ring, ring, style]}>
-      {children}
+      {draw(size - 2 * RIM)}
       {seal && (
         <View
           style={[styles.seal, { backgroundColor: colors[seal.tone], borderColor: colors.page }]}
@@ -37,7 +39,7 @@ export function Medallion({ size, seal, style, children }: MedallionProps): Reac
 }
 
 const styles = StyleSheet.create({
-  ring: { padding: 3, borderWidth: 1, borderRadius: radius.pill },
+  ring: { padding: RIM - 1, borderWidth: 1, borderRadius: radius.pill },
   seal: {
     position: 'absolute',
     right: '2%',

@@ -1,33 +1,29 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { selectedProduct } from '@/engine/access/offers';
 import { planStatus } from '@/engine/access/planStatus';
-import { refreshOffers } from '@/state/billing/products';
+import { useMissingGuidance } from '@/state/billing/missingGuidance';
 import { useBilling } from '@/state/billing/store';
-import type { BillingSettings, Product, ProductId } from '@/types/billing';
+import type { BillingSettings, ProductId } from '@/types/billing';
 
 import type { Words } from '../outcomeWords';
 import type { PaywallReason } from '../paywallLink';
 import { storeLink } from '../planActions';
 import { describePlan, PLAN_NAMES, STATUS_WORDS } from '../planWords';
 import type { RestoreControl } from '../useRestore';
+import { Checkout } from './Checkout';
 import { FooterLinks } from './FooterLinks';
-import { offerWords } from './offerWords';
 import { PaywallHero } from './PaywallHero';
 import { PITCHES } from './pitches';
 import { PlanList } from './PlanList';
 import { ProChecklist, ProContents } from './ProContents';
-import { useIsShort } from './useIsShort';
-import { useScanCaveat } from './useScanCaveat';
+import { useDrawingRoom } from './Room';
 
-const OVERDUE =
-  'The store is taking a long time. You can close this: Pro unlocks by itself if the payment goes through.';
+const MISSING_NAMES = { skin: 'Skin', color: 'Colors' };
 
 function headline(reason: PaywallReason, record: BillingSettings): Words {
   const status = planStatus(record);
@@ -42,47 +38,17 @@ function headline(reason: PaywallReason, record: BillingSettings): Words {
     : { title: 'Pick up where you left off', message: `${message} Any plan unlocks Pro again.` };
 }
 
-interface BuyProps {
+interface OffersProps {
+  reason: PaywallReason;
   record: BillingSettings;
+  restore: RestoreControl;
   onBuy: (id: ProductId) => void;
 }
 
-function Checkout({ record, product, onBuy }: BuyProps & { product?: Product }): ReactNode {
-  const { products, purchase, isRestoring } = useBilling();
-  const words = product && offerWords(product, record);
-  const smallPrint = purchase === 'overdue' ? OVERDUE : words?.terms;
-
-  const button = (): ReactNode => {
-    if (product && words && purchase === 'idle') {
-      return (
-        <Button label={words.action} disabled={isRestoring} onPress={() => onBuy(product.id)} />
-      );
-    }
-    const isWaiting = purchase !== 'idle' || !products;
-    const label = isWaiting ? 'Waiting for the store' : 'Try again';
-    return <Button label={label} busy={isWaiting} onPress={refreshOffers} />;
-  };
-  return (
-    <Column gap="sm">
-      {smallPrint !== undefined && (
-        <Text variant="caption" color="secondary" align="center" aria-live="polite">
-          {smallPrint}
-        </Text>
-      )}
-      {button()}
-    </Column>
-  );
-}
-
-interface OffersProps extends BuyProps {
-  reason: PaywallReason;
-  restore: RestoreControl;
-}
-
 export function Offers({ reason, record, restore, onBuy }: OffersProps): ReactNode {
-  const isShort = useIsShort();
+  const isShort = useDrawingRoom() === null;
   const products = useBilling((billing) => billing.products);
-  const caveat = useScanCaveat();
+  const missing = useMissingGuidance().map((kind) => MISSING_NAMES[kind]);
   const [choice, setChoice] = useState<ProductId | null>(null);
   const product = selectedProduct(record, products ?? [], choice);
   const isNew = record.entitlement === 'none';
@@ -90,7 +56,7 @@ export function Offers({ reason, record, restore, onBuy }: OffersProps): ReactNo
   return (
     <Screen
       header={<TopBar leave="Close" title="Chairnote Pro" />}
-      hero={<PaywallHero reason={reason} isShort={isShort} {...headline(reason, record)} />}
+      hero={<PaywallHero reason={reason} {...headline(reason, record)} />}
       footer={
         <>
           <Checkout record={record} product={product} onBuy={onBuy} />
@@ -99,8 +65,13 @@ export function Offers({ reason, record, restore, onBuy }: OffersProps): ReactNo
       }
     >
       <Column gap="lg">
-        {isNew && caveat !== null && <Notice tone="caution" message={caveat} />}
-        {isNew && caveat === null && !isShort && <ProChecklist />}
+        {isNew && missing.length > 0 && (
+          <Notice
+            tone="caution"
+            message={`${missing.join(' and ')} will need a better scan than your latest. Pro includes rescans.`}
+          />
+        )}
+        {isNew && missing.length === 0 && !isShort && <ProChecklist />}
         <PlanList
           record={record}
           products={products}

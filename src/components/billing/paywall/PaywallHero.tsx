@@ -6,24 +6,27 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { Hero } from '@/components/ui/Hero';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
 
 import type { Words } from '../outcomeWords';
 import type { PaywallReason } from '../paywallLink';
 import { Medallion } from './Medallion';
 import { ReasonDrawing, useDrawnFamily } from './ReasonDrawing';
+import { useDrawingRoom } from './Room';
 
-const SIZES = { lead: 116, flank: 92, short: 72 };
+const PROFILE_SHARE = 0.7;
+const SHORT_DRAWING = 72;
 
 /** Two profiles, turned toward the thing he tapped. */
-function Triptych({ reason }: { reason: PaywallReason }): ReactNode {
-  const profile = { familyId: useDrawnFamily(), view: 'side', size: SIZES.flank } as const;
+function Triptych({ reason, size }: { reason: PaywallReason; size: number }): ReactNode {
+  const profile = { familyId: useDrawnFamily(), view: 'side', size: size * PROFILE_SHARE } as const;
   return (
     <FadeIn style={styles.triptych}>
       <StyleDrawing {...profile} haircutId="curly-top-fade" beardId="faded-beard" />
-      <Medallion size={SIZES.lead} style={styles.lead}>
-        <ReasonDrawing reason={reason} />
-      </Medallion>
+      <Medallion
+        size={size}
+        style={{ zIndex: 1, marginHorizontal: -size / 11 }}
+        draw={(inner) => <ReasonDrawing reason={reason} size={inner} />}
+      />
       <View style={styles.mirrored}>
         <StyleDrawing {...profile} haircutId="pompadour" beardId="light-stubble" />
       </View>
@@ -33,12 +36,11 @@ function Triptych({ reason }: { reason: PaywallReason }): ReactNode {
 
 interface PaywallHeroProps extends Words {
   reason: PaywallReason;
-  /** Leaves a short screen room for the plans. */
-  isShort: boolean;
 }
 
-export function PaywallHero({ reason, isShort, title, message }: PaywallHeroProps): ReactNode {
-  if (isShort) {
+export function PaywallHero({ reason, title, message }: PaywallHeroProps): ReactNode {
+  const room = useDrawingRoom();
+  if (room === null) {
     return (
       <Hero>
         <Row gap="md">
@@ -50,19 +52,19 @@ export function PaywallHero({ reason, isShort, title, message }: PaywallHeroProp
               {message}
             </Text>
           </Column>
-          <ReasonDrawing reason={reason} size={SIZES.short} />
+          <ReasonDrawing reason={reason} size={SHORT_DRAWING} />
         </Row>
       </Hero>
     );
   }
   return (
     <Hero>
-      <Triptych reason={reason} />
+      <Triptych reason={reason} size={room} />
       <Column gap="xs">
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
-        <Text color="secondary" align="center">
+        <Text color="secondary" align="center" style={styles.message}>
           {message}
         </Text>
       </Column>
@@ -72,6 +74,6 @@ export function PaywallHero({ reason, isShort, title, message }: PaywallHeroProp
 
 const styles = StyleSheet.create({
   triptych: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  lead: { zIndex: 1, marginHorizontal: -space.md },
+  message: { alignSelf: 'center', maxWidth: 320 },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -10,10 +10,10 @@ import { TopBar } from '@/components/ui/TopBar';
 
 import type { PlanAction } from '../planActions';
 import { Medallion, type Seal } from './Medallion';
-import { useIsShort } from './useIsShort';
+import { useDrawingRoom } from './Room';
 
 interface PaywallMessageProps {
-  drawing: ReactNode;
+  draw: (size: number) => ReactNode;
   seal?: Seal;
   title: string;
   message?: string;
@@ -25,7 +25,7 @@ interface PaywallMessageProps {
 
 /** The paywall when it has nothing to sell. */
 export function PaywallMessage({
-  drawing,
+  draw,
   seal,
   title,
   message,
@@ -33,7 +33,7 @@ export function PaywallMessage({
   footer,
   children,
 }: PaywallMessageProps): ReactNode {
-  const size = useIsShort() ? 128 : 216;
+  const size = useDrawingRoom() === null ? 128 : 216;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
@@ -49,9 +49,7 @@ export function PaywallMessage({
     >
       <Column gap="lg" justify="center" style={{ flexGrow: 1 }}>
         <FadeIn style={{ alignSelf: 'center' }}>
-          <Medallion size={size} seal={seal}>
-            {drawing}
-          </Medallion>
+          <Medallion size={size} seal={seal} draw={draw} />
         </FadeIn>
         <Column gap="sm">
           <Text role="heading" variant="title" align="center">

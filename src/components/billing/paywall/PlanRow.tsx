@@ -11,6 +11,7 @@ import { CARD_SHADOW, radius, space } from '@/constants/theme';
 import type { Product } from '@/types/billing';
 
 import { PLAN_NAMES } from '../planWords';
+import { useDrawingRoom } from './Room';
 
 interface PlanRowProps {
   product: Product;
@@ -31,6 +32,7 @@ export function PlanRow({
   onSelect,
 }: PlanRowProps): ReactNode {
   const { colors } = useTheme();
+  const isShort = useDrawingRoom() === null;
   const name = PLAN_NAMES[product.id];
   const cadence = product.period ? `a ${product.period}` : 'once';
   const mark = isSelected ? 'checkmark-circle' : 'ellipse-outline';
@@ -43,6 +45,7 @@ export function PlanRow({
       onPress={onSelect}
       style={[
         styles.row,
+        isShort && styles.short,
         {
           backgroundColor: isHeld ? colors.page : colors.card,
           borderColor: isSelected ? colors.accent : colors.hairline,
@@ -97,6 +100,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.row,
   },
+  short: { minHeight: 56 },
   selected: { boxShadow: CARD_SHADOW },
   name: { columnGap: space.sm },
   price: { maxWidth: '50%' },

@@ -41,7 +41,7 @@ const CONTENTS: (Words & { drawing: PaywallReason })[] = [
   },
   {
     drawing: 'history',
-    title: 'History and streaks',
+    title: 'Your history',
     message: 'Every scan in one place, and the days you kept your routine.',
   },
 ];

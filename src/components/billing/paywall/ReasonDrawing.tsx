@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { FamilyDrawing } from '@/components/drawings/FamilyDrawing';
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
 import { StyleDrawing } from '@/components/drawings/StyleDrawing';
+import { PaletteDisc } from '@/components/guidance/colors/PaletteDisc';
+import { swatches } from '@/data/palettes/swatches';
 import { useScans } from '@/state/scan/library';
 import type { FamilyId } from '@/types/family';
 
@@ -10,13 +12,16 @@ import type { PaywallReason } from '../paywallLink';
 
 export const useDrawnFamily = (): FamilyId => useScans(({ latest }) => latest?.familyId ?? 'oval');
 
-/** The thing he tapped. The head has his family's outline, but the styles are not his guidance. */
+const sampleColors = (): string[] =>
+  Object.values(swatches).flatMap(({ hex }, index) => (index % 5 === 2 ? hex : []));
+
+/** The thing he tapped, on his family's outline. Its styles and colors are not his guidance. */
 export function ReasonDrawing({
   reason,
   size,
 }: {
   reason: PaywallReason;
-  size?: number;
+  size: number;
 }): ReactNode {
   const head = { familyId: useDrawnFamily(), size };
   switch (reason) {
@@ -29,7 +34,7 @@ export function ReasonDrawing({
     case 'skin':
       return <StyleDrawing {...head} view="front" haircutId="buzz-fade" />;
     case 'color':
-      return <StyleDrawing {...head} view="front" haircutId="curly-layers" />;
+      return <PaletteDisc hexes={sampleColors()} size={size} />;
     case 'scan':
       return <FamilyDrawing {...head} measured />;
     case 'reminders':

@@ -21,14 +21,11 @@ import { ReasonDrawing } from './ReasonDrawing';
 
 const LEAVE = { label: 'Back to Chairnote', onPress: goBack };
 
+const drawChair = (size: number): ReactNode => <SceneDrawing scene="chair" size={size} />;
+
 export function NoStore(): ReactNode {
   return (
-    <PaywallMessage
-      drawing={<SceneDrawing scene="chair" />}
-      {...NO_STORE_WORDS}
-      action={LEAVE}
-      footer={<FooterLinks />}
-    />
+    <PaywallMessage draw={drawChair} {...NO_STORE_WORDS} action={LEAVE} footer={<FooterLinks />} />
   );
 }
 
@@ -40,7 +37,7 @@ interface AwaitingProps {
 export function Awaiting({ productId, restore }: AwaitingProps): ReactNode {
   return (
     <PaywallMessage
-      drawing={<SceneDrawing scene="chair" />}
+      draw={drawChair}
       seal={{ icon: 'hourglass-outline', tone: 'accent' }}
       {...pendingWords(productId)}
       action={LEAVE}
@@ -58,7 +55,7 @@ export function Suspended({ record, restore }: SuspendedProps): ReactNode {
   const { title, tone } = STATUS_WORDS[planStatus(record)];
   return (
     <PaywallMessage
-      drawing={<SceneDrawing scene="chair" />}
+      draw={drawChair}
       seal={{ icon: 'pause', tone }}
       title={title}
       message={`${describePlan(record)} There is no need to buy again.`}
@@ -85,7 +82,7 @@ export function Unlocked({ reason, record, news, onContinue }: UnlockedProps): R
 
   return (
     <PaywallMessage
-      drawing={<ReasonDrawing reason={reason} />}
+      draw={(size) => <ReasonDrawing reason={reason} size={size} />}
       seal={{ icon: 'checkmark', tone: 'good' }}
       title={news ?? STATUS_WORDS[planStatus(record)].title}
       action={{ label: 'Continue', onPress: onContinue }}
