@@ -25,10 +25,13 @@ export interface RoutineLog {
   done: boolean;
 }
 
-export interface RoutineDay {
+export interface DayCount {
   date: DateKey;
   done: number;
   total: number;
+}
+
+export interface RoutineDay extends DayCount {
   /** How many complete days in a row end with this one. Zero if it is not complete. */
   streak: number;
 }

@@ -26,7 +26,7 @@ export function LockedStreakCard(): ReactNode {
         <Column fill>
           <Text variant="heading">Your streak</Text>
           <Text variant="caption" color="secondary">
-            Every day you finish your routine, on one chart.
+            Each day of your routine, charted.
           </Text>
         </Column>
         <Badge label="Pro" icon="lock-closed" />

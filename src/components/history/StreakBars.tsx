@@ -33,7 +33,8 @@ export function Bars({ days }: { days: readonly RoutineDay[] }): ReactNode {
                   {...bar}
                   y={HEIGHT - filled}
                   height={filled}
-                  fill={isComplete(day) ? colors.accent : colors.edge}
+                  fill={colors.accent}
+                  fillOpacity={isComplete(day) ? 1 : 0.55}
                 />
               )}
               {isComplete(day) && (

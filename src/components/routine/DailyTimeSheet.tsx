@@ -8,6 +8,7 @@ import { setDailyReminderTime } from '@/state/routine/reminders';
 import { useRoutine } from '@/state/routine/store';
 
 import { TimeField, UNREADABLE_TIME } from './TimeField';
+import { timeOfDayLooks } from './timesOfDay';
 
 interface DailyTimeSheetProps {
   current: string;
@@ -34,7 +35,7 @@ export function DailyTimeSheet({ current, onClose }: DailyTimeSheetProps): React
     >
       <TimeField
         label="Time"
-        autoFocus
+        suggestions={timeOfDayLooks.morning.usualTimes}
         value={typed}
         hint={time ? `Every day at ${formatTime(time, uses24Hours)}.` : 'Such as 7:30 am or 19:30.'}
         error={error}

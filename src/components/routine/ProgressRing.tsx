@@ -37,14 +37,15 @@ export function Ring({ done, total, size }: RingProps): ReactNode {
 /** A ring around a count such as 2/4. */
 export function ProgressRing({ done, total, size }: RingProps): ReactNode {
   const count = `${done}/${total}`;
-  const roomPerDigit = size / count.length;
+  // The count is part of the drawing, so it is sized to the ring and not to the system's text.
+  const fontSize = Math.round((1.7 * size) / (count.length + 3));
   return (
     <View style={styles.center}>
       <Ring done={done} total={total} size={size} />
       <Text
-        variant={roomPerDigit > 30 ? 'display' : roomPerDigit > 15 ? 'heading' : 'label'}
-        maxFontSizeMultiplier={1.2}
-        style={styles.count}
+        variant="heading"
+        allowFontScaling={false}
+        style={[styles.count, { fontSize, lineHeight: fontSize * 1.3 }]}
       >
         {count}
       </Text>

@@ -12,7 +12,7 @@ export function RoutineLocked(): ReactNode {
     <LockedState
       reason="routine"
       drawing={<SceneDrawing scene="routine" size={168} />}
-      title="Keep it up between cuts"
+      title="Stay sharp between cuts"
       message="A short daily checklist, with reminders, a streak and a home-screen widget."
     />
   );

@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
 import { Notice } from '@/components/ui/Notice';
@@ -13,7 +13,7 @@ import { dayName } from '@/engine/routine/wording';
 import { useAccess } from '@/state/access';
 import { useRoutine, useRoutineLoaded } from '@/state/routine/store';
 
-import { NEW_STEP, openStepEditor } from './links';
+import { writeStep } from './links';
 import { PausedSteps } from './PausedSteps';
 import { ProgressCard } from './ProgressCard';
 import { RoutineLocked } from './RoutineLocked';
@@ -22,8 +22,6 @@ import { StepCard } from './StepCard';
 import { TIMES_OF_DAY } from './timesOfDay';
 
 const SUGGEST_BELOW = 4;
-
-const writeStep = (): void => openStepEditor(NEW_STEP);
 
 function Overview(): ReactNode {
   const steps = useRoutine((routine) => routine.steps);
@@ -35,10 +33,8 @@ function Overview(): ReactNode {
     <EmptyState
       drawing={<SceneDrawing scene="routine" size={136} />}
       title="No steps yet"
-      message="Two or three steps are enough to begin. Tap one below, or write your own."
-    >
-      <Button label="Write your own step" variant="secondary" onPress={writeStep} />
-    </EmptyState>
+      message="Two or three steps are enough to begin."
+    />
   );
 }
 

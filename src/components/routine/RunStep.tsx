@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -45,6 +46,8 @@ function close(): void {
 
 /** The step that a guided run is on. */
 export function RunStep({ run, step }: { run: GuidedRun; step: RoutineStep }): ReactNode {
+  // His hands are busy.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const steps = runSteps(
     useRoutine((routine) => routine.steps),
     run,

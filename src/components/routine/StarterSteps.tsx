@@ -9,6 +9,7 @@ import { addStep } from '@/state/routine/steps';
 import { useRoutine } from '@/state/routine/store';
 import { reportFailure } from '@/state/toast';
 
+import { writeStep } from './links';
 import { timeOfDayLooks } from './timesOfDay';
 
 export function StarterSteps(): ReactNode {
@@ -23,7 +24,7 @@ export function StarterSteps(): ReactNode {
     );
   };
   return (
-    <Section minor title="Add with a tap">
+    <Section minor title="Starter steps">
       <ListGroup>
         {starterSteps
           .filter(({ title }) => !hasStepTitled(steps, title))
@@ -32,12 +33,13 @@ export function StarterSteps(): ReactNode {
               key={starter.title}
               icon={timeOfDayLooks[starter.timeOfDay].icon}
               title={starter.title}
-              detail={`Add to your ${starter.timeOfDay}`}
+              detail={`Add to ${starter.timeOfDay}`}
               accessory={<Icon name="add-circle-outline" size={26} />}
               disabled={isAdding}
               onPress={() => add(starter)}
             />
           ))}
+        <ListRow icon="create-outline" title="Write your own" onPress={writeStep} />
       </ListGroup>
     </Section>
   );

@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { CARD_SHADOW, motion, radius } from '@/constants/theme';
-import { dropPosition, stepAside } from '@/engine/routine/drag';
+import { dropPosition, limitDrag, stepAside } from '@/engine/routine/drag';
 import { dueSteps, progressOf } from '@/engine/routine/progress';
 import { describeCount } from '@/engine/routine/wording';
 import { haptics } from '@/services/haptics/haptics';
@@ -74,12 +74,9 @@ export function StepCard({ timeOfDay }: { timeOfDay: TimeOfDay }): ReactNode {
   const drag = lastDrag && steps[lastDrag.from]?.id === lastDrag.id ? lastDrag : null;
 
   const heightOf = (id: string): number => heights.current.get(id) ?? 0;
+  const rowHeights = (): number[] => steps.map(({ id }) => heightOf(id));
   const landing = (from: number, distance: number): number =>
-    dropPosition(
-      steps.map(({ id }) => heightOf(id)),
-      from,
-      distance,
-    );
+    dropPosition(rowHeights(), from, distance);
   const hover = (id: string, from: number, to: number): void => {
     if (drag?.to === to) return;
     haptics.tap();
@@ -118,7 +115,7 @@ export function StepCard({ timeOfDay }: { timeOfDay: TimeOfDay }): ReactNode {
                     count={steps.length}
                     onMove={(to) => move(step.id, to)}
                     onDrag={(distance) => {
-                      offset.setValue(distance);
+                      offset.setValue(limitDrag(rowHeights(), position, distance));
                       hover(step.id, position, landing(position, distance));
                     }}
                     onDrop={(distance) => move(step.id, landing(position, distance))}

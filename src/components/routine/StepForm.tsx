@@ -4,8 +4,7 @@ import { shallow } from 'zustand/shallow';
 
 import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { ListGroup, ListRow, SwitchRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -26,7 +25,8 @@ import type { RoutineStep } from '@/types/routine';
 import { DiscardGuard } from './DiscardGuard';
 import { backToRoutine } from './links';
 import { TimeField, UNREADABLE_TIME } from './TimeField';
-import { timeOfDayLooks, TIMES_OF_DAY } from './timesOfDay';
+import { TimeOfDayPicker } from './TimeOfDayPicker';
+import { timeOfDayLooks } from './timesOfDay';
 
 async function deleteWithUndo(step: RoutineStep): Promise<void> {
   await deleteStep(step.id);
@@ -37,7 +37,8 @@ async function deleteWithUndo(step: RoutineStep): Promise<void> {
 }
 
 function describeTime(time: string | null, willRemind: boolean): string {
-  if (!time) return willRemind ? 'Optional. Add one to be reminded.' : 'Optional.';
+  if (!time)
+    return willRemind ? 'Optional. Add one to be reminded.' : 'Optional. Type one, or tap below.';
   return willRemind ? `Reminds you every day at ${time}.` : `Every day at ${time}.`;
 }
 
@@ -120,27 +121,16 @@ export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
         onChangeText={(title) => change({ title })}
         onSubmitEditing={save}
       />
-      <Column gap="xs">
-        <Text variant="label" color="secondary">
-          When
-        </Text>
-        <Row wrap gap="sm" role="radiogroup" aria-label="When">
-          {TIMES_OF_DAY.map((timeOfDay) => (
-            <Chip
-              key={timeOfDay}
-              label={timeOfDayLooks[timeOfDay].name}
-              icon={timeOfDayLooks[timeOfDay].icon}
-              selected={timeOfDay === draft.timeOfDay}
-              disabled={!canEdit}
-              onPress={() => change({ timeOfDay })}
-            />
-          ))}
-        </Row>
-      </Column>
+      <TimeOfDayPicker
+        value={draft.timeOfDay}
+        disabled={!canEdit}
+        onChange={(timeOfDay) => change({ timeOfDay })}
+      />
       <TimeField
         ref={timeField}
         label="Time"
-        placeholder={`Such as ${formatTime(draft.timeOfDay === 'evening' ? '21:30' : '07:30', uses24Hours)}`}
+        placeholder="No set time"
+        suggestions={timeOfDayLooks[draft.timeOfDay].usualTimes}
         readOnly={!canEdit}
         value={draft.time}
         hint={describeTime(reminderTime && formatTime(reminderTime, uses24Hours), willRemind)}
@@ -153,7 +143,7 @@ export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
           <SwitchRow
             icon="pause"
             title="Pause this step"
-            detail="Not due and no reminder while paused"
+            detail="Not due, and no reminder"
             value={!draft.active}
             onChange={(isPaused) => change({ active: !isPaused })}
           />

@@ -18,7 +18,7 @@ export function TodaySummary({ accessory }: { accessory?: ReactNode }): ReactNod
   const progress = progressOf(steps, doneIds);
   return (
     <Row gap="lg">
-      <ProgressRing done={progress.done} total={progress.total} size={68} />
+      <ProgressRing done={progress.done} total={progress.total} size={74} />
       <Column fill gap="xs">
         <Text variant="heading" numberOfLines={2}>
           {describeNext(progress)}

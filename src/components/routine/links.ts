@@ -6,6 +6,8 @@ export function openStepEditor(stepId: string): void {
   router.navigate({ pathname: '/step/[stepId]', params: { stepId } });
 }
 
+export const writeStep = (): void => openStepEditor(NEW_STEP);
+
 /** Back, or to Routine when the screen was opened directly. */
 export function backToRoutine(): void {
   if (router.canGoBack()) router.back();

@@ -4,6 +4,7 @@ const NAMED_TIMES = new Map([
   ['noon', '12:00'],
   ['midday', '12:00'],
   ['midnight', '00:00'],
+  ['24:00', '00:00'],
 ]);
 const TYPED_TIME =
   /^(\d{1,2})(?: ?[:.,;h]? ?(\d\d)(?::00)?)? ?(?:h|hrs?|o['’]? ?clock)? ?(?:([ap])\.? ?m?)?\.?$/;
@@ -23,8 +24,9 @@ export function parseTime(typed: string, assumePm = false): ClockTime | null {
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();
+  const named = NAMED_TIMES.get(text.replace(/^12 /, ''));
   const [, hours, minutes = '00', half] = TYPED_TIME.exec(text) ?? [];
-  if (!hours) return NAMED_TIMES.get(text.replace(/^12 ?/, '')) ?? null;
+  if (named || !hours) return named ?? null;
 
   let hour = Number(hours);
   const contradicts = (half === 'a' && hour > 12) || (half === 'p' && hour === 0);

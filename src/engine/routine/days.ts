@@ -1,4 +1,4 @@
-import type { DateKey, RoutineDay } from '@/types/routine';
+import type { DateKey, DayCount, RoutineDay } from '@/types/routine';
 
 import { shiftDate } from './calendar';
 
@@ -7,10 +7,7 @@ type Count = Pick<RoutineDay, 'done' | 'total'>;
 export const isComplete = ({ done, total }: Count): boolean => total > 0 && done === total;
 
 /** Gives each day its streak, counting on from the day before the first. Days are oldest first. */
-export function chainStreaks(
-  before: RoutineDay | null,
-  days: readonly Omit<RoutineDay, 'streak'>[],
-): RoutineDay[] {
+export function chainStreaks(before: RoutineDay | null, days: readonly DayCount[]): RoutineDay[] {
   let last = before;
   return days.map((day) => {
     const carried = last?.date === shiftDate(day.date, -1) ? last.streak : 0;

@@ -17,3 +17,9 @@ export function stepAside(position: number, from: number, to: number): -1 | 0 | 
   if (position > from && position <= to) return -1;
   return position < from && position >= to ? 1 : 0;
 }
+
+const sum = (heights: readonly number[]): number => heights.reduce((a, b) => a + b, 0);
+
+/** Keeps a dragged row inside its card. */
+export const limitDrag = (heights: readonly number[], from: number, distance: number): number =>
+  Math.min(sum(heights.slice(from + 1)), Math.max(-sum(heights.slice(0, from)), distance));

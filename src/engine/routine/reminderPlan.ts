@@ -29,18 +29,16 @@ function minutesOf(time: ClockTime): number {
   return hour * 60 + minute;
 }
 
-/** Past the limit, the times closest to the one before them join it, so no step goes unreminded. */
+/** Past the limit, the closest times join the earlier of them, so no step goes unreminded. */
 function fitToLimit(times: readonly ClockTime[]): ClockTime[] {
-  const gapBefore = (index: number, time: ClockTime): number => {
-    const earlier = times[index - 1];
-    return earlier ? minutesOf(time) - minutesOf(earlier) : Infinity;
-  };
-  return times
-    .map((time, index) => ({ time, gap: gapBefore(index, time) }))
-    .sort((a, b) => b.gap - a.gap)
-    .slice(0, REMINDER_LIMIT)
-    .map(({ time }) => time)
-    .sort();
+  const spans = times.map((time) => ({ time, start: minutesOf(time), end: minutesOf(time) }));
+  while (spans.length > REMINDER_LIMIT) {
+    const joined = spans
+      .map((span, index) => ({ ...span, index, end: spans[index + 1]?.end ?? Infinity }))
+      .reduce((best, span) => (span.end - span.start < best.end - best.start ? span : best));
+    spans.splice(joined.index, 2, joined);
+  }
+  return spans.map(({ time }) => time);
 }
 
 function slotsOf(steps: readonly RoutineStep[], dailyTime: ClockTime): Slot[] {

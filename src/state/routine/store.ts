@@ -13,7 +13,7 @@ import {
 } from '@/services/database/routineDays';
 import { readRun, writeRun } from '@/services/database/routineRuns';
 import { readDoneIds, readSteps } from '@/services/database/routineSteps';
-import type { DateKey, Routine } from '@/types/routine';
+import type { DateKey, DayCount, Routine } from '@/types/routine';
 
 import { requireAccess } from '../access';
 import { createStore } from '../createStore';
@@ -96,16 +96,20 @@ export async function changeRoutine(
   useRoutine.setState(({ revision }) => ({ ...routine, revision: revision + 1 }));
 }
 
-/** Stores a day's count and streak. No other day's count is ever touched. */
+/** Stores a day's count and streak. Earlier days are never touched. */
 export async function recordDay(db: Database, date: DateKey): Promise<void> {
-  const [steps, doneIds, nearby] = await Promise.all([
+  const [steps, nearby] = await Promise.all([
     readSteps(db),
-    readDoneIds(db, date),
     readDaysSince(db, shiftDate(date, -1)),
   ]);
-  const { done, total } = progressOf(steps, doneIds);
+  const count = async (day: DateKey): Promise<DayCount> => {
+    const { done, total } = progressOf(steps, await readDoneIds(db, day));
+    return { date: day, done, total };
+  };
   const dayBefore = nearby.find((day) => day.date < date) ?? null;
-  // After a flight west there can be a later day, whose streak builds on this one.
-  const later = nearby.filter((day) => day.date > date);
-  await writeDays(db, chainStreaks(dayBefore, [{ date, done, total }, ...later]));
+  // After a flight west, tomorrow can have a record already, and he will live that day again.
+  const later = nearby
+    .filter((day) => day.date > date)
+    .map((day) => (day.date === shiftDate(date, 1) ? count(day.date) : day));
+  await writeDays(db, chainStreaks(dayBefore, await Promise.all([count(date), ...later])));
 }

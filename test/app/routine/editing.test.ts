@@ -1,0 +1,170 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addStep, toggleStep } from '@/state/routine/steps';
+import { useRoutine } from '@/state/routine/store';
+
+import { calendar } from '../../fakes/expo-localization';
+import {
+  dontSee,
+  given,
+  goTo,
+  openHome,
+  restartApp,
+  see,
+  setAppState,
+  tap,
+  type,
+  wait,
+} from '../../support/app';
+import { device } from '../../support/device';
+import { checklist, openRoutine, writeStep } from '../../support/routine';
+
+const typed = (label) => screen.getByLabelText(label).props.value;
+
+test('it starts empty, and a starter step is added once by a double tap', async () => {
+  await openRoutine();
+  await see('No steps yet');
+  fireEvent.press(screen.getByText('Wash face'));
+  fireEvent.press(screen.getByText('Wash face'));
+  await wait();
+  await tap(/^Apply beard oil/);
+  expect(checklist()).toEqual(['Wash face', 'Apply beard oil']);
+});
+
+test('a step keeps his words, and its time follows the phone’s clock setting', async () => {
+  const title = `Dad’s <b>oil</b> 🪒 '); DROP TABLE routineSteps; --`;
+  await openRoutine();
+  await writeStep(`  ${title} `, { when: 'Evening', time: '9.30' });
+  expect(checklist()).toEqual([title]);
+  await see('9:30 PM');
+
+  calendar.uses24hourClock = true;
+  await setAppState('active');
+  await see('21:30');
+  await tap(`Edit ${title}`);
+  await type('Title', 'Oil');
+  await tap('Any time');
+  await tap('15:00');
+  await tap('Save step');
+  await restartApp('/routine');
+  expect(checklist()).toEqual(['Oil']);
+  await see('Any time');
+  await see('15:00');
+});
+
+test('each refusal names its cause and keeps what he typed', async () => {
+  await openRoutine();
+  await writeStep('  ', { time: '7:75' });
+  await see(/Give this step a title/);
+  await see(/That isn’t a time/);
+  expect(typed('Time')).toBe('7:75');
+
+  await type('Title', 'a'.repeat(61));
+  await type('Time', '');
+  await tap('Save step');
+  await see(/61 characters/);
+  expect(typed('Title')).toHaveLength(61);
+
+  await type('Title', '🪒'.repeat(60));
+  device.isDiskFull = true;
+  await tap('Save step');
+  await see(/not saved. This device is out of storage/);
+  device.isDiskFull = false;
+  await tap('Save step');
+  expect(checklist()).toEqual(['🪒'.repeat(60)]);
+});
+
+test('a 101st step is refused', async () => {
+  await openHome();
+  await given('givenPro');
+  await given('givenRoutine', { steps: Array.from({ length: 100 }, () => ({ title: 'Comb' })) });
+  await goTo('/step/new');
+  await type('Title', 'One more');
+  await tap('Save step');
+  await see(/holds up to 100 steps/);
+  expect(typed('Title')).toBe('One more');
+  expect(useRoutine.getState().steps).toHaveLength(100);
+});
+
+test('leaving the editor asks before it loses anything', async () => {
+  await openRoutine();
+  await tap('Add step');
+  await type('Title', 'Half a thou');
+  await tap('Cancel');
+  await tap('Keep editing');
+  expect(typed('Title')).toBe('Half a thou');
+  await tap('Cancel');
+  await tap('Discard');
+  await see('No steps yet');
+});
+
+test('a paused step is not due, and returns to its place', async () => {
+  await openRoutine({});
+  await tap('Edit Wash face');
+  await tap(/^Pause this step/);
+  await tap('Save step');
+  await see('0/3');
+  await tap(/^Wash face/);
+  await tap(/^Pause this step/);
+  await tap('Save step');
+  expect(checklist()[0]).toBe('Wash face');
+});
+
+test('Undo brings a deleted step back, in its place and with its tick', async () => {
+  await openRoutine({ done: 2 });
+  const before = checklist();
+  await tap('Edit Moisturize');
+  await tap('Delete step');
+  expect(checklist()).toEqual(['✓ Wash face', 'Style hair', 'Apply beard oil']);
+  await tap('Undo');
+  expect(checklist()).toEqual(before);
+});
+
+test('steps move without dragging, by a screen reader’s action or a tap', async () => {
+  await openRoutine({});
+  fireEvent(screen.getByLabelText('Reorder Wash face'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Move down' },
+  });
+  await wait();
+  await tap('Reorder Style hair');
+  await tap('Move to top');
+  await restartApp('/routine');
+  expect(checklist()).toEqual(['Style hair', 'Moisturize', 'Wash face', 'Apply beard oil']);
+});
+
+test('an open editor locks when Pro ends, and saves the same words on renewal', async () => {
+  await openRoutine({}, 'monthly');
+  await tap('Add step');
+  await type('Title', 'Trim neckline');
+  await given('givenStoreEvent', 'expire');
+  await see(/Saving needs Pro/);
+  expect(screen.getByLabelText('Save step')).toBeDisabled();
+  await given('givenPro');
+  await tap('Save step');
+  expect(checklist()).toContain('Trim neckline');
+});
+
+test('a lapsed routine can be read but not changed', async () => {
+  await openRoutine({ done: 1 });
+  await given('givenLapsed');
+  await see(/Your routine is kept/);
+  await tap('Wash face');
+  expect(screen.queryByLabelText(/^(Add step|Edit |Reorder |Start routine)/)).toBeNull();
+  await expect(toggleStep(useRoutine.getState().steps[0].id)).rejects.toThrow('Pro');
+  expect(checklist()[0]).toBe('✓ Wash face');
+});
+
+test('typed addresses get no further than a tap would', async () => {
+  await openHome();
+  for (const address of ['/routine', '/step/new', '/guided-run']) {
+    await goTo(address);
+    await see('Unlock with Pro');
+    dontSee('Save step');
+  }
+  await expect(addStep({ title: 'Comb', timeOfDay: 'any', reminderTime: null })).rejects.toThrow(
+    'Pro',
+  );
+  await given('givenPro');
+  await goTo('/step/unknown');
+  await see('No such step');
+});
