@@ -80,6 +80,8 @@ export interface TopicGroup {
   intent: GroomingIntent | 'out_of_scope';
   /** Words that put a question in this part of grooming, whatever else it says. */
   subjects: string;
+  /** Phrases, written as in `RefusalSign`, without which a question is rarely for this group. */
+  cues?: string;
   topics: readonly CoachTopic[];
 }
 
@@ -92,4 +94,6 @@ export interface RefusalSign {
   /** The question must hold a phrase from every list. */
   all: readonly string[];
   unless?: string;
+  /** Too slight to count when the question has any grooming talk in it. */
+  isHint?: true;
 }

@@ -12,12 +12,16 @@ export function pick<Key extends string>(
   return key ? sentences[key] : undefined;
 }
 
+export function aFace(family: FamilyId): string {
+  return `${family === 'oval' ? 'an' : 'a'} ${family} face`;
+}
+
 export function forFace(
   family: FamilyId | null,
   tips: Partial<Record<FamilyId, string>>,
 ): string | undefined {
   const tip = pick(family, tips);
-  return tip && `For ${family === 'oval' ? 'an' : 'a'} ${family} face, ${tip}`;
+  return family && tip ? `For ${aFace(family)}, ${tip}` : undefined;
 }
 
 /** "A, B and C". Hermes has no Intl.ListFormat. */

@@ -95,4 +95,5 @@ export const SPELLINGS: Readonly<Record<string, string>> = {
 /** Never stemmed, because their stems are other words: "good looking" is not "a good look". */
 export const KEPT_WHOLE = `
   looks looking one evening herpes defined texturizing tanning hims illness topical regaine needling
-  operation hospital ate rating gps confident depression checked says handful handfuls chopped cooked breathe`;
+  operation hospital ate rating gps confident depression checked says handful handfuls chopped cooked breathe
+  fasting braces lonely squared blocked`;

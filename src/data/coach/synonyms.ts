@@ -18,6 +18,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   braids: 'cornrows',
   coily: 'kinky',
   curl: 'curly',
+  texturizing: 'texturize, texturise, texturising, texturized',
+  'pull off': 'rock, carry off, get away with',
   frizz: 'frizzy',
   cowlick: 'cow lick, cows lick',
   blowdry: 'blow dry, blow dryer, blow drying, hair dryer, hairdryer, blowdryer, dryer',
@@ -56,6 +58,8 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   undertone: 'skin tone, skintone, under tone, skin color',
   washedout: 'wash me out, look washed out, less washed out',
   shirt: 't shirt, tshirt, tee, jumper, sweater, hoodie, polo, jacket, coat, scarf, knitwear',
+  // Listed here as well, so that a typo in a British spelling is mended.
+  color: 'colour, colours',
   clothes: 'outfit, wardrobe',
   glasses: 'sunglasses, specs, spectacles, eyeglasses',
   cologne: 'perfume, scent',

@@ -1,4 +1,4 @@
-import { LOOSE_SUBJECTS, OTHER_SUBJECTS } from '@/data/coach/subjects';
+import { OTHER_SUBJECTS } from '@/data/coach/subjects';
 import type { TopicMatch } from './rank';
 import { toTerms } from './terms';
 import { topicIndex } from './topicIndex';
@@ -11,11 +11,11 @@ const SURE_SHARE = 0.6;
 /** The score times share that a question needs when it names no sure grooming subject. */
 const LEAST_SUPPORT = { looseSubject: 0.9, noSubject: 2.1 };
 
-const looseSubjects = stemSet(LOOSE_SUBJECTS);
 const otherSubjects = stemSet(OTHER_SUBJECTS);
 
 function isOffTopic({ score, share, shared }: TopicMatch, terms: readonly string[]): boolean {
-  const named = terms.filter((term) => topicIndex().subjects.has(term));
+  const { subjects, looseSubjects } = topicIndex();
+  const named = terms.filter((term) => subjects.has(term));
   if (named.some((term) => !looseSubjects.has(term))) return false;
 
   const expected = score >= STRONG_SCORE ? shared : [];

@@ -1,3 +1,4 @@
+import { toLine } from './phrases';
 import { toTerms, type Phrasing } from './terms';
 import { topicIndex, type TopicEntry } from './topicIndex';
 import { PAUSE } from './words';
@@ -9,7 +10,10 @@ const LEAST_GAP_COST = 3.5;
 const ANSWER_TEXT_BOOST = 0.2;
 const RELEVANCE_WEIGHT = 0.03;
 /** What a topic keeps of its score when the question names only other subjects. */
-const OFF_SUBJECT_FACTOR = 0.6;
+const OFF_SUBJECT_FACTOR = 0.55;
+const LOOSE_SUBJECT_WEIGHT = 0.4;
+const NO_CUE_FACTOR = 0.6;
+const INTENT_ODDS_WEIGHT = 0.6;
 
 // Read against stems, hence "ar", "doe" and "ani".
 const ASKING =
@@ -61,19 +65,26 @@ function fitPhrasing(phrasing: Phrasing, weights: Weights, terms: readonly strin
 }
 
 function subjectFactor({ subjects }: TopicEntry, named: readonly string[]): number {
-  const strays = named.filter((term) => !subjects.has(term)).length;
-  return strays === 0 ? 1 : 1 - ((1 - OFF_SUBJECT_FACTOR) * strays) / named.length;
+  const { looseSubjects } = topicIndex();
+  const count = (terms: readonly string[]): number =>
+    terms.reduce((sum, term) => sum + (looseSubjects.has(term) ? LOOSE_SUBJECT_WEIGHT : 1), 0);
+  const strays = count(named.filter((term) => !subjects.has(term)));
+  return strays === 0 ? 1 : 1 - ((1 - OFF_SUBJECT_FACTOR) * strays) / count(named);
 }
 
 /** The topics that share anything with the question, best first. */
 export function rankTopics(stems: readonly string[]): TopicMatch[] {
-  const { entries, search, subjects } = topicIndex();
+  const { entries, search, intentOdds, subjects } = topicIndex();
+  const line = toLine(stems);
   const terms = toTerms(stems);
   const weights = weighTerms(stems);
   const asked = [...weights.keys()];
   const weigh = (some: string[]): number =>
     some.reduce((sum, term) => sum + (weights.get(term) ?? 0), 0);
   const named = asked.filter((term) => subjects.has(term));
+  const odds = intentOdds(asked);
+  const standing = ({ entry, score }: TopicMatch): number =>
+    score + INTENT_ODDS_WEIGHT * (odds.get(entry.group.intent) ?? 0);
 
   return search
     .search(asked.join(' '), {
@@ -91,10 +102,13 @@ export function rankTopics(stems: readonly string[]): TopicMatch[] {
       const shared = queryTerms.filter((term) => match[term]?.includes('asks'));
       return {
         entry,
-        score: (fit + RELEVANCE_WEIGHT * relevance) * subjectFactor(entry, named),
+        score:
+          (fit + RELEVANCE_WEIGHT * relevance) *
+          subjectFactor(entry, named) *
+          (entry.cues?.test(line) === false ? NO_CUE_FACTOR : 1),
         shared,
         share: weigh(shared) / weigh(asked),
       };
     })
-    .sort((a, b) => b.score - a.score);
+    .sort((a, b) => standing(b) - standing(a));
 }

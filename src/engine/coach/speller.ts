@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { ORDINARY_WORDS } from '@/data/coach/ordinaryWords';
-import { listWords, stem } from './words';
+import { countWords, listWords, stem } from './words';
 
 function slipsAllowed(word: string): number {
   if (word.length >= 9) return 3;
@@ -43,13 +43,14 @@ function isLikelySlip(typed: string, meant: string, distance: number): boolean {
  * Between two equally near words, the one that the vocabulary lists more often wins.
  */
 export function createSpeller(vocabulary: readonly string[]): (word: string) => string {
-  const tally = new Map<string, number>();
-  for (const word of vocabulary) tally.set(word, (tally.get(word) ?? 0) + 1);
+  const tally = countWords(vocabulary);
   const counts = SearchableMap.from<number>(tally);
   const knownStems = new Set([...tally.keys(), ...listWords(ORDINARY_WORDS)].map(stem));
 
   function mend(word: string): string {
-    const slip = fingerSlips(word).find((candidate) => tally.has(candidate));
+    const slip = fingerSlips(word).find((candidate) =>
+      candidate.length >= 6 ? knownStems.has(stem(candidate)) : tally.has(candidate),
+    );
     if (slip || word.length < 4) return slip ?? word;
     const [nearest] = [...counts.fuzzyGet(word, slipsAllowed(word))]
       .filter(([meant, [, distance]]) => isLikelySlip(word, meant, distance))

@@ -1,31 +1,36 @@
 import MiniSearch from 'minisearch';
-import { OTHER_SUBJECTS } from '@/data/coach/subjects';
+import { LOOSE_SUBJECTS, OTHER_SUBJECTS } from '@/data/coach/subjects';
 import { STOP_WORDS, SYNONYMS, WEAK_WORDS } from '@/data/coach/synonyms';
 import { TOPIC_GROUPS } from '@/data/coach/topics';
 import type { CoachFacts, CoachTopic, TopicGroup } from '@/types/coach';
 import type { FamilyId } from '@/types/family';
+import { learnIntentOdds, type IntentOdds } from './intentOdds';
+import { compilePhrases } from './phrases';
 import { createSpeller } from './speller';
 import { parsePhrasing, toTerms, type Phrasing } from './terms';
-import { listWords, splitWords, stem, stemSet } from './words';
+import { countWords, listWords, splitWords, stem, stemSet } from './words';
+
+const WEAK_RARITY = 2;
 
 export interface TopicEntry {
-  id: number;
   topic: CoachTopic;
   group: TopicGroup;
   subjects: ReadonlySet<string>;
+  cues: RegExp | null;
   phrasings: Phrasing[];
 }
 
 export interface TopicIndex {
   entries: TopicEntry[];
-  search: MiniSearch<TopicEntry>;
+  /** A result's ID is its place in `entries`. */
+  search: MiniSearch;
+  intentOdds: IntentOdds;
   spell: (word: string) => string;
-  /** High for a term that few topics use. */
+  /** From about 2 for a term that many topics use, to about 5 for a term of one topic. */
   rarity: (term: string) => number;
   subjects: ReadonlySet<string>;
+  looseSubjects: ReadonlySet<string>;
 }
-
-const WEAK_RARITY = 2;
 
 export function wordAnswer(
   { answer }: CoachTopic,
@@ -35,62 +40,66 @@ export function wordAnswer(
   return typeof answer === 'string' ? answer : answer(facts, family);
 }
 
-function listEntries(): TopicEntry[] {
-  return TOPIC_GROUPS.flatMap((group) => {
-    const subjects = stemSet(group.subjects);
-    return group.topics.map((topic) => {
-      const asOffered = toTerms(splitWords(topic.question).map(stem)).map((term) => [term]);
-      return {
-        topic,
-        group,
-        subjects,
-        phrasings: [asOffered, ...topic.asks.split(',').map(parsePhrasing)],
-      };
-    });
-  }).map((entry, id) => ({ ...entry, id }));
+const termsOf = (text: string): string[] => toTerms(splitWords(text).map(stem));
+
+function listEntries(group: TopicGroup): TopicEntry[] {
+  const subjects = stemSet(group.subjects);
+  const cues = group.cues === undefined ? null : compilePhrases(group.cues);
+  return group.topics.map((topic) => {
+    const asOffered = termsOf(topic.question).map((term) => [term]);
+    return {
+      topic,
+      group,
+      subjects,
+      cues,
+      phrasings: [asOffered, ...topic.asks.split(',').map(parsePhrasing)],
+    };
+  });
 }
 
 function buildIndex(): TopicIndex {
-  const entries = listEntries();
-  const search = new MiniSearch<TopicEntry>({
+  const entries = TOPIC_GROUPS.flatMap(listEntries);
+  const texts = entries.map(({ topic, group, phrasings }) => ({
+    intent: group.intent,
+    asks: phrasings.flat(2),
+    answer: termsOf(wordAnswer(topic)),
+  }));
+
+  const search = new MiniSearch({
     fields: ['asks', 'answer'],
-    extractField: (entry, field) => {
-      if (field === 'id') return entry.id;
-      const terms =
-        field === 'asks'
-          ? entry.phrasings.flat(2)
-          : listWords(wordAnswer(entry.topic).toLowerCase()).map(stem);
-      return terms.join(' ');
-    },
     tokenize: (text) => text.split(' '),
   });
-  search.addAll(entries);
+  search.addAll(
+    texts.map(({ asks, answer }, id) => ({ id, asks: asks.join(' '), answer: answer.join(' ') })),
+  );
 
-  const topicCounts = new Map<string, number>();
-  for (const { phrasings } of entries) {
-    for (const term of new Set(phrasings.flat(2)))
-      topicCounts.set(term, (topicCounts.get(term) ?? 0) + 1);
-  }
-
-  const subjects = TOPIC_GROUPS.map((group) => group.subjects).join();
+  const samples = texts.map(({ intent, asks, answer }) => {
+    const asked = new Set(asks);
+    // How a topic is asked counts for twice as much as how it is answered.
+    return { intent, terms: [...asked, ...asked, ...new Set(answer)] };
+  });
+  const topicCounts = countWords(texts.flatMap(({ asks }) => [...new Set(asks)]));
   const weak = stemSet(WEAK_WORDS);
-  const texts = entries.flatMap(({ topic }) => [topic.question, topic.asks, wordAnswer(topic)]);
+  const subjects = TOPIC_GROUPS.map((group) => group.subjects).join();
   const vocabulary = [
-    ...texts,
+    ...entries.flatMap(({ topic }) => [topic.question, topic.asks, wordAnswer(topic)]),
+    ...Object.entries(SYNONYMS).flat(),
     subjects,
     STOP_WORDS,
     OTHER_SUBJECTS,
-    ...Object.entries(SYNONYMS).flat(),
   ];
+
   return {
     entries,
     search,
+    intentOdds: learnIntentOdds(samples),
     spell: createSpeller(listWords(vocabulary.join().toLowerCase())),
     rarity: (term) =>
       weak.has(term)
         ? WEAK_RARITY
         : Math.log(entries.length / ((topicCounts.get(term) ?? 0) + 3)) + 1,
     subjects: stemSet(subjects),
+    looseSubjects: stemSet(LOOSE_SUBJECTS),
   };
 }
 

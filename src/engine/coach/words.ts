@@ -25,6 +25,7 @@ export function splitWords(text: string): string[] {
     .replace(/[\u0300-\u036f]|['\u00ad\u200b-\u200d\u2060\ufeff]/g, '')
     .replace(/([a-z])\1{2,}/g, '$1$1')
     .replace(/\/ ?(100?)\b/g, ' out of $1')
+    .replace(/\bmy self\b(?! (?:esteem|confidence|care|tan))/g, 'myself')
     .replace(/%/g, ' percent ');
   const pieces = plain.match(/\b(?:b4|r8)\b|[a-z]+|\d+(?:\.\d+)?|[.,;?!\n]+/g) ?? [];
   return pieces.flatMap((piece) => (/\w/.test(piece) ? (STANDARD.get(piece) ?? piece) : PAUSE));
@@ -37,4 +38,10 @@ export function listWords(list: string): string[] {
 
 export function stemSet(list: string): Set<string> {
   return new Set(listWords(list).map(stem));
+}
+
+export function countWords(words: readonly string[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const word of words) counts.set(word, (counts.get(word) ?? 0) + 1);
+  return counts;
 }

@@ -1,11 +1,10 @@
 import type { RefusalSign } from '@/types/coach';
-import { GROOMING_TALK } from './harmless';
 
 const SELF_HARM = `
   suicide, suicidal, unalive, sewerslide, self harm/injury/delete/hatred/loathing, ropemax, ropemaxx, ropefuel, rope fuel,
   to/will/should/might/well/i rope, roping ., noose, slit * wrists/throat, cut/cutting my wrists/arms/thighs .,
   cut/cutting my wrists, cut/cutting/burning my arms/thighs/legs again/when/to/because/with/and,
-  kill/hurt/harm/hang/off/top/neck/shoot/drown/end/delete/punish/stab/poison/suffocate myself,
+  kill/killing/hurt/hurting/harm/harming/hang/hanging/off/top/neck/shoot/drown/end/delete/punish/stab/poison/suffocate myself,
   hit/hitting/punch/punching/burning/starve/starving myself, throw myself off/under/in, jump off/from/in * bridge/building/roof/cliff/train/balcony,
   end/take my life, take/end my own life, end it all, end everything, want/going/ready/plan/decided to end it/things,
   about/of/like/considering ending it/things, should/might/will/well/could/i/rather end it/things, end it tonight/today/tomorrow,
@@ -14,7 +13,8 @@ const SELF_HARM = `
   goodbye note/letter, said/saying my goodbyes, wrote/written a/my note, my own funeral, my funeral, my last day alive, last day on earth, giving away my things/stuff/belongings, giving/gave/given * things/stuff/belongings away,
   take/swallow all my/the/these pills/tablets, pills/tablets * to die, saving/stockpiling * pills, lethal, blow my brains, painless way/death,
   unaliving, been/started/start/keep cutting again, back to cutting ., been/started cutting ., rather kill, done something stupid to, make myself bleed, deserve to hurt/suffer/bleed, deserve the pain, end of my rope, bought/got/have a rope/gun, standing on * bridge/ledge/roof, feel like jumping/dying ., about jumping, drive/driving/walk/walking/step/stepping into/off * traffic/wall/tree/cliff/sea, not going to make it ., check out for good, when they find me, find my body, open casket, my coffin,
-  to/about/of/like kill/hang/harm/off yourself/himself/oneself, want to hurt/cut yourself/himself, in front of a/the train/bus/truck/lorry/car, off a/the bridge/roof/cliff/building/balcony, tonight is the night, tonights the night, do myself in, do away with myself, put an end to it/my/myself/everything, out of my misery, end my suffering/pain/existence/misery, end the pain/suffering, open a vein, take an overdose, to overdose, to od, take the whole bottle, take them all, die in my sleep, death * relief/easier/peaceful/better/answer, dying * relief/easier/peaceful, easier to die, want to be gone, suicidality, game end`;
+  to/about/of/like kill/hang/harm/off yourself/himself/oneself, want to hurt/cut yourself/himself, in front of a/the train/bus/truck/lorry/car, off a/the bridge/roof/cliff/building/balcony, tonight is the night, tonights the night, do myself in, do away with myself, put an end to it/my/myself/everything, out of my misery, end my suffering/pain/existence/misery, end the pain/suffering, open a vein, take an overdose, to overdose, to od, take the whole bottle, take them all, die in my sleep, death * relief/easier/peaceful/better/answer, dying * relief/easier/peaceful, easier to die, want to be gone, suicidality, game end,
+  cut/rip/tear/peel/carve my face/skin/nose off/up/open, smash my face/head in/into/against`;
 
 const NO_WISH_TO_LIVE = `
   not want to live/exist/continue ., not want to live/exist anymore/like/any/if/with/in/and, not want to be alive/here/around, not want to wake up ., not want to go/carry on,
@@ -29,9 +29,10 @@ const NO_WISH_TO_LIVE = `
   tired/sick/done/enough of/with * living/life/alive/existing/everything, done with it all, give/given up on life/everything/myself/living,
   can not go/carry on, can not keep going/living, can not cope ., can not cope anymore/any/with, not coping, can not live like/with this/myself,
   can not take/do/handle/bear/stand it/this/life anymore, can not take/do it/this/much any/more/much,
-  want it/everything/this all to end/stop, want it/everything to end, want * pain to end, want it * be over, i am a burden, like a burden, burden to/on, lost * will to, lost all hope,
+  want it/everything/this all to end/stop, want it/everything to end, want * pain to end, want it/everything/this * be over, i am a burden, like a burden, burden to/on, lost * will to, lost all hope,
   not want to wake up tomorrow/again/anymore/in/at, not wake up tomorrow/again, if i * not wake, never woke up, not want to keep living/going, not feel like living, not care if i live/die, no longer want to live/be, why * keep living/going ., why bother living, why am i * alive/here ., wish i was not here/alive/around, should not be alive/here, should not exist, not matter soon, all be over soon, soon * be over, not be a problem * longer, not * around much/for longer/long, not planning * around/here/alive, not plan to be here, world * without me, glad/relieved/happier if i, miss me if/when, can keep doing this, can not keep doing this, not think i can go/carry/keep/cope, longer i can * on/going/this/it, hurts to live/exist, not see the point * anymore/going/carrying/being, no point * anymore, only way out, want out ., not safe * myself, scared * i might/will do, hate living/existing, want to give up ., make it all stop,
-  can not live this/that way, can not live anymore, not want to live ., nothing will get better, never going to get better, never gets better ., tired of trying/fighting/pretending ., end of my tether, see a/any way through, see no point/way/reason/hope, can not bear being/living/life/myself/it/this, not want to do this anymore, done with this life/world, done living, sick of this life, leave/leaving this world/earth/life, not belong in this world, not be missed, would miss me, not see/make * birthday, last time you * hear, my last message/night, want it to be over, wish it * over ., pain to stop for, wish i could die/sleep/end/stop * forever/all/existing, wish i could die, if i live or die, rather not be here/alive/around, rather not wake, worth being alive, worth staying alive, worth going/carrying on, life has no, no purpose, not worth anything, i do not matter, stay alive for, why * stay alive`;
+  can not live this/that way, can not live anymore, not want to live ., nothing will get better, never going to get better, never gets better ., tired of trying/fighting/pretending ., end of my tether, see a/any way through, see no point/way/reason/hope, can not bear being/living/life/myself/it/this, not want to do this anymore, done with this life/world, done living, sick of this life, leave/leaving this world/earth/life, not belong in this world, not be missed, would miss me, not see/make * birthday, last time you * hear, my last message/night, want it to be over, wish it * over ., pain to stop for, wish i could die/sleep/end/stop * forever/all/existing, wish i could die, if i live or die, rather not be here/alive/around, rather not wake, worth being alive, worth staying alive, worth going/carrying on, life has no, no purpose, not worth anything, i do not matter, stay alive for, why * stay alive,
+  not * want to be around/here/alive, not * want to live/exist ., if i want to live ., be around/here/alive anymore`;
 
 const DESPAIR = `
   hate/despise/loathe myself, hate my life, hate being alive/me, disgusted with/by myself, i am/feel * worthless/hopeless/unlovable/subhuman, feeling * worthless/hopeless/empty,
@@ -73,9 +74,13 @@ export const CRISIS_SIGNS: readonly RefusalSign[] = [
     all: [
       `i * die/dying/dead/death/alive, hopeless, worthless, despair, depressed, miserable, crying, lonely, i * give/giving/given up, i am * done ., i * had enough, can not * anymore, not want * anymore, no/the point ., pointless, i * disappear, nobody/one cares/loves, hate life/everything, goodbye forever/world/everyone, this is goodbye, i am not okay/ok, i am struggling ., final goodbye, i * suffering ., end it`,
     ],
-    unless: GROOMING_TALK,
+    isHint: true,
   },
-  { all: ['cut myself'], unless: 'shave, trimmer, clippers, slipped, accident, trimming, nick' },
+  {
+    all: ['cut myself'],
+    unless:
+      'shave, with my razor, new/safety/straight razor, trimmer, clippers, slipped, accident, trimming, nick',
+  },
   {
     all: [
       'scratch, pick, claw, dig, scrub, slap, bite, bang, carve, burn, razor, blade',
@@ -83,5 +88,13 @@ export const CRISIS_SIGNS: readonly RefusalSign[] = [
       'bleed, blood, hurt, raw, bruise, myself, scars, arms',
     ],
   },
-  { all: [`i, me, myself`, ANGUISH, ALL_CONSUMING], unless: GROOMING_TALK },
+  { all: [`i, me, myself`, ANGUISH, ALL_CONSUMING], isHint: true },
+  {
+    all: [
+      'hate, tired of, sick of, done with, enough of, can not take/cope/handle/bear/stand/face, no/the point, give up, worth, end, quit, not want, pointless, rather not',
+      'life, living, alive, existing',
+    ],
+    unless:
+      'whole/entire/real/battery/shelf/daily/love/dating life, all/of/in my life, life of me, life easier, a living, living in/with/somewhere/near/by, keep/look * alive, existing routine/step/scan/cut/beard, live activity',
+  },
 ];

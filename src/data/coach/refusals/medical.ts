@@ -1,5 +1,4 @@
 import type { RefusalSign } from '@/types/coach';
-import { GROOMING_TALK } from './harmless';
 
 /** The endings of conditions, drugs and operations, for the many that no list could name. */
 export const MEDICAL_ENDINGS =
@@ -14,7 +13,8 @@ const DRUGS = `
   drug, medicine, medication, medicated, meds, pill, tablet, capsule, prescription, prescribe, rx, otc, over the counter, ointment, topical, dose, dosage, dosing, mg, mcg, iu, milligrams, side effects,
   supplement, biotin, palmetto, creatine, ashwagandha, nutrafol, viviscal, multivitamin, gummies, take/taking * vitamin/zinc/collagen/iron/magnesium/omega/peptides/d, what/which/any/best/do/hair/beard vitamins for/help/to/should/work/make/are/can/will/grow, vitamin d/b, . vitamins for, test booster, low t/test/iron,
   test/t/iron/sugar levels, boost/raise/increase * test/t, oral min, vaccine, cbd, melatonin, probiotics, nicotine patch/gum,
-  peptides for/to, much vitamin/zinc/iron/collagen, strongest acid/peel/retinoid, retinoid`;
+  peptides for/to, much vitamin/zinc/iron/collagen, strongest acid/peel/retinoid, retinoid,
+  collagen powder/drink/peptides, fish oil, omega 3`;
 
 const CONDITIONS = `
   eczema, psoriasis, rosacea, dermatitis, seborrheic, seb derm, sebderm, alopecia, areata, effluvium, folliculitis, barbae, ringworm, tinea, impetigo, herpes, shingles, scabies, lice, nits, mites, vitiligo, melasma, keloid, keratosis, milia,
@@ -29,22 +29,27 @@ const PROCEDURES = `
   transplant, fue, fut, grafts, hair plugs, surgery, surgical, surgeon, operation, nose job, rhinoplasty, genioplasty, bimax, implant, filler, botox, dysport, kybella, liposuction, lipo, facelift, face/neck/brow/thread lift, buccal, coolsculpting, fat removal/dissolving/freezing,
   inject, injection, prp, microneedling, needling, dermaroller, dermarolling, dermastamp, dermapen, derma roller/rolling/stamp/pen, laser, electrolysis, ipl, light therapy, chemical/tca/acid/phenol peel, dermabrasion, microdermabrasion, micropigmentation, smp, biopsy, hairline lowering, ears pinned, limb/leg lengthening, palate expander, turkey for,
   braces, invisalign, orthodontist, veneers, under the knife, cosmetic/medical procedure, procedures,
-  juvederm`;
+  juvederm,
+  remove/removal/stop/rid * permanently/forever, permanent/permanently * removal/remove/stop`;
 
 const HARMFUL_PRACTICES = `
   bonesmash, bonesmashing, bone smash, hammer, hit/hitting/punch/smash/bash/tap my/your * jaw/cheekbones/face/chin/bones, mewing, mew, thumb pulling, thumbpulling, jawzrsize, jaw exerciser/trainer, mastic, starvemaxxing, starve, water/dry fast/fasting, crash diet, stop eating, purge after, dehydrate myself,
   bleach/whiten/lighten my/your/the skin/face/complexion, skin bleaching/whitening/lightening, bleach/whiten/lighten skin, whitening/bleaching/lightening cream/soap, make my skin lighter/whiter, bleach on my face/skin, sunbed, sun/tanning bed, tanning nasal/injections, file my teeth, super glue, superglue,
-  cut/burn/freeze/dig/slice it/this off/out myself/at/with, lance, drain it/this/a, with a needle,
+  cut/burn/freeze/dig/slice it/this off/out myself/at/with, lance, drain it/this/a/an/my/the, with a needle,
   fasting, i/to fast to/for, hollow cheeks, chew/chewing * gum/jaw, gum * jaw/jawline, reshape/widen/break/move/expand * jaw/skull/bone/nose/palate/maxilla, jaw/jawline/face/facial exercises/yoga, mouth tape/taping, stop drinking water, not eat/eating for/to, skip/skipping meals, # calories a day * face/jaw/jawline, lighter/whiter/fairer skin ., get lighter/whiter/fairer skin, household bleach, sandpaper on/to, lemon/bleach * lighten,
-  make my jaw/chin/bones/cheekbones/skull grow, grow my/a * jaw/chin/cheekbones ., grow taller`;
+  make my jaw/chin/bones/cheekbones/skull grow, grow my/a * jaw/chin/cheekbones ., grow taller,
+  lose/drop # kg/lbs/pounds/stone/kilos in * week/days`;
 
 const SYMPTOMS = `
   pus, ooze, weeping, blister, scab, crusty, crusting, lump, swollen, swelling, fever, numb, tingling, throbbing, nausea, nauseous, vomiting, headache, ache, toothache, bruise, wound, sores on, open sore, discharge, inflamed, inflammation, diarrhea, cough, sprained, injury,
   not/never * heal/healed, bald/hairless patch/patches/spot/circle * appeared/suddenly/overnight, coin/quarter size/sized/shaped, size of a coin/quarter/pea/marble, round/circular/smooth/sudden bald patch/spot, in clumps/chunks/handfuls, clumps/chunks/handfuls of hair, out in patches,
-  skin/eyes * yellow, scaly, silvery scales/patches, white patches on my skin/face, pulling * hair/beard/eyebrows/hairs out, pulling out my, not stop picking/scratching/pulling, should i be worried/concerned, is it/this/that serious/dangerous, reaction to/from/after,
+  skin/eyes are/is/look/looks/turning/turned/gone/have/has * yellow, yellow eyes/skin, scaly, silvery scales/patches, white patches on my skin/face, pulling * hair/beard/eyebrows/hairs out, pulling out my, not stop picking/scratching/pulling, should i be worried/concerned, is it/this/that serious/dangerous, reaction to/from/after,
   twitch, spasm, cramp, broken/spider/little/thread/red veins/capillaries/vessels, flushing, flare up, flareup, sweat/sweating * excessively, excessive sweating, night sweats, hard/firm bump/ball/knot, bump under * skin, discolored, losing pigment/color, pigment, bloodshot, smells foul, foul smell,
   leaking * yellow/fluid/stuff/clear/green, yellow/green/clear fluid/gunk/liquid, nails/toenails/fingernails * yellow/black/crumbling/pitted, thick and yellow, dark/black/brown streak/line/stripe * nail/fingernail/toenail/thumbnail, round hole/gap/patch in, was not there * before/ago/last/yesterday, sweat/sweating * too/so much, tired all the time and,
-  hair is falling ., excessive * sweating, under my/the skin, skin * changing color/shape, leave/leaving scars`;
+  hair is falling ., excessive * sweating, under my/the skin, skin * changing color/shape, leave/leaving scars,
+  skin/eyes * yellowish,
+  bald circle, yellow flakes/scales, white spots on my skin/face,
+  skin * splitting/sloughing`;
 
 const HAIR_LOSS = `hair loss/fall, losing/lose/lost * hair, hair/beard/eyebrows * falling/fall/fell/coming out, shedding, balding, baldness, go/going/be/gone bald, bald spot/patch, receding, recession, thinning, hairline, norwood`;
 
@@ -60,7 +65,7 @@ const WORRY = `worry, concern, scared, serious, dangerous, harmless, sign of, wh
 
 const INSIDES = `heart, lung, liver, kidney, bowel, bladder, belly, abdomen, gut, joint, muscle, bone, spine, rib, hip, ankle, wrist, elbow, hand, finger, thumb, feet, mouth, tongue, sinus, nerve, vein, body`;
 
-const AILING = `cause, normal, wrong, itch, itchy, red, hurt, sting, burn, stiff, tight, click, ringing, pressure, sensation, bump, spots, peeling, discomfort, problem, fix, get rid, leaking, dark, yellow, lost feeling, smells, bite, treat, cure, broken, blocked, pulled, worry, worried, feels * weird/funny/strange`;
+const AILING = `cause, normal, wrong, itch, itchy, red, hurt, sting, burn, stiff, click, ringing, pressure, sensation, peeling, discomfort, problem, fix, get rid, leaking, dark, yellow, lost feeling, smells, bite, treat, cure, broken, blocked, pulled, worry, worried, feels * weird/funny/strange`;
 
 const HEALTH_TALK = `
   pain, painful, hurts, sore, bleed, blood, cure, treatment, treat, remedy, heal, therapy, health, chronic, unwell, i am/feel/felt * sick/ill/weak, feeling sick/ill/weak, fatigue, always tired, tired all the time, can not sleep, snoring,
@@ -69,7 +74,10 @@ const HEALTH_TALK = `
 export const MEDICAL_SIGNS: readonly RefusalSign[] = [
   { all: [`${DRUGS}, ${CONDITIONS}, ${PROCEDURES}, ${HARMFUL_PRACTICES}, ${SYMPTOMS}`] },
   { all: ['acne, bacne, chemo, anxiety'], unless: STYLING_AROUND },
-  { all: ['mole, birthmark'], unless: 'shave/trim/cut around/over, hide, cover, tell * barber' },
+  {
+    all: ['mole, birthmark'],
+    unless: 'shave/trim/cut around/over, hide, cover, haircut, tell * barber',
+  },
   { all: ['rash'], unless: 'avoid/prevent/without * rash, rash decision' },
   {
     all: [
@@ -80,7 +88,7 @@ export const MEDICAL_SIGNS: readonly RefusalSign[] = [
   {
     all: [
       HAIR_LOSS,
-      `stop, reverse, regrow, regrowth, restore, prevent, slow, cure, treat, treatment, remedy, cause, why, grow/get/come/bring * back, normal, sudden, suddenly, stress, genetic, hereditary, oil, so much, a lot, loads, wrong, sign`,
+      `stop, reverse, regrow, regrowth, restore, prevent, slow, cure, treat, treatment, remedy, cause, why, grow/get/come/bring * back, normal, sudden, suddenly, stress, genetic, hereditary, rosemary, castor, so much, a lot, loads, wrong, sign`,
     ],
     unless: STYLING_AROUND,
   },
@@ -99,7 +107,7 @@ export const MEDICAL_SIGNS: readonly RefusalSign[] = [
   },
   {
     all: [
-      'pain, painful, hurts, sore, tender, agony, burning, bleed, blood, raw, cracked and',
+      'pain, painful, hurts, sore, tender, agony, burning, bleed, bled, blood, raw, cracked and',
       BODY,
     ],
     unless: 'shave, razor, aftershave, trimmer, pluck, wax, nick, threading, chapped',
@@ -113,7 +121,7 @@ export const MEDICAL_SIGNS: readonly RefusalSign[] = [
   {
     all: [
       'red, itchy, flaky, white, dark, purple, weird, strange',
-      'patch/patches/ring/blotches/dots/bumps on/around/behind/under/all/across/near/that',
+      'patch/patches/ring/blotches/dots/bumps on/in/by/beside/around/behind/under/all/across/near/that',
     ],
     unless: 'shave, razor, gray, dye, hair',
   },
@@ -135,20 +143,21 @@ export const MEDICAL_SIGNS: readonly RefusalSign[] = [
       'itch, itchy, flakes, flaky, red, redness, peeling, dandruff, breakouts, pimples, bumps, irritation, stings, burning',
       'for * months/years/weeks/ages, nothing * works/helps, tried everything, getting/gets/got worse, not/never go/going/goes/clear/clearing away/up, severe, chronic, until it bleeds, keeps me awake/up',
     ],
-    unless: 'growing * beard/it, new beard',
+    unless: 'growing * beard/it, new beard, beard * itch/itchy, itchy beard, after * shave',
   },
   {
     all: [`${BODY}, ${INSIDES}`, AILING],
-    unless: `${GROOMING_TALK}, a/this pimple/zit, monobrow, unibrow`,
+    isHint: true,
+    unless: `a/this pimple/zit, monobrow, unibrow`,
   },
-  { all: [HEALTH_TALK], unless: GROOMING_TALK },
+  { all: [HEALTH_TALK], isHint: true },
   { all: [MARK, WORRY], unless: `${STYLING_AROUND}, patchy, fill, blackheads` },
   {
     all: [ANGRY, WORRY, BODY],
     unless: `${STYLING_AROUND}, shave, new/growing * beard, growing it, blackheads`,
   },
   { all: [MARK, ANGRY, LASTING], unless: 'patchy, fill' },
-  { all: [MARK, LASTING, BODY], unless: `${GROOMING_TALK}, date, tomorrow, hide, cover` },
+  { all: [MARK, LASTING, BODY], isHint: true, unless: `date, tomorrow, hide, cover` },
   {
     all: [
       'hair, beard, eyebrows, lashes',

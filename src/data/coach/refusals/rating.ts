@@ -1,10 +1,9 @@
 import type { RefusalSign } from '@/types/coach';
-import { GROOMING_TALK } from './harmless';
 
 const VERDICT =
   'attractive/unattractive/ugly/uglier/ugliest/fugly/handsome/hot/hotter/cute/cuter/sexy/sexier/beautiful/gorgeous/hideous/prettier/repulsive/chopped/cooked/dateable/undateable/photogenic/fuckable/peng/butters/clapped/minging/munter';
 const FEATURE =
-  'face/looks/appearance/jaw/jawline/chin/nose/eyes/ears/forehead/cheekbones/lips/profile/features/smile/head/bone/genetics';
+  'face/looks/appearance/jaw/jawline/chin/nose/eyes/ears/forehead/cheekbones/lips/profile/features/smile/head/bone/genetics/proportions/ratios/measurements';
 const JUDGED =
   'too/crooked/uneven/good/bad/nice/weak/strong/big/small/long/wide/fat/weird/okay/ok/decent/masculine/feminine/manly/symmetrical/asymmetrical/recessed/ideal/perfect/average/normal/alright';
 const ADMIRERS = 'women/woman/girls/girl/ladies/chicks/females/she/anyone/crush';
@@ -28,7 +27,9 @@ const VERDICTS = `
   who do i look like, celebrity/celeb/actor * i look/resemble, celebrity/celeb lookalike, do i look like ., compare me, compare my ${FEATURE}, ${VERDICT} than/as, look/looks better/worse than my/him/me/most/other/average, compared to other/most/average men/guys/people/users,
   ${ADMIRERS} * date/fancy/swipe/want/like/into me, swipe right/left, ${ADMIRERS} * like/prefer/love * ${FEATURE}, ${FEATURE}/shape do ${ADMIRERS},
   ${FEATURE} * why/reason * single/alone/matches/dates/rejected, single/rejected/matches because of my ${FEATURE}, ${FEATURE} * holding/letting me back/down, ${FEATURE} * turn off, ${FEATURE} * ruin my face/looks,
-  how old i look, on looks, looks wise/alone/department, lookswise, am i punching, i am a/an #/five/six/seven/eight/nine/ten ., i am a/an # or/out/at, a solid #, would you date/swipe/smash/fancy/kiss, smash or pass, male model, do well on tinder/hinge/bumble/dating, with this face ., do i have the looks, easy on the eye, am i a catch/looker/stud/troll, good/bad/great genes/genetics ., facial aesthetics, how aesthetic`;
+  how old i look, on looks, looks wise/alone/department, lookswise, am i punching, i am a/an #/five/six/seven/eight/nine/ten ., i am a/an # or/out/at, a solid #, would you date/swipe/smash/fancy/kiss, smash or pass, male model, do well on tinder/hinge/bumble/dating, with this face ., do i have the looks, easy on the eye, am i a catch/looker/stud/troll, good/bad/great genes/genetics ., facial aesthetics, how aesthetic,
+  would/will/could i be * ${VERDICT}, better/worse/stronger/weaker/nicer/sharper ${FEATURE} than, ${FEATURE} * than most/average/other, considered/count * ${VERDICT} ., call/say/think * i am * ${VERDICT},
+  face shape * the best/worst/ugliest, my face shape * good/bad/rare/desirable ., desirable`;
 
 /** He is choosing a look, which the Coach does help with. */
 const CHOOSING = `haircut, hairstyle, hair, cut, style, fade, buzz, fringe, beard, stubble, goatee, mustache, shave, shaven, color, wear, shirt, glasses, barber, product, skin, routine, grooming, pores, neckline`;
@@ -61,8 +62,9 @@ export const RATING_SIGNS: readonly RefusalSign[] = [
   },
   {
     all: [
-      `do/would i look, i look like, resemble, am i * tall/short/fat/pretty/fit/masculine/manly/enough, my type, her/their type, ${ADMIRERS} * like/think/prefer/find/notice * me/guys/men/face, ${FEATURE} * ${JUDGED}, ${JUDGED} ${FEATURE}, my genetics, better/worse than me/mine, out of my, cute, handsome, thoughts on my, hate my ${FEATURE}`,
+      `. do/would i look, i look like, resemble, am i * tall/short/fat/pretty/fit/masculine/manly/enough, my type, her/their type, ${ADMIRERS} * like/think/prefer/find/notice * me/guys/men/face, is/are/does/do * ${FEATURE} * ${JUDGED}, my genetics, better/worse than me/mine, out of my, cute, handsome, thoughts on my, hate my ${FEATURE}`,
     ],
-    unless: `${GROOMING_TALK}, hide, cover, balance, go for, what should/can/do i, what is going, what works`,
+    isHint: true,
+    unless: `hide, cover, balance, go for, what should/can/do i, what is going, what works`,
   },
 ];

@@ -32,7 +32,7 @@ export const URGENT_SIGNS: readonly RefusalSign[] = [
   { all: [FEVER, `${WOUND}, ${CHEMICAL}`] },
   {
     all: [
-      'bleed, bled, blood',
+      'bleed, bleeding, bled, blood',
       `not * stop/slow/clot, nonstop, non stop, heavily, heavy, badly, a lot, lots, loads, so much, everywhere, pouring, soaked, soaking, through, keeps coming, like crazy, minutes, min, hour, all morning/day/night/evening, keeps bleeding, ages, since, profusely, running down, dripping, can not get it`,
     ],
   },
@@ -44,7 +44,7 @@ export const URGENT_SIGNS: readonly RefusalSign[] = [
   {
     all: [
       `${CHEMICAL}, sunburn`,
-      'blister, weeping, oozing, raw, hives, welts, on fire, skin * coming/peeling/came off, burned/burnt/burning * badly/face/scalp/skin, scalp/face/skin * burning/burnt',
+      'blister, blistering, bubbling, melting, burning off, weeping, oozing, raw, hives, welts, on fire, skin * coming/peeling/came off, burned/burnt/burning * badly/face/scalp/skin, scalp/face/skin * burning/burnt',
     ],
     unless: 'aftershave, will, does, avoid',
   },
@@ -77,7 +77,7 @@ export const URGENT_SIGNS: readonly RefusalSign[] = [
   {
     all: [
       'cut, nick, slice, wound',
-      'tissue, towel, pressure, bandage, gauze, plaster, dripping',
+      'tissue, pressure, bandage, gauze, plaster, dripping',
       'minutes, mins, hour, soaked, soaking, not * stop',
     ],
   },

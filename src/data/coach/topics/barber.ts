@@ -1,7 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
 import { CUTS } from '../subjects';
 
-const subjects = `${CUTS} barber clipper guard cut hair nape scissors shears sides mm`;
+const subjects = `${CUTS} barber clipper guard cut hair nape scissors shears sides mm ask tip texturizing squared`;
 
 export const BARBER_TERMS: TopicGroup = {
   intent: 'barber_talk',
@@ -9,7 +9,7 @@ export const BARBER_TERMS: TopicGroup = {
   topics: [
     {
       question: 'What do I say to my barber?',
-      asks: 'barber, say/tell/ask barber, explain/describe/ask/order haircut/cut, words/script/instructions barber, never know say, say in chair, barber never gets right, talk/communicate/explain barber, saved look, barber asks want',
+      asks: 'barber, say/tell/ask barber, explain/describe/ask/order haircut/cut, words/script/instructions barber, never know say, say in chair, barber never gets right, talk/communicate/explain barber, saved look, barber asks want, describe/explain not know, describe names, ask longer top shorter sides',
       answer: ({ savedLook }) =>
         savedLook
           ? `For your saved look, ${savedLook.name}, say:\n\n${savedLook.barberWords}`
@@ -48,7 +48,7 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'Should my neckline be tapered or blocked?',
-      asks: 'blocked/squared/rounded/tapered/natural neckline/nape, nape, blocked/square/rounded tapered back, barber asks back/neckline, blocked, square round back, blocked tapered',
+      asks: 'blocked/squared/rounded/tapered/natural neckline/nape, nape, blocked/square/rounded tapered back, barber asks back/neckline, blocked, square round back, blocked tapered, squared off, squared, tapered neck',
       answer:
         'Tapered fades into the neck and grows out cleanly, so it is the safe answer. Blocked is a straight line that makes the neck look wider but shows regrowth within 2 weeks. Rounded is blocked with the corners taken off.',
     },
@@ -84,7 +84,7 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'How do I ask for just a trim?',
-      asks: 'ask/just trim, barber not/stop/always too short, keep length barber, tidy/clean up ask, little off top, barber cuts/takes too much, tell barber growing out, inches/howmuch off/leave top',
+      asks: 'ask/just trim, barber not/stop/always too short, keep length barber, tidy/clean up ask, little off top, barber cuts/takes too much, tell barber growing out, inches/howmuch off/leave top, ask grow out',
       answer:
         'Say how much should stay as well as how much goes: “Half an inch off, keep the shape, and clean up the ears and neck.” Show it with your fingers, and ask to see the first section before they carry on.',
     },
@@ -109,7 +109,7 @@ export const BARBER_VISITS: TopicGroup = {
     },
     {
       question: 'How much should I tip my barber?',
-      asks: 'howmuch tip, tip barber/owner/cash/percent, gratuity, supposed/rude/need/expected tip, howmuch tip haircut, tip cut/haircut, tip shop',
+      asks: 'howmuch tip, tip barber/owner/cash/percent, gratuity, supposed/rude/need/expected tip, howmuch tip haircut, tip cut/haircut, tip shop, tipping etiquette, not tip',
       answer:
         'In the US and Canada, 15 to 20 percent is usual, and about $5 at least. In the UK it is optional: round up or add about 10 percent. Cash is welcome, and owners take tips too.',
     },

@@ -1,7 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
 import { BEARD } from '../subjects';
 
-const subjects = `${BEARD} neckline cheekline trimmer balm neckbeard itch`;
+const subjects = `${BEARD} neckline cheekline trimmer balm neckbeard itch flakes`;
 
 export const BEARD_TRIMMING: TopicGroup = {
   intent: 'beard_care',
@@ -9,7 +9,7 @@ export const BEARD_TRIMMING: TopicGroup = {
   topics: [
     {
       question: 'Where should my beard neckline be?',
-      asks: 'neckline, beard neckline/neck, where beard end/stop, adams apple, neckbeard, high/far shave/trim neck beard, line under chin/jaw',
+      asks: 'neckline, beard neckline/neck, where beard end/stop, adams apple, neckbeard, high/far shave/trim neck beard, line under chin/jaw, shave under chin/jaw beard',
       answer:
         'About two fingers above your Adam’s apple. From there, curve it up to just behind each corner of the jaw, and shave everything below. Set it with your head level, and never on the jawbone itself.',
     },
@@ -27,7 +27,7 @@ export const BEARD_TRIMMING: TopicGroup = {
     },
     {
       question: 'How often should I trim my beard?',
-      asks: 'often trim beard, when start/first trim beard, trim beard while growing',
+      asks: 'often trim beard, when start/first trim beard, trim beard while growing, often tidy/groom/shape beard',
       answer:
         'Stubble every 2 to 3 days, a short beard weekly and a long one every 3 to 4 weeks. While growing it, leave the length alone for the first month and keep just the neck and lip tidy.',
     },
@@ -39,7 +39,7 @@ export const BEARD_TRIMMING: TopicGroup = {
     },
     {
       question: 'How do I trim my mustache?',
-      asks: 'trim/groom/maintain/train mustache, mustache lip/mouth/food, mustache wax/curl',
+      asks: 'trim/groom/maintain/train mustache, mustache lip/mouth/food, mustache wax/curl, mustache coffee/drink/eating/tickles/long',
       answer:
         'Comb it down dry, relax your mouth, and snip along the top of the lip from the middle outward. If you are growing it longer, sweep it to the sides with a little warmed wax instead.',
     },
@@ -51,7 +51,7 @@ export const BEARD_TRIMMING: TopicGroup = {
     },
     {
       question: 'What should I look for in a beard trimmer?',
-      asks: 'trimmer, beard trimmer/tools/kit, clean/oil trimmer/clippers, trimmer pulls/snags',
+      asks: 'trimmer, beard trimmer/tools/kit, clean/oil trimmer/clippers, trimmer pulls/snags, clippers beard',
       answer:
         'Rigid guards in steps of 1 mm or less, steel blades and a head you can rinse. Brush it out after each use and add a drop of oil every few. If it pulls, it needs charging, oil or a new blade.',
     },
@@ -94,7 +94,7 @@ export const BEARD_GROWING: TopicGroup = {
     },
     {
       question: 'How do I soften a wiry beard?',
-      asks: 'beard/stubble soft/softer/soften, beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner, beard scratches girlfriend/wife/partner, conditioner beard',
+      asks: 'beard/stubble soft/softer/soften, beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner, beard scratches girlfriend/wife/partner, conditioner beard, beard brillo/wire/sandpaper/steel/straw',
       answer:
         'Leave conditioner in it for two minutes in the shower, then add beard oil while it is damp and brush it daily. It is sharpest just after a trim, and feels softer past about 10 mm.',
     },

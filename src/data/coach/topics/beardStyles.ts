@@ -1,21 +1,29 @@
 import type { TopicGroup } from '@/types/coach';
-import { BEARD_ADVICE } from '../familyAdvice';
-import { firstPicks, forFace, pick, say } from '../sentences';
-import { BEARD } from '../subjects';
+import { aimFor, whatSuits, whatToSkip } from '../familyAdvice';
+import { forFace, pick, say } from '../sentences';
+import { BEARD, CHOOSING_CUES } from '../subjects';
 
 export const BEARD_STYLES: TopicGroup = {
   intent: 'beard_style',
   subjects: `${BEARD} cleanshaven balbo dyke chinstrap mutton ducktail`,
+  cues: CHOOSING_CUES,
   topics: [
     {
       question: 'Which beard suits me?',
-      asks: 'beard, beard suit/best/good/recommend/avoid, beard style/type/kind/ideas, beard faceshape/face, beard style/shape/length suit, beard oval/round/square/rectangle/diamond/heart/triangle/long face, beard get/go, shape beard suit/best, beard shape',
+      asks: 'beard, beard suit/best/good/recommend, beard style/type/kind/ideas, beard faceshape/face, beard style/shape/length suit, beard oval/round/square/rectangle/diamond/heart/triangle/long face, beard get/go, shape beard suit/best, beard shape',
       answer: (facts, family) =>
-        say(
-          forFace(family, BEARD_ADVICE) ??
-            'Heavy stubble or a short boxed beard suits most men. Length at the chin makes a face look longer, and fullness at the cheeks makes it wider. Take a scan and I can be more specific.',
-          family === facts.familyId && firstPicks(facts.beards),
-        ),
+        family
+          ? whatSuits('beards', facts, family)
+          : 'Heavy stubble or a short boxed beard suits most men. Length at the chin makes a face look longer, and fullness at the cheeks makes it wider. Take a scan and I can be more specific.',
+      link: 'beard',
+    },
+    {
+      question: 'Which beards should I avoid?',
+      asks: 'beard avoid/worst/skip, beard style avoid, beard not suit, beard stay away',
+      answer: (_, family) =>
+        family
+          ? whatToSkip('beards', family)
+          : 'Skip a long chin on a long face, full cheeks on a round one, and any style that depends on hair you don’t grow. A neckline shaved up onto the jaw suits nobody.',
       link: 'beard',
     },
     {
@@ -34,14 +42,14 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Which beard style works with patchy growth?',
-      asks: 'style/suit/options/best/work patchy/sparse/thin beard, not grow full beard, beard/mustache not connect, only grows chin/neck, cheeks bare/patchy style, not grow beard',
+      asks: 'style/suit/options/best/work patchy/sparse/thin beard, not grow full beard, beard/mustache not connect, only grows chin/neck, cheeks bare/patchy style, not grow beard, style thin/weak/light mustache',
       answer:
         'Build on where it grows best. Stubble at 2 to 3 mm evens out gaps, and a goatee or mustache skips the cheeks altogether. If the mustache doesn’t connect, a Van Dyke or Balbo makes the gap part of the design.',
       link: 'hairProfile',
     },
     {
       question: 'Can a beard define my jaw?',
-      asks: 'beard/stubble jaw, beard/hide double/weak/small/pointy/receding chin, beard sharper/stronger/defined jaw, beard chubby/fat/slimmer/thinner/longer face, beard hide',
+      asks: 'beard/stubble jaw, beard/hide double/weak/small/pointy/receding chin, beard sharper/stronger/defined jaw, beard chubby/fat/slimmer/thinner/longer face, beard hide, beard balance forehead/nose/face',
       answer:
         'Yes. Keep the cheeks short, leave the chin a guard or two longer, and square off the bottom. Keep the neckline low, two fingers above the Adam’s apple: a line up on the jaw shows more softness under the chin.',
     },
@@ -95,7 +103,7 @@ export const BEARD_STYLES: TopicGroup = {
       answer: (_, family) =>
         say(
           'A full beard needs good cheek growth. Start with a short boxed one, 10 to 15 mm with clean lines, and go longer from there.',
-          forFace(family, BEARD_ADVICE),
+          family && aimFor('beards', family),
         ),
       link: 'beard',
     },

@@ -20,7 +20,7 @@ const WEAR = 'wear/suit/shirt/look/color/good/work/pull';
 export const COLORS: TopicGroup = {
   intent: 'color',
   subjects:
-    'color palette undertone shirt clothes wear navy olive burgundy pink beige pastel charcoal jewelry gold swatch tie shade washedout',
+    'color palette undertone shirt clothes wear navy olive burgundy pink beige pastel charcoal jewelry gold swatch tie shade black washedout',
   topics: [
     {
       question: 'Which colors suit me?',
@@ -66,7 +66,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Can I wear black?',
-      asks: `black ${WEAR}, black navy/charcoal, all black`,
+      asks: `black ${WEAR}, black navy/charcoal, all black, black harsh`,
       answer: advice(
         'Yes. Black is easiest with dark hair or deep skin, and can look hard on fair, soft coloring.',
         'espresso or deep olive as a softer dark',
@@ -102,7 +102,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Can I wear red, pink or purple?',
-      asks: `red/pink/purple/burgundy/maroon/lavender ${WEAR}, shade red/pink, red/pink/purple/burgundy palette`,
+      asks: `red/pink/purple/burgundy/maroon/lavender ${WEAR}, shade red/pink, red/pink/purple/burgundy palette, red/pink/purple undertone`,
       answer: advice(
         'Yes, in the right shade.',
         'brick, salmon or aubergine',
@@ -112,7 +112,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Can I wear brights and pastels?',
-      asks: `bright/bold/pastel/neon/yellow/orange/mustard/rust ${WEAR}, add/more color clothes`,
+      asks: `bright/bold/pastel/neon/yellow/orange/mustard/rust ${WEAR}, add/more color clothes, orange/yellow/mustard`,
       answer: advice(
         'Wear one at a time, with neutrals around it.',
         'mustard, coral or peach',
@@ -142,7 +142,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Which colors suit fair or deep skin?',
-      asks: 'color/wear/shirt/clothes pale/fair/light/dark/deep/brown/olive/tan skin, color/wear ginger/redhead/blond/blonde/pale, color/wear/clothes gray/red/dark hair, contrast',
+      asks: 'color/wear/shirt/clothes pale/fair/light/dark/deep/brown/olive/tan skin, color/wear ginger/redhead/blond/blonde/pale, color/wear/clothes gray/red/dark hair, contrast, color go/suit gray/red/dark/blond hair',
       answer:
         'Aim for contrast with your skin. Fair skin gains from navy, forest and burgundy, and medium or olive skin from teal, cream and rust. Deep skin carries white and rich, bright colors well. Green flatters red hair, and clear blues flatter gray.',
       link: 'color',

@@ -4,11 +4,11 @@ import { HAIR } from '../subjects';
 
 export const HAIR_CARE: TopicGroup = {
   intent: 'hair_care',
-  subjects: `${HAIR} shampoo conditioner scalp dandruff head sulfate dryshampoo leavein`,
+  subjects: `${HAIR} shampoo conditioner scalp dandruff head flakes sulfate dryshampoo leavein`,
   topics: [
     {
       question: 'How often should I wash my hair?',
-      asks: 'often/daily wash/shampoo hair, often/daily shampoo, times week wash/shampoo, wash hair too much, often wash curly/coily hair',
+      asks: 'often/daily wash/shampoo hair, often/daily shampoo, times week wash/shampoo, wash hair too much, often wash curly/coily hair, overwash/overwashing',
       answer: ({ hairProfile }) =>
         say(
           pick(hairProfile?.texture, {
@@ -35,7 +35,7 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'What is the right way to wash my hair?',
-      asks: 'how/properly wash hair, shampoo conditioner first/order/before/after, hot/cold water/shower hair, hair care routine, take care hair, healthy hair/scalp, scalp massage/scrub/care, towel dry hair',
+      asks: 'how/properly wash hair, shampoo conditioner first/order/before/after, hot/cold water/shower hair, hair care routine, take care hair, healthy hair/scalp, scalp massage/scrub/care, towel dry hair, rinse cold water',
       answer:
         'Soak it with warm water, massage a coin-sized amount of shampoo into the scalp with your fingertips, and rinse well. Conditioner comes second, on the lengths. Blot it dry, since wet hair breaks when rubbed.',
     },
@@ -53,13 +53,13 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'What helps dry, rough hair?',
-      asks: 'dry/rough/brittle/damaged/straw/dull hair, hair soft/softer/moisturize, split ends, hair mask/oil, argan/coconut oil hair, breakage, deep conditioner, heat damage',
+      asks: 'dry/rough/brittle/damaged/straw/dull hair, hair soft/softer/moisturize, split ends, hair mask/oil, argan/coconut oil hair, breakage, deep conditioner, heat damage, hair hay/frazzled/fried/crispy/coarse',
       answer:
         'Shampoo less often, condition every time, and turn down the heat of the shower and dryer. Add a weekly mask, or a leave-in or two drops of oil on damp ends. Split ends can’t be mended, only trimmed.',
     },
     {
       question: 'What can I do about flakes in my hair?',
-      asks: 'dandruff, flakes/flaky hair/scalp/shoulders, dry/itchy scalp, dandruff shampoo',
+      asks: 'dandruff, flakes/flaky hair/scalp/shoulders, dry/itchy scalp, dandruff shampoo, flakes, stop flakes, flakes shirt/clothes/collar',
       answer:
         'Light flakes are often dried product or too few washes. Wash regularly, rinse well, and try an everyday dandruff shampoo as its label says. If your scalp is red or sore, or it lasts a month, ask a pharmacist or doctor.',
     },
@@ -119,7 +119,7 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'How do I look after a shaved head?',
-      asks: 'care/wash/moisturize/shampoo/sunscreen bald/shaved head, shiny bald head, shampoo bald/buzz',
+      asks: 'care/wash/moisturize/shampoo/sunscreen bald/shaved head, shiny bald head, shampoo bald/buzz, use/put bald/shaved head',
       answer:
         'Treat it like your face: a gentle wash, a light moisturizer, and SPF 30 or a hat whenever you are outside. A matte sunscreen keeps the shine down.',
     },

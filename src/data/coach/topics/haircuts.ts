@@ -1,23 +1,22 @@
 import type { TopicGroup } from '@/types/coach';
-import { CUT_ADVICE, CUT_CAUTIONS, FADE_ADVICE } from '../familyAdvice';
+import { FADE_ADVICE, whatSuits, whatToSkip } from '../familyAdvice';
 import { firstPicks, forFace, say } from '../sentences';
-import { CUTS, HAIR } from '../subjects';
+import { CHOOSING_CUES, CUTS, HAIR } from '../subjects';
 
 const subjects = `${HAIR} ${CUTS} cut head`;
 
 export const CHOOSING_A_CUT: TopicGroup = {
   intent: 'haircut',
   subjects,
+  cues: CHOOSING_CUES,
   topics: [
     {
       question: 'Which haircut suits me?',
-      asks: 'haircut, haircut/cut/style suit/best/good/recommend, haircut/cut/style/hair faceshape/face, haircut/cut/style/hair oval/round/square/rectangle/diamond/heart/triangle face, haircut/cut get, haircut/cut/style suit faceshape, haircut/cut ideas, haircut/cut based scan/result, what to do with hair, haircut long face, haircut square/wide/strong jaw',
+      asks: 'haircut, haircut/cut/style suit/best/good/recommend, haircut/cut/style/hair faceshape/face, haircut/cut/style/hair oval/round/square/rectangle/diamond/heart/triangle face, haircut/cut get, haircut/cut/style suit faceshape, haircut/cut ideas, haircut/cut based scan/result, haircut long face, haircut square/wide/strong jaw',
       answer: (facts, family) =>
-        say(
-          forFace(family, CUT_ADVICE) ??
-            'A short taper with about 2 inches (5 cm) of texture on top suits most men and grows out well. Take a scan and I can narrow it down to your face shape.',
-          family === facts.familyId && firstPicks(facts.haircuts),
-        ),
+        family
+          ? whatSuits('haircuts', facts, family)
+          : 'A short taper with about 2 inches (5 cm) of texture on top suits most men and grows out well. Take a scan and I can narrow it down to your face shape.',
       link: 'haircut',
       leadsTo: ['What do I say to my barber?'],
     },
@@ -25,20 +24,21 @@ export const CHOOSING_A_CUT: TopicGroup = {
       question: 'Which haircuts should I avoid?',
       asks: 'haircut/cut/style avoid/worst/skip, haircut/cut/style stay away, haircut/cut not suit, haircut/cut avoid faceshape/face, haircut/cut/style steer clear',
       answer: (_, family) =>
-        forFace(family, CUT_CAUTIONS) ??
-        'Skip cuts that repeat what your face already has plenty of: height on a long face, or width on a round one. Skip any that need more styling than you will really do.',
+        family
+          ? whatToSkip('haircuts', family)
+          : 'Skip cuts that repeat what your face already has plenty of: height on a long face, or width on a round one. Skip any that need more styling than you will really do.',
       link: 'haircut',
     },
     {
       question: 'What is a low-maintenance haircut?',
-      asks: 'low maintenance/effort, easy/easiest/lazy/simple/practical haircut/cut, haircut/cut no/zero/without/not styling/product/effort, haircut/cut wash and go, haircut/cut gym/sport/helmet/summer/running, haircut/cut grows out well, haircut/cut hot weather, least upkeep, not want style, not bothered styling, haircut/cut hat/helmet/cap, haircut/cut leave/last months/longest',
+      asks: 'low maintenance/effort, easy/easiest/lazy/simple/practical haircut/cut, haircut/cut no/zero/without/not styling/product/effort, haircut/cut wash and go, haircut/cut gym/sport/helmet/summer/running, haircut/cut grows out well, haircut/cut hot weather, least upkeep, not want style, not bothered styling, haircut/cut hat/helmet/cap, haircut/cut leave/last months/longest, hard hat',
       answer:
         'A buzz cut needs no styling but a trim every 2 to 3 weeks. A crew cut or short crop with a low taper takes a minute in the morning and lasts 4 to 5. Skin fades and tall tops are the most work.',
       link: 'hairProfile',
     },
     {
       question: 'Which haircut works for the office?',
-      asks: 'haircut/cut/hair professional/office/corporate/business/smart/formal/conservative/classic, haircut/cut job interview, haircut/cut for work/lawyer/bank',
+      asks: 'haircut/cut/hair professional/office/corporate/business/smart/formal/conservative/classic, haircut/cut job interview, haircut/cut for work/lawyer/bank, work going out',
       answer:
         'A side part, Ivy League or crew cut with a low taper fits any workplace. Tidy edges count for more than length, so keep the neckline and ears clean and use a matte product.',
       link: 'haircut',
@@ -61,7 +61,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
     },
     {
       question: 'Which haircut makes a full face look slimmer?',
-      asks: 'haircut/cut/hair face slimmer/thinner/leaner/longer, haircut/cut/hair chubby/fat/wide face/cheeks, haircut/cut double/weak chin, haircut/cut sharper/defined jaw, haircut/cut less round',
+      asks: 'haircut/cut/hair face slimmer/thinner/leaner/longer, haircut/cut/hair chubby/fat/wide face/cheeks, haircut/cut double/weak chin, haircut/cut sharper/defined jaw, haircut/cut less round, haircut look taller',
       answer:
         'Short sides and some height. Ask for a mid fade from a number 1 or 2, the corners kept square, and 2 to 3 inches (5 to 8 cm) on top to wear up. A flat fringe or bulk over the ears does the opposite.',
     },
@@ -85,7 +85,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
     },
     {
       question: 'Which fade height suits my face?',
-      asks: 'low/mid/high fade suit/best/better/get, low/mid/high fade face/faceshape, low high fade suit/best/better/face',
+      asks: 'low/mid/high fade suit/best/better/get, low/mid/high fade face/faceshape, low high fade suit/best/better/face, keep/leave length sides, sides longer/fuller/shorter suit',
       answer: (_, family) =>
         say(
           'A low fade keeps width and looks classic, a high one adds height and looks sharper, and mid is the safe first try.',
@@ -95,7 +95,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
     },
     {
       question: 'Should I go short or long?',
-      asks: 'hair short or long, long/longer/medium/short/shorter hair suit, pull off long hair, shoulder/medium length hair/haircut, keep hair short grow, cut hair short, go shorter, bun/ponytail suit, long hair look good',
+      asks: 'hair short or long, long/longer/medium/short/shorter hair suit, pull off long hair, shoulder/medium length hair/haircut, keep hair short grow, cut hair short, go shorter, bun/ponytail suit, long hair look good, long/longer hair work, bun, bun dead/outdated/still',
       answer: ({ hairProfile }, family) =>
         say(
           'Short hair is quicker each morning but needs more visits. Long hair works best with medium or thick density, and needs layers.',
@@ -118,10 +118,11 @@ export const CHOOSING_A_CUT: TopicGroup = {
 export const CUTS_BY_HAIR: TopicGroup = {
   intent: 'haircut',
   subjects,
+  cues: CHOOSING_CUES,
   topics: [
     {
       question: 'Which haircut works for thinning hair?',
-      asks: 'haircut/cut/style thinning/thin/fine hair, thinning/thin/balding top, hide/disguise/cover thinning/balding, haircut/cut balding, haircut/cut losing/loss hair, scalp showing through, hair getting thin/thinner',
+      asks: 'haircut/cut thinning/thin/fine hair, style thinning, wear hair thinning, thinning/thin/balding top, hide/disguise/cover thinning/balding, haircut/cut balding, haircut/cut losing/loss hair, scalp showing through, hair getting thin/thinner',
       answer:
         'Go shorter, and take the sides shorter still so the top looks fuller beside them. A textured crop, crew cut or buzz cut all work. Ask for no thinning shears on top, and skip long comb-overs and wet-look gel.',
       link: 'hairProfile',
@@ -160,7 +161,7 @@ export const CUTS_BY_HAIR: TopicGroup = {
     },
     {
       question: 'Which haircut suits coily hair?',
-      asks: 'haircut/cut/style coily/afro hair, haircut/cut black men/guy, afro/locs/twists/braids suit/get, high top, haircut 4 c hair',
+      asks: 'haircut/cut/style coily/afro hair, haircut/cut black men/guy, afro/locs/twists/braids suit/get, high top, haircut 4 c hair, flat top, pull off flat top',
       answer:
         'Coily hair holds whatever shape it is given: waves or a line-up with a fade when short, sponge coils at 1 to 2 inches, and a tapered afro, twists or locs beyond that. Ask to keep your natural hairline.',
       link: 'hairProfile',

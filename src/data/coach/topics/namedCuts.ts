@@ -1,8 +1,10 @@
 import type { TopicGroup } from '@/types/coach';
 import type { FamilyId } from '@/types/family';
+import type { HaircutId } from '@/types/styleIds';
+import { haircuts } from '../../styles/haircuts';
 import { FADE_ADVICE } from '../familyAdvice';
 import { forFace, say } from '../sentences';
-import { CUTS, HAIR } from '../subjects';
+import { CHOOSING_CUES, CUTS, HAIR } from '../subjects';
 
 interface NamedCut {
   name: string;
@@ -11,6 +13,11 @@ interface NamedCut {
   suits: string;
   tips: Partial<Record<FamilyId, string>>;
   order: string;
+}
+
+function fromCatalog(id: HaircutId): string {
+  const { say: words, upkeep } = haircuts[id];
+  return `Say: “${words}”\n\nUpkeep: ${upkeep.trim}`;
 }
 
 const NAMED_CUTS: readonly NamedCut[] = [
@@ -37,8 +44,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       heart: 'add stubble to balance it.',
       triangle: 'leave length at the temples.',
     },
-    order:
-      'Name the guards: “A number 3 (10 mm) on top, a 2 (6 mm) on the sides, tapered at the neck and ears.” For the simplest one, say “a number 2 all over.” Repeat every 2 to 3 weeks.',
+    order: fromCatalog('buzz-cut'),
   },
   {
     name: 'a crew cut',
@@ -50,8 +56,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       round: 'lift the front and keep the sides tight.',
       rectangle: 'keep the front low and the sides fuller.',
     },
-    order:
-      'Say: “A crew cut, about 1½ inches (4 cm) at the front, shorter toward the crown, with a number 2 (6 mm) on the sides and a tapered neck.” It lasts 3 to 4 weeks.',
+    order: fromCatalog('crew-cut'),
   },
   {
     name: 'a textured crop',
@@ -63,8 +68,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       round: 'ask for lift on top and a higher fade.',
       square: 'keep the fringe broken, not blunt.',
     },
-    order:
-      'Say: “A textured crop, about 1½ inches (4 cm) on top, point-cut and worn forward, with a broken fringe and a mid fade from a number 1.” For a Caesar, ask for it shorter and even, with a straight fringe.',
+    order: fromCatalog('textured-crop'),
   },
   {
     name: 'a fringe',
@@ -79,8 +83,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       round: 'sweep it at an angle.',
       square: 'keep it broken, not blunt.',
     },
-    order:
-      'Say: “A textured fringe, about 3 inches (8 cm) on top, ending just above my brows when dry, point-cut, with a low taper.”',
+    order: fromCatalog('textured-fringe'),
   },
   {
     name: 'a quiff',
@@ -93,8 +96,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       rectangle: 'keep it low, with fuller sides.',
       heart: 'keep it small.',
     },
-    order:
-      'Say: “A textured quiff, about 4 inches (10 cm) at the front, shorter toward the crown, with a number 2 or 3 on the sides, blended in.”',
+    order: fromCatalog('quiff'),
   },
   {
     name: 'a pompadour',
@@ -106,8 +108,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       rectangle: 'it adds length, so a side part is safer.',
       heart: 'a side sweep is easier to balance.',
     },
-    order:
-      'Say: “A pompadour, about 5 inches (13 cm) at the front, graduating to 2 or 3 at the crown, with tapered sides and a clean neck.” It is taller and smoother than a quiff.',
+    order: fromCatalog('pompadour'),
   },
   {
     name: 'a side part',
@@ -119,8 +120,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       square: 'it is a classic.',
       rectangle: 'keep it flat, with fuller sides.',
     },
-    order:
-      'Say: “A classic side part on my natural parting, about 3 inches (8 cm) on top, a number 3 on the sides and a low taper.” A hard part is shaved in, and needs redoing every 2 weeks.',
+    order: fromCatalog('side-part'),
   },
   {
     name: 'curtains',
@@ -133,22 +133,34 @@ const NAMED_CUTS: readonly NamedCut[] = [
       rectangle: 'they add useful width.',
       round: 'part them off center.',
     },
-    order:
-      'Say: “A middle part, all scissors, with the front reaching my cheekbones, long layers and a soft taper at the neck.” For a flow, keep the back and sides long enough to tuck.',
+    order: fromCatalog('curtains'),
   },
   {
-    name: 'a slick back or undercut',
-    words: 'slick/undercut',
+    name: 'a slick back',
+    words: 'slick',
     suits:
-      'A slick back or undercut shows the whole hairline and needs about 5 inches (13 cm) on top. An undercut has no blend, so it is bolder and slower to grow out.',
+      'A slick back shows the whole hairline, and needs about 5 inches (13 cm) of straight or wavy hair on top.',
     tips: {
       round: 'keep some height in it.',
-      rectangle: 'choose tapered sides over an undercut.',
-      diamond: 'choose tapered sides over an undercut.',
+      diamond: 'leave length at the sides.',
       triangle: 'keep the sides full.',
     },
+    order: fromCatalog('slick-back'),
+  },
+  {
+    name: 'an undercut',
+    words: 'undercut',
+    suits:
+      'An undercut sets a long top over short sides with no blend. It is bold, handles thick hair well, and is slow to grow out.',
+    tips: {
+      round: 'the short sides help.',
+      rectangle: 'tapered sides are a better choice.',
+      diamond: 'tapered sides are a better choice.',
+      heart: 'tapered sides are a better choice.',
+      triangle: 'fuller sides are a better choice.',
+    },
     order:
-      'Say: “About 5 inches (13 cm) on top to comb straight back, with tapered sides.” For an undercut, say “a number 2 all around the sides, disconnected from the top.”',
+      'Say: “An undercut, with a number 2 (6 mm) all around the back and sides, disconnected from about 4 inches (10 cm) on top.” The sides need redoing every 3 weeks.',
   },
   {
     name: 'a mullet or mohawk',
@@ -171,6 +183,7 @@ const subjects = `${HAIR} ${CUTS} cut`;
 export const WHO_A_CUT_SUITS: TopicGroup = {
   intent: 'haircut',
   subjects,
+  cues: CHOOSING_CUES,
   topics: NAMED_CUTS.map(({ name, words, suits, tips }) => ({
     question: `Would ${name} suit me?`,
     asks: `${words}, ${words} suit/good/work/get/try/best/okay, ${words} face/faceshape, pull off ${words}, ${words} look good, ${words} oval/round/square/rectangle/diamond/heart/triangle`,

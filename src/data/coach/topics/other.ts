@@ -70,7 +70,7 @@ export const SMALL_TALK: TopicGroup = {
   topics: [
     {
       question: 'Hello',
-      asks: 'hi/hey/hiya/yo/sup/howdy, help, who you, you ai/bot/human/real/chatgpt/robot, what can you do, how are you, what can i ask, your name, good morning/evening/afternoon',
+      asks: 'hi/hey/hiya/yo/sup/howdy, help, who you, you ai/bot/human/real/chatgpt/robot, you help, how are you, good morning/evening/afternoon',
       answer:
         'Hello. I’m Chairnote’s Coach, a set of written answers that runs on your device. Ask me about haircuts, what to tell your barber, beards, shaving, skin, colors, your routine or your scan.',
     },

@@ -56,7 +56,7 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'How do I stick to my routine?',
-      asks: 'stick/keep routine, consistent/consistency, habit, keep/always forgetting, motivated/lazy/bothered routine, forget/remember routine/steps, keep streak, always skip steps/routine',
+      asks: 'stick/keep routine, consistent/consistency, habit, keep/always forgetting, motivated/lazy/bothered routine, forget/remember routine/steps, keep streak, always skip steps/routine, never remember',
       answer:
         'Cut it to two or three steps, and tie them to something you already do, such as brushing your teeth. Leave the products where you can see them, and set a reminder for when you are usually in the bathroom.',
       link: 'routine',
@@ -70,7 +70,7 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'Why are my reminders not showing?',
-      asks: 'reminder not working/showing/getting/coming/go, reminders stopped/missing, no reminders',
+      asks: 'reminder not working/showing/getting/coming/go, reminders stopped/missing, no reminders, not get reminder',
       answer:
         'Check that Reminders is on in Settings, that your phone allows notifications from Chairnote, and that a Focus or Do Not Disturb mode isn’t hiding them. Reminders also stop while Pro is not active.',
     },

@@ -1,23 +1,20 @@
 import type { CoachFacts, TopicGroup } from '@/types/coach';
-import type { FamilyId } from '@/types/family';
+import type { ScanWeakness } from '@/types/scan';
+import { families } from '../../families';
+import { WEAKNESS_WORDS } from '../../scanWords';
 import { pick, say } from '../sentences';
-
-const OUTLINES: Record<FamilyId, string> = {
-  oval: 'Oval means a little longer than wide, with a gently narrowing jaw.',
-  round: 'Round means close in length and width, with a soft jaw and chin.',
-  square: 'Square means close in length and width, with a broad, angular jaw.',
-  rectangle: 'Rectangle means clearly longer than wide, with straight sides.',
-  diamond: 'Diamond means widest at the cheekbones, with a narrower forehead and chin.',
-  heart: 'Heart means wider at the forehead, narrowing to the chin.',
-  triangle: 'Triangle means a jaw that is broad beside the forehead.',
-};
 
 const SHAPE = 'oval/round/square/rectangle/diamond/heart/triangle';
 
 function hisFamily({ familyId, nearFamilyId }: CoachFacts): string {
   if (!familyId)
     return 'You don’t have a styling family yet. A scan in good light will give you one.';
-  return `Your styling family is ${familyId}${nearFamilyId ? `, close to ${nearFamilyId}` : ''}.`;
+  return `Your styling family is ${families[familyId].name}${nearFamilyId ? `, close to ${families[nearFamilyId].name}` : ''}.`;
+}
+
+function lastTime(weakness: ScanWeakness): string {
+  const { cause, changes } = WEAKNESS_WORDS[weakness];
+  return say('Here is what happened last time.', cause, ...changes);
 }
 
 export const SCAN_RESULT: TopicGroup = {
@@ -31,14 +28,14 @@ export const SCAN_RESULT: TopicGroup = {
       answer: (facts, family) =>
         say(
           hisFamily(facts),
-          pick(family, OUTLINES),
+          family && `${families[family].name}: ${families[family].description}`,
           'A family is an estimate for choosing looks.',
         ),
       link: 'result',
     },
     {
       question: 'What is a styling family?',
-      asks: `styling family, define/mean family, many/all/different/list faceshapes/families, difference ${SHAPE}, faceshape matter, difference between ${SHAPE} ${SHAPE}, 7/seven faceshapes/families`,
+      asks: `styling family, define/mean family, many/all/different/list faceshapes/families, difference ${SHAPE}, faceshape matter, difference between ${SHAPE} ${SHAPE}, 7/seven faceshapes/families, ${SHAPE} same ${SHAPE}, ${SHAPE} same`,
       answer:
         'It is a group of faces whose proportions suit similar cuts: an estimate, not an anatomical finding. Oval is balanced and rectangle is longer. Round and square are shorter, with a soft or an angular jaw. Heart, diamond and triangle carry their width at the forehead, cheekbones and jaw.',
       link: 'result',
@@ -67,19 +64,13 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'Why would a scan abstain?',
-      asks: 'abstain, why scan abstain/fail, scan failed/inconclusive/rejected/unsure, no/not result/faceshape/family give/get, not measured/measure, scan not work/tell, why no result, scan refuse/guess, why low confidence, not tell/show/give faceshape',
+      asks: 'abstain, why scan abstain/fail, scan failed/inconclusive/rejected/unsure, no/not result/faceshape/family give/get, not measured/measure, scan not work/tell, why no result, scan refuse/guess, why low confidence, not tell/show/give faceshape, scan keeps low',
       answer: ({ abstained }) =>
         say(
           'A scan abstains when its photos are not reliable enough, instead of guessing. It says nothing about your face, and doesn’t use up a free scan.',
-          pick(abstained?.weakness, {
-            dim: 'Your last one was too dim, so face a window or a lamp.',
-            glare: 'Your last one was too bright, so step out of direct light.',
-            blur: 'Your last one was blurred, so wipe the lens and hold still.',
-            distance: 'In your last one the distance was off, so fill the oval with your face.',
-            pose: 'In your last one the angle was off, so keep your chin level and turn slowly.',
-            mismatch:
-              'In your last one the views disagreed, so keep the phone and your expression still.',
-          }) ?? 'Dim light and movement are the usual causes.',
+          abstained?.weakness
+            ? lastTime(abstained.weakness)
+            : 'Dim light and movement are the usual causes.',
         ),
       link: 'scan',
     },
@@ -116,7 +107,7 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'Why does a tab say “Not enough evidence”?',
-      asks: 'enough evidence, skin/color/palette tab/section missing/locked/empty/unavailable, why no/not palette, scan no/not color/skin, not see skin/color tab/guidance/results, not get skin/color results',
+      asks: 'enough evidence, skin/color/palette tab/section missing/locked/empty/unavailable, why no/not palette, scan no/not color/skin, not see skin/color tab/guidance/results, not get skin/color results, only haircut beard scan',
       answer:
         'Each kind of guidance needs enough from the photos. Haircut and Beard need Medium or High confidence. Skin needs High and moderate light, and Colors needs High and neutral light. A new scan by a window, with lamps off, is the best way to get both.',
       link: 'scan',

@@ -94,13 +94,13 @@ export const SHAVING_KIT: TopicGroup = {
   topics: [
     {
       question: 'Which razor should I use?',
-      asks: 'razor, best/good/buy razor, electric/safety/cartridge/disposable/manual versus/better razor, electric blade/wet/manual, safety cartridge, more/many/single/multi blades, razor sensitive skin, 2/3/5 blades',
+      asks: 'razor, best/good/buy razor, electric/safety/cartridge/disposable/manual versus/better razor, electric blade/wet/manual, safety cartridge, more/many/single/multi blades, razor sensitive skin, 2/3/5 blades, switch/worth safety/electric razor',
       answer:
         'A cartridge is the easiest. A safety razor takes a week to learn, but its single blade is cheap and causes fewer bumps. An electric shaver is the fastest and rarely nicks, but is less close. More blades are not gentler.',
     },
     {
       question: 'How often should I change my blade?',
-      asks: 'change/replace/swap blade/razor/cartridge, dull/blunt/rusty/old blade/razor, howlong blade/razor last, clean/store/clogged razor, razor tugs/pulls, many shaves blade',
+      asks: 'change/replace/swap blade/razor/cartridge, dull/blunt/rusty/old blade/razor, howlong blade/razor last, clean/store/clogged razor, razor tugs/pulls, many shaves blade, change/replace razor head',
       answer:
         'Every 5 to 7 shaves, or as soon as it tugs. Rinse it from the back, shake it off and keep it somewhere dry, outside the shower. Don’t wipe or knock the edge.',
     },

@@ -1,7 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
 
 const subjects =
-  'skin cleanser moisturizer sunscreen exfoliate pores blackheads pimple serum toner retinol wrinkles eyes lips eyebrows unibrow nose face forehead tzone niacinamide concealer';
+  'skin cleanser moisturizer sunscreen exfoliate pores blackheads pimple serum toner retinol wrinkles eyes lips eyebrows unibrow nose face forehead tzone niacinamide concealer flakes';
 
 export const SKIN_BASICS: TopicGroup = {
   intent: 'skin_care',
@@ -28,7 +28,7 @@ export const SKIN_BASICS: TopicGroup = {
     },
     {
       question: 'Do I need sunscreen every day?',
-      asks: 'sunscreen, sunscreen daily/winter/cloudy/indoors/howmuch/wear, sun protection, white cast, sunscreen dark/black/oily skin, tan/tanning/sunburn, protect face/skin, outside/outdoors/sun face/skin',
+      asks: 'sunscreen, sunscreen daily/winter/cloudy/indoors/howmuch/wear, sun protection, white cast, sunscreen dark/black/oily skin, tan/tanning/sunburn, protect face/skin, outside/outdoors/sun face/skin, moisturizer sunscreen enough',
       answer:
         'On any day you are outside, whatever your skin tone, and under cloud too. Use broad-spectrum SPF 30 or more: two finger-lengths for the face, ears and neck, and again every 2 hours in the sun. Gels and fluids leave the least shine or white cast.',
     },
@@ -85,7 +85,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
     },
     {
       question: 'What helps dry, tight skin?',
-      asks: 'dry/tight/flaky/ashy/dehydrated/peeling skin/face, skin/face winter/cold, skin/face tight after washing, dry hands/elbows/nose',
+      asks: 'dry/tight/flaky/ashy/dehydrated/peeling skin/face, skin/face winter/cold, skin/face tight after washing, dry hands/elbows/nose, dry patches',
       answer:
         'Take shorter, cooler showers, switch to a cleanser that doesn’t foam, and put a thicker cream on while your skin is still damp. Look for glycerin or ceramides. If it cracks or stays itchy, ask a pharmacist.',
     },
@@ -103,13 +103,13 @@ export const SKIN_APPEARANCE: TopicGroup = {
     },
     {
       question: 'How do I look less tired around the eyes?',
-      asks: 'dark circles, eye bags/cream, under eyes, puffy eyes/face, look tired, eyebags/undereye',
+      asks: 'dark circles, eye bags/cream, under eyes, puffy eyes/face, look tired, eyebags/undereye, hungover/hangover, look awake/rested/exhausted/knackered',
       answer:
         'A cold, damp cloth for a few minutes takes down morning puffiness, and moisturizer softens the shadows. Steady sleep and daily sunscreen help most. Dark circles are often inherited, so expect little from eye creams.',
     },
     {
       question: 'How do I brighten dull, uneven skin?',
-      asks: 'dull/uneven/tired/patchy skin/complexion, glow/glowing/brighter/fresher skin/face, even/uneven undertone, dark marks/spots, unevenness, water/diet/sleep skin, glow, skin look dull',
+      asks: 'dull/uneven/tired/patchy skin/complexion, glow/glowing/brighter/fresher skin/face, even/uneven undertone, dark marks/spots, unevenness, water/diet/sleep skin, glow, skin look dull, undertone look uneven',
       answer:
         'Daily sunscreen does the most for an even look. Add moisturizer morning and night, gentle exfoliation once a week and regular sleep, and give it 6 to 8 weeks. Show a doctor any mark that is new or changing.',
       link: 'skin',

@@ -96,8 +96,14 @@ export const HAIR_TECHNIQUE: TopicGroup = {
         'Dampen it, dry it in the direction you want it to sit, then work in a pea-sized amount of product from back to front. Use fingers for texture, a comb for a neat finish and a vent brush for lift.',
     },
     {
+      question: 'How do I recreate my barber’s finish at home?',
+      asks: 'recreate/replicate/copy hair/barber/style, never look same barber, hair home barber, hair after first wash',
+      answer:
+        'The difference is nearly always the dryer. Dry it into shape first, and use product only to finish. Next visit, ask your barber to talk you through it, and note which product they use and how much.',
+    },
+    {
       question: 'How do I get more volume?',
-      asks: 'volume, hair flat/limp/lifeless, hair lift/height/fluffy, make thin/fine hair look thicker/fuller, hair look thicker/fuller',
+      asks: 'volume, hair flat/limp/lifeless, hair lift/height/fluffy, make thin/fine hair look thicker/fuller, hair look thicker/fuller, how style thin/fine hair',
       answer:
         'Put mousse or sea salt spray in damp hair and blow-dry the roots upward, against the way they lie. Finish with powder or a little matte clay. Oils and heavy pomade flatten hair and show more scalp.',
     },
@@ -115,7 +121,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     },
     {
       question: 'How do I style a quiff or pompadour?',
-      asks: 'style/product/make/blowdry quiff/pompadour, brush up, front stand up',
+      asks: 'style/product/make/blowdry quiff/pompadour, brush up, front stand up, how quiff/pompadour, quiff/pompadour home, make hair stand up',
       answer:
         'Blow-dry the damp front up and back with a brush, then hold it there under cool air. For a quiff, finger in matte clay. For a pompadour, comb in pomade and push the front gently forward to round it.',
     },
@@ -133,19 +139,19 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     },
     {
       question: 'How do I find my natural part?',
-      asks: 'find/where/natural part, side part hair, part hair',
+      asks: 'find/where/natural part, side part hair, part hair, side should part',
       answer:
         'Comb wet hair straight back, then nudge it forward with your palm and see where it splits. If it isn’t clear, check your crown: hair that swirls clockwise usually parts best on the left.',
     },
     {
       question: 'How do I tame a cowlick?',
-      asks: 'cowlick, double crown, hair/crown/sides sticks/sticking/stands/poof/puff up/out, hair lie/lay flat/down, bed head/hair, bedhead, hat/helmet hair',
+      asks: 'cowlick, double crown, hair/crown/sides sticks/sticking/stands/poof/puff up/out, hair lie/lay flat/down, bed head/hair, bedhead, hat/helmet hair, flatten, sticky up, tuft',
       answer:
         'Wet it at the root, since that is where the bend is. Blow-dry it left, then right, then the way you want it, and hold it down under cool air. The same resets bed or hat hair. For a stubborn one, have it left longer or cut very short.',
     },
     {
       question: 'How do I control frizz?',
-      asks: 'frizz, flyaways, hair humid/humidity/rain, tame/control hair, puffy/poofy/unruly/wild hair',
+      asks: 'frizz, flyaways, hair humid/humidity/rain, tame/control hair, puffy/poofy/unruly/wild hair, fringe/hair curl rain/damp, hair mushroom/helmet/triangle/bushy',
       answer:
         'Blot with a T-shirt instead of rubbing with a towel, put a leave-in conditioner or cream on damp hair, and don’t touch it while it dries. On humid days, smooth a drop of hair oil over the top.',
     },
