@@ -1,3 +1,5 @@
+import { clearInterval, setInterval } from 'node:timers';
+
 const PARENT_CHECK_MS = 500;
 
 /** Calls back when this process is told to stop, or when the npm command that runs it is. */
