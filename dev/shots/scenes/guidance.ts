@@ -38,7 +38,7 @@ export const scene: Scene = async (app, shoot) => {
   await app.tap('Colors');
   await shootAt('Your guidance', 'colors');
   await shootAt('Use with care', 'colors-careful');
-  await app.tap('Warm navy');
+  await app.tap(/^(Warm navy|Navy)/);
   await shoot('color-panel');
   await app.tap('Close');
   await app.tap('Back');

@@ -39,7 +39,7 @@ function TabContent({ kind, guidance, record }: TabProps): ReactNode {
   const { id, familyId, weakness } = record.scan;
   const found = guidance[kind];
   if (!found.gatePassed) return <NotEnoughEvidence gap={found.gap} weakness={weakness} />;
-  if ('shine' in found) return <SkinTab skin={found} />;
+  if ('shine' in found) return familyId && <SkinTab skin={found} familyId={familyId} />;
   if ('undertone' in found) return <ColorsTab scanId={id} coloring={found} />;
   return (
     familyId && (
@@ -71,7 +71,8 @@ export function GuidanceTabs({ record }: { record: ScanRecord }): ReactNode {
   const { tab } = useLocalSearchParams();
   const kind = GUIDANCE_KINDS.find((known) => known === tab) ?? 'haircut';
   const guidance = useGuidance(record.scan.id);
-  if (!useAccess('guidance')) return <LockedCards onOpen={unlockTab} />;
+  if (!useAccess('guidance'))
+    return <LockedCards band={record.scan.confidenceBand} onOpen={unlockTab} />;
   return (
     <Section title="Your guidance">
       {guidance ? <OpenTab kind={kind} guidance={guidance} record={record} /> : <Loading />}

@@ -54,8 +54,7 @@ export function HairProfileScreen(): ReactNode {
       footer={<Button label="Done" onPress={goBack} />}
     >
       <Text color="secondary">
-        Your answers choose your haircuts and beards, and stay on this device. Skip any, or tap one
-        again to clear it.
+        These choose your styles and stay on this device. Skip any, or tap one again to clear it.
       </Text>
       {HAIR_TOPICS.map((topic) => (
         <Question key={topic} topic={topic} />

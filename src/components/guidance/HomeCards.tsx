@@ -21,6 +21,7 @@ import { GUIDANCE_KINDS, type GuidanceKind, type ScanGuidance } from '@/types/gu
 import { PaletteDisc } from './colors/PaletteDisc';
 import { KINDS } from './kinds';
 import { tabHref } from './links';
+import { SkinMap } from './skin/SkinMap';
 import { LookCard } from './styles/LookCard';
 import { StylePortrait } from './styles/StylePortrait';
 
@@ -50,7 +51,7 @@ function usePreview({ kind, found, familyId }: HomeCardProps): {
   if (!found.gatePassed) return { picture: icon, line: 'Not enough evidence' };
   if ('shine' in found)
     return {
-      picture: icon,
+      picture: <SkinMap familyId={familyId} shineZones={found.shineZones} size={PICTURE} />,
       line: `${shineWords[found.shine].name}, ${evennessWords[found.evenness].name.toLowerCase()}`,
     };
   if ('undertone' in found)

@@ -11,9 +11,12 @@ import { LockedCards } from './LockedCards';
 // The catalog and its drawings stay off the launch path.
 const HomeCards = lazy(async () => ({ default: (await import('./HomeCards')).HomeCards }));
 
-export function HomeGuidance({ scan: { id, familyId } }: { scan: ScanSummary }): ReactNode {
+export function HomeGuidance({ scan }: { scan: ScanSummary }): ReactNode {
+  const { id, familyId, confidenceBand } = scan;
   if (!useAccess('guidance'))
-    return <LockedCards onOpen={(kind) => openPaywall(kind, tabHref(id, kind))} />;
+    return (
+      <LockedCards band={confidenceBand} onOpen={(kind) => openPaywall(kind, tabHref(id, kind))} />
+    );
   return (
     <Suspense fallback={<Loading />}>
       {familyId && <HomeCards scanId={id} familyId={familyId} />}

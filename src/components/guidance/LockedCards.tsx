@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { radius, space, type ColorName } from '@/constants/theme';
 import { GUIDANCE_KINDS, type GuidanceKind } from '@/types/guidance';
+import type { ConfidenceBand } from '@/types/scan';
 
 import { KINDS } from './kinds';
 
@@ -43,14 +44,24 @@ function BlurredFiller({ kind }: { kind: GuidanceKind }): ReactNode {
   );
 }
 
-export function LockedCards({ onOpen }: { onOpen: (kind: GuidanceKind) => void }): ReactNode {
+interface LockedCardsProps {
+  band: ConfidenceBand;
+  onOpen: (kind: GuidanceKind) => void;
+}
+
+export function LockedCards({ band, onOpen }: LockedCardsProps): ReactNode {
+  // He should know before he pays that this scan cannot give these two.
+  const offerOf = (kind: GuidanceKind): string =>
+    band !== 'high' && (kind === 'skin' || kind === 'color')
+      ? 'Needs Pro and a new scan with High confidence'
+      : KINDS[kind].offer;
   return (
     <Section title="Your guidance" accessory={<Badge label="Pro" icon="lock-closed" />}>
       {GUIDANCE_KINDS.map((kind) => (
         <TouchableCard
           key={kind}
           label={`${KINDS[kind].title}, locked`}
-          accessibilityHint={KINDS[kind].offer}
+          accessibilityHint={offerOf(kind)}
           onPress={() => onOpen(kind)}
           style={styles.card}
         >
@@ -58,7 +69,7 @@ export function LockedCards({ onOpen }: { onOpen: (kind: GuidanceKind) => void }
           <Column fill>
             <Text variant="heading">{KINDS[kind].title}</Text>
             <Text variant="caption" color="secondary">
-              {KINDS[kind].offer}
+              {offerOf(kind)}
             </Text>
           </Column>
           <Icon name="chevron-forward" size={18} color="muted" />

@@ -8,7 +8,8 @@ import { describeLength } from './lengths';
 
 export interface Instruction {
   part: string;
-  length?: string;
+  /** In each unit, led by the one it is asked for in. */
+  length?: [string, ...string[]];
   how: string;
 }
 
@@ -35,7 +36,7 @@ function listTips(
   const tips: Partial<Record<string, string>> = isHaircut(id) ? haircuts[id].tips : beards[id].tips;
   return [texture, density, hairline, beardGrowth].flatMap((answer) => {
     const how = answer && tips[answer];
-    return how ? [{ part: `When ${answer}`, how }] : [];
+    return how ? [{ part: `If ${answer}`, how }] : [];
   });
 }
 
@@ -44,7 +45,7 @@ export function listInstructions(id: StyleId, profile: HairProfile): Instruction
   return [
     ...listCuttings(id).map(([part, { length, how }]) => ({
       part,
-      length: describeLength(length).join(' · '),
+      length: describeLength(length),
       how,
     })),
     { part: 'Neckline', how: neckline },
@@ -61,7 +62,7 @@ export function writeBarberCard(ids: readonly StyleId[], profile: HairProfile): 
       `“${styleOf(id).say}”`,
       '',
       ...listInstructions(id, profile).map(({ part, length, how }) =>
-        length ? `${part}: ${length}. ${how}` : `${part}: ${how}`,
+        length ? `${part}: ${length.join(' / ')}. ${how}` : `${part}: ${how}`,
       ),
     ].join('\n');
   return ids.map(write).join('\n\n');

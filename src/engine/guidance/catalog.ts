@@ -30,5 +30,7 @@ const GROWTH_FITS: Record<BeardGrowth, string> = {
 /** The hair that can wear a style. */
 export function describeFit(id: StyleId): string {
   if (isBeard(id)) return GROWTH_FITS[beards[id].needs];
-  return `For ${haircuts[id].textures.join(', ').replace(/, (\w+)$/, ' or $1')} hair.`;
+  const { textures } = haircuts[id];
+  if (textures.includes('straight') && textures.includes('coily')) return 'For any texture.';
+  return `For ${textures.join(', ').replace(/, (\w+)$/, ' or $1')} hair.`;
 }

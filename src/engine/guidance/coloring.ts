@@ -12,13 +12,13 @@ import { findNeutralLight } from './photo/whiteBalance';
  * The usual neutral band, 55° to 60°, calls nearly every photographed face cool. This one holds the
  * middle half of men in studio photographs, and is several times wider than the measuring error.
  */
-const NEUTRAL_HUE = { from: 42, to: 51 };
+const NEUTRAL_HUE = { from: 42, to: 53 };
 /** How far the hue moves between two photos of one man. */
 const HUE_ERROR = 3;
 /** Below this the picture is nearly black and white, and its hue means nothing. */
 const LEAST_CHROMA = 4;
 /** The luminance of the white of an eye in a well-exposed photo. */
-const WELL_LIT_EYE = 0.33;
+const WELL_LIT_EYE = 0.4;
 
 function findUndertone(hue: number): Undertone {
   if (hue < NEUTRAL_HUE.from) return 'cool';

@@ -10,14 +10,14 @@ const ZONES: readonly SkinZone[] = ['forehead', 'nose', 'cheeks'];
 /** CIELAB lightness that a reflection adds to his own skin. */
 const SHINE = { sheen: 5, shiny: 10 };
 /** CIELAB distance between a patch and the skin around it. */
-const UNEVENNESS = { mostlyEven: 2.5, varied: 4 };
+const UNEVENNESS = { mostlyEven: 3.1, varied: 4.3 };
 const NEIGHBORHOOD = 0.25;
 
 const meanOfHighest = (values: number[], share: number): number =>
   mean(topShare(values, share, (value) => value));
 
 /** A reflection is both brighter and whiter than his skin. A well-lit cheek is only brighter. */
-export function measureShine(color: Rgb, own: Rgb): number {
+function measureShine(color: Rgb, own: Rgb): number {
   const ownRatio = Math.min(own.b / own.r, 0.9);
   const whiter = (color.b - color.r * ownRatio) / (1 - ownRatio);
   const added = Math.max(0, Math.min(whiter, luminance(color) - luminance(own)));
@@ -25,7 +25,7 @@ export function measureShine(color: Rgb, own: Rgb): number {
 }
 
 /** Lightness counts for less than color, because the face's own curves shade it. */
-export function measureUnevenness(patches: readonly SkinPatch[]): number {
+function measureUnevenness(patches: readonly SkinPatch[]): number {
   const differences = patches.map((patch) => {
     const nearby = patches.filter((other) => distance(patch, other) < NEIGHBORHOOD);
     const around = toLab(
@@ -64,9 +64,10 @@ export function readSkinAppearance(patches: readonly SkinPatch[]): SkinAppearanc
   );
   const shines = (zone: SkinZone): boolean =>
     lit.some((patch) => patch.zone === zone && patch.shine > SHINE.sheen);
+  const flatAndMatte = lit.filter((patch) => patch.zone !== 'nose' && patch.shine <= SHINE.sheen);
   return {
     shine,
     shineZones: shine === 'matte' ? [] : ZONES.filter(shines),
-    evenness: nameEvenness(measureUnevenness(lit.filter((patch) => patch.shine <= SHINE.sheen))),
+    evenness: nameEvenness(measureUnevenness(flatAndMatte)),
   };
 }

@@ -9,9 +9,10 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { evennessWords, shineWords, SKIN_FOOTER, type SkinWords } from '@/data/skinWords';
+import type { FamilyId } from '@/types/family';
 import type { SkinAppearance, SkinZone } from '@/types/guidance';
 
-import { SkinSwatch } from './SkinSwatch';
+import { SkinMap } from './SkinMap';
 import { SuggestionRow } from './SuggestionRow';
 
 const ZONE_NAMES: Record<SkinZone, string> = {
@@ -20,59 +21,53 @@ const ZONE_NAMES: Record<SkinZone, string> = {
   cheeks: 'Cheeks',
 };
 
-interface ObservationProps {
+interface FindingProps {
   topic: string;
   words: SkinWords;
-  picture: ReactNode;
   zones?: readonly SkinZone[];
 }
 
-function Observation({ topic, words, picture, zones = [] }: ObservationProps): ReactNode {
+function Finding({ topic, words, zones = [] }: FindingProps): ReactNode {
   return (
-    <Row accessible gap="lg" align="flex-start" style={styles.observation}>
-      {picture}
-      <Column fill gap="xs">
-        <Text variant="eyebrow" color="accent">
-          {topic}
-        </Text>
-        <Text variant="title">{words.name}</Text>
-        <Text color="secondary">{words.meaning}</Text>
-        {zones.length > 0 && (
-          <Row wrap gap="xs">
-            {zones.map((zone) => (
-              <Badge key={zone} label={ZONE_NAMES[zone]} />
-            ))}
-          </Row>
-        )}
-      </Column>
-    </Row>
+    <Column accessible gap="xs" style={styles.row}>
+      <Text variant="eyebrow" color="accent">
+        {topic}
+      </Text>
+      <Row wrap gap="sm">
+        <Text variant="heading">{words.name}</Text>
+        {zones.map((zone) => (
+          <Badge key={zone} label={ZONE_NAMES[zone]} />
+        ))}
+      </Row>
+      <Text color="secondary">{words.meaning}</Text>
+    </Column>
   );
 }
 
-export function SkinTab({ skin }: { skin: SkinAppearance }): ReactNode {
+export function SkinTab({
+  skin,
+  familyId,
+}: {
+  skin: SkinAppearance;
+  familyId: FamilyId;
+}): ReactNode {
   const shine = shineWords[skin.shine];
   const evenness = evennessWords[skin.evenness];
   return (
     <>
-      <Column gap="sm">
-        <ListGroup>
-          <Observation
-            topic="Shine"
-            words={shine}
-            zones={skin.shineZones}
-            picture={<SkinSwatch shine={skin.shine} />}
-          />
-          <Observation
-            topic="Evenness"
-            words={evenness}
-            picture={<SkinSwatch evenness={skin.evenness} />}
-          />
-        </ListGroup>
-        <Text variant="caption" color="muted">
-          Read from your forehead, nose and upper cheeks, and compared only with your own skin. Hair
-          and beard are left out.
-        </Text>
-      </Column>
+      <ListGroup>
+        <Row gap="lg" style={styles.row}>
+          <Column style={styles.map}>
+            <SkinMap familyId={familyId} shineZones={skin.shineZones} />
+          </Column>
+          <Text variant="caption" color="secondary" fill>
+            Read from your forehead, nose and upper cheeks, and compared only with your own skin.
+            Hair and beard are left out.
+          </Text>
+        </Row>
+        <Finding topic="Shine" words={shine} zones={skin.shineZones} />
+        <Finding topic="Evenness" words={evenness} />
+      </ListGroup>
       <Section title="For your routine">
         <ListGroup>
           {[...shine.suggestions, ...evenness.suggestions].map((suggestion) => (
@@ -86,4 +81,4 @@ export function SkinTab({ skin }: { skin: SkinAppearance }): ReactNode {
 
 export const SkinFooter = (): ReactNode => <Notice message={SKIN_FOOTER} />;
 
-const styles = StyleSheet.create({ observation: { padding: space.lg } });
+const styles = StyleSheet.create({ row: { padding: space.lg }, map: { width: '44%' } });

@@ -6,9 +6,30 @@ import { ListGroup } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
-import { listInstructions } from '@/engine/guidance/barberCard';
+import { listInstructions, type Instruction } from '@/engine/guidance/barberCard';
 import { styleOf, type StyleId } from '@/engine/guidance/catalog';
 import { useHairProfile } from '@/state/guidance/hairProfile';
+
+function InstructionRow({ part, length, how }: Instruction): ReactNode {
+  return (
+    <Row accessible wrap align="baseline" style={styles.instruction}>
+      <Text variant="label" color="accent" style={styles.part}>
+        {part}
+      </Text>
+      <Column style={styles.words}>
+        {length && (
+          <Row wrap align="baseline" style={styles.length}>
+            <Text variant="title">{length[0]}</Text>
+            <Text variant="strong" color="secondary">
+              {length.slice(1).join(' · ')}
+            </Text>
+          </Row>
+        )}
+        <Text>{how}</Text>
+      </Column>
+    </Row>
+  );
+}
 
 /** The sentence to say, over the lengths that a barber works from. */
 export function Instructions({ id }: { id: StyleId }): ReactNode {
@@ -20,16 +41,8 @@ export function Instructions({ id }: { id: StyleId }): ReactNode {
         <Text variant="quote">“{styleOf(id).say}”</Text>
       </View>
       <ListGroup>
-        {instructions.map(({ part, length, how }) => (
-          <Column key={part} accessible style={styles.instruction}>
-            <Row wrap justify="space-between" style={styles.heading}>
-              <Text variant="eyebrow" color="accent">
-                {part}
-              </Text>
-              {length !== undefined && <Text variant="strong">{length}</Text>}
-            </Row>
-            <Text color="secondary">{how}</Text>
-          </Column>
+        {instructions.map((instruction) => (
+          <InstructionRow key={instruction.part} {...instruction} />
         ))}
       </ListGroup>
     </Column>
@@ -38,6 +51,9 @@ export function Instructions({ id }: { id: StyleId }): ReactNode {
 
 const styles = StyleSheet.create({
   quote: { borderLeftWidth: 2, paddingLeft: space.lg },
-  instruction: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  heading: { columnGap: space.md, minHeight: space.xl },
+  instruction: { columnGap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  // With large text the part outgrows its share, and the words drop below it.
+  part: { minWidth: '24%' },
+  words: { flexGrow: 1, flexBasis: '72%' },
+  length: { columnGap: space.md },
 });

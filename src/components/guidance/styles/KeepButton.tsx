@@ -14,6 +14,7 @@ export function KeepButton({ id }: { id: StyleId }): ReactNode {
       aria-label={`${word} as my look`}
       icon={isKept ? 'bookmark' : 'bookmark-outline'}
       variant="secondary"
+      style={{ flexGrow: 1 }}
       onPress={() => reportFailure(toggleKept(id), 'Your look could not be saved.')}
     />
   );

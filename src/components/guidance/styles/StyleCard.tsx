@@ -11,8 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { summarizeLengths } from '@/engine/guidance/barberCard';
-import { styleOf, type StyleId } from '@/engine/guidance/catalog';
+import { describeFit, isHaircut, styleOf, type StyleId } from '@/engine/guidance/catalog';
 import { explainStyle } from '@/engine/guidance/reason';
+import { useHairProfile } from '@/state/guidance/hairProfile';
 import { useIsKept } from '@/state/guidance/look';
 import type { FamilyId } from '@/types/family';
 import type { ScanRecord } from '@/types/scanRecord';
@@ -29,6 +30,8 @@ interface StyleCardProps {
 export function StyleCard({ id, familyId, record }: StyleCardProps): ReactNode {
   const { name } = styleOf(id);
   const why = explainStyle(id, familyId, record.measurement)?.line;
+  const { texture, beardGrowth } = useHairProfile();
+  const isFitKnown = isHaircut(id) ? texture : beardGrowth;
   const isKept = useIsKept(id);
   return (
     <ListGroup>
@@ -54,6 +57,11 @@ export function StyleCard({ id, familyId, record }: StyleCardProps): ReactNode {
             <Icon name="chevron-forward" size={18} color="muted" />
           </Row>
           <Text color="secondary">{why}</Text>
+          {!isFitKnown && (
+            <Text variant="caption" color="muted">
+              {describeFit(id)}
+            </Text>
+          )}
         </Column>
       </Touchable>
       <Row wrap justify="space-between" style={styles.foot}>

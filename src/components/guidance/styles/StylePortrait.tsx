@@ -16,17 +16,15 @@ export interface Sitting {
   familyId: FamilyId;
 }
 
-/** A beard on its own is drawn under hair like his, where that is known. */
+/** Without a cut of its own, the head wears hair like his, where that is known. */
 export function StylePortrait({
   styleIds,
   ...drawing
 }: Sitting & DrawingProps & { view: HeadView }): ReactNode {
   const profile = useHairProfile();
   const kept = useLook().haircut;
-  const [likely] =
-    profile.texture || profile.hairline
-      ? recommendHaircuts(drawing.familyId, profile).styleIds
-      : [];
+  const isKnown = profile.texture !== null || profile.hairline === 'bald';
+  const [likely] = isKnown ? recommendHaircuts(drawing.familyId, profile).styleIds : [];
   return (
     <StyleDrawing
       haircutId={styleIds.find(isHaircut) ?? kept ?? likely}

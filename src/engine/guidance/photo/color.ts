@@ -20,11 +20,11 @@ export interface Tint {
   green: number;
 }
 
-export function fromSrgb(r: number, g: number, b: number): Rgb {
-  const linear = (level: number): number =>
-    level <= 10 ? level / 255 / 12.92 : ((level / 255 + 0.055) / 1.055) ** 2.4;
-  return { r: linear(r), g: linear(g), b: linear(b) };
-}
+/** A channel above this has run out of range. */
+export const CLIPPED = 0.98;
+
+export const toLinear = (srgbLevel: number): number =>
+  srgbLevel <= 10 ? srgbLevel / 255 / 12.92 : ((srgbLevel / 255 + 0.055) / 1.055) ** 2.4;
 
 export const luminance = ({ r, g, b }: Rgb): number => 0.2126 * r + 0.7152 * g + 0.0722 * b;
 

@@ -4,7 +4,7 @@ import type { SkinZone } from '@/types/guidance';
 import type { FaceLandmarks } from '@/types/observation';
 import type { Point } from '@/types/scan';
 
-import { blend, luminance, type Rgb } from './color';
+import { blend, CLIPPED, luminance, type Rgb } from './color';
 import { between, colorAt, grid, steps, type FacePhoto } from './sample';
 
 /** A square of skin about 6 mm across. Its place is in eye distances from between the eyes. */
@@ -20,7 +20,6 @@ const ACROSS_PATCH = steps(-PATCH_SIZE / 2, PATCH_SIZE / 2, 4);
 const SPOTS = grid(ACROSS_PATCH, ACROSS_PATCH);
 /** Hair, a glasses frame or deep shadow is darker than this share of his own skin. */
 const DARKEST_SKIN = 0.45;
-const CLIPPED = 0.98;
 const FEWEST_PATCHES = 16;
 
 /** The cheek patches stop level with the tip of the nose, above any beard's cheek line. */

@@ -1,7 +1,7 @@
 import type { FaceLandmarks, RgbaImage } from '@/types/observation';
 import type { Point } from '@/types/scan';
 
-import { fromSrgb, type Rgb } from './color';
+import { toLinear, type Rgb } from './color';
 
 export interface FacePhoto {
   pixels: RgbaImage;
@@ -13,17 +13,20 @@ export const between = (from: Point, to: Point, share: number): Point => ({
   y: from.y + (to.y - from.y) * share,
 });
 
+const within = (value: number, size: number): number =>
+  Math.min(size - 1, Math.max(0, Math.floor(value)));
+
 /** The mean of four pixels `reach` from a point, which calms sensor noise and single pores. */
 export function colorAt({ width, height, data }: RgbaImage, { x, y }: Point, reach = 0.5): Rgb {
-  const clamp = (value: number, size: number): number =>
-    Math.min(size - 1, Math.max(0, Math.floor(value)));
-  const left = clamp(x - reach, width) * 4;
-  const right = clamp(x + reach, width) * 4;
-  const top = clamp(y - reach, height) * width * 4;
-  const bottom = clamp(y + reach, height) * width * 4;
-  const pair = (row: number): number => (data[row + left] ?? 0) + (data[row + right] ?? 0);
-  const level = (channel: number): number => (pair(top + channel) + pair(bottom + channel)) / 4;
-  return fromSrgb(level(0), level(1), level(2));
+  const sum = { r: 0, g: 0, b: 0 };
+  for (let corner = 0; corner < 4; corner++) {
+    const row = within(corner < 2 ? y - reach : y + reach, height);
+    const at = (row * width + within(corner % 2 ? x - reach : x + reach, width)) * 4;
+    sum.r += data[at] ?? 0;
+    sum.g += data[at + 1] ?? 0;
+    sum.b += data[at + 2] ?? 0;
+  }
+  return { r: toLinear(sum.r / 4), g: toLinear(sum.g / 4), b: toLinear(sum.b / 4) };
 }
 
 /** The centers of `count` equal steps from one value to another. */
@@ -39,5 +42,9 @@ export function topShare<Item>(
   share: number,
   score: (item: Item) => number,
 ): Item[] {
-  return [...items].sort((a, b) => score(b) - score(a)).slice(0, Math.ceil(items.length * share));
+  return items
+    .map((item) => ({ item, rank: score(item) }))
+    .sort((a, b) => b.rank - a.rank)
+    .slice(0, Math.ceil(items.length * share))
+    .map(({ item }) => item);
 }

@@ -2,7 +2,16 @@ import { boundsOf } from '@/engine/scan/geometry';
 import { median } from '@/engine/scan/statistics';
 import type { Point } from '@/types/scan';
 
-import { blend, luminance, removeTint, tintGap, tintOf, type Rgb, type Tint } from './color';
+import {
+  blend,
+  CLIPPED,
+  luminance,
+  removeTint,
+  tintGap,
+  tintOf,
+  type Rgb,
+  type Tint,
+} from './color';
 import { colorAt, grid, steps, topShare, type FacePhoto } from './sample';
 
 const NO_TINT: Tint = { amber: 0, green: 0 };
@@ -15,10 +24,13 @@ const EYE_SPREAD: Tint = { amber: 0.085, green: 0.04 };
 const EYES_CONFIRM = 3;
 const EYES_RULE_OUT = 3.8;
 
-const isReadable = (color: Rgb): boolean =>
-  luminance(color) > 0.04 && Math.max(color.r, color.g, color.b) < 0.98;
-const isSameTint = (one: Tint, other: Tint): boolean => tintGap(one, other, NEUTRAL) < 1;
-const isNeutral = (tint: Tint): boolean => isSameTint(tint, NO_TINT);
+const isNeutral = (tint: Tint): boolean => tintGap(tint, NO_TINT, NEUTRAL) < 1;
+
+/** Near black a tint is noise, and a burnt-out white looks neutral under any light. */
+function isReadable(color: Rgb): boolean {
+  const isBurntOut = Math.max(color.r, color.g, color.b) > CLIPPED && isNeutral(tintOf(color));
+  return luminance(color) > 0.04 && !isBurntOut;
+}
 
 /** The tint of an area's lighter parts, which are the likeliest to be white. */
 function readSurface({ pixels }: FacePhoto, area: Point[], skin: Tint): Tint | null {
@@ -61,8 +73,9 @@ export function findNeutralLight(photo: FacePhoto, skin: Rgb, eyeWhite: Rgb | nu
 
   const { room, clothes } = readSurroundings(photo, tintOf(skin));
   if (room && clothes) {
-    if (isNeutral(room) && isNeutral(clothes)) return sharedTint(room, clothes);
-    if (isSameTint(room, clothes) && doubt(room) < EYES_RULE_OUT) return null;
+    const shared = sharedTint(room, clothes);
+    if (isNeutral(room) && isNeutral(clothes)) return shared;
+    if (!isNeutral(shared) && doubt(shared) < EYES_RULE_OUT) return null;
   }
   if (clothes && isNeutral(clothes)) return clothes;
 

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { Drawing, type DrawingProps } from '@/components/drawings/Drawing';
+import { box } from '@/data/drawings/canvas';
+import { familyWarp } from '@/engine/drawing/familyWarp';
+import { toMarks } from '@/engine/drawing/marks';
+import { styleMarks } from '@/engine/drawing/styleMarks';
+import type { FamilyId } from '@/types/family';
+import type { SkinZone } from '@/types/guidance';
+
+const AREAS: [zone: SkinZone, x: number, y: number, width: number, height: number][] = [
+  ['forehead', 0, 72, 48, 12],
+  ['nose', 0, 102, 7, 18],
+  ['cheeks', -23, 107, 20, 11],
+  ['cheeks', 23, 107, 20, 11],
+];
+
+interface SkinMapProps extends DrawingProps {
+  familyId: FamilyId;
+  shineZones: readonly SkinZone[];
+}
+
+/** Outlines where the skin was read, and fills the places that shine. */
+export function SkinMap({ familyId, shineZones, ...frame }: SkinMapProps): ReactNode {
+  const warp = familyWarp(familyId, 'front');
+  const areas = AREAS.flatMap(([zone, centerX, centerY, width, height]) => {
+    const [x, y] = warp([centerX, centerY]);
+    const outline = box(x - width / 2, y - height / 2, width, height, Math.min(width, height) / 2);
+    return toMarks([
+      { solid: outline, ink: 'brass', opacity: shineZones.includes(zone) ? 0.8 : 0 },
+      { wire: outline, ink: 'guide', width: 1.3, dashed: true },
+    ]);
+  });
+  return <Drawing marks={[...styleMarks({ familyId, view: 'front' }), ...areas]} {...frame} />;
+}
