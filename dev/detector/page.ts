@@ -1,4 +1,5 @@
-import { createFrame, loadFaceDetector } from '@/services/camera/browser/faceDetector';
+import { createCanvas } from '@/services/camera/browser/canvas';
+import { loadFaceDetector } from '@/services/camera/browser/faceDetector';
 import type { Observation } from '@/types/observation';
 
 export interface PictureRequest {
@@ -16,10 +17,8 @@ const loading = loadFaceDetector();
 
 window.observePicture = async ({ dataUrl, fieldOfView }) => {
   const picture = Object.assign(new Image(), { src: dataUrl });
-  const [detector] = await Promise.all([loading, picture.decode()]);
-  const frame = createFrame(picture.width, picture.height);
+  const [detect] = await Promise.all([loading, picture.decode()]);
+  const frame = createCanvas(picture.width, picture.height);
   frame.drawImage(picture, 0, 0);
-  const observation = await detector.observe(frame, fieldOfView);
-  await detector.forget();
-  return observation;
+  return (await detect(frame, fieldOfView)).observation;
 };

@@ -45,6 +45,15 @@ export interface Measurement {
   foreheadToJaw: number;
 }
 
+/** The parts of a measurement that are read from the face. The ratios follow from them. */
+export type SizeName = 'faceLength' | 'cheekWidth' | 'jawWidth' | 'foreheadWidth' | 'chinAngle';
+
+/**
+ * A man's standing among men, in standard deviations. Positive is a longer face, a wider jaw, a
+ * wider forehead against the jaw, and a broader chin.
+ */
+export type Proportions = Record<'length' | 'jaw' | 'forehead' | 'chin', number>;
+
 /** The measured lines on the front photo, as shares of its width and height. */
 export interface FaceOverlay {
   /** The photo's width over its height. */

@@ -1,26 +1,62 @@
+import type { FamilyId } from '@/types/family';
 import type { FaceLandmarks } from '@/types/observation';
+import type { Proportions, SizeName } from '@/types/scan';
 
-export interface DetectorCalibration {
+/** What moves a measurement when the man himself has not changed. Each is 0 at the reference. */
+export type ConditionName = 'nearness' | 'pitch' | 'turn' | 'mouthGap' | 'smile';
+
+/** How far the logarithm of each size moves for one unit of each condition. */
+export type Drift = Record<SizeName, Record<ConditionName, number>>;
+
+export type Population = Record<keyof Proportions, { mean: number; spread: number }>;
+
+interface DetectorCalibration {
   /** Oval points on the picture's right. Each is measured to its mirror point. */
   points: { forehead: number; cheek: number; jaw: number; chin: number };
   /** Hairline to chin over the oval's length, since the oval stops below the hairline. */
   hairline: number;
+  drift: Drift;
+  /** The leftover between views, in percent of the face's length, that scores 1 and 0. */
+  leftover: { oneHead: number; twoHeads: number };
 }
 
+// `npm run bench:faces -- --fit` prints the drift and the population.
+// prettier-ignore
 const FACE_MESH: DetectorCalibration = {
   points: { forehead: 4, cheek: 8, jaw: 11, chin: 13 },
   hairline: 1.152,
+  drift: {
+    faceLength:    { nearness:  0.018, pitch: -0.010, turn:  0.019, mouthGap:  0.142, smile:  0.018 },
+    cheekWidth:    { nearness: -0.051, pitch:  0.006, turn:  0.002, mouthGap:  0.019, smile:  0.011 },
+    jawWidth:      { nearness: -0.043, pitch:  0.013, turn:  0.003, mouthGap: -0.025, smile:  0.086 },
+    foreheadWidth: { nearness: -0.047, pitch: -0.015, turn:  0.007, mouthGap: -0.004, smile: -0.009 },
+    chinAngle:     { nearness: -0.047, pitch:  0.061, turn: -0.014, mouthGap: -0.204, smile:  0.048 },
+  },
+  leftover: { oneHead: 0.44, twoHeads: 0.7 },
 };
 
 export const DETECTORS: Record<FaceLandmarks['detector'], DetectorCalibration> = {
   faceMesh: FACE_MESH,
-  mlKit: FACE_MESH,
+  // ML Kit traces the same contours, but its noise is unmeasured, so its views get more room.
+  mlKit: { ...FACE_MESH, leftover: { oneHead: 0.66, twoHeads: 1.05 } },
 };
 
-/** The mean and standard deviation of each proportion among men. */
-export const POPULATION = {
-  lengthToWidth: { mean: 1.373, spread: 0.05 },
-  jawToCheek: { mean: 0.893, spread: 0.015 },
-  foreheadToJaw: { mean: 0.956, spread: 0.034 },
-  chinAngle: { mean: 128, spread: 6 },
+/** Each proportion's mean and standard deviation among men, at the reference. */
+export const POPULATION: Population = {
+  length: { mean: 1.355, spread: 0.046 },
+  jaw: { mean: 0.894, spread: 0.015 },
+  forehead: { mean: 0.952, spread: 0.031 },
+  chin: { mean: 130.9, spread: 4.1 },
+};
+
+/** The typical man of each family, in standard deviations from the average man. */
+// prettier-ignore
+export const FAMILY_CENTERS: Record<FamilyId, Proportions> = {
+  oval:      { length:  0.3, jaw: -0.1, forehead:  0.0, chin:  0.0 },
+  round:     { length: -1.2, jaw:  0.0, forehead:  0.2, chin:  0.2 },
+  square:    { length: -0.6, jaw:  0.8, forehead: -1.0, chin:  1.2 },
+  rectangle: { length:  1.3, jaw:  0.7, forehead: -0.3, chin:  0.0 },
+  diamond:   { length:  0.1, jaw: -1.4, forehead:  0.6, chin: -0.3 },
+  heart:     { length:  0.6, jaw: -0.5, forehead:  1.4, chin: -0.8 },
+  triangle:  { length:  0.1, jaw:  1.3, forehead: -1.5, chin:  0.1 },
 };

@@ -8,11 +8,20 @@ export interface Box {
   height: number;
 }
 
-export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
-export const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
+export function toRadians(degrees: number): number {
+  'worklet';
+  return (degrees * Math.PI) / 180;
+}
+
+export function toDegrees(radians: number): number {
+  'worklet';
+  return (radians * 180) / Math.PI;
+}
+
 export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
 export function pointAt<T extends Point>(contour: readonly T[], index: number): T {
+  'worklet';
   const point = contour[index];
   if (!point) throw new RangeError(`A contour of ${contour.length} points has no point ${index}.`);
   return point;
@@ -28,6 +37,7 @@ export function boundsOf(points: readonly Point[]): Box {
 }
 
 export function centerOf(points: readonly Point[]): Point {
+  'worklet';
   return {
     x: points.reduce((sum, point) => sum + point.x, 0) / points.length,
     y: points.reduce((sum, point) => sum + point.y, 0) / points.length,

@@ -1,7 +1,8 @@
-import { DETECTORS } from '@/data/scan/calibration';
-import type { FaceLandmarks, ObservedFace } from '@/types/observation';
-import type { FaceOverlay, Measurement, Point } from '@/types/scan';
+import { DETECTORS, type ConditionName, type Drift } from '@/data/scan/calibration';
+import type { FaceLandmarks } from '@/types/observation';
+import type { FaceOverlay, Measurement, Point, SizeName } from '@/types/scan';
 
+import { readConditions, type FaceFrame } from './conditions';
 import { angleAt, distance, eyeDistance, pointAt } from './geometry';
 import { median } from './statistics';
 
@@ -29,21 +30,48 @@ export function findMeasuredLines(
   };
 }
 
-export function measureFace(faces: ObservedFace[]): Measurement {
-  const frames = faces.map(({ landmarks }) => ({
-    lines: findMeasuredLines(landmarks.oval, landmarks.detector),
-    unit: eyeDistance(landmarks),
-  }));
-  const span = (name: 'length' | 'cheek' | 'jaw' | 'forehead'): number =>
-    median(frames.map(({ lines, unit }) => distance(...lines[name]) / unit));
+/** The sizes as this picture shows them, before any correction. */
+export function readSizes(landmarks: FaceLandmarks): Record<SizeName, number> {
+  const lines = findMeasuredLines(landmarks.oval, landmarks.detector);
+  const unit = eyeDistance(landmarks);
   return {
-    faceLength: span('length'),
-    cheekWidth: span('cheek'),
-    jawWidth: span('jaw'),
-    foreheadWidth: span('forehead'),
-    chinAngle: median(frames.map(({ lines }) => angleAt(...lines.chin))),
-    lengthToWidth: span('length') / span('cheek'),
-    jawToCheek: span('jaw') / span('cheek'),
-    foreheadToJaw: span('forehead') / span('jaw'),
+    faceLength: distance(...lines.length) / unit,
+    cheekWidth: distance(...lines.cheek) / unit,
+    jawWidth: distance(...lines.jaw) / unit,
+    foreheadWidth: distance(...lines.forehead) / unit,
+    chinAngle: angleAt(...lines.chin),
+  };
+}
+
+function correctedSize(
+  name: SizeName,
+  frame: FaceFrame,
+  drift = DETECTORS[frame.face.landmarks.detector].drift,
+): number {
+  const conditions = Object.entries(readConditions(frame)) as [ConditionName, number][];
+  const moved = conditions.reduce((sum, [cause, amount]) => sum + drift[name][cause] * amount, 0);
+  return readSizes(frame.face.landmarks)[name] / Math.exp(moved);
+}
+
+/**
+ * The median over the held front frames, each corrected for distance, pose and expression.
+ * Cross-validation passes a `drift` fitted without this man.
+ */
+export function measureFace(frames: FaceFrame[], drift?: Drift): Measurement {
+  const size = (name: SizeName): number =>
+    median(frames.map((frame) => correctedSize(name, frame, drift)));
+  const faceLength = size('faceLength');
+  const cheekWidth = size('cheekWidth');
+  const jawWidth = size('jawWidth');
+  const foreheadWidth = size('foreheadWidth');
+  return {
+    faceLength,
+    cheekWidth,
+    jawWidth,
+    foreheadWidth,
+    chinAngle: size('chinAngle'),
+    lengthToWidth: faceLength / cheekWidth,
+    jawToCheek: jawWidth / cheekWidth,
+    foreheadToJaw: foreheadWidth / jawWidth,
   };
 }

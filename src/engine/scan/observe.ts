@@ -1,54 +1,109 @@
-import type { Detection, Observation } from '@/types/observation';
+import type { Detection, FaceLandmarks, Observation } from '@/types/observation';
 
 import { boundsOf, type Box } from './geometry';
-import { mean } from './statistics';
+
+// Everything here runs in the phone's frame worklet, with no JIT, on about 3,000 pixels a frame.
 
 /** The luma, 0 to 255, of an upright frame. It is only asked for whole pixels inside the frame. */
 export type LumaSampler = (x: number, y: number) => number;
 
-function sampleGrid(box: Box, size: number, read: LumaSampler): number[] {
+const GRID_SIZE = 20;
+const EDGE_LINES = 12;
+const EDGE_STEPS = 48;
+/** A wall brighter than this says that it is white, not that there is too much light. */
+const BRIGHTEST_WALL = 180;
+
+/** An even grid of samples, from the darkest to the brightest. */
+function sampleLevels(box: Box, luma: LumaSampler): Uint8ClampedArray {
   'worklet';
-  const samples: number[] = [];
-  for (let row = 0.5; row < size; row++) {
-    const y = Math.floor(box.top + (box.height * row) / size);
-    for (let column = 0.5; column < size; column++) {
-      samples.push(read(Math.floor(box.left + (box.width * column) / size), y));
+  const levels = new Uint8ClampedArray(GRID_SIZE * GRID_SIZE);
+  for (let row = 0; row < GRID_SIZE; row++) {
+    const y = Math.floor(box.top + (box.height * (row + 0.5)) / GRID_SIZE);
+    for (let column = 0; column < GRID_SIZE; column++) {
+      const x = Math.floor(box.left + (box.width * (column + 0.5)) / GRID_SIZE);
+      levels[row * GRID_SIZE + column] = luma(x, y);
     }
   }
-  return samples;
+  return levels.sort();
 }
 
-/** Adds light and sharpness to what the detector found. Runs in the phone's frame worklet. */
+function percentile(levels: Uint8ClampedArray, rank: number): number {
+  'worklet';
+  return levels[Math.floor((levels.length * rank) / 100)] ?? 0;
+}
+
+function cappedMean(levels: Uint8ClampedArray, cap: number): number {
+  'worklet';
+  return levels.reduce((sum, level) => sum + Math.min(level, cap), 0) / levels.length;
+}
+
+/** From the brows to the lower lip, so that hair and the wall stay out, and cut to the frame. */
+function findFeatures(landmarks: FaceLandmarks, width: number, height: number): Box {
+  'worklet';
+  return boundsOf(
+    landmarks.leftBrow.concat(landmarks.rightBrow, landmarks.lowerLipBottom).map(({ x, y }) => ({
+      x: Math.min(width - 2, Math.max(0, x)),
+      y: Math.min(height - 2, Math.max(0, y)),
+    })),
+  );
+}
+
+/**
+ * Along rows of the box, the second difference over one step as a percentage of that over two. Blur
+ * takes fine detail first, while skin tone and exposure scale both alike and cancel out.
+ */
+function rowSharpness(box: Box, step: number, luma: LumaSampler): number {
+  'worklet';
+  let fine = 0;
+  let coarse = 0;
+  for (let line = 0; line < EDGE_LINES; line++) {
+    const y = Math.floor(box.top + (box.height * (line + 0.5)) / EDGE_LINES);
+    let [first, second, middle, fourth] = [0, 0, 0, 0];
+    for (let index = 0; index * step <= box.width; index++) {
+      const x = box.left + index * step;
+      const past = x % 1;
+      const last = luma(x - past, y) * (1 - past) + luma(x - past + 1, y) * past;
+      if (index >= 4) {
+        fine += (second - 2 * middle + fourth) ** 2;
+        coarse += (first - 2 * middle + last) ** 2;
+      }
+      first = second;
+      second = middle;
+      middle = fourth;
+      fourth = last;
+    }
+  }
+  return coarse > 0 ? 100 * Math.sqrt(fine / coarse) : 0;
+}
+
+/** The worse of the two directions, because a moving head blurs in only one. */
+function measureSharpness(box: Box, luma: LumaSampler): number {
+  'worklet';
+  const step = Math.max(1, box.height / EDGE_STEPS);
+  const transposed = { left: box.top, top: box.left, width: box.height, height: box.width };
+  return Math.min(
+    rowSharpness(box, step, luma),
+    rowSharpness(transposed, step, (y, x) => luma(x, y)),
+  );
+}
+
+/** Adds light and sharpness to what the detector found. */
 export function observeFrame(detection: Detection, luma: LumaSampler): Observation {
   'worklet';
   const { width, height, face } = detection;
-  const frame = sampleGrid({ left: 0, top: 0, width, height }, 20, luma);
-  if (!face) return { ...detection, face: null, brightness: mean(frame) };
+  const frame = sampleLevels({ left: 0, top: 0, width, height }, luma);
+  if (!face) return { ...detection, face: null, brightness: cappedMean(frame, BRIGHTEST_WALL) };
 
-  const read: LumaSampler = (x, y) =>
-    luma(Math.min(width - 1, Math.max(0, x)), Math.min(height - 1, Math.max(0, y)));
-  const box = boundsOf(face.landmarks.oval);
-  const inner = {
-    left: box.left + box.width * 0.2,
-    top: box.top + box.height * 0.1,
-    width: box.width * 0.6,
-    height: box.height * 0.7,
-  };
-  const skin = sampleGrid(inner, 20, read).sort((a, b) => a - b);
-  const step = Math.max(1, Math.round(box.width / 128));
-  const edges = sampleGrid(inner, 20, (x, y) => {
-    const around = read(x - step, y) + read(x + step, y) + read(x, y - step) + read(x, y + step);
-    return (around - 4 * read(x, y)) ** 2;
-  });
-  const ceiling = Math.max(180, mean(skin));
+  const features = findFeatures(face.landmarks, width, height);
+  const skin = sampleLevels(features, luma);
   return {
     ...detection,
-    brightness: mean(frame.map((value) => Math.min(value, ceiling))),
+    brightness: cappedMean(frame, Math.max(BRIGHTEST_WALL, percentile(skin, 80))),
     face: {
       ...face,
-      highlights: mean(skin.slice(-16)),
-      backdrop: mean(frame.sort((a, b) => a - b).slice(-100)),
-      sharpness: mean(edges),
+      highlights: percentile(skin, 98),
+      backdrop: percentile(frame, 75),
+      sharpness: measureSharpness(features, luma),
     },
   };
 }

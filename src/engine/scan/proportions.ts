@@ -1,20 +1,22 @@
 import { POPULATION } from '@/data/scan/calibration';
-import type { Measurement } from '@/types/scan';
+import type { Measurement, Proportions } from '@/types/scan';
 
-export type ProportionName = 'length' | 'jaw' | 'forehead' | 'chin';
-export type Proportions = Record<ProportionName, number>;
+export type ProportionName = keyof Proportions;
 
-/**
- * His standing among men, in standard deviations. Positive is a longer face, a wider jaw, a wider
- * forehead against the jaw, and a broader chin.
- */
-export function placeProportions(measurement: Measurement): Proportions {
-  const place = (name: keyof typeof POPULATION): number =>
-    (measurement[name] - POPULATION[name].mean) / POPULATION[name].spread;
+export const PROPORTION_FIGURES = {
+  length: 'lengthToWidth',
+  jaw: 'jawToCheek',
+  forehead: 'foreheadToJaw',
+  chin: 'chinAngle',
+} as const satisfies Record<ProportionName, keyof Measurement>;
+
+export function placeProportions(measurement: Measurement, population = POPULATION): Proportions {
+  const place = (name: ProportionName): number =>
+    (measurement[PROPORTION_FIGURES[name]] - population[name].mean) / population[name].spread;
   return {
-    length: place('lengthToWidth'),
-    jaw: place('jawToCheek'),
-    forehead: place('foreheadToJaw'),
-    chin: place('chinAngle'),
+    length: place('length'),
+    jaw: place('jaw'),
+    forehead: place('forehead'),
+    chin: place('chin'),
   };
 }

@@ -1,27 +1,20 @@
 import { observeFrame, type LumaSampler } from '@/engine/scan/observe';
 import type { Observation, RgbaImage } from '@/types/observation';
 
+import { createCanvas } from './canvas';
 import { readMesh, type MeshPoint } from './meshFace';
 
-export interface FaceDetector {
-  /** Reads one frame at a time, and tracks the face from the frame before. */
-  observe(frame: CanvasRenderingContext2D, fieldOfView: number | null): Promise<Observation>;
-  /** Shows the detector a blank frame, so that it looks at the next one afresh. */
-  forget(): Promise<void>;
+export interface SeenFrame {
+  observation: Observation;
+  pixels: ImageData;
 }
 
-export function createFrame(width: number, height: number): CanvasRenderingContext2D {
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const frame = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
-  if (!frame) throw new Error('This browser cannot draw camera frames.');
-  return frame;
-}
+export type FaceDetector = (
+  frame: CanvasRenderingContext2D,
+  fieldOfView: number | null,
+) => Promise<SeenFrame>;
 
-export function readPixels(frame: CanvasRenderingContext2D): RgbaImage {
-  return frame.getImageData(0, 0, frame.canvas.width, frame.canvas.height);
-}
-
-function lumaOf({ data, width }: RgbaImage): LumaSampler {
+export function lumaOf({ data, width }: RgbaImage): LumaSampler {
   return (x, y) => {
     const at = (y * width + x) * 4;
     return 0.299 * (data[at] ?? 0) + 0.587 * (data[at + 1] ?? 0) + 0.114 * (data[at + 2] ?? 0);
@@ -38,20 +31,26 @@ export async function loadFaceDetector(): Promise<FaceDetector> {
     meshes = results.multiFaceLandmarks;
   });
 
-  const blank = createFrame(48, 64).canvas;
-  const forget = (): Promise<void> => faceMesh.send({ image: blank });
-  await forget();
+  // Left to track a face, the mesh drifts by a third of the spread between men. A blank frame makes
+  // it look at each picture afresh, as it looked at the photographs that calibrate the rules.
+  const blank = { image: createCanvas(48, 64).canvas };
+  await faceMesh.send(blank);
 
-  return {
-    forget,
-    async observe(frame, fieldOfView) {
-      const { width, height } = frame.canvas;
-      await faceMesh.send({ image: frame.canvas });
-      const face = meshes[0] ? readMesh(meshes[0], width, height) : null;
-      return observeFrame(
-        { width, height, fieldOfView, faceCount: meshes.length, face },
-        lumaOf(readPixels(frame)),
-      );
-    },
+  const detect: FaceDetector = async (frame, fieldOfView) => {
+    const { width, height } = frame.canvas;
+    const pixels = frame.getImageData(0, 0, width, height);
+    await faceMesh.send({ image: frame.canvas });
+    const face = meshes[0] ? readMesh(meshes[0], width, height) : null;
+    const detection = { width, height, fieldOfView, faceCount: meshes.length, face };
+    await faceMesh.send(blank);
+    return { pixels, observation: observeFrame(detection, lumaOf(pixels)) };
+  };
+
+  // A retake can open a preview while the last one's frame is still in the mesh.
+  let previous: Promise<unknown> = Promise.resolve();
+  return (frame, fieldOfView) => {
+    const seen = Promise.allSettled([previous]).then(() => detect(frame, fieldOfView));
+    previous = seen;
+    return seen;
   };
 }

@@ -1,0 +1,12 @@
+import { warmDetector } from './browser/watch';
+import { isWebcamAllowed, tryWebcam } from './browser/webcam';
+import { WebcamPreview } from './browser/WebcamPreview';
+import type { ScanCamera } from './types';
+
+export const camera: ScanCamera = {
+  requestAccess: tryWebcam,
+  isAllowed: isWebcamAllowed,
+  openSettings: null,
+  warmUp: () => void warmDetector(),
+  Preview: WebcamPreview,
+};
