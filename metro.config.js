@@ -28,4 +28,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// An export inlines this address, and Metro's cache would otherwise keep an earlier one.
+if (process.env.NODE_ENV === 'production') {
+  config.cacheVersion += process.env.EXPO_PUBLIC_COACH_URL ?? '';
+}
+
 module.exports = config;
