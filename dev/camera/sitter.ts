@@ -1,13 +1,11 @@
-import { analyzeScan } from '@/engine/scan/analyze';
+import { chooseFamily } from '@/engine/scan/family';
+import { measureFace } from '@/engine/scan/measure';
 import { createStore } from '@/state/createStore';
 import type { FamilyId } from '@/types/family';
-import type { Observation } from '@/types/observation';
-import type { ViewName } from '@/types/scan';
 
-import { AVERAGE_SHAPE, findLandmarks, type HeadShape } from './head';
-import { exposeFrame, VIEW_YAWS } from './sensor';
+import { AVERAGE_SHAPE, findLandmarks, FRAME, type HeadShape } from './head';
 
-export const LIGHT_PRESETS = { good: 1, medium: 0.6, dim: 0.49 };
+export const LIGHT_PRESETS = { good: 1, medium: 0.57, dim: 0.47 };
 export type LightPreset = keyof typeof LIGHT_PRESETS;
 
 interface Sitter {
@@ -28,16 +26,6 @@ const size = (shape: HeadShape): number => Math.hypot(...Object.values(shape));
 
 /** The plainest head that the real rules place clearly in a family. */
 export function findShape(familyId: FamilyId): HeadShape {
-  const { observation } = exposeFrame(AVERAGE_SHAPE, 0, LIGHT_PRESETS.good);
-  const frames = (shape: HeadShape, view: ViewName): Observation[] => {
-    const yaw = VIEW_YAWS[view];
-    const face = observation.face && {
-      ...observation.face,
-      landmarks: findLandmarks(shape, yaw),
-      pose: { yaw, pitch: 0, roll: 0 },
-    };
-    return [{ ...observation, face }];
-  };
   const found = STEPS.flatMap((length) =>
     STEPS.flatMap((jaw) =>
       STEPS.flatMap((forehead) => STEPS.map((chin) => ({ length, jaw, forehead, chin }))),
@@ -45,15 +33,9 @@ export function findShape(familyId: FamilyId): HeadShape {
   )
     .sort((a, b) => size(a) - size(b))
     .find((shape) => {
-      const scan = analyzeScan(
-        {
-          front: frames(shape, 'front'),
-          left: frames(shape, 'left'),
-          right: frames(shape, 'right'),
-        },
-        null,
-      );
-      return scan.status === 'complete' && scan.familyId === familyId && !scan.nearFamilyId;
+      const face = { landmarks: findLandmarks(shape, 0), pose: { yaw: 0, pitch: 0, roll: 0 } };
+      const choice = chooseFamily(measureFace([{ ...FRAME, fieldOfView: null, face }]), null);
+      return choice.familyId === familyId && !choice.nearFamilyId;
     });
   if (!found) throw new Error(`No practice head measures as ${familyId}.`);
   return found;

@@ -43,14 +43,17 @@ export function readSizes(landmarks: FaceLandmarks): Record<SizeName, number> {
   };
 }
 
-function correctedSize(
-  name: SizeName,
+function correctSizes(
   frame: FaceFrame,
   drift = DETECTORS[frame.face.landmarks.detector].drift,
-): number {
+): (name: SizeName) => number {
+  const sizes = readSizes(frame.face.landmarks);
   const conditions = Object.entries(readConditions(frame)) as [ConditionName, number][];
-  const moved = conditions.reduce((sum, [cause, amount]) => sum + drift[name][cause] * amount, 0);
-  return readSizes(frame.face.landmarks)[name] / Math.exp(moved);
+  return (name) =>
+    conditions.reduce(
+      (size, [cause, amount]) => size / Math.exp(drift[name][cause] * amount),
+      sizes[name],
+    );
 }
 
 /**
@@ -58,8 +61,8 @@ function correctedSize(
  * Cross-validation passes a `drift` fitted without this man.
  */
 export function measureFace(frames: FaceFrame[], drift?: Drift): Measurement {
-  const size = (name: SizeName): number =>
-    median(frames.map((frame) => correctedSize(name, frame, drift)));
+  const corrected = frames.map((frame) => correctSizes(frame, drift));
+  const size = (name: SizeName): number => median(corrected.map((sizeOf) => sizeOf(name)));
   const faceLength = size('faceLength');
   const cheekWidth = size('cheekWidth');
   const jawWidth = size('jawWidth');
