@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
+import { mapViews } from '@/engine/scan/views';
 import { services } from '@/services/chosen';
 import { photos } from '@/services/photos/photos';
 import { raiseFlag } from '@/state/flags';
@@ -36,7 +37,7 @@ export async function givenScan({
     const frame = exposeFrame(shape, VIEW_YAWS[view], LIGHT_PRESETS[light]);
     return { frames: [frame.observation], still: takeStill(frame) };
   };
-  const captures = { front: capture('front'), left: capture('left'), right: capture('right') };
+  const captures = mapViews(capture);
 
   // With no earlier family to lean on, the scan gives the one that was asked for.
   useScans.setState({ latest: null });

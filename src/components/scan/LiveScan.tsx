@@ -7,6 +7,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useSize } from '@/components/ui/useSize';
 import { space } from '@/constants/theme';
 import { VIEW_TITLES } from '@/data/scanWords';
+import { FRAME_ASPECT } from '@/engine/scan/framing';
 import { GUIDE_FACE_RATIO } from '@/engine/scan/gates';
 import type { CameraHandle, ScanCamera } from '@/services/camera/types';
 import { reportCameraFault } from '@/state/scan/camera';
@@ -18,8 +19,6 @@ import { Hint } from './Hint';
 import { OvalGuide } from './OvalGuide';
 import { StuckSheet } from './StuckSheet';
 import { ViewSlots } from './ViewSlots';
-
-const FRAME_ASPECT = 3 / 4;
 
 export function LiveScan({ camera, view }: { camera: ScanCamera; view: ViewName }): ReactNode {
   const { colors } = useTheme();

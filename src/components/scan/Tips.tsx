@@ -59,7 +59,7 @@ export function Tips({
             Three quick views
           </Text>
           <Text color="secondary" align="center">
-            Each is taken as you hold still.
+            Keep one relaxed expression for all three.
           </Text>
         </Column>
         <Card>

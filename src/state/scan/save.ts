@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { deriveGuidance } from '@/engine/guidance/derive';
 import { analyzeScan } from '@/engine/scan/analyze';
 import { traceOverlay } from '@/engine/scan/overlay';
+import { mapViews } from '@/engine/scan/views';
 import type { Observation, Still } from '@/types/observation';
 import { VIEW_NAMES, type FailedScan, type ViewName } from '@/types/scan';
 import type { ScanRecord } from '@/types/scanRecord';
@@ -22,7 +23,7 @@ export async function measureAndSave(
   captures: Captures,
   takenAt: Date,
 ): Promise<ScanRecord | FailedScan> {
-  const { front, left, right } = captures;
+  const { front } = captures;
   const { landmarks, pixels } = front.still;
   const faceless = VIEW_NAMES.find((view) => !captures[view].still.landmarks);
   if (faceless || !landmarks)
@@ -30,7 +31,7 @@ export async function measureAndSave(
 
   const earlierFamilyId = useScans.getState().latest?.familyId ?? null;
   const analysis = analyzeScan(
-    { front: front.frames, left: left.frames, right: right.frames },
+    mapViews((view) => captures[view].frames),
     earlierFamilyId,
   );
   if (analysis.status === 'failed') return analysis;
@@ -54,7 +55,7 @@ export async function measureAndSave(
     measurement,
     overlay: traceOverlay(landmarks, pixels.width, pixels.height),
   };
-  const stills = { front: front.still, left: left.still, right: right.still };
+  const stills = mapViews((view) => captures[view].still);
   await addScan(record, stills, deriveGuidance(analysis, front.still));
   return record;
 }
