@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
 import { DeleteScanSheet } from '@/components/result/DeleteScanSheet';
+import { DragArea } from '@/components/routine/Draggable';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Layout';
@@ -65,7 +65,7 @@ export function HistoryScreen(): ReactNode {
     </Column>
   );
   return (
-    <GestureHandlerRootView>
+    <DragArea>
       <Screen scroll={false}>
         <FlatList
           data={scans}
@@ -86,7 +86,7 @@ export function HistoryScreen(): ReactNode {
           <DeleteScanSheet scanId={deletingId} onClose={() => setDeletingId(null)} />
         )}
       </Screen>
-    </GestureHandlerRootView>
+    </DragArea>
   );
 }
 

@@ -12,21 +12,24 @@ import { useRoutine } from '@/state/routine/store';
 
 import { Bars } from './StreakBars';
 
+const TITLE = 'Your streak';
+const OFFER = 'Each day of your routine, charted.';
+
 export function LockedStreakCard(): ReactNode {
   const { days } = blankChartPage(useRoutine(({ today }) => today));
   // An even ramp, which nobody could take for his own record.
   const filler = days.map((day, index) => ({ ...day, done: index + 1, total: days.length }));
   return (
     <TouchableCard
-      label="Streak chart, unlock with Pro"
+      label={`${TITLE}. ${OFFER} Pro`}
       onPress={() => openPaywall('history')}
       style={styles.card}
     >
       <Row gap="md" align="flex-start">
         <Column fill>
-          <Text variant="heading">Your streak</Text>
+          <Text variant="heading">{TITLE}</Text>
           <Text variant="caption" color="secondary">
-            Each day of your routine, charted.
+            {OFFER}
           </Text>
         </Column>
         <Badge label="Pro" icon="lock-closed" />

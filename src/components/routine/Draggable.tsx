@@ -1,44 +1,35 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { createContext, use, type ReactNode } from 'react';
 
-import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { Loading } from '@/components/ui/Loading';
+import { Screen } from '@/components/ui/Screen';
+import { useLoaded } from '@/state/useLoaded';
 
-/** Less than a scroll needs, so a drag on a handle wins over the page. */
-const VERTICAL_START = 4;
-const SIDEWAYS_START = 14;
+import type * as Gestures from './gestures';
 
-export interface DragHandlers {
-  onDrag: (distance: number) => void;
-  /** The distance is zero when the system took the touch away. */
-  onDrop: (distance: number) => void;
-}
+// Code that two screens import is downloaded at launch, and the gesture library is large.
+const loadGestures = (): Promise<typeof Gestures> => import('./gestures');
 
-interface DraggableProps extends TouchableProps, DragHandlers {
-  axis: 'X' | 'Y';
-}
+const LoadedGestures = createContext<typeof Gestures | null>(null);
 
-/** A control that can be tapped, or dragged along one axis. It needs a GestureHandlerRootView. */
-export function Draggable({ axis, onDrag, onDrop, onPress, ...rest }: DraggableProps): ReactNode {
-  const [isDragging, setIsDragging] = useState(false);
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .enabled(!rest.disabled)
-    .onStart(() => setIsDragging(true))
-    .onUpdate((event) => onDrag(event[`translation${axis}`]))
-    .onEnd((event, isReleased) => {
-      onDrop(isReleased ? event[`translation${axis}`] : 0);
-      // Letting go of a mouse also clicks, which must not count as a tap.
-      setTimeout(() => setIsDragging(false));
-    });
-  if (axis === 'Y') pan.activeOffsetY([-VERTICAL_START, VERTICAL_START]);
-  else pan.activeOffsetX(-SIDEWAYS_START).failOffsetY([-SIDEWAYS_START, SIDEWAYS_START]);
-
+/** Wraps a screen that has anything draggable. */
+export function DragArea({ children }: { children: ReactNode }): ReactNode {
+  const gestures = useLoaded(loadGestures, null);
+  if (!gestures) {
+    return (
+      <Screen>
+        <Loading />
+      </Screen>
+    );
+  }
   return (
-    <GestureDetector gesture={pan} touchAction={axis === 'X' ? 'pan-y' : 'none'}>
-      <View collapsable={false}>
-        <Touchable onPress={() => isDragging || onPress()} {...rest} />
-      </View>
-    </GestureDetector>
+    <LoadedGestures value={gestures}>
+      <gestures.GestureHandlerRootView>{children}</gestures.GestureHandlerRootView>
+    </LoadedGestures>
   );
+}
+
+/** A control inside a DragArea that can be tapped, or dragged along one axis. */
+export function Draggable(props: Gestures.DraggableProps): ReactNode {
+  const gestures = use(LoadedGestures);
+  return gestures && <gestures.PanTouchable {...props} />;
 }

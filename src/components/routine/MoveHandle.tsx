@@ -6,7 +6,8 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { space } from '@/constants/theme';
 
-import { Draggable, type DragHandlers } from './Draggable';
+import { Draggable } from './Draggable';
+import type { DragHandlers } from './gestures';
 
 interface Move {
   label: string;

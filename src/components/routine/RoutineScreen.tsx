@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
@@ -13,6 +12,7 @@ import { dayName } from '@/engine/routine/wording';
 import { useAccess } from '@/state/access';
 import { useRoutine, useRoutineLoaded } from '@/state/routine/store';
 
+import { DragArea } from './Draggable';
 import { writeStep } from './links';
 import { PausedSteps } from './PausedSteps';
 import { ProgressCard } from './ProgressCard';
@@ -66,7 +66,7 @@ export function RoutineScreen(): ReactNode {
   const isLoaded = useRoutineLoaded();
   const today = useRoutine((routine) => routine.today);
   return (
-    <GestureHandlerRootView>
+    <DragArea>
       <Screen>
         <ScreenTitle
           eyebrow={isLoaded ? dayName(today) : 'Today'}
@@ -85,6 +85,6 @@ export function RoutineScreen(): ReactNode {
         />
         {isLoaded ? <Checklist /> : <Loading />}
       </Screen>
-    </GestureHandlerRootView>
+    </DragArea>
   );
 }

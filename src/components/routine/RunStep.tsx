@@ -1,8 +1,8 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
+import { useScreenAwake } from '@/components/guidance/useScreenAwake';
 import { Button } from '@/components/ui/Button';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Column, Row } from '@/components/ui/Layout';
@@ -47,7 +47,7 @@ function close(): void {
 /** The step that a guided run is on. */
 export function RunStep({ run, step }: { run: GuidedRun; step: RoutineStep }): ReactNode {
   // His hands are busy.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   const steps = runSteps(
     useRoutine((routine) => routine.steps),
     run,

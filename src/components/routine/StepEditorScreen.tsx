@@ -6,7 +6,7 @@ import { Loading } from '@/components/ui/Loading';
 import { useAccess } from '@/state/access';
 import { useRoutine, useRoutineLoaded } from '@/state/routine/store';
 
-import { backToRoutine, NEW_STEP } from './links';
+import { NEW_STEP } from './links';
 import { LockedRoute } from './RoutineLocked';
 import { StepForm } from './StepForm';
 

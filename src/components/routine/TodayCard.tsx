@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { progressOf } from '@/engine/routine/progress';
-import { describeCount } from '@/engine/routine/wording';
+import { describeStreak } from '@/engine/routine/wording';
 import { useAccess } from '@/state/access';
 import { useRoutine } from '@/state/routine/store';
 
@@ -19,7 +19,7 @@ const openRoutine = (): void => router.navigate('/routine');
 export function TodayCard(): ReactNode {
   const canRead = useAccess('readRoutine');
   const canEdit = useAccess('editRoutine');
-  const { loaded, steps, doneIds } = useRoutine();
+  const { loaded, steps, doneIds, streak } = useRoutine();
   if (!loaded) return null;
 
   const progress = progressOf(steps, doneIds);
@@ -27,7 +27,7 @@ export function TodayCard(): ReactNode {
     <Section title="Today’s routine">
       {canRead && progress.total > 0 ? (
         <TouchableCard
-          label={`Today’s routine: ${describeCount(progress)}. ${describeNext(progress)}`}
+          label={`Today’s routine: ${progress.done}/${progress.total}. ${describeNext(progress)}. ${describeStreak(streak.current)}`}
           onPress={openRoutine}
         >
           <TodaySummary accessory={<Icon name="chevron-forward" size={18} color="muted" />} />
