@@ -1,6 +1,7 @@
 import { servePracticeModel } from '../dev/cloud/practiceModel';
 import { listenOrExit } from '../server/listen';
 import { onStop } from '../server/onStop';
+import { claimPort } from './claimPort';
 import { gatherWebFiles, PRACTICE_SERVICES, runExpo } from './expo';
 
 /** The server and the practice model run in this process on free ports, so they end with it. */
@@ -12,10 +13,14 @@ async function startCoachServer(): Promise<string> {
   return url;
 }
 
+async function withPort(args: string[]): Promise<string[]> {
+  if (args.some((arg) => /^(-p|--port)(=|$)/.test(arg))) return args;
+  return [...args, '--port', String(await claimPort(Number(process.env.RCT_METRO_PORT) || 8081))];
+}
+
 async function start(args: string[]): Promise<void> {
   const EXPO_PUBLIC_COACH_URL = process.env.EXPO_PUBLIC_COACH_URL || (await startCoachServer());
-  // To Expo, port 0 is the first free one from 8081. A --port among the arguments wins.
-  const expo = runExpo(['start', '--dev-client', '--port', '0', ...args], {
+  const expo = runExpo(['start', '--dev-client', ...(await withPort(args))], {
     ...PRACTICE_SERVICES,
     ...gatherWebFiles(),
     EXPO_PUBLIC_COACH_URL,
