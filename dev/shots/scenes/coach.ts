@@ -17,6 +17,7 @@ export const scene: Scene = async (app, shoot) => {
 
   await app.given('givenPro');
   await app.given('givenRoutine', { done: 2 });
+  await app.given('givenScan', { familyId: 'square' });
   await app.see('Try asking');
   await shoot('empty');
 

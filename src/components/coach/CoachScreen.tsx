@@ -25,8 +25,8 @@ function LockedCoach(): ReactNode {
       <LockedState
         reason="coach"
         drawing={<SceneDrawing scene="coach" size={168} />}
-        title="Ask what you’d ask a good barber"
-        message="Straight answers on haircuts, beards, shaving, skin and color, drawn from your scan and your routine. It runs on this device."
+        title="Answers that fit you"
+        message="Ask about haircuts, beards, shaving, skin and color. The Coach draws on your scan and your routine, and runs on this device."
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { dueSteps, progressOf } from '@/engine/routine/progress';
 import { listScans } from '@/services/database/scans';
 import type { CoachFacts, RoutineFacts } from '@/types/coach';
 
+import { readGuidanceFacts } from '../guidance/coachFacts';
 import { useRoutine } from '../routine/store';
 import { useScans } from '../scan/library';
 
@@ -18,9 +19,10 @@ function routineFacts(): RoutineFacts {
 
 /** For the local Coach alone. */
 export async function readCoachFacts(): Promise<CoachFacts> {
-  const [lastScan] = await listScans(1);
+  const [guidance, [lastScan]] = await Promise.all([readGuidanceFacts(), listScans(1)]);
   const { latest } = useScans.getState();
   return {
+    ...guidance,
     familyId: latest?.familyId,
     nearFamilyId: latest?.nearFamilyId,
     confidenceBand: latest?.confidenceBand,

@@ -5,6 +5,7 @@ import { answerLocally } from '@/engine/coach/answer';
 import { query } from '@/services/database/connection';
 import { askCoach as askPastTheScreen } from '@/state/coach/ask';
 import { useThread } from '@/state/coach/thread';
+import { readGuidanceFacts } from '@/state/guidance/coachFacts';
 
 import {
   dontSee,
@@ -65,6 +66,23 @@ test('an answer draws on his scan and links to it, or to scanning when he has no
   await see(/diamond/i);
   await tap('See your beard styles');
   expect(screen).toHavePathnameWithParams(`/result/${scanId}?tab=beard`);
+});
+
+test('an answer names his own styles and colors, and why his last scan abstained', async () => {
+  await openCoach();
+  await given('givenScan', { familyId: 'round' });
+  const { haircuts, palette } = await readGuidanceFacts();
+  await askCoach('Which haircut suits me?');
+  await see(new RegExp(haircuts[0], 'i'));
+  await askCoach('Which colors suit me?');
+  await see(new RegExp(palette.bestColors[0], 'i'));
+
+  await given('givenScan', { light: 'dim' });
+  const question = 'Why did my scan abstain?';
+  await askCoach(question);
+  expect(useThread.getState().exchanges[0].answer.text).not.toBe(
+    answerLocally(question, {}).answer,
+  );
 });
 
 test('the counter appears near 500 characters, and a longer question is kept but not sent', async () => {
