@@ -74,12 +74,12 @@ const SECTIONS: { title: string; columns: number; entries: Entry[] }[] = [
   },
 ];
 
-const WIDTH = 1600;
+const WIDTH = 2140;
 const MARGIN = 30;
-const DRAWING = 144;
+const DRAWING = 192;
 const PITCH = DRAWING + 2;
-const ROW = DRAWING + 44;
-const TITLE = 64;
+const ROW = DRAWING + 58;
+const TITLE = 84;
 
 function sheet(scheme: SchemeName): ReactElement {
   const { page, text } = schemes[scheme];
@@ -88,7 +88,7 @@ function sheet(scheme: SchemeName): ReactElement {
   for (const { title, columns, entries } of SECTIONS) {
     top += TITLE;
     parts.push(
-      <text key={parts.length} x={WIDTH / 2} y={top - 20} fontSize={26}>
+      <text key={parts.length} x={WIDTH / 2} y={top - 26} fontSize={34}>
         {title}
       </text>,
     );
@@ -109,7 +109,7 @@ function sheet(scheme: SchemeName): ReactElement {
               height={DRAWING}
             />
           ))}
-          <text x={middle} y={y + DRAWING + 21} fontSize={15}>
+          <text x={middle} y={y + DRAWING + 28} fontSize={20}>
             {caption}
           </text>
         </g>,
@@ -126,5 +126,5 @@ function sheet(scheme: SchemeName): ReactElement {
 }
 
 export async function writeContactSheet(scheme: SchemeName): Promise<void> {
-  await savePng(rasterize(sheet(scheme)), `docs/images/contact-sheet-${scheme}.png`, 90);
+  await savePng(rasterize(sheet(scheme)), `docs/images/contact-sheet-${scheme}.png`);
 }

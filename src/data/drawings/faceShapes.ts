@@ -21,7 +21,8 @@ export const FACE_SHAPES: Record<FamilyId, FaceShape> = {
     profile: { stretch: 1, jaw: [0, 0], chin: [0, 0] },
   },
   round: {
-    outline: '= 0,37 23,41 39,55 45,75 46.6,92 46.6,108 43.8,123 37,137 25.6,148.4 13,154.6 0,156',
+    outline:
+      '= 0,36.6 23,40.6 38.6,54.6 44.4,75 45.8,92 45.6,108 42.8,123 36,137 25,148.2 13,154.4 0,156',
     emblem: '= 0,16 79,95 0,174',
     profile: { stretch: 0.94, jaw: [3, 0], chin: [-1.5, 0] },
   },

@@ -4,7 +4,7 @@ import type { Figures, Layer } from './types';
 export function strands(guides: Figures, count: number, pieces = 1): Layer[] {
   return [
     { comb: guides, count: Math.max(2, count - 1), pieces, ink: 'gloss', width: 2.4 },
-    { comb: guides, count, pieces, width: 0.75 },
+    { comb: guides, count, pieces, width: 0.85 },
   ];
 }
 
@@ -22,10 +22,10 @@ export function coils(area: Figures): Layer[] {
       scatter: area,
       motif: 'coil',
       gap: 5.6,
-      width: 0.85,
+      width: 1.15,
       fade: [
-        [-20, 14, 1],
-        [4, 64, 0],
+        [-16, 26, 0.8],
+        [4, 76, 0],
       ],
     },
   ];

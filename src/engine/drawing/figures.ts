@@ -4,6 +4,7 @@ import type { Figures } from '@/data/drawings/types';
 import {
   across,
   between,
+  distance,
   heading,
   plus,
   pointAt,
@@ -69,7 +70,8 @@ function textured(run: Curve, { step, height, lean }: Edge, outward: number): Po
 
   return Array.from({ length: count }, (_, index) => {
     const [from, to] = [foot(index), foot(index + 1)];
-    const rise = outward * height * (0.7 + 0.6 * wobble(length - index));
+    const rise =
+      outward * height * (distance(from, to) / step) * (0.75 + 0.5 * wobble(length - index));
     const lifted = (share: number, lift: number): Point =>
       plus(between(from, to, share), across(heading(from, to)), rise * lift);
     if (lean === undefined) return [lifted(0, 1.3), lifted(1, 1.3), to];

@@ -1,6 +1,7 @@
 import { BACKDROP, RIM } from '@/data/drawings/canvas';
 import type { HairLayers, Head, Layer } from '@/data/drawings/types';
 
+import type { Point } from './curve';
 import { areaPath, toMarks, type Mark, type Warp } from './marks';
 
 interface Sitter {
@@ -12,19 +13,23 @@ interface Sitter {
   warp?: Warp;
 }
 
-const JAW_CORNER = [33, 138] as const;
+const JAW_CORNER: Point = [33, 138];
+const TEMPLE: Point = [42, 86];
 
-/** His brows and nose are left unwarped, so he is the same man in every family. */
+/** His neck, brows and nose widen but never bend, so he is the same man in every family. */
 export function portrait({ head, hair, beard = [], setting = [], warp }: Sitter): Mark[] {
   const { behind = [], on, over = [] } = hair;
   const outline = areaPath(head.outline, warp);
   const fitted = (layers: readonly Layer[]): Mark[] => toMarks(layers, warp, outline);
-  // A wider jaw needs a wider neck under it, or it reads as jowls.
-  const build = warp ? (warp(JAW_CORNER)[0] / JAW_CORNER[0]) ** 0.6 : 1;
+  const widened = (layers: readonly Layer[], like: Point): Mark[] => {
+    if (!warp) return toMarks(layers);
+    const growth = (warp(like)[0] / like[0]) ** 0.6;
+    return toMarks(layers, (point) => [point[0] * growth, point[1]]);
+  };
   return [
     ...toMarks([BACKDROP, ...setting]),
     ...fitted(behind),
-    ...toMarks(head.bust, warp && ((point) => [point[0] * build, point[1]])),
+    ...widened(head.bust, JAW_CORNER),
     ...fitted([
       { solid: outline, ink: 'skin', within: 'disc' },
       ...head.shading,
@@ -34,7 +39,7 @@ export function portrait({ head, hair, beard = [], setting = [], warp }: Sitter)
       ...head.ears,
       ...beard,
     ]),
-    ...toMarks(head.features),
+    ...widened(head.features, TEMPLE),
     ...fitted(over),
     ...toMarks([RIM]),
   ];

@@ -73,7 +73,7 @@ export function svgParts(marks: readonly Mark[], inks: Inks, prefix: string): Sv
       fillRule: mark.holes ? 'evenodd' : undefined,
       stroke: paint(mark.stroke, mark.fade),
       strokeWidth: mark.width,
-      strokeDasharray: mark.dashed ? '3 4' : undefined,
+      strokeDasharray: mark.dashed ? '4.6 4.6' : undefined,
       opacity: mark.opacity,
       clipPath: mark.clip && `url(#${clipId(mark.clip)})`,
     });

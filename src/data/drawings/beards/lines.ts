@@ -1,16 +1,21 @@
 import type { Beard } from '../types';
-import { SHORT_BOXED } from './shortBoxed';
+import { stubble } from './stubble';
 
-const GUIDE = { ink: 'guide', width: 2.1, dashed: true } as const;
+const GUIDE = { ink: 'guide', width: 2.4, dashed: true } as const;
 
-/** A short beard with its cheek line and neckline marked on the skin beside them. */
+/** The cheek line and neckline, on a beard kept pale so that the lines are what he sees first. */
 export const BEARD_LINES: Beard = {
   front: [
-    ...SHORT_BOXED.front,
-    { line: '= 34.6,104 31.4,114.4 24.4,121.6 16,123.6; = 2,167.4 15,165.2 28,156.6', ...GUIDE },
+    {
+      shape: '= 0,168 16,164.6 29,154! 29,143! 21.6,151 11.6,157.8 0,159.2',
+      ink: 'stubble',
+      opacity: 0.3,
+    },
+    ...stubble('front', 0.27, 2.6),
+    { line: '= 37,104 33.6,115.6 25.6,123.6 15,126.6; = 2.6,168 16,164.6 30,153', ...GUIDE },
   ],
   side: [
-    ...SHORT_BOXED.side,
-    { line: '17,103 20.4,113 28.4,120 39,122.6; -1,123 0.4,143.6 10,157.4 22,166.4', ...GUIDE },
+    ...stubble('side', 0.27, 2.6),
+    { line: '14.4,103 18.4,114.6 27,122 40,126.4; 0.6,124 1.6,143 11,157.4 24,166.4', ...GUIDE },
   ],
 };

@@ -7,7 +7,7 @@ const GROWTH = {
   side: `${CHEEK_LINE.side} ${SIDE_LIPS} 52,160! 24,166! 12,157 3,143 1.4,130 3.6,116`,
 };
 
-const stubble = (view: HeadView, opacity: number, gap: number): Layer[] => [
+export const stubble = (view: HeadView, opacity: number, gap: number): Layer[] => [
   {
     shape: GROWTH[view],
     fade: [
