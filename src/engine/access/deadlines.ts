@@ -2,6 +2,7 @@ import { millisecondsInDay as DAY } from 'date-fns/constants';
 
 import type { BillingSettings, ProductId, SubscriptionId } from '@/types/billing';
 
+import { isOngoing } from './entitlement';
 import { noteTime, steadyTime } from './steadyClock';
 
 const LONGEST_PERIOD: Record<SubscriptionId, number> = { monthly: 31 * DAY, yearly: 366 * DAY };
@@ -45,9 +46,7 @@ export function nextCheckDelay(record: BillingSettings, now: number): number | n
   const { entitlement, entitlementSource, plan } = record;
   if (awaitedProduct(record)) return RECHECK_INTERVAL;
   if (!plan || entitlementSource === 'lifetime') return null;
-  if (entitlement === 'none') {
-    return plan.state === 'expired' || plan.state === 'refunded' ? null : RECHECK_INTERVAL;
-  }
+  if (entitlement === 'none') return isOngoing(plan) ? RECHECK_INTERVAL : null;
   const due = Math.min(plan.endsAt ? Date.parse(plan.endsAt) : Infinity, trustedUntil(record));
   const left = due - steadyTime(record.billingClock, now);
   // A timer set for more than 24 days overflows and fires at once.

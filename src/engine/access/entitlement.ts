@@ -5,6 +5,10 @@ import { noteTime, steadyTime } from './steadyClock';
 const isInForce = (plan: Plan | null): boolean =>
   plan?.state === 'active' || plan?.state === 'grace';
 
+/** In force, or able to come back by itself. */
+export const isOngoing = (plan: Plan | null): boolean =>
+  plan !== null && plan.state !== 'expired' && plan.state !== 'refunded';
+
 const hasEndedBy = (plan: Plan | null, time: number): boolean =>
   !!plan?.endsAt && Date.parse(plan.endsAt) <= time;
 
@@ -26,7 +30,7 @@ export const ownsLifetime = ({ entitlement, entitlementSource }: BillingSettings
 /** Stores sometimes answer with nothing by mistake, so one such answer takes nothing away. */
 export function needsSecondAsk(record: BillingSettings, answer: Entitlement): boolean {
   const dropsPending = record.pendingPurchase !== null && answer.pending === null;
-  return answer.plan === null && (record.entitlement === 'pro' || dropsPending);
+  return answer.plan === null && (isOngoing(record.plan) || dropsPending);
 }
 
 /** Whether he has this product and will keep it, so that buying it would change nothing. */

@@ -45,8 +45,12 @@ export function accept(question: number, rule: Rule): void {
 async function askCurrent(line: StoreLine, doubted?: number): Promise<boolean> {
   const question = numberQuestion();
   const answer = await line.ask((billing) => billing.current(), { status: 'couldNotAsk' });
-  if (isOutdated(question)) return true;
-  if (answer.status === 'couldNotAsk') return false;
+  if (answer.status === 'couldNotAsk') return isOutdated(question);
+  if (isOutdated(question)) {
+    // It is dropped, but if it alone says Pro, the newer answer may have been the wrong one.
+    const isDisputed = answer.entitlement === 'pro' && billingRecord().entitlement === 'none';
+    return isDisputed ? askCurrent(line) : true;
+  }
 
   const isRepeated = doubted !== undefined && !isOutdated(doubted);
   if (needsSecondAsk(billingRecord(), answer) && !isRepeated) {

@@ -74,7 +74,7 @@ export class Witness {
     if (isCheck && answer.plan && lies === this.#lies) this.isMisled = false;
     if (grants(answer)) {
       this.isAwaiting = false;
-      this.isOwedPro ||= era === this.#era && !looksEnded(answer);
+      this.isOwedPro ||= era === this.#era && lies === this.#lies && !looksEnded(answer);
       this.justifiedUntil = Math.max(this.justifiedUntil ?? 0, this.#lastMoment(answer));
     }
     return answer;

@@ -1,0 +1,49 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { expect, test } from '@playwright/test';
+
+import { PLATFORMS, PRACTICE_BUILD } from '../../scripts/expo';
+
+const MARKERS = [
+  'practiceLedger',
+  'practiceReceipt',
+  'practiceClock',
+  'chairnoteSeed',
+  'Practice controls',
+  'No money moves',
+];
+// Long and wordy enough that no library would hold the same text by chance.
+const QUOTED_PHRASE = /(?<=['"])(?=[\w ,.:-]{24})[A-Za-z][\w,.:-]*( [\w,.:-]+){3,}(?=['"])/g;
+
+const filesIn = (folder, pattern) =>
+  readdirSync(folder, { recursive: true })
+    .filter((name) => pattern.test(name))
+    .map((name) => join(folder, name));
+
+// Hermes bytecode keeps its ASCII strings as plain bytes, so one search serves every platform.
+const readAll = (files) => files.map((file) => readFileSync(file, 'latin1')).join('\n');
+const bundleIn = (folder) => readAll(filesIn(join(folder, '_expo'), /\.(js|hbc)$/));
+const sourceIn = (...folders) => readAll(folders.flatMap((folder) => filesIn(folder, /\.tsx?$/)));
+
+/** The markers, and every phrase that dev/ or the test stand-ins hold and the app does not. */
+function tracesIn(bundle) {
+  const app = sourceIn('app', 'src').replace(/\s+/g, ' ');
+  const phrases = new Set(sourceIn('dev', 'test/support', 'test/fakes').match(QUOTED_PHRASE));
+  const traces = [...MARKERS, ...[...phrases].filter((phrase) => !app.includes(phrase))];
+  return traces.filter((trace) => bundle.includes(trace));
+}
+
+for (const platform of PLATFORMS) {
+  test(`the ${platform} release holds nothing from dev/ or test/`, () => {
+    const bundle = bundleIn(`dist/${platform}`);
+    expect(bundle.includes('Purchases are not available')).toBe(true);
+    expect(tracesIn(bundle)).toEqual([]);
+  });
+}
+
+test('the same search does find dev/ in the practice build', () => {
+  const found = tracesIn(bundleIn(PRACTICE_BUILD));
+  expect(found).toEqual(expect.arrayContaining(MARKERS));
+  expect(found.length).toBeGreaterThan(MARKERS.length + 10);
+});
