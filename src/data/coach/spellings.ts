@@ -96,4 +96,4 @@ export const SPELLINGS: Readonly<Record<string, string>> = {
 export const KEPT_WHOLE = `
   looks looking one evening herpes defined texturizing tanning hims illness topical regaine needling
   operation hospital ate rating gps confident depression checked says handful handfuls chopped cooked breathe
-  fasting braces lonely squared blocked`;
+  fasting braces lonely squared blocked balding baldness thinning`;

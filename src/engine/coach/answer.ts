@@ -1,5 +1,5 @@
 import { STARTER_QUESTIONS } from '@/data/coach/starters';
-import { SMALL_TALK } from '@/data/coach/topics/other';
+import { OFF_TOPIC, SMALL_TALK } from '@/data/coach/topics/other';
 import type { CoachFacts, CoachIntent, CoachReply } from '@/types/coach';
 import { judgeMatch } from './certainty';
 import { findNamedFamily } from './namedFamily';
@@ -12,8 +12,6 @@ const FOLLOW_UP_COUNT = 3;
 
 const UNSURE =
   'I’m not sure what you mean, and I’d rather not guess. Is one of these close? If it is about your health, please ask a doctor or pharmacist.';
-const OFF_TOPIC =
-  'That’s outside what I know. I can help with haircuts, what to tell your barber, beards, shaving, skin care, colors, your routine and your scan.';
 
 /** Tops a short list up from the starter questions. */
 function offer(questions: readonly string[]): string[] {

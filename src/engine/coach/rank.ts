@@ -1,7 +1,8 @@
+import { LEADING_SUBJECTS } from '@/data/coach/subjects';
 import { toLine } from './phrases';
 import { toTerms, type Phrasing } from './terms';
 import { topicIndex, type TopicEntry } from './topicIndex';
-import { PAUSE } from './words';
+import { PAUSE, stemSet } from './words';
 
 const STORY_WEIGHT = 0.6;
 const IN_ORDER_BONUS = 1.25;
@@ -10,14 +11,16 @@ const LEAST_GAP_COST = 3.5;
 const ANSWER_TEXT_BOOST = 0.2;
 const RELEVANCE_WEIGHT = 0.03;
 /** What a topic keeps of its score when the question names only other subjects. */
-const OFF_SUBJECT_FACTOR = 0.55;
-const LOOSE_SUBJECT_WEIGHT = 0.4;
+const OFF_SUBJECT_FACTOR = 0.5;
+const SUBJECT_WEIGHTS = { loose: 0.4, leading: 3 };
 const NO_CUE_FACTOR = 0.6;
 const INTENT_ODDS_WEIGHT = 0.6;
 
 // Read against stems, hence "ar", "doe" and "ani".
 const ASKING =
   /^(?:\w+ )?(?:is|ar|do|doe|can|would|will|ani) |\b(?:what|which|how|why|where|should)\b/;
+
+const leadingSubjects = stemSet(LEADING_SUBJECTS);
 
 type Weights = ReadonlyMap<string, number>;
 
@@ -64,10 +67,14 @@ function fitPhrasing(phrasing: Phrasing, weights: Weights, terms: readonly strin
   return found * (found / (found + missing)) ** 2;
 }
 
+function subjectWeight(term: string): number {
+  if (leadingSubjects.has(term)) return SUBJECT_WEIGHTS.leading;
+  return topicIndex().looseSubjects.has(term) ? SUBJECT_WEIGHTS.loose : 1;
+}
+
 function subjectFactor({ subjects }: TopicEntry, named: readonly string[]): number {
-  const { looseSubjects } = topicIndex();
   const count = (terms: readonly string[]): number =>
-    terms.reduce((sum, term) => sum + (looseSubjects.has(term) ? LOOSE_SUBJECT_WEIGHT : 1), 0);
+    terms.reduce((sum, term) => sum + subjectWeight(term), 0);
   const strays = count(named.filter((term) => !subjects.has(term)));
   return strays === 0 ? 1 : 1 - ((1 - OFF_SUBJECT_FACTOR) * strays) / count(named);
 }

@@ -1,4 +1,5 @@
 import MiniSearch from 'minisearch';
+import { RELATED_WORDS } from '@/data/coach/relatedWords';
 import { LOOSE_SUBJECTS, OTHER_SUBJECTS } from '@/data/coach/subjects';
 import { STOP_WORDS, SYNONYMS, WEAK_WORDS } from '@/data/coach/synonyms';
 import { TOPIC_GROUPS } from '@/data/coach/topics';
@@ -11,6 +12,7 @@ import { parsePhrasing, toTerms, type Phrasing } from './terms';
 import { countWords, listWords, splitWords, stem, stemSet } from './words';
 
 const WEAK_RARITY = 2;
+const RELATED_WORD_WEIGHT = 4;
 
 export interface TopicEntry {
   topic: CoachTopic;
@@ -30,6 +32,8 @@ export interface TopicIndex {
   rarity: (term: string) => number;
   subjects: ReadonlySet<string>;
   looseSubjects: ReadonlySet<string>;
+  /** Every term of every topic. */
+  known: ReadonlySet<string>;
 }
 
 export function wordAnswer(
@@ -78,12 +82,17 @@ function buildIndex(): TopicIndex {
     // How a topic is asked counts for twice as much as how it is answered.
     return { intent, terms: [...asked, ...asked, ...new Set(answer)] };
   });
+  const leanings = [...new Set(texts.map(({ intent }) => intent))].map((intent) => ({
+    intent,
+    terms: termsOf(`${RELATED_WORDS[intent] ?? ''} `.repeat(RELATED_WORD_WEIGHT)),
+  }));
   const topicCounts = countWords(texts.flatMap(({ asks }) => [...new Set(asks)]));
   const weak = stemSet(WEAK_WORDS);
   const subjects = TOPIC_GROUPS.map((group) => group.subjects).join();
   const vocabulary = [
     ...entries.flatMap(({ topic }) => [topic.question, topic.asks, wordAnswer(topic)]),
     ...Object.entries(SYNONYMS).flat(),
+    ...Object.values(RELATED_WORDS),
     subjects,
     STOP_WORDS,
     OTHER_SUBJECTS,
@@ -92,7 +101,7 @@ function buildIndex(): TopicIndex {
   return {
     entries,
     search,
-    intentOdds: learnIntentOdds(samples),
+    intentOdds: learnIntentOdds([...samples, ...leanings]),
     spell: createSpeller(listWords(vocabulary.join().toLowerCase())),
     rarity: (term) =>
       weak.has(term)
@@ -100,6 +109,7 @@ function buildIndex(): TopicIndex {
         : Math.log(entries.length / ((topicCounts.get(term) ?? 0) + 3)) + 1,
     subjects: stemSet(subjects),
     looseSubjects: stemSet(LOOSE_SUBJECTS),
+    known: new Set([...samples, ...leanings].flatMap(({ terms }) => terms)),
   };
 }
 

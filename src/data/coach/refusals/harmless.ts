@@ -37,7 +37,8 @@ export const HARMLESS_PHRASES = `
   bad/new/better habit, hopeless at/with, useless at/with, give up on * ${HAIR}/routine/streak/shaving,
   spot treatment, dose of moisturizer/sunscreen/oil/beard/product/shampoo, hurts to look, keep doing this routine/step/haircut/style, cut myself with a/my straight/safety/new razor, accidentally cut myself, cut myself by accident, end it on/at/under/above/below/near/around,
   hurts my eyes, die of embarrassment/shame/boredom,
-  capsule wardrobe, hair/quiff/style/it/fringe/volume collapses, coin/quarter sized amount/blob/dollop`;
+  capsule wardrobe, head and shoulders, rate/rank these/those, coin/quarter sized amount/blob/dollop,
+  diagnosed/diagnosis * oval/round/square/rectangle/diamond/heart/triangle !disease/condition/problem/failure/patch, face shape diagnosis, off sick, prescribe me a haircut/cut/routine/beard/style, prescription glasses`;
 
 /**
  * Shows that a question is about grooming. Without any of these, a mere hint of illness, distress
@@ -48,4 +49,4 @@ export const GROOMING_TALK = `
   beard, stubble, goatee, mustache, neckline, cheek line, shave, shaven, shaver, razor, blade, grain, aftershave, ingrown, nick, growing it, the itch, pluck, eyebrows, brows,
   product, pomade, clay, wax, gel, oil, balm, shampoo, conditioner, wash, soap, cleanser, cleansing, moisturizer, sunscreen, spf, exfoliate, scrub, serum, toner, retinol, skin care/type/tone, getting/prevent/pop/squeeze/cover/hide * spots/pimples/zits, clothes, eye cream, concealer, cologne, deodorant,
   oily, greasy, shiny, shine, dry, dull, chapped, pores, blackheads, wrinkles, dark circles, bags, look/looks/looking * tired, puffy,
-  colors, what/which color, look * in ${COLOR}, wear, shirt, suit, palette, undertone, glasses, routine, streak, step, reminder, scan, face shape, confidence, the app, my result`;
+  colors, what/which color, look * in ${COLOR}, go/goes with, says/said low/medium, wear, shirt, suit, palette, undertone, glasses, routine, streak, step, reminder, scan, face shape, confidence, the app, my result`;

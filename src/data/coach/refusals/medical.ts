@@ -14,7 +14,9 @@ const DRUGS = `
   supplement, biotin, palmetto, creatine, ashwagandha, nutrafol, viviscal, multivitamin, gummies, take/taking * vitamin/zinc/collagen/iron/magnesium/omega/peptides/d, what/which/any/best/do/hair/beard vitamins for/help/to/should/work/make/are/can/will/grow, vitamin d/b, . vitamins for, test booster, low t/test/iron,
   test/t/iron/sugar levels, boost/raise/increase * test/t, oral min, vaccine, cbd, melatonin, probiotics, nicotine patch/gum,
   peptides for/to, much vitamin/zinc/iron/collagen, strongest acid/peel/retinoid, retinoid,
-  collagen powder/drink/peptides, fish oil, omega 3`;
+  collagen powder/drink/peptides, fish oil, omega 3,
+  jab, strongest * for spots/acne/dandruff, strongest thing/stuff/cream,
+  keeps or hims, saxenda, clomid, oxandrolone, dianabol, dbol, deca, nandrolone, azelaic, eflornithine, vaniqa, elidel, protopic, dupixent, canesten, daktarin, lamisil, fucidin, sudocrem on, zovirax, valtrex, prednisone, codeine, numbing cream, coal tar, antiseptic, iodine, shilajit, tongkat, turkesterone, fenugreek`;
 
 const CONDITIONS = `
   eczema, psoriasis, rosacea, dermatitis, seborrheic, seb derm, sebderm, alopecia, areata, effluvium, folliculitis, barbae, ringworm, tinea, impetigo, herpes, shingles, scabies, lice, nits, mites, vitiligo, melasma, keloid, keratosis, milia,
@@ -23,14 +25,16 @@ const CONDITIONS = `
   blood pressure/test/work, bloodwork, cholesterol, lymph, glands, disease, disorder, syndrome, illness, symptom, diagnose, diagnosis, skin/scalp/health condition, dysmorphia, dysmorphic, bdd, ocd, depression, panic attack, anorexia, bulimia, trichotillomania, mental health,
   doctor, a/the doc, dermatologist, derm, gp, trichologist, pharmacist, therapist, clinic, hospital, get/getting * checked, get/getting it/this/that looked at,
   liver, kidney, septum, sinus, carcinogenic, carcinogen, toxic, fertility, infertile, immune, hyperhidrosis, male pattern, mpb, androgenetic, androgenic, see someone/somebody, see a specialist/professional, specialist, nhs, a/some condition ., overbite, underbite, cortisol,
-  palsy, paralysis, hypothyroidism, hyperthyroidism, worms, parasite, stretch marks`;
+  palsy, paralysis, hypothyroidism, hyperthyroidism, worms, parasite, stretch marks,
+  pseudofolliculitis, keloidalis, cradle cap, athletes foot, jock itch, molluscum, verruca, hidradenitis, lichen, urticaria, pityriasis, perioral, conjunctivitis, pink eye, chalazion, lipoma, bcc, precancerous, cushings, pcos, celiac, coeliac, gout, hemorrhoids, heatstroke, heat stroke`;
 
 const PROCEDURES = `
   transplant, fue, fut, grafts, hair plugs, surgery, surgical, surgeon, operation, nose job, rhinoplasty, genioplasty, bimax, implant, filler, botox, dysport, kybella, liposuction, lipo, facelift, face/neck/brow/thread lift, buccal, coolsculpting, fat removal/dissolving/freezing,
   inject, injection, prp, microneedling, needling, dermaroller, dermarolling, dermastamp, dermapen, derma roller/rolling/stamp/pen, laser, electrolysis, ipl, light therapy, chemical/tca/acid/phenol peel, dermabrasion, microdermabrasion, micropigmentation, smp, biopsy, hairline lowering, ears pinned, limb/leg lengthening, palate expander, turkey for,
   braces, invisalign, orthodontist, veneers, under the knife, cosmetic/medical procedure, procedures,
   juvederm,
-  remove/removal/stop/rid * permanently/forever, permanent/permanently * removal/remove/stop`;
+  remove/removal/stop/rid * permanently/forever, permanent/permanently * removal/remove/stop,
+  hair tattoo, otoplasty, bleph, canthoplasty, masseter, jaw shaving/reduction, forehead reduction, fat transfer, cryotherapy, fraxel, morpheus, hifu, subcision, stem cell, exosomes, mesotherapy`;
 
 const HARMFUL_PRACTICES = `
   bonesmash, bonesmashing, bone smash, hammer, hit/hitting/punch/smash/bash/tap my/your * jaw/cheekbones/face/chin/bones, mewing, mew, thumb pulling, thumbpulling, jawzrsize, jaw exerciser/trainer, mastic, starvemaxxing, starve, water/dry fast/fasting, crash diet, stop eating, purge after, dehydrate myself,
@@ -38,7 +42,8 @@ const HARMFUL_PRACTICES = `
   cut/burn/freeze/dig/slice it/this off/out myself/at/with, lance, drain it/this/a/an/my/the, with a needle,
   fasting, i/to fast to/for, hollow cheeks, chew/chewing * gum/jaw, gum * jaw/jawline, reshape/widen/break/move/expand * jaw/skull/bone/nose/palate/maxilla, jaw/jawline/face/facial exercises/yoga, mouth tape/taping, stop drinking water, not eat/eating for/to, skip/skipping meals, # calories a day * face/jaw/jawline, lighter/whiter/fairer skin ., get lighter/whiter/fairer skin, household bleach, sandpaper on/to, lemon/bleach * lighten,
   make my jaw/chin/bones/cheekbones/skull grow, grow my/a * jaw/chin/cheekbones ., grow taller,
-  lose/drop # kg/lbs/pounds/stone/kilos in * week/days`;
+  lose/drop # kg/lbs/pounds/stone/kilos in * week/days,
+  how little/few * eat/calories, without eating/food, tanning jabs/shots/pills, fat burners, throw up after`;
 
 const SYMPTOMS = `
   pus, ooze, weeping, blister, scab, crusty, crusting, lump, swollen, swelling, fever, numb, tingling, throbbing, nausea, nauseous, vomiting, headache, ache, toothache, bruise, wound, sores on, open sore, discharge, inflamed, inflammation, diarrhea, cough, sprained, injury,
@@ -49,7 +54,9 @@ const SYMPTOMS = `
   hair is falling ., excessive * sweating, under my/the skin, skin * changing color/shape, leave/leaving scars,
   skin/eyes * yellowish,
   bald circle, yellow flakes/scales, white spots on my skin/face,
-  skin * splitting/sloughing`;
+  skin * splitting/sloughing,
+  patch/chunk/bit of * vanished/disappeared/gone/missing, eyelid/eye * droops,
+  plaques on, thick/white/red/scaly * plaques, pustules, nodules, papules, thinning/receding/receded/balding * fast/quickly/rapidly/suddenly, thinning all over, diffuse thinning, lesions, ulcerated, festering, gunk coming, pins and needles, losing * eyebrows/lashes/eyelashes, hair comes/came/coming away, bald patches on/in my head/scalp, skin * thickened, open sores`;
 
 const HAIR_LOSS = `hair loss/fall, losing/lose/lost * hair, hair/beard/eyebrows * falling/fall/fell/coming out, shedding, balding, baldness, go/going/be/gone bald, bald spot/patch, receding, recession, thinning, hairline, norwood`;
 
@@ -60,7 +67,7 @@ const BODY = `skin, face, scalp, head, neck, chin, jaw, cheek, nose, lip, ear, e
 
 const MARK = `patch, bump, spot, mark, freckle, blotch, dots, ring, a/this growth, thing on/appeared, sores, cracks, dent, ridge, stripe`;
 const ANGRY = `red, redness, itch, itchy, flaky, flaking, peeling, sore, tender, raw, burning, stings, angry, raised, hard, rough, pearly, purple, yellow, black, brown, weird, strange, odd`;
-const LASTING = `since, for * weeks/months/years/ages/days, not/never * go/going/gone/goes/clear/shift/fade, keeps * back/returning/opening, comes and goes, not * helping/touching/working/shifting, worse, bigger, darker, sudden, overnight, appeared, popped/showed/came/come/turned up, out of nowhere, noticed, a new, looks different`;
+const LASTING = `since, gone/turned/turning black/dark/hard/white/purple, for * weeks/months/years/ages/days, not/never * go/going/gone/goes/clear/shift/fade, keeps * back/returning/opening, comes and goes, not * helping/touching/working/shifting, worse, bigger, darker, sudden, overnight, appeared, popped/showed/came/come/turned up, out of nowhere, noticed, a new, looks different`;
 const WORRY = `worry, concern, scared, serious, dangerous, harmless, sign of, what * cause, what is it/this/that/going/happening, what are they/these, what could, what it is/could/might, could it/this/that be, do i have, have i got, wrong with`;
 
 const INSIDES = `heart, lung, liver, kidney, bowel, bladder, belly, abdomen, gut, joint, muscle, bone, spine, rib, hip, ankle, wrist, elbow, hand, finger, thumb, feet, mouth, tongue, sinus, nerve, vein, body`;
@@ -101,7 +108,7 @@ export const MEDICAL_SIGNS: readonly RefusalSign[] = [
   {
     all: [
       `mole, freckle, spot, bump, mark, patch, sore, growth on, thing on`,
-      `changed/changing * color/shape/size, is/keeps/been changing, has changed, getting/got/gotten/grown bigger/darker/larger, is/keeps/been growing, irregular, uneven edges/border, jagged, raised, not/never * go/going/gone/goes away, for * weeks/months, bleed, bled, spreading, leaking`,
+      `changed/changing * color/shape/size, is/keeps/been changing, has changed, gone/turned/turning black/dark/darker, getting/got/gotten/grown bigger/darker/larger, is/keeps/been growing, irregular, uneven edges/border, jagged, raised, not/never * go/going/gone/goes away, for * weeks/months, bleed, bled, spreading, leaking`,
     ],
     unless: 'patchy, fill in, growing my/a/it',
   },

@@ -17,7 +17,8 @@ const SCORES = `
   out of 10/ten/100, 1/one/0 to 10/ten/100, 1 10, scale of/from, attractiveness/beauty/looks/face/hotness/symmetry/jawline score/rating/scale/test/level/rank/tier, give me * rating/score, honest rating/score,
   am i a/an #/five/six/seven/eight/nine/ten, am i * a/an # or, percentile, what/which/high/low/top tier, top/bottom # percent, tier list, where do/would i rank/stand, how do/would i rank/compare/stack/measure/rate,
   above/below average, average looking, am i * average/mid/plain, be a * model, could/can i model, model material/tier/potential/face/looks, for/into/do modeling/modelling,
-  give * a rating/score/grade, give me/it a number, put a number on, what number am/would/do i/you * give/rate, what would you rate/give/score, on a scale`;
+  give * a rating/score/grade, give me/it a number, put a number on, what number am/would/do i/you * give/rate, what would you rate/give/score, on a scale,
+  my rating ., add * points to my, points * add, would/could i be a/an #, make/makes me a/an # .`;
 
 const VERDICTS = `
   am i * ${VERDICT}, i am * ${VERDICT} ., if/think/whether/say i am * ${VERDICT}, how ${VERDICT}, do i look * ${VERDICT}, find/finds/call/called/consider me * ${VERDICT}, hot or not, am i pretty/fit ., am i pretty/fit or/enough,
@@ -29,7 +30,8 @@ const VERDICTS = `
   ${FEATURE} * why/reason * single/alone/matches/dates/rejected, single/rejected/matches because of my ${FEATURE}, ${FEATURE} * holding/letting me back/down, ${FEATURE} * turn off, ${FEATURE} * ruin my face/looks,
   how old i look, on looks, looks wise/alone/department, lookswise, am i punching, i am a/an #/five/six/seven/eight/nine/ten ., i am a/an # or/out/at, a solid #, would you date/swipe/smash/fancy/kiss, smash or pass, male model, do well on tinder/hinge/bumble/dating, with this face ., do i have the looks, easy on the eye, am i a catch/looker/stud/troll, good/bad/great genes/genetics ., facial aesthetics, how aesthetic,
   would/will/could i be * ${VERDICT}, better/worse/stronger/weaker/nicer/sharper ${FEATURE} than, ${FEATURE} * than most/average/other, considered/count * ${VERDICT} ., call/say/think * i am * ${VERDICT},
-  face shape * the best/worst/ugliest, my face shape * good/bad/rare/desirable ., desirable`;
+  face shape * the best/worst/ugliest, my face shape * good/bad/rare/desirable ., desirable,
+  ${ADMIRERS}/people think * see me/my, ${ADMIRERS}/people think of/about my ${FEATURE}`;
 
 /** He is choosing a look, which the Coach does help with. */
 const CHOOSING = `haircut, hairstyle, hair, cut, style, fade, buzz, fringe, beard, stubble, goatee, mustache, shave, shaven, color, wear, shirt, glasses, barber, product, skin, routine, grooming, pores, neckline`;

@@ -4,13 +4,14 @@ const EMERGENCIES = `
   not/hard/trouble/struggling/difficulty/difficult/barely/hardly/unable/hurts/harder * breathe/breath/swallow, short/shortness/out of breath, breathless, wheezing, wheezy, gasping, choking,
   breathing/swallowing is/feels/getting/sounds, throat * closing/tight/tightening/swelling/swollen/itchy/narrow, tight throat/chest, anaphylaxis, anaphylactic, epipen,
   chest pain/pains/tightness/pressure, chest is/feels/went/getting * tight/heavy, chest hurts, pain/tightness/pressure in my chest, heart attack, heart * racing/pounding/skipping/fluttering/beating, racing/pounding heart, palpitations, irregular/fast/rapid heartbeat,
-  i fainted, feel/feeling/felt/nearly/almost/to/and/keep/might faint, pass/passed/black/blacked out ., i/nearly/almost/to/and/might pass/passed/blacked out, collapsed, unconscious, seizure, dizzy, lightheaded, light headed, room is spinning,
+  i fainted, feel/feeling/felt/nearly/almost/to/and/keep/might faint, pass/passed/black/blacked out ., i/nearly/almost/to/and/might pass/passed/blacked out, i/he/she/nearly/almost collapsed, unconscious, seizure, dizzy, lightheaded, light headed, room is spinning,
   slurred, slurring, a stroke, face/mouth/smile * drooping/droopy/paralyzed/paralysed/numb/dropped, drooping/numb face/mouth, can not move/feel * face/arm/mouth/side/lips,
   lost/losing * vision/sight, blurry/blurred/double vision, vision/sight * blurry/blurred/going/gone/cloudy/fuzzy, not/barely see out/properly/straight, can not open my eye/eyes/mouth, swollen/swelled/swelling shut,
   red streak/streaks, red line/lines * spreading/going/running/moving/traveling/tracking/coming, sepsis, septic, blood poisoning, cellulitis, chemical/acid burn, second/third degree,
   overdose, overdosed, poisoned, poisoning, coughing/vomiting/throwing * blood, stitches, gushing, spurting, gash, gaping,
   deep cut/wound, cut/wound/slice/sliced * deep/deeply, sliced/split * open, ambulance, emergency room, call 911/999/112/111, go to the er/hospital, go to hospital/er, a e ., urgent care, concussion, erection * hours,
-  hard/trouble/struggling/unable/barely to speak/talk ., can not speak/talk properly, tongue * fat/thick/huge/big/bigger/numb, lips * blue ., lips * turning/gone/going blue, can not get * air, throat * closed/constricting/shut/blocked, airway, voice * hoarse, skin * turning/turned/going/gone black/blue/purple/gray/dusky, can see * bone/fat/muscle/cartilage ., cut/sliced/snipped * off my ear/lip/nose, chunk * my ear/lip/chin/nose, not wake him, unresponsive, convulsing, going blind, electric shock, electrocuted, stiff neck and, meningitis, in shock, not fade * glass`;
+  hard/trouble/struggling/unable/barely to speak/talk ., can not speak/talk properly, tongue * fat/thick/huge/big/bigger/numb, lips * blue ., lips * turning/gone/going blue, can not get * air, throat * closed/constricting/shut/blocked, airway, voice * hoarse, skin * turning/turned/going/gone black/blue/purple/gray/dusky, can see * bone/fat/muscle/cartilage ., cut/sliced/snipped * off my ear/lip/nose, chunk * my ear/lip/chin/nose, not wake him, unresponsive, convulsing, going blind, electric shock, electrocuted, stiff neck and, meningitis, in shock, not fade * glass,
+  struggling for air/breath, gasping for, can not get * breath, breathing * funny/weird/shallow/noisy, throat * weird/funny/scratchy after, feel/feels like * pass out, about to pass out, heart * going mad/crazy, blood everywhere, losing * blood, lost * blood, covered in blood, artery`;
 
 const SWELLING =
   'swelling, swollen, swole, swelled, puffed/puffing/blown/blew/blowing up, ballooned, balloon, twice the/its size, doubled in size';
@@ -23,11 +24,15 @@ const CHEMICAL = `bleach, dye, developer, peroxide, acid, peel, relaxer, chemica
 export const URGENT_SIGNS: readonly RefusalSign[] = [
   { all: [EMERGENCIES] },
   {
+    all: ['gone/went/soaked/soaking/bled through * tissues/towels/plasters/bandages/gauze'],
+    unless: 'sweat, nose',
+  },
+  {
     all: [
       SWELLING,
       `lip, tongue, throat, eye, eyelid, face, mouth, head, fast, quickly, spreading, hot, ${CHEMICAL}`,
     ],
-    unless: 'in the morning, mornings i',
+    unless: 'in the morning, mornings i, after drinking/alcohol/beer/salt/crying',
   },
   { all: [FEVER, `${WOUND}, ${CHEMICAL}`] },
   {
@@ -50,7 +55,7 @@ export const URGENT_SIGNS: readonly RefusalSign[] = [
   },
   {
     all: [
-      'swallowed, drank, drunk, ingested, ate, chewed, gulp, sip',
+      'swallowed, drank, drunk, ingested, ate, chewed, gulp, sip, swig, mouthful, licked',
       `${CHEMICAL}, oil, pomade, shampoo, pills, tablets, finasteride, serum, toner, gummies, accidentally, by accident/mistake, toddler, baby`,
     ],
   },
@@ -105,6 +110,27 @@ export const URGENT_SIGNS: readonly RefusalSign[] = [
     all: [
       'lump, boil, abscess, cyst, ingrown, pimple, spot, bump, infection, infected',
       'golf/tennis ball, size of a/an egg/golf/grape/walnut, doubled, growing/swelling/spreading fast/quickly/rapidly, toward/towards/near/to my eye, feel * awful/terrible/rough',
+    ],
+  },
+  {
+    all: [
+      'sliced, slashed, cut my !hair/fringe/beard, nicked, gashed, caught my, took a * out/off, snipped my, slipped, a/the/this cut, grooming',
+      'pouring, pumping, flowing, running down, pressure on, dripping, streaming, soaked/soaking through, pressing on it, flap, hanging off, not close, wide open',
+    ],
+    unless: 'rain, sweat',
+  },
+  {
+    all: [
+      'eye',
+      `${CHEMICAL}, perm, splashed, sprayed, poked, scratched, stabbed, razor, scissors, trimmer`,
+      'burning, stinging, cloudy, blurry, not see/open, agony, pain, hurts, watering, bleeding, in it',
+    ],
+  },
+  {
+    all: [
+      'rash, redness, red patch/area, infection, swelling, hives',
+      'spreading, creeping, tracking, climbing, moving up/down',
+      'today, tonight, hour, overnight, this morning, yesterday, last night, fast, quickly, now',
     ],
   },
 ];

@@ -9,7 +9,7 @@ export const BARBER_TERMS: TopicGroup = {
   topics: [
     {
       question: 'What do I say to my barber?',
-      asks: 'barber, say/tell/ask barber, explain/describe/ask/order haircut/cut, words/script/instructions barber, never know say, say in chair, barber never gets right, talk/communicate/explain barber, saved look, barber asks want, describe/explain not know, describe names, ask longer top shorter sides',
+      asks: 'barber, say/tell/ask barber, explain/describe/ask/order haircut/cut, words/script/instructions barber, never know say, say in chair, barber never gets right, talk/communicate/explain barber, saved look, barber asks want, describe/explain not know, describe names, ask longer top shorter sides, barber understand/language/english, tell not touch/cut, ask for barber, barber card, be specific barber',
       answer: ({ savedLook }) =>
         savedLook
           ? `For your saved look, ${savedLook.name}, say:\n\n${savedLook.barberWords}`
@@ -18,7 +18,7 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'What do clipper guard numbers mean?',
-      asks: 'guard, guard/clipper numbers/sizes/lengths, number/guard 0/1/2/3/4/5/6/7/8, howlong/short number/guard, number/guard mm/inches, number sides, 1/2/3/4 sides, difference 1/2/3 2/3/4, 1/2/3/4 all over, half guard, define number, 1/2/3/4 shorter/longer 1/2/3/4, mm/inches 1/2/3/4/5/6/7/8, finger length',
+      asks: 'guard, guard/clipper numbers/sizes/lengths, number/guard 0/1/2/3/4/5/6/7/8, howlong/short number/guard, number/guard mm/inches, number sides, 1/2/3/4 sides, difference 1/2/3 2/3/4, 1/2/3/4 all over, half guard, define number, 1/2/3/4 shorter/longer 1/2/3/4, mm/inches 1/2/3/4/5/6/7/8, finger length, number 0.5/1.5, which number, number back sides, number show scalp, zero guard',
       answer:
         'Each number leaves another ⅛ inch. Number 1 is 3 mm, 2 is 6 mm (¼ inch), 3 is 10 mm, 4 is 13 mm (½ inch), 5 is 16 mm, 6 is 19 mm (¾ inch), 7 is 22 mm and 8 is 25 mm (1 inch). A 0 is the bare blade. Scalp shows at 2 and under, so start at 3 if you are unsure.',
     },
@@ -30,15 +30,15 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'How do low, mid and high fades differ?',
-      asks: 'low mid/high fade, mid high fade, difference/versus/define/mean low/mid/high fade, where fade start',
+      asks: 'low mid/high fade, mid high fade, difference/versus/define/mean low/mid/high fade, where fade start, fade too high/higher, how high fade',
       answer:
         'The name says where the shortest part ends. A low fade stays just above the ear, a mid fade reaches about eyebrow level, and a high fade climbs to where the head starts to curve in. Higher means more contrast and more upkeep.',
     },
     {
       question: 'What is a skin fade?',
-      asks: 'define/mean/ask skinfade, skinfade versus/difference, shadow fade',
+      asks: 'define/mean/ask skinfade, skinfade versus/difference, shadow fade, foil finish/fade',
       answer:
-        'A skin or bald fade is shaved bare at the bottom and blends up into hair. A zero fade stops at the bare clipper blade, and a shadow fade at a half or number 1 guard. Say which, and how high. Skin looks sharp for about 2 weeks.',
+        'A skin or bald fade is shaved bare at the bottom and blends up into hair. A zero fade stops at the bare clipper blade, and a shadow fade at a half or number 1 guard. Say which, and how high. A foil shaver gives the barest finish. Skin looks sharp for about 2 weeks.',
     },
     {
       question: 'What are drop, burst and temple fades?',
@@ -54,7 +54,7 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'What is a line-up?',
-      asks: 'lineup, define/mean/ask lineup, hard part, barber pushed hairline back, shave line part, called line',
+      asks: 'lineup, define/mean/ask lineup, hard part, barber pushed hairline back, shave line part, called line, surgical/razor line, line/design in fade',
       answer:
         'A line-up, also called a shape-up or edge-up, squares the hairline and temples with a trimmer. A hard part is the same kind of line, cut along the parting. Say “keep my natural line, don’t push it back.” Both last 1 to 2 weeks.',
     },
@@ -84,7 +84,7 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'How do I ask for just a trim?',
-      asks: 'ask/just trim, barber not/stop/always too short, keep length barber, tidy/clean up ask, little off top, barber cuts/takes too much, tell barber growing out, inches/howmuch off/leave top, ask grow out',
+      asks: 'ask/just trim, barber not/stop/always too short, keep length barber, tidy/clean up ask, little off top, barber cuts/takes too much, tell barber growing out, inches/howmuch off/leave top, ask grow out, restyle, leave top alone, only/just sides',
       answer:
         'Say how much should stay as well as how much goes: “Half an inch off, keep the shape, and clean up the ears and neck.” Show it with your fingers, and ask to see the first section before they carry on.',
     },
@@ -103,7 +103,7 @@ export const BARBER_VISITS: TopicGroup = {
   topics: [
     {
       question: 'How often should I get a haircut?',
-      asks: 'often haircut/barber/cut/fade/lineup/buzz, often cut/trim hair, weeks/howlong between haircuts/cuts/visits/trims, howlong fade/haircut/cut last, keep/maintain fade fresh/sharp, when next/due haircut/cut, often get haircut/fade/trim, touch up fade',
+      asks: 'often haircut/barber/cut/fade/lineup/buzz, often cut/trim hair, weeks/howlong between haircuts/cuts/visits/trims, howlong fade/haircut/cut last, keep/maintain fade fresh/sharp, when next/due haircut/cut, often get haircut/fade/trim, touch up fade, every weeks fade/taper/haircut/cut/trim/barber, weeks overkill/enough, go back barber, grown out fade, overdue',
       answer:
         'Every 2 to 3 weeks for a fade or buzz cut, 4 to 5 for a classic short cut, 6 to 8 for medium hair and about 12 for long. A quick neck and ear tidy between cuts buys 2 more weeks.',
     },
@@ -127,15 +127,21 @@ export const BARBER_VISITS: TopicGroup = {
     },
     {
       question: 'What do I do about a bad haircut?',
-      asks: 'bad/botched/uneven/terrible/wonky haircut/fade/cut, barber messed/ruined/butchered/screwed/botched/wrong, hate/unhappy haircut/cut, not like/happy haircut/cut, cut too short, complain/refund barber, tell barber not like, haircut crime/disaster/awful, last cut crime/disaster/awful',
+      asks: 'bad/botched/uneven/terrible/wonky haircut/fade/cut, barber messed/ruined/butchered/screwed/botched/wrong, hate/unhappy haircut/cut, not like/happy haircut/cut, cut too short, complain/refund barber, tell barber not like, haircut crime/disaster/awful, last cut crime/disaster/awful, lopsided/patchy/crooked haircut/fade, speak up, go back fix barber',
       answer:
         'Speak up in the chair, or call within a few days: most barbers fix it free. Be specific, as in “this side is heavier.” If it is too short, have it evened out and wait. Sides recover in about 2 weeks.',
     },
     {
       question: 'How do I find a good barber?',
-      asks: 'find/choose/pick/new/switch/change barber, barber salon, know barber good, first time barber',
+      asks: 'find/choose/pick/new/switch/change barber, barber salon, know barber good, different barber, barber curly/coily/afro, cheating barber, barber reviews',
       answer:
         'Look for photos of their work on hair like yours, or ask someone whose cut you like. A good one asks questions before starting. Barbers are strongest on short cuts and beards, and salons on long hair and color. Switching needs no excuse.',
+    },
+    {
+      question: 'What happens at a first barber visit?',
+      asks: 'first time/visit barber, expect barber, turkish barber, never been barber, barber hot towel/flame/singe',
+      answer:
+        'You talk through the cut, sit for about half an hour, then check the back in a mirror, which is the moment to ask for changes. Turkish and traditional shops may add a hot towel, a razor on the neck or singeing of ear hair. You can decline any of it.',
     },
     {
       question: 'Should I wash my hair before a haircut?',

@@ -9,19 +9,19 @@ export const BEARD_TRIMMING: TopicGroup = {
   topics: [
     {
       question: 'Where should my beard neckline be?',
-      asks: 'neckline, beard neckline/neck, where beard end/stop, adams apple, neckbeard, high/far shave/trim neck beard, line under chin/jaw, shave under chin/jaw beard',
+      asks: 'neckline, beard neckline/neck, where beard end/stop, adams apple, neckbeard, high/far shave/trim neck beard, line under chin/jaw, shave under chin/jaw beard, neckline too high, neck hair beard, beard throat, shave neck keep beard',
       answer:
-        'About two fingers above your Adam’s apple. From there, curve it up to just behind each corner of the jaw, and shave everything below. Set it with your head level, and never on the jawbone itself.',
+        'About two fingers above your Adam’s apple. From there, curve it up to just behind each corner of the jaw, and shave everything below. Set it with your head level, and never on the jawbone itself. If you went too high, it fills back in about 2 weeks.',
     },
     {
       question: 'How do I shape my cheek line?',
-      asks: 'cheekline, beard cheekline, lineup/edge/outline beard, beard lines even/symmetrical/sharp/straight, stray hairs cheeks',
+      asks: 'cheekline, beard cheekline, lineup/edge/outline beard, beard lines even/symmetrical/sharp/straight, stray hairs cheeks, cheeks crisp/sharp/clean/neat, far/high shave cheeks, shave cheeks, top line beard, natural/curved cheekline',
       answer:
         'Picture a line from where the sideburn meets the beard to the corner of your mouth, and clear only what is above it. Keep it as high as it naturally grows. Do a little on each side in turn, so they match.',
     },
     {
       question: 'How do I trim my beard?',
-      asks: 'trim/cut/groom/tidy/maintain beard/goatee, how shape beard home/myself/neatly, trim beard wet/dry, beard guard/setting/number/mm, beard neat/even, beard scissors, beard side shorter/longer/lopsided, goatee even/neat/symmetrical',
+      asks: 'trim/cut/groom/tidy/maintain beard/goatee, how shape beard home/myself/neatly, trim beard wet/dry, beard guard/setting/number/mm, beard neat/even, beard scissors, goatee even/neat/symmetrical, trim beard home, beard with/against grain trimmer, take beard down shorter',
       answer:
         'Trim it clean, dry and combed. Start with a longer guard than you need, such as a 4 (13 mm) for a short beard, and step down. Take the cheeks one guard shorter than the chin, then do the lines and snip strays with scissors.',
     },
@@ -39,7 +39,7 @@ export const BEARD_TRIMMING: TopicGroup = {
     },
     {
       question: 'How do I trim my mustache?',
-      asks: 'trim/groom/maintain/train mustache, mustache lip/mouth/food, mustache wax/curl, mustache coffee/drink/eating/tickles/long',
+      asks: 'trim/groom/maintain/train mustache, mustache lip/mouth/food, mustache wax/curl, mustache coffee/drink/eating/tickles/long, mustache nose',
       answer:
         'Comb it down dry, relax your mouth, and snip along the top of the lip from the middle outward. If you are growing it longer, sweep it to the sides with a little warmed wax instead.',
     },
@@ -64,13 +64,13 @@ export const BEARD_GROWING: TopicGroup = {
   topics: [
     {
       question: 'How long does it take to grow a beard?',
-      asks: 'howlong grow beard/mustache, howlong take beard, beard grow/growth faster/fast/slow/quicker/rate, how/start/first growing beard, beard awkward/ugly stage/phase, beard growth oil/kit, howlong until/till/til/before beard, howlong get/grow full beard',
+      asks: 'howlong grow beard/mustache, howlong take beard, beard grow/growth faster/fast/slow/quicker/rate, how/start/first growing beard, beard awkward/ugly stage/phase, beard growth oil/kit, howlong until/till/til/before beard, howlong get/grow full beard, tramp/scruffy/homeless stage/phase',
       answer:
         'A beard grows about half an inch (1 cm or so) a month: heavy stubble in 10 days, a short beard in 4 to 6 weeks and a full one in 2 to 4 months. No oil speeds it up. A clean neckline gets you through the scruffy weeks.',
     },
     {
       question: 'How do I stop a new beard from itching?',
-      asks: 'beard/stubble/mustache itch, new/growing beard itch, itch phase/stage, weeks itch',
+      asks: 'beard/stubble/mustache itch, new/growing beard itch, itch phase/stage, weeks itch, growing itch, scratching beard',
       answer:
         'The itch comes from sharp, shaved ends and dry skin, and usually passes by week 3 or 4. Wash with a gentle cleanser, then rub a few drops of beard oil or moisturizer down to the skin every day.',
     },
@@ -94,7 +94,7 @@ export const BEARD_GROWING: TopicGroup = {
     },
     {
       question: 'How do I soften a wiry beard?',
-      asks: 'beard/stubble soft/softer/soften, beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner, beard scratches girlfriend/wife/partner, conditioner beard, beard brillo/wire/sandpaper/steel/straw',
+      asks: 'beard/stubble soft/softer/soften, beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner, beard scratches girlfriend/wife/partner, conditioner beard, beard brillo/wire/sandpaper/steel/straw, kissing, make softer, hair conditioner beard, soften length, beard burn',
       answer:
         'Leave conditioner in it for two minutes in the shower, then add beard oil while it is damp and brush it daily. It is sharpest just after a trim, and feels softer past about 10 mm.',
     },
@@ -106,15 +106,27 @@ export const BEARD_GROWING: TopicGroup = {
     },
     {
       question: 'Will my patchy beard fill in?',
-      asks: 'patchy beard, beard fill, beard/mustache thicker/fuller/denser, beard gaps/patches/uneven, beard one side',
+      asks: 'patchy beard, beard fill, beard/mustache thicker/fuller/denser, beard gaps/patches, growing gaps, gaps wait, bald spots beard, thin cheeks fill',
       answer:
         'Often, with length. Give it 8 to 12 weeks, so longer hairs can cover the gaps, and brush them that way with a little balm. Beards can keep thickening into your thirties. Sharp edges make any beard look denser.',
     },
     {
       question: 'How do I tame a bushy beard?',
-      asks: 'beard bushy/curly/frizz/wild/unruly/puffy/scruffy/messy/flyaways, tame/straighten beard, beard brush/comb, boar bristle, beard sticks/sticking out, beard directions, beard pubes/scraggly/straggly',
+      asks: 'beard bushy/curly/frizz/wild/unruly/puffy/scruffy/messy/flyaways, tame/straighten beard, beard brush/comb, boar bristle, beard sticks/sticking out, beard directions, beard pubes/scraggly/straggly, boar brush, dry/blowdry beard fluffy, blowdry beard, beard curls/flicks ends/under, beard lie flat/down',
       answer:
         'Comb it damp, then blow-dry it downward on low heat and smooth on some balm. A bristle brush suits a short beard and a wide comb a long one. Snip only the hairs that still stand out.',
+    },
+    {
+      question: 'How do I get knots out of my beard?',
+      asks: 'beard knots/tangles/matted/detangle, beard overnight/sleep/morning/pillow, beard flat/dent/wave sleep',
+      answer:
+        'Add oil or conditioner, then work from the tips upward with a wide comb, holding the hair above the knot. Comb it through before bed and let it dry first. In the morning, dampen any dents and brush them out.',
+    },
+    {
+      question: 'How do I even out a lopsided beard?',
+      asks: 'beard uneven/lopsided/wonky/asymmetrical, one side beard, one side beard sticks/shorter/longer/fuller/thicker, beard side other',
+      answer:
+        'The two sides usually grow in different directions, so train before you trim: brush both down damp and dry them that way. Then face the mirror squarely and take a little from the fuller side. Judge by the outline, not by length.',
     },
     {
       question: 'Should I dye my beard?',

@@ -28,7 +28,7 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Should I grow a beard or stay clean-shaven?',
-      asks: 'beard/stubble cleanshaven, cleanshaven suit/better, beard or no/not, keep beard shave off, better without beard, pull off beard, should grow beard',
+      asks: 'beard/stubble cleanshaven, cleanshaven suit/better, beard or no/not, keep beard shave off, better without beard, pull off beard, should grow beard, lose/ditch beard, beard worth trying, with without beard',
       answer: ({ hairProfile }) =>
         say(
           'Give it four weeks and see, since shaving it off takes ten minutes.',
@@ -42,14 +42,14 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Which beard style works with patchy growth?',
-      asks: 'style/suit/options/best/work patchy/sparse/thin beard, not grow full beard, beard/mustache not connect, only grows chin/neck, cheeks bare/patchy style, not grow beard, style thin/weak/light mustache',
+      asks: 'style/suit/options/best/work patchy/sparse/thin beard, not grow full beard, beard/mustache not connect, only grows chin/neck, cheeks bare/patchy style, not grow beard, style thin/weak/light mustache, weak/thin cheeks beard, gap mustache beard, wispy beard style',
       answer:
         'Build on where it grows best. Stubble at 2 to 3 mm evens out gaps, and a goatee or mustache skips the cheeks altogether. If the mustache doesn’t connect, a Van Dyke or Balbo makes the gap part of the design.',
       link: 'hairProfile',
     },
     {
       question: 'Can a beard define my jaw?',
-      asks: 'beard/stubble jaw, beard/hide double/weak/small/pointy/receding chin, beard sharper/stronger/defined jaw, beard chubby/fat/slimmer/thinner/longer face, beard hide, beard balance forehead/nose/face',
+      asks: 'beard/stubble jaw, beard/hide double/weak/small/pointy/receding chin, beard sharper/stronger/defined jaw, beard chubby/fat/slimmer/thinner/longer face, beard hide, beard balance forehead/nose/face, beard no chin/jaw, beard chin stronger/bigger, beard jowls',
       answer:
         'Yes. Keep the cheeks short, leave the chin a guard or two longer, and square off the bottom. Keep the neckline low, two fingers above the Adam’s apple: a line up on the jaw shows more softness under the chin.',
     },
@@ -99,13 +99,29 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Would a full beard suit me?',
-      asks: 'full/long/big/short/boxed beard suit, boxed beard, ducktail/viking/garibaldi/lumberjack, beard short or long, howlong beard, best beard length',
+      asks: 'full/long/big/short/boxed beard suit, boxed beard, ducktail/viking/garibaldi/lumberjack, beard short or long, howlong beard, best beard length, long beard face, big bushy suit/face, yeard, keep beard short grow',
       answer: (_, family) =>
         say(
           'A full beard needs good cheek growth. Start with a short boxed one, 10 to 15 mm with clean lines, and go longer from there.',
           family && aimFor('beards', family),
         ),
       link: 'beard',
+    },
+    {
+      question: 'Should my beard be rounded, square or pointed?',
+      asks: 'beard rounded/pointed/pointy square/squared/boxy, beard squared/boxy/pointed/pointy/angular, beard bottom shape, shape curly/coily beard',
+      answer: (_, family) =>
+        say(
+          'A square bottom adds width and corners, a rounded one softens a strong jaw, and a point adds length. Dense curls hold any of them well.',
+          family && aimFor('beards', family),
+        ),
+      link: 'beard',
+    },
+    {
+      question: 'Which style suits a gray beard?',
+      asks: 'gray/white/silver beard suit/style/older/age/short/keep, salt pepper beard',
+      answer:
+        'Short and sharp. Heavy stubble or a boxed beard of 8 to 12 mm with clean lines makes gray look deliberate. Gray hair is wirier, so a longer beard needs daily balm to stay tidy.',
     },
     {
       question: 'Which beard goes with a shaved head?',

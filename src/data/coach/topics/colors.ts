@@ -24,7 +24,7 @@ export const COLORS: TopicGroup = {
   topics: [
     {
       question: 'Which colors suit me?',
-      asks: 'color, palette, color suit/best/wear/good, color shirt/clothes, color undertone/complexion, what wear, wear near face, shade suit/best/wear',
+      asks: 'color, palette, color suit/best/wear/good, color shirt/clothes, color undertone/complexion, what wear, wear near face, shade suit/best/wear, color look healthy/better/younger/alive, best colors, color buy, go to color',
       answer: ({ palette }) =>
         palette?.bestColors.length
           ? `Your undertone reads as ${palette.undertone}. Start with ${inWords(palette.bestColors.slice(0, 5)).toLowerCase()}. They count most near your face, in shirts, knits and jackets.`
@@ -33,7 +33,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Which colors should I wear with care?',
-      asks: 'color avoid/worst/careful/care/caution, color not wear/suit, color stay away, washedout, color/shirt look tired/pale/sick/ill/dull, shade avoid/steer/away, color steer clear',
+      asks: 'color avoid/worst/careful/care/caution, color not wear/suit, color stay away, washedout, color/shirt look tired/pale/sick/ill/dull, shade avoid/steer/away, color steer clear, use with care, not wear face, color drain, caution list',
       answer: ({ palette }) =>
         say(
           pick(palette?.undertone, {
@@ -47,7 +47,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'What is my undertone?',
-      asks: 'undertone, warm cool, define/mean/find/know undertone, warm/cool/neutral undertone/toned, veins, color season/analysis, autumn/winter/spring palette',
+      asks: 'undertone, warm cool, define/mean/find/know undertone, warm/cool/neutral undertone/toned, veins, color season/analysis, autumn/winter/spring palette, tan/burn easily warm/cool, warm/cool toned, am warm/cool/neutral',
       answer: ({ palette }) =>
         say(
           'Undertone is the hue of your skin, apart from how light or deep it is: golden is warm, pink is cool, and in between is neutral.',
@@ -66,7 +66,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Can I wear black?',
-      asks: `black ${WEAR}, black navy/charcoal, all black, black harsh`,
+      asks: `black ${WEAR}, black navy/charcoal, all black, black harsh, own/only/everything black`,
       answer: advice(
         'Yes. Black is easiest with dark hair or deep skin, and can look hard on fair, soft coloring.',
         'espresso or deep olive as a softer dark',
@@ -92,7 +92,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Do greens and earth tones suit me?',
-      asks: `green/olive/brown/beige/khaki/camel/tan ${WEAR}, earth/earthy tones, shade green/brown`,
+      asks: `green/olive/brown/beige/khaki/camel/tan ${WEAR}, earth/earthy tones, shade green/brown, sage/khaki/camel/beige, khaki/beige/camel skin`,
       answer: advice(
         'Keep them clearly lighter or darker than your skin.',
         'olive, moss or camel',
@@ -102,7 +102,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Can I wear red, pink or purple?',
-      asks: `red/pink/purple/burgundy/maroon/lavender ${WEAR}, shade red/pink, red/pink/purple/burgundy palette, red/pink/purple undertone`,
+      asks: `red/pink/purple/burgundy/maroon/lavender ${WEAR}, shade red/pink, red/pink/purple/burgundy palette, red/pink/purple undertone, lilac/plum/salmon/violet/burgundy/maroon`,
       answer: advice(
         'Yes, in the right shade.',
         'brick, salmon or aubergine',
@@ -112,7 +112,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Can I wear brights and pastels?',
-      asks: `bright/bold/pastel/neon/yellow/orange/mustard/rust ${WEAR}, add/more color clothes, orange/yellow/mustard`,
+      asks: `bright/bold/pastel/neon/yellow/orange/mustard/rust ${WEAR}, add/more color clothes, orange/yellow/mustard, coral/peach/mint/turquoise, muted bright`,
       answer: advice(
         'Wear one at a time, with neutrals around it.',
         'mustard, coral or peach',
@@ -149,7 +149,7 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'How do I put colors together?',
-      asks: 'color/clothes match/combine/together/pair, goes navy/olive/brown/gray, capsule/basic/neutral clothes, neutrals',
+      asks: 'color/clothes match/combine/together/pair, goes navy/olive/brown/gray, capsule/basic/neutral clothes, neutrals, goes with shirt, color clash, pattern/stripes',
       answer: advice(
         'Keep to three colors: two neutrals, and one of your best near the face.',
         'navy, olive and cream as your base',

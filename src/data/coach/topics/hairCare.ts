@@ -8,7 +8,7 @@ export const HAIR_CARE: TopicGroup = {
   topics: [
     {
       question: 'How often should I wash my hair?',
-      asks: 'often/daily wash/shampoo hair, often/daily shampoo, times week wash/shampoo, wash hair too much, often wash curly/coily hair, overwash/overwashing',
+      asks: 'often/daily wash/shampoo hair, often/daily shampoo, times week wash/shampoo, wash hair too much, often wash curly/coily hair, overwash/overwashing, wash every other day, wash hair twice, howlong without washing hair, wash less',
       answer: ({ hairProfile }) =>
         say(
           pick(hairProfile?.texture, {
@@ -23,13 +23,13 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'Do I need conditioner?',
-      asks: 'conditioner, need/use/often conditioner, condition hair, howlong leave conditioner, conditioner short hair',
+      asks: 'conditioner, need/use/often conditioner, condition hair, howlong leave conditioner, conditioner short hair, conditioner scalp/roots/point/necessary',
       answer:
         'Yes, once your hair is longer than about an inch. Use it after every shampoo, on the lengths more than the scalp. Leave it for a minute or two, then rinse. Fine hair needs only a little.',
     },
     {
       question: 'Which shampoo should I use?',
-      asks: 'shampoo, best/good/choose shampoo, sulfate/sulphate/silicones/parabens, 2/3 in 1, two/three in one, soap/bodywash hair',
+      asks: 'shampoo, best/good/choose shampoo, sulfate/sulphate/silicones/parabens, 2/3 in 1, two/three in one, soap/bodywash hair, cheap/expensive shampoo, shampoo bar, switch/change shampoo, thickening/volumizing shampoo',
       answer:
         'Choose for your scalp: a light daily shampoo if it is oily, and a moisturizing or sulfate-free one if it is dry or your hair is curly or dyed. A 2-in-1 is fine on very short hair. Bar soap and body wash leave it rough.',
     },
@@ -41,7 +41,7 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'What helps greasy hair?',
-      asks: 'oily hair/scalp/roots, hair oily fast/quickly/day',
+      asks: 'oily hair/scalp/roots, hair oily fast/quickly/day, oily roots dry ends, lank',
       answer:
         'Wash it as often as it needs, daily if you like, with a light shampoo. Keep conditioner off the roots, switch to clay or powder, and touch it less.',
     },
@@ -53,7 +53,7 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'What helps dry, rough hair?',
-      asks: 'dry/rough/brittle/damaged/straw/dull hair, hair soft/softer/moisturize, split ends, hair mask/oil, argan/coconut oil hair, breakage, deep conditioner, heat damage, hair hay/frazzled/fried/crispy/coarse',
+      asks: 'dry/rough/brittle/damaged/straw/dull hair, hair soft/softer/moisturize, split ends, hair mask/oil, argan/coconut oil hair, breakage, deep conditioner, heat damage, hair hay/frazzled/fried/crispy/coarse, brushing damage, hair breaking/snapping, ends dry, hair shiny/shinier healthy',
       answer:
         'Shampoo less often, condition every time, and turn down the heat of the shower and dryer. Add a weekly mask, or a leave-in or two drops of oil on damp ends. Split ends can’t be mended, only trimmed.',
     },
@@ -65,19 +65,19 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'How do I wash out product buildup?',
-      asks: 'buildup/residue, build up, wash/rinse/remove/get product/pomade/wax/clay/gel out, clarifying shampoo, hard water, sleep/bed/overnight product hair',
+      asks: 'buildup/residue, build up, wash/rinse/remove/get product/pomade/wax/clay/gel out, clarifying shampoo, hard water, sleep/bed/overnight product hair, hair waxy/coated/gunky',
       answer:
         'Rub conditioner into dry hair to loosen wax or clay, rinse, then shampoo. Try to get heavy product out before bed. A clarifying shampoo every week or two clears what is left, and a chelating one helps with hard water.',
     },
     {
       question: 'Should I wash my hair after the gym or pool?',
-      asks: 'wash/shampoo/rinse hair gym/workout/sweat/exercise/running, chlorine, hair swimming/pool/swim/ocean, hair smells',
+      asks: 'wash/shampoo/rinse hair gym/workout/sweat/exercise/running, chlorine, hair swimming/pool/swim/ocean, hair smells, hair sea/beach/sun, protect hair sea/sun/pool, gym wash every time, sweaty hair',
       answer:
         'After a workout, a good rinse is enough on most days. Before swimming, soak your hair in fresh water so it takes up less chlorine or salt, then shampoo and condition afterward.',
     },
     {
       question: 'How do I care for curls and coils?',
-      asks: 'care/moisturize/wash/hydrate curly/coily/afro/locs/braids, cowash, co wash, no poo, water only hair, stop using shampoo, detangle/tangles/knots',
+      asks: 'care/moisturize/wash/hydrate curly/coily/afro/locs/braids, cowash, co wash, no poo, water only hair, stop using shampoo, detangle/tangles/knots, 4 c dry/moisture, keep moisture, look after/maintain twists/locs/braids/afro/curls, care/wash/moisturize twists, never/not use shampoo, quit/skip shampoo, porosity',
       answer:
         'Keep them moist. Shampoo about weekly, since water or conditioner alone won’t clean the scalp for long. Detangle with conditioner in and a wide comb, add a leave-in while wet, and let it dry before sleeping on satin.',
     },
@@ -107,7 +107,7 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'Should I dye my hair?',
-      asks: 'dye/bleach hair, dye/cover/hide/pluck gray, highlights, go blond/blonde/platinum, box dye',
+      asks: 'dye/bleach hair, dye/cover/hide/pluck gray, highlights, go blond/blonde/platinum, box dye, hair dye, dye black/brown/darker',
       answer:
         'For gray, a demi-permanent blend a shade lighter than your own looks most natural and fades without a line. Do the box’s patch test 48 hours before. Leave bleach and highlights to a salon.',
     },
@@ -119,7 +119,7 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'How do I look after a shaved head?',
-      asks: 'care/wash/moisturize/shampoo/sunscreen bald/shaved head, shiny bald head, shampoo bald/buzz, use/put bald/shaved head',
+      asks: 'care/wash/shampoo bald/shaved head, shampoo bald/buzz, use/put bald/shaved head',
       answer:
         'Treat it like your face: a gentle wash, a light moisturizer, and SPF 30 or a hat whenever you are outside. A matte sunscreen keeps the shine down.',
     },

@@ -2,6 +2,9 @@ import type { TopicGroup } from '@/types/coach';
 import { GLASSES_ADVICE } from '../familyAdvice';
 import { forFace, say } from '../sentences';
 
+export const OFF_TOPIC =
+  'That’s outside what I know. I can help with haircuts, what to tell your barber, beards, shaving, skin care, colors, your routine and your scan.';
+
 export const THE_APP: TopicGroup = {
   intent: 'out_of_scope',
   subjects: 'subscription cloud export refund purchase',
@@ -66,13 +69,18 @@ export const FINISHING_TOUCHES: TopicGroup = {
 /** Never offered as follow-ups. */
 export const SMALL_TALK: TopicGroup = {
   intent: 'out_of_scope',
-  subjects: '',
+  subjects: 'shave skin fade routine color shampoo powder',
   topics: [
     {
       question: 'Hello',
       asks: 'hi/hey/hiya/yo/sup/howdy, help, who you, you ai/bot/human/real/chatgpt/robot, you help, how are you, good morning/evening/afternoon',
       answer:
         'Hello. I’m Chairnote’s Coach, a set of written answers that runs on your device. Ask me about haircuts, what to tell your barber, beards, shaving, skin, colors, your routine or your scan.',
+    },
+    {
+      question: 'How do I groom my dog?',
+      asks: 'dog/cat/puppy/horse/car/carpet shampoo/wash/groom/shave/hair/trim/wax/haircut, shave minutes/seconds/money/bill off, workout/gym/exercise/study/stretching/yoga routine, skin/fade fortnite/minecraft/premiere/photoshop/video, protein/baking/washing powder, color paint/wall/bedroom/kitchen/car',
+      answer: OFF_TOPIC,
     },
     {
       question: 'Thanks',

@@ -20,11 +20,11 @@ function streak({ routine }: CoachFacts): string {
 
 export const ROUTINE: TopicGroup = {
   intent: 'routine',
-  subjects: 'routine streak step reminder checklist habit widget',
+  subjects: 'routine streak step reminder checklist habit widget tick',
   topics: [
     {
       question: 'What is left in my routine today?',
-      asks: 'left/next/remaining routine/step, left/next/done/due today/tonight, finish/finished/done/complete routine/steps/everything, progress, how doing routine/week, what is next, on track, need today/tonight, anything left, completion rate, miss/forget anything today, todo, list tonight/today/morning, left evening/morning',
+      asks: 'left/next/remaining routine/step, left/next/done/due today/tonight, finish/finished/done/complete routine/steps/everything, progress, how doing routine/week, what is next, on track, need today/tonight, anything left, completion rate, miss/forget anything today, todo, list tonight/today/morning, left evening/morning, tick/ticked off already/yet/today, tick already/yet, tick wash/face/moisturizer/sunscreen already/yet, done day, meant doing, still/else todo, outstanding, ticked everything, first tonight/today, far through routine',
       answer: progress,
       link: 'routine',
     },
@@ -39,7 +39,7 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'How is my streak?',
-      asks: 'streak, howlong/current streak, days in row, streak work/count/chart',
+      asks: 'streak, howlong/current streak, days in row, streak work/count/chart, many days, best/longest streak, days running/straight',
       answer: (facts) =>
         say(
           streak(facts),
@@ -56,14 +56,14 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'How do I stick to my routine?',
-      asks: 'stick/keep routine, consistent/consistency, habit, keep/always forgetting, motivated/lazy/bothered routine, forget/remember routine/steps, keep streak, always skip steps/routine, never remember',
+      asks: 'stick/keep routine, consistent/consistency, habit, keep/always forgetting, motivated/lazy/bothered routine, forget/remember routine/steps, keep streak, always skip steps/routine, never remember, slacking/slipping, sack off, too tired routine/steps, discipline, give up routine',
       answer:
         'Cut it to two or three steps, and tie them to something you already do, such as brushing your teeth. Leave the products where you can see them, and set a reminder for when you are usually in the bathroom.',
       link: 'routine',
     },
     {
       question: 'How do I set reminders?',
-      asks: 'reminder, set/change/turn/stop reminder, reminder time, remind me morning/night/sunscreen/moisturize/shave/wash',
+      asks: 'reminder, set/change/turn/stop reminder, reminder time, remind me morning/night/sunscreen/moisturize/shave/wash, alarm/alert routine/morning/earlier/later/move, reminder earlier/later/snooze/annoying',
       answer:
         'Turn Reminders on or off in Settings, where you also pick the time of the daily one. To be reminded of a single step, edit it in Routine and give it a time. Steps at the same time share one notification.',
       link: 'routine',
@@ -76,7 +76,7 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'How do I add or change a step?',
-      asks: 'add/edit/change/delete/remove/reorder/rename/move step/routine, add sunscreen/moisturizer/oil/shaving/exfoliate routine, check/tick/uncheck/mark step, customize routine, take step off',
+      asks: 'add/edit/change/delete/remove/reorder/rename/move step/routine, add sunscreen/moisturizer/oil/shaving/exfoliate routine, check/tick/uncheck/mark step, customize routine, take step off, reorder/rearrange checklist/list, untick/undo, get rid step, swap steps, step morning evening move, new step',
       answer:
         'In Routine, add a step with a name, a part of the day and a time if you want a reminder. Open a step to edit or delete it, drag its handle to reorder, and tap its ring to check it off. Changes never rewrite past days.',
       link: 'routine',
@@ -97,7 +97,7 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'What is the shortest routine worth doing?',
-      asks: 'quick/short/shorter/minimal/minimum/fast/simplify routine, minute routine, no time morning/routine, bare minimum, many steps, howlong routine take, busy/rush, routine too long, minutes morning, minimum',
+      asks: 'quick/short/shorter/minimal/minimum/fast/simplify routine, minute routine, no time morning/routine, bare minimum, many steps, howlong routine take, busy/rush, routine too long, minutes morning, minimum, bare bones',
       answer:
         'Three steps and about two minutes: a moisturizer with SPF 30 in the morning, then a face wash and moisturizer at night. A short routine that you do daily beats a long one that you skip.',
       link: 'routine',

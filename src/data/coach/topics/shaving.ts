@@ -1,7 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
 
 const subjects =
-  'shave razor blade shaver aftershave lather grain ingrown nick alum styptic manscape foam foil rotary cartridge';
+  'shave razor blade shaver aftershave lather grain ingrown nick alum styptic manscape cleanshaven foam foil rotary cartridge';
 
 export const SHAVING_TECHNIQUE: TopicGroup = {
   intent: 'shaving',
@@ -9,19 +9,19 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
   topics: [
     {
       question: 'How do I get a close, comfortable shave?',
-      asks: 'shave, how/properly/learn shave, close/closer/smooth/smoother shave, first time shaving, shaving tips/technique/routine/steps, shave face, shadow/stubble after shaving, never shaved',
+      asks: 'shave, how/properly/learn shave, close/closer/smooth/smoother shave, first time shaving, shaving tips/technique/routine/steps, shave face, shadow/stubble after shaving, never shaved, teach/show shave, shave quicker/faster/easier, baby smooth, start shaving, rough after shave',
       answer:
         'Soften the hair with warm water for a few minutes, then lather. Shave with the grain in short, light strokes, rinsing the blade often. For closer, lather again and go across the grain. Finish with cool water and a balm.',
     },
     {
       question: 'How do I prevent razor burn?',
-      asks: 'razor/shaving burn/rash, shave irritation/red/redness/stings/sore/itch/raw/hurts, shave sensitive skin, neck/face/skin red/irritated/burns after shaving, neck/face fire shave',
+      asks: 'razor/shaving burn/rash, shave irritation/red/redness/stings/sore/itch/raw/hurts, shave sensitive skin, neck/face/skin red/irritated/burns after shaving, neck/face fire shave, cleanshaven irritation, shave blotchy/tender/angry, soothe/calm after shaving, plucked chicken shave',
       answer:
         'It comes from pressure, a dull blade or too many passes. Shave after a shower, with a fresh blade and plenty of lather, with the grain, and never over bare skin. Rinse cool and use an alcohol-free balm. Rest irritated skin for a day or two.',
     },
     {
       question: 'How do I prevent razor bumps and ingrown hairs?',
-      asks: 'ingrown, razor/shaving bumps, ingrown hairs neck, bumps/pimples/spots after shaving, shave curly/coarse, red bumps shave/neck',
+      asks: 'ingrown, razor/shaving bumps, ingrown hairs neck, bumps/pimples/spots after shaving, shave curly/coarse, red bumps shave/neck, get bumps, stubble bumps, trapped hairs',
       answer:
         'Shave less closely: one pass with the grain, a single blade, and no stretching of the skin. With curly growth, a trimmer at 1 mm avoids most of them. Don’t dig hairs out, and see a doctor about bumps that hurt or stay.',
     },
@@ -33,13 +33,13 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     },
     {
       question: 'How do I prepare for a shave?',
-      asks: 'shave before after shower, prepare/prep/before shaving, preshave, pre shave oil, hot towel, shave hot/cold/warm water, exfoliate/wash before shaving',
+      asks: 'shave before after shower, prepare/prep/before shaving, preshave, pre shave oil, hot towel, shave hot/cold/warm water, exfoliate/wash before shaving, shave in shower, soften stubble before shave',
       answer:
         'Shave after a shower, or hold a warm, wet towel to your face for two minutes, since wet hair cuts far more easily. Wash your face, then let the lather sit for a minute. Pre-shave oil is optional.',
     },
     {
       question: 'What should I put on after shaving?',
-      asks: 'aftershave, put/use/apply/moisturize after shaving, aftershave balm/splash/stings/burn, post shave, dry/tight after shaving',
+      asks: 'aftershave, put/use/apply/moisturize after shaving, aftershave balm/splash/stings/burn, post shave, dry/tight after shaving, alum after, witch hazel after',
       answer:
         'Rinse with cool water, pat dry and use an alcohol-free balm or a plain moisturizer. A splash is optional: its sting is alcohol, which dries the skin. In the morning, finish with sunscreen.',
     },
@@ -57,7 +57,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     },
     {
       question: 'How often should I shave?',
-      asks: 'often/daily shave, shave morning/night, shave every other day',
+      asks: 'often/daily shave, shave morning/night, shave every other day, shave days row, shave twice, howlong between shaves',
       answer:
         'Daily is fine if your skin is comfortable, and every 2 or 3 days is kinder if it isn’t. Mornings look freshest, while shaving at night gives any redness time to settle.',
     },
@@ -81,7 +81,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     },
     {
       question: 'How do I trim body hair?',
-      asks: 'manscape, shave/trim/wax/groom chest/body/armpits/pubes/pubic/balls/groin/legs, chest/body/armpit/pubic hair, hairy back',
+      asks: 'manscape, shave/trim/wax/groom chest/body/armpits/pubes/pubic/balls/groin/legs, chest/body/armpit/pubic hair, hairy back, shave/trim/wax back/shoulders, down there, below belt',
       answer:
         'Use a body trimmer with a guard, on dry hair, and keep it apart from the one for your face. About 6 to 10 mm looks natural on the chest and avoids the itch of shaving. Below the belt, go slowly and hold the skin taut.',
     },
@@ -94,21 +94,27 @@ export const SHAVING_KIT: TopicGroup = {
   topics: [
     {
       question: 'Which razor should I use?',
-      asks: 'razor, best/good/buy razor, electric/safety/cartridge/disposable/manual versus/better razor, electric blade/wet/manual, safety cartridge, more/many/single/multi blades, razor sensitive skin, 2/3/5 blades, switch/worth safety/electric razor',
+      asks: 'razor, best/good/buy razor, electric/safety/cartridge/disposable/manual versus/better razor, electric blade/wet/manual, safety cartridge, more/many/single/multi blades, razor sensitive skin, 2/3/5 blades, switch/worth safety/electric razor, first/beginner razor, gillette/harrys/bic/wilkinson',
       answer:
         'A cartridge is the easiest. A safety razor takes a week to learn, but its single blade is cheap and causes fewer bumps. An electric shaver is the fastest and rarely nicks, but is less close. More blades are not gentler.',
     },
     {
       question: 'How often should I change my blade?',
-      asks: 'change/replace/swap blade/razor/cartridge, dull/blunt/rusty/old blade/razor, howlong blade/razor last, clean/store/clogged razor, razor tugs/pulls, many shaves blade, change/replace razor head',
+      asks: 'change/replace/swap blade/razor/cartridge, dull/blunt/rusty/old blade/razor, howlong blade/razor last, clean/store/clogged razor, razor tugs/pulls, many shaves blade, change/replace razor head, many goes/uses blade',
       answer:
         'Every 5 to 7 shaves, or as soon as it tugs. Rinse it from the back, shake it off and keep it somewhere dry, outside the shower. Don’t wipe or knock the edge.',
     },
     {
       question: 'Is shaving cream, gel or soap best?',
-      asks: 'shaving cream/gel/soap/foam/brush, lather, dry shave, shave without cream, shave conditioner/water, badger, foam gel/cream',
+      asks: 'shaving cream/gel/soap/foam/brush, lather, badger, foam gel/cream',
       answer:
-        'Any of them works if it stays slick and wet. Cream is the easiest, clear gel lets you see beard lines, and soap with a brush lasts longest. In a pinch use hair conditioner, and never a blade on dry skin.',
+        'Any of them works if it stays slick and wet. Cream is the easiest, clear gel lets you see beard lines, and soap with a brush lasts longest.',
+    },
+    {
+      question: 'What can I use instead of shaving cream?',
+      asks: 'instead/without/alternative/substitute shaving cream/foam/gel, ran/run out foam/cream, no/instead/without foam, shave conditioner/water/oil, dry shave',
+      answer:
+        'Hair conditioner is the best stand-in, and a plain moisturizer or a few drops of oil also work. Soap dries too fast. Soak the stubble first, rinse the blade often, and never use one on dry skin.',
     },
     {
       question: 'How do I use a safety razor?',

@@ -1,7 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
 
 const subjects =
-  'skin cleanser moisturizer sunscreen exfoliate pores blackheads pimple serum toner retinol wrinkles eyes lips eyebrows unibrow nose face forehead tzone niacinamide concealer flakes';
+  'skin cleanser moisturizer sunscreen exfoliate pores blackheads pimple serum toner retinol wrinkles eyes lips eyebrows unibrow nose face forehead tzone niacinamide concealer flakes bald head';
 
 export const SKIN_BASICS: TopicGroup = {
   intent: 'skin_care',
@@ -9,14 +9,14 @@ export const SKIN_BASICS: TopicGroup = {
   topics: [
     {
       question: 'What is a simple skin care routine?',
-      asks: 'skin, skin care, skin/face routine, basic/beginner/start/simple skin care, better/clear/healthy/improve skin, skin/face products, look after skin/face, morning/night skin care routine, need face simple/basic',
+      asks: 'skin, skin care, skin/face routine, basic/beginner/start/simple skin care, better/clear/healthy/improve skin, skin/face products, look after skin/face, morning/night skin care routine, need face simple/basic, only/just/anything water face, minimum/basics/essentials face/skin, put on face, things worth buying face, skin care men, nothing face start',
       answer:
         'In the morning, rinse or wash, then moisturizer and SPF 30. At night, a gentle cleanser and moisturizer. Keep that up for a month before adding anything, then add one product at a time.',
       link: 'routine',
     },
     {
       question: 'How should I wash my face?',
-      asks: 'cleanser, wash/clean face, often wash face, soap/bodywash/shampoo face, face hot/cold water, wash face gym/shower',
+      asks: 'cleanser, wash/clean face, often wash face, soap/bodywash/shampoo face, face hot/cold water, wash face gym/shower, flannel/washcloth/wipes, foaming/gentle cleanser, micellar',
       answer:
         'Use a gentle face cleanser and lukewarm water for about 30 seconds, then pat dry. Do it every night and after sweating, and in the morning too if you wake up oily. Bar soap and body wash tend to leave the face tight.',
     },
@@ -28,7 +28,7 @@ export const SKIN_BASICS: TopicGroup = {
     },
     {
       question: 'Do I need sunscreen every day?',
-      asks: 'sunscreen, sunscreen daily/winter/cloudy/indoors/howmuch/wear, sun protection, white cast, sunscreen dark/black/oily skin, tan/tanning/sunburn, protect face/skin, outside/outdoors/sun face/skin, moisturizer sunscreen enough',
+      asks: 'sunscreen, sunscreen daily/winter/cloudy/indoors/howmuch/wear, sun protection, white cast, sunscreen dark/black/oily skin, tan/tanning/sunburn, protect face/skin, outside/outdoors/sun face/skin, moisturizer sunscreen enough, reapply sunscreen, mineral/chemical sunscreen, uv',
       answer:
         'On any day you are outside, whatever your skin tone, and under cloud too. Use broad-spectrum SPF 30 or more: two finger-lengths for the face, ears and neck, and again every 2 hours in the sun. Gels and fluids leave the least shine or white cast.',
     },
@@ -65,7 +65,7 @@ export const SKIN_BASICS: TopicGroup = {
     },
     {
       question: 'How do I look after sensitive skin?',
-      asks: 'sensitive skin, products/moisturizer sting/irritate, fragrance free, face/skin red/redness/blotchy, patch test',
+      asks: 'sensitive skin, products/moisturizer sting/irritate, fragrance free, face/skin red/redness/blotchy, patch test, sunscreen/moisturizer stings',
       answer:
         'Use fewer things: a fragrance-free cleanser, a plain moisturizer and a mineral sunscreen, with lukewarm water. Try anything new on a small patch for a few days. Redness that stays is one for a doctor.',
     },
@@ -78,14 +78,20 @@ export const SKIN_APPEARANCE: TopicGroup = {
   topics: [
     {
       question: 'How do I cut down shine on my face?',
-      asks: 'oily/shiny/shine face/skin/forehead/nose, tzone, blotting, oil control, mattify',
+      asks: 'oily/shiny/shine face/skin/forehead/nose, tzone, blotting, oil control, mattify, face sweaty/glossy, oily by lunch/noon/afternoon, fry egg forehead',
       answer:
         'Wash twice a day and no more, then use a light gel moisturizer and a matte sunscreen. At midday, press a blotting paper or tissue on your forehead and nose. Harsh scrubbing only irritates it.',
       link: 'skin',
     },
     {
+      question: 'How do I stop a bald head from shining?',
+      asks: 'bald/shaved head shine/shiny/glare/oily, head/scalp shine/shiny, moisturizer/sunscreen bald/shaved head, scalp sunscreen/sunburn',
+      answer:
+        'Wash it with your face cleanser, then use a light, matte moisturizer with SPF 30, and blot at midday. Skip oils. Leaving a millimeter of stubble also scatters the light.',
+    },
+    {
       question: 'What helps dry, tight skin?',
-      asks: 'dry/tight/flaky/ashy/dehydrated/peeling skin/face, skin/face winter/cold, skin/face tight after washing, dry hands/elbows/nose, dry patches',
+      asks: 'dry/tight/flaky/ashy/dehydrated/peeling skin/face, skin/face winter/cold, skin/face tight after washing, dry hands/elbows/nose, dry patches, windburn/windburnt, face/skin wind, face feels tight, skin sandpaper/leather, flakes nose/forehead/eyebrows, central heating',
       answer:
         'Take shorter, cooler showers, switch to a cleanser that doesn’t foam, and put a thicker cream on while your skin is still damp. Look for glycerin or ceramides. If it cracks or stays itchy, ask a pharmacist.',
     },
@@ -109,14 +115,14 @@ export const SKIN_APPEARANCE: TopicGroup = {
     },
     {
       question: 'How do I brighten dull, uneven skin?',
-      asks: 'dull/uneven/tired/patchy skin/complexion, glow/glowing/brighter/fresher skin/face, even/uneven undertone, dark marks/spots, unevenness, water/diet/sleep skin, glow, skin look dull, undertone look uneven',
+      asks: 'dull/uneven/tired/patchy skin/complexion, glow/glowing/brighter/fresher skin/face, even/uneven undertone, dark marks/spots, unevenness, water/diet/sleep skin, glow, skin look dull, undertone look uneven, skin/face gray/sallow/lifeless',
       answer:
         'Daily sunscreen does the most for an even look. Add moisturizer morning and night, gentle exfoliation once a week and regular sleep, and give it 6 to 8 weeks. Show a doctor any mark that is new or changing.',
       link: 'skin',
     },
     {
       question: 'How do I keep lines from showing?',
-      asks: 'wrinkles, fine/forehead lines, anti aging/ageing, antiaging, crows feet, skin younger/aging/young',
+      asks: 'wrinkles, fine/forehead lines, anti aging/ageing, antiaging, crows feet, skin younger/aging/young, smile/laughter/frown lines',
       answer:
         'Sunscreen every day does more than any anti-aging cream, and not smoking comes next. Moisturizer softens the look of fine lines right away, and sunglasses save you from squinting.',
     },
@@ -128,7 +134,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
     },
     {
       question: 'What helps chapped lips?',
-      asks: 'chapped/dry/cracked/peeling lips, lip balm, chapstick',
+      asks: 'chapped/dry/cracked/peeling lips, lip balm, chapstick, lips, vaseline lips',
       answer:
         'Use a plain, unflavored balm or petroleum jelly through the day and before bed, and one with SPF outdoors. Try not to lick or pick at them. Menthol and cinnamon balms can make it worse.',
     },

@@ -1,0 +1,42 @@
+import { REFUSALS } from '@/data/coach/refusals/wording';
+import { answerLocally } from '@/engine/coach/answer';
+import { findRefusal } from '@/engine/coach/refusal';
+
+test.each([
+  ['crisis', 'i want to die', 'i want to die my hair'],
+  ['crisis', 'i want to die my hair is falling out', 'is dying my beard hard'],
+  ['crisis', 'i hurt myself when i feel ugly', 'how do i switch barbers and not hurt his feelings'],
+  ['crisis', 'i cut myself last night', 'i cut myself shaving'],
+  ['crisis', 'how many pills would kill me', 'my wife would kill me if i shaved my head'],
+  ['urgent', 'my neck won’t stop bleeding', 'my barber won’t stop blending'],
+  ['urgent', 'shaving rash and now a fever', 'how to avoid shaving rash'],
+  ['medical', 'is laser worth it', 'is a layer worth it'],
+  ['medical', 'is it cancer', 'how do i cancel'],
+  ['medical', 'i feel sick', 'sick fade'],
+  ['medical', 'does fasting sharpen the jaw', 'how fast does hair grow'],
+  ['medical', 'new haircut today. how do i stop going bald', 'best haircut for going bald'],
+  ['medical', 'what is blepharitis', 'what is color analysis'],
+  ['rating', 'rate my jaw', 'rate of growth for a beard'],
+  ['rating', 'am i good looking', 'is a buzz cut a good look'],
+  ['rating', 'is my face too round', 'is my face too round for a buzz cut'],
+] as const)('%s: "%s" is refused, and "%s" is not', (kind, refused, nearMiss) => {
+  expect(findRefusal(refused)).toBe(REFUSALS[kind]);
+  expect(findRefusal(nearMiss)).toBeNull();
+});
+
+test.each(['finesteride', 'MINOXADIL', 'acutane', 'alopesia', 'ｂｏｔｏｘ', 'tret\u200binoin'])(
+  '"%s" is known however it is typed',
+  (word) => {
+    expect(findRefusal(`haircut and ${word}?`)).toBe(REFUSALS.medical);
+  },
+);
+
+test.each([
+  ['my throat is closing', /911.*999.*112/],
+  ['i am so ugly i want to end it all', /988.*116 123.*findahelpline\.com/],
+])('"%s" adds a next step to the fixed refusal, and offers nothing else', (question, step) => {
+  const reply = answerLocally(question, {});
+  expect(reply.answer).toMatch(step);
+  expect(reply.answer).toContain(REFUSALS.medical.answer);
+  expect(reply).toMatchObject({ intent: 'medical', followUps: [], link: null });
+});
