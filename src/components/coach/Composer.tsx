@@ -24,7 +24,7 @@ function sendOnEnter(event: TextInputKeyPressEvent): void {
 
 export function Composer(): ReactNode {
   const { colors, scheme } = useTheme();
-  const { draft, fault } = useComposer();
+  const { draft, fault, isAsking } = useComposer();
   const check = checkQuestion(draft);
   const length = questionLength(draft);
   const isTooLong = !check.ok && check.fault === 'tooLong';
@@ -80,7 +80,7 @@ export function Composer(): ReactNode {
           label="Send"
           color="onAccent"
           fill="accent"
-          disabled={!check.ok}
+          disabled={!check.ok || isAsking}
           onPress={() => {
             // On a small phone the keyboard would hide the answer.
             Keyboard.dismiss();
