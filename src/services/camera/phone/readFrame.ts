@@ -1,21 +1,27 @@
 import type { Frame } from 'react-native-vision-camera';
 
-import { findFrameWindow } from '@/engine/scan/framing';
-import { toDegrees, toRadians } from '@/engine/scan/geometry';
+import { assumeFieldOfView, cropFieldOfView, findFrameWindow } from '@/engine/scan/framing';
+import { toDegrees } from '@/engine/scan/geometry';
 import { observeFrame } from '@/engine/scan/observe';
 import type { Observation } from '@/types/observation';
 
 import { frameDetectors } from './detectors';
 import { readLandmarks, readPose } from './mlKitFace';
 
+function degreesAcross(width: number, frame: Frame, longSideDegrees: number | null): number {
+  'worklet';
+  // iOS sends the exact focal length, in pixels, with each frame.
+  const focalLength = frame.cameraIntrinsicMatrix?.[0];
+  if (focalLength) return 2 * toDegrees(Math.atan(width / 2 / focalLength));
+  return longSideDegrees
+    ? cropFieldOfView(longSideDegrees, width / Math.max(frame.width, frame.height))
+    : assumeFieldOfView(frame.width, frame.height);
+}
+
 /** Observes the 3:4 middle of an upright, unmirrored frame, which is what the preview shows. */
-export function readFrame(frame: Frame, longSideDegrees: number): Observation {
+export function readFrame(frame: Frame, longSideDegrees: number | null): Observation {
   'worklet';
   const { left, top, width, height } = findFrameWindow(frame.width, frame.height);
-  // iOS sends the exact focal length, in pixels, with each frame.
-  const focalLength =
-    frame.cameraIntrinsicMatrix?.[0] ??
-    Math.max(frame.width, frame.height) / 2 / Math.tan(toRadians(longSideDegrees / 2));
 
   const faces = frameDetectors.finder.detectFaces(frame);
   const onlyFace = faces.length === 1 ? faces[0] : undefined;
@@ -31,7 +37,7 @@ export function readFrame(frame: Frame, longSideDegrees: number): Observation {
     {
       width,
       height,
-      fieldOfView: 2 * toDegrees(Math.atan(width / 2 / focalLength)),
+      fieldOfView: degreesAcross(width, frame, longSideDegrees),
       faceCount: faces.length,
       face: onlyFace && landmarks ? { landmarks, pose: readPose(onlyFace, landmarks) } : null,
     },

@@ -1,0 +1,159 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { serif } from '@/constants/theme';
+import { APP_GROUP, WIDGET_NAME } from '@/services/widget/names';
+
+import eas from '../../../eas.json';
+
+const SOURCES = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins', 'src', 'targets'];
+const ANDROID = 'android/app/src/main';
+
+let project;
+const read = (file) => readFileSync(resolve(project, file), 'utf8');
+const findAll = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
+
+const run = (tool, ...args) =>
+  execFileSync(process.execPath, [require.resolve(`expo/bin/${tool}`), ...args], {
+    cwd: project,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+    stdio: 'pipe',
+  });
+const autolink = (command, platform) =>
+  JSON.parse(run('autolinking', command, '-p', platform, '--json'));
+
+beforeAll(() => {
+  project = mkdtempSync(join(tmpdir(), 'chairnote-prebuild-'));
+  for (const source of SOURCES) cpSync(source, join(project, source), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(project, 'node_modules'));
+  run('cli', 'prebuild', '--no-install');
+}, 300_000);
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+describe('the iOS project', () => {
+  test('embeds the widget, for the oldest iOS that the app runs on', () => {
+    const xcode = read('ios/Chairnote.xcodeproj/project.pbxproj');
+    expect(xcode).toMatch(/ChairnoteWidget\.appex in Embed Foundation Extensions/);
+    expect(new Set(findAll(xcode, /IPHONEOS_DEPLOYMENT_TARGET = "?([\d.]+)/g))).toEqual(
+      new Set(['16.4']),
+    );
+    expect(read('ios/Chairnote/Info.plist')).toMatch(/NSSupportsLiveActivities<\/key>\s*<true/);
+  });
+
+  test.each(['Chairnote/Chairnote', '.targets/ChairnoteWidget/generated'])(
+    'entitles %s to the app group and nothing else',
+    (file) => {
+      expect(findAll(read(`ios/${file}.entitlements`), /<(?:key|string)>(.+?)</g)).toEqual([
+        'com.apple.security.application-groups',
+        APP_GROUP,
+      ]);
+    },
+  );
+
+  test('has every color and image that the widget names', () => {
+    const swift = read('targets/widget/Theme.swift') + read('targets/widget/CardView.swift');
+    const assets = [
+      ...findAll(swift, /Color\("(.+?)"\)/g).map((name) => `${name}.colorset`),
+      ...findAll(swift, /Image\("(.+?)"\)/g).map((name) => `${name}.imageset`),
+    ];
+    expect(assets).toContain('emblem.imageset');
+    for (const asset of assets)
+      expect(read(`targets/widget/Assets.xcassets/${asset}/Contents.json`)).toContain('universal');
+  });
+
+  test('asks for the camera alone, once the development launcher is stripped', () => {
+    expect(findAll(read('ios/Chairnote/Info.plist'), /NS(\w+)UsageDescription/g)).toEqual([
+      'Camera',
+      'LocalNetwork',
+    ]);
+    expect(read('ios/Chairnote.xcodeproj/project.pbxproj')).toContain(
+      'Strip Local Network Keys for Release',
+    );
+  });
+
+  test('declares that it does not track, and why it reads the app group', () => {
+    for (const folder of ['ios/Chairnote', 'targets/widget']) {
+      const manifest = read(`${folder}/PrivacyInfo.xcprivacy`);
+      expect(manifest).toMatch(/NSPrivacyTracking<\/key>\s*<false/);
+      expect(manifest).toContain('1C8F.1');
+    }
+  });
+
+  test('links the local modules, and no second camera library', () => {
+    const linked = JSON.stringify(autolink('resolve', 'apple').modules);
+    expect(linked).toMatch(/ChairnoteModules.*BackupsModule.*LiveActivityModule/);
+    expect(linked).not.toContain('expo-camera');
+  });
+});
+
+describe('the Android project', () => {
+  const manifest = () => read(`${ANDROID}/AndroidManifest.xml`);
+
+  test('has the widget and its serif, and the SDK level that the detector needs', () => {
+    expect(manifest()).toContain(
+      `<receiver android:name=".widget.${WIDGET_NAME}" android:exported="false"`,
+    );
+    expect(existsSync(join(project, ANDROID, `assets/fonts/${serif.upright}.ttf`))).toBe(true);
+    expect(read('android/gradle.properties')).toContain('android.minSdkVersion=26');
+  });
+
+  test('is left out of backups and of transfers to a new phone', () => {
+    expect(manifest()).toContain('android:allowBackup="false"');
+    const [name] = findAll(manifest(), /dataExtractionRules="@xml\/(\w+)"/g);
+    const rules = read(`${ANDROID}/res/xml/${name}.xml`);
+    for (const way of ['cloud-backup', 'device-transfer']) {
+      const [section] = findAll(rules, new RegExp(`<${way}>(.*)</${way}>`, 'gs'));
+      expect(findAll(section, /exclude domain="(\w+)"/g)).toEqual(
+        expect.arrayContaining(['root', 'file', 'database', 'sharedpref']),
+      );
+    }
+  });
+
+  test("removes the service that ML Kit's usage counts leave through", () => {
+    expect(manifest()).toMatch(/TransportBackendDiscovery" tools:node="remove"/);
+  });
+
+  test("keeps only the permissions that the app uses, its libraries' included", () => {
+    const { modules } = autolink('resolve', 'android');
+    expect(JSON.stringify(modules)).toMatch(/LensModule.*WidgetAlarmModule/);
+    const libraries = [
+      ...modules.flatMap(({ projects = [] }) => projects),
+      ...Object.values(autolink('react-native-config', 'android').dependencies).map(
+        ({ platforms }) => platforms.android,
+      ),
+    ];
+    const merged = libraries
+      .map(({ sourceDir }) => join(sourceDir, 'src/main/AndroidManifest.xml'))
+      .filter(existsSync)
+      .map(read)
+      .concat(manifest())
+      .join('');
+    const removed = findAll(
+      merged,
+      /<uses-permission android:name="([^"]+)"[^>]* tools:node="remove"/g,
+    );
+    const kept = findAll(merged, /<uses-permission\s+android:name="([^"]+)"/g).filter(
+      (name) => !removed.includes(name),
+    );
+    expect([...new Set(kept)].sort()).toEqual(
+      ['CAMERA', 'INTERNET', 'POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'VIBRATE'].map(
+        (name) => `android.permission.${name}`,
+      ),
+    );
+  });
+});
+
+test('only the development build has the practice services', () => {
+  const profiles = Object.entries(eas.build).map(([name, { env }]) => [
+    name,
+    env?.CHAIRNOTE_SERVICES,
+  ]);
+  expect(profiles).toEqual([
+    ['development', 'dev/chosen'],
+    ['preview', undefined],
+    ['production', undefined],
+  ]);
+});
