@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 
 import { BLANK_CARD, EMPTY_CARD, FREE_CARD, LAPSED_CARD } from '@/engine/widget/cards';
@@ -121,4 +121,12 @@ test('clearing forgets the snapshot and ends the live activity', async () => {
   await services.widget.clear();
   expect([system.widgetSnapshot, system.liveActivity]).toEqual([null, null]);
   expect(homeScreenCard()).toEqual(BLANK_CARD);
+});
+
+test.each(['/routine', '/guided-run'])('a tap opens %s with the app closed', async (path) => {
+  await openRoutine();
+  await given('givenRun');
+  await restartApp(path);
+  await see('Wash face');
+  expect(screen).toHavePathname(path);
 });
