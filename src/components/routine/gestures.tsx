@@ -20,7 +20,13 @@ export interface DraggableProps extends TouchableProps, DragHandlers {
   axis: 'X' | 'Y';
 }
 
-export function PanTouchable({ axis, onDrag, onDrop, onPress, ...rest }: DraggableProps): ReactNode {
+export function PanTouchable({
+  axis,
+  onDrag,
+  onDrop,
+  onPress,
+  ...rest
+}: DraggableProps): ReactNode {
   const [isDragging, setIsDragging] = useState(false);
   const pan = Gesture.Pan()
     .runOnJS(true)
