@@ -85,12 +85,11 @@ test('Lifetime survives a kill after the charge, and is restored after a reinsta
 
   await app.tap('Practice controls');
   await app.tap('Reinstall');
-  await app.tap('Not now');
-  await app.tap('Settings');
-  await app.see('See Pro plans');
+  await app.see('Not now');
   await app.tap('Restore purchase');
   await app.see('Pro is restored');
-  await app.tap('Continue');
+  await app.tap('Dismiss');
+  await app.tap('Not now');
   await app.tap('Routine');
   await expect(app.control('Add step')).toBeVisible();
 });

@@ -25,5 +25,6 @@ export const scene: Scene = async (app, shoot) => {
   await shoot('panel-app');
   await app.tap('Reinstall');
   await app.tap('Restore purchase');
+  await app.see('Pro is restored');
   await shoot('restored');
 };

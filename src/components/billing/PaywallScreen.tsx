@@ -42,7 +42,7 @@ function Paywall(): ReactNode {
   const cameToChangePlan = reason === 'plan' && !ownsLifetime(record) && news() === null;
   if (plan && !cameToChangePlan) {
     const goOn = (): void => continueFromPaywall(params.next);
-    return <Unlocked reason={reason} record={record} news={news()} onContinue={goOn} />;
+    return <Unlocked record={record} news={news()} onContinue={goOn} />;
   }
 
   const page = (): ReactNode => {

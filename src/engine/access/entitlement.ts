@@ -65,7 +65,8 @@ function pendingAfter(
   const known = record.pendingPurchase;
   const productId = pending === 'unknown' ? known?.productId : pending;
   if (!productId || holds(record, productId)) return null;
-  return known?.productId === productId ? known : { productId, since: record.planConfirmedAt };
+  const firstSeen = known?.productId === productId ? known.since : Infinity;
+  return { productId, since: Math.min(firstSeen, record.planConfirmedAt) };
 }
 
 /** The record once the store has answered. Its word wins over the device's clock. */

@@ -34,3 +34,13 @@ export const isFreeToBuy = ({ purchase, isRestoring }: BillingState): boolean =>
 
 export const isFreeToRestore = ({ purchase, isRestoring }: BillingState): boolean =>
   purchase !== 'running' && !isRestoring;
+
+export function lineOpened(): Promise<void> {
+  return new Promise((resolve) => {
+    const stopListening = useBilling.subscribe(({ line }) => {
+      if (!line) return;
+      stopListening();
+      resolve();
+    });
+  });
+}

@@ -7,7 +7,7 @@ import type { FailureReason, ProductId } from '@/types/billing';
 
 import { accept, checkEntitlement, numberQuestion } from './check';
 import { billingRecord } from './record';
-import { isFreeToBuy, isFreeToRestore, useBilling } from './store';
+import { isFreeToBuy, isFreeToRestore, lineOpened, useBilling } from './store';
 import type { StoreLine } from './storeLine';
 
 /** How long a call that may show the store's own sheet keeps blocking Restore. */
@@ -77,6 +77,8 @@ async function runRestore(line: StoreLine): Promise<RestoreOutcome> {
 /** Gives null, without asking the store, while another purchase or restore is running. */
 export async function restore(): Promise<RestoreOutcome | null> {
   if (!services.billing) return 'noStore';
+  // Onboarding offers Restore before the database has opened.
+  if (!useBilling.getState().line) await lineOpened();
   const state = useBilling.getState();
   if (!state.line || !isFreeToRestore(state)) return null;
   useBilling.setState({ isRestoring: true });

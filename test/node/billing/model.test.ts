@@ -3,7 +3,7 @@ import './device';
 import fc from 'fast-check';
 
 import { checkAlways, checkRecovery } from './model/invariants';
-import { anyStep, take } from './model/steps';
+import { anySequence, take } from './model/steps';
 import { World } from './model/world';
 
 const numRuns = Number(process.env.BILLING_SEQUENCES ?? 400);
@@ -32,9 +32,6 @@ async function live(kind, steps) {
 
 test(
   `in ${numRuns} random sequences nobody is locked out, gets Pro unpaid, pays twice or loses data`,
-  () => {
-    const steps = fc.array(anyStep, { maxLength: 80, size: 'max' });
-    return fc.assert(fc.asyncProperty(kindOfStore, steps, live), { numRuns, seed });
-  },
+  () => fc.assert(fc.asyncProperty(kindOfStore, anySequence, live), { numRuns, seed }),
   AN_HOUR,
 );

@@ -35,7 +35,7 @@ function headline(reason: PaywallReason, record: BillingSettings): Words {
         title: 'Change your plan',
         message: `You have ${PLAN_NAMES[record.entitlementSource]}. ${message}`,
       }
-    : { title: 'Pick up where you left off', message: `${message} Any plan unlocks Pro again.` };
+    : { title: 'Come back to Pro', message: `${message} Any plan unlocks Pro again.` };
 }
 
 interface OffersProps {
@@ -81,7 +81,7 @@ export function Offers({ reason, record, restore, onBuy }: OffersProps): ReactNo
         {product?.id === 'lifetime' && record.plan?.renews && (
           <Notice
             tone="caution"
-            message="Lifetime does not cancel your subscription. You need to do that yourself."
+            message="Your subscription needs canceling."
             action={storeLink(record.plan, 'Cancel in the store')}
           />
         )}

@@ -13,7 +13,7 @@ import { Medallion } from './Medallion';
 import { ReasonDrawing, useDrawnFamily } from './ReasonDrawing';
 import { useDrawingRoom } from './Room';
 
-const PROFILE_SHARE = 0.7;
+const PROFILE_SHARE = 0.68;
 const SHORT_DRAWING = 72;
 
 /** Two profiles, turned toward the thing he tapped. */
@@ -24,7 +24,7 @@ function Triptych({ reason, size }: { reason: PaywallReason; size: number }): Re
       <StyleDrawing {...profile} haircutId="curly-top-fade" beardId="faded-beard" />
       <Medallion
         size={size}
-        style={{ zIndex: 1, marginHorizontal: -size / 11 }}
+        style={{ zIndex: 1, marginHorizontal: -size / 15 }}
         draw={(inner) => <ReasonDrawing reason={reason} size={inner} />}
       />
       <View style={styles.mirrored}>

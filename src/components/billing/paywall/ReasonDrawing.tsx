@@ -12,8 +12,7 @@ import type { PaywallReason } from '../paywallLink';
 
 export const useDrawnFamily = (): FamilyId => useScans(({ latest }) => latest?.familyId ?? 'oval');
 
-const sampleColors = (): string[] =>
-  Object.values(swatches).flatMap(({ hex }, index) => (index % 5 === 2 ? hex : []));
+const SAMPLES = ['camel', 'cognac', 'oxblood', 'navy', 'slate', 'pine', 'sage', 'sand'] as const;
 
 /** The thing he tapped, on his family's outline. Its styles and colors are not his guidance. */
 export function ReasonDrawing({
@@ -34,7 +33,7 @@ export function ReasonDrawing({
     case 'skin':
       return <StyleDrawing {...head} view="front" haircutId="buzz-fade" />;
     case 'color':
-      return <PaletteDisc hexes={sampleColors()} size={size} />;
+      return <PaletteDisc hexes={SAMPLES.map((name) => swatches[name].hex)} size={size} />;
     case 'scan':
       return <FamilyDrawing {...head} measured />;
     case 'reminders':

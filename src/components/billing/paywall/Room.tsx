@@ -1,4 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Layout';
@@ -19,7 +20,9 @@ export function Room({ children }: { children: ReactNode }): ReactNode {
   const [measured, onLayout] = useSize();
   const frame = useSafeAreaFrame();
   const { width, height } = measured.height > 0 ? measured : frame;
-  const size = Math.min(height - top - bottom - OFFERS_HEIGHT, width * LARGEST_SHARE_OF_WIDTH);
+  const { fontScale } = useWindowDimensions();
+  const spare = height - top - bottom - OFFERS_HEIGHT * Math.max(fontScale, 1);
+  const size = Math.min(spare, width * LARGEST_SHARE_OF_WIDTH);
   return (
     <Column fill onLayout={onLayout}>
       <DrawingRoom value={size < SMALLEST_DRAWING ? null : size}>{children}</DrawingRoom>

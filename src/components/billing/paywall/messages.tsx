@@ -9,7 +9,6 @@ import { haptics } from '@/services/haptics/haptics';
 import type { BillingSettings, ProductId } from '@/types/billing';
 
 import { NO_STORE_WORDS, pendingWords } from '../outcomeWords';
-import type { PaywallReason } from '../paywallLink';
 import { remedyFor } from '../planActions';
 import { PlanSummary } from '../PlanSummary';
 import { describePlan, STATUS_WORDS } from '../planWords';
@@ -66,14 +65,13 @@ export function Suspended({ record, restore }: SuspendedProps): ReactNode {
 }
 
 interface UnlockedProps {
-  reason: PaywallReason;
   record: BillingSettings;
   /** What has just happened. Null when he had Pro all along. */
   news: string | null;
   onContinue: () => void;
 }
 
-export function Unlocked({ reason, record, news, onContinue }: UnlockedProps): ReactNode {
+export function Unlocked({ record, news, onContinue }: UnlockedProps): ReactNode {
   const isNews = news !== null;
   const remedy = remedyFor(record);
   useEffect(() => {
@@ -82,7 +80,7 @@ export function Unlocked({ reason, record, news, onContinue }: UnlockedProps): R
 
   return (
     <PaywallMessage
-      draw={(size) => <ReasonDrawing reason={reason} size={size} />}
+      draw={(size) => <ReasonDrawing reason="plan" size={size} />}
       seal={{ icon: 'checkmark', tone: 'good' }}
       title={news ?? STATUS_WORDS[planStatus(record)].title}
       action={{ label: 'Continue', onPress: onContinue }}

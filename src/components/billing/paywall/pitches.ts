@@ -8,7 +8,7 @@ export const PITCHES: Record<PaywallReason, Words> = {
     message: 'Pro turns your scan into cuts, beards and the words to say in the chair.',
   },
   haircut: {
-    title: 'See the cuts that suit you',
+    title: 'Cuts that suit you',
     message: 'Haircut guidance is part of Pro, with lengths and the words for your barber.',
   },
   beard: {
@@ -16,7 +16,7 @@ export const PITCHES: Record<PaywallReason, Words> = {
     message: 'Beard guidance is part of Pro, with lengths and where to draw the lines.',
   },
   skin: {
-    title: 'Simple care for your skin',
+    title: 'Simple skin care',
     message: 'Notes on how your skin looks are part of Pro. They are cosmetic, never medical.',
   },
   color: {
@@ -24,15 +24,15 @@ export const PITCHES: Record<PaywallReason, Words> = {
     message: 'Your palette is part of Pro, with swatches to hold near your face.',
   },
   scan: {
-    title: 'Scan as often as you like',
+    title: 'Rescan any time',
     message: 'You have used your free scan. With Pro, rescan after any cut or shave.',
   },
   routine: {
-    title: 'Keep it sharp every day',
+    title: 'Stay sharp every day',
     message: 'The daily routine is part of Pro, with reminders and a home-screen widget.',
   },
   reminders: {
-    title: 'A nudge at the right time',
+    title: 'Never miss a step',
     message: 'Reminders are part of Pro, for your whole routine or a single step.',
   },
   history: {

@@ -96,7 +96,7 @@ const oneOf = (name) => fc.record({ [name]: fc.constantFrom(...Object.keys(choic
 const product = fc.constantFrom(...PRODUCT_IDS);
 const hardPurchase = fc.constantFrom('pending', 'hangs', 'chargesButCancels', 'killsApp');
 
-export const anyStep = fc.oneof(
+const anyStep = fc.oneof(
   weighted(8, 'buy', product),
   weighted(2, 'tapBuy', product),
   weighted(3, 'answerSheet', fc.boolean()),
@@ -120,3 +120,22 @@ export const anyStep = fc.oneof(
   weighted(3, 'kill'),
   weighted(1, 'reinstall'),
 );
+
+const inOrder = (...steps) =>
+  fc.tuple(...steps.map(([action, argument]) => weighted(1, action, argument).arbitrary));
+const offline = fc.constant({ connection: 'offline' });
+
+// Runs of steps that chance alone would seldom put together.
+const anyEpisode = fc.oneof(
+  inOrder(['fault', oneOf('purchase')], ['buy', product], ['clearFaults']),
+  inOrder(['fault', fc.constant({ purchase: 'replaysExpired' })], ['buy', product]),
+  inOrder(['slowAnswer'], ['storeEvent', fc.nat(59)], ['foreground'], ['deliverOne', fc.nat(11)]),
+  inOrder(['fault', offline], ['turnClock', fc.constant(-400)], ['passDays', fc.constant(400)]),
+);
+
+export const anySequence = fc
+  .array(fc.oneof({ weight: 12, arbitrary: fc.tuple(anyStep) }, anyEpisode), {
+    maxLength: 70,
+    size: 'max',
+  })
+  .map((runs) => runs.flat());
