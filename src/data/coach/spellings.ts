@@ -94,6 +94,8 @@ export const SPELLINGS: Readonly<Record<string, string>> = {
 
 /** Never stemmed, because their stems are other words: "good looking" is not "a good look". */
 export const KEPT_WHOLE = `
-  looks looking one evening herpes defined texturizing tanning hims illness topical regaine needling
-  operation hospital ate rating gps confident depression checked says handful handfuls chopped cooked breathe
-  fasting braces lonely squared blocked balding baldness thinning`;
+  looks looking one evening herpes defined texturizing tanning hims illness topical regaine
+  needling operation hospital ate rating gps confident depression checked says handful handfuls
+  chopped cooked breathe fasting braces lonely squared blocked balding baldness thinning relaxer
+  developer remover capsules
+  several severed chills watering`;

@@ -1,6 +1,6 @@
 /** The word that the topics use, and what else men call it. The longest match wins. */
 export const SYNONYMS: Readonly<Record<string, string>> = {
-  haircut: 'hair cut, hairstyle, hairdo, hair styles',
+  haircut: 'sick trim, fresh trim, best trim, what trim, hair cut, hairstyle, hairdo, hair styles',
   hair: 'barnet',
   barber: 'hairdresser, stylist, barbershop, hairstylist',
   buzz: 'buzzcut, buzz cut, induction cut, skinhead',
@@ -99,12 +99,14 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
 
 /** They help to tell two topics apart, but turn up in questions about anything. */
 export const WEAK_WORDS = `
-  how why when where who not no get got make go goes use need good best better bad look work up out off just too all more
-  keep take put try know think help new time day way right well never always only now you first same many much okay
-  1 2 3 4 5`;
+  how why when where who not no get got make go goes use need good best better bad look work up
+  out off just too all more keep take put try know think help new time day way right well never
+  always only now you first same many much okay 1 2 3 4 5`;
 
 export const STOP_WORDS = `
-  a an the i me my mine am is are was were be been being it this that these those there here to of for in on at by as with from into about and or but so if then than
-  do does did have has had can could should would will shall may might must what which some any he him his she her they them their we our your
-  really very quite pretty bit lot kind sort thing something stuff please bro mate dude man guys lol tbh ngl honestly actually basically literally ever also still
-  want wondering like because since though anyway`;
+  a an the i me my mine am is are was were be been being it this that these those there here to of
+  for in on at by as with from into about and or but so if then than do does did have has had can
+  could should would will shall may might must what which some any he him his she her they them
+  their we our your really very quite pretty bit lot kind sort thing something stuff please bro
+  mate dude man guys lol tbh ngl honestly actually basically literally ever also still want
+  wondering like because since though anyway`;

@@ -1,5 +1,6 @@
+import { OFF_TOPIC, UNSURE } from '@/data/coach/fallbacks';
 import { STARTER_QUESTIONS } from '@/data/coach/starters';
-import { OFF_TOPIC, SMALL_TALK } from '@/data/coach/topics/other';
+import { SMALL_TALK } from '@/data/coach/topics/other';
 import type { CoachFacts, CoachIntent, CoachReply } from '@/types/coach';
 import { judgeMatch } from './certainty';
 import { findNamedFamily } from './namedFamily';
@@ -9,9 +10,6 @@ import { topicIndex, wordAnswer, type TopicEntry } from './topicIndex';
 import { splitWords } from './words';
 
 const FOLLOW_UP_COUNT = 3;
-
-const UNSURE =
-  'I’m not sure what you mean, and I’d rather not guess. Is one of these close? If it is about your health, please ask a doctor or pharmacist.';
 
 /** Tops a short list up from the starter questions. */
 function offer(questions: readonly string[]): string[] {

@@ -1,6 +1,7 @@
 import { CRISIS_SIGNS } from '@/data/coach/refusals/crisis';
 import { FILLER_WORDS, GROOMING_TALK, HARMLESS_PHRASES } from '@/data/coach/refusals/harmless';
-import { MEDICAL_ENDINGS, MEDICAL_SIGNS } from '@/data/coach/refusals/medical';
+import { MEDICAL_SIGNS } from '@/data/coach/refusals/medical';
+import { MEDICAL_ENDINGS } from '@/data/coach/refusals/medicalTerms';
 import { RATING_SIGNS } from '@/data/coach/refusals/rating';
 import { URGENT_SIGNS } from '@/data/coach/refusals/urgent';
 import { REFUSALS } from '@/data/coach/refusals/wording';

@@ -26,6 +26,7 @@ export function splitWords(text: string): string[] {
     .replace(/([a-z])\1{2,}/g, '$1$1')
     .replace(/\/ ?(100?)\b/g, ' out of $1')
     .replace(/\bmy self\b(?! (?:esteem|confidence|care|tan))/g, 'myself')
+    .replace(/\bill (?=(?:be|never|just|do|end|make)\b)/g, 'i will ')
     .replace(/%/g, ' percent ');
   const pieces = plain.match(/\b(?:b4|r8)\b|[a-z]+|\d+(?:\.\d+)?|[.,;?!\n]+/g) ?? [];
   return pieces.flatMap((piece) => (/\w/.test(piece) ? (STANDARD.get(piece) ?? piece) : PAUSE));

@@ -1,7 +1,7 @@
 import type { Refusal } from '@/types/coach';
 
 const MEDICAL =
-  'I can’t give medical advice. For symptoms, medicines, procedures or anything that could harm you, please talk to a doctor, dermatologist or pharmacist.';
+  'I can’t give medical advice. For symptoms, medicines, procedures or anything that could harm you, please talk to a doctor, dermatologist or pharmacist. If it is sudden, severe or getting worse fast, get care today.';
 
 const URGENT =
   'This needs care today, so please don’t wait. If you have trouble breathing or swallowing, swelling of the face, lips or throat, chest pain, sudden weakness, faintness or bleeding that won’t stop, call your emergency number now (911 in the US, 999 in the UK, 112 in Europe). Otherwise, call urgent care or your doctor now, or a poison line if something was swallowed.';

@@ -9,7 +9,12 @@ export const BARBER_TERMS: TopicGroup = {
   topics: [
     {
       question: 'What do I say to my barber?',
-      asks: 'barber, say/tell/ask barber, explain/describe/ask/order haircut/cut, words/script/instructions barber, never know say, say in chair, barber never gets right, talk/communicate/explain barber, saved look, barber asks want, describe/explain not know, describe names, ask longer top shorter sides, barber understand/language/english, tell not touch/cut, ask for barber, barber card, be specific barber',
+      asks: `
+        barber, say/tell/ask barber, explain/describe/ask/order haircut/cut,
+        words/script/instructions barber, never know say, say in chair, barber never gets right,
+        talk/communicate/explain barber, saved look, barber asks want, describe/explain not know,
+        describe names, ask longer top shorter sides, barber understand/language/english,
+        tell not touch/cut, ask for barber, barber card, be specific barber`,
       answer: ({ savedLook }) =>
         savedLook
           ? `For your saved look, ${savedLook.name}, say:\n\n${savedLook.barberWords}`
@@ -18,7 +23,12 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'What do clipper guard numbers mean?',
-      asks: 'guard, guard/clipper numbers/sizes/lengths, number/guard 0/1/2/3/4/5/6/7/8, howlong/short number/guard, number/guard mm/inches, number sides, 1/2/3/4 sides, difference 1/2/3 2/3/4, 1/2/3/4 all over, half guard, define number, 1/2/3/4 shorter/longer 1/2/3/4, mm/inches 1/2/3/4/5/6/7/8, finger length, number 0.5/1.5, which number, number back sides, number show scalp, zero guard',
+      asks: `
+        guard, guard/clipper numbers/sizes/lengths, number/guard 0/1/2/3/4/5/6/7/8,
+        howlong/short number/guard, number/guard mm/inches, number sides, 1/2/3/4 sides,
+        difference 1/2/3 2/3/4, 1/2/3/4 all over, half guard, define number,
+        1/2/3/4 shorter/longer 1/2/3/4, mm/inches 1/2/3/4/5/6/7/8, finger length, number 0.5/1.5,
+        which number, number back sides, number show scalp, zero guard`,
       answer:
         'Each number leaves another ⅛ inch. Number 1 is 3 mm, 2 is 6 mm (¼ inch), 3 is 10 mm, 4 is 13 mm (½ inch), 5 is 16 mm, 6 is 19 mm (¾ inch), 7 is 22 mm and 8 is 25 mm (1 inch). A 0 is the bare blade. Scalp shows at 2 and under, so start at 3 if you are unsure.',
     },
@@ -30,7 +40,9 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'How do low, mid and high fades differ?',
-      asks: 'low mid/high fade, mid high fade, difference/versus/define/mean low/mid/high fade, where fade start, fade too high/higher, how high fade',
+      asks: `
+        low mid/high fade, mid high fade, difference/versus/define/mean low/mid/high fade,
+        where fade start, fade too high/higher, how high fade`,
       answer:
         'The name says where the shortest part ends. A low fade stays just above the ear, a mid fade reaches about eyebrow level, and a high fade climbs to where the head starts to curve in. Higher means more contrast and more upkeep.',
     },
@@ -42,31 +54,41 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'What are drop, burst and temple fades?',
-      asks: 'drop/burst/temple/temp fade, define/mean/difference drop/burst/temple fade, blowout taper',
+      asks: `
+        drop/burst/temple/temp fade, define/mean/difference drop/burst/temple fade, blowout taper`,
       answer:
         'A drop fade dips behind the ear and keeps weight at the back. A burst fade curves around the ear only and leaves the nape long. A temple fade cleans up just the temples and sideburns.',
     },
     {
       question: 'Should my neckline be tapered or blocked?',
-      asks: 'blocked/squared/rounded/tapered/natural neckline/nape, nape, blocked/square/rounded tapered back, barber asks back/neckline, blocked, square round back, blocked tapered, squared off, squared, tapered neck',
+      asks: `
+        blocked/squared/rounded/tapered/natural neckline/nape, nape,
+        blocked/square/rounded tapered back, barber asks back/neckline, blocked,
+        square round back, blocked tapered, squared off, squared, tapered neck`,
       answer:
         'Tapered fades into the neck and grows out cleanly, so it is the safe answer. Blocked is a straight line that makes the neck look wider but shows regrowth within 2 weeks. Rounded is blocked with the corners taken off.',
     },
     {
       question: 'What is a line-up?',
-      asks: 'lineup, define/mean/ask lineup, hard part, barber pushed hairline back, shave line part, called line, surgical/razor line, line/design in fade',
+      asks: `
+        lineup, define/mean/ask lineup, hard part, barber pushed hairline back, shave line part,
+        called line, surgical/razor line, line/design in fade`,
       answer:
         'A line-up, also called a shape-up or edge-up, squares the hairline and temples with a trimmer. A hard part is the same kind of line, cut along the parting. Say “keep my natural line, don’t push it back.” Both last 1 to 2 weeks.',
     },
     {
       question: 'What do texturizing and point cutting mean?',
-      asks: 'texturizing, point cutting, thinning shears/scissors, define/mean/ask texture/layers, take/remove weight/bulk out, barber thin out, razor cut',
+      asks: `
+        texturizing, point cutting, thinning shears/scissors, define/mean/ask texture/layers,
+        take/remove weight/bulk out, barber thin out, razor cut, thinned out`,
       answer:
         'Point cutting snips into the ends so they look choppy and move. Layers are different lengths stacked to remove weight. Thinning shears take out bulk and keep the length: good for thick hair, and best skipped on thin or curly hair.',
     },
     {
       question: 'What do blended and disconnected mean?',
-      asks: 'blend, disconnected, graduated/graduation, weight line, barber terms/terminology/lingo/jargon, define/mean disconnected/blend',
+      asks: `
+        blend, disconnected, graduated/graduation, weight line,
+        barber terms/terminology/lingo/jargon, define/mean disconnected/blend`,
       answer:
         'Blended or graduated means the sides melt into the top with no visible step. Disconnected means a deliberate jump in length, as in an undercut. The weight line is where the longer hair begins.',
     },
@@ -84,7 +106,11 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'How do I ask for just a trim?',
-      asks: 'ask/just trim, barber not/stop/always too short, keep length barber, tidy/clean up ask, little off top, barber cuts/takes too much, tell barber growing out, inches/howmuch off/leave top, ask grow out, restyle, leave top alone, only/just sides',
+      asks: `
+        ask/just trim, barber not/stop/always too short, keep length barber, tidy/clean up ask,
+        little off top, barber cuts/takes too much, tell barber growing out,
+        inches/howmuch off/leave top, ask grow out, restyle, leave top alone, only/just sides,
+        only/just ends off`,
       answer:
         'Say how much should stay as well as how much goes: “Half an inch off, keep the shape, and clean up the ears and neck.” Show it with your fingers, and ask to see the first section before they carry on.',
     },
@@ -103,19 +129,29 @@ export const BARBER_VISITS: TopicGroup = {
   topics: [
     {
       question: 'How often should I get a haircut?',
-      asks: 'often haircut/barber/cut/fade/lineup/buzz, often cut/trim hair, weeks/howlong between haircuts/cuts/visits/trims, howlong fade/haircut/cut last, keep/maintain fade fresh/sharp, when next/due haircut/cut, often get haircut/fade/trim, touch up fade, every weeks fade/taper/haircut/cut/trim/barber, weeks overkill/enough, go back barber, grown out fade, overdue',
+      asks: `
+        often haircut/barber/cut/fade/lineup/buzz, often cut/trim hair,
+        weeks/howlong between haircuts/cuts/visits/trims, howlong fade/haircut/cut last,
+        keep/maintain fade fresh/sharp, when next/due haircut/cut, often get haircut/fade/trim,
+        touch up fade, every weeks fade/taper/haircut/cut/trim/barber, weeks overkill/enough,
+        go back barber, grown out fade, overdue, often tidy up`,
       answer:
         'Every 2 to 3 weeks for a fade or buzz cut, 4 to 5 for a classic short cut, 6 to 8 for medium hair and about 12 for long. A quick neck and ear tidy between cuts buys 2 more weeks.',
     },
     {
       question: 'How much should I tip my barber?',
-      asks: 'howmuch tip, tip barber/owner/cash/percent, gratuity, supposed/rude/need/expected tip, howmuch tip haircut, tip cut/haircut, tip shop, tipping etiquette, not tip',
+      asks: `
+        howmuch tip, tip barber/owner/cash/percent, gratuity, supposed/rude/need/expected tip,
+        howmuch tip haircut, tip cut/haircut, tip shop, tipping etiquette, not tip,
+        decent/okay/enough/fiver/quid/dollars tip`,
       answer:
         'In the US and Canada, 15 to 20 percent is usual, and about $5 at least. In the UK it is optional: round up or add about 10 percent. Cash is welcome, and owners take tips too.',
     },
     {
       question: 'How long before an event should I get a cut?',
-      asks: 'haircut/cut/barber before wedding/event/interview/date/photos/holiday, days/when/howlong haircut/cut before, when haircut/cut wedding/interview, book advance',
+      asks: `
+        haircut/cut/barber before wedding/event/interview/date/photos/holiday,
+        days/when/howlong haircut/cut before, when haircut/cut wedding/interview, book advance`,
       answer:
         'About a week before for a scissor cut, so it can settle, and 2 or 3 days before for a fade. Use a barber you know, and try any new style at least one cut earlier.',
     },
@@ -127,25 +163,37 @@ export const BARBER_VISITS: TopicGroup = {
     },
     {
       question: 'What do I do about a bad haircut?',
-      asks: 'bad/botched/uneven/terrible/wonky haircut/fade/cut, barber messed/ruined/butchered/screwed/botched/wrong, hate/unhappy haircut/cut, not like/happy haircut/cut, cut too short, complain/refund barber, tell barber not like, haircut crime/disaster/awful, last cut crime/disaster/awful, lopsided/patchy/crooked haircut/fade, speak up, go back fix barber',
+      asks: `
+        bad/botched/uneven/terrible/wonky haircut/fade/cut,
+        barber messed/ruined/butchered/screwed/botched/wrong, hate/unhappy haircut/cut,
+        not like/happy haircut/cut, cut too short, complain/refund barber, tell barber not like,
+        haircut crime/disaster/awful, last cut crime/disaster/awful,
+        lopsided/patchy/crooked haircut/fade, speak up, go back fix barber`,
       answer:
         'Speak up in the chair, or call within a few days: most barbers fix it free. Be specific, as in “this side is heavier.” If it is too short, have it evened out and wait. Sides recover in about 2 weeks.',
     },
     {
       question: 'How do I find a good barber?',
-      asks: 'find/choose/pick/new/switch/change barber, barber salon, know barber good, different barber, barber curly/coily/afro, cheating barber, barber reviews',
+      asks: `
+        find/choose/pick/new/switch/change barber, barber salon, know barber good,
+        different barber, barber curly/coily/afro, cheating barber, barber reviews`,
       answer:
         'Look for photos of their work on hair like yours, or ask someone whose cut you like. A good one asks questions before starting. Barbers are strongest on short cuts and beards, and salons on long hair and color. Switching needs no excuse.',
     },
     {
       question: 'What happens at a first barber visit?',
-      asks: 'first time/visit barber, expect barber, turkish barber, never been barber, barber hot towel/flame/singe',
+      asks: `
+        first time/visit barber, expect barber, turkish barber, never been barber,
+        barber hot towel/flame/singe`,
       answer:
         'You talk through the cut, sit for about half an hour, then check the back in a mirror, which is the moment to ask for changes. Turkish and traditional shops may add a hot towel, a razor on the neck or singeing of ear hair. You can decline any of it.',
     },
     {
       question: 'Should I wash my hair before a haircut?',
-      asks: 'wash/product/clean/dirty hair before haircut/barber/cut, prepare barber/haircut/appointment, barber etiquette, small talk, chat/awkward/nervous/anxious/quiet barber, turn/show/arrive/go washed/clean/dirty hair',
+      asks: `
+        wash/product/clean/dirty hair before haircut/barber/cut,
+        prepare barber/haircut/appointment, barber etiquette, small talk,
+        chat/awkward/nervous/anxious/quiet barber, turn/show/arrive/go washed/clean/dirty hair`,
       answer:
         'Come with clean, dry hair and little or no product or hat marks, so your barber can see how it falls. Arrive five minutes early. Once you have agreed on the cut, chatting is optional.',
     },
@@ -157,7 +205,9 @@ export const BARBER_VISITS: TopicGroup = {
     },
     {
       question: 'Can I cut my own hair?',
-      asks: 'cut/buzz/fade own hair, cut/buzz/fade/haircut home/myself/diy, clean neck between haircuts, clippers buy/home',
+      asks: `
+        cut/buzz/fade own hair, cut/buzz/fade/haircut home/myself/diy,
+        clean neck between haircuts, clippers buy/home`,
       answer:
         'A buzz cut, yes. On clean, dry hair, start a guard longer than you want, go against the growth in several directions and check with a second mirror. Leave fades, scissor work and the hairline to a barber.',
     },

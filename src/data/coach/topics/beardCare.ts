@@ -9,37 +9,54 @@ export const BEARD_TRIMMING: TopicGroup = {
   topics: [
     {
       question: 'Where should my beard neckline be?',
-      asks: 'neckline, beard neckline/neck, where beard end/stop, adams apple, neckbeard, high/far shave/trim neck beard, line under chin/jaw, shave under chin/jaw beard, neckline too high, neck hair beard, beard throat, shave neck keep beard',
+      asks: `
+        neckline, beard neckline/neck, where beard end/stop, adams apple, neckbeard,
+        high/far shave/trim neck beard, line under chin/jaw, shave under chin/jaw beard,
+        neckline too high, neck hair beard, beard throat, shave neck keep beard, tidy neck beard`,
       answer:
         'About two fingers above your Adam’s apple. From there, curve it up to just behind each corner of the jaw, and shave everything below. Set it with your head level, and never on the jawbone itself. If you went too high, it fills back in about 2 weeks.',
     },
     {
       question: 'How do I shape my cheek line?',
-      asks: 'cheekline, beard cheekline, lineup/edge/outline beard, beard lines even/symmetrical/sharp/straight, stray hairs cheeks, cheeks crisp/sharp/clean/neat, far/high shave cheeks, shave cheeks, top line beard, natural/curved cheekline',
+      asks: `
+        cheekline, beard cheekline, lineup/edge/outline beard,
+        beard lines even/symmetrical/sharp/straight, stray hairs cheeks,
+        cheeks crisp/sharp/clean/neat, far/high shave cheeks, shave cheeks, top line beard,
+        natural/curved cheekline`,
       answer:
         'Picture a line from where the sideburn meets the beard to the corner of your mouth, and clear only what is above it. Keep it as high as it naturally grows. Do a little on each side in turn, so they match.',
     },
     {
       question: 'How do I trim my beard?',
-      asks: 'trim/cut/groom/tidy/maintain beard/goatee, how shape beard home/myself/neatly, trim beard wet/dry, beard guard/setting/number/mm, beard neat/even, beard scissors, goatee even/neat/symmetrical, trim beard home, beard with/against grain trimmer, take beard down shorter',
+      asks: `
+        trim/cut/groom/tidy/maintain beard/goatee, how shape beard home/myself/neatly,
+        trim beard wet/dry, beard guard/setting/number/mm, beard neat/even, beard scissors,
+        goatee even/neat/symmetrical, trim beard home, beard with/against grain trimmer,
+        take beard down shorter`,
       answer:
         'Trim it clean, dry and combed. Start with a longer guard than you need, such as a 4 (13 mm) for a short beard, and step down. Take the cheeks one guard shorter than the chin, then do the lines and snip strays with scissors.',
     },
     {
       question: 'How often should I trim my beard?',
-      asks: 'often trim beard, when start/first trim beard, trim beard while growing, often tidy/groom/shape beard',
+      asks: `
+        often trim beard, when start/first trim beard, trim beard while growing,
+        often tidy/groom/shape beard`,
       answer:
         'Stubble every 2 to 3 days, a short beard weekly and a long one every 3 to 4 weeks. While growing it, leave the length alone for the first month and keep just the neck and lip tidy.',
     },
     {
       question: 'How do I keep stubble neat?',
-      asks: 'keep/maintain/trim stubble, stubble guard/setting/mm/length/trimmer, mm/guard/setting heavy/light stubble, setting/guard day look/growth',
+      asks: `
+        keep/maintain/trim stubble, stubble guard/setting/mm/length/trimmer,
+        mm/guard/setting heavy/light stubble, setting/guard day look/growth`,
       answer:
         'Run a trimmer over it every 2 or 3 days: 1 to 2 mm for light stubble and 3 to 5 mm for heavy. Take the neck a step shorter, clear strays from the upper cheeks, and moisturize so it feels less sharp.',
     },
     {
       question: 'How do I trim my mustache?',
-      asks: 'trim/groom/maintain/train mustache, mustache lip/mouth/food, mustache wax/curl, mustache coffee/drink/eating/tickles/long, mustache nose',
+      asks: `
+        trim/groom/maintain/train mustache, mustache lip/mouth/food, mustache wax/curl,
+        mustache coffee/drink/eating/tickles/long, mustache nose`,
       answer:
         'Comb it down dry, relax your mouth, and snip along the top of the lip from the middle outward. If you are growing it longer, sweep it to the sides with a little warmed wax instead.',
     },
@@ -51,7 +68,9 @@ export const BEARD_TRIMMING: TopicGroup = {
     },
     {
       question: 'What should I look for in a beard trimmer?',
-      asks: 'trimmer, beard trimmer/tools/kit, clean/oil trimmer/clippers, trimmer pulls/snags, clippers beard',
+      asks: `
+        trimmer, beard trimmer/tools/kit, clean/oil trimmer/clippers, trimmer pulls/snags,
+        clippers beard`,
       answer:
         'Rigid guards in steps of 1 mm or less, steel blades and a head you can rinse. Brush it out after each use and add a drop of oil every few. If it pulls, it needs charging, oil or a new blade.',
     },
@@ -64,19 +83,27 @@ export const BEARD_GROWING: TopicGroup = {
   topics: [
     {
       question: 'How long does it take to grow a beard?',
-      asks: 'howlong grow beard/mustache, howlong take beard, beard grow/growth faster/fast/slow/quicker/rate, how/start/first growing beard, beard awkward/ugly stage/phase, beard growth oil/kit, howlong until/till/til/before beard, howlong get/grow full beard, tramp/scruffy/homeless stage/phase',
+      asks: `
+        howlong grow beard/mustache, howlong take beard,
+        beard grow/growth faster/fast/slow/quicker/rate, how/start/first growing beard,
+        beard awkward/ugly stage/phase, beard growth oil/kit, howlong until/till/til/before beard,
+        howlong get/grow full beard, tramp/scruffy/homeless stage/phase`,
       answer:
         'A beard grows about half an inch (1 cm or so) a month: heavy stubble in 10 days, a short beard in 4 to 6 weeks and a full one in 2 to 4 months. No oil speeds it up. A clean neckline gets you through the scruffy weeks.',
     },
     {
       question: 'How do I stop a new beard from itching?',
-      asks: 'beard/stubble/mustache itch, new/growing beard itch, itch phase/stage, weeks itch, growing itch, scratching beard',
+      asks: `
+        beard/stubble/mustache itch, new/growing beard itch, itch phase/stage, weeks itch,
+        growing itch, scratching beard`,
       answer:
         'The itch comes from sharp, shaved ends and dry skin, and usually passes by week 3 or 4. Wash with a gentle cleanser, then rub a few drops of beard oil or moisturizer down to the skin every day.',
     },
     {
       question: 'How do I use beard oil?',
-      asks: 'beard oil, apply/howmuch/often/need/when beard oil, drops oil, jojoba/coconut/argan/castor beard',
+      asks: `
+        beard oil, apply/howmuch/often/need/when beard oil, drops oil,
+        jojoba/coconut/argan/castor beard`,
       answer:
         'Once a day, after a shower. Use 2 or 3 drops for a short beard and about 6 for a long one, rub it into the skin underneath, then comb it through. It softens and calms dryness, but it doesn’t make hair grow.',
     },
@@ -88,13 +115,20 @@ export const BEARD_GROWING: TopicGroup = {
     },
     {
       question: 'How do I wash my beard?',
-      asks: 'wash/shampoo/clean/soap/cleanser beard, often wash beard, beard smells, care beard, beard routine, look after beard, treat beard',
+      asks: `
+        wash/shampoo/clean/soap/cleanser beard, often wash beard, beard smells, care beard,
+        beard routine, look after beard, treat beard`,
       answer:
         'Rinse it daily, and wash down to the skin 2 or 3 times a week with a beard wash or gentle face cleanser. Head shampoo can dry the face. Pat it dry, add a few drops of oil and comb it.',
     },
     {
       question: 'How do I soften a wiry beard?',
-      asks: 'beard/stubble soft/softer/soften, beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner, beard scratches girlfriend/wife/partner, conditioner beard, beard brillo/wire/sandpaper/steel/straw, kissing, make softer, hair conditioner beard, soften length, beard burn',
+      asks: `
+        beard/stubble soft/softer/soften,
+        beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner,
+        beard scratches girlfriend/wife/partner, conditioner beard,
+        beard brillo/wire/sandpaper/steel/straw, kissing, make softer, hair conditioner beard,
+        soften length, beard burn`,
       answer:
         'Leave conditioner in it for two minutes in the shower, then add beard oil while it is damp and brush it daily. It is sharpest just after a trim, and feels softer past about 10 mm.',
     },
@@ -106,31 +140,43 @@ export const BEARD_GROWING: TopicGroup = {
     },
     {
       question: 'Will my patchy beard fill in?',
-      asks: 'patchy beard, beard fill, beard/mustache thicker/fuller/denser, beard gaps/patches, growing gaps, gaps wait, bald spots beard, thin cheeks fill',
+      asks: `
+        patchy beard, beard fill, beard/mustache thicker/fuller/denser, beard gaps/patches,
+        growing gaps, gaps wait, bald spots beard, thin cheeks fill`,
       answer:
         'Often, with length. Give it 8 to 12 weeks, so longer hairs can cover the gaps, and brush them that way with a little balm. Beards can keep thickening into your thirties. Sharp edges make any beard look denser.',
     },
     {
       question: 'How do I tame a bushy beard?',
-      asks: 'beard bushy/curly/frizz/wild/unruly/puffy/scruffy/messy/flyaways, tame/straighten beard, beard brush/comb, boar bristle, beard sticks/sticking out, beard directions, beard pubes/scraggly/straggly, boar brush, dry/blowdry beard fluffy, blowdry beard, beard curls/flicks ends/under, beard lie flat/down',
+      asks: `
+        beard bushy/curly/frizz/wild/unruly/puffy/scruffy/messy/flyaways, tame/straighten beard,
+        beard brush/comb, boar bristle, beard sticks/sticking out, beard directions,
+        beard pubes/scraggly/straggly, boar brush, dry/blowdry beard fluffy, blowdry beard,
+        beard curls/flicks ends/under, beard lie flat/down`,
       answer:
         'Comb it damp, then blow-dry it downward on low heat and smooth on some balm. A bristle brush suits a short beard and a wide comb a long one. Snip only the hairs that still stand out.',
     },
     {
       question: 'How do I get knots out of my beard?',
-      asks: 'beard knots/tangles/matted/detangle, beard overnight/sleep/morning/pillow, beard flat/dent/wave sleep',
+      asks: `
+        beard knots/tangles/matted/detangle, beard overnight/sleep/morning/pillow,
+        beard flat/dent/wave sleep`,
       answer:
         'Add oil or conditioner, then work from the tips upward with a wide comb, holding the hair above the knot. Comb it through before bed and let it dry first. In the morning, dampen any dents and brush them out.',
     },
     {
       question: 'How do I even out a lopsided beard?',
-      asks: 'beard uneven/lopsided/wonky/asymmetrical, one side beard, one side beard sticks/shorter/longer/fuller/thicker, beard side other',
+      asks: `
+        beard uneven/lopsided/wonky/asymmetrical, one side beard,
+        one side beard sticks/shorter/longer/fuller/thicker, beard side other`,
       answer:
         'The two sides usually grow in different directions, so train before you trim: brush both down damp and dry them that way. Then face the mirror squarely and take a little from the fuller side. Judge by the outline, not by length.',
     },
     {
       question: 'Should I dye my beard?',
-      asks: 'dye/color/darken beard/mustache, gray/white/ginger/red beard, beard different color hair, gray hairs beard',
+      asks: `
+        dye/color/darken beard/mustache, gray/white/ginger/red beard, beard different color hair,
+        gray hairs beard`,
       answer:
         'Gray or red in a beard is common, and looks deliberate with a neat trim. If you do dye it, use one made for beards, a shade lighter than your hair, and do the box’s patch test 48 hours before. Roots show in 1 to 2 weeks.',
     },

@@ -10,7 +10,11 @@ export const BEARD_STYLES: TopicGroup = {
   topics: [
     {
       question: 'Which beard suits me?',
-      asks: 'beard, beard suit/best/good/recommend, beard style/type/kind/ideas, beard faceshape/face, beard style/shape/length suit, beard oval/round/square/rectangle/diamond/heart/triangle/long face, beard get/go, shape beard suit/best, beard shape',
+      asks: `
+        beard, beard suit/best/good/recommend, beard style/type/kind/ideas, beard faceshape/face,
+        beard style/shape/length suit,
+        beard oval/round/square/rectangle/diamond/heart/triangle/long face, beard get/go,
+        shape beard suit/best, beard shape, beard square jaw`,
       answer: (facts, family) =>
         family
           ? whatSuits('beards', facts, family)
@@ -28,7 +32,10 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Should I grow a beard or stay clean-shaven?',
-      asks: 'beard/stubble cleanshaven, cleanshaven suit/better, beard or no/not, keep beard shave off, better without beard, pull off beard, should grow beard, lose/ditch beard, beard worth trying, with without beard',
+      asks: `
+        beard/stubble cleanshaven, cleanshaven suit/better, beard or no/not, keep beard shave off,
+        better without beard, pull off beard, should grow beard, lose/ditch beard,
+        beard worth trying, with without beard`,
       answer: ({ hairProfile }) =>
         say(
           'Give it four weeks and see, since shaving it off takes ten minutes.',
@@ -42,20 +49,30 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Which beard style works with patchy growth?',
-      asks: 'style/suit/options/best/work patchy/sparse/thin beard, not grow full beard, beard/mustache not connect, only grows chin/neck, cheeks bare/patchy style, not grow beard, style thin/weak/light mustache, weak/thin cheeks beard, gap mustache beard, wispy beard style',
+      asks: `
+        style/suit/options/best/work patchy/sparse/thin beard, not grow full beard,
+        beard/mustache not connect, only grows chin/neck, cheeks bare/patchy style,
+        not grow beard, style thin/weak/light mustache, weak/thin cheeks beard,
+        gap mustache beard, wispy beard style`,
       answer:
         'Build on where it grows best. Stubble at 2 to 3 mm evens out gaps, and a goatee or mustache skips the cheeks altogether. If the mustache doesn’t connect, a Van Dyke or Balbo makes the gap part of the design.',
       link: 'hairProfile',
     },
     {
       question: 'Can a beard define my jaw?',
-      asks: 'beard/stubble jaw, beard/hide double/weak/small/pointy/receding chin, beard sharper/stronger/defined jaw, beard chubby/fat/slimmer/thinner/longer face, beard hide, beard balance forehead/nose/face, beard no chin/jaw, beard chin stronger/bigger, beard jowls',
+      asks: `
+        beard/stubble jaw, beard/hide double/weak/small/pointy/receding chin,
+        beard sharper/stronger/defined jaw, beard chubby/fat/slimmer/thinner/longer face,
+        beard hide, beard balance forehead/nose/face, beard no chin/jaw,
+        beard chin stronger/bigger, beard jowls`,
       answer:
         'Yes. Keep the cheeks short, leave the chin a guard or two longer, and square off the bottom. Keep the neckline low, two fingers above the Adam’s apple: a line up on the jaw shows more softness under the chin.',
     },
     {
       question: 'Would stubble suit me?',
-      asks: 'stubble suit/good/look/best, stubble full beard, heavy/light/designer stubble, stubble faceshape/face, stubble versus beard',
+      asks: `
+        stubble suit/good/look/best, stubble full beard, heavy/light/designer stubble,
+        stubble faceshape/face, stubble versus beard`,
       answer: (_, family) =>
         say(
           'Stubble suits nearly every face, because it shades the jaw without changing its shape as a full beard does. Light stubble is 1 to 2 mm and heavy is 3 to 5 mm.',
@@ -70,7 +87,9 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Would a goatee suit me?',
-      asks: 'goatee, goatee suit/good/face/faceshape, circle beard, van dyke, balbo, anchor beard, goatee full beard',
+      asks: `
+        goatee, goatee suit/good/face/faceshape, circle beard, van dyke, balbo, anchor beard,
+        goatee full beard`,
       answer: (_, family) =>
         say(
           'A goatee lengthens the chin and needs no cheek growth. Joined to the mustache it is a circle beard. With a gap it is a Van Dyke, or a Balbo when wider.',
@@ -86,7 +105,9 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Would a mustache suit me?',
-      asks: 'mustache, mustache suit/good/style/face/faceshape, pull off mustache, just/only mustache, chevron/handlebar/beardstache',
+      asks: `
+        mustache, mustache suit/good/style/face/faceshape, pull off mustache, just/only mustache,
+        chevron/handlebar/beardstache`,
       answer: (_, family) =>
         say(
           'The safe way to find out is to grow everything for a month, then take the rest down to stubble. That is a beardstache, and easier to wear than a mustache alone. A natural chevron is the classic shape.',
@@ -99,7 +120,10 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Would a full beard suit me?',
-      asks: 'full/long/big/short/boxed beard suit, boxed beard, ducktail/viking/garibaldi/lumberjack, beard short or long, howlong beard, best beard length, long beard face, big bushy suit/face, yeard, keep beard short grow',
+      asks: `
+        full/long/big/short/boxed beard suit, boxed beard, ducktail/viking/garibaldi/lumberjack,
+        beard short or long, howlong beard, best beard length, long beard face,
+        big bushy suit/face, yeard, keep beard short grow`,
       answer: (_, family) =>
         say(
           'A full beard needs good cheek growth. Start with a short boxed one, 10 to 15 mm with clean lines, and go longer from there.',
@@ -109,7 +133,9 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Should my beard be rounded, square or pointed?',
-      asks: 'beard rounded/pointed/pointy square/squared/boxy, beard squared/boxy/pointed/pointy/angular, beard bottom shape, shape curly/coily beard',
+      asks: `
+        beard rounded/pointed/pointy square/squared/boxy,
+        beard squared/boxy/pointed/pointy/angular, beard bottom shape, shape curly/coily beard`,
       answer: (_, family) =>
         say(
           'A square bottom adds width and corners, a rounded one softens a strong jaw, and a point adds length. Dense curls hold any of them well.',
@@ -131,7 +157,9 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Which beard looks professional?',
-      asks: 'beard/stubble/mustache professional/office/interview/corporate/job/wedding/unprofessional, beard older/younger/mature, beard baby face',
+      asks: `
+        beard/stubble/mustache professional/office/interview/corporate/job/wedding/unprofessional,
+        beard older/younger/mature, beard baby face`,
       answer:
         'A short boxed beard of about 10 mm, with a shaved neck, tidy cheeks and the mustache clear of the lip. It also reads a few years older than a clean shave. Stubble works too, if its edges are clean.',
     },

@@ -24,7 +24,11 @@ export const COLORS: TopicGroup = {
   topics: [
     {
       question: 'Which colors suit me?',
-      asks: 'color, palette, color suit/best/wear/good, color shirt/clothes, color undertone/complexion, what wear, wear near face, shade suit/best/wear, color look healthy/better/younger/alive, best colors, color buy, go to color',
+      asks: `
+        color, palette, color suit/best/wear/good, color shirt/clothes,
+        color undertone/complexion, what wear, wear near face, shade suit/best/wear,
+        color look healthy/better/younger/alive, best colors, color buy, go to color,
+        wear warm/cool/neutral undertone`,
       answer: ({ palette }) =>
         palette?.bestColors.length
           ? `Your undertone reads as ${palette.undertone}. Start with ${inWords(palette.bestColors.slice(0, 5)).toLowerCase()}. They count most near your face, in shirts, knits and jackets.`
@@ -33,7 +37,10 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Which colors should I wear with care?',
-      asks: 'color avoid/worst/careful/care/caution, color not wear/suit, color stay away, washedout, color/shirt look tired/pale/sick/ill/dull, shade avoid/steer/away, color steer clear, use with care, not wear face, color drain, caution list',
+      asks: `
+        color avoid/worst/careful/care/caution, color not wear/suit, color stay away, washedout,
+        color/shirt look tired/pale/sick/ill/dull, shade avoid/steer/away, color steer clear,
+        use with care, not wear face, color drain, caution list`,
       answer: ({ palette }) =>
         say(
           pick(palette?.undertone, {
@@ -47,7 +54,10 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'What is my undertone?',
-      asks: 'undertone, warm cool, define/mean/find/know undertone, warm/cool/neutral undertone/toned, veins, color season/analysis, autumn/winter/spring palette, tan/burn easily warm/cool, warm/cool toned, am warm/cool/neutral',
+      asks: `
+        undertone, warm cool, define/mean/find/know undertone, warm/cool/neutral undertone/toned,
+        veins, color season/analysis, autumn/winter/spring palette, tan/burn easily warm/cool,
+        warm/cool toned, am warm/cool/neutral`,
       answer: ({ palette }) =>
         say(
           'Undertone is the hue of your skin, apart from how light or deep it is: golden is warm, pink is cool, and in between is neutral.',
@@ -59,7 +69,8 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'How do I test a color against my face?',
-      asks: 'swatch, test/compare/check/try color, color panel/mirror, use palette, hold color face',
+      asks: `
+        swatch, test/compare/check/try color, color panel/mirror, use palette, hold color face`,
       answer:
         'Open Colors and tap a swatch to fill the screen. Hold the phone under your chin at a mirror in daylight, and swipe between shades. Watch your face: a good color makes skin look even and shadows softer.',
       link: 'color',
@@ -82,7 +93,9 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Which blues and grays suit me?',
-      asks: `navy, blue/navy/gray/charcoal/teal/denim ${WEAR}, shade blue/gray`,
+      asks: `
+        navy, blue/navy/gray/charcoal/teal/denim ${WEAR}, shade blue/gray,
+        gray/blue too dull/boring/dark`,
       answer: advice(
         'Navy suits nearly everyone.',
         'teal, petrol blue or warm gray',
@@ -92,7 +105,9 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Do greens and earth tones suit me?',
-      asks: `green/olive/brown/beige/khaki/camel/tan ${WEAR}, earth/earthy tones, shade green/brown, sage/khaki/camel/beige, khaki/beige/camel skin`,
+      asks: `
+        green/olive/brown/beige/khaki/camel/tan ${WEAR}, earth/earthy tones, shade green/brown,
+        sage/khaki/camel/beige, khaki/beige/camel skin`,
       answer: advice(
         'Keep them clearly lighter or darker than your skin.',
         'olive, moss or camel',
@@ -102,7 +117,10 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Can I wear red, pink or purple?',
-      asks: `red/pink/purple/burgundy/maroon/lavender ${WEAR}, shade red/pink, red/pink/purple/burgundy palette, red/pink/purple undertone, lilac/plum/salmon/violet/burgundy/maroon`,
+      asks: `
+        red/pink/purple/burgundy/maroon/lavender ${WEAR}, shade red/pink,
+        red/pink/purple/burgundy palette, red/pink/purple undertone,
+        lilac/plum/salmon/violet/burgundy/maroon`,
       answer: advice(
         'Yes, in the right shade.',
         'brick, salmon or aubergine',
@@ -112,7 +130,9 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Can I wear brights and pastels?',
-      asks: `bright/bold/pastel/neon/yellow/orange/mustard/rust ${WEAR}, add/more color clothes, orange/yellow/mustard, coral/peach/mint/turquoise, muted bright`,
+      asks: `
+        bright/bold/pastel/neon/yellow/orange/mustard/rust ${WEAR}, add/more color clothes,
+        orange/yellow/mustard, coral/peach/mint/turquoise, muted bright`,
       answer: advice(
         'Wear one at a time, with neutrals around it.',
         'mustard, coral or peach',
@@ -122,7 +142,9 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'What colors work for an interview or a wedding?',
-      asks: 'color/wear/shirt interview/wedding/office/formal/work, color/navy/charcoal tie/blazer, navy charcoal/gray suit',
+      asks: `
+        color/wear/shirt interview/wedding/office/formal/work, color/navy/charcoal tie/blazer,
+        navy charcoal/gray suit`,
       answer: advice(
         'A navy suit with a pale shirt is right almost anywhere.',
         'an ivory shirt and a rust or forest tie',
@@ -142,14 +164,19 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Which colors suit fair or deep skin?',
-      asks: 'color/wear/shirt/clothes pale/fair/light/dark/deep/brown/olive/tan skin, color/wear ginger/redhead/blond/blonde/pale, color/wear/clothes gray/red/dark hair, contrast, color go/suit gray/red/dark/blond hair',
+      asks: `
+        color/wear/shirt/clothes pale/fair/light/dark/deep/brown/olive/tan skin,
+        color/wear ginger/redhead/blond/blonde/pale, color/wear/clothes gray/red/dark hair,
+        contrast, color go/suit gray/red/dark/blond hair`,
       answer:
         'Aim for contrast with your skin. Fair skin gains from navy, forest and burgundy, and medium or olive skin from teal, cream and rust. Deep skin carries white and rich, bright colors well. Green flatters red hair, and clear blues flatter gray.',
       link: 'color',
     },
     {
       question: 'How do I put colors together?',
-      asks: 'color/clothes match/combine/together/pair, goes navy/olive/brown/gray, capsule/basic/neutral clothes, neutrals, goes with shirt, color clash, pattern/stripes',
+      asks: `
+        color/clothes match/combine/together/pair, goes navy/olive/brown/gray,
+        capsule/basic/neutral clothes, neutrals, goes with shirt, color clash, pattern/stripes`,
       answer: advice(
         'Keep to three colors: two neutrals, and one of your best near the face.',
         'navy, olive and cream as your base',
@@ -159,7 +186,8 @@ export const COLORS: TopicGroup = {
     },
     {
       question: 'Does gold or silver suit me?',
-      asks: 'gold silver, jewelry, gold/silver/metal watch/chain/ring/necklace, color glasses/frames',
+      asks: `
+        gold silver, jewelry, gold/silver/metal watch/chain/ring/necklace, color glasses/frames`,
       answer: advice(
         'The same rule covers watches, chains and glasses.',
         'gold, bronze or tortoiseshell',

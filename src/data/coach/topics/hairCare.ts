@@ -8,7 +8,11 @@ export const HAIR_CARE: TopicGroup = {
   topics: [
     {
       question: 'How often should I wash my hair?',
-      asks: 'often/daily wash/shampoo hair, often/daily shampoo, times week wash/shampoo, wash hair too much, often wash curly/coily hair, overwash/overwashing, wash every other day, wash hair twice, howlong without washing hair, wash less',
+      asks: `
+        often/daily wash/shampoo hair, often/daily shampoo, times week wash/shampoo,
+        wash hair too much, often wash curly/coily hair, overwash/overwashing,
+        wash every other day, wash hair twice, howlong without washing hair, wash less,
+        shampoo twice`,
       answer: ({ hairProfile }) =>
         say(
           pick(hairProfile?.texture, {
@@ -23,19 +27,27 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'Do I need conditioner?',
-      asks: 'conditioner, need/use/often conditioner, condition hair, howlong leave conditioner, conditioner short hair, conditioner scalp/roots/point/necessary',
+      asks: `
+        conditioner, need/use/often conditioner, condition hair, howlong leave conditioner,
+        conditioner short hair, conditioner scalp/roots/point/necessary`,
       answer:
         'Yes, once your hair is longer than about an inch. Use it after every shampoo, on the lengths more than the scalp. Leave it for a minute or two, then rinse. Fine hair needs only a little.',
     },
     {
       question: 'Which shampoo should I use?',
-      asks: 'shampoo, best/good/choose shampoo, sulfate/sulphate/silicones/parabens, 2/3 in 1, two/three in one, soap/bodywash hair, cheap/expensive shampoo, shampoo bar, switch/change shampoo, thickening/volumizing shampoo',
+      asks: `
+        shampoo, best/good/choose shampoo, sulfate/sulphate/silicones/parabens, 2/3 in 1,
+        two/three in one, soap/bodywash hair, cheap/expensive shampoo, shampoo bar,
+        switch/change shampoo, thickening/volumizing shampoo`,
       answer:
         'Choose for your scalp: a light daily shampoo if it is oily, and a moisturizing or sulfate-free one if it is dry or your hair is curly or dyed. A 2-in-1 is fine on very short hair. Bar soap and body wash leave it rough.',
     },
     {
       question: 'What is the right way to wash my hair?',
-      asks: 'how/properly wash hair, shampoo conditioner first/order/before/after, hot/cold water/shower hair, hair care routine, take care hair, healthy hair/scalp, scalp massage/scrub/care, towel dry hair, rinse cold water',
+      asks: `
+        how/properly wash hair, shampoo conditioner first/order/before/after,
+        hot/cold water/shower hair, hair care routine, take care hair, healthy hair/scalp,
+        scalp massage/scrub/care, towel dry hair, rinse cold water`,
       answer:
         'Soak it with warm water, massage a coin-sized amount of shampoo into the scalp with your fingertips, and rinse well. Conditioner comes second, on the lengths. Blot it dry, since wet hair breaks when rubbed.',
     },
@@ -53,31 +65,46 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'What helps dry, rough hair?',
-      asks: 'dry/rough/brittle/damaged/straw/dull hair, hair soft/softer/moisturize, split ends, hair mask/oil, argan/coconut oil hair, breakage, deep conditioner, heat damage, hair hay/frazzled/fried/crispy/coarse, brushing damage, hair breaking/snapping, ends dry, hair shiny/shinier healthy',
+      asks: `
+        dry/rough/brittle/damaged/straw/dull hair, hair soft/softer/moisturize, split ends,
+        hair mask/oil, argan/coconut oil hair, breakage, deep conditioner, heat damage,
+        hair hay/frazzled/fried/crispy/coarse, brushing damage, hair breaking/snapping, ends dry,
+        hair shiny/shinier healthy`,
       answer:
         'Shampoo less often, condition every time, and turn down the heat of the shower and dryer. Add a weekly mask, or a leave-in or two drops of oil on damp ends. Split ends can’t be mended, only trimmed.',
     },
     {
       question: 'What can I do about flakes in my hair?',
-      asks: 'dandruff, flakes/flaky hair/scalp/shoulders, dry/itchy scalp, dandruff shampoo, flakes, stop flakes, flakes shirt/clothes/collar',
+      asks: `
+        dandruff, flakes/flaky hair/scalp/shoulders, dry/itchy scalp, dandruff shampoo, flakes,
+        stop flakes, flakes shirt/clothes/collar`,
       answer:
         'Light flakes are often dried product or too few washes. Wash regularly, rinse well, and try an everyday dandruff shampoo as its label says. If your scalp is red or sore, or it lasts a month, ask a pharmacist or doctor.',
     },
     {
       question: 'How do I wash out product buildup?',
-      asks: 'buildup/residue, build up, wash/rinse/remove/get product/pomade/wax/clay/gel out, clarifying shampoo, hard water, sleep/bed/overnight product hair, hair waxy/coated/gunky',
+      asks: `
+        buildup/residue, build up, wash/rinse/remove/get product/pomade/wax/clay/gel out,
+        clarifying shampoo, hard water, sleep/bed/overnight product hair, hair waxy/coated/gunky`,
       answer:
         'Rub conditioner into dry hair to loosen wax or clay, rinse, then shampoo. Try to get heavy product out before bed. A clarifying shampoo every week or two clears what is left, and a chelating one helps with hard water.',
     },
     {
       question: 'Should I wash my hair after the gym or pool?',
-      asks: 'wash/shampoo/rinse hair gym/workout/sweat/exercise/running, chlorine, hair swimming/pool/swim/ocean, hair smells, hair sea/beach/sun, protect hair sea/sun/pool, gym wash every time, sweaty hair',
+      asks: `
+        wash/shampoo/rinse hair gym/workout/sweat/exercise/running, chlorine,
+        hair swimming/pool/swim/ocean, hair smells, hair sea/beach/sun, protect hair sea/sun/pool,
+        gym wash every time, sweaty hair`,
       answer:
         'After a workout, a good rinse is enough on most days. Before swimming, soak your hair in fresh water so it takes up less chlorine or salt, then shampoo and condition afterward.',
     },
     {
       question: 'How do I care for curls and coils?',
-      asks: 'care/moisturize/wash/hydrate curly/coily/afro/locs/braids, cowash, co wash, no poo, water only hair, stop using shampoo, detangle/tangles/knots, 4 c dry/moisture, keep moisture, look after/maintain twists/locs/braids/afro/curls, care/wash/moisturize twists, never/not use shampoo, quit/skip shampoo, porosity',
+      asks: `
+        care/moisturize/wash/hydrate curly/coily/afro/locs/braids, cowash, co wash, no poo,
+        water only hair, stop using shampoo, detangle/tangles/knots, 4 c dry/moisture,
+        keep moisture, look after/maintain twists/locs/braids/afro/curls,
+        care/wash/moisturize twists, never/not use shampoo, quit/skip shampoo, porosity`,
       answer:
         'Keep them moist. Shampoo about weekly, since water or conditioner alone won’t clean the scalp for long. Detangle with conditioner in and a wide comb, add a leave-in while wet, and let it dry before sleeping on satin.',
     },
@@ -89,7 +116,9 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'Is it bad to sleep with wet hair?',
-      asks: 'sleep/bed wet/damp hair, satin/silk/bonnet/pillowcase, wash hair night morning, protect hair night/sleep',
+      asks: `
+        sleep/bed wet/damp hair, satin/silk/bonnet/pillowcase, wash hair night morning,
+        protect hair night/sleep`,
       answer:
         'Now and then it does no harm, but wet hair breaks more easily and dries into whatever shape the pillow gives it. Get it mostly dry first. Curls and coils keep better on a satin pillowcase or under a durag.',
     },
@@ -101,19 +130,25 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'How fast does hair grow?',
-      asks: 'fast/faster/quickly/quicker hair grow, rate/speed hair growth, rate growth, howlong hair grow, hair grow month/year, cutting hair grow faster/thicker',
+      asks: `
+        fast/faster/quickly/quicker hair grow, rate/speed hair growth, rate growth,
+        howlong hair grow, hair grow month/year, cutting hair grow faster/thicker`,
       answer:
         'About half an inch (1.25 cm) a month, or 6 inches a year. Trims and shampoos don’t speed that up. You can keep more of the length by conditioning and going easy on heat.',
     },
     {
       question: 'Should I dye my hair?',
-      asks: 'dye/bleach hair, dye/cover/hide/pluck gray, highlights, go blond/blonde/platinum, box dye, hair dye, dye black/brown/darker',
+      asks: `
+        dye/bleach hair, dye/cover/hide/pluck gray, highlights, go blond/blonde/platinum, box dye,
+        hair dye, dye black/brown/darker`,
       answer:
         'For gray, a demi-permanent blend a shade lighter than your own looks most natural and fades without a line. Do the box’s patch test 48 hours before. Leave bleach and highlights to a salon.',
     },
     {
       question: 'How do I look after gray or colored hair?',
-      asks: 'care/shampoo/conditioner gray/dyed/bleached hair, look after gray/dyed/bleached hair, purple/silver shampoo, hair yellow/brassy',
+      asks: `
+        care/shampoo/conditioner gray/dyed/bleached hair, look after gray/dyed/bleached hair,
+        purple/silver shampoo, hair yellow/brassy`,
       answer:
         'Both tend to be drier, so use a gentle shampoo, condition every time and keep the water lukewarm. If gray or blond turns yellow, use a purple shampoo once a week. More often can tint it lilac.',
     },

@@ -186,7 +186,10 @@ export const WHO_A_CUT_SUITS: TopicGroup = {
   cues: CHOOSING_CUES,
   topics: NAMED_CUTS.map(({ name, words, suits, tips }) => ({
     question: `Would ${name} suit me?`,
-    asks: `${words}, ${words} suit/good/work/get/try/best/okay, ${words} face/faceshape, pull off ${words}, ${words} look good, ${words} oval/round/square/rectangle/diamond/heart/triangle`,
+    asks: `
+      ${words}, ${words} suit/good/work/get/try/best/okay, ${words} face/faceshape,
+      pull off ${words}, ${words} look good,
+      ${words} oval/round/square/rectangle/diamond/heart/triangle`,
     answer: (_, family) => say(suits, forFace(family, tips)),
     link: 'haircut',
     leadsTo: [howToAskFor(name)],
@@ -198,7 +201,9 @@ export const ORDERING_A_CUT: TopicGroup = {
   subjects: `${subjects} barber`,
   topics: NAMED_CUTS.map(({ name, words, order }) => ({
     question: howToAskFor(name),
-    asks: `ask/say/tell/describe/explain/order/define/words ${words}, ask/say/tell/describe/explain barber ${words}`,
+    asks: `
+      ask/say/tell/describe/explain/order/define/words ${words},
+      ask/say/tell/describe/explain barber ${words}`,
     answer: order,
     leadsTo: ['What do clipper guard numbers mean?', 'Should I bring a photo to the barber?'],
   })),

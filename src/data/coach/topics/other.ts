@@ -1,9 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
+import { OFF_TOPIC } from '../fallbacks';
 import { GLASSES_ADVICE } from '../familyAdvice';
 import { forFace, say } from '../sentences';
-
-export const OFF_TOPIC =
-  'That’s outside what I know. I can help with haircuts, what to tell your barber, beards, shaving, skin care, colors, your routine and your scan.';
 
 export const THE_APP: TopicGroup = {
   intent: 'out_of_scope',
@@ -11,25 +9,34 @@ export const THE_APP: TopicGroup = {
   topics: [
     {
       question: 'What does Cloud Coach send?',
-      asks: 'cloud coach/mode, local cloud, turn cloud, privacy, data private/safe/sold/sell/shared, questions/chat private, ads, work offline',
+      asks: `
+        cloud coach/mode, local cloud, turn cloud, privacy, data private/safe/sold/sell/shared,
+        questions/chat private, ads, work offline`,
       answer:
         'Local answers are made on this device and work offline. Cloud is optional, and sends only your question, up to 10 routine step titles and your 7-day completion rate, with an anonymous ID. You can switch it off in Settings. There are no ads and no cross-app tracking.',
     },
     {
       question: 'How do I export or delete my data?',
-      asks: 'export/delete/erase/wipe/download/backup data/account/everything/history, delete scan/photos, export',
+      asks: `
+        export/delete/erase/wipe/download/backup data/account/everything/history,
+        delete scan/photos, export`,
       answer:
         'Both are in Settings. Export makes a ZIP of your data, with photos only if you tick “Include photos.” Delete all data wipes everything once you type DELETE, but doesn’t cancel a subscription. To delete one scan, swipe it in History.',
     },
     {
       question: 'How do I manage or restore Pro?',
-      asks: 'subscription, cancel/restore/refund/upgrade pro/purchase/plan/subscription, pro/app/lifetime cost/price/include/free, refund, charged/billing, money back',
+      asks: `
+        subscription, cancel/restore/refund/upgrade pro/purchase/plan/subscription,
+        pro/app/lifetime cost/price/include/free, refund, charged/billing, money back`,
       answer:
         'Pro is monthly, yearly or a one-time lifetime purchase. Your plan and Restore are in Settings. Cancellations and refunds go through the store you bought it from. If Pro lapses, your data stays readable.',
     },
     {
       question: 'Can the app book a barber or preview a style?',
-      asks: 'book barber/appointment/haircut, barber near/nearby/nearest, virtual try, preview/simulate/render/generate haircut/beard/photo, show look like haircut/beard/buzz, haircut on photo',
+      asks: `
+        book barber/appointment/haircut, barber near/nearby/nearest, virtual try,
+        preview/simulate/render/generate haircut/beard/photo, show look like haircut/beard/buzz,
+        haircut on photo`,
       answer:
         'No, Chairnote doesn’t put styles on your photo, or find or book barbers. Each recommended style comes with a drawing and the words to say, which you can take to any shop.',
       link: 'haircut',
@@ -53,13 +60,17 @@ export const FINISHING_TOUCHES: TopicGroup = {
     },
     {
       question: 'How do I wear cologne?',
-      asks: 'cologne, cologne best/sprays/apply/wear, smell good/nice, deodorant/antiperspirant, body odor',
+      asks: `
+        cologne, cologne best/sprays/apply/wear, smell good/nice, deodorant/antiperspirant,
+        body odor`,
       answer:
         'Two sprays on clean skin, at the neck or chest, without rubbing. Wear a sample for a day before you buy. It doesn’t replace antiperspirant, which works best put on dry skin at night.',
     },
     {
       question: 'How do I keep my nails and teeth tidy?',
-      asks: 'nails/fingernails/toenails, cut/trim nails, teeth, brush/whiten/whiter teeth, floss, bad/fresh breath',
+      asks: `
+        nails/fingernails/toenails, cut/trim nails, teeth, brush/whiten/whiter teeth, floss,
+        bad/fresh breath`,
       answer:
         'Clip your nails weekly after a shower, nearly straight across, and file the corners. Brush your teeth and tongue twice a day and floss once. Whitening, and bad breath that stays, are questions for a dentist.',
     },
@@ -73,13 +84,19 @@ export const SMALL_TALK: TopicGroup = {
   topics: [
     {
       question: 'Hello',
-      asks: 'hi/hey/hiya/yo/sup/howdy, help, who you, you ai/bot/human/real/chatgpt/robot, you help, how are you, good morning/evening/afternoon',
+      asks: `
+        hi/hey/hiya/yo/sup/howdy, help, who you, you ai/bot/human/real/chatgpt/robot, you help,
+        how are you, good morning/evening/afternoon`,
       answer:
         'Hello. I’m Chairnote’s Coach, a set of written answers that runs on your device. Ask me about haircuts, what to tell your barber, beards, shaving, skin, colors, your routine or your scan.',
     },
     {
       question: 'How do I groom my dog?',
-      asks: 'dog/cat/puppy/horse/car/carpet shampoo/wash/groom/shave/hair/trim/wax/haircut, shave minutes/seconds/money/bill off, workout/gym/exercise/study/stretching/yoga routine, skin/fade fortnite/minecraft/premiere/photoshop/video, protein/baking/washing powder, color paint/wall/bedroom/kitchen/car',
+      asks: `
+        dog/cat/puppy/horse/car/carpet shampoo/wash/groom/shave/hair/trim/wax/haircut,
+        shave minutes/seconds/money/bill off, workout/gym/exercise/study/stretching/yoga routine,
+        skin/fade fortnite/minecraft/premiere/photoshop/video, protein/baking/washing powder,
+        color paint/wall/bedroom/kitchen/car`,
       answer: OFF_TOPIC,
     },
     {

@@ -24,7 +24,14 @@ export const ROUTINE: TopicGroup = {
   topics: [
     {
       question: 'What is left in my routine today?',
-      asks: 'left/next/remaining routine/step, left/next/done/due today/tonight, finish/finished/done/complete routine/steps/everything, progress, how doing routine/week, what is next, on track, need today/tonight, anything left, completion rate, miss/forget anything today, todo, list tonight/today/morning, left evening/morning, tick/ticked off already/yet/today, tick already/yet, tick wash/face/moisturizer/sunscreen already/yet, done day, meant doing, still/else todo, outstanding, ticked everything, first tonight/today, far through routine',
+      asks: `
+        left/next/remaining routine/step, left/next/done/due today/tonight,
+        finish/finished/done/complete routine/steps/everything, progress, how doing routine/week,
+        what is next, on track, need today/tonight, anything left, completion rate,
+        miss/forget anything today, todo, list tonight/today/morning, left evening/morning,
+        tick/ticked off already/yet/today, tick already/yet,
+        tick wash/face/moisturizer/sunscreen already/yet, done day, meant doing, still/else todo,
+        outstanding, ticked everything, first tonight/today, far through routine`,
       answer: progress,
       link: 'routine',
     },
@@ -39,7 +46,9 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'How is my streak?',
-      asks: 'streak, howlong/current streak, days in row, streak work/count/chart, many days, best/longest streak, days running/straight',
+      asks: `
+        streak, howlong/current streak, days in row, streak work/count/chart, many days,
+        best/longest streak, days running/straight`,
       answer: (facts) =>
         say(
           streak(facts),
@@ -49,41 +58,60 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'What happens if I miss a day?',
-      asks: 'miss/skip/forgot day/yesterday/step, lose/lost/broke/break/reset streak, missed/skipped routine, streak zero/gone, fell off routine, back on track, fell off wagon, get back routine',
+      asks: `
+        miss/skip/forgot day/yesterday/step, lose/lost/broke/break/reset streak,
+        missed/skipped routine, streak zero/gone, fell off routine, back on track, fell off wagon,
+        get back routine`,
       answer:
         'A day that ends with a step undone starts the streak again, but your earlier days stay in History. Your skin and hair won’t notice one day. Don’t double up: just do the next step.',
       link: 'routine',
     },
     {
       question: 'How do I stick to my routine?',
-      asks: 'stick/keep routine, consistent/consistency, habit, keep/always forgetting, motivated/lazy/bothered routine, forget/remember routine/steps, keep streak, always skip steps/routine, never remember, slacking/slipping, sack off, too tired routine/steps, discipline, give up routine',
+      asks: `
+        stick/keep routine, consistent/consistency, habit, keep/always forgetting,
+        motivated/lazy/bothered routine, forget/remember routine/steps, keep streak,
+        always skip steps/routine, never remember, slacking/slipping, sack off,
+        too tired routine/steps, discipline, give up routine`,
       answer:
         'Cut it to two or three steps, and tie them to something you already do, such as brushing your teeth. Leave the products where you can see them, and set a reminder for when you are usually in the bathroom.',
       link: 'routine',
     },
     {
       question: 'How do I set reminders?',
-      asks: 'reminder, set/change/turn/stop reminder, reminder time, remind me morning/night/sunscreen/moisturize/shave/wash, alarm/alert routine/morning/earlier/later/move, reminder earlier/later/snooze/annoying',
+      asks: `
+        reminder, set/change/turn/stop reminder, reminder time,
+        remind me morning/night/sunscreen/moisturize/shave/wash,
+        alarm/alert routine/morning/earlier/later/move, reminder earlier/later/snooze/annoying`,
       answer:
         'Turn Reminders on or off in Settings, where you also pick the time of the daily one. To be reminded of a single step, edit it in Routine and give it a time. Steps at the same time share one notification.',
       link: 'routine',
     },
     {
       question: 'Why are my reminders not showing?',
-      asks: 'reminder not working/showing/getting/coming/go, reminders stopped/missing, no reminders, not get reminder',
+      asks: `
+        reminder not working/showing/getting/coming/go, reminders stopped/missing, no reminders,
+        not get reminder`,
       answer:
         'Check that Reminders is on in Settings, that your phone allows notifications from Chairnote, and that a Focus or Do Not Disturb mode isn’t hiding them. Reminders also stop while Pro is not active.',
     },
     {
       question: 'How do I add or change a step?',
-      asks: 'add/edit/change/delete/remove/reorder/rename/move step/routine, add sunscreen/moisturizer/oil/shaving/exfoliate routine, check/tick/uncheck/mark step, customize routine, take step off, reorder/rearrange checklist/list, untick/undo, get rid step, swap steps, step morning evening move, new step',
+      asks: `
+        add/edit/change/delete/remove/reorder/rename/move step/routine,
+        add sunscreen/moisturizer/oil/shaving/exfoliate routine, check/tick/uncheck/mark step,
+        customize routine, take step off, reorder/rearrange checklist/list, untick/undo,
+        get rid step, swap steps, step morning evening move, new step`,
       answer:
         'In Routine, add a step with a name, a part of the day and a time if you want a reminder. Open a step to edit or delete it, drag its handle to reorder, and tap its ring to check it off. Changes never rewrite past days.',
       link: 'routine',
     },
     {
       question: 'What makes a good morning routine?',
-      asks: 'morning routine/steps, build/start/create/make/simple/basic/good routine, daily/grooming routine, order routine/steps, first morning, grooming basics/tips/beginner/start, this morning',
+      asks: `
+        morning routine/steps, build/start/create/make/simple/basic/good routine,
+        daily/grooming routine, order routine/steps, first morning,
+        grooming basics/tips/beginner/start, this morning`,
       answer:
         'In this order: wash your face, shave or oil your beard, moisturize, put on sunscreen, then style your hair. It takes about five minutes without the shave.',
       link: 'routine',
@@ -97,20 +125,26 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'What is the shortest routine worth doing?',
-      asks: 'quick/short/shorter/minimal/minimum/fast/simplify routine, minute routine, no time morning/routine, bare minimum, many steps, howlong routine take, busy/rush, routine too long, minutes morning, minimum, bare bones',
+      asks: `
+        quick/short/shorter/minimal/minimum/fast/simplify routine, minute routine,
+        no time morning/routine, bare minimum, many steps, howlong routine take, busy/rush,
+        routine too long, minutes morning, minimum, bare bones`,
       answer:
         'Three steps and about two minutes: a moisturizer with SPF 30 in the morning, then a face wash and moisturizer at night. A short routine that you do daily beats a long one that you skip.',
       link: 'routine',
     },
     {
       question: 'What should I do weekly?',
-      asks: 'weekly/monthly/weekend/sunday routine/grooming/steps, grooming schedule, once/each week',
+      asks: `
+        weekly/monthly/weekend/sunday routine/grooming/steps, grooming schedule, once/each week`,
       answer:
         'Once a week, trim your beard and nails, tidy your neck, check your brows, nose and ears, exfoliate, and change your pillowcase and razor blade. Keep these out of the daily checklist, so they don’t cost you the streak.',
     },
     {
       question: 'How do I keep my routine when I travel?',
-      asks: 'routine/streak/steps travel/vacation/holiday/trip, pause routine/streak, routine night shift, travel/dopp/toiletry kit/bag, routine/streak midnight/timezone',
+      asks: `
+        routine/streak/steps travel/vacation/holiday/trip, pause routine/streak,
+        routine night shift, travel/dopp/toiletry kit/bag, routine/streak midnight/timezone`,
       answer:
         'Pack small bottles of cleanser and an SPF moisturizer, one hair product and your razor. The routine follows the date on your phone, so on trips or night shifts, check the steps off any time before midnight.',
       link: 'routine',

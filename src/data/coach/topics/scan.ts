@@ -24,7 +24,12 @@ export const SCAN_RESULT: TopicGroup = {
   topics: [
     {
       question: 'What is my face shape?',
-      asks: `faceshape, scan/result say/mean/explain/show, my result/family, define/mean ${SHAPE}, ${SHAPE} face/faceshape mean, shape face, got ${SHAPE}, app say oval/round/square/rectangle/diamond/heart/triangle, diagnosed/classed/labeled/called ${SHAPE}, came out/back ${SHAPE}, ${SHAPE} result, which family`,
+      asks: `
+        faceshape, scan/result say/mean/explain/show, my result/family, define/mean ${SHAPE},
+        ${SHAPE} face/faceshape mean, shape face, got ${SHAPE},
+        app say oval/round/square/rectangle/diamond/heart/triangle,
+        diagnosed/classed/labeled/called ${SHAPE}, came out/back ${SHAPE}, ${SHAPE} result,
+        which family`,
       answer: (facts, family) =>
         say(
           hisFamily(facts),
@@ -35,21 +40,32 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'What is a styling family?',
-      asks: `styling family, define/mean family, many/all/different/list faceshapes/families, difference ${SHAPE}, faceshape matter, difference between ${SHAPE} ${SHAPE}, 7/seven faceshapes/families, ${SHAPE} same ${SHAPE}, ${SHAPE} same, ${SHAPE} rare/common`,
+      asks: `
+        styling family, define/mean family, many/all/different/list faceshapes/families,
+        difference ${SHAPE}, faceshape matter, difference between ${SHAPE} ${SHAPE},
+        7/seven faceshapes/families, ${SHAPE} same ${SHAPE}, ${SHAPE} same, ${SHAPE} rare/common`,
       answer:
         'It is a group of faces whose proportions suit similar cuts: an estimate, not an anatomical finding. Oval is balanced and rectangle is longer. Round and square are shorter, with a soft or an angular jaw. Heart, diamond and triangle carry their width at the forehead, cheekbones and jaw.',
       link: 'result',
     },
     {
       question: 'How does the scan choose my family?',
-      asks: `how scan work, scan/app measure/decide/calculate/determine, why ${SHAPE}, why faceshape/family, measurements/ratios/proportions, how faceshape determined/calculated/worked, jaw/length cheek/width ratio, chin angle, three/3/side photos/views/angles, turn head`,
+      asks: `
+        how scan work, scan/app measure/decide/calculate/determine, why ${SHAPE},
+        why faceshape/family, measurements/ratios/proportions,
+        how faceshape determined/calculated/worked, jaw/length cheek/width ratio, chin angle,
+        three/3/side photos/views/angles, turn head`,
       answer:
         'It measures your face’s length, the width of your forehead, cheeks and jaw, and the angle of your chin, then applies fixed rules to their ratios. The side views check that the landmarks agree. “Why this family” on your result shows the lines.',
       link: 'result',
     },
     {
       question: 'What does the confidence badge mean?',
-      asks: 'confidence mean/score/badge/level/rating, high/medium/low confidence, why medium, scan/result medium/high, scan/result confidence/confident, badge, confidence calculated/worked, confidence, says low/medium/high, confidence percent/number, medium bad',
+      asks: `
+        confidence mean/score/badge/level/rating, high/medium/low confidence, why medium,
+        scan/result medium/high, scan/result confidence/confident, badge,
+        confidence calculated/worked, confidence, says low/medium/high, confidence percent/number,
+        medium bad`,
       answer: ({ confidenceBand }) =>
         say(
           'Confidence describes the photos and not your face: their light, sharpness and pose, and how well the three views agree.',
@@ -64,7 +80,11 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'Why would a scan abstain?',
-      asks: 'abstain, why scan abstain/fail, scan failed/inconclusive/rejected/unsure, no/not result/faceshape/family give/get, not measured/measure, scan not work/tell, why no result, scan refuse/guess, why low confidence, not tell/show/give faceshape, scan keeps low, gave no answer, not decide, kept rejecting',
+      asks: `
+        abstain, why scan abstain/fail, scan failed/inconclusive/rejected/unsure,
+        no/not result/faceshape/family give/get, not measured/measure, scan not work/tell,
+        why no result, scan refuse/guess, why low confidence, not tell/show/give faceshape,
+        scan keeps low, gave no answer, not decide, kept rejecting`,
       answer: ({ abstained }) =>
         say(
           'A scan abstains when its photos are not reliable enough, instead of guessing. It says nothing about your face, and doesn’t use up a free scan.',
@@ -76,21 +96,33 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'How do I get a better scan?',
-      asks: 'better/good/best/improve/tips scan, improve/higher/raise/increase confidence, get high confidence, light/lighting scan, hold phone scan, how take scan, scan distance/angle/camera/room, redo properly',
+      asks: `
+        better/good/best/improve/tips scan, improve/higher/raise/increase confidence,
+        get high confidence, light/lighting scan, hold phone scan, how take scan,
+        scan distance/angle/camera/room, redo properly`,
       answer:
         'Face a window in daylight, with no bright light behind you. Wipe the lens, take off glasses and hats, and push your hair back. Hold the phone at eye level, relax your mouth and turn your head slowly.',
       link: 'scan',
     },
     {
       question: 'How accurate is the scan?',
-      asks: `scan/result/faceshape accurate/reliable/wrong/trust/sure/correct/disagree, says/said ${SHAPE} think/thought, app wrong, not think face oval/round/square, scan guessing/random, another/other app said/says, barber says ${SHAPE}, reckon wrong`,
+      asks: `
+        scan/result/faceshape accurate/reliable/wrong/trust/sure/correct/disagree,
+        says/said ${SHAPE} think/thought, app wrong, not think face oval/round/square,
+        scan guessing/random, another/other app said/says, barber says ${SHAPE}, reckon wrong,
+        ${SHAPE} sure`,
       answer:
         'It is an estimate from your measured proportions, and it abstains when the photos are poor. Faces don’t fall into neat boxes, so people often disagree about them. If yours seems off, scan again in daylight with your hair back, and trust the mirror.',
       link: 'result',
     },
     {
       question: 'Can I be between two families?',
-      asks: `between two faceshapes/families/shapes, between/close ${SHAPE}, different/changed result/faceshape/family scan, result changed/different, last/first time ${SHAPE} now, oval round/square, mix/both faceshapes, ${SHAPE} last time ${SHAPE}, ${SHAPE} ${SHAPE} today/now, borderline, two results, keeps changing, scanned twice`,
+      asks: `
+        between two faceshapes/families/shapes, between/close ${SHAPE},
+        different/changed result/faceshape/family scan, result changed/different,
+        last/first time ${SHAPE} now, oval round/square, mix/both faceshapes,
+        ${SHAPE} last time ${SHAPE}, ${SHAPE} ${SHAPE} today/now, borderline, two results,
+        keeps changing, scanned twice`,
       answer: (facts) =>
         say(
           'Yes. Proportions run on a scale, so near a border a small change in angle or light can tip the result. Styles from both families are worth a look.',
@@ -100,28 +132,39 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'Do a beard or glasses affect the scan?',
-      asks: 'beard/glasses/hair/hat/smile affect/change/mess/throw scan/result, scan beard/glasses/hat/smile, shave before scan, take off glasses scan, know/see/measure jaw beard',
+      asks: `
+        beard/glasses/hair/hat/smile affect/change/mess/throw scan/result,
+        scan beard/glasses/hat/smile, shave before scan, take off glasses scan,
+        know/see/measure jaw beard, shaving change/affect result/scan`,
       answer:
         'They can. A full beard hides the jaw and can make it read longer or wider, a fringe hides the forehead, and glasses can shift the points around the eyes. Take glasses off, push your hair back and scan just after a trim.',
       link: 'scan',
     },
     {
       question: 'Why does a tab say “Not enough evidence”?',
-      asks: 'enough evidence, skin/color/palette tab/section missing/locked/empty/unavailable, why no/not palette, scan no/not color/skin, not see skin/color tab/guidance/results, not get skin/color results, only haircut beard scan',
+      asks: `
+        enough evidence, skin/color/palette tab/section missing/locked/empty/unavailable,
+        why no/not palette, scan no/not color/skin, not see skin/color tab/guidance/results,
+        not get skin/color results, only haircut beard scan`,
       answer:
         'Each kind of guidance needs enough from the photos. Haircut and Beard need Medium or High confidence. Skin needs High and moderate light, and Colors needs High and neutral light. A new scan by a window, with lamps off, is the best way to get both.',
       link: 'scan',
     },
     {
       question: 'When should I scan again?',
-      asks: 'rescan, scan again, redo/retake/repeat/another/new/often scan, faceshape change weight/age/time, lost/gained weight scan/rescan, new haircut scan, scan expire',
+      asks: `
+        rescan, scan again, redo/retake/repeat/another/new/often scan,
+        faceshape change weight/age/time, lost/gained weight scan/rescan, new haircut scan,
+        scan expire`,
       answer:
         'Adult proportions change slowly, so one good scan lasts. Scan again after a real change in weight, after shaving off a beard, or to raise a Medium result to High. Earlier scans stay in History.',
       link: 'scan',
     },
     {
       question: 'Do my scan photos leave my phone?',
-      asks: 'scan/photos/selfies uploaded/stored/sent/saved/private/server/kept, who see photos/scan, face data',
+      asks: `
+        scan/photos/selfies uploaded/stored/sent/saved/private/server/kept, who see photos/scan,
+        face data`,
       answer:
         'No. Photos, measurements and results are processed and kept on this device, and Cloud Coach never receives them. Photos leave only if you choose to share or export them.',
     },

@@ -9,55 +9,77 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
   topics: [
     {
       question: 'How do I get a close, comfortable shave?',
-      asks: 'shave, how/properly/learn shave, close/closer/smooth/smoother shave, first time shaving, shaving tips/technique/routine/steps, shave face, shadow/stubble after shaving, never shaved, teach/show shave, shave quicker/faster/easier, baby smooth, start shaving, rough after shave',
+      asks: `
+        shave, how/properly/learn shave, close/closer/smooth/smoother shave, first time shaving,
+        shaving tips/technique/routine/steps, shave face, shadow/stubble after shaving,
+        never shaved, teach/show shave, shave quicker/faster/easier, baby smooth, start shaving,
+        rough after shave`,
       answer:
         'Soften the hair with warm water for a few minutes, then lather. Shave with the grain in short, light strokes, rinsing the blade often. For closer, lather again and go across the grain. Finish with cool water and a balm.',
     },
     {
       question: 'How do I prevent razor burn?',
-      asks: 'razor/shaving burn/rash, shave irritation/red/redness/stings/sore/itch/raw/hurts, shave sensitive skin, neck/face/skin red/irritated/burns after shaving, neck/face fire shave, cleanshaven irritation, shave blotchy/tender/angry, soothe/calm after shaving, plucked chicken shave',
+      asks: `
+        razor/shaving burn/rash, shave irritation/red/redness/stings/sore/itch/raw/hurts,
+        shave sensitive skin, neck/face/skin red/irritated/burns after shaving,
+        neck/face fire shave, cleanshaven irritation, shave blotchy/tender/angry,
+        soothe/calm after shaving, plucked chicken shave`,
       answer:
         'It comes from pressure, a dull blade or too many passes. Shave after a shower, with a fresh blade and plenty of lather, with the grain, and never over bare skin. Rinse cool and use an alcohol-free balm. Rest irritated skin for a day or two.',
     },
     {
       question: 'How do I prevent razor bumps and ingrown hairs?',
-      asks: 'ingrown, razor/shaving bumps, ingrown hairs neck, bumps/pimples/spots after shaving, shave curly/coarse, red bumps shave/neck, get bumps, stubble bumps, trapped hairs',
+      asks: `
+        ingrown, razor/shaving bumps, ingrown hairs neck, bumps/pimples/spots after shaving,
+        shave curly/coarse, red bumps shave/neck, get bumps, stubble bumps, trapped hairs`,
       answer:
         'Shave less closely: one pass with the grain, a single blade, and no stretching of the skin. With curly growth, a trimmer at 1 mm avoids most of them. Don’t dig hairs out, and see a doctor about bumps that hurt or stay.',
     },
     {
       question: 'Should I shave with or against the grain?',
-      asks: 'grain, against/across grain, shave direction, shave up down, upwards/downwards shave, passes shave, many/second passes',
+      asks: `
+        grain, against/across grain, shave direction, shave up down, upwards/downwards shave,
+        passes shave, many/second passes`,
       answer:
         'With it, first. Rub a day’s stubble: the smooth direction is the grain, and on the neck it often runs up or sideways. A second pass across it is close enough for most. Go against it only if your skin never gets bumps.',
     },
     {
       question: 'How do I prepare for a shave?',
-      asks: 'shave before after shower, prepare/prep/before shaving, preshave, pre shave oil, hot towel, shave hot/cold/warm water, exfoliate/wash before shaving, shave in shower, soften stubble before shave',
+      asks: `
+        shave before after shower, prepare/prep/before shaving, preshave, pre shave oil,
+        hot towel, shave hot/cold/warm water, exfoliate/wash before shaving, shave in shower,
+        soften stubble before shave`,
       answer:
         'Shave after a shower, or hold a warm, wet towel to your face for two minutes, since wet hair cuts far more easily. Wash your face, then let the lather sit for a minute. Pre-shave oil is optional.',
     },
     {
       question: 'What should I put on after shaving?',
-      asks: 'aftershave, put/use/apply/moisturize after shaving, aftershave balm/splash/stings/burn, post shave, dry/tight after shaving, alum after, witch hazel after',
+      asks: `
+        aftershave, put/use/apply/moisturize after shaving, aftershave balm/splash/stings/burn,
+        post shave, dry/tight after shaving, alum after, witch hazel after`,
       answer:
         'Rinse with cool water, pat dry and use an alcohol-free balm or a plain moisturizer. A splash is optional: its sting is alcohol, which dries the skin. In the morning, finish with sunscreen.',
     },
     {
       question: 'How do I avoid nicks?',
-      asks: 'nick, cut/cutting myself shaving, shaving cuts, styptic/alum, shave around/over mole/pimples/spots, nick/cut bleeding, cut myself razor',
+      asks: `
+        nick, cut/cutting myself shaving, shaving cuts, styptic/alum,
+        shave around/over mole/pimples/spots, nick/cut bleeding, cut myself razor, keep nicking`,
       answer:
         'Use a sharp blade and no pressure, never slide it sideways, and go around anything raised. For a small nick, press a clean tissue on it for a minute, then use cold water or a styptic pencil.',
     },
     {
       question: 'How do I shave my neck and jaw?',
-      asks: 'shave neck/jaw/chin/lip, shave adams apple, shave under nose, miss spots/patches shaving',
+      asks: `
+        shave neck/jaw/chin/lip, shave adams apple, shave under nose, miss spots/patches shaving`,
       answer:
         'Slide the skin onto a flat spot instead of chasing the curve: pull it up over the jaw, or to one side of the Adam’s apple. Draw your upper lip down over your teeth. Do these parts last, when the lather has softened them.',
     },
     {
       question: 'How often should I shave?',
-      asks: 'often/daily shave, shave morning/night, shave every other day, shave days row, shave twice, howlong between shaves',
+      asks: `
+        often/daily shave, shave morning/night, shave every other day, shave days row,
+        shave twice, howlong between shaves`,
       answer:
         'Daily is fine if your skin is comfortable, and every 2 or 3 days is kinder if it isn’t. Mornings look freshest, while shaving at night gives any redness time to settle.',
     },
@@ -81,7 +103,10 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     },
     {
       question: 'How do I trim body hair?',
-      asks: 'manscape, shave/trim/wax/groom chest/body/armpits/pubes/pubic/balls/groin/legs, chest/body/armpit/pubic hair, hairy back, shave/trim/wax back/shoulders, down there, below belt',
+      asks: `
+        manscape, shave/trim/wax/groom chest/body/armpits/pubes/pubic/balls/groin/legs,
+        chest/body/armpit/pubic hair, hairy back, shave/trim/wax back/shoulders, down there,
+        below belt`,
       answer:
         'Use a body trimmer with a guard, on dry hair, and keep it apart from the one for your face. About 6 to 10 mm looks natural on the chest and avoids the itch of shaving. Below the belt, go slowly and hold the skin taut.',
     },
@@ -94,13 +119,21 @@ export const SHAVING_KIT: TopicGroup = {
   topics: [
     {
       question: 'Which razor should I use?',
-      asks: 'razor, best/good/buy razor, electric/safety/cartridge/disposable/manual versus/better razor, electric blade/wet/manual, safety cartridge, more/many/single/multi blades, razor sensitive skin, 2/3/5 blades, switch/worth safety/electric razor, first/beginner razor, gillette/harrys/bic/wilkinson',
+      asks: `
+        razor, best/good/buy razor,
+        electric/safety/cartridge/disposable/manual versus/better razor,
+        electric blade/wet/manual, safety cartridge, more/many/single/multi blades,
+        razor sensitive skin, 2/3/5 blades, switch/worth safety/electric razor,
+        first/beginner razor, gillette/harrys/bic/wilkinson`,
       answer:
         'A cartridge is the easiest. A safety razor takes a week to learn, but its single blade is cheap and causes fewer bumps. An electric shaver is the fastest and rarely nicks, but is less close. More blades are not gentler.',
     },
     {
       question: 'How often should I change my blade?',
-      asks: 'change/replace/swap blade/razor/cartridge, dull/blunt/rusty/old blade/razor, howlong blade/razor last, clean/store/clogged razor, razor tugs/pulls, many shaves blade, change/replace razor head, many goes/uses blade',
+      asks: `
+        change/replace/swap blade/razor/cartridge, dull/blunt/rusty/old blade/razor,
+        howlong blade/razor last, clean/store/clogged razor, razor tugs/pulls, many shaves blade,
+        change/replace razor head, many goes/uses blade, bin/throw/toss/new blade/razor/cartridge`,
       answer:
         'Every 5 to 7 shaves, or as soon as it tugs. Rinse it from the back, shake it off and keep it somewhere dry, outside the shower. Don’t wipe or knock the edge.',
     },
@@ -112,13 +145,17 @@ export const SHAVING_KIT: TopicGroup = {
     },
     {
       question: 'What can I use instead of shaving cream?',
-      asks: 'instead/without/alternative/substitute shaving cream/foam/gel, ran/run out foam/cream, no/instead/without foam, shave conditioner/water/oil, dry shave',
+      asks: `
+        instead/without/alternative/substitute shaving cream/foam/gel, ran/run out foam/cream,
+        no/instead/without foam, shave conditioner/water/oil, dry shave`,
       answer:
         'Hair conditioner is the best stand-in, and a plain moisturizer or a few drops of oil also work. Soap dries too fast. Soak the stubble first, rinse the blade often, and never use one on dry skin.',
     },
     {
       question: 'How do I use a safety razor?',
-      asks: 'use/angle/hold safety/straight razor, safety/straight razor, double edge, cut throat, cutthroat/shavette',
+      asks: `
+        use/angle/hold safety/straight razor, safety/straight razor, double edge, cut throat,
+        cutthroat/shavette`,
       answer:
         'Hold it at about 30 degrees and let its weight do the work, in short strokes with the grain. Don’t press as you would with a cartridge. A straight razor uses the same angle, but have a barber show you first.',
     },

@@ -9,32 +9,48 @@ export const SKIN_BASICS: TopicGroup = {
   topics: [
     {
       question: 'What is a simple skin care routine?',
-      asks: 'skin, skin care, skin/face routine, basic/beginner/start/simple skin care, better/clear/healthy/improve skin, skin/face products, look after skin/face, morning/night skin care routine, need face simple/basic, only/just/anything water face, minimum/basics/essentials face/skin, put on face, things worth buying face, skin care men, nothing face start',
+      asks: `
+        skin, skin care, skin/face routine, basic/beginner/start/simple skin care,
+        better/clear/healthy/improve skin, skin/face products, look after skin/face,
+        morning/night skin care routine, need face simple/basic, only/just/anything water face,
+        minimum/basics/essentials face/skin, put on face, things worth buying face, skin care men,
+        nothing face start`,
       answer:
         'In the morning, rinse or wash, then moisturizer and SPF 30. At night, a gentle cleanser and moisturizer. Keep that up for a month before adding anything, then add one product at a time.',
       link: 'routine',
     },
     {
       question: 'How should I wash my face?',
-      asks: 'cleanser, wash/clean face, often wash face, soap/bodywash/shampoo face, face hot/cold water, wash face gym/shower, flannel/washcloth/wipes, foaming/gentle cleanser, micellar',
+      asks: `
+        cleanser, wash/clean face, often wash face, soap/bodywash/shampoo face,
+        face hot/cold water, wash face gym/shower, flannel/washcloth/wipes,
+        foaming/gentle cleanser, micellar`,
       answer:
         'Use a gentle face cleanser and lukewarm water for about 30 seconds, then pat dry. Do it every night and after sweating, and in the morning too if you wake up oily. Bar soap and body wash tend to leave the face tight.',
     },
     {
       question: 'Do I need moisturizer?',
-      asks: 'moisturizer, need/best/when/often/howmuch moisturizer, face cream/lotion, night cream, moisturizer oily skin',
+      asks: `
+        moisturizer, need/best/when/often/howmuch moisturizer, face cream/lotion, night cream,
+        moisturizer oily skin`,
       answer:
         'Yes, even with oily skin. Put a fingertip of it on slightly damp skin after washing or shaving. Choose a gel if you get shiny and a cream if you feel tight. Fragrance-free is the safe pick.',
     },
     {
       question: 'Do I need sunscreen every day?',
-      asks: 'sunscreen, sunscreen daily/winter/cloudy/indoors/howmuch/wear, sun protection, white cast, sunscreen dark/black/oily skin, tan/tanning/sunburn, protect face/skin, outside/outdoors/sun face/skin, moisturizer sunscreen enough, reapply sunscreen, mineral/chemical sunscreen, uv',
+      asks: `
+        sunscreen, sunscreen daily/winter/cloudy/indoors/howmuch/wear, sun protection, white cast,
+        sunscreen dark/black/oily skin, tan/tanning/sunburn, protect face/skin,
+        outside/outdoors/sun face/skin, moisturizer sunscreen enough, reapply sunscreen,
+        mineral/chemical sunscreen, uv`,
       answer:
         'On any day you are outside, whatever your skin tone, and under cloud too. Use broad-spectrum SPF 30 or more: two finger-lengths for the face, ears and neck, and again every 2 hours in the sun. Gels and fluids leave the least shine or white cast.',
     },
     {
       question: 'What order do skin products go in?',
-      asks: 'order skin/face products, order skin care, moisturizer/serum before/after/first sunscreen, serum before/after moisturizer, layer/order apply products, order cleanser/moisturizer',
+      asks: `
+        order skin/face products, order skin care, moisturizer/serum before/after/first sunscreen,
+        serum before/after moisturizer, layer/order apply products, order cleanser/moisturizer`,
       answer:
         'Thinnest to thickest: cleanser, then your shave, any serum, moisturizer, and sunscreen last. At night, skip the sunscreen.',
     },
@@ -47,13 +63,17 @@ export const SKIN_BASICS: TopicGroup = {
     },
     {
       question: 'How often should I exfoliate?',
-      asks: 'exfoliate, face scrub, dead skin, aha/bha/glycolic, rough/bumpy/smoother skin, skin texture',
+      asks: `
+        exfoliate, face scrub, dead skin, aha/bha/glycolic, rough/bumpy/smoother skin,
+        skin texture`,
       answer:
         'Once or twice a week is plenty. A soft washcloth or a mild exfoliating liquid is gentler than a gritty scrub. Don’t do it right after shaving, and cut back if your skin stings or feels tight.',
     },
     {
       question: 'Do I need toner, serum or masks?',
-      asks: 'toner, serum, face/clay/sheet/charcoal mask, niacinamide, hyaluronic/salicylic acid, vitamin c, witch hazel',
+      asks: `
+        toner, serum, face/clay/sheet/charcoal mask, niacinamide, hyaluronic/salicylic acid,
+        vitamin c, witch hazel`,
       answer:
         'They are all optional. Niacinamide or a clay mask helps with shine, salicylic acid with clogged pores, hyaluronic acid with tightness and vitamin C with dullness. Add one at a time, as its label says.',
     },
@@ -65,7 +85,9 @@ export const SKIN_BASICS: TopicGroup = {
     },
     {
       question: 'How do I look after sensitive skin?',
-      asks: 'sensitive skin, products/moisturizer sting/irritate, fragrance free, face/skin red/redness/blotchy, patch test, sunscreen/moisturizer stings',
+      asks: `
+        sensitive skin, products/moisturizer sting/irritate, fragrance free,
+        face/skin red/redness/blotchy, patch test, sunscreen/moisturizer stings`,
       answer:
         'Use fewer things: a fragrance-free cleanser, a plain moisturizer and a mineral sunscreen, with lukewarm water. Try anything new on a small patch for a few days. Redness that stays is one for a doctor.',
     },
@@ -78,20 +100,28 @@ export const SKIN_APPEARANCE: TopicGroup = {
   topics: [
     {
       question: 'How do I cut down shine on my face?',
-      asks: 'oily/shiny/shine face/skin/forehead/nose, tzone, blotting, oil control, mattify, face sweaty/glossy, oily by lunch/noon/afternoon, fry egg forehead',
+      asks: `
+        oily/shiny/shine face/skin/forehead/nose, tzone, blotting, oil control, mattify,
+        face sweaty/glossy, oily by lunch/noon/afternoon, fry egg forehead`,
       answer:
         'Wash twice a day and no more, then use a light gel moisturizer and a matte sunscreen. At midday, press a blotting paper or tissue on your forehead and nose. Harsh scrubbing only irritates it.',
       link: 'skin',
     },
     {
       question: 'How do I stop a bald head from shining?',
-      asks: 'bald/shaved head shine/shiny/glare/oily, head/scalp shine/shiny, moisturizer/sunscreen bald/shaved head, scalp sunscreen/sunburn',
+      asks: `
+        bald/shaved head shine/shiny/glare/oily, head/scalp shine/shiny,
+        moisturizer/sunscreen bald/shaved head, scalp sunscreen/sunburn`,
       answer:
         'Wash it with your face cleanser, then use a light, matte moisturizer with SPF 30, and blot at midday. Skip oils. Leaving a millimeter of stubble also scatters the light.',
     },
     {
       question: 'What helps dry, tight skin?',
-      asks: 'dry/tight/flaky/ashy/dehydrated/peeling skin/face, skin/face winter/cold, skin/face tight after washing, dry hands/elbows/nose, dry patches, windburn/windburnt, face/skin wind, face feels tight, skin sandpaper/leather, flakes nose/forehead/eyebrows, central heating',
+      asks: `
+        dry/tight/flaky/ashy/dehydrated/peeling skin/face, skin/face winter/cold,
+        skin/face tight after washing, dry hands/elbows/nose, dry patches, windburn/windburnt,
+        face/skin wind, face feels tight, skin sandpaper/leather, flakes nose/forehead/eyebrows,
+        central heating, dry/flakes cheeks`,
       answer:
         'Take shorter, cooler showers, switch to a cleanser that doesn’t foam, and put a thicker cream on while your skin is still damp. Look for glycerin or ceramides. If it cracks or stays itchy, ask a pharmacist.',
     },
@@ -103,26 +133,35 @@ export const SKIN_APPEARANCE: TopicGroup = {
     },
     {
       question: 'What do I do about the odd pimple?',
-      asks: 'pimple, pop/squeeze/prevent/rid pimple/spot, breaking out, spots face/forehead/chin, spot before date, acne prone, spot treatment/patch/cream',
+      asks: `
+        pimple, pop/squeeze/prevent/rid pimple/spot, breaking out, spots face/forehead/chin,
+        spot before date, acne prone, spot treatment/patch/cream`,
       answer:
         'Don’t squeeze it. Wash gently, cover it with a plain hydrocolloid patch overnight and shave around it. Clean pillowcases, and keeping hair product off your skin, help too. Frequent or painful ones are for a pharmacist or doctor.',
     },
     {
       question: 'How do I look less tired around the eyes?',
-      asks: 'dark circles, eye bags/cream, under eyes, puffy eyes/face, look tired, eyebags/undereye, hungover/hangover, look awake/rested/exhausted/knackered',
+      asks: `
+        dark circles, eye bags/cream, under eyes, puffy eyes/face, look tired, eyebags/undereye,
+        hungover/hangover, look awake/rested/exhausted/knackered`,
       answer:
         'A cold, damp cloth for a few minutes takes down morning puffiness, and moisturizer softens the shadows. Steady sleep and daily sunscreen help most. Dark circles are often inherited, so expect little from eye creams.',
     },
     {
       question: 'How do I brighten dull, uneven skin?',
-      asks: 'dull/uneven/tired/patchy skin/complexion, glow/glowing/brighter/fresher skin/face, even/uneven undertone, dark marks/spots, unevenness, water/diet/sleep skin, glow, skin look dull, undertone look uneven, skin/face gray/sallow/lifeless',
+      asks: `
+        dull/uneven/tired/patchy skin/complexion, glow/glowing/brighter/fresher skin/face,
+        even/uneven undertone, dark marks/spots, unevenness, water/diet/sleep skin, glow,
+        skin look dull, undertone look uneven, skin/face gray/sallow/lifeless`,
       answer:
         'Daily sunscreen does the most for an even look. Add moisturizer morning and night, gentle exfoliation once a week and regular sleep, and give it 6 to 8 weeks. Show a doctor any mark that is new or changing.',
       link: 'skin',
     },
     {
       question: 'How do I keep lines from showing?',
-      asks: 'wrinkles, fine/forehead lines, anti aging/ageing, antiaging, crows feet, skin younger/aging/young, smile/laughter/frown lines',
+      asks: `
+        wrinkles, fine/forehead lines, anti aging/ageing, antiaging, crows feet,
+        skin younger/aging/young, smile/laughter/frown lines`,
       answer:
         'Sunscreen every day does more than any anti-aging cream, and not smoking comes next. Moisturizer softens the look of fine lines right away, and sunglasses save you from squinting.',
     },
