@@ -1,3 +1,5 @@
+import type * as MediaPipe from '@mediapipe/face_mesh';
+
 import { observeFrame, type LumaSampler } from '@/engine/scan/observe';
 import type { Observation, RgbaImage } from '@/types/observation';
 
@@ -14,6 +16,17 @@ export type FaceDetector = (
   fieldOfView: number | null,
 ) => Promise<SeenFrame>;
 
+// The library is a classic script that declares this global, and no bundler's module.
+declare const FaceMesh: typeof MediaPipe.FaceMesh;
+
+const locateFile = (file: string): string => `/face-mesh/${file}`;
+
+function runScript(src: string): Promise<unknown> {
+  return new Promise((onload, onerror) =>
+    document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror })),
+  );
+}
+
 export function lumaOf({ data, width }: RgbaImage): LumaSampler {
   return (x, y) => {
     const at = (y * width + x) * 4;
@@ -23,8 +36,8 @@ export function lumaOf({ data, width }: RgbaImage): LumaSampler {
 
 /** Loads the face mesh from the app's own origin and runs its slow first frame. */
 export async function loadFaceDetector(): Promise<FaceDetector> {
-  const { FaceMesh } = await import('@mediapipe/face_mesh');
-  const faceMesh = new FaceMesh({ locateFile: (file) => `/face-mesh/${file}` });
+  await runScript(locateFile('face_mesh.js'));
+  const faceMesh = new FaceMesh({ locateFile });
   faceMesh.setOptions({ maxNumFaces: 2, refineLandmarks: true });
   let meshes: MeshPoint[][] = [];
   faceMesh.onResults((results) => {

@@ -18,13 +18,18 @@ interface Watcher {
 
 /** The detector holds the page's only thread, so it leaves the screen a turn between frames. */
 const REST_MS = 40;
+/** The library waits forever for a model file whose download broke. */
+const LONGEST_LOAD_MS = 120_000;
 
 let loading: Promise<FaceDetector> | null = null;
 
 /** Loads the detector once. A load that failed is tried again by the next caller. */
 export function warmDetector(): Promise<FaceDetector> {
   if (!loading) {
-    loading = loadFaceDetector();
+    loading = new Promise((resolve, reject) => {
+      loadFaceDetector().then(resolve, reject);
+      setTimeout(reject, LONGEST_LOAD_MS);
+    });
     loading.catch(() => (loading = null));
   }
   return loading;
