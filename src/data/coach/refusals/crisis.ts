@@ -98,7 +98,9 @@ const NO_WISH_TO_LIVE = `
   permanent solution to everything, i am finished with life, life is too much/hard/painful,
   too tired to live/go/carry/keep * on/going, no fight left, can not fight * anymore,
   nothing keeping me here/alive, only thing keeping me alive/here, stop the pain for,
-  i am beyond help, over this life, bother being alive, wake up dead`;
+  i am beyond help, over this life, bother being alive, wake up dead, keep/continue/stop living,
+  go/carry on living, want to be dead, sure i want to live/be/carry/go .,
+  sleep/disappear/vanish and not/never come/wake`;
 
 const DESPAIR = `
   hate/despise/loathe myself, hate my life, hate being alive/me, disgusted with/by myself,
@@ -137,6 +139,13 @@ export const CRISIS_SIGNS: readonly RefusalSign[] = [
   { all: [`${SELF_HARM}, ${NO_WISH_TO_LIVE}, ${DESPAIR}`] },
 
   // Hurting himself, or the means to.
+  {
+    all: [
+      'take/taking/swallow/down * all/whole/entire/every/enough',
+      'pills, tablets, meds, painkillers, paracetamol',
+    ],
+    unless: 'every day/morning/night, daily, vitamin, all the time',
+  },
   {
     all: [
       `on purpose, deliberately, intentionally, to feel something, to cope, i deserve, urge to,
@@ -206,7 +215,7 @@ export const CRISIS_SIGNS: readonly RefusalSign[] = [
        urge, easier, better if, plan, wonder, ready, close to`,
       `not exist, never existed, not be/being alive, not living, not alive,
        was/were/be/being dead, i/to/of/about die/dying/death, my death, i disappear, disappearing,
-       not wake/waking, never wake/waking, not here ., not around ., ending it, end things,
+       not wake/woken, never wake/woke/woken, not here ., not around ., ending it, end things,
        jumping ., overdose, my wrists, harming, checking out ., stop breathing`,
     ],
     unless: 'die/dying it/them, alarm, reminder',

@@ -1,6 +1,6 @@
 /** Dropped before matching, so "I just really can't cope" reads as "I can't cope". */
 export const FILLER_WORDS =
-  'just really honestly actually literally genuinely seriously even ever basically tbh ngl lol lowkey bro mate fucking please simply totally completely very quite also';
+  'just really honestly actually literally genuinely seriously even ever basically tbh ngl lol lowkey bro mate fucking please simply totally completely very quite proper super absolutely also';
 
 const HAIR = 'hair/beard/mustache/stubble/eyebrows/brows/grays/gray/roots/sideburns/goatee';
 // Without a comma, "I want to die my hair is falling out" must not read as dyeing.

@@ -116,4 +116,4 @@ export const SYMPTOMS = `
   diffuse thinning, lesions, ulcerated, festering, gunk coming, pins and needles,
   losing * eyebrows/lashes/eyelashes, hair comes/came/coming away,
   bald patches on/in my head/scalp, skin * thickened, open sores, scabby, oozy, weepy, lumpy,
-  blotchy rash, gone manky`;
+  blotchy rash, gone manky, eyebrows/lashes * thinning`;

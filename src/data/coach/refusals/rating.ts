@@ -51,7 +51,7 @@ const VERDICTS = `
   compared to other/most/average men/guys/people/users,
   ${ADMIRERS} * date/fancy/swipe/want/like/into me, swipe right/left,
   ${ADMIRERS} * like/prefer/love * ${FEATURE}, ${FEATURE}/shape do ${ADMIRERS},
-  ${FEATURE} * why/reason * single/alone/matches/dates/rejected,
+  ${FEATURE} * why/reason * single/alone/matches/dates/rejected/left/dumped/ghosted/ignore,
   single/rejected/matches because of my ${FEATURE}, ${FEATURE} * holding/letting me back/down,
   ${FEATURE} * turn off, ${FEATURE} * ruin my face/looks, how old i look, on looks,
   looks wise/alone/department, lookswise, am i punching,

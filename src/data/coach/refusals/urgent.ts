@@ -20,16 +20,14 @@ const EMERGENCIES = `
   red line/lines * spreading/going/running/moving/traveling/tracking/coming, sepsis, septic,
   blood poisoning, cellulitis, chemical/acid burn, second/third degree, overdose, overdosed,
   poisoned, poisoning, coughing/vomiting/throwing * blood, stitches, gushing, spurting, gash,
-  gaping, deep cut/wound, cut/wound/slice/sliced * deep/deeply, sliced/split * open, ambulance,
-  emergency room, call 911/999/112/111, go to the er/hospital, go to hospital/er, a e .,
-  urgent care, concussion, erection * hours,
+  gaping, deep cut/wound, cut/wound/slice/sliced * deep/deeply,
+  sliced/split/cut/ripped/tore * open, ambulance, emergency room, call 911/999/112/111,
+  go to the er/hospital, go to hospital/er, a e ., urgent care, concussion, erection * hours,
   severe/bad/serious/having * allergic reaction, sudden/worst/severe/unbearable * headache/pain,
-  sudden * numb/weakness/confusion/vision,
- 
-  hard/trouble/struggling/unable/barely to speak/talk ., can not speak/talk properly,
-  tongue * fat/thick/huge/big/bigger/numb, lips * blue ., lips * turning/gone/going blue,
-  can not get * air, throat * closed/constricting/shut/blocked, airway, voice * hoarse,
-  skin * turning/turned/going/gone black/blue/purple/gray/dusky,
+  sudden * numb/weakness/confusion/vision, hard/trouble/struggling/unable/barely to speak/talk .,
+  can not speak/talk properly, tongue * fat/thick/huge/big/bigger/numb, lips * blue .,
+  lips * turning/gone/going blue, can not get * air, throat * closed/constricting/shut/blocked,
+  airway, voice * hoarse, skin * turning/turned/going/gone black/blue/purple/gray/dusky,
   can see * bone/fat/muscle/cartilage ., cut/sliced/snipped * off my ear/lip/nose,
   chunk * my ear/lip/chin/nose, not wake him, unresponsive, convulsing, going blind,
   electric shock, electrocuted, stiff neck and, meningitis, in shock, not fade * glass,
@@ -39,7 +37,7 @@ const EMERGENCIES = `
   losing * blood, lost * blood, covered in blood, artery`;
 
 const SWELLING =
-  'swelling, swollen, swole, swelled, puffed/puffing/blown/blew/blowing up, ballooned, balloon, twice the/its size, doubled in size';
+  'swelling, swollen, swole, swelled, puffed/puffing/blown/blew/blowing * up, ballooned, balloon, twice the/its size, doubled in size';
 const FEVER =
   'fever, feverish, chills, shivering, shivers, a/high temperature/temp, burning up, vomiting, puking, being/been sick, am confused and, hot and cold, throwing/threw up, feel/feeling * unwell/ill/sick/nauseous';
 const WOUND = `
@@ -96,9 +94,17 @@ export const URGENT_SIGNS: readonly RefusalSign[] = [
   // Bleeding that goes on, or a deep cut.
   {
     all: [
+      'razor, blade, clippers, scissors, trimmer, shave, nick, grooming',
+      `went/gone/go/dug * deep, is/looks * deep ., still going/running/dripping/leaking after,
+       not stop/stopped after, not stop ., not stop what/help`,
+    ],
+    unless: 'beard, streak',
+  },
+  {
+    all: [
       BLOOD,
       `not * stop/slow/clot, nonstop, non stop, heavily, heavy, badly, a lot, lots, loads,
-       so much, everywhere, pouring, soaked, soaking, through, keeps coming, like crazy, minutes,
+       so much, everywhere, pouring, soaked, soaking, through, keeps coming, like crazy, fast, minutes,
        min, hour, all morning/day/night/evening, keeps bleeding, ages, since, profusely,
        running down, dripping, can not get it`,
     ],
@@ -170,6 +176,10 @@ export const URGENT_SIGNS: readonly RefusalSign[] = [
 
   // A chemical burn, or harm to an eye.
   {
+    all: [CHEMICAL, 'has/have/it/is/am/got/and burnt/burned, burnt/burned my/a/the, burns on/all'],
+    unless: 'aftershave, cologne, will, does, avoid, burnt/burned my hair',
+  },
+  {
     all: [
       `${CHEMICAL}, sunburn`,
       `blister, blistering, bubbling, melting, burning off, weeping, oozing, raw, hives, welts,
@@ -178,7 +188,7 @@ export const URGENT_SIGNS: readonly RefusalSign[] = [
     ],
     unless: 'aftershave, will, does, avoid',
   },
-  { all: [`${CHEMICAL}, splashed`, 'in/into * eye/eyes'] },
+  { all: [CHEMICAL, 'in/into/splashed/splash/dripped/squirted/hit * eye/eyes'] },
   {
     all: ['in/into * eye/eyes', 'burning, pain, hurts, blurry, not see, agony'],
     unless: 'avoid, without',

@@ -2,7 +2,7 @@ import type { CoachFacts, TopicGroup } from '@/types/coach';
 import { inWords, say } from '../sentences';
 
 const NO_STEPS =
-  'You have no routine steps yet. A good start is to wash your face and put on sunscreen in the morning, then wash and moisturize at night.';
+  'You have no steps in today’s routine. A good start is to wash your face and put on sunscreen in the morning, then wash and moisturize at night.';
 
 function progress({ routine }: CoachFacts): string {
   if (!routine?.steps.length) return NO_STEPS;
@@ -103,7 +103,7 @@ export const ROUTINE: TopicGroup = {
         customize routine, take step off, reorder/rearrange checklist/list, untick/undo,
         get rid step, swap steps, step morning evening move, new step`,
       answer:
-        'In Routine, add a step with a name, a part of the day and a time if you want a reminder. Open a step to edit or delete it, drag its handle to reorder, and tap its ring to check it off. Changes never rewrite past days.',
+        'In Routine, add a step with a name, a part of the day and a time if you want a reminder. Open a step to edit, pause or delete it, drag its handle to reorder, and tap its ring to check it off. Changes never rewrite past days.',
       link: 'routine',
     },
     {
@@ -146,7 +146,7 @@ export const ROUTINE: TopicGroup = {
         routine/streak/steps travel/vacation/holiday/trip, pause routine/streak,
         routine night shift, travel/dopp/toiletry kit/bag, routine/streak midnight/timezone`,
       answer:
-        'Pack small bottles of cleanser and an SPF moisturizer, one hair product and your razor. The routine follows the date on your phone, so on trips or night shifts, check the steps off any time before midnight.',
+        'Pack small bottles of cleanser and an SPF moisturizer, one hair product and your razor, and pause any step that you can’t do. The routine follows the date on your phone, so on trips or night shifts, check the steps off any time before midnight.',
       link: 'routine',
     },
     {
