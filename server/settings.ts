@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 import { CLOUD_TIMEOUT_MS } from '@/engine/cloud/contract';
 import { LOOPBACK_URL } from '@/engine/cloud/serverUrl';
 
@@ -45,6 +47,13 @@ function toOrigin(text: string): string {
   throw new Error(`Set COACH_ORIGINS to origins such as https://app.example.com, not "${text}".`);
 }
 
+function toProxy(text: string): string {
+  if (text === 'loopback' || isIP(text.replace(/\/\d+$/, ''))) return text;
+  throw new Error(
+    `Set COACH_TRUSTED_PROXIES to addresses, CIDR ranges or loopback, not "${text}".`,
+  );
+}
+
 function toRedisUrl(text: string | undefined): string | undefined {
   if (text === undefined || (/^rediss?:\/\//.test(text) && URL.canParse(text))) return text;
   throw new Error('Set COACH_REDIS_URL to an address that starts with redis:// or rediss://.');
@@ -64,7 +73,7 @@ export function readSettings(environment: Environment): ServerSettings {
     host: text('COACH_HOST') ?? '127.0.0.1',
     port: whole('PORT', 8787, 0, 65_535),
     allowedOrigins: list('COACH_ORIGINS')?.map(toOrigin) ?? LOOPBACK_URL,
-    trustedProxies: list('COACH_TRUSTED_PROXIES') ?? false,
+    trustedProxies: list('COACH_TRUSTED_PROXIES')?.map(toProxy) ?? false,
     model: {
       url: toModelUrl(text('COACH_MODEL_URL')),
       name: text('COACH_MODEL'),

@@ -11,6 +11,7 @@ test.each([
   ['COACH_MODEL_TIMEOUT_MS', '15000'],
   ['COACH_MODEL_CALLS', '0'],
   ['COACH_ORIGINS', '*'],
+  ['COACH_TRUSTED_PROXIES', 'nginx'],
   ['COACH_REDIS_URL', 'redis.invalid'],
 ])('%s=%s is refused by name', (name, value) => {
   const environment = { COACH_MODEL_URL: 'http://model.invalid/v1/', [name]: value };
