@@ -54,7 +54,12 @@ export const ScanRow = memo(function ScanRow({
         >
           <Icon name="trash-outline" size={24} color="onAccent" />
         </Animated.View>
-        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+        <Animated.View
+          style={[
+            styles.slider,
+            { backgroundColor: colors.card, transform: [{ translateX: offset }] },
+          ]}
+        >
           <Draggable
             axis="X"
             label={`${name}, ${date}, ${scan.confidenceBand} confidence`}
@@ -101,6 +106,8 @@ const styles = StyleSheet.create({
     paddingRight: space.xl,
     borderRadius: radius.card,
   },
+  // Opaque, or the red would show through the pressed card.
+  slider: { borderRadius: radius.card },
   card: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingRight: space.md },
   photo: { width: 51, borderRadius: radius.card - space.sm },
   words: { maxWidth: '100%' },

@@ -32,6 +32,8 @@ export function StreakCard(): ReactNode {
   const [pagesBack, setPagesBack] = useState(0);
   const { first, last, days, hasEarlier } = useChartPage(pagesBack);
   const today = progressOf(steps, doneIds);
+  const todayLine =
+    steps.length > 0 ? `Today: ${describeCount(today)}` : 'Add a step in Routine to begin';
   return (
     <Card style={styles.card}>
       <Row gap="md" align="flex-end">
@@ -51,9 +53,7 @@ export function StreakCard(): ReactNode {
             {monthAndDay(first)} – {formatDate(momentOf(last))}
           </Text>
           <Text variant="caption" color="muted" align="center">
-            {pagesBack > 0
-              ? `${countDays(days.filter(isComplete).length)} complete`
-              : `Today: ${describeCount(today)}`}
+            {pagesBack > 0 ? `${countDays(days.filter(isComplete).length)} complete` : todayLine}
           </Text>
         </Column>
         <IconButton

@@ -45,7 +45,7 @@ export function ProgressRing({ done, total, size }: RingProps): ReactNode {
       <Text
         variant="heading"
         allowFontScaling={false}
-        style={[styles.count, { fontSize, lineHeight: fontSize * 1.3 }]}
+        style={[styles.count, { fontSize, lineHeight: fontSize * 1.3, paddingTop: fontSize / 5 }]}
       >
         {count}
       </Text>

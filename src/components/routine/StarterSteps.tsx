@@ -24,8 +24,9 @@ export function StarterSteps(): ReactNode {
     );
   };
   return (
-    <Section minor title="Starter steps">
+    <Section minor title="Add a step">
       <ListGroup>
+        <ListRow icon="create-outline" title="Write your own" onPress={writeStep} />
         {starterSteps
           .filter(({ title }) => !hasStepTitled(steps, title))
           .map((starter) => (
@@ -39,7 +40,6 @@ export function StarterSteps(): ReactNode {
               onPress={() => add(starter)}
             />
           ))}
-        <ListRow icon="create-outline" title="Write your own" onPress={writeStep} />
       </ListGroup>
     </Section>
   );
