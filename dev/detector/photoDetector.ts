@@ -1,12 +1,18 @@
 import { chromium, type Page } from '@playwright/test';
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
 
-import { cropFieldOfView, findFrameWindow } from '@/engine/scan/framing';
+import {
+  cropFieldOfView,
+  findFrameWindow,
+  FRAME_ASPECT,
+  LARGEST_FRAME_WIDTH,
+} from '@/engine/scan/framing';
 import { centerOf } from '@/engine/scan/geometry';
 import type { Observation, RgbaImage, Still } from '@/types/observation';
 
 import { chromiumOptions } from '../../scripts/chromium';
 import { openDetectorPage } from './detectorPage';
+import { decode, toSharp } from './pixels';
 
 export interface InspectedPhoto {
   observation: Observation;
@@ -22,20 +28,7 @@ export interface PhotoDetector {
   close(): Promise<void>;
 }
 
-const LARGEST_PHOTO = { width: 1920, height: 960 };
-
-async function decode(image: Sharp): Promise<RgbaImage> {
-  const { data, info } = await image
-    .toColorspace('srgb')
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return { width: info.width, height: info.height, data };
-}
-
-export function toSharp({ width, height, data }: RgbaImage): Sharp {
-  return sharp(data, { raw: { width, height, channels: 4 } });
-}
+const LARGEST_FRAME = { width: LARGEST_FRAME_WIDTH, height: LARGEST_FRAME_WIDTH / FRAME_ASPECT };
 
 async function inspectPixels(
   page: Page,
@@ -61,8 +54,8 @@ async function inspectPhoto(
 ): Promise<InspectedPhoto> {
   const pixels = await decode(
     sharp(photo, { autoOrient: true, failOn: 'truncated' }).resize({
-      ...LARGEST_PHOTO,
-      fit: 'inside',
+      ...LARGEST_FRAME,
+      fit: 'outside',
       withoutEnlargement: true,
     }),
   );

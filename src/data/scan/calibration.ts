@@ -52,11 +52,11 @@ export const POPULATION: Population = {
 /** The typical man of each family, in standard deviations from the average man. */
 // prettier-ignore
 export const FAMILY_CENTERS: Record<FamilyId, Proportions> = {
-  oval:      { length:  0.3, jaw: -0.1, forehead:  0.0, chin:  0.0 },
-  round:     { length: -1.2, jaw:  0.0, forehead:  0.2, chin:  0.2 },
-  square:    { length: -0.6, jaw:  0.8, forehead: -1.0, chin:  1.2 },
-  rectangle: { length:  1.3, jaw:  0.7, forehead: -0.3, chin:  0.0 },
-  diamond:   { length:  0.1, jaw: -1.4, forehead:  0.6, chin: -0.3 },
-  heart:     { length:  0.6, jaw: -0.5, forehead:  1.4, chin: -0.8 },
-  triangle:  { length:  0.1, jaw:  1.3, forehead: -1.5, chin:  0.1 },
+  oval:      { length:  0.3, jaw: -0.2, forehead:  0.0, chin: -0.1 },
+  round:     { length: -1.1, jaw:  0.2, forehead:  0.3, chin:  0.1 },
+  square:    { length: -0.5, jaw:  0.8, forehead: -1.1, chin:  1.1 },
+  rectangle: { length:  1.3, jaw:  0.8, forehead: -0.3, chin: -0.1 },
+  diamond:   { length:  0.1, jaw: -1.3, forehead:  0.6, chin: -0.2 },
+  heart:     { length:  0.6, jaw: -0.2, forehead:  1.4, chin: -0.7 },
+  triangle:  { length:  0.2, jaw:  1.5, forehead: -1.5, chin:  0.1 },
 };

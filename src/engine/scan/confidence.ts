@@ -30,7 +30,7 @@ const QUALITY_PARTS: QualityPart[] = [
   { weakness: 'glare',    read: brightness,   gate: GATES.brightness.max,   good: 180, atGate: 0.6 },
   { weakness: 'blur',     read: sharpness,    gate: GATES.minSharpness,     good: 46,  atGate: 0.4 },
   { weakness: 'distance', read: faceBoxRatio, gate: GATES.faceBoxRatio.min, good: 0.4, atGate: 0.9 },
-  { weakness: 'pose',     read: lean,         gate: 1,                      good: 0.5, atGate: 0.7 },
+  { weakness: 'pose',     read: lean,         gate: 1,                      good: 0.6, atGate: 0.8 },
 ];
 
 function scorePart(part: QualityPart, frames: ObservedFrame[], view: ViewName): number {

@@ -14,7 +14,7 @@ const MEASURING_ERROR = 0.5;
 /** Nearer a border than this, he is told that he sits between two families. */
 const CLOSE_TO_BORDER = 0.2;
 /** A chin with a narrower angle is pointed. */
-export const ROUNDED_CHIN_DEGREES = 120;
+const ROUNDED_CHIN_DEGREES = 120;
 
 /** Proportions so marked that they settle the family, whatever an earlier scan said. */
 function findUnmistakable({ lengthToWidth, jawToCheek, chinAngle }: Measurement): FamilyId | null {

@@ -9,7 +9,8 @@ export type LumaSampler = (x: number, y: number) => number;
 
 const GRID_SIZE = 20;
 const EDGE_LINES = 12;
-const EDGE_STEPS = 48;
+const STEPS_DOWN = 48;
+const MOST_STEPS_ACROSS = 72;
 /** A wall brighter than this says that it is white, not that there is too much light. */
 const BRIGHTEST_WALL = 180;
 
@@ -61,8 +62,9 @@ function rowSharpness(box: Box, step: number, luma: LumaSampler): number {
     let [first, second, middle, fourth] = [0, 0, 0, 0];
     for (let index = 0; index * step <= box.width; index++) {
       const x = box.left + index * step;
-      const past = x % 1;
-      const last = luma(x - past, y) * (1 - past) + luma(x - past + 1, y) * past;
+      const pixel = Math.floor(x);
+      const before = luma(pixel, y);
+      const last = before + (luma(pixel + 1, y) - before) * (x - pixel);
       if (index >= 4) {
         fine += (second - 2 * middle + fourth) ** 2;
         coarse += (first - 2 * middle + last) ** 2;
@@ -79,7 +81,7 @@ function rowSharpness(box: Box, step: number, luma: LumaSampler): number {
 /** The worse of the two directions, because a moving head blurs in only one. */
 function measureSharpness(box: Box, luma: LumaSampler): number {
   'worklet';
-  const step = Math.max(1, box.height / EDGE_STEPS);
+  const step = Math.max(1, box.height / STEPS_DOWN, box.width / MOST_STEPS_ACROSS);
   const transposed = { left: box.top, top: box.left, width: box.height, height: box.width };
   return Math.min(
     rowSharpness(box, step, luma),
@@ -102,7 +104,7 @@ export function observeFrame(detection: Detection, luma: LumaSampler): Observati
     face: {
       ...face,
       highlights: percentile(skin, 98),
-      backdrop: percentile(frame, 75),
+      backdrop: percentile(frame, 85),
       sharpness: measureSharpness(features, luma),
     },
   };

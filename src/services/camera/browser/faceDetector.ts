@@ -27,7 +27,7 @@ function runScript(src: string): Promise<unknown> {
   );
 }
 
-export function lumaOf({ data, width }: RgbaImage): LumaSampler {
+function lumaOf({ data, width }: RgbaImage): LumaSampler {
   return (x, y) => {
     const at = (y * width + x) * 4;
     return 0.299 * (data[at] ?? 0) + 0.587 * (data[at + 1] ?? 0) + 0.114 * (data[at + 2] ?? 0);
