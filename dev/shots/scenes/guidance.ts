@@ -15,7 +15,7 @@ export const scene: Scene = async (app, shoot) => {
   await app.see('The aim');
   await shootAt('Your guidance', 'haircuts');
   await shootAt('Styles to avoid', 'avoid');
-  await app.tap('Quiff');
+  await app.tap(/^Quiff/);
   await shoot('style');
   await shootAt('Upkeep', 'style-upkeep');
   await app.tap('Barber card');
@@ -23,7 +23,7 @@ export const scene: Scene = async (app, shoot) => {
   await app.tap('Close');
   await app.tap('Back');
 
-  await app.tap('Hair profile');
+  await app.tap(/^Hair profile/);
   await app.tap('Coily');
   await app.tap('Thick');
   await shoot('hair-profile');
@@ -46,7 +46,7 @@ export const scene: Scene = async (app, shoot) => {
   await app.given('givenLook', { haircut: 'sponge-coils', beard: 'faded-beard' });
   await app.see('Open the barber card');
   await shootAt('Your guidance', 'home');
-  await app.tap('Your look');
+  await app.tap(/^Your look/);
   await shoot('look');
   await app.tap('Close');
 

@@ -73,8 +73,7 @@ function HomeCard(card: HomeCardProps): ReactNode {
   const { title } = KINDS[card.kind];
   return (
     <TouchableCard
-      label={title}
-      accessibilityHint={line}
+      label={`${title}: ${line}`}
       onPress={() => router.navigate(tabHref(card.scanId, card.kind))}
       style={styles.card}
     >

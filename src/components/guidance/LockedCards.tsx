@@ -60,8 +60,7 @@ export function LockedCards({ band, onOpen }: LockedCardsProps): ReactNode {
       {GUIDANCE_KINDS.map((kind) => (
         <TouchableCard
           key={kind}
-          label={`${KINDS[kind].title}, locked`}
-          accessibilityHint={offerOf(kind)}
+          label={`${KINDS[kind].title}. ${offerOf(kind)}. Locked`}
           onPress={() => onOpen(kind)}
           style={styles.card}
         >

@@ -26,8 +26,7 @@ function SwatchGrid({
       {swatches.map(({ name, hex, wearAs }) => (
         <TouchableCard
           key={name}
-          label={name}
-          accessibilityHint={wearAs}
+          label={`${name}: ${wearAs}`}
           onPress={() => router.navigate({ pathname: '/color-panel', params: { scanId, name } })}
           style={styles.swatch}
         >

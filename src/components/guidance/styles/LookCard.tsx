@@ -19,8 +19,7 @@ export function LookCard({ familyId }: { familyId: FamilyId }): ReactNode {
   if (styleIds.length === 0) return null;
   return (
     <TouchableCard
-      label="Your look"
-      accessibilityHint={nameStyles(styleIds)}
+      label={`Your look: ${nameStyles(styleIds)}. Open the barber card`}
       onPress={() => openBarberCard(styleIds, familyId)}
       style={styles.card}
     >

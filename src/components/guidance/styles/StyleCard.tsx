@@ -21,6 +21,8 @@ import type { ScanRecord } from '@/types/scanRecord';
 import { openBarberCard } from '../links';
 import { StylePortrait } from './StylePortrait';
 
+const KEPT = 'Your look';
+
 interface StyleCardProps {
   id: StyleId;
   familyId: FamilyId;
@@ -32,24 +34,23 @@ export function StyleCard({ id, familyId, record }: StyleCardProps): ReactNode {
   const why = explainStyle(id, familyId, record.measurement)?.line;
   const { texture, beardGrowth } = useHairProfile();
   const isFitKnown = isHaircut(id) ? texture : beardGrowth;
+  const fit = isFitKnown ? null : describeFit(id);
   const isKept = useIsKept(id);
   return (
     <ListGroup>
       <Touchable
-        label={name}
-        accessibilityHint={why}
+        label={[`${name}:`, why, fit, isKept && KEPT].filter(Boolean).join(' ')}
         onPress={() => router.navigate(`/style/${id}?scanId=${record.scan.id}`)}
         style={styles.main}
       >
         <Column style={styles.portrait}>
-          <StylePortrait styleIds={[id]} familyId={familyId} view="front" />
+          <StylePortrait
+            styleIds={[id]}
+            familyId={familyId}
+            view={isHaircut(id) ? 'side' : 'front'}
+          />
         </Column>
         <Column fill gap="xs">
-          {isKept && (
-            <Row>
-              <Badge label="Your look" tone="good" icon="bookmark" />
-            </Row>
-          )}
           <Row>
             <Text variant="heading" fill>
               {name}
@@ -57,10 +58,15 @@ export function StyleCard({ id, familyId, record }: StyleCardProps): ReactNode {
             <Icon name="chevron-forward" size={18} color="muted" />
           </Row>
           <Text color="secondary">{why}</Text>
-          {!isFitKnown && (
+          {fit && (
             <Text variant="caption" color="muted">
-              {describeFit(id)}
+              {fit}
             </Text>
+          )}
+          {isKept && (
+            <Row>
+              <Badge label={KEPT} tone="good" icon="bookmark" />
+            </Row>
           )}
         </Column>
       </Touchable>

@@ -20,6 +20,8 @@ const ACROSS_PATCH = steps(-PATCH_SIZE / 2, PATCH_SIZE / 2, 4);
 const SPOTS = grid(ACROSS_PATCH, ACROSS_PATCH);
 /** Hair, a glasses frame or deep shadow is darker than this share of his own skin. */
 const DARKEST_SKIN = 0.45;
+/** Fair or gray hair is no darker than skin, but the gaps between its strands are. */
+const BETWEEN_STRANDS = 0.65;
 const FEWEST_PATCHES = 16;
 
 /** The cheek patches stop level with the tip of the nose, above any beard's cheek line. */
@@ -56,7 +58,11 @@ export function findSkinPatches({ pixels, landmarks }: FacePhoto): SkinPatch[] |
   const ownLuminance = median(
     patches.filter(({ zone }) => zone !== 'forehead').map(({ color }) => luminance(color)),
   );
-  const covered = patches.filter(({ darkest }) => darkest <= ownLuminance * DARKEST_SKIN);
+  const covered = patches.filter(
+    ({ zone, color, darkest }) =>
+      darkest <= ownLuminance * DARKEST_SKIN ||
+      (zone === 'forehead' && darkest < Math.min(ownLuminance, luminance(color)) * BETWEEN_STRANDS),
+  );
   // Stray hairs and their shadow reach the next patch too.
   const bare = patches.filter(
     (patch) =>
