@@ -1,6 +1,6 @@
 import { beards } from '@/data/styles/beards';
 import { haircuts } from '@/data/styles/haircuts';
-import type { BeardGrowth, Look, StyleKind } from '@/types/guidance';
+import type { BeardGrowth, HairProfile, Look, StyleKind } from '@/types/guidance';
 import type { Style } from '@/types/style';
 import { BEARD_IDS, HAIRCUT_IDS, type BeardId, type HaircutId } from '@/types/styleIds';
 
@@ -33,4 +33,10 @@ export function describeFit(id: StyleId): string {
   const { textures } = haircuts[id];
   if (textures.includes('straight') && textures.includes('coily')) return 'For any texture.';
   return `For ${textures.join(', ').replace(/, (\w+)$/, ' or $1')} hair.`;
+}
+
+/** For a drawing that is not about the cut: short hair like his, clear of the forehead. */
+export function plainCutFor({ texture, hairline }: HairProfile): HaircutId | undefined {
+  if (hairline === 'bald') return 'clean-shave';
+  return texture === 'curly' || texture === 'coily' ? 'line-up' : undefined;
 }

@@ -41,6 +41,7 @@ test('a locked card hides his guidance, and Pro opens that very tab with no resc
   await tap(/^Colors\. .*Locked$/);
   await see('Lifetime');
   await given('givenPro');
+  await tap('Continue');
   await see('Best colors');
 });
 
@@ -151,5 +152,5 @@ test('the color panel shows the stored palette, by swipe and by button', async (
   await see('Use with care · 16 of 16');
   expect(panel).toHaveStyle({ backgroundColor: JSON.parse(stored.caution)[3] });
   drag(100, 102);
-  dontSee(/./);
+  dontSee(/16 of 16/);
 });

@@ -12,6 +12,7 @@ import { styleOf } from '@/engine/guidance/catalog';
 import { describeLength } from '@/engine/guidance/lengths';
 import { explainStyle } from '@/engine/guidance/reason';
 import { recommendBeards, recommendHaircuts } from '@/engine/guidance/recommend';
+import { PROPORTION_FIGURES } from '@/engine/scan/proportions';
 import { FAMILY_IDS } from '@/types/family';
 import { defaultStyleSettings } from '@/types/guidance';
 import type { Measurement } from '@/types/scan';
@@ -33,7 +34,7 @@ const cutsFor = (familyId, answers) =>
 const measured = (standing = {}) =>
   Object.fromEntries(
     Object.entries(POPULATION).map(([name, { mean, spread }]) => [
-      name,
+      PROPORTION_FIGURES[name],
       mean + spread * (standing[name] ?? 0),
     ]),
   ) as unknown as Measurement;
@@ -90,10 +91,10 @@ describe.each(FAMILY_IDS)('%s, with every hair profile', (familyId) => {
     const { haircutIds, beardIds } = families[familyId];
     const standing = fc.integer({ min: -3, max: 3 });
     const man = fc.record({
-      lengthToWidth: standing,
-      jawToCheek: standing,
-      foreheadToJaw: standing,
-      chinAngle: standing,
+      length: standing,
+      jaw: standing,
+      forehead: standing,
+      chin: standing,
     });
     fc.assert(
       fc.property(man, (his) => {
@@ -142,8 +143,8 @@ test('cuts made for coils lead, and a busy morning drops the blow-dried ones', (
 test('reasons cite a second trait only for a man who has it', () => {
   const reasons = (his) =>
     families.heart.beardIds.map((id) => explainStyle(id, 'heart', measured(his)).evidence).join();
-  expect(reasons({ foreheadToJaw: 1.5, chinAngle: -1 })).toMatch(/chin meet at \d+°/);
-  expect(reasons({ foreheadToJaw: 1.5, chinAngle: 1 })).not.toMatch(/chin/);
+  expect(reasons({ forehead: 1.5, chin: -1 })).toMatch(/chin meet at \d+°/);
+  expect(reasons({ forehead: 1.5, chin: 1 })).not.toMatch(/chin/);
 });
 
 test('guards 1 to 8 have their standard lengths', () => {

@@ -62,7 +62,15 @@ export function ColorPanel({
       {/* A swipe to the right must change the color, not leave the screen. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <StatusBar hidden />
-      {!isBare && (
+      {isBare ? (
+        <View
+          accessible
+          role="button"
+          aria-label="Show the controls"
+          onAccessibilityTap={() => setBare(false)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
         <>
           <IconButton
             icon="close"

@@ -5,14 +5,16 @@ import { box } from '@/data/drawings/canvas';
 import { familyWarp } from '@/engine/drawing/familyWarp';
 import { toMarks } from '@/engine/drawing/marks';
 import { styleMarks } from '@/engine/drawing/styleMarks';
+import { plainCutFor } from '@/engine/guidance/catalog';
+import { useHairProfile } from '@/state/guidance/hairProfile';
 import type { FamilyId } from '@/types/family';
 import type { SkinZone } from '@/types/guidance';
 
 const AREAS: [zone: SkinZone, x: number, y: number, width: number, height: number][] = [
   ['forehead', 0, 72, 48, 12],
   ['nose', 0, 102, 7, 18],
-  ['cheeks', -23, 107, 20, 11],
-  ['cheeks', 23, 107, 20, 11],
+  ['cheeks', -24, 112, 16, 14],
+  ['cheeks', 24, 112, 16, 14],
 ];
 
 interface SkinMapProps extends DrawingProps {
@@ -22,6 +24,7 @@ interface SkinMapProps extends DrawingProps {
 
 /** Outlines where the skin was read, and fills the places that shine. */
 export function SkinMap({ familyId, shineZones, ...frame }: SkinMapProps): ReactNode {
+  const haircutId = plainCutFor(useHairProfile());
   const warp = familyWarp(familyId, 'front');
   const areas = AREAS.flatMap(([zone, centerX, centerY, width, height]) => {
     const [x, y] = warp([centerX, centerY]);
@@ -31,5 +34,7 @@ export function SkinMap({ familyId, shineZones, ...frame }: SkinMapProps): React
       { wire: outline, ink: 'guide', width: 1.3, dashed: true },
     ]);
   });
-  return <Drawing marks={[...styleMarks({ familyId, view: 'front' }), ...areas]} {...frame} />;
+  return (
+    <Drawing marks={[...styleMarks({ familyId, view: 'front', haircutId }), ...areas]} {...frame} />
+  );
 }

@@ -5,13 +5,14 @@ import type { StyleId } from '@/engine/guidance/catalog';
 import { toggleKept, useIsKept } from '@/state/guidance/look';
 import { reportFailure } from '@/state/toast';
 
-export function KeepButton({ id }: { id: StyleId }): ReactNode {
+export function KeepButton({ id, brief }: { id: StyleId; brief?: boolean }): ReactNode {
   const isKept = useIsKept(id);
   const word = isKept ? 'Kept' : 'Keep';
+  const label = `${word} as my look`;
   return (
     <Button
-      label={word}
-      aria-label={`${word} as my look`}
+      label={brief ? word : label}
+      aria-label={label}
       icon={isKept ? 'bookmark' : 'bookmark-outline'}
       variant="secondary"
       style={{ flexGrow: 1 }}

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { nameStyles, stylesIn } from '@/engine/guidance/catalog';
+import { nameStyles, styleOf, stylesIn } from '@/engine/guidance/catalog';
 import { useLook } from '@/state/guidance/look';
 import type { FamilyId } from '@/types/family';
 
@@ -28,7 +28,13 @@ export function LookCard({ familyId }: { familyId: FamilyId }): ReactNode {
         <Text variant="eyebrow" color="accent">
           Your look
         </Text>
-        <Text variant="heading">{nameStyles(styleIds)}</Text>
+        <Column>
+          {styleIds.map((id) => (
+            <Text key={id} variant="heading">
+              {styleOf(id).name}
+            </Text>
+          ))}
+        </Column>
         <Text variant="caption" color="muted">
           Open the barber card
         </Text>

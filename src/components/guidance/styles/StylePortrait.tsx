@@ -4,8 +4,13 @@ import type { DrawingProps } from '@/components/drawings/Drawing';
 import { StyleDrawing } from '@/components/drawings/StyleDrawing';
 import { Column, Row } from '@/components/ui/Layout';
 import type { HeadView } from '@/data/drawings/types';
-import { isBeard, isHaircut, nameStyles, type StyleId } from '@/engine/guidance/catalog';
-import { recommendHaircuts } from '@/engine/guidance/recommend';
+import {
+  isBeard,
+  isHaircut,
+  nameStyles,
+  plainCutFor,
+  type StyleId,
+} from '@/engine/guidance/catalog';
 import { useHairProfile } from '@/state/guidance/hairProfile';
 import { useLook } from '@/state/guidance/look';
 import type { FamilyId } from '@/types/family';
@@ -23,11 +28,9 @@ export function StylePortrait({
 }: Sitting & DrawingProps & { view: HeadView }): ReactNode {
   const profile = useHairProfile();
   const kept = useLook().haircut;
-  const isKnown = profile.texture !== null || profile.hairline === 'bald';
-  const [likely] = isKnown ? recommendHaircuts(drawing.familyId, profile).styleIds : [];
   return (
     <StyleDrawing
-      haircutId={styleIds.find(isHaircut) ?? kept ?? likely}
+      haircutId={styleIds.find(isHaircut) ?? kept ?? plainCutFor(profile)}
       beardId={styleIds.find(isBeard)}
       {...drawing}
     />

@@ -57,7 +57,7 @@ function StyleDetail({ id, familyId, reason }: StyleDetailProps): ReactNode {
   );
   const footer = (
     <Row wrap gap="sm">
-      <KeepButton id={id} />
+      <KeepButton brief id={id} />
       <Button
         label="Barber card"
         icon="reader-outline"

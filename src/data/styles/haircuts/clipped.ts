@@ -124,7 +124,7 @@ export const clippedCuts = {
     tips: {
       receding: 'Keep the front under an inch and brush it across, not straight up.',
       thin: 'No thinning shears on top. Blunt ends look denser.',
-      coily: 'Pick it out first, then shape the top freehand with clippers.',
+      coily: 'Pick it out and shape the top freehand with clippers. Use leave-in cream, not paste.',
       curly: 'Cut the top just before the curl turns over, so it lies evenly.',
     },
   },
