@@ -10,7 +10,7 @@ import { findNeutralLight } from './photo/whiteBalance';
 
 /**
  * The usual neutral band, 55° to 60°, calls nearly every photographed face cool. This one holds the
- * middle half of men in studio photographs, and is several times wider than the measuring error.
+ * middle of men in studio photographs, and is several times wider than the measuring error.
  */
 const NEUTRAL_HUE = { from: 42, to: 53 };
 /** How far the hue moves between two photos of one man. */

@@ -9,8 +9,8 @@ import { topShare } from './photo/sample';
 const ZONES: readonly SkinZone[] = ['forehead', 'nose', 'cheeks'];
 /** CIELAB lightness that a reflection adds to his own skin. */
 const SHINE = { sheen: 5, shiny: 10 };
-/** CIELAB distance between a patch and the skin around it. */
-const UNEVENNESS = { mostlyEven: 3.1, varied: 4.3 };
+/** How far a patch differs from the skin around it, in percent. */
+const UNEVENNESS = { mostlyEven: 3, varied: 4.5 };
 const NEIGHBORHOOD = 0.25;
 
 const meanOfHighest = (values: number[], share: number): number =>
@@ -24,8 +24,8 @@ function measureShine(color: Rgb, own: Rgb): number {
   return toLab({ r: own.r + added, g: own.g + added, b: own.b + added }).l - toLab(own).l;
 }
 
-/** Lightness counts for less than color, because the face's own curves shade it. */
-function measureUnevenness(patches: readonly SkinPatch[]): number {
+/** Redness counts most, because the face's own curves change lightness and yellowness. */
+function measureUnevenness(patches: readonly SkinPatch[], own: Rgb): number {
   const differences = patches.map((patch) => {
     const nearby = patches.filter((other) => distance(patch, other) < NEIGHBORHOOD);
     const around = toLab(
@@ -35,9 +35,10 @@ function measureUnevenness(patches: readonly SkinPatch[]): number {
       ),
     );
     const { l, a, b } = toLab(patch.color);
-    return Math.hypot((l - around.l) / 3, a - around.a, b - around.b);
+    return Math.hypot((l - around.l) / 8, a - around.a, (b - around.b) / 3);
   });
-  return meanOfHighest(differences, 0.2);
+  // CIELAB differences shrink with L + 16, which would hide the same spot on darker skin.
+  return (100 * meanOfHighest(differences, 0.2)) / (toLab(own).l + 16);
 }
 
 function nameShine(amount: number): Shine {
@@ -68,6 +69,6 @@ export function readSkinAppearance(patches: readonly SkinPatch[]): SkinAppearanc
   return {
     shine,
     shineZones: shine === 'matte' ? [] : ZONES.filter(shines),
-    evenness: nameEvenness(measureUnevenness(flatAndMatte)),
+    evenness: nameEvenness(measureUnevenness(flatAndMatte, own)),
   };
 }

@@ -2,8 +2,7 @@ import { centerOf, eyeDistance } from '@/engine/scan/geometry';
 import type { FaceLandmarks } from '@/types/observation';
 
 import { repaint, type Levels } from '../../../bench/guidance/retouch';
-import { exposeFrame } from '../../../dev/camera/sensor';
-import { findShape } from '../../../dev/camera/sitter';
+import { AVERAGE_SHAPE, findLandmarks } from '../../../dev/camera/head';
 
 export const SKINS: { color: Levels; undertone: string; depth: string }[] = [
   { color: [208, 164, 156], undertone: 'cool', depth: 'light' },
@@ -16,7 +15,7 @@ const EYE_DISTANCE = 45;
 
 /** The practice head's contours, shrunk to a small picture that is quick to repaint. */
 function placeLandmarks(): FaceLandmarks {
-  const { landmarks } = exposeFrame(findShape('oval'), 0, 1).observation.face;
+  const landmarks = findLandmarks(AVERAGE_SHAPE, 0);
   const origin = centerOf([...landmarks.leftEye, ...landmarks.rightEye]);
   const scale = EYE_DISTANCE / eyeDistance(landmarks);
   const place = ({ x, y }) => ({ x: 90 + (x - origin.x) * scale, y: 80 + (y - origin.y) * scale });
