@@ -26,11 +26,11 @@ const FACE_MESH: DetectorCalibration = {
   points: { forehead: 4, cheek: 8, jaw: 11, chin: 13 },
   hairline: 1.152,
   drift: {
-    faceLength:    { nearness:  0.018, pitch: -0.010, turn:  0.019, mouthGap:  0.142, smile:  0.018 },
-    cheekWidth:    { nearness: -0.051, pitch:  0.006, turn:  0.002, mouthGap:  0.019, smile:  0.011 },
-    jawWidth:      { nearness: -0.043, pitch:  0.013, turn:  0.003, mouthGap: -0.025, smile:  0.086 },
-    foreheadWidth: { nearness: -0.047, pitch: -0.015, turn:  0.007, mouthGap: -0.004, smile: -0.009 },
-    chinAngle:     { nearness: -0.047, pitch:  0.061, turn: -0.014, mouthGap: -0.204, smile:  0.048 },
+    faceLength:    { nearness:  0.018, pitch: -0.012, turn:  0.018, mouthGap:  0.141, smile:  0.019 },
+    cheekWidth:    { nearness: -0.051, pitch:  0.005, turn:  0.002, mouthGap:  0.021, smile:  0.006 },
+    jawWidth:      { nearness: -0.044, pitch:  0.014, turn:  0.004, mouthGap: -0.024, smile:  0.083 },
+    foreheadWidth: { nearness: -0.046, pitch: -0.016, turn:  0.006, mouthGap: -0.004, smile: -0.010 },
+    chinAngle:     { nearness: -0.050, pitch:  0.062, turn: -0.013, mouthGap: -0.203, smile:  0.053 },
   },
   leftover: { oneHead: 0.44, twoHeads: 0.7 },
 };
@@ -43,10 +43,10 @@ export const DETECTORS: Record<FaceLandmarks['detector'], DetectorCalibration> =
 
 /** Each proportion's mean and standard deviation among men, at the reference. */
 export const POPULATION: Population = {
-  length: { mean: 1.355, spread: 0.046 },
-  jaw: { mean: 0.894, spread: 0.015 },
-  forehead: { mean: 0.952, spread: 0.031 },
-  chin: { mean: 130.9, spread: 4.1 },
+  length: { mean: 1.3547, spread: 0.0463 },
+  jaw: { mean: 0.8942, spread: 0.0146 },
+  forehead: { mean: 0.9521, spread: 0.0313 },
+  chin: { mean: 130.88, spread: 4.1 },
 };
 
 /** The typical man of each family, in standard deviations from the average man. */
