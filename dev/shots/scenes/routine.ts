@@ -59,11 +59,12 @@ export const scene: Scene = async (app, shoot) => {
   await app.tap('Daily reminder time');
   await shoot('reminder-time');
   await app.tap('Dismiss');
-  await app.tap('Reminders');
   await app.tap('Practice controls');
   await app.tap('Reminders');
+  await shoot('practice-reminders');
   await app.tap('Allow notifications');
   await app.tap('Dismiss');
+  await app.tap('Reminders');
   await app.tap('Reminders');
   await shoot('reminders-denied');
 
