@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { labelPattern } from './labelPattern';
 import type { seed, Seeds } from './seed';
 
 declare const chairnoteSeed: typeof seed;
@@ -30,7 +31,7 @@ export class AppDriver {
 
   /** The control with this label. Of several it takes the last, which is the one on top. */
   control(label: string | RegExp): Locator {
-    return this.onScreen(this.page.getByLabel(label, { exact: true })).last();
+    return this.onScreen(this.page.getByLabel(labelPattern(label))).last();
   }
 
   text(text: string | RegExp): Locator {

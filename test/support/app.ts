@@ -7,6 +7,7 @@ import { AppState } from 'react-native';
 import { closeDatabase } from '@/services/database/connection';
 import { resetStores } from '@/state/createStore';
 
+import { labelPattern } from '../../dev/labelPattern';
 import { seed } from '../../dev/seed';
 import { device, uninstall } from './device';
 
@@ -31,7 +32,8 @@ export async function openHome() {
 
 export async function killApp() {
   cleanup();
-  jest.clearAllTimers();
+  // Drops every timer, and keeps the time.
+  jest.useFakeTimers({ now: Date.now() });
   await closeDatabase();
   resetStores();
 }
@@ -61,7 +63,7 @@ export async function goTo(href) {
 
 /** Taps the control with this label. Of several, it takes the last, which is the one on top. */
 export async function tap(label) {
-  fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+  fireEvent.press((await screen.findAllByLabelText(labelPattern(label))).at(-1));
   await wait();
 }
 

@@ -5,6 +5,7 @@ import { ScanPhoto } from '@/components/result/ScanPhoto';
 import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
+import { spokenLabel } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { space, TOUCH_TARGET } from '@/constants/theme';
 import { families } from '@/data/families';
@@ -27,8 +28,7 @@ export function TickCard({ title, detail, picture, isTicked, onPress }: TickCard
     <TouchableCard
       role="checkbox"
       aria-checked={isTicked}
-      label={title}
-      accessibilityHint={detail}
+      label={spokenLabel({ title, detail })}
       onPress={onPress}
       style={styles.card}
     >

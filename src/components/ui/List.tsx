@@ -29,6 +29,9 @@ interface RowContent {
   tone?: 'accent' | 'bad';
 }
 
+export const spokenLabel = ({ title, detail }: RowContent): string =>
+  detail ? `${title}: ${detail}` : title;
+
 function RowLabel({ icon, title, detail, tone = 'accent' }: RowContent): ReactNode {
   const { colors } = useTheme();
   return (
@@ -70,8 +73,7 @@ export function ListRow({ onPress, accessory, disabled, ...content }: ListRowPro
   }
   return (
     <Touchable
-      label={content.title}
-      accessibilityHint={content.detail}
+      label={spokenLabel(content)}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}
@@ -102,8 +104,7 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
     <Touchable
       role="switch"
       aria-checked={value}
-      label={content.title}
-      accessibilityHint={content.detail}
+      label={spokenLabel(content)}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
