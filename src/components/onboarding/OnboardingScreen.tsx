@@ -34,6 +34,13 @@ export function OnboardingScreen(): ReactNode {
     [page, size.width, isStill],
   );
 
+  // Pages that pass by on the way to one he asked for are not swipes.
+  const heading = useRef<number | null>(null);
+  const goOn = (): void => {
+    heading.current = page + 1;
+    setPage(page + 1);
+  };
+
   const header = (
     <Row justify="space-between" style={styles.header}>
       <Text variant="heading">Chairnote</Text>
@@ -49,7 +56,7 @@ export function OnboardingScreen(): ReactNode {
       {page === PANELS.length - 1 ? (
         <Button label="Start scan" icon="scan-outline" onPress={startScan} />
       ) : (
-        <Button label="Continue" onPress={() => setPage(page + 1)} />
+        <Button label="Continue" onPress={goOn} />
       )}
       <Row wrap justify="space-around">
         <RestoreButton />
@@ -68,10 +75,13 @@ export function OnboardingScreen(): ReactNode {
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={50}
           onLayout={onLayout}
+          onTouchStart={() => (heading.current = null)}
           onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
             const nearest = Math.round(contentOffset.x / layoutMeasurement.width);
             const hasSettled = Math.abs(contentOffset.x - nearest * layoutMeasurement.width) < 1;
-            if (hasSettled) setPage(nearest);
+            if (!hasSettled || (heading.current ?? nearest) !== nearest) return;
+            heading.current = null;
+            setPage(nearest);
           }}
         >
           {PANELS.map((panel, index) => (

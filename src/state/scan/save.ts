@@ -4,6 +4,7 @@ import { deriveGuidance } from '@/engine/guidance/derive';
 import { analyzeScan } from '@/engine/scan/analyze';
 import { traceOverlay } from '@/engine/scan/overlay';
 import { mapViews } from '@/engine/scan/views';
+import { readLatestUndertone } from '@/services/database/guidance';
 import type { Observation, Still } from '@/types/observation';
 import { VIEW_NAMES, type FailedScan, type ViewName } from '@/types/scan';
 import type { ScanRecord } from '@/types/scanRecord';
@@ -56,6 +57,6 @@ export async function measureAndSave(
     overlay: traceOverlay(landmarks, pixels.width, pixels.height),
   };
   const stills = mapViews((view) => captures[view].still);
-  await addScan(record, stills, deriveGuidance(analysis, front.still));
+  await addScan(record, stills, deriveGuidance(analysis, front.still, await readLatestUndertone()));
   return record;
 }
