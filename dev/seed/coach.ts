@@ -37,3 +37,6 @@ export async function givenMessages(count: number): Promise<void> {
   );
   useThread.setState(useThread.getInitialState());
 }
+
+export const givenCoachServer = (serverUrl: string): void =>
+  usePracticeCloud.setState({ serverUrl });
