@@ -40,7 +40,7 @@ export function PlanRow({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      label={`${name}, ${product.priceText} ${cadence}${badge ? `, ${badge}` : ''}`}
+      label={[name, badge, `${product.priceText} ${cadence}`].filter(Boolean).join(', ')}
       disabled={isHeld || isBusy}
       onPress={onSelect}
       style={[

@@ -38,8 +38,8 @@ export async function checkAlways({ witness, saved }) {
   const ledger = await readLedger();
   const isOwed = witness.isOwedPro && hasPaid(signedIn(ledger));
   hold(isPro() || !isOwed, 'LOCKED OUT after the store confirmed his plan');
+  hold(!witness.sawUngrantedPro, 'UNPAID PRO that the store never granted');
   if (isPro()) {
-    hold(witness.justifiedUntil !== null, 'UNPAID PRO that the store never granted');
     hold(storeTime() <= witness.justifiedUntil + A_MINUTE, 'UNPAID PRO past the end of his plan');
   }
 

@@ -24,6 +24,8 @@ export class Witness {
   isAwaiting = false;
   /** A wrong empty answer is on its way, or no true answer has followed it yet. */
   isMisled = false;
+  /** Pro was on, if only for an instant, before any answer had granted it. */
+  sawUngrantedPro = false;
   wasClockTurned = false;
   openPurchases = 0;
   doublePurchases = [];
@@ -42,6 +44,10 @@ export class Witness {
   noteLaunch() {
     this.#launch += 1;
     this.openPurchases = 0;
+  }
+
+  noteTier(tier) {
+    this.sawUngrantedPro ||= tier === 'pro' && this.justifiedUntil === null;
   }
 
   noteLie() {

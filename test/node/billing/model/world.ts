@@ -1,5 +1,6 @@
 import { services } from '@/services/chosen';
 import { query } from '@/services/database/connection';
+import { currentTier, onTierChange } from '@/state/access';
 import { startBilling } from '@/state/billing/start';
 import { resetStores } from '@/state/createStore';
 import { loadSettings } from '@/state/settings';
@@ -16,7 +17,7 @@ export class World {
   witness;
   /** What he has saved since the install. */
   saved;
-  #stop = () => {};
+  #stops = [];
 
   static async create(kindOfStore) {
     jest.useFakeTimers({ now: Date.UTC(2027, 0, 7) });
@@ -46,11 +47,12 @@ export class World {
     resetStores();
     Object.assign(services, { clock: practiceClock, billing: this.witness.billing });
     this.witness.noteLaunch();
+    const stopWatching = onTierChange(() => this.witness.noteTier(currentTier()));
     await loadSettings();
-    this.#stop = startBilling();
+    this.#stops = [stopWatching, startBilling()];
   }
 
   close() {
-    this.#stop();
+    this.#stops.forEach((stop) => stop());
   }
 }

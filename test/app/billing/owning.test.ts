@@ -1,0 +1,293 @@
+import { act, screen } from '@testing-library/react-native';
+import { millisecondsInDay as DAY } from 'date-fns/constants';
+import { Linking } from 'react-native';
+
+import * as lockedState from '@/components/billing/LockedState';
+import * as readOnlyNotice from '@/components/billing/ReadOnlyNotice';
+
+import { skipTime, turnDeviceClock } from '../../../dev/clock';
+import {
+  dontSee,
+  given,
+  goTo,
+  killApp,
+  openApp,
+  openHome,
+  restartApp,
+  see,
+  setAppState,
+  tap,
+  type,
+  wait,
+} from '../../support/app';
+import {
+  buyPlan,
+  charges,
+  expectTier,
+  letLateAnswersArrive,
+  offeredPlans,
+  openOffers,
+  openSettingsAsPro,
+  tiersDuring,
+} from './steps';
+
+const { scheduledReminders } = jest.requireMock('expo-notifications');
+const MANAGE_PAGE = 'https://apps.apple.com/account/subscriptions';
+const MINUTE = 60_000;
+
+async function turnClock(days) {
+  await act(async () => turnDeviceClock(days * DAY));
+  await wait();
+}
+
+async function relaunchAfter(days, path = '/settings') {
+  await killApp();
+  skipTime(days * DAY);
+  await openApp(path);
+}
+
+beforeEach(() => {
+  Linking.openURL = jest.fn(async () => {});
+});
+
+test('14: a renewal passes with no locked moment', async () => {
+  await openSettingsAsPro('monthly');
+  await given('givenDaysPassed', 31 - MINUTE / DAY);
+  await see('Renews on Feb 7, 2027.');
+  expect(await tiersDuring(async () => wait(2 * MINUTE))).toEqual(['pro']);
+  await see('Renews on Mar 7, 2027.');
+});
+
+test('14: a launch past the renewal draws nothing locked, even with the store hanging', async () => {
+  await openSettingsAsPro('monthly');
+  await given('givenStore', { connection: 'hanging' });
+  const locks = [
+    jest.spyOn(lockedState, 'LockedState'),
+    jest.spyOn(readOnlyNotice, 'ReadOnlyNotice'),
+  ];
+  const lockedFrames = () => locks.flatMap(({ mock }) => mock.calls);
+  await relaunchAfter(32, '/routine');
+  expect(screen.getByLabelText('Add step')).toBeOnTheScreen();
+  await wait(5 * MINUTE);
+  expect(lockedFrames()).toEqual([]);
+
+  await given('givenDaysPassed', 3);
+  await wait(MINUTE);
+  expect(lockedFrames()).not.toEqual([]);
+  locks.forEach((lock) => lock.mockRestore());
+});
+
+test('15: canceled with time left, he keeps Pro and sees when it ends', async () => {
+  await openSettingsAsPro('monthly');
+  await given('givenStoreEvent', 'cancel');
+  await see(/^Ends on Feb 7, 2027/);
+  expectTier('pro');
+
+  await tap('Change plan');
+  await buyPlan('Monthly');
+  await see('Renews on Feb 7, 2027.');
+  expect(await charges()).toEqual(['monthly']);
+});
+
+test('16: in a grace period he keeps Pro and is asked to fix the payment', async () => {
+  await openHome();
+  await given('givenPro');
+  await given('givenStoreEvent', 'grace');
+  await see('Your payment needs attention');
+  await tap('Update payment');
+  expect(Linking.openURL).toHaveBeenCalledWith(MANAGE_PAGE);
+  expectTier('pro');
+  await given('givenStoreEvent', 'recover');
+  dontSee('Your payment needs attention');
+});
+
+test.each([
+  ['hold', 'Pro is on hold'],
+  ['pause', 'Pro is paused'],
+])('17: a %s lapses with its reason, and recovery brings back reminders', async (event, title) => {
+  await openHome();
+  await given('givenPro');
+  await given('givenRoutine');
+  await given('givenReminders');
+  const reminders = scheduledReminders();
+  expect(reminders).not.toEqual([]);
+
+  await given('givenStoreEvent', event);
+  await see(title);
+  expect(scheduledReminders()).toEqual([]);
+  await tap('Routine');
+  await tap('Renew Pro');
+  await see(/no need to buy again/);
+  expect(offeredPlans()).toEqual([]);
+
+  await given('givenStoreEvent', 'recover');
+  await see('Pro is unlocked');
+  expect(scheduledReminders()).toEqual(reminders);
+});
+
+test('18: expiry locks an open editor in place, and keeps what he typed', async () => {
+  await openHome();
+  await given('givenPro', 'monthly');
+  await given('givenStoreEvent', 'cancel');
+  await given('givenDaysPassed', 31 - MINUTE / DAY);
+  await tap('Routine');
+  await tap('Add step');
+  await type('Title', 'Trim the neckl');
+
+  await wait(2 * MINUTE);
+  expect(screen.getByLabelText('Save step')).toBeDisabled();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Trim the neckl');
+
+  await tap('Renew Pro');
+  await buyPlan();
+  await tap('Continue');
+  await tap('Save step');
+  await see('Trim the neckl');
+});
+
+test.each(['Yearly', 'Lifetime'])('19: a refund of %s lapses, with all his data', async (plan) => {
+  await openHome();
+  await given('givenPro', plan.toLowerCase());
+  await given('givenScan', { familyId: 'square' });
+  await given('givenRoutine');
+  await given('givenStoreEvent', 'refund');
+  await see(new RegExp(`^Your ${plan} plan was refunded`));
+  expectTier('lapsed');
+
+  await tap('Hide this');
+  await restartApp();
+  dontSee('Pro has ended');
+  await tap('History');
+  await see('Square');
+  await tap('Routine');
+  await see('Moisturize');
+});
+
+test.each([
+  ['Monthly', 'Yearly', 'Feb 7, 2027', 32],
+  ['Yearly', 'Monthly', 'Jan 7, 2028', 366],
+])(
+  '20: from %s to %s he has one subscription, and sees when it changes',
+  async (from, to, date, days) => {
+    await openSettingsAsPro(from.toLowerCase());
+    await tap('Change plan');
+    expect(screen.getByLabelText(new RegExp(`^${from}, Your plan`))).toBeDisabled();
+    await see(new RegExp(`^From ${date}, renews at`));
+    await buyPlan(to);
+    await see(`Changes to ${to} on ${date}.`);
+    await tap('Continue');
+    await given('givenDaysPassed', days);
+    await see(`Pro ${to}`);
+    expect(await charges()).toEqual([from.toLowerCase(), to.toLowerCase()]);
+  },
+);
+
+test('21: buying Lifetime while subscribed, he is told before and after to cancel', async () => {
+  await openSettingsAsPro('monthly');
+  await tap('Change plan');
+  await tap(/^Lifetime,/);
+  await see(/Monthly keeps renewing until you cancel/);
+  await tap('Cancel in the store');
+  await buyPlan('Lifetime');
+  await see('Cancel your Monthly plan');
+  await tap('Cancel in the store');
+  expect(Linking.openURL.mock.calls).toEqual([[MANAGE_PAGE], [MANAGE_PAGE]]);
+
+  await tap('Continue');
+  await see('Cancel your Monthly plan');
+  await given('givenStoreEvent', 'cancel');
+  dontSee('Cancel your Monthly plan');
+});
+
+test('22: an owner of Lifetime sees no offers', async () => {
+  await openSettingsAsPro('lifetime');
+  dontSee('Change plan');
+  await goTo('/paywall');
+  await see('You have Pro for life');
+  expect(offeredPlans()).toEqual([]);
+});
+
+test.each([
+  ['monthly', true, 34],
+  ['yearly', true, 368],
+  ['monthly', false, 31],
+  ['yearly', false, 366],
+])('30: offline at launch, %s (dated: %s) lasts %d days', async (plan, givesDates, days) => {
+  await openSettingsAsPro(plan, { givesDates });
+  await given('givenStore', { connection: 'offline' });
+  await relaunchAfter(days - 0.1);
+  await see('Active');
+  await relaunchAfter(0.2);
+  await see('Not confirmed');
+  expectTier('lapsed');
+
+  await given('givenStore', { connection: 'online' });
+  await tap('Check again');
+  await see('Active');
+});
+
+test('30: offline at launch, a canceled plan gets no extra days', async () => {
+  await openSettingsAsPro('monthly');
+  await given('givenStoreEvent', 'cancel');
+  await given('givenStore', { connection: 'offline' });
+  await relaunchAfter(30.9);
+  expectTier('pro');
+  await relaunchAfter(0.2);
+  expectTier('lapsed');
+});
+
+test('30: offline at launch, Lifetime stays', async () => {
+  await openSettingsAsPro('lifetime');
+  await given('givenStore', { connection: 'offline' });
+  await relaunchAfter(3000);
+  await see('Active');
+  expectTier('pro');
+});
+
+test('31: turning the clock back gives no free time', async () => {
+  await openSettingsAsPro('monthly');
+  await given('givenStore', { connection: 'offline' });
+  await given('givenDaysPassed', 30);
+  await turnClock(-300);
+  await relaunchAfter(3);
+  await see('Active');
+  await relaunchAfter(2);
+  await see('Not confirmed');
+});
+
+test('31: after the clock goes forward and back, Pro returns once the store answers', async () => {
+  await openSettingsAsPro('monthly');
+  await given('givenStore', { connection: 'offline' });
+  await turnClock(300);
+  await turnClock(-300);
+  await see('Not confirmed');
+  await given('givenStore', { connection: 'online' });
+  await wait(MINUTE);
+  await see('Active');
+
+  await given('givenStore', { connection: 'offline' });
+  await relaunchAfter(30);
+  await see('Active');
+});
+
+test('32: one wrong empty answer takes nothing away, but two do', async () => {
+  await openSettingsAsPro('yearly');
+  const comeBackTo = (conditions) => async () => {
+    await given('givenStore', conditions);
+    await setAppState('active');
+    await wait(MINUTE);
+  };
+  expect(await tiersDuring(comeBackTo({ nextCheck: 'empty' }))).toEqual(['pro']);
+  expect(await tiersDuring(comeBackTo({ account: 'second' }))).toEqual(['pro', 'lapsed']);
+  await see('Your Yearly plan is no longer active on this store account.');
+});
+
+test('32: a slow old answer after a purchase takes nothing away', async () => {
+  await openOffers();
+  await given('givenLapsed');
+  await given('givenStore', { nextCheck: 'slow' });
+  await setAppState('active');
+  await buyPlan();
+  expect(await tiersDuring(letLateAnswersArrive)).toEqual(['pro']);
+  await see('Pro is unlocked');
+});
