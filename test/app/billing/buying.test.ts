@@ -1,3 +1,5 @@
+import './withoutDrawings';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { services } from '@/services/chosen';

@@ -1,3 +1,5 @@
+import './withoutDrawings';
+
 import { act, screen } from '@testing-library/react-native';
 import { millisecondsInDay as DAY } from 'date-fns/constants';
 import { Linking } from 'react-native';

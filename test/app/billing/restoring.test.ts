@@ -1,3 +1,5 @@
+import './withoutDrawings';
+
 import { act } from '@testing-library/react-native';
 
 import { services } from '@/services/chosen';
