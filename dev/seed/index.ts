@@ -3,11 +3,17 @@ import * as coach from './coach';
 import * as guidance from './guidance';
 import * as routine from './routine';
 import * as scans from './scans';
+import * as scanSession from './scanSession';
 
-export type Seeds = typeof billing & typeof coach & typeof guidance & typeof routine & typeof scans;
+export type Seeds = typeof billing &
+  typeof coach &
+  typeof guidance &
+  typeof routine &
+  typeof scans &
+  typeof scanSession;
 
 /** Puts the running app into a known state, through its own stores. */
 export async function seed(name: keyof Seeds, args: unknown[]): Promise<unknown> {
-  const seeds: Seeds = { ...billing, ...coach, ...guidance, ...routine, ...scans };
+  const seeds: Seeds = { ...billing, ...coach, ...guidance, ...routine, ...scans, ...scanSession };
   return Reflect.apply(seeds[name], undefined, args);
 }

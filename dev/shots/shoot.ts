@@ -60,6 +60,8 @@ export async function shoot(page: Page, name: string): Promise<string[]> {
   const pictures = [];
   let left = 0;
 
+  // A screen that was only just opened may still be loading.
+  await page.waitForTimeout(motion.entrance);
   for (const look of looks) {
     await page.setViewportSize(look.size);
     await page.emulateMedia({ colorScheme: look.colorScheme });

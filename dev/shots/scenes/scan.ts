@@ -1,3 +1,5 @@
+import { describeFailure } from '@/engine/failure';
+
 import type { Scene } from '../shoot';
 
 export const scene: Scene = async (app, shoot) => {
@@ -30,6 +32,10 @@ export const scene: Scene = async (app, shoot) => {
   await app.tap('See my result');
   await app.see('Scan could not be measured');
   await shoot('unmeasured');
+  await app.given('givenScanStage', { name: 'processing' });
+  await shoot('processing');
+  await app.given('givenScanStage', { name: 'unsaved', message: describeFailure('ENOSPC') });
+  await shoot('unsaved');
 
   await app.tap('Practice controls');
   await app.tap('Camera');
