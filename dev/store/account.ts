@@ -11,7 +11,7 @@ export interface Subscription {
   queued: SubscriptionId | null;
 }
 
-export interface Charge {
+interface Charge {
   productId: ProductId;
   at: number;
   /** The end of what it paid for. Null for Lifetime, unless that was refunded. */

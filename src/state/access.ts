@@ -21,12 +21,6 @@ export function proEndsAt(): Date | null {
   return end === null ? null : new Date(end);
 }
 
-export function onProEndChange(listener: () => void): () => void {
-  return useSettings.subscribe((settings, before) => {
-    if (knownEnd(settings) !== knownEnd(before)) listener();
-  });
-}
-
 export function useAccess(feature: Feature): boolean {
   return allows(
     { tier: useTier(), freeScanUsed: useFlags((flags) => flags.freeScanUsed) },

@@ -11,7 +11,7 @@ export type Feature =
   | 'reminders'
   | 'widget';
 
-export interface Standing {
+interface Standing {
   tier: Tier;
   freeScanUsed: boolean;
 }

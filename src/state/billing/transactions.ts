@@ -16,7 +16,7 @@ const THROWN: Failed = { status: 'failed', reason: 'unknown' };
 
 /** "notDelivered" is a reported success that carried no plan in force. */
 export type PurchaseFailure = FailureReason | 'notDelivered';
-export type PurchaseOutcome = 'bought' | 'pending' | 'cancelled' | PurchaseFailure;
+type PurchaseOutcome = 'bought' | 'pending' | 'cancelled' | PurchaseFailure;
 
 /** After "found", the record holds the plan, which may be one that has ended. */
 export type RestoreOutcome =
