@@ -14,10 +14,14 @@ onUninstall(async () => {
   openDatabases.clear();
 });
 
+function refuseIfFull(sql) {
+  if (device.isDiskFull && /^\s*(CREATE|INSERT|UPDATE)/i.test(sql))
+    throw new Error('database or disk is full');
+}
+
 function wrap(name, db) {
   const run = (sql, params) => {
-    if (device.isDiskFull && /^\s*(INSERT|UPDATE)/i.test(sql))
-      throw new Error('database or disk is full');
+    refuseIfFull(sql);
     const [first] = params;
     const statement = db.prepare(sql);
     try {
@@ -30,7 +34,12 @@ function wrap(name, db) {
     }
   };
   return {
-    execAsync: async (sql) => void db.exec(sql),
+    /** Every opening of a name shares one connection, which the last closing ends. */
+    openings: 0,
+    async execAsync(sql) {
+      refuseIfFull(sql);
+      db.exec(sql);
+    },
     getAllAsync: async (sql, ...params) => run(sql, params),
     getFirstAsync: async (sql, ...params) => run(sql, params)[0] ?? null,
     async runAsync(sql, ...params) {
@@ -38,6 +47,7 @@ function wrap(name, db) {
       return { changes: db.getRowsModified() };
     },
     async closeAsync() {
+      if (--this.openings > 0) return;
       databaseFiles.set(name, db.export());
       openDatabases.delete(name);
       db.close();
@@ -49,6 +59,7 @@ export async function openDatabaseAsync(name) {
   const { Database } = await engine;
   if (!openDatabases.has(name))
     openDatabases.set(name, wrap(name, new Database(databaseFiles.get(name))));
+  openDatabases.get(name).openings++;
   return openDatabases.get(name);
 }
 

@@ -31,8 +31,7 @@ async function transact<Result>(db: Database, work: Work<Result>): Promise<Resul
   }
 }
 
-async function open(): Promise<SQLiteDatabase> {
-  const db = await openDatabaseAsync(DATABASE_NAME);
+async function prepare(db: Database): Promise<void> {
   await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
   const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
@@ -42,7 +41,18 @@ async function open(): Promise<SQLiteDatabase> {
     const steps = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`];
     await transact(db, () => db.execAsync(steps.join('\n')));
   }
-  return db;
+}
+
+async function open(): Promise<SQLiteDatabase> {
+  const db = await openDatabaseAsync(DATABASE_NAME);
+  try {
+    await prepare(db);
+    return db;
+  } catch (error) {
+    // A phone counts each opening, and refuses to delete the file until all are closed.
+    await db.closeAsync();
+    throw error;
+  }
 }
 
 /** Runs statements outside a transaction. Never call `query` or `transaction` from inside one. */
