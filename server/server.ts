@@ -48,6 +48,8 @@ export async function buildServer(
   });
   reportOutcomes(server);
   server.addHook('onSend', async (_request, reply) => {
+    // iOS would otherwise keep the exchange in a cache that Delete all cannot reach.
+    reply.header('Cache-Control', 'no-store');
     // A kept-alive connection would hold a stopping server open for over a minute.
     if (!server.server.listening) reply.header('Connection', 'close');
   });

@@ -41,6 +41,11 @@ test('the longest valid body is answered, even written as JSON escapes', async (
   expect(reply.body).toEqual({ answer: ANSWER });
 });
 
+test('an answer may not be cached on the phone', async () => {
+  const { ask } = await startServer();
+  expect((await ask()).headers['cache-control']).toBe('no-store');
+});
+
 test('it refuses what the app refuses, in a question or a step title', async () => {
   const { ask, model } = await startServer();
   const question = 'What dose of finasteride should I take?';
