@@ -25,6 +25,12 @@ test('a JPEG that is cut short is refused', () => {
   expect(() => withoutExif(Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 16).buffer)).toThrow();
 });
 
+test('RGB pixels that are padded to four bytes become RGBA', () => {
+  const { buffer } = Uint8Array.of(1, 2, 3, 0, 4, 5, 6, 0);
+  const { data } = toRgba({ buffer, width: 2, height: 1, pixelFormat: 'RGB' });
+  expect([...data]).toEqual([1, 2, 3, 255, 4, 5, 6, 255]);
+});
+
 test.each(['RGBA', 'BGRA', 'ARGB', 'ABGR', 'RGBX', 'BGRX', 'XRGB', 'XBGR', 'RGB', 'BGR'])(
   '%s pixels become RGBA',
   (pixelFormat) => {

@@ -34,8 +34,10 @@ export function toRgba({ buffer, width, height, pixelFormat }: RawPixelData): Rg
   const red = pixelFormat.indexOf('R');
   const green = pixelFormat.indexOf('G');
   const blue = pixelFormat.indexOf('B');
+  // iOS pads even RGB and BGR to four bytes.
+  const pixelSize = source.length / (width * height);
   const data = new Uint8Array(width * height * 4).fill(255);
-  for (let from = 0, to = 0; to < data.length; from += pixelFormat.length, to += 4) {
+  for (let from = 0, to = 0; to < data.length; from += pixelSize, to += 4) {
     data[to] = source[from + red] ?? 0;
     data[to + 1] = source[from + green] ?? 0;
     data[to + 2] = source[from + blue] ?? 0;
