@@ -11,11 +11,14 @@ const fresh = () => ({
   excludedFromBackups: [],
   widgetAlarm: null,
   lensDegrees: null,
+  showsSplash: true,
+  wakeLocks: new Set(),
 });
 
 /** What the pretend phone's system holds outside the app, so that it outlives a kill. */
 export const system = fresh();
 const groupDefaults = new Map();
+let appHoldsSplash = false;
 
 onUninstall(() => {
   Object.assign(system, fresh());
@@ -25,8 +28,17 @@ onUninstall(() => {
 /** The card on the iOS home screen at this moment. */
 export const homeScreenCard = () => cardAt(system.widgetSnapshot, new Date());
 
-/** The native halves of @bacons/apple-targets and of modules/chairnote. */
+/** The native halves of the libraries whose own JavaScript runs, and of modules/chairnote. */
 export const nativeModules = {
+  ExpoSplashScreen: {
+    preventAutoHideAsync: async () => (appHoldsSplash = true),
+    internalMaybeHideAsync: async () => void (system.showsSplash &&= appHoldsSplash),
+    hide: () => void (system.showsSplash = false),
+  },
+  ExpoKeepAwake: {
+    activate: async (tag) => void system.wakeLocks.add(tag),
+    deactivate: async (tag) => void system.wakeLocks.delete(tag),
+  },
   ExtensionStorage: {
     setString: (key, value, group) => void groupDefaults.set(`${group}/${key}`, value),
     remove: (key, group) => void groupDefaults.delete(`${group}/${key}`),

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { radius, space, typeScale } from '@/constants/theme';
 import { checkQuestion, QUESTION_LIMIT, questionLength } from '@/engine/coach/question';
 import { askCoach, editDraft, useComposer } from '@/state/coach/ask';
@@ -29,6 +30,7 @@ export function Composer(): ReactNode {
   const length = questionLength(draft);
   const isTooLong = !check.ok && check.fault === 'tooLong';
   const problem = isTooLong ? check.message : fault;
+  useAnnouncement(problem);
   return (
     <>
       {(problem || length >= COUNTER_FROM) && (

@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { GATE_WORDS, VIEW_TITLES } from '@/data/scanWords';
 import { useSession } from '@/state/scan/session';
 import type { GateFault, ViewName } from '@/types/scan';
@@ -26,10 +26,7 @@ export function Hint({ view }: { view: ViewName }): ReactNode {
   // Before a side view's first frame, the turn is what he needs to hear.
   const hint = useSession(({ hold }) => (hold ? hold.hint : (ONWARD_TURN[view] ?? 'noFace')));
   const words = wordHint(hint, view);
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${VIEW_TITLES[view]} view. ${words}`),
-    [view, words],
-  );
+  useAnnouncement(`${VIEW_TITLES[view]} view. ${words}`);
 
   // The preview is a mirror, so his left is the screen's left.
   return (

@@ -2,6 +2,7 @@ import { useCallback, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScreenAwake } from '@/components/guidance/useScreenAwake';
 import { useTheme } from '@/components/ui/theme';
 import { TopBar } from '@/components/ui/TopBar';
 import { useSize } from '@/components/ui/useSize';
@@ -21,6 +22,7 @@ import { StuckSheet } from './StuckSheet';
 import { ViewSlots } from './ViewSlots';
 
 export function LiveScan({ camera, view }: { camera: ScanCamera; view: ViewName }): ReactNode {
+  useScreenAwake();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [stage, onLayout] = useSize();

@@ -1,11 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { finishScan } from '@/state/scan/session';
 
 import { ViewSlots } from './ViewSlots';
@@ -14,7 +14,7 @@ const TITLE = 'All three views are in';
 
 /** The pause that lets the last view be retaken too. */
 export function Review(): ReactNode {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(TITLE), []);
+  useAnnouncement(TITLE);
   return (
     <Screen
       header={<TopBar leave="Cancel" />}

@@ -1,4 +1,4 @@
-import { SplashScreen, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { useReducedMotion } from '@/components/ui/motion';
@@ -9,7 +9,9 @@ import { retryLaunch } from '@/services/relaunch/retryLaunch';
 import { useFlags } from '@/state/flags';
 import { launch, stopBackgroundWork, useLaunch } from '@/state/launch';
 
+import { BackToHome } from './BackToHome';
 import { ErrorScreen } from './ErrorScreen';
+import { useSplashUntil } from './useSplashUntil';
 
 /** Holds a screen until his settings are known, so that Pro never flashes locked. */
 function WhenReady({ children }: { children: ReactNode }): ReactNode {
@@ -26,9 +28,7 @@ export function RootStack(): ReactNode {
     void launch();
     return stopBackgroundWork;
   }, []);
-  useEffect(() => {
-    if (phase === 'failed') SplashScreen.hide();
-  }, [phase]);
+  useSplashUntil(phase === 'opening' ? !onboardingDone : phase !== 'starting');
 
   if (phase === 'starting') return null;
   if (phase === 'failed') return <ErrorScreen error={error} retry={() => retryLaunch(launch)} />;
@@ -58,6 +58,7 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="scan" options={rising} />
         <Stack.Screen name="paywall" options={rising} />
       </Stack>
+      <BackToHome />
       <Toast />
       {services.Overlay && <services.Overlay />}
     </>

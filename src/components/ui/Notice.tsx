@@ -9,6 +9,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import type { Tone } from './tone';
+import { useAnnouncement } from './useAnnouncement';
 
 const toneIcons: Record<Tone, IconName> = {
   accent: 'information-circle-outline',
@@ -27,6 +28,7 @@ interface NoticeProps {
 
 export function Notice({ tone = 'accent', icon, title, message, action }: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'bad' ? message : null);
   return (
     <Row
       role={tone === 'bad' ? 'alert' : 'status'}

@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, radius, space } from '@/constants/theme';
@@ -10,6 +10,7 @@ import { FadeIn } from './FadeIn';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
+import { useTurnOnScreen } from './useTurnOnScreen';
 
 interface SheetProps {
   title: string;
@@ -23,6 +24,9 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // A keyboard that is already up would cover the sheet, which only hears of one that opens later.
+  useEffect(() => Keyboard.dismiss(), []);
+  if (!useTurnOnScreen()) return null;
   return (
     <Modal
       transparent
@@ -39,6 +43,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
       />
       <KeyboardAvoidingView
         behavior="padding"
+        collapsable={false}
+        onAccessibilityEscape={onClose}
         style={[styles.dock, { paddingTop: insets.top + space.xl }]}
       >
         <FadeIn

@@ -6,6 +6,7 @@ import { radius, space, typeScale } from '@/constants/theme';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -16,6 +17,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, hint, error, style, ...rest }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Text variant="label" color="secondary">

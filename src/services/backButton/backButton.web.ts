@@ -1,0 +1,2 @@
+/** A browser's back button follows its own history. */
+export const onBackButton = (): (() => void) => () => {};
