@@ -32,13 +32,13 @@ const FACE_MESH: DetectorCalibration = {
     foreheadWidth: { nearness: -0.046, pitch: -0.016, turn:  0.006, mouthGap: -0.004, smile: -0.010 },
     chinAngle:     { nearness: -0.050, pitch:  0.062, turn: -0.013, mouthGap: -0.203, smile:  0.053 },
   },
-  leftover: { oneHead: 0.44, twoHeads: 0.7 },
+  leftover: { oneHead: 0.46, twoHeads: 0.65 },
 };
 
 export const DETECTORS: Record<FaceLandmarks['detector'], DetectorCalibration> = {
   faceMesh: FACE_MESH,
   // ML Kit traces the same contours, but its noise is unmeasured, so its views get more room.
-  mlKit: { ...FACE_MESH, leftover: { oneHead: 0.66, twoHeads: 1.05 } },
+  mlKit: { ...FACE_MESH, leftover: { oneHead: 0.7, twoHeads: 1 } },
 };
 
 /** Each proportion's mean and standard deviation among men, at the reference. */

@@ -3,7 +3,7 @@ import type { FaceLandmarks } from '@/types/observation';
 import type { Point, ViewName } from '@/types/scan';
 
 import type { FaceFrame } from './conditions';
-import { centerOf, distance, pointAt } from './geometry';
+import { between, centerOf, distance, pointAt } from './geometry';
 import { mean, median, ramp, removeTrends } from './statistics';
 
 /** Where a pair of mirror points lies, and half the way between them. */
@@ -13,6 +13,28 @@ interface PairPlace extends Point {
 
 type Layout = Record<keyof PairPlace, number[]>;
 
+/** Both lips together, as a share of the face's length. */
+const FULLEST_LIPS = 0.1;
+
+const ovalLength = ({ oval }: FaceLandmarks): number =>
+  distance(pointAt(oval, 0), pointAt(oval, oval.length / 2));
+
+/**
+ * The lips' outer edges, 9 points each. The detector thins full lips in a side view, which would
+ * count against the men who have them, so fullness past a limit is taken off in every view.
+ */
+function findLipEdges(face: FaceLandmarks): { upper: Point[]; lower: Point[] } {
+  const { upperLipBottom, lowerLipTop, lowerLipBottom } = face;
+  const upperLipTop = face.upperLipTop.slice(1, -1);
+  const fullness =
+    distance(pointAt(upperLipTop, 4), pointAt(upperLipBottom, 4)) +
+    distance(pointAt(lowerLipTop, 4), pointAt(lowerLipBottom, 4));
+  const kept = Math.min(1, (FULLEST_LIPS * ovalLength(face)) / fullness);
+  const limit = (inner: Point[], outer: Point[]): Point[] =>
+    inner.map((point, index) => between(point, pointAt(outer, index), kept));
+  return { upper: limit(upperLipBottom, upperLipTop), lower: limit(lowerLipTop, lowerLipBottom) };
+}
+
 /** The mouth's corners are left out, since a passing smile moves them most. */
 function findMirrorPairs(face: FaceLandmarks): [Point, Point][] {
   const pairs = (left: Point[], right: Point[], indexes: number[]): [Point, Point][] =>
@@ -20,15 +42,16 @@ function findMirrorPairs(face: FaceLandmarks): [Point, Point][] {
   const folded = (contour: Point[], indexes: number[]): [Point, Point][] =>
     pairs(contour, [...contour].reverse(), indexes);
   const mirroredEye = face.rightEye.map((_, index) => pointAt(face.rightEye, (24 - index) % 16));
+  const lips = findLipEdges(face);
   return [
     ...pairs(face.leftBrow, face.rightBrow, [0, 2, 4]),
     ...pairs(face.leftEye, mirroredEye, [0, 4, 8, 12]),
     ...pairs(face.noseBridge, face.noseBridge, [0, 1]),
     ...folded(face.noseBottom, [0, 1]),
-    ...folded(face.upperLipTop, [3, 5]),
+    ...folded(lips.upper, [2, 4]),
     ...folded(face.upperLipBottom, [4]),
     ...folded(face.lowerLipTop, [4]),
-    ...folded(face.lowerLipBottom, [3, 4]),
+    ...folded(lips.lower, [3, 4]),
   ];
 }
 
@@ -36,7 +59,7 @@ function findMirrorPairs(face: FaceLandmarks): [Point, Point][] {
 function placePairs(face: FaceLandmarks): PairPlace[] {
   const [leftEye, rightEye] = [centerOf(face.leftEye), centerOf(face.rightEye)];
   const roll = Math.atan2(rightEye.y - leftEye.y, rightEye.x - leftEye.x);
-  const scale = 100 / distance(pointAt(face.oval, 0), pointAt(face.oval, face.oval.length / 2));
+  const scale = 100 / ovalLength(face);
   const level = ({ x, y }: Point): Point => ({
     x: scale * (x * Math.cos(roll) + y * Math.sin(roll)),
     y: scale * (y * Math.cos(roll) - x * Math.sin(roll)),

@@ -44,6 +44,10 @@ export function centerOf(points: readonly Point[]): Point {
   };
 }
 
+export function between(from: Point, to: Point, share: number): Point {
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+}
+
 /** The angle at `corner`, in degrees. */
 export function angleAt(from: Point, corner: Point, to: Point): number {
   const a = { x: from.x - corner.x, y: from.y - corner.y };
