@@ -88,6 +88,15 @@ test('a front whose features sit elsewhere than in the sides abstains', () => {
   });
 });
 
+test('full lips that the detector thins in the side views cost nothing', () => {
+  const fuller = (pixels) => ({
+    move: (point, name) =>
+      lower(/lowerLipBottom/, pixels)(lower(/upperLipTop/, -pixels)(point, name), name),
+  });
+  const front = [frameOf('front', fuller(6))];
+  expect(analyzeScan({ ...scanOf(fuller(2)), front }, null).confidence).toBe(1);
+});
+
 test('brows raised for one frame of a hold cost nothing', () => {
   const left = [frameOf('left'), frameOf('left', { move: lower(/Brow/, -12) }), frameOf('left')];
   expect(analyzeScan({ ...scanOf(), left }, null).confidence).toBe(1);
