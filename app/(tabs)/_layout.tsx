@@ -1,13 +1,17 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
-import { TabBar, TABS } from '@/components/shell/TabBar';
+import { TabBar, TabPage, TABS } from '@/components/shell/TabBar';
 import { AboveTabBar } from '@/components/ui/Screen';
 
 export default function MainTabs(): ReactNode {
   return (
     <AboveTabBar value>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+        tabBar={(props) => <TabBar {...props} />}
+      >
         {TABS.map(({ name, title }) => (
           <Tabs.Screen key={name} name={name} options={{ title }} />
         ))}

@@ -16,7 +16,7 @@ import { ModeChip } from './ModeChip';
 import { Starters } from './Starters';
 import { Thread } from './Thread';
 
-const title = { eyebrow: 'Ask the', title: 'Coach' };
+const title = { eyebrow: 'Grooming', title: 'Coach' };
 
 function LockedCoach(): ReactNode {
   return (

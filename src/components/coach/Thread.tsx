@@ -5,6 +5,7 @@ import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
+import { keyboard } from '@/services/keyboard/keyboard';
 import { loadNextPage } from '@/state/coach/thread';
 import type { Exchange } from '@/types/coachMessage';
 
@@ -37,6 +38,7 @@ export function Thread({ exchanges, canAsk }: ThreadProps): ReactNode {
     <FlatList
       ref={list}
       inverted
+      {...keyboard.invertedListProps}
       role="log"
       aria-label="Conversation"
       tabIndex={0}

@@ -49,13 +49,16 @@ function Question({ topic }: { topic: keyof HairProfile }): ReactNode {
 
 export function HairProfileScreen(): ReactNode {
   return (
-    <Screen
-      header={<TopBar title="Hair profile" />}
-      footer={<Button label="Done" onPress={goBack} />}
-    >
-      <Text color="secondary">
-        These choose your styles and stay on this device. Skip any, or tap one again to clear it.
-      </Text>
+    <Screen header={<TopBar title="Your hair" />} footer={<Button label="Done" onPress={goBack} />}>
+      <Column gap="xs">
+        <Text role="heading" variant="display">
+          Hair profile
+        </Text>
+        <Text color="secondary">
+          Your answers choose your styles and stay on this device. Skip any, or tap one again to
+          clear it.
+        </Text>
+      </Column>
       {HAIR_TOPICS.map((topic) => (
         <Question key={topic} topic={topic} />
       ))}

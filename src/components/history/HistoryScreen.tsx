@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useFocusEffect, useScrollToTop } from 'expo-router';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
@@ -44,6 +44,9 @@ export function HistoryScreen(): ReactNode {
   const scans = useScanList(limit);
   const [isEditing, setIsEditing] = useState(false);
   const [deletingId, setDeletingId] = useState<string | null>(null);
+  const list = useRef<FlatList>(null);
+  useScrollToTop(list);
+  useFocusEffect(useCallback(() => () => setIsEditing(false), []));
 
   const header = (
     <Column gap="xl">
@@ -68,6 +71,7 @@ export function HistoryScreen(): ReactNode {
     <DragArea>
       <Screen scroll={false}>
         <FlatList
+          ref={list}
           data={scans}
           renderItem={({ item }) => (
             <ScanRow scan={item} showsDelete={isEditing} onDelete={setDeletingId} />

@@ -4,8 +4,13 @@ import { useState, type ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
-/** Asks before any way out of the screen, the back gesture included, loses what he typed. */
-export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
+interface DiscardGuardProps {
+  hasChanges: boolean;
+  onDiscard: () => void;
+}
+
+/** Asks before Cancel, the back gesture or Android's back button loses what he typed. */
+export function DiscardGuard({ hasChanges, onDiscard }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [wayOut, setWayOut] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setWayOut(data.action));
@@ -16,7 +21,10 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode
         message="This step has changes that are not saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
-        onConfirm={() => navigation.dispatch(wayOut)}
+        onConfirm={() => {
+          onDiscard();
+          navigation.dispatch(wayOut);
+        }}
         onClose={() => setWayOut(null)}
       />
     )

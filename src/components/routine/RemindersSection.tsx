@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
 import { openPaywall } from '@/components/billing/paywallLink';
-import { Badge } from '@/components/ui/Badge';
 import { ListGroup, ListRow, SwitchRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
@@ -79,7 +78,7 @@ export function RemindersSection(): ReactNode {
         <ListGroup>
           <ListRow
             {...reminderRow(wereOn ? 'Stopped until you renew' : 'For your routine and its steps')}
-            accessory={<Badge label="Pro" icon="lock-closed" />}
+            locked
             onPress={() => openPaywall('reminders')}
           />
         </ListGroup>

@@ -75,7 +75,12 @@ export function RunStep({ run, step }: { run: GuidedRun; step: RoutineStep }): R
           >
             {following ? `Then: ${following.title}` : 'Last step'}
           </Text>
-          <Button label="Done" icon="checkmark" onPress={() => mark(step.id, 'done')} />
+          <Button
+            label="Done"
+            accessibilityHint={step.title}
+            icon="checkmark"
+            onPress={() => mark(step.id, 'done')}
+          />
           <Row justify="space-between">
             <Button
               label="Previous"

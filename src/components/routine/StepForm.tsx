@@ -16,14 +16,15 @@ import { formatTime } from '@/engine/routine/clockTime';
 import { draftOf, draftTime, type StepDraft } from '@/engine/routine/draft';
 import { findTitleFault, TITLE_LIMIT, titleLength } from '@/engine/routine/steps';
 import { useAccess } from '@/state/access';
+import { forgetDraft, keepDraft, useDrafts } from '@/state/routine/drafts';
 import { useWillRemind } from '@/state/routine/reminders';
 import { addStep, deleteStep, editStep, restoreStep } from '@/state/routine/steps';
 import { useRoutine } from '@/state/routine/store';
 import { reportFailure, showToast } from '@/state/toast';
-import type { RoutineStep } from '@/types/routine';
+import type { ClockTime, RoutineStep, TimeOfDay } from '@/types/routine';
 
 import { DiscardGuard } from './DiscardGuard';
-import { backToRoutine } from './links';
+import { backToRoutine, NEW_STEP } from './links';
 import { TimeField, UNREADABLE_TIME } from './TimeField';
 import { TimeOfDayPicker } from './TimeOfDayPicker';
 import { timeOfDayLooks } from './timesOfDay';
@@ -42,13 +43,21 @@ function describeTime(time: string | null, willRemind: boolean): string {
   return willRemind ? `Reminds you every day at ${time}.` : `Every day at ${time}.`;
 }
 
+/** The other half of the day, when the time that he typed plainly belongs there. */
+function findFittingPart(chosen: TimeOfDay, time: ClockTime | null): TimeOfDay | null {
+  if (!time) return null;
+  if (chosen === 'morning' && time >= '17:00') return 'evening';
+  return chosen === 'evening' && time >= '05:00' && time < '12:00' ? 'morning' : null;
+}
+
 /** Edits a step, or writes a new one. */
 export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
   const canEdit = useAccess('editRoutine');
   const willRemind = useWillRemind();
   const uses24Hours = useRoutine((routine) => routine.uses24Hours);
   const [original] = useState(() => draftOf(step, uses24Hours));
-  const [draft, setDraft] = useState(original);
+  const stepId = step?.id ?? NEW_STEP;
+  const [draft, setDraft] = useState(() => useDrafts.getState()[stepId] ?? original);
   const [phase, setPhase] = useState<'typing' | 'refused' | 'saving' | 'saved'>('typing');
   const [failure, setFailure] = useState<string | null>(null);
   const titleField = useRef<TextInput>(null);
@@ -60,19 +69,24 @@ export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
   }, [phase]);
 
   const reminderTime = draftTime(draft, uses24Hours);
+  const fittingPart = findFittingPart(draft.timeOfDay, reminderTime);
   const titleFault = findTitleFault(draft.title);
   const timeFault = !reminderTime && draft.time.trim() ? UNREADABLE_TIME : null;
   const showsFaults = phase === 'refused';
   const isBusy = phase === 'saving' || phase === 'saved';
 
-  const change = (changes: Partial<StepDraft>): void =>
-    setDraft((before) => ({ ...before, ...changes }));
+  const change = (changes: Partial<StepDraft>): void => {
+    const changed = { ...draft, ...changes };
+    setDraft(changed);
+    keepDraft(stepId, changed);
+  };
 
   const finish = async (work: Promise<void>, whatFailed: string): Promise<void> => {
     setPhase('saving');
     setFailure(null);
     try {
       await work;
+      forgetDraft(stepId);
       setPhase('saved');
     } catch (error) {
       setPhase('typing');
@@ -138,6 +152,15 @@ export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
         onChangeText={(time) => change({ time })}
         onSubmitEditing={save}
       />
+      {canEdit && fittingPart && (
+        <Notice
+          message={`That time is in the ${fittingPart}, but the step is listed under ${timeOfDayLooks[draft.timeOfDay].name}.`}
+          action={{
+            label: `Move to ${timeOfDayLooks[fittingPart].name}`,
+            onPress: () => change({ timeOfDay: fittingPart }),
+          }}
+        />
+      )}
       {step && canEdit && (
         <ListGroup>
           <SwitchRow
@@ -157,7 +180,10 @@ export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
           />
         </ListGroup>
       )}
-      <DiscardGuard hasChanges={phase !== 'saved' && !shallow(draft, original)} />
+      <DiscardGuard
+        hasChanges={phase !== 'saved' && !shallow(draft, original)}
+        onDiscard={() => forgetDraft(stepId)}
+      />
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { openPaywall } from '@/components/billing/paywallLink';
-import { Badge } from '@/components/ui/Badge';
 import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/List';
@@ -38,7 +37,7 @@ export function TodayCard(): ReactNode {
             icon="checkmark-circle-outline"
             title="Build a daily routine"
             detail="A short checklist, with reminders and a streak"
-            accessory={canEdit ? undefined : <Badge label="Pro" icon="lock-closed" />}
+            locked={!canEdit}
             onPress={canEdit ? openRoutine : () => openPaywall('routine', '/routine')}
           />
         </ListGroup>

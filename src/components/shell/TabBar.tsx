@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
+import { keyboard } from '@/services/keyboard/keyboard';
 
 export const TABS = [
   { name: 'index', title: 'Home', icon: 'home' },
@@ -16,8 +18,19 @@ export const TABS = [
   { name: 'settings', title: 'Settings', icon: 'settings' },
 ] as const satisfies readonly { name: string; title: string; icon: IconName }[];
 
+/** A tab's screen, which stays mounted behind the one in view. */
+export function TabPage({ children }: { children: ReactNode }): ReactNode {
+  const isInView = useIsFocused();
+  return (
+    <View style={styles.page} {...(!isInView && keyboard.coveredProps)}>
+      {children}
+    </View>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
+  const current = state.routes[state.index];
   return (
     <View
       role="tablist"
@@ -28,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       ]}
     >
       {TABS.map(({ name, title, icon }) => {
-        const isActive = state.routes[state.index]?.name === name;
+        const isActive = current?.name === name;
         const color = isActive ? 'accent' : 'muted';
         return (
           <Touchable
@@ -36,7 +49,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             label={title}
             aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
+            onPress={() =>
+              isActive
+                ? navigation.emit({
+                    type: 'tabPress',
+                    target: current.key,
+                    canPreventDefault: true,
+                  })
+                : navigation.navigate(name)
+            }
             style={styles.tab}
           >
             <View
@@ -56,6 +77,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1 },
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.row },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
 
+import { Badge } from './Badge';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -59,10 +60,18 @@ interface ListRowProps extends RowContent {
   onPress?: () => void;
   /** Shown at the end, in place of the chevron. */
   accessory?: ReactNode;
+  /** The row leads to something that needs Pro. */
+  locked?: boolean;
   disabled?: boolean;
 }
 
-export function ListRow({ onPress, accessory, disabled, ...content }: ListRowProps): ReactNode {
+export function ListRow({
+  onPress,
+  accessory,
+  locked,
+  disabled,
+  ...content
+}: ListRowProps): ReactNode {
   if (!onPress) {
     return (
       <View style={styles.row}>
@@ -71,15 +80,16 @@ export function ListRow({ onPress, accessory, disabled, ...content }: ListRowPro
       </View>
     );
   }
+  const mark = locked ? <Badge label="Pro" icon="lock-closed" /> : accessory;
   return (
     <Touchable
-      label={spokenLabel(content)}
+      label={locked ? `${spokenLabel(content)} (Pro)` : spokenLabel(content)}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}
     >
       <RowLabel {...content} />
-      {accessory ?? <Icon name="chevron-forward" size={18} color="muted" />}
+      {mark ?? <Icon name="chevron-forward" size={18} color="muted" />}
     </Touchable>
   );
 }

@@ -10,7 +10,7 @@ import { FadeIn } from './FadeIn';
 import { Text } from './Text';
 import { ForcedScheme } from './theme';
 
-const SHOWN_MS = 7000;
+const SHOWN_MS = { least: 2500, perLetter: 50, withAction: 7000 };
 const CLEAR_OF_BARS = 84;
 
 export function Toast(): ReactNode {
@@ -19,7 +19,11 @@ export function Toast(): ReactNode {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismissToast, SHOWN_MS);
+    const timeToRead = SHOWN_MS.least + SHOWN_MS.perLetter * toast.message.length;
+    const timer = setTimeout(
+      dismissToast,
+      Math.max(timeToRead, toast.action ? SHOWN_MS.withAction : 0),
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -31,7 +35,7 @@ export function Toast(): ReactNode {
     <View role="status" style={[styles.dock, { bottom: bottom + CLEAR_OF_BARS }]}>
       {toast && (
         <ForcedScheme scheme="dark">
-          <FadeIn style={styles.toast}>
+          <FadeIn style={[styles.toast, !toast.action && styles.untouchable]}>
             <Text fill style={styles.message}>
               {toast.message}
             </Text>
@@ -61,5 +65,6 @@ const styles = StyleSheet.create({
     borderColor: schemes.dark.edge,
     backgroundColor: schemes.dark.inset,
   },
+  untouchable: { pointerEvents: 'none' },
   message: { padding: space.md },
 });

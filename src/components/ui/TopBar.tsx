@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space, TOUCH_TARGET } from '@/constants/theme';
+import { keyboard } from '@/services/keyboard/keyboard';
 
 import { IconButton } from './Button';
 import { Row } from './Layout';
@@ -21,6 +22,7 @@ export function TopBar({
   onLeave = goBack,
   action,
 }: TopBarProps): ReactNode {
+  useEffect(() => keyboard.restoreFocus, []);
   return (
     <Row gap="sm" style={styles.bar}>
       <IconButton

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -9,8 +9,10 @@ import {
 
 import { motion, TOUCH_TARGET } from '@/constants/theme';
 import { haptics } from '@/services/haptics/haptics';
+import { keyboard } from '@/services/keyboard/keyboard';
 
 import { useReducedMotion } from './motion';
+import { isStrayTap } from './strayTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   label: string;
@@ -29,12 +31,15 @@ export function Touchable({
   ...rest
 }: TouchableProps): ReactNode {
   const isStill = useReducedMotion();
+  // With other words, the same button is another control to him.
+  const identity = [useId(), label, rest.accessibilityHint].join();
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => {
+      onPress={(event) => {
+        if (isStrayTap(identity, event)) return;
         haptics.tap();
         onPress();
       }}
@@ -44,13 +49,14 @@ export function Touchable({
         pressed && styles.dimmed,
         pressed && !isStill && styles.shrunk,
       ]}
+      {...keyboard.controlProps}
       {...rest}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, userSelect: 'none' },
   dimmed: { opacity: 0.82 },
   shrunk: { transform: [{ scale: motion.pressedScale }] },
 });

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,8 +8,10 @@ import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { goBack } from '@/components/ui/navigation';
+import { isStrayTap } from '@/components/ui/strayTap';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
+import { keyboard } from '@/services/keyboard/keyboard';
 import type { Palette } from '@/types/guidance';
 
 import { useScreenAwake } from '../useScreenAwake';
@@ -25,6 +27,7 @@ export function ColorPanel({
   firstName: string;
 }): ReactNode {
   useScreenAwake();
+  useEffect(() => keyboard.restoreFocus, []);
   const insets = useSafeAreaInsets();
   const swatches = [...palette.best, ...palette.caution];
   const [index, setIndex] = useState(
@@ -38,8 +41,9 @@ export function ColorPanel({
   const swatch = swatches[index];
 
   const step = (by: number): void => setIndex((index + by + swatches.length) % swatches.length);
-  const release = ({ nativeEvent }: GestureResponderEvent): void => {
-    const leftward = touchStart.current - nativeEvent.pageX;
+  const release = (event: GestureResponderEvent): void => {
+    if (isStrayTap('color panel', event)) return;
+    const leftward = touchStart.current - event.nativeEvent.pageX;
     if (Math.abs(leftward) < SHORTEST_SWIPE) setBare(!isBare);
     else step(Math.sign(leftward));
   };
@@ -67,7 +71,9 @@ export function ColorPanel({
           accessible
           role="button"
           aria-label="Show the controls"
+          tabIndex={0}
           onAccessibilityTap={() => setBare(false)}
+          onFocus={() => setBare(false)}
           style={StyleSheet.absoluteFill}
         />
       ) : (
