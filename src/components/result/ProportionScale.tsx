@@ -5,10 +5,10 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { radius } from '@/constants/theme';
+import { MID_RANGE, sideOf } from '@/engine/guidance/standing';
 import { ramp } from '@/engine/scan/statistics';
 
 const SCALE_END = 2.5;
-const MIDDLE = 0.5;
 const MARKER = 16;
 
 interface ProportionScaleProps {
@@ -22,18 +22,17 @@ interface ProportionScaleProps {
 
 export function ProportionScale({
   title,
-  words: [low, middle, high],
+  words,
   figure,
   standing,
 }: ProportionScaleProps): ReactNode {
   const { colors } = useTheme();
-  const end = standing < 0 ? low : high;
   return (
     <Column accessible gap="xs">
       <Row wrap justify="space-between">
         <Text variant="strong">{title}</Text>
         <Text variant="strong" color="accent">
-          {Math.abs(standing) < MIDDLE ? middle : end}
+          {words[sideOf(standing) + 1]}
         </Text>
       </Row>
       <View style={styles.scale}>
@@ -61,7 +60,7 @@ export function ProportionScale({
 const styles = StyleSheet.create({
   scale: { height: MARKER, justifyContent: 'center', marginHorizontal: MARKER / 2 },
   track: { alignItems: 'center', marginHorizontal: -MARKER / 2, borderRadius: radius.pill },
-  middle: { height: 4, width: `${(100 * MIDDLE) / SCALE_END}%`, opacity: 0.6 },
+  middle: { height: 4, width: `${(100 * MID_RANGE) / SCALE_END}%`, opacity: 0.6 },
   marker: {
     position: 'absolute',
     width: MARKER,

@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect, useScrollToTop } from 'expo-router';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
@@ -42,6 +44,9 @@ function Checklist(): ReactNode {
   const canRead = useAccess('readRoutine');
   const canEdit = useAccess('editRoutine');
   const stepCount = useRoutine(({ steps }) => steps.length);
+  // The starters stay while he is picking from them, or he would never reach the evening ones.
+  const [isPicking, setIsPicking] = useState(false);
+  useFocusEffect(useCallback(() => () => setIsPicking(false), []));
   if (!canRead || (!canEdit && stepCount === 0)) return <RoutineLocked />;
   return (
     <>
@@ -56,7 +61,9 @@ function Checklist(): ReactNode {
         <StepCard key={timeOfDay} timeOfDay={timeOfDay} />
       ))}
       <PausedSteps />
-      {canEdit && stepCount < SUGGEST_BELOW && <StarterSteps />}
+      {canEdit && (isPicking || stepCount < SUGGEST_BELOW) && (
+        <StarterSteps onPick={() => setIsPicking(true)} />
+      )}
     </>
   );
 }
@@ -65,9 +72,11 @@ export function RoutineScreen(): ReactNode {
   const canEdit = useAccess('editRoutine');
   const isLoaded = useRoutineLoaded();
   const today = useRoutine((routine) => routine.today);
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
   return (
     <DragArea>
-      <Screen>
+      <Screen scrollRef={page}>
         <ScreenTitle
           eyebrow={isLoaded ? dayName(today) : 'Today'}
           title="Routine"

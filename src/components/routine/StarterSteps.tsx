@@ -12,11 +12,12 @@ import { reportFailure } from '@/state/toast';
 import { writeStep } from './links';
 import { timeOfDayLooks } from './timesOfDay';
 
-export function StarterSteps(): ReactNode {
+export function StarterSteps({ onPick }: { onPick: () => void }): ReactNode {
   const steps = useRoutine((routine) => routine.steps);
   const [isAdding, setIsAdding] = useState(false);
 
   const add = ({ title, timeOfDay }: StarterStep): void => {
+    onPick();
     setIsAdding(true);
     reportFailure(
       addStep({ title, timeOfDay, reminderTime: null }).finally(() => setIsAdding(false)),

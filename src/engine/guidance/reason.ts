@@ -5,6 +5,7 @@ import type { Measurement } from '@/types/scan';
 import type { FaceTrait } from '@/types/style';
 
 import { styleOf, type StyleId } from './catalog';
+import { sideOf, type Side } from './standing';
 
 export interface Reason {
   line: string;
@@ -13,7 +14,7 @@ export interface Reason {
 }
 
 /** The proportion behind each trait, and the side of the average that it lies on. */
-const TRAITS: Record<FaceTrait, { proportion: ProportionName; side: number }> = {
+const TRAITS: Record<FaceTrait, { proportion: ProportionName; side: Side }> = {
   long: { proportion: 'length', side: 1 },
   short: { proportion: 'length', side: -1 },
   balanced: { proportion: 'length', side: 0 },
@@ -25,7 +26,7 @@ const TRAITS: Record<FaceTrait, { proportion: ProportionName; side: number }> = 
   narrowChin: { proportion: 'chin', side: -1 },
 };
 
-/** The trait that defines each family, then those that are cited only if he measures so. */
+/** The traits that are cited when he measures so. The first defines the family. */
 const FAMILY_TRAITS: Record<FamilyId, readonly [FaceTrait, ...FaceTrait[]]> = {
   oval: ['balanced', 'long', 'short', 'broadJaw'],
   round: ['short', 'broadChin'],
@@ -35,9 +36,6 @@ const FAMILY_TRAITS: Record<FamilyId, readonly [FaceTrait, ...FaceTrait[]]> = {
   heart: ['wideForehead', 'narrowChin', 'long'],
   triangle: ['narrowForehead', 'broadJaw', 'long'],
 };
-
-/** In standard deviations: where the result's scales stop saying "Mid-range". */
-const MARKED = 0.5;
 
 const percent = (ratio: number): number => Math.round(ratio * 100);
 
@@ -56,14 +54,21 @@ export function explainStyle(
   familyId: FamilyId,
   measurement: Measurement,
 ): Reason | null {
-  const { haircutIds, beardIds } = families[familyId];
+  const { name, haircutIds, beardIds } = families[familyId];
   const standing = placeProportions(measurement);
-  const reasons = FAMILY_TRAITS[familyId].flatMap((trait, index) => {
+  const traits = FAMILY_TRAITS[familyId];
+  const { why } = styleOf(id);
+  const reasons = traits.flatMap((trait) => {
     const { proportion, side } = TRAITS[trait];
-    const line = styleOf(id).why[trait];
-    const isHis = index === 0 || standing[proportion] * side >= MARKED;
+    const line = why[trait];
+    const isHis = sideOf(standing[proportion]) === side;
     return line && isHis ? [{ line, evidence: EVIDENCE[proportion](measurement) }] : [];
   });
+  const usual = why[traits[0]];
+  if (reasons.length === 0 && usual) {
+    const evidence = `This is the usual reason in the ${name} family, which goes by all four of your proportions together.`;
+    reasons.push({ line: usual, evidence });
+  }
   // Neighbors in the list take turns among his traits, so the cards do not all make one point.
   const place = [...haircutIds, ...beardIds].indexOf(id);
   return place < 0 ? null : (reasons[place % reasons.length] ?? null);

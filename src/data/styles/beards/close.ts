@@ -9,7 +9,7 @@ export const closeBeards = {
     effort: 'medium',
     silhouettes: [],
     why: {
-      balanced: 'Your proportions are even already, so a beard has nothing to correct.',
+      balanced: 'Smooth skin shows your even proportions as they are.',
       long: 'Nothing hangs below the chin to make your face longer.',
       short: 'Bare cheeks add no width to your shorter face.',
       broadJaw: 'Your jaw has the line that other men grow beards to fake.',
@@ -43,9 +43,9 @@ export const closeBeards = {
     why: {
       balanced: 'A light shadow adds texture and leaves your outline alone.',
       long: 'Shading the lower third breaks up your longer face.',
-      short: 'Shadow under the cheeks makes your shorter face look leaner.',
+      short: 'Shadow under the cheeks brings angles to your shorter face.',
       broadJaw: 'It takes the hard edge off your jaw without hiding it.',
-      narrowJaw: 'A little shadow gives your narrower jaw more presence.',
+      narrowJaw: 'A little shadow draws the line of your narrower jaw.',
       wideForehead: 'A darker jaw draws the eye down from your forehead.',
       narrowForehead: 'It shades your jaw without making it any wider.',
     },
@@ -106,7 +106,7 @@ export const closeBeards = {
     silhouettes: [],
     why: {
       balanced: 'Your even proportions can carry one bold feature.',
-      long: 'A strong horizontal bar cuts your longer face in two.',
+      long: 'A strong level line balances your longer face.',
       narrowJaw: 'It adds width below your cheekbones, and no point to the chin.',
       wideForehead: 'A wide mustache puts weight in the lower half of your face.',
       narrowForehead: 'It draws the eye to the middle of your face, away from the jaw.',
@@ -137,7 +137,7 @@ export const closeBeards = {
     why: {
       balanced: 'It adds character in the middle and leaves your outline as it is.',
       long: 'The mustache draws a line across your longer face, and the chin stays short.',
-      narrowJaw: 'Stubble firms up your narrower jaw while the mustache adds width.',
+      narrowJaw: 'Stubble outlines your narrower jaw while the mustache adds width.',
       wideForehead: 'Mustache and shadow together pull weight down from your forehead.',
       narrowForehead: 'The mustache takes the attention, and your jaw gains no bulk.',
     },

@@ -37,7 +37,7 @@ export const partialBeards = {
     why: {
       short: 'One dark spot at the chin draws your shorter face downward.',
       broadJaw: 'It leads the eye to the center of your broad jaw.',
-      broadChin: 'A narrow patch makes your broad chin look slimmer.',
+      broadChin: 'A narrow patch sets an upright line on your broad chin.',
     },
     say: 'A chin goatee, no wider than my mouth, at a number 3 to 4, and shave everything else.',
     cheeks: { length: 'shaved', how: 'Smooth, with sideburns at mid-ear.' },
@@ -115,7 +115,7 @@ export const partialBeards = {
     effort: 'high',
     silhouettes: [],
     why: {
-      short: 'Its sharp edges draw a jawline on your shorter face.',
+      short: 'Its sharp edges trace a crisp jawline on your shorter face.',
       narrowJaw: 'A wide base fills out your jaw, and the cheekbones stay bare.',
       wideForehead: 'A broad bar at the chin answers the width of your forehead.',
       narrowChin: 'It spreads well past the mouth and widens your tapered chin.',

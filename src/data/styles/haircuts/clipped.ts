@@ -10,7 +10,7 @@ export const clippedCuts = {
     effort: 'low',
     silhouettes: [],
     why: {
-      balanced: 'It hides nothing, and your even proportions can afford that.',
+      balanced: 'It shows the whole outline, which your even proportions suit.',
       long: 'Flat on top with hair left at the sides, it adds nothing to your length.',
       broadJaw: 'One plain outline leaves your broad jaw as the strongest line.',
       wideForehead: 'It takes all the bulk off the top, where your face is widest.',

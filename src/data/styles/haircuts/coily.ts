@@ -46,7 +46,7 @@ export const coilyCuts = {
       short: 'Right angles at the temples give your shorter face corners.',
       broadJaw: 'The squared hairline repeats the line of your jaw.',
       narrowJaw: 'The fade stays low, leaving width above your cheekbones.',
-      wideForehead: 'Dark, defined temples set a limit to your wider forehead.',
+      wideForehead: 'Dark, defined temples frame your wider forehead.',
       narrowForehead: 'Squared corners open up your narrower forehead.',
     },
     say: 'Even it out at a number 4 to 6 on top, keep the temples full, with a low fade and a line-up on my natural hairline.',
@@ -78,7 +78,7 @@ export const coilyCuts = {
     effort: 'high',
     silhouettes: ['tightSides', 'highFade', 'tallOnTight', 'boxyTop'],
     why: {
-      short: 'Height and two hard corners: just what your shorter face can use.',
+      short: 'Height and two hard corners play well against your shorter face.',
       broadChin: 'A dead-level top is a sharp contrast to your rounder chin.',
     },
     say: 'A flat top, about three inches in front, picked out and leveled freehand, with a high skin fade.',
@@ -142,7 +142,7 @@ export const coilyCuts = {
     why: {
       narrowJaw: 'The halo is wider than your cheekbones, so they no longer set the width.',
       narrowForehead: 'No cut puts more width around your narrower forehead.',
-      broadJaw: 'A full halo above outweighs even your broad jaw.',
+      broadJaw: 'A full halo above balances your broad jaw.',
     },
     say: 'Pick it all the way out and round it off evenly, taking only the ends, with no fade.',
     top: { length: { inches: [3, 5] }, how: 'Picked out fully, then shaped freehand.' },

@@ -48,7 +48,7 @@ export const combedCuts = {
     silhouettes: ['tightSides', 'tallOnTight'],
     why: {
       balanced: 'Your even proportions can take some lift without looking long.',
-      short: 'Lift at the front adds the length your shorter face wants.',
+      short: 'Lift at the front adds length to your shorter face.',
       broadJaw: 'Loose height up top answers the weight of your jaw.',
     },
     say: 'A textured quiff: four inches in front, shorter toward the crown, with a mid fade from a 1.',

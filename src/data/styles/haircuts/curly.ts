@@ -73,7 +73,7 @@ export const curlyCuts = {
     silhouettes: ['wideSides', 'jawBulk'],
     why: {
       balanced: 'Even volume all around frames your proportions as they are.',
-      long: 'Curls at the sides add the width your longer face can use.',
+      long: 'Curls at the sides add width that suits your longer face.',
       narrowJaw: 'Curls below the ears fill in beside your narrower jaw.',
       wideForehead: 'Fullness low down offsets the width of your forehead.',
     },

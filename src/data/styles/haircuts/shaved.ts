@@ -52,7 +52,7 @@ export const shavedCuts = {
       broadJaw: 'The grain of a close crop matches the strength of your jaw.',
       narrowJaw: 'Run it into stubble and it ties your cheekbones to your narrower jaw.',
       wideForehead: 'Shadow at the temples trims your wider forehead without adding bulk.',
-      narrowForehead: 'One even shadow, with no fade, keeps your temples from looking pinched.',
+      narrowForehead: 'One even shadow, with no fade, keeps the full width of your temples.',
     },
     say: 'No guard, lever closed, one length all over, and no razor.',
     top: { length: { millimeters: [0.5, 1] }, how: 'Bare clipper blade, run in every direction.' },

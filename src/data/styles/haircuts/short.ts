@@ -79,7 +79,7 @@ export const shortCuts = {
     why: {
       balanced: 'The fringe stops high, so your even proportions stay on show.',
       broadJaw: 'Broken texture on top eases the straight line of your jaw.',
-      wideForehead: 'A short, choppy fringe takes the edge off your wider forehead.',
+      wideForehead: 'A short, choppy fringe brings texture to your wider forehead.',
     },
     say: 'A textured crop: up to two inches on top, point-cut, with a short broken fringe and a high skin fade.',
     top: { length: { inches: [1.25, 2] }, how: 'Point-cut, with the fringe well above the brows.' },
@@ -111,7 +111,7 @@ export const shortCuts = {
       long: 'A fringe near the brows takes real length off your longer face.',
       narrowJaw: 'Fullness across the forehead balances your cheekbones.',
       wideForehead: 'Broken pieces cover your wider forehead without a hard line.',
-      narrowForehead: 'It spreads past the temples and hides where your forehead narrows.',
+      narrowForehead: 'It spreads past the temples and adds width where your forehead narrows.',
     },
     say: 'A textured fringe to just above my brows, three to four inches on top, with a 4 on the sides and a low taper.',
     top: { length: { inches: [3, 4] }, how: 'Layered forward from the crown. Fringe point-cut.' },
@@ -143,7 +143,8 @@ export const shortCuts = {
       long: 'Scissored sides add width to your longer face, and the top stays low.',
       broadJaw: 'Soft edges and loose texture ease your broad jaw.',
       narrowJaw: 'Hair left at the temples fills in above your cheekbones.',
-      wideForehead: 'With no hard contrast up top, your wider forehead draws less notice.',
+      wideForehead:
+        'With no hard contrast up top, your wider forehead flows into one clean outline.',
       narrowForehead: 'An inch left at the temples builds out your narrower forehead.',
     },
     say: 'Scissors all over: two to three inches on top, about an inch on the sides, tapered softly at the ears and neck.',
