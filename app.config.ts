@@ -62,7 +62,7 @@ const config: ExpoConfig = {
     // Plugins edit a file from last to first, so this one comes before the one that it undoes.
     './plugins/withoutPush.ts',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: schemes.light.accent }],
-    ['expo-router', { sitemap: false, asyncRoutes: { web: 'production' } }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: schemes.dark.page },

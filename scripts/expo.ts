@@ -9,6 +9,7 @@ type Platform = (typeof PLATFORMS)[number];
 
 export const PRACTICE_SERVICES: Environment = { CHAIRNOTE_SERVICES: 'dev/chosen' };
 export const PRACTICE_BUILD = '.cache/practice';
+export const releaseBuild = (platform: Platform): string => `dist/${platform}`;
 
 /**
  * The page and the face detector's files. They are gathered outside public/, because Expo would
@@ -55,7 +56,7 @@ async function exportApp(
 export function exportRelease(platform: Platform): Promise<void> {
   // Hermes ships no compiler for Linux on Arm.
   const args = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  return exportApp(platform, `dist/${platform}`, { CHAIRNOTE_SERVICES: '' }, args);
+  return exportApp(platform, releaseBuild(platform), { CHAIRNOTE_SERVICES: '' }, args);
 }
 
 /** The web app with dev/ switched on, for browser tests, screenshots and benchmarks. */

@@ -11,6 +11,7 @@ import type { ViewName } from '@/types/scan';
 
 import { exposeFrame, takeStill, VIEW_YAWS } from '../camera/sensor';
 import { findShape, LIGHT_PRESETS, useSitter, type LightPreset } from '../camera/sitter';
+import { copyToEarlierDays } from './scanCopies';
 
 export const givenOnboarded = (): Promise<void> => raiseFlag('onboardingDone');
 
@@ -41,12 +42,9 @@ export async function givenScan({
 
   // With no earlier family to lean on, the scan gives the one that was asked for.
   useScans.setState({ latest: null });
-  let scanId = '';
-  for (let age = daysAgo + count - 1; age >= daysAgo; age--) {
-    const outcome = await measureAndSave(captures, subDays(services.clock.now(), age));
-    if (!('scan' in outcome)) throw new Error(`The practice head failed a gate: ${outcome.fault}`);
-    scanId = outcome.scan.id;
-  }
+  const outcome = await measureAndSave(captures, subDays(services.clock.now(), daysAgo));
+  if (!('scan' in outcome)) throw new Error(`The practice head failed a gate: ${outcome.fault}`);
+  if (count > 1) await copyToEarlierDays(outcome, captures, count - 1);
   await photos.discardCaptures();
-  return scanId;
+  return outcome.scan.id;
 }
