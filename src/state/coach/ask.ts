@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { beginExchange, settleExchange } from '@/engine/cloud/exchange';
+import { answerLocally } from '@/engine/coach/answer';
 import { checkQuestion } from '@/engine/coach/question';
 import { describeFailure, Refusal } from '@/engine/failure';
 import { services } from '@/services/chosen';
@@ -55,8 +56,6 @@ async function prepare(text: string): Promise<Exchange> {
   const check = checkQuestion(text);
   if (!check.ok) throw new Refusal(check.message);
   const { question } = check;
-  // The answers are a tenth of the app's code, so a browser fetches them with the first question.
-  const { answerLocally } = await import('@/engine/coach/answer');
   const localReply = answerLocally(question, await readCoachFacts());
   const mode = modeOf(useSettings.getState());
   return beginExchange({
