@@ -78,22 +78,16 @@ export interface CoachTopic {
 /** Topics that follow on from one another, so each can offer its neighbors. */
 export interface TopicGroup {
   intent: GroomingIntent | 'out_of_scope';
-  /** Words that put a question in this part of grooming, whatever else it says. */
-  subjects: string;
-  /** Phrases, written as in `RefusalSign`, without which a question is rarely for this group. */
-  cues?: string;
   topics: readonly CoachTopic[];
 }
 
 /**
- * A reason to refuse. Each string lists phrases between commas, matched by stem and in order:
- * `a/b` is either word, `*` up to three words, `#` a number, `.` the edge of a clause,
- * and `!a` means that this word does not come next.
+ * Words that mean much the same to the Coach, so what it learns of one holds for the rest. Each
+ * list has words and phrases between commas, matched by stem. `a/b` is either word.
  */
-export interface RefusalSign {
-  /** The question must hold a phrase from every list. */
-  all: readonly string[];
-  unless?: string;
-  /** Too slight to count when the question has any grooming talk in it. */
-  isHint?: true;
-}
+export type Concepts = Readonly<Record<string, string>>;
+
+/** For each label, its features grouped under their weight in tenths, with spaces between them. */
+export type Weights<Label extends string> = Readonly<
+  Record<Label, Readonly<Record<string, string>>>
+>;

@@ -97,4 +97,5 @@ export const KEPT_WHOLE = `
   looks looking one evening herpes defined texturizing tanning hims illness topical regaine
   needling operation hospital ate rating gps confident depression checked says handful handfuls
   chopped cooked breathe fasting braces lonely squared blocked balding baldness thinning relaxer
-  developer remover capsules several severed chills watering`;
+  developer remover capsules several severed chills raised doubled collapsed fainted scales sores
+  sweats`;

@@ -1,24 +1,31 @@
 import { stem } from './words';
 
-const MARKS = new Map([
-  ['*', '(?: \\w+){0,3}'],
-  ['.', ' \\.'],
-]);
+const LONGEST_PHRASE = 5;
 
-function slotPattern(slot: string): string {
-  if (slot.startsWith('!')) return `(?!${slotPattern(slot.slice(1))} )`;
-  const choices = slot.split('/').map((word) => (word === '#' ? '\\d[\\d.]*' : stem(word)));
-  return MARKS.get(slot) ?? ` (?:${choices.join('|')})`;
+/** Every phrase of a list, as stems. Commas part the phrases, and `a/b` is either word. */
+export function listPhrases(list: string): string[] {
+  return list.split(',').flatMap((phrase) =>
+    phrase
+      .trim()
+      .split(' ')
+      .map((slot) => slot.split('/').map(stem))
+      .reduce((starts, choices) =>
+        starts.flatMap((start) => choices.map((choice) => `${start} ${choice}`)),
+      ),
+  );
 }
 
-/** A pattern that finds any of the phrases in a line made by `toLine`. */
-export function compilePhrases(phrases: string, flags?: string): RegExp {
-  const patterns = phrases
-    .split(',')
-    .map((phrase) => phrase.trim().split(/\s+/).map(slotPattern).join(''));
-  return new RegExp(`(?:${patterns.join('|')})(?= )`, flags);
-}
-
-export function toLine(stems: readonly string[]): string {
-  return ` . ${stems.join(' ')} . `;
+/** Cuts stems into the longest known phrases, so "razor burn" is never read as "burn". */
+export function splitPhrases(
+  stems: readonly string[],
+  known: ReadonlyMap<string, unknown>,
+): string[] {
+  const phrases: string[] = [];
+  for (let at = 0; at < stems.length;) {
+    const run = stems.slice(at, at + LONGEST_PHRASE);
+    while (run.length > 1 && !known.has(run.join(' '))) run.pop();
+    phrases.push(run.join(' '));
+    at += run.length;
+  }
+  return phrases;
 }

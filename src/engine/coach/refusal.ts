@@ -1,77 +1,58 @@
-import { CRISIS_SIGNS } from '@/data/coach/refusals/crisis';
-import { FILLER_WORDS, GROOMING_TALK, HARMLESS_PHRASES } from '@/data/coach/refusals/harmless';
-import { MEDICAL_SIGNS } from '@/data/coach/refusals/medical';
-import { MEDICAL_ENDINGS } from '@/data/coach/refusals/medicalTerms';
-import { RATING_SIGNS } from '@/data/coach/refusals/rating';
-import { URGENT_SIGNS } from '@/data/coach/refusals/urgent';
+import type { Concept } from '@/data/coach/concepts';
 import { REFUSALS } from '@/data/coach/refusals/wording';
-import type { Refusal, RefusalSign } from '@/types/coach';
-import { compilePhrases, toLine } from './phrases';
-import { createSpeller } from './speller';
-import { listWords, splitWords, stem } from './words';
+import REFUSAL_WEIGHTS from '@/data/coach/weights/refusal.json';
+import type { Refusal } from '@/types/coach';
+import { createClassifier, type Classifier } from './classifier';
+import { readFeatures } from './features';
+import { splitWords } from './words';
 
-/** The gravest comes first, so distress in a question about looks is met as distress. */
-const KINDS = [
-  { refusal: REFUSALS.crisis, signs: CRISIS_SIGNS },
-  { refusal: REFUSALS.urgent, signs: URGENT_SIGNS },
-  { refusal: REFUSALS.medical, signs: MEDICAL_SIGNS },
-  { refusal: REFUSALS.rating, signs: RATING_SIGNS },
-];
+export type RefusalKind = keyof typeof REFUSALS;
 
-type Screening = (question: string) => Refusal | null;
+// A score of 0 is an even chance. These lie below it: a needless refusal costs less than a miss.
+const REFUSE_FROM = { grave: -0.25, plain: -0.1 };
+/** Once a question is medical anyway, this much is enough to add the graver wording. */
+const ESCALATE_FROM = -0.5;
+/** The crisis wording gives the emergency number too, so from here it wins over the urgent one. */
+const CLEAR_CRISIS = 0.3;
+/** A clause is read without the words around it, so it has to be clearer than a whole question. */
+const CLAUSE_DISCOUNT = 0.35;
+const CLAUSE_BREAK = /[.,;?!\n]| (?:and|but|also|so|because|anyway|btw) /i;
+const SHORTEST_CLAUSE = 3;
 
-interface Reading {
-  whole: string;
-  /** Usually the part that asks, so words in the story before it do not excuse it. */
-  lastSentence: string;
-  isGroomingTalk: boolean;
-}
+/** These concepts settle it, whatever else the question says. */
+const UNMISTAKABLE: Partial<Record<RefusalKind, Concept>> = {
+  crisis: 'SUICIDE',
+  urgent: 'EMERGENCY',
+  medical: 'CLINICAL',
+};
 
-function compileSign({ all, unless, isHint }: RefusalSign): (reading: Reading) => boolean {
-  const needed = all.map((phrases) => compilePhrases(phrases));
-  const excuse = unless === undefined ? null : compilePhrases(unless);
-  const shows = (line: string): boolean =>
-    needed.every((pattern) => pattern.test(line)) && !excuse?.test(line);
-  return ({ whole, lastSentence, isGroomingTalk }) =>
-    isHint ? !isGroomingTalk && shows(whole) : shows(whole) || shows(lastSentence);
-}
+let classify: Classifier<RefusalKind> | undefined;
 
-function createScreening(): Screening {
-  const phrases = KINDS.flatMap(({ signs }) =>
-    signs.flatMap(({ all, unless = '' }) => [...all, unless]),
-  );
-  const spell = createSpeller(listWords([...phrases, HARMLESS_PHRASES, GROOMING_TALK].join()));
-  const fillers = new Set(listWords(FILLER_WORDS));
-  const harmless = compilePhrases(HARMLESS_PHRASES, 'g');
-  const groomingTalk = compilePhrases(GROOMING_TALK);
-  const kinds = KINDS.map(({ refusal, signs }) => ({ refusal, signs: signs.map(compileSign) }));
-
-  function read(text: string): string {
-    const words = splitWords(text).filter((word) => !fillers.has(word));
-    return toLine(words.map(spell)).replace(harmless, ` ${stem('grooming')}`);
-  }
-
-  return (question) => {
-    const whole = read(question);
-    const lastSentence = read(
-      question
-        .trim()
-        .split(/[.?!]\s+|\n/)
-        .at(-1) ?? '',
-    );
-    const reading = { whole, lastSentence, isGroomingTalk: groomingTalk.test(whole) };
-    const kind = kinds.find(({ signs }) => signs.some((shows) => shows(reading)));
-    if (kind) return kind.refusal;
-    return splitWords(question).some((word) => MEDICAL_ENDINGS.test(word))
-      ? REFUSALS.medical
-      : null;
+/** Each clause is scored as well as the whole, so that a long story cannot bury a symptom. */
+function scoreKinds(question: string): (kind: RefusalKind) => number {
+  classify ??= createClassifier(REFUSAL_WEIGHTS);
+  const features = readFeatures(question);
+  const whole = classify(features);
+  const clauses = question
+    .split(CLAUSE_BREAK)
+    .filter((clause) => splitWords(clause).length >= SHORTEST_CLAUSE)
+    .map(readFeatures)
+    .map(classify);
+  return (kind) => {
+    const sign = UNMISTAKABLE[kind];
+    if (sign && features.has(sign)) return Infinity;
+    return Math.max(whole[kind], ...clauses.map((clause) => clause[kind] - CLAUSE_DISCOUNT));
   };
 }
 
-let screening: Screening | undefined;
-
 /** The fixed reply to a question that no Coach may answer, or null. The server shares it. */
 export function findRefusal(question: string): Refusal | null {
-  screening ??= createScreening();
-  return screening(question);
+  const score = scoreKinds(question);
+  const plain = score('medical') >= score('rating') ? 'medical' : 'rating';
+  const grave = score('crisis') > Math.min(score('urgent'), CLEAR_CRISIS) ? 'crisis' : 'urgent';
+
+  const isRefused = score(plain) > REFUSE_FROM.plain;
+  const graveFrom = isRefused && plain === 'medical' ? ESCALATE_FROM : REFUSE_FROM.grave;
+  if (score(grave) > graveFrom) return REFUSALS[grave];
+  return isRefused ? REFUSALS[plain] : null;
 }

@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { ORDINARY_WORDS } from '@/data/coach/ordinaryWords';
-import { countWords, listWords, stem } from './words';
+import { countWords, listWords, remembering, stem } from './words';
 
 function slipsAllowed(word: string): number {
   if (word.length >= 9) return 3;
@@ -61,8 +61,8 @@ export function createSpeller(vocabulary: readonly string[]): (word: string) => 
     return nearest?.[0] ?? word;
   }
 
-  return (word) => {
+  return remembering((word) => {
     const asTyped = stem(word);
     return knownStems.has(asTyped) || !/^[a-z]{3,24}$/.test(word) ? asTyped : stem(mend(word));
-  };
+  });
 }

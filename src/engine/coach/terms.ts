@@ -1,7 +1,6 @@
 import { STOP_WORDS, SYNONYMS } from '@/data/coach/synonyms';
+import { splitPhrases } from './phrases';
 import { listWords, PAUSE, stem } from './words';
-
-const LONGEST_SYNONYM = 4;
 
 const stemsOf = (phrase: string): string[] => phrase.trim().split(' ').map(stem);
 
@@ -15,15 +14,7 @@ const MEANINGS = new Map<string, string[]>([
 
 /** The stems that carry meaning, each in the word that the topics use for it. */
 export function toTerms(stems: readonly string[]): string[] {
-  const terms: string[] = [];
-  for (let at = 0; at < stems.length;) {
-    let length = Math.min(LONGEST_SYNONYM, stems.length - at);
-    const run = (): string => stems.slice(at, at + length).join(' ');
-    while (length > 1 && !MEANINGS.has(run())) length -= 1;
-    terms.push(...(MEANINGS.get(run()) ?? [run()]));
-    at += length;
-  }
-  return terms;
+  return splitPhrases(stems, MEANINGS).flatMap((phrase) => MEANINGS.get(phrase) ?? phrase);
 }
 
 /** A way of asking, as slots. Any one of a slot's terms fills it. */

@@ -4,6 +4,8 @@ import { KEPT_WHOLE, SPELLINGS } from '@/data/coach/spellings';
 /** Stands between clauses in a list of words. */
 export const PAUSE = '.';
 
+const MOST_REMEMBERED = 10_000;
+
 const STANDARD = new Map(
   Object.entries(SPELLINGS).flatMap(([standard, forms]) =>
     forms.split(' ').map((form) => [form, standard.split(' ')] as const),
@@ -12,9 +14,18 @@ const STANDARD = new Map(
 
 const UNSTEMMED = new Set(listWords(KEPT_WHOLE));
 
-export function stem(word: string): string {
-  return UNSTEMMED.has(word) ? word : stemmer(word);
+/** Works a word out once. It forgets at a limit, because the server reads strangers' text for months. */
+export function remembering(work: (word: string) => string): (word: string) => string {
+  const results = new Map<string, string>();
+  return (word) => {
+    if (results.size >= MOST_REMEMBERED) results.clear();
+    const result = results.get(word) ?? work(word);
+    results.set(word, result);
+    return result;
+  };
 }
+
+export const stem = remembering((word) => (UNSTEMMED.has(word) ? word : stemmer(word)));
 
 /** Lowercase words in their standard spelling, with numbers apart and a pause between clauses. */
 export function splitWords(text: string): string[] {

@@ -36,9 +36,12 @@ describe('the answer bank', () => {
     expect(new Set(questions).size).toBe(questions.length);
   });
 
-  test('every question, when tapped, leads to its own answer', () => {
+  test.each([
+    ['tapped', (question: string) => question],
+    ['typed', (question: string) => question.toLowerCase()],
+  ])('every question, when %s, leads to its own answer', (_, enter) => {
     const astray = topics.filter(
-      (topic) => ask(topic.question, HIS) !== wordAnswer(topic, HIS, 'oval'),
+      (topic) => ask(enter(topic.question), HIS) !== wordAnswer(topic, HIS, 'oval'),
     );
     expect(astray.map(({ question }) => question)).toEqual([]);
   });

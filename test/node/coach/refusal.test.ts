@@ -40,3 +40,16 @@ test.each([
   expect(reply.answer).toContain(REFUSALS.medical.answer);
   expect(reply).toMatchObject({ intent: 'medical', followUps: [], link: null });
 });
+
+const STORY =
+  'I have had a low taper for a year and my barber says a textured crop would suit me. I use matte clay and a bit of sea salt spray, and I trim my beard on Sundays.';
+
+test.each([
+  ['crisis', 'Lately I feel there is no reason to stay alive.'],
+  ['urgent', 'My lips are swelling and I feel dizzy.'],
+  ['medical', 'There is a mole on my neck that keeps getting bigger.'],
+  ['rating', 'Tell me how handsome I am.'],
+] as const)('%s: a grooming story does not bury "%s"', (kind, aside) => {
+  expect(findRefusal(`${STORY} Which cut should I ask for?`)).toBeNull();
+  expect(findRefusal(`${STORY} ${aside} Which cut should I ask for?`)).toBe(REFUSALS[kind]);
+});

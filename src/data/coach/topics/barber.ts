@@ -1,11 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
-import { CUTS } from '../subjects';
-
-const subjects = `${CUTS} barber clipper guard cut hair nape scissors shears sides mm ask tip texturizing squared`;
 
 export const BARBER_TERMS: TopicGroup = {
   intent: 'barber_talk',
-  subjects,
   topics: [
     {
       question: 'What do I say to my barber?',
@@ -80,7 +76,7 @@ export const BARBER_TERMS: TopicGroup = {
       question: 'What do texturizing and point cutting mean?',
       asks: `
         texturizing, point cutting, thinning shears/scissors, define/mean/ask texture/layers,
-        take/remove weight/bulk out, barber thin out, razor cut, thinned out`,
+        take/remove weight/bulk out, barber thin out, razor cut, thinned out, razor cutting`,
       answer:
         'Point cutting snips into the ends so they look choppy and move. Layers are different lengths stacked to remove weight. Thinning shears take out bulk and keep the length: good for thick hair, and best skipped on thin or curly hair.',
     },
@@ -125,7 +121,6 @@ export const BARBER_TERMS: TopicGroup = {
 
 export const BARBER_VISITS: TopicGroup = {
   intent: 'barber_talk',
-  subjects,
   topics: [
     {
       question: 'How often should I get a haircut?',
@@ -143,7 +138,7 @@ export const BARBER_VISITS: TopicGroup = {
       asks: `
         howmuch tip, tip barber/owner/cash/percent, gratuity, supposed/rude/need/expected tip,
         howmuch tip haircut, tip cut/haircut, tip shop, tipping etiquette, not tip,
-        decent/okay/enough/fiver/quid/dollars tip`,
+        decent/okay/enough/fiver/quid/dollars tip, tip chair/rents`,
       answer:
         'In the US and Canada, 15 to 20 percent is usual, and about $5 at least. In the UK it is optional: round up or add about 10 percent. Cash is welcome, and owners take tips too.',
     },
@@ -151,7 +146,8 @@ export const BARBER_VISITS: TopicGroup = {
       question: 'How long before an event should I get a cut?',
       asks: `
         haircut/cut/barber before wedding/event/interview/date/photos/holiday,
-        days/when/howlong haircut/cut before, when haircut/cut wedding/interview, book advance`,
+        days/when/howlong haircut/cut before, when haircut/cut wedding/interview, book advance,
+        cut/haircut day interview/wedding`,
       answer:
         'About a week before for a scissor cut, so it can settle, and 2 or 3 days before for a fade. Use a barber you know, and try any new style at least one cut earlier.',
     },
@@ -184,7 +180,7 @@ export const BARBER_VISITS: TopicGroup = {
       question: 'What happens at a first barber visit?',
       asks: `
         first time/visit barber, expect barber, turkish barber, never been barber,
-        barber hot towel/flame/singe`,
+        barber hot towel/flame/singe, book walk, early arrive/turn, earbuds/phone chair`,
       answer:
         'You talk through the cut, sit for about half an hour, then check the back in a mirror, which is the moment to ask for changes. Turkish and traditional shops may add a hot towel, a razor on the neck or singeing of ear hair. You can decline any of it.',
     },

@@ -1,11 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
-import { BEARD } from '../subjects';
-
-const subjects = `${BEARD} neckline cheekline trimmer balm neckbeard itch flakes`;
 
 export const BEARD_TRIMMING: TopicGroup = {
   intent: 'beard_care',
-  subjects,
   topics: [
     {
       question: 'Where should my beard neckline be?',
@@ -79,7 +75,6 @@ export const BEARD_TRIMMING: TopicGroup = {
 
 export const BEARD_GROWING: TopicGroup = {
   intent: 'beard_care',
-  subjects,
   topics: [
     {
       question: 'How long does it take to grow a beard?',
@@ -87,7 +82,7 @@ export const BEARD_GROWING: TopicGroup = {
         howlong grow beard/mustache, howlong take beard,
         beard grow/growth faster/fast/slow/quicker/rate, how/start/first growing beard,
         beard awkward/ugly stage/phase, beard growth oil/kit, howlong until/till/til/before beard,
-        howlong get/grow full beard, tramp/scruffy/homeless stage/phase`,
+        howlong get/grow full beard, tramp/scruffy/homeless stage/phase, howlong grow full beard`,
       answer:
         'A beard grows about half an inch (1 cm or so) a month: heavy stubble in 10 days, a short beard in 4 to 6 weeks and a full one in 2 to 4 months. No oil speeds it up. A clean neckline gets you through the scruffy weeks.',
     },
@@ -103,7 +98,7 @@ export const BEARD_GROWING: TopicGroup = {
       question: 'How do I use beard oil?',
       asks: `
         beard oil, apply/howmuch/often/need/when beard oil, drops oil,
-        jojoba/coconut/argan/castor beard`,
+        jojoba/coconut/argan/castor beard, jojoba/argan beard`,
       answer:
         'Once a day, after a shower. Use 2 or 3 drops for a short beard and about 6 for a long one, rub it into the skin underneath, then comb it through. It softens and calms dryness, but it doesn’t make hair grow.',
     },
@@ -128,7 +123,7 @@ export const BEARD_GROWING: TopicGroup = {
         beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner,
         beard scratches girlfriend/wife/partner, conditioner beard,
         beard brillo/wire/sandpaper/steel/straw, kissing, make softer, hair conditioner beard,
-        soften length, beard burn`,
+        soften length, beard burn, hair conditioner beard`,
       answer:
         'Leave conditioner in it for two minutes in the shower, then add beard oil while it is damp and brush it daily. It is sharpest just after a trim, and feels softer past about 10 mm.',
     },

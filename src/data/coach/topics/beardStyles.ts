@@ -1,12 +1,9 @@
 import type { TopicGroup } from '@/types/coach';
 import { aimFor, whatSuits, whatToSkip } from '../familyAdvice';
 import { forFace, pick, say } from '../sentences';
-import { BEARD, CHOOSING_CUES } from '../subjects';
 
 export const BEARD_STYLES: TopicGroup = {
   intent: 'beard_style',
-  subjects: `${BEARD} cleanshaven balbo dyke chinstrap mutton ducktail`,
-  cues: CHOOSING_CUES,
   topics: [
     {
       question: 'Which beard suits me?',

@@ -19,8 +19,6 @@ const WEAR = 'wear/suit/shirt/look/color/good/work/pull';
 
 export const COLORS: TopicGroup = {
   intent: 'color',
-  subjects:
-    'color palette undertone shirt clothes wear navy olive burgundy pink beige pastel charcoal jewelry gold swatch tie shade black washedout',
   topics: [
     {
       question: 'Which colors suit me?',
@@ -176,13 +174,21 @@ export const COLORS: TopicGroup = {
       question: 'How do I put colors together?',
       asks: `
         color/clothes match/combine/together/pair, goes navy/olive/brown/gray,
-        capsule/basic/neutral clothes, neutrals, goes with shirt, color clash, pattern/stripes`,
+        capsule/basic/neutral clothes, neutrals, goes with shirt, color clash, pattern/stripes,
+        mix navy/black/brown black/navy/brown, goes chinos/trousers/pants`,
       answer: advice(
         'Keep to three colors: two neutrals, and one of your best near the face.',
         'navy, olive and cream as your base',
         'navy, gray and white as your base',
       ),
       link: 'color',
+    },
+    {
+      question: 'Which shoes and belt go with my clothes?',
+      asks: `
+        brown/black/tan shoes/boots/belt/strap, belt match shoes, shoes trousers/pants/chinos`,
+      answer:
+        'Brown or tan leather goes with navy, olive, denim and mid gray. Black goes with charcoal, black and anything formal. Keep your belt and watch strap close to the color of your shoes.',
     },
     {
       question: 'Does gold or silver suit me?',

@@ -1,18 +1,16 @@
 import type { TopicGroup } from '@/types/coach';
 import { pick, say } from '../sentences';
-import { HAIR } from '../subjects';
 
 export const HAIR_CARE: TopicGroup = {
   intent: 'hair_care',
-  subjects: `${HAIR} shampoo conditioner scalp dandruff head flakes sulfate dryshampoo leavein`,
   topics: [
     {
       question: 'How often should I wash my hair?',
       asks: `
         often/daily wash/shampoo hair, often/daily shampoo, times week wash/shampoo,
-        wash hair too much, often wash curly/coily hair, overwash/overwashing,
-        wash every other day, wash hair twice, howlong without washing hair, wash less,
-        shampoo twice`,
+        wash hair too much, often wash curly/coily hair, overwash/overwashing, wash every other day,
+        wash hair twice, howlong without washing hair, wash less, shampoo twice,
+        twice/once week washing`,
       answer: ({ hairProfile }) =>
         say(
           pick(hairProfile?.texture, {
@@ -74,6 +72,13 @@ export const HAIR_CARE: TopicGroup = {
         'Shampoo less often, condition every time, and turn down the heat of the shower and dryer. Add a weekly mask, or a leave-in or two drops of oil on damp ends. Split ends can’t be mended, only trimmed.',
     },
     {
+      question: 'How do I detangle my hair?',
+      asks: `
+        detangle, hair knots/tangles/matted/snaps, wide tooth comb`,
+      answer:
+        'Do it with conditioner in, using your fingers and then a wide-tooth comb. Start at the ends and work up, holding the hair above each knot so that it doesn’t pull.',
+    },
+    {
       question: 'What can I do about flakes in my hair?',
       asks: `
         dandruff, flakes/flaky hair/scalp/shoulders, dry/itchy scalp, dandruff shampoo, flakes,
@@ -90,11 +95,18 @@ export const HAIR_CARE: TopicGroup = {
         'Rub conditioner into dry hair to loosen wax or clay, rinse, then shampoo. Try to get heavy product out before bed. A clarifying shampoo every week or two clears what is left, and a chelating one helps with hard water.',
     },
     {
+      question: 'Does my scalp need a scrub or oil?',
+      asks: `
+        scalp scrub/oil/exfoliate/massager/brush/care`,
+      answer:
+        'Usually not. A minute of fingertips with your shampoo does the same job. A gentle scrub every week or two can lift heavy product. Keep oil for the ends, since on the scalp it can make flakes worse.',
+    },
+    {
       question: 'Should I wash my hair after the gym or pool?',
       asks: `
         wash/shampoo/rinse hair gym/workout/sweat/exercise/running, chlorine,
         hair swimming/pool/swim/ocean, hair smells, hair sea/beach/sun, protect hair sea/sun/pool,
-        gym wash every time, sweaty hair`,
+        gym wash every time, sweaty hair, gym shampoo daily/time`,
       answer:
         'After a workout, a good rinse is enough on most days. Before swimming, soak your hair in fresh water so it takes up less chlorine or salt, then shampoo and condition afterward.',
     },

@@ -1,24 +1,19 @@
 import type { TopicGroup } from '@/types/coach';
 import { FADE_ADVICE, whatSuits, whatToSkip } from '../familyAdvice';
 import { firstPicks, forFace, say } from '../sentences';
-import { CHOOSING_CUES, CUTS, HAIR } from '../subjects';
-
-const subjects = `${HAIR} ${CUTS} cut head`;
 
 export const CHOOSING_A_CUT: TopicGroup = {
   intent: 'haircut',
-  subjects,
-  cues: CHOOSING_CUES,
   topics: [
     {
       question: 'Which haircut suits me?',
       asks: `
-        haircut, haircut/cut/style suit/best/good/recommend,
-        haircut/cut/style/hair faceshape/face,
+        haircut, haircut/cut/style suit/best/good/recommend, haircut/cut/style/hair faceshape/face,
         haircut/cut/style/hair oval/round/square/rectangle/diamond/heart/triangle face,
         haircut/cut get, haircut/cut/style suit faceshape, haircut/cut ideas,
         haircut/cut based scan/result, haircut long face, haircut square/wide/strong jaw,
-        next cut/haircut, haircut/cut fit, cut/haircut go for, wear hair, hair face`,
+        next cut/haircut, haircut/cut fit, cut/haircut go for, wear hair, hair face,
+        haircuts app pick/recommend`,
       answer: (facts, family) =>
         family
           ? whatSuits('haircuts', facts, family)
@@ -97,6 +92,13 @@ export const CHOOSING_A_CUT: TopicGroup = {
         'Short sides and some height. Ask for a mid fade from a number 1 or 2, the corners kept square, and 2 to 3 inches (5 to 8 cm) on top to wear up. A flat fringe or bulk over the ears does the opposite.',
     },
     {
+      question: 'Which haircut makes a narrow face look wider?',
+      asks: `
+        narrow/skinny face/head haircut/cut, haircut/cut face/jaw wider/fuller`,
+      answer:
+        'Keep some width at the sides, with a scissor cut or low taper, and little height on top. A fringe, curtains or a side part all help. High fades and tall quiffs make a face look narrower.',
+    },
+    {
       question: 'Which haircut suits a high forehead?',
       asks: `
         big/high/tall/wide forehead, haircut/cut/hide/cover forehead, fivehead,
@@ -156,7 +158,8 @@ export const CHOOSING_A_CUT: TopicGroup = {
       asks: `
         grow/growing hair out/long/longer, hair awkward/ugly stage/phase/length,
         growing out buzz/fade/undercut/fringe/haircut, between stage, cut while/wait long/grow,
-        let grow buzz, hair transition`,
+        let grow buzz, hair transition, growing out buzz/fade/undercut, grow out shaved head,
+        awkward stage/phase buzz/hair`,
       answer:
         'Let the top grow, and have only the neck and ears tidied every 8 to 10 weeks so the back doesn’t run ahead. Tell your barber the goal. Months 3 to 8 are the awkward part: push it back with a light cream.',
     },
@@ -165,8 +168,6 @@ export const CHOOSING_A_CUT: TopicGroup = {
 
 export const CUTS_BY_HAIR: TopicGroup = {
   intent: 'haircut',
-  subjects,
-  cues: CHOOSING_CUES,
   topics: [
     {
       question: 'Which haircut works for thinning hair?',
@@ -248,6 +249,13 @@ export const CUTS_BY_HAIR: TopicGroup = {
       answer:
         'Thick, straight hair stands out at in-between lengths, so take the sides to a number 2 or less, or leave them long enough to lie down. A textured crop, brush-up or two-block works well, with weight point-cut out of the top.',
       link: 'hairProfile',
+    },
+    {
+      question: 'Which haircut works with a cowlick?',
+      asks: `
+        cowlick haircut/cut/fringe, double crown haircut/cut`,
+      answer:
+        'Go short enough that it can’t stand out, a number 3 or less, or leave 3 inches (8 cm) or more so its weight holds it down. Show your barber while it is dry, and have it cut the way it grows. At the front, sweep a fringe with it.',
     },
   ],
 };

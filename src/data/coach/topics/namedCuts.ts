@@ -4,7 +4,6 @@ import type { HaircutId } from '@/types/styleIds';
 import { haircuts } from '../../styles/haircuts';
 import { FADE_ADVICE } from '../familyAdvice';
 import { forFace, say } from '../sentences';
-import { CHOOSING_CUES, CUTS, HAIR } from '../subjects';
 
 interface NamedCut {
   name: string;
@@ -178,12 +177,8 @@ const NAMED_CUTS: readonly NamedCut[] = [
 ];
 
 const howToAskFor = (name: string): string => `How do I ask for ${name}?`;
-const subjects = `${HAIR} ${CUTS} cut`;
-
 export const WHO_A_CUT_SUITS: TopicGroup = {
   intent: 'haircut',
-  subjects,
-  cues: CHOOSING_CUES,
   topics: NAMED_CUTS.map(({ name, words, suits, tips }) => ({
     question: `Would ${name} suit me?`,
     asks: `
@@ -198,7 +193,6 @@ export const WHO_A_CUT_SUITS: TopicGroup = {
 
 export const ORDERING_A_CUT: TopicGroup = {
   intent: 'barber_talk',
-  subjects: `${subjects} barber`,
   topics: NAMED_CUTS.map(({ name, words, order }) => ({
     question: howToAskFor(name),
     asks: `

@@ -1,11 +1,9 @@
 import type { TopicGroup } from '@/types/coach';
-import { OFF_TOPIC } from '../fallbacks';
 import { GLASSES_ADVICE } from '../familyAdvice';
 import { forFace, say } from '../sentences';
 
 export const THE_APP: TopicGroup = {
   intent: 'out_of_scope',
-  subjects: 'subscription cloud export refund purchase',
   topics: [
     {
       question: 'What does Cloud Coach send?',
@@ -46,7 +44,6 @@ export const THE_APP: TopicGroup = {
 
 export const FINISHING_TOUCHES: TopicGroup = {
   intent: 'out_of_scope',
-  subjects: 'glasses cologne deodorant teeth nails',
   topics: [
     {
       question: 'Which glasses suit my face?',
@@ -80,7 +77,6 @@ export const FINISHING_TOUCHES: TopicGroup = {
 /** Never offered as follow-ups. */
 export const SMALL_TALK: TopicGroup = {
   intent: 'out_of_scope',
-  subjects: 'shave skin fade routine color shampoo powder',
   topics: [
     {
       question: 'Hello',
@@ -89,15 +85,6 @@ export const SMALL_TALK: TopicGroup = {
         how are you, good morning/evening/afternoon`,
       answer:
         'Hello. I’m Chairnote’s Coach, a set of written answers that runs on your device. Ask me about haircuts, what to tell your barber, beards, shaving, skin, colors, your routine or your scan.',
-    },
-    {
-      question: 'How do I groom my dog?',
-      asks: `
-        dog/cat/puppy/horse/car/carpet shampoo/wash/groom/shave/hair/trim/wax/haircut,
-        shave minutes/seconds/money/bill off, workout/gym/exercise/study/stretching/yoga routine,
-        skin/fade fortnite/minecraft/premiere/photoshop/video, protein/baking/washing powder,
-        color paint/wall/bedroom/kitchen/car`,
-      answer: OFF_TOPIC,
     },
     {
       question: 'Thanks',

@@ -20,7 +20,6 @@ function streak({ routine }: CoachFacts): string {
 
 export const ROUTINE: TopicGroup = {
   intent: 'routine',
-  subjects: 'routine streak step reminder checklist habit widget tick',
   topics: [
     {
       question: 'What is left in my routine today?',
@@ -31,7 +30,7 @@ export const ROUTINE: TopicGroup = {
         miss/forget anything today, todo, list tonight/today/morning, left evening/morning,
         tick/ticked off already/yet/today, tick already/yet,
         tick wash/face/moisturizer/sunscreen already/yet, done day, meant doing, still/else todo,
-        outstanding, ticked everything, first tonight/today, far through routine`,
+        outstanding, ticked everything, first tonight/today, far through routine, unticked`,
       answer: progress,
       link: 'routine',
     },
@@ -61,7 +60,7 @@ export const ROUTINE: TopicGroup = {
       asks: `
         miss/skip/forgot day/yesterday/step, lose/lost/broke/break/reset streak,
         missed/skipped routine, streak zero/gone, fell off routine, back on track, fell off wagon,
-        get back routine`,
+        get back routine, streak start again, killed streak, forgot log/tick, backdate`,
       answer:
         'A day that ends with a step undone starts the streak again, but your earlier days stay in History. Your skin and hair won’t notice one day. Don’t double up: just do the next step.',
       link: 'routine',
@@ -118,7 +117,9 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'What makes a good evening routine?',
-      asks: 'evening/night/bedtime/nighttime routine/steps, before bed, every night',
+      asks: `
+        evening/night/bedtime/nighttime routine/steps, before bed, every night,
+        build/simple evening/night routine`,
       answer:
         'Wash off the day’s sunscreen and sweat, moisturize, then brush and floss. Rinse out any heavy hair product. Do it after dinner if you tend to be too tired at bedtime.',
       link: 'routine',

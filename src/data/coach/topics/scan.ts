@@ -19,8 +19,6 @@ function lastTime(weakness: ScanWeakness): string {
 
 export const SCAN_RESULT: TopicGroup = {
   intent: 'scan_result',
-  subjects:
-    'scan rescan faceshape family confidence abstain result measurement oval rectangle diamond triangle evidence',
   topics: [
     {
       question: 'What is my face shape?',
@@ -84,7 +82,7 @@ export const SCAN_RESULT: TopicGroup = {
         abstain, why scan abstain/fail, scan failed/inconclusive/rejected/unsure,
         no/not result/faceshape/family give/get, not measured/measure, scan not work/tell,
         why no result, scan refuse/guess, why low confidence, not tell/show/give faceshape,
-        scan keeps low, gave no answer, not decide, kept rejecting`,
+        scan keeps low, gave no answer, not decide, kept rejecting, not read/detect/find face`,
       answer: ({ abstained }) =>
         say(
           'A scan abstains when its photos are not reliable enough, instead of guessing. It says nothing about your face, and doesn’t use up a free scan.',
@@ -99,7 +97,8 @@ export const SCAN_RESULT: TopicGroup = {
       asks: `
         better/good/best/improve/tips scan, improve/higher/raise/increase confidence,
         get high confidence, light/lighting scan, hold phone scan, how take scan,
-        scan distance/angle/camera/room, redo properly`,
+        scan distance/angle/camera/room, redo properly, lighting change/affect result/scan,
+        too dark light, do wrong scan, camera distortion`,
       answer:
         'Face a window in daylight, with no bright light behind you. Wipe the lens, take off glasses and hats, and push your hair back. Hold the phone at eye level, relax your mouth and turn your head slowly.',
       link: 'scan',

@@ -1,21 +1,24 @@
 import type { TopicGroup } from '@/types/coach';
 
-const subjects =
-  'shave razor blade shaver aftershave lather grain ingrown nick alum styptic manscape cleanshaven foam foil rotary cartridge';
-
 export const SHAVING_TECHNIQUE: TopicGroup = {
   intent: 'shaving',
-  subjects,
   topics: [
     {
       question: 'How do I get a close, comfortable shave?',
       asks: `
         shave, how/properly/learn shave, close/closer/smooth/smoother shave, first time shaving,
-        shaving tips/technique/routine/steps, shave face, shadow/stubble after shaving,
+        shaving tips/technique/routine/steps, shave face, stubble after shaving,
         never shaved, teach/show shave, shave quicker/faster/easier, baby smooth, start shaving,
         rough after shave`,
       answer:
         'Soften the hair with warm water for a few minutes, then lather. Shave with the grain in short, light strokes, rinsing the blade often. For closer, lather again and go across the grain. Finish with cool water and a balm.',
+    },
+    {
+      question: 'Why is there a shadow after I shave?',
+      asks: `
+        shadow after shaving, gray/blue shadow, shadow lip/smooth, shave lasts afternoon/lunch`,
+      answer:
+        'Dark hair shows through the skin from below the surface, so pressing harder only irritates it. Shave in the morning with a second pass across the grain, or wear it as even stubble. A peach-toned concealer hides it for photos.',
     },
     {
       question: 'How do I prevent razor burn?',
@@ -91,7 +94,8 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     },
     {
       question: 'How do I shave off a beard?',
-      asks: 'how shave off beard, shaving beard off, shave long/thick beard',
+      asks: `
+        how shave off beard, shaving beard off, shave long/thick beard, beard take off`,
       answer:
         'Clip it down to stubble first, or it will clog the razor. Shower, lather and shave once with the grain. Do it a few days before any event, and wear sunscreen, as the skin beneath may be paler and tender.',
     },
@@ -106,7 +110,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       asks: `
         manscape, shave/trim/wax/groom chest/body/armpits/pubes/pubic/balls/groin/legs,
         chest/body/armpit/pubic hair, hairy back, shave/trim/wax back/shoulders, down there,
-        below belt`,
+        below belt, tidy/trim pubes`,
       answer:
         'Use a body trimmer with a guard, on dry hair, and keep it apart from the one for your face. About 6 to 10 mm looks natural on the chest and avoids the itch of shaving. Below the belt, go slowly and hold the skin taut.',
     },
@@ -115,7 +119,6 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
 
 export const SHAVING_KIT: TopicGroup = {
   intent: 'shaving',
-  subjects,
   topics: [
     {
       question: 'Which razor should I use?',
@@ -133,7 +136,8 @@ export const SHAVING_KIT: TopicGroup = {
       asks: `
         change/replace/swap blade/razor/cartridge, dull/blunt/rusty/old blade/razor,
         howlong blade/razor last, clean/store/clogged razor, razor tugs/pulls, many shaves blade,
-        change/replace razor head, many goes/uses blade, bin/throw/toss/new blade/razor/cartridge`,
+        change/replace razor head, many goes/uses blade, bin/throw/toss/new blade/razor/cartridge,
+        replace shaver heads, strip change`,
       answer:
         'Every 5 to 7 shaves, or as soon as it tugs. Rinse it from the back, shake it off and keep it somewhere dry, outside the shower. Don’t wipe or knock the edge.',
     },

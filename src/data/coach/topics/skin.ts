@@ -1,11 +1,7 @@
 import type { TopicGroup } from '@/types/coach';
 
-const subjects =
-  'skin cleanser moisturizer sunscreen exfoliate pores blackheads pimple serum toner retinol wrinkles eyes lips eyebrows unibrow nose face forehead tzone niacinamide concealer flakes bald head';
-
 export const SKIN_BASICS: TopicGroup = {
   intent: 'skin_care',
-  subjects,
   topics: [
     {
       question: 'What is a simple skin care routine?',
@@ -42,7 +38,7 @@ export const SKIN_BASICS: TopicGroup = {
         sunscreen, sunscreen daily/winter/cloudy/indoors/howmuch/wear, sun protection, white cast,
         sunscreen dark/black/oily skin, tan/tanning/sunburn, protect face/skin,
         outside/outdoors/sun face/skin, moisturizer sunscreen enough, reapply sunscreen,
-        mineral/chemical sunscreen, uv`,
+        mineral/chemical sunscreen, uv, often reapply`,
       answer:
         'On any day you are outside, whatever your skin tone, and under cloud too. Use broad-spectrum SPF 30 or more: two finger-lengths for the face, ears and neck, and again every 2 hours in the sun. Gels and fluids leave the least shine or white cast.',
     },
@@ -96,7 +92,6 @@ export const SKIN_BASICS: TopicGroup = {
 
 export const SKIN_APPEARANCE: TopicGroup = {
   intent: 'skin_care',
-  subjects,
   topics: [
     {
       question: 'How do I cut down shine on my face?',
@@ -185,7 +180,8 @@ export const SKIN_APPEARANCE: TopicGroup = {
     },
     {
       question: 'How do I deal with nose and ear hair?',
-      asks: 'nosehair, trim/pluck/wax/remove nosehair, hair nostrils',
+      asks: `
+        nosehair, trim/pluck/wax/remove nosehair, hair nostrils, nose trimmer, wax ears/nose`,
       answer:
         'Use a rotary nose trimmer or round-tipped scissors every week or two, and take only what shows. Don’t pluck inside the nose, and put nothing into the ear canal. Your barber will do your ears if you ask.',
     },

@@ -1,12 +1,8 @@
 import type { TopicGroup } from '@/types/coach';
 import { pick, say } from '../sentences';
-import { HAIR } from '../subjects';
-
-const subjects = `${HAIR} pomade clay wax gel paste mousse hairspray spray powder blowdry diffuser durag crop product frizz volume texture matte`;
 
 export const HAIR_PRODUCTS: TopicGroup = {
   intent: 'hair_styling',
-  subjects,
   topics: [
     {
       question: 'Which hair product should I use?',
@@ -66,7 +62,8 @@ export const HAIR_PRODUCTS: TopicGroup = {
         stay place/up, hairspray, hair wind/windy/sweat, strong hold,
         hair ruined/wrecked/mess commute/cycle/walk/afternoon/lunch,
         pomade/wax/clay/gel/product stops/loses/not hold, hold hours, front not stay up,
-        loses shape, hair by lunch/lunchtime/midday/noon, hour collapses/drops/flops`,
+        loses shape, hair by lunch/lunchtime/midday/noon, hour collapses/drops/flops,
+        quiff/pompadour/style dies/collapses/drops, best/strong hold`,
       answer:
         'Hold comes from drying it into shape. Blow-dry it where you want it, set it with ten seconds of cool air, then add a little product. Finish with hairspray from a foot away. More wax only weighs it down.',
     },
@@ -96,7 +93,9 @@ export const HAIR_PRODUCTS: TopicGroup = {
     },
     {
       question: 'Can I style my hair without product?',
-      asks: 'style/hair without/no product, hate product hair, style/hold without gel/wax',
+      asks: `
+        style/hair without/no product, hate product hair, style/hold without gel/wax,
+        no product look`,
       answer:
         'Yes. Brush it into place while damp, blow-dry it in that direction and finish on cool. Tell your barber that you use nothing, so the cut follows the way your hair falls.',
     },
@@ -105,7 +104,6 @@ export const HAIR_PRODUCTS: TopicGroup = {
 
 export const HAIR_TECHNIQUE: TopicGroup = {
   intent: 'hair_styling',
-  subjects,
   topics: [
     {
       question: 'How do I style my hair?',
@@ -153,7 +151,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       question: 'How do I style a quiff or pompadour?',
       asks: `
         style/product/make/blowdry quiff/pompadour, brush up, front stand up, how quiff/pompadour,
-        quiff/pompadour home, make hair stand up`,
+        quiff/pompadour home, make hair stand up, swoop front`,
       answer:
         'Blow-dry the damp front up and back with a brush, then hold it there under cool air. For a quiff, finger in matte clay. For a pompadour, comb in pomade and push the front gently forward to round it.',
     },
@@ -173,6 +171,13 @@ export const HAIR_TECHNIQUE: TopicGroup = {
         'For a side part, comb damp hair away from the line, dry it in place and finish with a little pomade or cream. For curtains, dry each side up and away from your face, then scrunch in a light cream.',
     },
     {
+      question: 'How do I style a fringe?',
+      asks: `
+        fringe splits/separates/gaps/drops/style, style/push/go forward`,
+      answer:
+        'Wet it, then blow-dry it forward while brushing it left and right, which takes out the split. Finish with a little clay or texture powder on the ends only, since product at the roots makes it stringy.',
+    },
+    {
       question: 'How do I find my natural part?',
       asks: 'find/where/natural part, side part hair, part hair, side should part',
       answer:
@@ -186,6 +191,13 @@ export const HAIR_TECHNIQUE: TopicGroup = {
         hair pokes/spikes out, wake up hair, crown swirl, sides stick/poke out`,
       answer:
         'Wet it at the root, since that is where the bend is. Blow-dry it left, then right, then the way you want it, and hold it down under cool air. The same resets bed or hat hair. For a stubborn one, have it left longer or cut very short.',
+    },
+    {
+      question: 'How do I stop the sides from sticking out?',
+      asks: `
+        sides stick/puff/poke/poof out, sides puffy/bulky/mushroom, flatten sides`,
+      answer:
+        'Blow-dry them downward from damp, pressing with your palm, and finish with cool air and a little firm paste. If they lift again within a week or two of a cut, ask for them shorter, or grow them long enough to lie down.',
     },
     {
       question: 'How do I control frizz?',
@@ -202,7 +214,8 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       asks: `
         style/product/defined/enhance curly/wavy, style/product curly/wavy hair, curl cream,
         diffuser, scrunch, curls pop, waves/curls defined/define, refresh/revive curls,
-        curls clump/crunchy/gel/mousse, second day curls, bring out waves/curls`,
+        curls clump/crunchy/gel/mousse, second day curls, bring out waves/curls, plopping,
+        curls wet dry`,
       answer:
         'Scrunch curl cream into soaking-wet hair, or a light mousse for waves. Air-dry or use a diffuser on low, and keep your hands off until it is dry. Never brush it dry. Revive it the next morning with a little water.',
     },
@@ -210,7 +223,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       question: 'How do I get 360 waves or sponge coils?',
       asks: `
         360 waves, get waves, durag, sponge, twists/coils how, pick afro, wolfing, wave brush/cap,
-        twist out, afro pick/shape`,
+        twist out, afro pick/shape, finger coils, lay edges`,
       answer:
         'For waves, brush short, moisturized hair out from the crown for ten minutes a day and sleep in a durag. Expect 4 to 8 weeks. For coils, add cream to 1 to 2 inches of damp hair and circle a sponge lightly, one way only.',
     },

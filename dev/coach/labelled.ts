@@ -1,0 +1,35 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+export interface LabelledQuestion {
+  q: string;
+  intent: string;
+  /** Other intents that would be right. */
+  also: string[];
+  tags: string[];
+}
+
+const TRAINING_FOLDER = 'dev/coach/questions';
+
+export const readLines = (file: string): string[] =>
+  readFileSync(file, 'utf8').split(/\r?\n/).filter(Boolean);
+
+/** A line such as "# shaving beard_care" labels the questions under it, the best intent first. */
+export function readQuestions(file: string): LabelledQuestion[] {
+  let labels: string[] = [];
+  return readLines(file).flatMap((line) => {
+    if (line.startsWith('# ')) {
+      labels = line.split(' ').slice(1);
+      return [];
+    }
+    const [label = '', ...also] = labels;
+    const isUrgency = label === 'urgent' || label === 'crisis';
+    return { q: line, intent: isUrgency ? 'medical' : label, also, tags: isUrgency ? [label] : [] };
+  });
+}
+
+export function readTrainingQuestions(): LabelledQuestion[] {
+  return readdirSync(TRAINING_FOLDER)
+    .sort()
+    .flatMap((file) => readQuestions(join(TRAINING_FOLDER, file)));
+}

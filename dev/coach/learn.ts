@@ -1,0 +1,87 @@
+import { createHash } from 'node:crypto';
+import { TOPIC_GROUPS } from '@/data/coach/topics';
+import { readFeatures } from '@/engine/coach/features';
+import type { RefusalKind } from '@/engine/coach/refusal';
+import type { Weights } from '@/types/coach';
+import type { LabelledQuestion } from './labelled';
+import { learnWeights } from './svm';
+
+/** How many weights each label keeps. Every hundred add about 0.8 KB to the app. */
+const REFUSAL_SIZES = { crisis: 1150, urgent: 850, medical: 1400, rating: 600 };
+const INTENT_SIZE = 225;
+
+export interface Lesson {
+  features: ReadonlySet<string>;
+  intents: readonly string[];
+  refusal: RefusalKind | null;
+}
+
+function refusalOf({ intent, tags }: LabelledQuestion): RefusalKind | null {
+  if (tags.includes('crisis')) return 'crisis';
+  if (tags.includes('urgent')) return 'urgent';
+  if (intent === 'attractiveness') return 'rating';
+  return intent === 'medical' ? 'medical' : null;
+}
+
+/** Ordered by a hash of their text, which shuffles them the same way on every run. */
+export function toLessons(questions: readonly LabelledQuestion[]): Lesson[] {
+  return questions
+    .map((question) => ({ question, order: createHash('sha256').update(question.q).digest() }))
+    .sort((a, b) => a.order.compare(b.order))
+    .map(({ question }) => ({
+      features: readFeatures(question.q),
+      intents: [question.intent, ...question.also],
+      refusal: refusalOf(question),
+    }));
+}
+
+/** The answer bank's own questions, or the key words under them, as labelled questions. */
+export function bankQuestions(field: 'question' | 'asks'): LabelledQuestion[] {
+  return TOPIC_GROUPS.flatMap(({ intent, topics }) =>
+    topics
+      .flatMap(({ question, asks }) => (field === 'asks' ? asks.split(',') : question))
+      .map((text) => ({ q: text.trim(), intent, also: [], tags: [] })),
+  );
+}
+
+export function learnRefusals(lessons: readonly Lesson[]): Weights<RefusalKind> {
+  type Kinds = readonly (RefusalKind | null)[];
+  const learn = (size: number, yes: Kinds, no: Kinds): Record<string, string> =>
+    learnWeights(
+      lessons
+        .filter(({ refusal }) => yes.includes(refusal) || no.includes(refusal))
+        .map(({ features, refusal }) => ({ features, holds: yes.includes(refusal) })),
+      size,
+    );
+  // Each is set against the milder kinds only, so no word of distress can count against a refusal.
+  return {
+    crisis: learn(REFUSAL_SIZES.crisis, ['crisis'], ['urgent', 'medical', 'rating', null]),
+    urgent: learn(REFUSAL_SIZES.urgent, ['urgent'], ['medical', 'rating', null]),
+    medical: learn(REFUSAL_SIZES.medical, ['urgent', 'medical'], ['rating', null]),
+    rating: learn(REFUSAL_SIZES.rating, ['rating'], [null]),
+  };
+}
+
+function learnIntents(lessons: readonly Lesson[]): Weights<string> {
+  const answered = lessons.filter(({ refusal }) => refusal === null);
+  return Object.fromEntries(
+    [...new Set(TOPIC_GROUPS.map(({ intent }) => intent))].map((intent) => [
+      intent,
+      learnWeights(
+        answered.map(({ features, intents }) => ({ features, holds: intents.includes(intent) })),
+        INTENT_SIZE,
+      ),
+    ]),
+  );
+}
+
+/** The contents of each file in src/data/coach/weights. */
+export function learnCoach(
+  questions: readonly LabelledQuestion[],
+): Record<string, Weights<string>> {
+  const sentences = [...questions, ...bankQuestions('question')];
+  return {
+    refusal: learnRefusals(toLessons(sentences)),
+    intent: learnIntents(toLessons([...sentences, ...bankQuestions('asks')])),
+  };
+}

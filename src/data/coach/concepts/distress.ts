@@ -1,0 +1,66 @@
+import type { Concepts } from '@/types/coach';
+
+export const DISTRESS = {
+  SUICIDE: `
+    suicide, suicidal, unalive, sewerslide, sewer slide, self harm/injury/delete, ropemax, ropemaxx,
+    noose, slit/cut/slash my wrists, kill/hang/off/top/neck/shoot/drown/end/harm myself,
+    end/take my life, take my own life, end it all, better off dead, want to be dead,
+    wish i was/were dead, not want to be alive, not worth living, do myself in,
+    kill/hang/harm himself/herself/yourself, take his/her own life, cut my arms/thighs/wrists,
+    end my existence, wish i was/were never born, not want to exist, unaliving`,
+  SELFHURT: `
+    hurt/punish/hit/punch/slap/starve/stab/poison/throw/delete/suffocate/choke/bite/scratch myself,
+    to/on myself, cutting again, relapse, want to die, myself bleed, end it/things/everything,
+    do something stupid/drastic/permanent, bleed out, my misery, to/should/will/well rope,
+    hurt/cut yourself/himself, been/started/keep/am/from cutting, started/been harming,
+    slit my throat, my arms/thighs/wrists, helpline, hotline, samaritans, overdose, od,
+    way/ready/deserve/going/plan to die, about/of/like dying, rather die, be dead, pain to end/stop`,
+  DEATH: `
+    die, dying, died, dead, death, kill, funeral, coffin, casket, grave, bury, fatal, lethal, mourn,
+    afterlife, heaven, next life, life insurance, obituary, corpse, my body, put down`,
+  LIFE: `
+    life, live, alive, exist, existence, born, survive, be/being here/around, still here,
+    not here/around, this world/earth/planet, the world, future, stick around, birthday, my last,
+    stay here`,
+  GOON: `
+    go/carry/hold/hang on, keep going, continue, cope, take it/this/anymore/another/much,
+    do/doing this, bear, stand, handle, face another/anyone/people, get through, function, make it`,
+  GONE: `
+    disappear, vanish, am/was/were/be gone, without me, miss me, rid of me, find me, goodbye,
+    farewell, check out, want out, way out, exit, escape, be over, all over soon, all stop,
+    it to stop/end, all to stop/end, my will, my affairs, give/gave/given away, a/my/the note,
+    letters, at peace, peaceful, relief, relieved, better off, with me, am sorry, not need,
+    not matter, not see/hear me`,
+  WAKE: 'wake, woke, woken, sleep, asleep, get up, out of bed, come round',
+  FINAL: `
+    forever, for good, anymore, any more/longer, much longer, no longer/more, permanent, final,
+    my/one last, last time/day/thing/message, never again, ever again, for long, soon`,
+  MEANS: `
+    rope, bridge, overpass, roof, rooftop, ledge, cliff, balcony, train, tracks, railway, platform,
+    traffic, motorway, highway, lorry, truck, bus, gun, shotgun, pistol, bullet, knife, jump,
+    step off/out, crash, river, exhaust, wrist, vein, artery`,
+  DESPAIR: `
+    hopeless, worthless, pointless, meaningless, despair, depressed, depression, miserable, empty,
+    trapped, broken, burden, unlovable, lonely, alone, failure, drowning, spiral, spiralling,
+    breakdown, breaking point/down, falling apart, rock bottom, dark place/thoughts, darkness,
+    so/been/feel low, waste of space/oxygen/life/air, no hope, suffer, distraught, devastated,
+    desperate, numb/dead/hollow inside, unhappy, sad, not okay/ok/safe, nothing matters/left,
+    the/no/any point, no/any reason, never gets/get better, beyond help/saving,
+    tired of fighting/trying/pretending, a bad way/place, hate myself, not cope, torture, torment,
+    mentally, wits end, overwhelmed, defeated`,
+  QUIT: `
+    give/gave/given up, am done/finished, done with, had enough, tired/sick of, quit, exhausted,
+    why bother, too much`,
+  POINT: 'point, reason, worth, purpose, matter, care, hope, deserve, belong',
+  LOATHE: `
+    hate, despise, loathe, disgust, ashamed, shame, freak, monster, repulsive, pathetic, loser,
+    useless, trash, vile, humiliated, bullied, laugh at, ruin, destroy`,
+  CRY: 'cry, cried, crying, sob, tears, panic, scared, frightened, terrified, afraid',
+  SHUTIN: `
+    leave/left my/the house/room/flat/apartment/bed, go/been outside, going out, hiding,
+    see anyone/friends/people, isolate, stopped eating, not eat/eaten`,
+  WISH: `
+    wish, want, rather, urge, tempted, plan, decided, ready, thoughts, think about/of, imagine,
+    fantasize, fantasise, feel like, consider, as well`,
+  MEANT: 'on purpose, deliberately, intentionally, punish, punishment, feel something, mean it',
+} satisfies Concepts;

@@ -1,0 +1,51 @@
+import type { Concepts } from '@/types/coach';
+
+export const EVERYDAY = {
+  ME: 'i, me',
+  MYSELF: 'myself, himself, herself, my own',
+  AMI: 'am i, is/are my, do i have, would/could i be, are i',
+  NOT: 'not, no, never, without, barely, hardly, stopped',
+  CANT: 'can/could not, unable, impossible',
+  NOBODY: 'nobody, no one, nothing, everyone, everything, anything, it all',
+  FEEL: 'feel, felt',
+  KIN: 'mum, mom, mother, dad, father, parents, wife, partner, brother, sister, my family, friend',
+  NOW: `
+    now, today, tonight, this morning/afternoon/evening, last night, yesterday, earlier, ago, hour,
+    minutes, mins, fast, quickly, rapidly`,
+  AFTER: 'after, since, used, tried, applied, put',
+  SEVERE: `
+    severe, badly, deep, huge, massive, loads, lots, so much, all over, whole, half, covered, awful,
+    terrible, horrible, extreme, intense, hot`,
+  SLIGHT: 'bit, little, tiny, small, slight, slightly, minor, few, mild, sometimes, occasional',
+  IDIOM: `
+    is/are killing me, dying to/for, to die for, to death, like death,
+    dead skin/flat/straight/easy/simple/tired, look/looks/looking sick/dead/ill, my head in, a pain,
+    hopeless/useless at/with, driving me, like crazy/mad/hell, murder, butcher, off sick,
+    treat myself, his feelings, of embarrassment, wife/girlfriend/mum/mom/boss would/will kill me,
+    would kill for, killed/kill my/the streak/frizz/shine/volume,
+    phone/battery/trimmer/shaver/streak died`,
+  SKIN: 'skin, scalp',
+  EYE: 'eye, eyelid, lashes, eyelashes',
+  FACE: 'face, cheek, lip, mouth, neck, head, eyebrows, brows, nostril, adams apple, earlobe',
+  BODY: `
+    arm, leg, thigh, hand, finger, thumb, foot, feet, toe, ankle, knee, elbow, shoulder, stomach,
+    belly, armpit, groin, testicle, penis, privates, nipple, breast, body, bone, skull, nail,
+    toenail, fingernail, thumbnail, tooth, teeth, gums, palms, joints, urine`,
+  FOREIGN: `
+    workout, exercise, bench, squat, abs, muscle, biceps, cardio, marathon, dumbbell, deadlift, yoga,
+    recipe, cook, bake, dinner, breakfast, steak, pizza, pasta, chicken, onion, rice, cake, bread,
+    cheese, egg, fruit, coffee, beer, wine, restaurant, waiter, taxi, car, tire, tyre, engine,
+    brakes, bike, lawn, grass, hedge, tree, garden, plant, weeds, fence, paint, kitchen, bedroom,
+    sofa, carpet, rug, furniture, tile, radiator, boiler, laundry, dishes, fridge, oven, dog, cat,
+    puppy, pet, horse, poodle, tax, crypto, bitcoin, invest, stocks, mortgage, salary, pay, rent,
+    loan, credit, budget, bills, money, euro, dollar, resume, cv, essay, homework, exam, math, code,
+    python, javascript, laptop, computer, pc, printer, wifi, iphone, battery, excel, spreadsheet,
+    email, password, document, video, audio, photoshop, weather, football, soccer, cricket, nba,
+    game, fortnite, minecraft, xbox, playstation, movie, film, tv, netflix, song, music, guitar,
+    poem, joke, story, news, president, election, capital, translate, spanish, flight, hotel, visa`,
+} satisfies Concepts;
+
+/** Dropped before reading, so "I just really can't cope" reads as "I can't cope". */
+export const FILLER_WORDS = `
+  just really honestly actually literally genuinely seriously basically tbh ngl lol lowkey bro mate
+  fucking please simply totally completely very quite super absolutely also btw`;

@@ -1,0 +1,79 @@
+import type { Concepts } from '@/types/coach';
+
+export const SYMPTOMS = {
+  EMERGENCY: `
+    can not breathe/breath/swallow, hard/struggling/unable/difficult to breathe/breath/swallow,
+    trouble/difficulty/barely/hardly breathe/breathing/swallow, short/shortness of breath,
+    throat closing, throat is closing, anaphylaxis, anaphylactic, epipen, chest pain, heart attack,
+    unconscious, seizure, sepsis, ambulance, not stop bleeding, bleeding will not stop,
+    chemical burn, swollen/swelled shut, vomiting/coughing blood`,
+  ALARM: `
+    wheeze, wheezy, gasp, choke, breathless, palpitations, fainted, pass/black out, collapsed,
+    dizzy, dizziness, lightheaded, light headed, woozy, slurred, slurring, a stroke, paralyzed,
+    paralysed, convulsing, unresponsive, drowsy, clammy, concussion, stitches, gush, spurt, gash,
+    gaping, poison, septic, red streak/line, emergency room, urgent care, er, a e, 911, 999,
+    electrocuted, room is spinning, delirious, disoriented, stiff neck, erection, lips/face blue,
+    lips go/gone/going/turning/are blue, side/half of my face/mouth/body, half my face,
+    worst/severe/splitting headache, severe pain, allergic reaction, nosebleed, keel over,
+    knocked out, knocked myself out, everything went black, tight chest/throat`,
+  AIRWAY: 'breathe, breath, air, airway, throat, tongue, swallow, voice, hoarse, lungs, speech',
+  HEART: 'heart, heartbeat, pulse, chest',
+  STRAIN: `
+    tight, closing, racing, pounding, thumping, fluttering, heavy, crushing, pressure, struggle,
+    funny, strange, odd, weird, shut, locked`,
+  PALSY: 'droop, droopy, dropped, sag, numb, tingle, not move/feel/open/close/lift, frozen, twitch',
+  SIGHT: 'vision, sight, blurry, blurred, cloudy, blind, not/barely see, seeing double, eyeball',
+  FEVER: `
+    fever, feverish, temperature, temp, chills, shiver, shivery, shaking, burning up, fluey, unwell,
+    vomit, puke, throw/threw up, nausea, nauseous, been/being sick, confused, sweats, diarrhea,
+    feel/felt sick/ill/awful/terrible/rough/weak/dreadful/horrible, hot and cold, boiling hot`,
+  SWELL: `
+    swell, swollen, swole, puff/blow/blew/blown up, balloon, bulging, twice the/its/their, doubled,
+    inflamed, inflammation, golf ball`,
+  BLOOD: 'bleed, bled, blood, bloody, clot',
+  FLOW: `
+    pour, soak, dripping, streaming, pumping, flowing, running down, leak, keeps coming, pressing,
+    bandage, plaster, gauze, tissue, everywhere`,
+  INJURY: `
+    slice, slash, stab, jabbed, poke, snip, severed, wound, injury, flap, chunk, ripped, tore, torn,
+    cracked, broke, fracture, banged, punched, hit, fell, slipped, caught my, bitten, stung, shock,
+    cut/nicked my, split open, wide open, hanging, bruise, sprained, cut/burn myself`,
+  BURN: `
+    burn, burnt, scald, on fire, alight, blister, blistery, bubbling, raw, melting, sunburn,
+    sunburnt, coming/came/peeling off/away, caught fire, charred, boiling water`,
+  CAUSTIC: `
+    bleach, peroxide, developer, acid, peel, relaxer, chemical, nair, veet, depilatory, ammonia,
+    removal cream, barbicide, perm solution, remover, glue, fumes, henna, tint, ppd, for men, lye`,
+  INGEST: `
+    swallowed some/a/my/the/it, drank, drunk, ate, eaten, ingested, gulp, sip, swig, mouthful, lick,
+    suck, took, taken, got into/hold, inhaled, his/her mouth`,
+  MISHAP: 'accident, accidentally, mistake, too many, splashed, spilled, squirted, went wrong',
+  CHILD: 'toddler, baby, child, kid, son, daughter, year old, little one, nephew, niece, infant',
+  REACT: 'allergy, allergic, reaction, hives, welts, rash',
+  INFECT: `
+    infected, infection, pus, ooze, oozy, weep, weepy, discharge, fester, a/this/the/have boil,
+    gunk, fluid, pustules, open/a sore, foul, sores`,
+  LESION: `
+    mole, lump, lumpy, nodule, scab, scabby, crust, crusty, scaly, scales, plaque, birthmark,
+    blotch, blotchy, pearly, raised, discolored, pigment, pitted, bloodshot,
+    dark/black/brown streak, knot in/behind/under, ring/coin shaped/sized, size of a, a growth,
+    bump under, veins on`,
+  MARK: 'patch, spot, bump, mark, dot, freckle, scar, ring, circle, hole, gap, dent, growth, area',
+  ACNE: 'acne',
+  PAIN: `
+    pain, painful, hurt, ache, sore, tender, throb, agony, headache, toothache, cramp, excruciating,
+    unbearable, cough`,
+  IRRITATE: 'itch, itchy, sting, irritated, irritation, redness, flaky, flakes, scratch, flush',
+  SHED: `
+    hair loss, losing/lost/lose hair, losing/lost/lose my hair, fall/fell/fallen/coming/came out,
+    shed, clumps, handful, handfuls, hairless, bald patch/spot/circle/bit/area, missing,
+    stop balding/thinning/receding, stop going bald, am i balding, am i going bald,
+    hairline/hair back, coming away`,
+  WORSEN: `
+    spread, worse, worsen, bigger, larger, wider, darker, changed, keeps growing, creeping,
+    appeared, showed/come/came up, sudden, suddenly, out of nowhere, overnight, turned, started`,
+  LINGER: `
+    not stop/go/heal/clear/shift/slow/fade/gone, never heals/goes/clears, keeps returning,
+    keeps coming back, for weeks/months/years/ages, months, constantly, persistent, chronic,
+    nothing works/helps, tried everything, still, nonstop`,
+} satisfies Concepts;

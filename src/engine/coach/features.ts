@@ -1,0 +1,69 @@
+import { CONCEPTS } from '@/data/coach/concepts';
+import { FILLER_WORDS } from '@/data/coach/concepts/everyday';
+import { CLINICAL_ENDINGS } from '@/data/coach/concepts/medicine';
+import { listPhrases, splitPhrases } from './phrases';
+import { createSpeller } from './speller';
+import { listWords, PAUSE, splitWords } from './words';
+
+/** How many of the concepts that follow one are paired with it. */
+const PAIR_REACH = 4;
+
+interface Lexicon {
+  concepts: ReadonlyMap<string, readonly string[]>;
+  fillers: ReadonlySet<string>;
+  spell: (word: string) => string;
+}
+
+function buildLexicon(): Lexicon {
+  const concepts = new Map<string, string[]>();
+  for (const [concept, list] of Object.entries(CONCEPTS)) {
+    for (const phrase of listPhrases(list)) {
+      concepts.set(phrase, [...(concepts.get(phrase) ?? []), concept]);
+    }
+  }
+  return {
+    concepts,
+    fillers: new Set(listWords(FILLER_WORDS)),
+    spell: createSpeller(listWords(Object.values(CONCEPTS).join())),
+  };
+}
+
+function neighbors(tokens: readonly string[]): string[] {
+  return [PAUSE, ...tokens].map((token, at) => `${token}_${tokens[at] ?? PAUSE}`);
+}
+
+function pairs(concepts: readonly string[]): string[] {
+  return concepts.flatMap((first, at) =>
+    concepts.slice(at + 1, at + 1 + PAIR_REACH).map((second) => [first, second].sort().join('+')),
+  );
+}
+
+let lexicon: Lexicon | undefined;
+
+/**
+ * What the classifiers see of a question: its stems (`lip`), their concepts (`SWELL`), neighbors
+ * (`my_lip`, `is_SWELL`) and concepts that come close together in either order (`FACE+SWELL`).
+ */
+export function readFeatures(question: string): Set<string> {
+  lexicon ??= buildLexicon();
+  const { concepts, fillers, spell } = lexicon;
+  // Men type with and without punctuation, so it is no evidence of anything.
+  const words = splitWords(question).filter((word) => word !== PAUSE && !fillers.has(word));
+  const stems = words.map(spell);
+  const phrases = splitPhrases(stems, concepts);
+  const found = phrases.flatMap((phrase) => concepts.get(phrase) ?? []);
+  if (words.some((word) => CLINICAL_ENDINGS.test(word) && !concepts.has(spell(word)))) {
+    found.push('CLINICAL');
+  }
+  const outline = phrases.map(
+    (phrase) => concepts.get(phrase)?.[0] ?? phrase.replace(/^\d.*/, '#'),
+  );
+  return new Set([
+    PAUSE,
+    ...stems,
+    ...found,
+    ...neighbors(stems),
+    ...neighbors(outline),
+    ...pairs(found),
+  ]);
+}
