@@ -68,6 +68,7 @@ export const ScanRow = memo(function ScanRow({
             onPress={() => router.navigate(`/result/${scan.id}`)}
             onDrag={(distance) => offset.setValue(Math.min(0, distance))}
             onDrop={drop}
+            style={styles.slider}
           >
             <Card style={styles.card}>
               <ScanPhoto imagePath={scan.frontImagePath} style={styles.photo} />

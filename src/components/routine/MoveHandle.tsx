@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
-import { space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 
 import { Draggable } from './Draggable';
 import type { DragHandlers } from './gestures';
@@ -84,6 +84,11 @@ export function MoveHandle({
 }
 
 const styles = StyleSheet.create({
-  handle: { alignItems: 'center', justifyContent: 'center', marginRight: space.xs },
+  handle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: space.xs,
+    borderRadius: radius.pill,
+  },
   idle: { opacity: 0.35 },
 });

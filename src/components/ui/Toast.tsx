@@ -8,7 +8,7 @@ import { dismissToast, useToast } from '@/state/toast';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
 import { Text } from './Text';
-import { ForcedScheme } from './theme';
+import { ForcedScheme, useTheme } from './theme';
 
 const SHOWN_MS = { least: 2500, perLetter: 50, withAction: 7000 };
 const CLEAR_OF_BARS = 84;
@@ -16,6 +16,8 @@ const CLEAR_OF_BARS = 84;
 export function Toast(): ReactNode {
   const { toast } = useToast();
   const { bottom } = useSafeAreaInsets();
+  // In the other scheme, it never passes for a row of the page beneath.
+  const scheme = useTheme().scheme === 'dark' ? 'light' : 'dark';
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -34,8 +36,14 @@ export function Toast(): ReactNode {
   return (
     <View role="status" style={[styles.dock, { bottom: bottom + CLEAR_OF_BARS }]}>
       {toast && (
-        <ForcedScheme scheme="dark">
-          <FadeIn style={[styles.toast, !toast.action && styles.untouchable]}>
+        <ForcedScheme scheme={scheme}>
+          <FadeIn
+            style={[
+              styles.toast,
+              { backgroundColor: schemes[scheme].inset },
+              !toast.action && styles.untouchable,
+            ]}
+          >
             <Text fill style={styles.message}>
               {toast.message}
             </Text>
@@ -61,9 +69,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: schemes.dark.edge,
-    backgroundColor: schemes.dark.inset,
   },
   untouchable: { pointerEvents: 'none' },
   message: { padding: space.md },
