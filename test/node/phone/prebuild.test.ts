@@ -146,13 +146,14 @@ describe('the Android project', () => {
   });
 });
 
-test('only the development build has the practice services', () => {
+test('only the practice build has the practice services bundled', () => {
   const profiles = Object.entries(eas.build).map(([name, { env }]) => [
     name,
     env?.CHAIRNOTE_SERVICES,
   ]);
   expect(profiles).toEqual([
-    ['development', 'dev/chosen'],
+    ['development', undefined],
+    ['practice', 'dev/chosen'],
     ['preview', undefined],
     ['production', undefined],
   ]);
