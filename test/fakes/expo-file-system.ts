@@ -7,6 +7,7 @@ const folders = new Set();
 onUninstall(() => {
   files.clear();
   folders.clear();
+  Paths.availableDiskSpace = Infinity;
 });
 
 class Entry {
@@ -49,6 +50,10 @@ export class Directory extends Entry {
     return folders.has(this.uri);
   }
 
+  get size() {
+    return this.list().reduce((sum, { uri }) => sum + files.get(uri).length, 0);
+  }
+
   create({ idempotent } = {}) {
     if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
     folders.add(this.uri);
@@ -67,6 +72,7 @@ export class Directory extends Entry {
 }
 
 export const Paths = {
+  availableDiskSpace: Infinity,
   document: new Directory('file:///sandbox/documents'),
   cache: new Directory('file:///sandbox/cache'),
 };

@@ -22,6 +22,8 @@ async function build(
     onProgress(index / photoPaths.length / 2);
   }
 
+  // On iOS the library says only "unable to zip", whatever the cause.
+  if (Paths.availableDiskSpace < (contents.size ?? 0)) throw new Error('Not enough space to zip.');
   const file = new File(workspace, fileName);
   const subscription = subscribe(({ progress }) => onProgress((1 + progress) / 2));
   await zip(pathOf(contents), pathOf(file), BEST_SPEED).finally(() => subscription.remove());

@@ -6,8 +6,9 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Sheet } from '@/components/ui/Sheet';
 import { DATABASE_NAME, destroyDatabase, query } from '@/services/database/connection';
 
+import { files, Paths } from '../../fakes/expo-file-system';
 import { databaseFiles } from '../../fakes/expo-sqlite';
-import { openApp, openHome, see, tap, wait } from '../../support/app';
+import { goTo, openApp, openHome, see, tap, wait } from '../../support/app';
 import { device } from '../../support/device';
 import { system } from '../../support/nativeModules';
 import { beginPracticeScan, completePracticeScan, runCameraUntil } from '../../support/scan';
@@ -57,6 +58,15 @@ test('a database that once failed to open can still be deleted', async () => {
   device.isDiskFull = false;
   await destroyDatabase();
   expect(databaseFiles.has(DATABASE_NAME)).toBe(false);
+});
+
+test('an export with room for its files but not for the ZIP says why it failed', async () => {
+  await openHome();
+  await goTo('/export');
+  Paths.availableDiskSpace = 100;
+  await tap('Create export');
+  await see(/out of storage/);
+  expect(files.size).toBe(0);
 });
 
 describe('sheets', () => {
