@@ -27,10 +27,10 @@ const BROW: Vertex[] = [
   [0.91, -0.21, 0.11], [0.81, -0.3, -0.02], [0.65, -0.36, -0.12], [0.45, -0.36, -0.22], [0.23, -0.33, -0.27],
 ];
 
-export const mirror = ([x, y, z]: Vertex): Vertex => [-x, y, z];
+const mirror = ([x, y, z]: Vertex): Vertex => [-x, y, z];
 
 /** Clockwise from its left end. */
-export function ellipse([x, y, z]: Vertex, radiusX: number, radiusY: number, count = 32): Vertex[] {
+function ellipse([x, y, z]: Vertex, radiusX: number, radiusY: number, count = 32): Vertex[] {
   return Array.from({ length: count }, (_, index) => {
     const angle = (2 * Math.PI * index) / count;
     return [x - radiusX * Math.cos(angle), y - radiusY * Math.sin(angle), z];

@@ -12,7 +12,7 @@ const failures: Record<FailureReason, string> = {
 
 /** Each way the practice store can be set to behave, with its label in the panel. */
 export const choices = {
-  account: { first: 'alex@example.com', second: 'sam@example.com' },
+  account: { first: 'first@example.com', second: 'second@example.com' },
   storefront: { USD: 'US dollars', EUR: 'Euros', JPY: 'Yen' },
   connection: { online: 'Online', offline: 'Offline', hanging: 'Hanging' },
   catalog: { all: 'All three', some: 'No Yearly', none: 'None' },

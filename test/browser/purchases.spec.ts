@@ -1,19 +1,9 @@
 import { expect, RELEASE_BUILD, test } from '../support/browser';
+import { buy, inPanel } from '../support/journeys';
 
 async function openOffers(app) {
   await app.tap('Routine');
   await app.tap('Unlock with Pro');
-}
-
-async function buy(app, plan) {
-  await app.tap(new RegExp(`^${plan},`));
-  await app.tap(new RegExp(`^Buy ${plan}`));
-  await app.tap('Confirm purchase');
-}
-
-/** Works the practice store by hand, through its panel. */
-async function inPanel(app, ...labels) {
-  for (const label of ['Practice controls', ...labels, 'Dismiss']) await app.tap(label);
 }
 
 test.beforeEach(async ({ app }) => {

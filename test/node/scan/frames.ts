@@ -12,7 +12,7 @@ export const check = (property, numRuns = 100) => fc.assert(property, { seed: 11
 const step = between(-2, 2);
 export const anyShape = fc.record({ length: step, jaw: step, forehead: step, chin: step });
 
-export function movePoints({ detector, ...contours }, move) {
+function movePoints({ detector, ...contours }, move) {
   const moved = Object.entries(contours).map(([name, points]) => [
     name,
     points.map((point) => move(point, name)),

@@ -63,7 +63,7 @@ export function ProChecklist(): ReactNode {
 
 export function ProContents(): ReactNode {
   return (
-    <>
+    <Column gap="xl" style={styles.contents}>
       <Section title="What Pro adds">
         {CONTENTS.map(({ drawing, title, message }) => (
           <Row key={title} gap="lg">
@@ -83,11 +83,12 @@ export function ProContents(): ReactNode {
           your scans, routine and Coach thread stay readable. There are no ads on any plan.
         </Text>
       </Section>
-    </>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   checklist: { rowGap: space.xs, paddingLeft: space.gutter },
+  contents: { paddingTop: space.lg },
   item: { width: '50%' },
 });

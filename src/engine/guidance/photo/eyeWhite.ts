@@ -1,9 +1,9 @@
-import { distance, eyeDistance, pointAt } from '@/engine/scan/geometry';
+import { between, distance, eyeDistance, pointAt } from '@/engine/scan/geometry';
 import { mean } from '@/engine/scan/statistics';
 import type { Point } from '@/types/scan';
 
 import { blend, type Rgb } from './color';
-import { between, colorAt, grid, steps, topShare, type FacePhoto } from './sample';
+import { colorAt, grid, steps, topShare, type FacePhoto } from './sample';
 
 /** Lid to lid, in eye distances. */
 const OPEN_EYE = 0.07;

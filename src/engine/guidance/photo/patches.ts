@@ -1,11 +1,11 @@
-import { centerOf, distance, eyeDistance, pointAt } from '@/engine/scan/geometry';
+import { between, centerOf, distance, eyeDistance, pointAt } from '@/engine/scan/geometry';
 import { mean, median } from '@/engine/scan/statistics';
 import type { SkinZone } from '@/types/guidance';
 import type { FaceLandmarks } from '@/types/observation';
 import type { Point } from '@/types/scan';
 
 import { blend, CLIPPED, luminance, type Rgb } from './color';
-import { between, colorAt, grid, steps, type FacePhoto } from './sample';
+import { colorAt, grid, steps, type FacePhoto } from './sample';
 
 /** A square of skin about 6 mm across. Its place is in eye distances from between the eyes. */
 export interface SkinPatch extends Point {

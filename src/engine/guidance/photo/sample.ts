@@ -8,11 +8,6 @@ export interface FacePhoto {
   landmarks: FaceLandmarks;
 }
 
-export const between = (from: Point, to: Point, share: number): Point => ({
-  x: from.x + (to.x - from.x) * share,
-  y: from.y + (to.y - from.y) * share,
-});
-
 const within = (value: number, size: number): number =>
   Math.min(size - 1, Math.max(0, Math.floor(value)));
 
