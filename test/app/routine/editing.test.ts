@@ -168,3 +168,27 @@ test('typed addresses get no further than a tap would', async () => {
   await goTo('/step/unknown');
   await see('No such step');
 });
+
+test('the starters stay until he leaves, however many he adds', async () => {
+  await openRoutine();
+  for (const title of ['Wash face', 'Moisturize', 'Apply sunscreen', 'Style hair'])
+    await tap(title);
+  await tap('Apply beard oil');
+  expect(checklist()).toHaveLength(5);
+  await tap('Home');
+  await tap('Routine');
+  dontSee('Write your own');
+});
+
+test('an evening time on a morning step offers the move', async () => {
+  await openRoutine();
+  await tap('Add step');
+  await type('Title', 'Oil');
+  await type('Time', '9:30 pm');
+  await tap('Move to Evening');
+  dontSee('Move to Evening');
+  await tap('Save step');
+  expect(useRoutine.getState().steps).toMatchObject([
+    { timeOfDay: 'evening', reminderTime: '21:30' },
+  ]);
+});

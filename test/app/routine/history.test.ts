@@ -78,3 +78,10 @@ test('opening reads a page of rows through indexes, and scrolling reads the rest
   await wait();
   expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(20);
 });
+
+test('leaving the tab ends Edit', async () => {
+  await openHome();
+  await given('givenScan');
+  for (const label of ['History', 'Edit', 'Home', 'History']) await tap(label);
+  expect(screen.queryByLabelText(/^Delete /)).toBeNull();
+});

@@ -161,6 +161,26 @@ describe('the guided run', () => {
     expect(useRoutine.getState().run).toBeNull();
   });
 
+  test('a double tap checks one step, and does not fall through to the next screen', async () => {
+    async function tapAt(label, timeStamp) {
+      fireEvent.press(screen.getByLabelText(label), {
+        timeStamp,
+        nativeEvent: { pageX: 200, pageY: 700 },
+      });
+      await wait();
+    }
+    await openRoutine(TWO_STEPS);
+    await tap('Start routine');
+    await tapAt('Done', 0);
+    await tapAt('Done', 150);
+    await see('Step 2 of 2');
+    await tapAt('Done', 1000);
+    await tapAt('Back to Routine', 1150);
+    expect(screen).toHavePathname('/guided-run');
+    await tapAt('Back to Routine', 2000);
+    expect(screen).toHavePathname('/routine');
+  });
+
   test('ends on Close or after two hours, and keeps its ticks', async () => {
     await openRoutine(TWO_STEPS);
     await tap('Start routine');

@@ -147,6 +147,14 @@ test('reasons cite a second trait only for a man who has it', () => {
   expect(reasons({ forehead: 1.5, chin: 1 })).not.toMatch(/chin/);
 });
 
+test('a reason never rests on a proportion that his scale calls mid-range', () => {
+  const { haircutIds, beardIds } = families.square;
+  for (const id of [...haircutIds, ...beardIds])
+    expect(explainStyle(id, 'square', measured({ jaw: 0.2, chin: 1.5 })).evidence).toMatch(
+      /chin|Square family/,
+    );
+});
+
 test('guards 1 to 8 have their standard lengths', () => {
   const lengths = ([1, 2, 3, 4, 5, 6, 7, 8] as const).map((guard) =>
     describeLength({ guards: [guard] }),

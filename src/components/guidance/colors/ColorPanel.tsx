@@ -71,9 +71,7 @@ export function ColorPanel({
           accessible
           role="button"
           aria-label="Show the controls"
-          tabIndex={0}
           onAccessibilityTap={() => setBare(false)}
-          onFocus={() => setBare(false)}
           style={StyleSheet.absoluteFill}
         />
       ) : (
