@@ -22,6 +22,7 @@ import { backToRoutine } from './links';
 import { timeOfDayLooks } from './timesOfDay';
 
 const MOST_SPACED_SEGMENTS = 20;
+const LONG_TITLE = 30;
 
 function Segments({ count, position }: { count: number; position: number }): ReactNode {
   const { colors } = useTheme();
@@ -102,7 +103,11 @@ export function RunStep({ run, step }: { run: GuidedRun; step: RoutineStep }): R
           <Text variant="eyebrow" color="accent" align="center">
             {timeOfDayLooks[step.timeOfDay].name}
           </Text>
-          <Text role="heading" variant="display" align="center">
+          <Text
+            role="heading"
+            variant={step.title.length > LONG_TITLE ? 'title' : 'display'}
+            align="center"
+          >
             {step.title}
           </Text>
           {tip !== undefined && (

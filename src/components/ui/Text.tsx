@@ -24,6 +24,7 @@ export function Text({
   ...rest
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const level = variant === 'display' || variant === 'title' ? 1 : 2;
   return (
     <NativeText
       maxFontSizeMultiplier={largestTextScale(typeScale[variant].fontSize)}
@@ -33,6 +34,7 @@ export function Text({
         fill ? styles.fill : styles.wrap,
         style,
       ]}
+      {...(rest.role === 'heading' && { 'aria-level': level })}
       {...rest}
     />
   );

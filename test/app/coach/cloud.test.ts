@@ -81,7 +81,7 @@ describe('consent', () => {
     await tap('Cloud Coach');
     expect(storedIds()).toEqual([]);
     await tap('Cloud Coach');
-    expect(screen.getByLabelText('Cloud Coach')).toBeChecked();
+    expect(screen.getByLabelText(/^Cloud Coach/)).toBeChecked();
     expect(storedIds()).toEqual([expect.not.stringContaining(first[0])]);
   });
 
@@ -116,7 +116,7 @@ describe('consent', () => {
     await tap('Cloud');
     await see(/Cloud is not available/);
     await tap('Settings');
-    expect(screen.getByLabelText('Cloud Coach')).toBeDisabled();
+    expect(screen.getByLabelText(/^Cloud Coach/)).toBeDisabled();
   });
 
   test('a fresh install clears the ID that the Keychain kept', async () => {
