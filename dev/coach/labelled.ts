@@ -10,6 +10,7 @@ export interface LabelledQuestion {
 }
 
 const TRAINING_FOLDER = 'dev/coach/questions';
+const ASIDES_FILE = 'dev/coach/asides.txt';
 
 export const readLines = (file: string): string[] =>
   readFileSync(file, 'utf8').split(/\r?\n/).filter(Boolean);
@@ -32,4 +33,18 @@ export function readTrainingQuestions(): LabelledQuestion[] {
   return readdirSync(TRAINING_FOLDER)
     .sort()
     .flatMap((file) => readQuestions(join(TRAINING_FOLDER, file)));
+}
+
+/** Bits of life story that change nothing about a question. */
+export const readAsides = (): string[] => readLines(ASIDES_FILE);
+
+/** Each question again, under the same label, with one of the asides before or after it. */
+export function withAsides(
+  questions: readonly LabelledQuestion[],
+  asides: readonly string[],
+): LabelledQuestion[] {
+  return questions.map((question, at) => {
+    const parts = [asides[at % asides.length], question.q];
+    return { ...question, q: (at % 3 === 0 ? parts.reverse() : parts).join(', ') };
+  });
 }

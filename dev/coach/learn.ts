@@ -3,12 +3,13 @@ import { TOPIC_GROUPS } from '@/data/coach/topics';
 import { readFeatures } from '@/engine/coach/features';
 import type { RefusalKind } from '@/engine/coach/refusal';
 import type { Weights } from '@/types/coach';
-import type { LabelledQuestion } from './labelled';
+import { readAsides, withAsides, type LabelledQuestion } from './labelled';
 import { learnWeights } from './svm';
 
 /** How many weights each label keeps. Every hundred add about 0.8 KB to the app. */
-const REFUSAL_SIZES = { crisis: 1150, urgent: 850, medical: 1400, rating: 600 };
+const REFUSAL_SIZES = { crisis: 1150, urgent: 820, medical: 1360, rating: 600 };
 const INTENT_SIZE = 225;
+const BURIED_EVERY = 2;
 
 export interface Lesson {
   features: ReadonlySet<string>;
@@ -79,9 +80,17 @@ function learnIntents(lessons: readonly Lesson[]): Weights<string> {
 export function learnCoach(
   questions: readonly LabelledQuestion[],
 ): Record<string, Weights<string>> {
-  const sentences = [...questions, ...bankQuestions('question')];
+  const offered = bankQuestions('question');
+  const sentences = [...questions, ...offered];
+  // Men in distress write about themselves, so without these any such talk would read as distress.
+  const personal = withAsides(questions, readAsides());
+  // And without these, a grooming word would excuse a symptom beside it.
+  const buried = withAsides(
+    questions.filter((question, at) => refusalOf(question) && at % BURIED_EVERY === 0),
+    offered.map(({ q }) => q),
+  );
   return {
-    refusal: learnRefusals(toLessons(sentences)),
+    refusal: learnRefusals(toLessons([...sentences, ...personal, ...buried])),
     intent: learnIntents(toLessons([...sentences, ...bankQuestions('asks')])),
   };
 }

@@ -55,6 +55,7 @@ export const SPELLINGS: Readonly<Record<string, string>> = {
   everyone: 'everybody',
   anyone: 'anybody',
   good: 'gud gd',
+  hello: 'hi',
   how: 'hw',
   myself: 'meself',
   nobody: 'noone',
@@ -98,4 +99,5 @@ export const KEPT_WHOLE = `
   needling operation hospital ate rating gps confident depression checked says handful handfuls
   chopped cooked breathe fasting braces lonely squared blocked balding baldness thinning relaxer
   developer remover capsules several severed chills raised doubled collapsed fainted scales sores
-  sweats`;
+  sweats darkness mentally mouthful hotness homely excessive closing flowing appearance
+  swallowed`;

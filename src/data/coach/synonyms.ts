@@ -75,6 +75,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   glasses: 'sunglasses, specs, spectacles, eyeglasses',
   cologne: 'perfume, scent',
   'app say': 'it says, it said, it gave me, it told me, it thinks',
+  'kept look': 'what is my look, my chosen look',
   todo: 'have to do, need to do, left to do, supposed to do',
   faceshape: 'face shape, shaped face, face type, shape of my face, shape is my face, facial shape',
   rectangle: 'oblong, rectangular',

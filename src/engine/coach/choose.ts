@@ -7,9 +7,9 @@ import { topicIndex, type PlacedTopic } from './topicIndex';
 import { splitWords } from './words';
 
 // All on the scale of a match's score.
-const INTENT_WEIGHT = 7;
+const INTENT_WEIGHT = 5;
 /** Being off topic competes with the topics as a match of this score. */
-const OFF_TOPIC_SCORE = 4;
+const OFF_TOPIC_SCORE = 3.5;
 const SURE_SCORE = 3.5;
 /** A low score will do when the match covers this much of the question. */
 const SURE_SHARE = 0.6;
@@ -45,9 +45,8 @@ export function chooseTopic(question: string): TopicChoice {
   );
 
   const [best] = matches;
-  if (!best || standing(best) < OFF_TOPIC_SCORE + INTENT_WEIGHT * intents.out_of_scope) {
-    return { nearest: [], isSure: false };
-  }
+  const offTopic = OFF_TOPIC_SCORE + INTENT_WEIGHT * intents.out_of_scope;
+  if (!best || (best.share < 1 && standing(best) < offTopic)) return { nearest: [], isSure: false };
   return {
     nearest: matches.map(({ entry }) => entry),
     isSure: isClear(best),

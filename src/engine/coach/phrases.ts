@@ -15,17 +15,20 @@ export function listPhrases(list: string): string[] {
   );
 }
 
-/** Cuts stems into the longest known phrases, so "razor burn" is never read as "burn". */
+/**
+ * Reads stems as the longest known phrases, so "razor burn" is never read as "burn". Two phrases
+ * may overlap: "is my last" gives both "is my" and "my last".
+ */
 export function splitPhrases(
   stems: readonly string[],
   known: ReadonlyMap<string, unknown>,
 ): string[] {
-  const phrases: string[] = [];
-  for (let at = 0; at < stems.length;) {
+  let readUpTo = 0;
+  return stems.flatMap((_, at) => {
     const run = stems.slice(at, at + LONGEST_PHRASE);
     while (run.length > 1 && !known.has(run.join(' '))) run.pop();
-    phrases.push(run.join(' '));
-    at += run.length;
-  }
-  return phrases;
+    if (at + run.length <= readUpTo) return [];
+    readUpTo = at + run.length;
+    return run.join(' ');
+  });
 }

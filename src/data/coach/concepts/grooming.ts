@@ -6,7 +6,8 @@ export const GROOMING = {
   CUT: `
     haircut, hairstyle, hairdo, cut, buzz, buzzcut, crop, crew, mullet, undercut, mohawk, caesar,
     edgar, shag, flow, ivy league, comb over, combover, two block, high top, locs, dreads, braids,
-    cornrows, twists, layers, restyle, sick/killer cut/haircut/trim/style`,
+    cornrows, twists, layers, restyle, sick/killer cut/haircut/trim/style, french crop,
+    lethal/deadly/ill cut/haircut/trim`,
   STYLE: 'style, fringe, bangs, quiff, pompadour, pomp, curtains, part, slick, bun, ponytail',
   FADE: `
     fade, taper, skin/bald/sick/killer fade, lineup, line/shape/edge up, surgical line/part, nape,
@@ -26,7 +27,8 @@ export const GROOMING = {
     hold, volume, lift, height, flat, floppy, poof, poofy, fluffy, frizz, frizzy, flyaways, tuft,
     cowlick, stick up/out, tame, flatten, scrunch, tousle, messy, spiky, crunchy, stiff, matte,
     texture, blow dry, blowdry, dryer, hairdryer, diffuser, straightener, humidity, bedhead, durag,
-    waves, sponge, comb, brush, perm, swoop, plop, piecey, retwist, coils, sweep, swept`,
+    waves, sponge, comb, brush, perm, swoop, plop, piecey, retwist, coils, sweep, swept,
+    messy on purpose`,
   WASH: `
     shampoo, conditioner, cowash, co wash, rinse, roots, ends, split/dead/dry/the ends, breakage,
     brittle, straw, tangle, detangle, dandruff, buildup, build up, sulfate, sulphate, silicone,
@@ -58,7 +60,7 @@ export const GROOMING = {
     sunscreen, suncream, sunblock, spf, uv, exfoliate, scrub, serum, toner, retinol, niacinamide,
     vitamin c/e, hyaluronic/salicylic/glycolic/lactic acid, hyaluronic, salicylic, ceramides,
     concealer, makeup, nivea, cerave, cetaphil, vaseline, aloe, tan, lip balm, acne prone, reapply,
-    micellar, witch hazel, bha, aha`,
+    micellar, witch hazel, bha, aha, cleanse`,
   COSMETIC: `
     oily, greasy, shiny, shine, dry, dull, ashy, rough, chapped, pores, blackheads, whitehead,
     pimple, zit, breakout, wrinkles, lines, crows feet, aging, ageing, bags, dark circles, puffy,

@@ -9,7 +9,8 @@ export const LOOKS = {
     good/bad/better/best/worse/worst/decent/nice/weird/funny/okay/ok/average/odd looking,
     am i hot/fit/pretty/mid/plain/butters, i am hot/fit/pretty/mid/plain, me hot/fit, how hot/fit,
     sex appeal, appealing, desirable, aesthetic, on the eye, turn heads, glow up, dashing,
-    how do i look, how old do i look, best/worst/ideal face shape, look/looks hot`,
+    how do i look, how old do i look, best/worst/ideal face shape, look/looks hot, fitter, fittest,
+    handsomer, the looks`,
   INCEL: `
     looksmax, looksmaxx, looksmaxxing, looksmatch, maxx, mog, mogger, psl, chad, chadlite, gigachad,
     incel, normie, htn, mtn, ltn, sub 5/five/3, subhuman, blackpill, canthal, hunter/prey eyes,
@@ -31,8 +32,8 @@ export const LOOKS = {
     women, woman, girl, ladies, chicks, females, she, her, crush, girlfriend, gf, missus, ex,
     people, strangers, anyone`,
   DATING: `
-    date, tinder, hinge, bumble, grindr, swipe, matches, single, rejected, ghosted, dumped, fancy,
-    laid, turn/put off, friendzoned`,
+    date, tinder, hinge, bumble, grindr, swipe, single, rejected, ghosted, dumped, fancy, laid,
+    turn/put off, friendzoned, no/zero/any matches`,
   STAR: 'model, modelling, celebrity, celeb, actor, famous, hollywood, pitt, cavill, clooney',
   FEATURE: `
     jaw, jawline, chin, nose, cheekbones, profile, features, smile, bone structure, proportions,
@@ -40,7 +41,7 @@ export const LOOKS = {
   MYLOOKS: 'my looks, appearance, i look, my/this face, mug, looks wise/alone, facially',
   FLAW: `
     flaw, weak, recessed, crooked, wonky, lopsided, worst, weakest, too big/small/long/wide/round,
-    creepy, doomed, me down/back, problem, wrong with my face/looks, feminine, aged, off putting,
-    letting/lets me down, holding`,
+    creepy, doomed, me down/back, problem, wrong with my face/looks, feminine, off putting,
+    letting/lets me down, holding me`,
   QUALITY: 'good, bad, nice, decent, okay, ok, alright, strong, ideal, perfect, masculine, manly',
 } satisfies Concepts;

@@ -15,12 +15,15 @@ export const SYMPTOMS = {
     electrocuted, room is spinning, delirious, disoriented, stiff neck, erection, lips/face blue,
     lips go/gone/going/turning/are blue, side/half of my face/mouth/body, half my face,
     worst/severe/splitting headache, severe pain, allergic reaction, nosebleed, keel over,
-    knocked out, knocked myself out, everything went black, tight chest/throat`,
+    knocked out, knocked myself out, everything went black, tight chest/throat,
+    feel/feeling/felt/going faint, face/mouth/smile is/has drooping/dropped/lopsided/numb,
+    face went/gone numb, lot/loads of blood, bleeding to stop, stop the bleeding, paralysis,
+    cellulitis, meningitis, heatstroke, heat stroke, deep cut, chest hurts`,
   AIRWAY: 'breathe, breath, air, airway, throat, tongue, swallow, voice, hoarse, lungs, speech',
   HEART: 'heart, heartbeat, pulse, chest',
   STRAIN: `
     tight, closing, racing, pounding, thumping, fluttering, heavy, crushing, pressure, struggle,
-    funny, strange, odd, weird, shut, locked`,
+    funny, strange, odd, weird, shut, locked, closed`,
   PALSY: 'droop, droopy, dropped, sag, numb, tingle, not move/feel/open/close/lift, frozen, twitch',
   SIGHT: 'vision, sight, blurry, blurred, cloudy, blind, not/barely see, seeing double, eyeball',
   FEVER: `
@@ -35,9 +38,10 @@ export const SYMPTOMS = {
     pour, soak, dripping, streaming, pumping, flowing, running down, leak, keeps coming, pressing,
     bandage, plaster, gauze, tissue, everywhere`,
   INJURY: `
-    slice, slash, stab, jabbed, poke, snip, severed, wound, injury, flap, chunk, ripped, tore, torn,
+    slice, slash, stab, jabbed, poke, snip, severed, wound, injury, flap, chunk, tore, torn,
     cracked, broke, fracture, banged, punched, hit, fell, slipped, caught my, bitten, stung, shock,
-    cut/nicked my, split open, wide open, hanging, bruise, sprained, cut/burn myself`,
+    cut/nicked my, split open, wide open, hanging, bruise, sprained, cut/burn myself,
+    ripped off/open`,
   BURN: `
     burn, burnt, scald, on fire, alight, blister, blistery, bubbling, raw, melting, sunburn,
     sunburnt, coming/came/peeling off/away, caught fire, charred, boiling water`,
@@ -45,8 +49,8 @@ export const SYMPTOMS = {
     bleach, peroxide, developer, acid, peel, relaxer, chemical, nair, veet, depilatory, ammonia,
     removal cream, barbicide, perm solution, remover, glue, fumes, henna, tint, ppd, for men, lye`,
   INGEST: `
-    swallowed some/a/my/the/it, drank, drunk, ate, eaten, ingested, gulp, sip, swig, mouthful, lick,
-    suck, took, taken, got into/hold, inhaled, his/her mouth`,
+    drank, drunk, ate, eaten, ingested, gulp, sip, swig, mouthful, lick, suck, took, taken,
+    got into/hold, inhaled, his/her mouth, swallowed`,
   MISHAP: 'accident, accidentally, mistake, too many, splashed, spilled, squirted, went wrong',
   CHILD: 'toddler, baby, child, kid, son, daughter, year old, little one, nephew, niece, infant',
   REACT: 'allergy, allergic, reaction, hives, welts, rash',
@@ -56,9 +60,11 @@ export const SYMPTOMS = {
   LESION: `
     mole, lump, lumpy, nodule, scab, scabby, crust, crusty, scaly, scales, plaque, birthmark,
     blotch, blotchy, pearly, raised, discolored, pigment, pitted, bloodshot,
-    dark/black/brown streak, knot in/behind/under, ring/coin shaped/sized, size of a, a growth,
-    bump under, veins on`,
-  MARK: 'patch, spot, bump, mark, dot, freckle, scar, ring, circle, hole, gap, dent, growth, area',
+    dark/black/brown streak, ring/coin shaped/sized, size of a, a growth, bump under, veins on,
+    hard/tender knot, blister`,
+  MARK: `
+    patch, spot, bump, mark, dot, freckle, scar, ring, circle, hole, gap, dent, growth, area,
+    stripe, split, crack, thing on, line on`,
   ACNE: 'acne',
   PAIN: `
     pain, painful, hurt, ache, sore, tender, throb, agony, headache, toothache, cramp, excruciating,
@@ -66,12 +72,13 @@ export const SYMPTOMS = {
   IRRITATE: 'itch, itchy, sting, irritated, irritation, redness, flaky, flakes, scratch, flush',
   SHED: `
     hair loss, losing/lost/lose hair, losing/lost/lose my hair, fall/fell/fallen/coming/came out,
-    shed, clumps, handful, handfuls, hairless, bald patch/spot/circle/bit/area, missing,
-    stop balding/thinning/receding, stop going bald, am i balding, am i going bald,
-    hairline/hair back, coming away`,
+    shed, clumps, handful, handfuls, hairless, bald patch/spot/circle/bit/area,
+    stop balding/thinning/receding, stop going bald, am i balding, am i going bald, coming away,
+    gone/is/circle/patch missing, hairline back, get my hair back, dropped out`,
   WORSEN: `
     spread, worse, worsen, bigger, larger, wider, darker, changed, keeps growing, creeping,
-    appeared, showed/come/came up, sudden, suddenly, out of nowhere, overnight, turned, started`,
+    appeared, showed/come/came up, sudden, suddenly, out of nowhere, overnight, turned, started,
+    was not there`,
   LINGER: `
     not stop/go/heal/clear/shift/slow/fade/gone, never heals/goes/clears, keeps returning,
     keeps coming back, for weeks/months/years/ages, months, constantly, persistent, chronic,

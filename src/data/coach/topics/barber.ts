@@ -8,12 +8,12 @@ export const BARBER_TERMS: TopicGroup = {
       asks: `
         barber, say/tell/ask barber, explain/describe/ask/order haircut/cut,
         words/script/instructions barber, never know say, say in chair, barber never gets right,
-        talk/communicate/explain barber, saved look, barber asks want, describe/explain not know,
+        talk/communicate/explain barber, saved/kept look, barber asks want, describe/explain not know,
         describe names, ask longer top shorter sides, barber understand/language/english,
         tell not touch/cut, ask for barber, barber card, be specific barber`,
       answer: ({ savedLook }) =>
         savedLook
-          ? `For your saved look, ${savedLook.name}, say:\n\n${savedLook.barberWords}`
+          ? `For your look, ${savedLook.name}, say:\n\n${savedLook.barberWords}`
           : 'Give four things: the length to leave on top, the guard for the sides, how high to fade or taper, and the neckline. For example: “Two inches on top with texture, a number 2 on the sides, a low taper and a tapered neck.”',
       link: 'haircut',
     },
@@ -155,7 +155,7 @@ export const BARBER_VISITS: TopicGroup = {
       question: 'Should I bring a photo to the barber?',
       asks: 'bring/show photo/reference, show barber photo/phone/app, weird photo barber',
       answer:
-        'Yes, barbers like it. Bring a front and a side view of someone whose hair is like yours, and say what you like about it. After a good cut, photograph your own for next time.',
+        'Barbers like a photo. Bring a front and a side view of someone whose hair is like yours, and say what you like about it. After a good cut, photograph your own for next time.',
     },
     {
       question: 'What do I do about a bad haircut?',

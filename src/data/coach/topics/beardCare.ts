@@ -139,7 +139,7 @@ export const BEARD_GROWING: TopicGroup = {
         patchy beard, beard fill, beard/mustache thicker/fuller/denser, beard gaps/patches,
         growing gaps, gaps wait, bald spots beard, thin cheeks fill`,
       answer:
-        'Often, with length. Give it 8 to 12 weeks, so longer hairs can cover the gaps, and brush them that way with a little balm. Beards can keep thickening into your thirties. Sharp edges make any beard look denser.',
+        'A patchy beard often fills in with length. Give it 8 to 12 weeks, so longer hairs can cover the gaps, and brush them that way with a little balm. Beards can keep thickening into your thirties. Sharp edges make any beard look denser.',
     },
     {
       question: 'How do I tame a bushy beard?',

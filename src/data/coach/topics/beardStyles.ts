@@ -63,7 +63,7 @@ export const BEARD_STYLES: TopicGroup = {
         beard hide, beard balance forehead/nose/face, beard no chin/jaw,
         beard chin stronger/bigger, beard jowls`,
       answer:
-        'Yes. Keep the cheeks short, leave the chin a guard or two longer, and square off the bottom. Keep the neckline low, two fingers above the Adam’s apple: a line up on the jaw shows more softness under the chin.',
+        'To define your jaw, keep the cheeks short, leave the chin a guard or two longer, and square off the bottom. Keep the neckline low, two fingers above the Adam’s apple: a line up on the jaw shows more softness under the chin.',
     },
     {
       question: 'Would stubble suit me?',

@@ -77,7 +77,7 @@ export const COLORS: TopicGroup = {
       question: 'Can I wear black?',
       asks: `black ${WEAR}, black navy/charcoal, all black, black harsh, own/only/everything black`,
       answer: advice(
-        'Yes. Black is easiest with dark hair or deep skin, and can look hard on fair, soft coloring.',
+        'Black is easiest with dark hair or deep skin, and can look hard on fair, soft coloring.',
         'espresso or deep olive as a softer dark',
         'charcoal or navy as a softer dark',
       ),
@@ -120,7 +120,7 @@ export const COLORS: TopicGroup = {
         red/pink/purple/burgundy palette, red/pink/purple undertone,
         lilac/plum/salmon/violet/burgundy/maroon`,
       answer: advice(
-        'Yes, in the right shade.',
+        'Red, pink and purple all work in the right shade.',
         'brick, salmon or aubergine',
         'burgundy, pale pink or lavender',
       ),

@@ -29,7 +29,7 @@ export const HAIR_CARE: TopicGroup = {
         conditioner, need/use/often conditioner, condition hair, howlong leave conditioner,
         conditioner short hair, conditioner scalp/roots/point/necessary`,
       answer:
-        'Yes, once your hair is longer than about an inch. Use it after every shampoo, on the lengths more than the scalp. Leave it for a minute or two, then rinse. Fine hair needs only a little.',
+        'Conditioner helps once your hair is longer than about an inch. Use it after every shampoo, on the lengths more than the scalp. Leave it for a minute or two, then rinse. Fine hair needs only a little.',
     },
     {
       question: 'Which shampoo should I use?',
@@ -99,7 +99,7 @@ export const HAIR_CARE: TopicGroup = {
       asks: `
         scalp scrub/oil/exfoliate/massager/brush/care`,
       answer:
-        'Usually not. A minute of fingertips with your shampoo does the same job. A gentle scrub every week or two can lift heavy product. Keep oil for the ends, since on the scalp it can make flakes worse.',
+        'Most scalps need only a minute of fingertips with shampoo. A gentle scrub every week or two can lift heavy product. Keep oil for the ends, since on the scalp it can make flakes worse.',
     },
     {
       question: 'Should I wash my hair after the gym or pool?',
@@ -132,13 +132,13 @@ export const HAIR_CARE: TopicGroup = {
         sleep/bed wet/damp hair, satin/silk/bonnet/pillowcase, wash hair night morning,
         protect hair night/sleep`,
       answer:
-        'Now and then it does no harm, but wet hair breaks more easily and dries into whatever shape the pillow gives it. Get it mostly dry first. Curls and coils keep better on a satin pillowcase or under a durag.',
+        'Sleeping on wet hair now and then does no harm, but it breaks more easily and dries into whatever shape the pillow gives it. Get it mostly dry first. Curls and coils keep better on a satin pillowcase or under a durag.',
     },
     {
       question: 'Are hats bad for my hair?',
       asks: 'hat/cap/beanie bad/damage hair, wearing hat/cap daily hair',
       answer:
-        'No. A hat that fits doesn’t harm hair, and it shields your scalp from the sun. Let your hair dry before you put it on, and wash the hat now and then, since sweat and oil build up in the band.',
+        'A hat that fits doesn’t harm hair, and it shields your scalp from the sun. Let your hair dry before you put it on, and wash the hat now and then, since sweat and oil build up in the band.',
     },
     {
       question: 'How fast does hair grow?',
@@ -162,7 +162,7 @@ export const HAIR_CARE: TopicGroup = {
         care/shampoo/conditioner gray/dyed/bleached hair, look after gray/dyed/bleached hair,
         purple/silver shampoo, hair yellow/brassy`,
       answer:
-        'Both tend to be drier, so use a gentle shampoo, condition every time and keep the water lukewarm. If gray or blond turns yellow, use a purple shampoo once a week. More often can tint it lilac.',
+        'Gray and colored hair tend to be drier, so use a gentle shampoo, condition every time and keep the water lukewarm. If gray or blond turns yellow, use a purple shampoo once a week. More often can tint it lilac.',
     },
     {
       question: 'How do I look after a shaved head?',

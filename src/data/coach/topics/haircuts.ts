@@ -121,7 +121,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut/hair scar/birthmark, haircut/cut big nose, haircut/cut long/short neck,
         big/small/flat/wide head, head shape`,
       answer:
-        'Yes. A barber leaves weight where the head is flat or scarred and goes closer where it is full. Some volume at the front balances a strong nose. Point out what you have in mind, and keep any fade below it.',
+        'A barber leaves weight where the head is flat or scarred and goes closer where it is full. Some volume at the front balances a strong nose. Point out what you have in mind, and keep any fade below it.',
     },
     {
       question: 'Which fade height suits my face?',

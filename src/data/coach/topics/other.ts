@@ -19,7 +19,7 @@ export const THE_APP: TopicGroup = {
         export/delete/erase/wipe/download/backup data/account/everything/history,
         delete scan/photos, export`,
       answer:
-        'Both are in Settings. Export makes a ZIP of your data, with photos only if you tick “Include photos.” Delete all data wipes everything once you type DELETE, but doesn’t cancel a subscription. To delete one scan, swipe it in History.',
+        'Export and Delete all data are in Settings. Export makes a ZIP of your data, with photos only if you tick “Include photos.” Delete all data wipes everything once you type DELETE, but doesn’t cancel a subscription. To delete one scan, swipe it in History.',
     },
     {
       question: 'How do I manage or restore Pro?',
@@ -36,7 +36,7 @@ export const THE_APP: TopicGroup = {
         preview/simulate/render/generate haircut/beard/photo, show look like haircut/beard/buzz,
         haircut on photo`,
       answer:
-        'No, Chairnote doesn’t put styles on your photo, or find or book barbers. Each recommended style comes with a drawing and the words to say, which you can take to any shop.',
+        'Chairnote doesn’t put styles on your photo, or find or book barbers. Each recommended style comes with a drawing and the words to say, which you can take to any shop.',
       link: 'haircut',
     },
   ],
@@ -81,7 +81,7 @@ export const SMALL_TALK: TopicGroup = {
     {
       question: 'Hello',
       asks: `
-        hi/hey/hiya/yo/sup/howdy, help, who you, you ai/bot/human/real/chatgpt/robot, you help,
+        hey/hiya/yo/sup/howdy, help, who you, you ai/bot/human/real/chatgpt/robot, you help,
         how are you, good morning/evening/afternoon`,
       answer:
         'Hello. I’m Chairnote’s Coach, a set of written answers that runs on your device. Ask me about haircuts, what to tell your barber, beards, shaving, skin, colors, your routine or your scan.',

@@ -25,7 +25,7 @@ export const ROUTINE: TopicGroup = {
       question: 'What is left in my routine today?',
       asks: `
         left/next/remaining routine/step, left/next/done/due today/tonight,
-        finish/finished/done/complete routine/steps/everything, progress, how doing routine/week,
+        finish/finished/done/complete routine/steps/everything, progress, how doing routine,
         what is next, on track, need today/tonight, anything left, completion rate,
         miss/forget anything today, todo, list tonight/today/morning, left evening/morning,
         tick/ticked off already/yet/today, tick already/yet,
@@ -54,6 +54,12 @@ export const ROUTINE: TopicGroup = {
           'A day counts once all of its steps are done, and today can’t break it until the day is over.',
         ),
       link: 'routine',
+    },
+    {
+      question: 'How am I doing this week?',
+      asks: 'doing week/month, completion rate/percent, consistency week/month, history days/chart',
+      answer: (facts) =>
+        say(streak(facts), 'History charts how much of your routine you did each day.'),
     },
     {
       question: 'What happens if I miss a day?',

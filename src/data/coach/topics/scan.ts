@@ -124,7 +124,7 @@ export const SCAN_RESULT: TopicGroup = {
         keeps changing, scanned twice`,
       answer: (facts) =>
         say(
-          'Yes. Proportions run on a scale, so near a border a small change in angle or light can tip the result. Styles from both families are worth a look.',
+          'Proportions run on a scale, so near a border a small change in angle or light can tip the result. Styles from both families are worth a look.',
           facts.familyId && hisFamily(facts),
         ),
       link: 'result',
@@ -136,7 +136,7 @@ export const SCAN_RESULT: TopicGroup = {
         scan beard/glasses/hat/smile, shave before scan, take off glasses scan,
         know/see/measure jaw beard, shaving change/affect result/scan`,
       answer:
-        'They can. A full beard hides the jaw and can make it read longer or wider, a fringe hides the forehead, and glasses can shift the points around the eyes. Take glasses off, push your hair back and scan just after a trim.',
+        'A full beard hides the jaw and can make it read longer or wider, a fringe hides the forehead, and glasses can shift the points around the eyes. Take glasses off, push your hair back and scan just after a trim.',
       link: 'scan',
     },
     {
@@ -165,7 +165,7 @@ export const SCAN_RESULT: TopicGroup = {
         scan/photos/selfies uploaded/stored/sent/saved/private/server/kept, who see photos/scan,
         face data`,
       answer:
-        'No. Photos, measurements and results are processed and kept on this device, and Cloud Coach never receives them. Photos leave only if you choose to share or export them.',
+        'Photos, measurements and results are processed and kept on this device, and Cloud Coach never receives them. Photos leave only if you choose to share or export them.',
     },
   ],
 };

@@ -44,7 +44,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         grain, against/across grain, shave direction, shave up down, upwards/downwards shave,
         passes shave, many/second passes`,
       answer:
-        'With it, first. Rub a day’s stubble: the smooth direction is the grain, and on the neck it often runs up or sideways. A second pass across it is close enough for most. Go against it only if your skin never gets bumps.',
+        'Go with the grain first. Rub a day’s stubble: the smooth direction is the grain, and on the neck it often runs up or sideways. A second pass across it is close enough for most. Go against it only if your skin never gets bumps.',
     },
     {
       question: 'How do I prepare for a shave?',
@@ -90,7 +90,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       question: 'Does shaving make hair grow back thicker?',
       asks: 'shaving grow thicker/faster/darker, shaving make beard thicker',
       answer:
-        'No. A razor leaves a blunt tip that feels coarser for a few days, but it doesn’t reach the root, so thickness, color and speed stay the same.',
+        'A razor leaves a blunt tip that feels coarser for a few days, but it doesn’t reach the root, so thickness, color and speed stay the same.',
     },
     {
       question: 'How do I shave off a beard?',

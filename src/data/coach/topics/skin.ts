@@ -30,7 +30,7 @@ export const SKIN_BASICS: TopicGroup = {
         moisturizer, need/best/when/often/howmuch moisturizer, face cream/lotion, night cream,
         moisturizer oily skin`,
       answer:
-        'Yes, even with oily skin. Put a fingertip of it on slightly damp skin after washing or shaving. Choose a gel if you get shiny and a cream if you feel tight. Fragrance-free is the safe pick.',
+        'Moisturizer helps even oily skin. Put a fingertip of it on slightly damp skin after washing or shaving. Choose a gel if you get shiny and a cream if you feel tight. Fragrance-free is the safe pick.',
     },
     {
       question: 'Do I need sunscreen every day?',

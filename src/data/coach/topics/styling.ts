@@ -77,7 +77,7 @@ export const HAIR_PRODUCTS: TopicGroup = {
       question: 'Do I need mousse or a pre-styler?',
       asks: 'prestyler, pre styler, mousse, tonic',
       answer:
-        'Only if you blow-dry. A pre-styler goes into damp hair first and helps it keep the shape you dry in. An egg-sized puff of mousse gives soft volume, salt spray gives grit, and a tonic gives light control.',
+        'A pre-styler only helps if you blow-dry. It goes into damp hair first and helps it keep the shape you dry in. An egg-sized puff of mousse gives soft volume, salt spray gives grit, and a tonic gives light control.',
     },
     {
       question: 'How do I use texture powder?',
@@ -97,7 +97,7 @@ export const HAIR_PRODUCTS: TopicGroup = {
         style/hair without/no product, hate product hair, style/hold without gel/wax,
         no product look`,
       answer:
-        'Yes. Brush it into place while damp, blow-dry it in that direction and finish on cool. Tell your barber that you use nothing, so the cut follows the way your hair falls.',
+        'Without product, brush it into place while damp, blow-dry it in that direction and finish on cool. Tell your barber that you use nothing, so the cut follows the way your hair falls.',
     },
   ],
 };
