@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode, type Ref } from 'react';
+import { createContext, use, useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,6 +35,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottom = use(AboveTabBar) ? 0 : insets.bottom;
   const contentBottom = footer ? 0 : bottom;
+  const [isScrolled, setScrolled] = useState(false);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -48,12 +49,17 @@ export function Screen({
         ]}
       >
         {header}
+        {scroll && isScrolled && !!header && (
+          <View style={[styles.edge, { backgroundColor: colors.hairline }]} />
+        )}
       </View>
       {scroll ? (
         <ScrollView
           ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
           contentContainerStyle={styles.grow}
         >
           {hero}
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   grow: { flexGrow: 1 },
   header: { paddingHorizontal: space.gutter },
+  edge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.gutter, gap: space.xl },
   belowHero: { paddingTop: space.xl },
   footer: { paddingHorizontal: space.gutter, paddingTop: space.md },

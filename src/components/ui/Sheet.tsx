@@ -1,5 +1,6 @@
 import { BlurView } from 'expo-blur';
-import { useEffect, type ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +9,7 @@ import { COLUMN_WIDTH, radius, space } from '@/constants/theme';
 import { IconButton } from './Button';
 import { FadeIn } from './FadeIn';
 import { Column, Row } from './Layout';
+import { isStrayTap } from './strayTap';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { useTurnOnScreen } from './useTurnOnScreen';
@@ -26,6 +28,9 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   const insets = useSafeAreaInsets();
   // A keyboard that is already up would cover the sheet, which only hears of one that opens later.
   useEffect(() => Keyboard.dismiss(), []);
+  // A tab stays mounted when a reminder or the browser's back button leads away from it.
+  const navigation = use(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
   if (!useTurnOnScreen()) return null;
   return (
     <Modal
@@ -38,7 +43,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
       <BlurView intensity={16} tint="dark" style={StyleSheet.absoluteFill} />
       <View
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={(event) => isStrayTap('scrim', event) || onClose()}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       <KeyboardAvoidingView

@@ -95,6 +95,14 @@ describe('sheets', () => {
     expect(presented()).toEqual([shown]);
   });
 
+  test('close when their screen is left', async () => {
+    await openHome();
+    for (const label of ['Settings', /^Delete all/]) await tap(label);
+    expect(presented()).toHaveLength(1);
+    await goTo('/routine');
+    expect(presented()).toEqual([]);
+  });
+
   test("speak a field's error, and close on VoiceOver's escape", async () => {
     await openHome();
     for (const label of ['Settings', /^Delete all/, 'Delete everything']) await tap(label);
