@@ -29,9 +29,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
   );
 };
 
-// A module runs when it is first used, not at launch.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// A module runs when it is first used, not at launch. Metro cannot put off a default import, which
+// would start all of react-native-web, so on the web Babel's lazyImports does it.
+config.transformer.getTransformOptions = async (_, { platform }) => ({
+  transform: { experimentalImportSupport: platform !== 'web', inlineRequires: true },
 });
 
 // An export inlines this address, and Metro's cache would otherwise keep an earlier one.

@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { ErrorScreen } from '@/components/shell/ErrorScreen';
 import { RootStack } from '@/components/shell/RootStack';
+import { retryLaunch } from '@/services/relaunch/retryLaunch';
 
-export function ErrorBoundary(props: ErrorBoundaryProps): ReactNode {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <AppFrame>
-      <ErrorScreen {...props} />
+      <ErrorScreen error={error} retry={() => retryLaunch(retry)} />
     </AppFrame>
   );
 }

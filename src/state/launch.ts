@@ -37,9 +37,12 @@ export async function launch(): Promise<void> {
       await wipeDevice();
       await loadFlags();
     }
+    // The database opens while the fonts load. A failure waits for the await below.
+    const reading = Promise.all([loadSettings(), loadScans(), excludeFromBackups()]);
+    reading.catch(() => undefined);
     await loadFonts();
     useLaunch.setState({ phase: 'opening', mustErase: false });
-    await Promise.all([loadSettings(), loadScans(), excludeFromBackups()]);
+    await reading;
     stops = [startBilling(), startRoutine(), startWidget(), startCoach()];
     useLaunch.setState({ phase: 'ready', error: null });
     reportFailure(

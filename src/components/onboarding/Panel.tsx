@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { WelcomeDrawing } from '@/components/drawings/WelcomeDrawing';
@@ -37,6 +37,8 @@ interface PanelProps {
 
 export function Panel({ panel, size: { width, height }, isShown }: PanelProps): ReactNode {
   const drawingSize = Math.min(width - 2 * space.gutter, height - ROOM_FOR_WORDS);
+  // The panels out of sight are drawn after the one that he sees.
+  const hadRoom = useDeferredValue(drawingSize > 0);
   return (
     <ScrollView
       aria-hidden={!isShown}
@@ -45,7 +47,9 @@ export function Panel({ panel, size: { width, height }, isShown }: PanelProps): 
       contentContainerStyle={styles.panel}
     >
       <View style={styles.drawing}>
-        {drawingSize > 0 && <WelcomeDrawing panel={panel.id} size={drawingSize} />}
+        {drawingSize > 0 && (isShown || hadRoom) && (
+          <WelcomeDrawing panel={panel.id} size={drawingSize} />
+        )}
       </View>
       <Text variant="eyebrow" color="accent">
         {panel.eyebrow}

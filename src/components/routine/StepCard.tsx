@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -14,11 +14,14 @@ import { haptics } from '@/services/haptics/haptics';
 import { moveStep } from '@/state/routine/steps';
 import { useRoutine } from '@/state/routine/store';
 import { reportFailure } from '@/state/toast';
-import type { TimeOfDay } from '@/types/routine';
+import type { RoutineStep, TimeOfDay } from '@/types/routine';
 
 import { MoveHandle } from './MoveHandle';
 import { StepRow } from './StepRow';
 import { timeOfDayLooks } from './timesOfDay';
+
+/** The rest of a long routine is below the fold, and is drawn after the first frame. */
+const FIRST_STEPS = 7;
 
 interface Drag {
   id: string;
@@ -62,14 +65,25 @@ function SlidingRow({ position, drag, onHeight, children }: SlidingRowProps): Re
   );
 }
 
+/** Apart from the card, so that a tick redraws its own row and not every row. */
+function DoneCount({ steps }: { steps: RoutineStep[] }): ReactNode {
+  return (
+    <Text variant="caption" color="muted">
+      {useRoutine(({ doneIds }) => describeCount(progressOf(steps, doneIds)))}
+    </Text>
+  );
+}
+
 /** One time of day's steps, which he can drag into order. */
 export function StepCard({ timeOfDay }: { timeOfDay: TimeOfDay }): ReactNode {
-  const routine = useRoutine();
+  const due = dueSteps(useRoutine((routine) => routine.steps));
+  const drawnCount = useDeferredValue(Infinity, FIRST_STEPS);
   const heights = useRef(new Map<string, number>());
   const [lastDrag, setDrag] = useState<Drag | null>(null);
 
-  const steps = dueSteps(routine.steps).filter((step) => step.timeOfDay === timeOfDay);
-  if (steps.length === 0) return null;
+  const steps = due.filter((step) => step.timeOfDay === timeOfDay);
+  const drawn = steps.filter((step) => due.indexOf(step) < drawnCount);
+  if (drawn.length === 0) return null;
   // A dropped row stays where it was let go until the new order is saved.
   const drag = lastDrag && steps[lastDrag.from]?.id === lastDrag.id ? lastDrag : null;
 
@@ -89,16 +103,9 @@ export function StepCard({ timeOfDay }: { timeOfDay: TimeOfDay }): ReactNode {
     );
 
   return (
-    <Section
-      title={timeOfDayLooks[timeOfDay].name}
-      accessory={
-        <Text variant="caption" color="muted">
-          {describeCount(progressOf(steps, routine.doneIds))}
-        </Text>
-      }
-    >
+    <Section title={timeOfDayLooks[timeOfDay].name} accessory={<DoneCount steps={steps} />}>
       <Card style={styles.card}>
-        {steps.map((step, position) => (
+        {drawn.map((step, position) => (
           <SlidingRow
             key={step.id}
             position={position}

@@ -93,7 +93,12 @@ export async function changeRoutine(
     await change(db, today);
     return readRoutine(db);
   });
-  useRoutine.setState(({ revision }) => ({ ...routine, revision: revision + 1 }));
+  useRoutine.setState(({ revision, steps }) => ({
+    ...routine,
+    // Steps that are as they were stay the same objects, so that they are not drawn again.
+    steps: JSON.stringify(routine.steps) === JSON.stringify(steps) ? steps : routine.steps,
+    revision: revision + 1,
+  }));
 }
 
 /** Stores a day's count and streak. Earlier days are never touched. */
