@@ -9,7 +9,6 @@ import { retryLaunch } from '@/services/relaunch/retryLaunch';
 import { useFlags } from '@/state/flags';
 import { launch, stopBackgroundWork, useLaunch } from '@/state/launch';
 
-import { BackToHome } from './BackToHome';
 import { ErrorScreen } from './ErrorScreen';
 import { useSplashUntil } from './useSplashUntil';
 
@@ -58,7 +57,6 @@ export function RootStack(): ReactNode {
         <Stack.Screen name="scan" options={rising} />
         <Stack.Screen name="paywall" options={rising} />
       </Stack>
-      <BackToHome />
       <Toast />
       {services.Overlay && <services.Overlay />}
     </>

@@ -1,2 +1,0 @@
-/** A browser's back button follows its own history. */
-export const onBackButton = (): (() => void) => () => {};
