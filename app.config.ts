@@ -35,6 +35,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    // EAS sets the app's own number, but the widget's comes only from here, and they must match.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
