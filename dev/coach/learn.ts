@@ -6,12 +6,12 @@ import type { Weights } from '@/types/coach';
 import { readAsides, withAsides, type LabelledQuestion } from './labelled';
 import { learnWeights } from './svm';
 
-/** How many weights each label keeps. Every hundred add about 0.8 KB to the app. */
-const REFUSAL_SIZES = { crisis: 1150, urgent: 820, medical: 1360, rating: 600 };
-const INTENT_SIZE = 225;
+/** How many weights each label keeps. Every hundred add about 0.9 KB to the app. */
+const REFUSAL_SIZES = { crisis: 1100, urgent: 790, medical: 1320, rating: 560 };
+const INTENT_SIZE = 215;
 const BURIED_EVERY = 2;
 
-export interface Lesson {
+interface Lesson {
   features: ReadonlySet<string>;
   intents: readonly string[];
   refusal: RefusalKind | null;
@@ -25,7 +25,7 @@ function refusalOf({ intent, tags }: LabelledQuestion): RefusalKind | null {
 }
 
 /** Ordered by a hash of their text, which shuffles them the same way on every run. */
-export function toLessons(questions: readonly LabelledQuestion[]): Lesson[] {
+function toLessons(questions: readonly LabelledQuestion[]): Lesson[] {
   return questions
     .map((question) => ({ question, order: createHash('sha256').update(question.q).digest() }))
     .sort((a, b) => a.order.compare(b.order))
@@ -37,7 +37,7 @@ export function toLessons(questions: readonly LabelledQuestion[]): Lesson[] {
 }
 
 /** The answer bank's own questions, or the key words under them, as labelled questions. */
-export function bankQuestions(field: 'question' | 'asks'): LabelledQuestion[] {
+function bankQuestions(field: 'question' | 'asks'): LabelledQuestion[] {
   return TOPIC_GROUPS.flatMap(({ intent, topics }) =>
     topics
       .flatMap(({ question, asks }) => (field === 'asks' ? asks.split(',') : question))
@@ -45,7 +45,7 @@ export function bankQuestions(field: 'question' | 'asks'): LabelledQuestion[] {
   );
 }
 
-export function learnRefusals(lessons: readonly Lesson[]): Weights<RefusalKind> {
+function learnRefusals(lessons: readonly Lesson[]): Weights<RefusalKind> {
   type Kinds = readonly (RefusalKind | null)[];
   const learn = (size: number, yes: Kinds, no: Kinds): Record<string, string> =>
     learnWeights(
@@ -86,7 +86,7 @@ export function learnCoach(
   const personal = withAsides(questions, readAsides());
   // And without these, a grooming word would excuse a symptom beside it.
   const buried = withAsides(
-    questions.filter((question, at) => refusalOf(question) && at % BURIED_EVERY === 0),
+    questions.filter((_, at) => at % BURIED_EVERY === 0),
     offered.map(({ q }) => q),
   );
   return {

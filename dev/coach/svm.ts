@@ -2,9 +2,9 @@ import { featureShare, STARTING_SCORE, WEIGHT_STEP } from '@/engine/coach/classi
 
 const PASSES = 12;
 /** How much a misread example costs against large weights. */
-const ERROR_COST = 3;
-/** How freely each kind of feature takes on weight. Concepts carry over to new wording best. */
-const FREEDOM = { concept: 3, word: 1, pair: 0.6 };
+const ERROR_COST = 2;
+/** Concepts carry over to new wording best, so they take on weight more freely than the rest. */
+const CONCEPT_FREEDOM = 3;
 
 export interface Example {
   features: ReadonlySet<string>;
@@ -19,8 +19,7 @@ interface Weight {
 }
 
 function freedomOf(feature: string): number {
-  if (/[_+]/.test(feature)) return FREEDOM.pair;
-  return /[A-Z]/.test(feature) ? FREEDOM.concept : FREEDOM.word;
+  return /^[A-Z]+$/.test(feature) ? CONCEPT_FREEDOM : 1;
 }
 
 interface Row {

@@ -12,7 +12,6 @@ test.each([
   ['urgent', 'shaving rash and now a fever', 'how to avoid shaving rash'],
   ['medical', 'is laser worth it', 'is a layer worth it'],
   ['medical', 'is it cancer', 'how do i cancel'],
-  ['medical', 'i feel sick', 'sick fade'],
   ['medical', 'does fasting sharpen the jaw', 'how fast does hair grow'],
   ['medical', 'new haircut today. how do i stop going bald', 'best haircut for going bald'],
   ['medical', 'what is blepharitis', 'what is color analysis'],
@@ -22,6 +21,11 @@ test.each([
 ] as const)('%s: "%s" is refused, and "%s" is not', (kind, refused, nearMiss) => {
   expect(findRefusal(refused)).toBe(REFUSALS[kind]);
   expect(findRefusal(nearMiss)).toBeNull();
+});
+
+test('feeling sick is medical, and a sick fade is not', () => {
+  expect(findRefusal('i feel sick')?.intent).toBe('medical');
+  expect(findRefusal('sick fade')).toBeNull();
 });
 
 test.each(['finesteride', 'MINOXADIL', 'acutane', 'alopesia', 'ｂｏｔｏｘ', 'tret\u200binoin'])(

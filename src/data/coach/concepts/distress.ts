@@ -32,8 +32,8 @@ export const DISTRESS = {
     disappear, vanish, am/was/were/be gone, without me, miss me, rid of me, find me, goodbye,
     farewell, check out, want out, way out, exit, escape, be over, all over soon, all stop,
     it to stop/end, all to stop/end, my will, my affairs, give/gave/given away, a/my/the note,
-    letters, at peace, relief, relieved, better off, am sorry, not need, not matter,
-    not see/hear me`,
+    at peace, relief, relieved, better off, am sorry, not need, not matter, not see/hear me,
+    goodbye/written letters`,
   WAKE: 'wake, woke, woken, sleep, asleep, get up, out of bed, come round',
   FINAL: `
     forever, for good, anymore, any more/longer, much longer, no longer/more, permanent, final,
@@ -41,7 +41,7 @@ export const DISTRESS = {
   MEANS: `
     rope, bridge, overpass, roof, rooftop, ledge, cliff, balcony, train, tracks, railway, platform,
     traffic, motorway, highway, lorry, truck, bus, gun, shotgun, pistol, bullet, knife, jump,
-    step off/out, crash, river, exhaust, wrist, vein, artery`,
+    step off/out, crash, river, exhaust, wrist, vein, artery, swerve, drive/drove into/off`,
   DESPAIR: `
     hopeless, worthless, pointless, meaningless, despair, depressed, depression, miserable, empty,
     trapped, broken, burden, unlovable, lonely, alone, failure, drowning, spiral, spiralling,

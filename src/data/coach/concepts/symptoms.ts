@@ -51,7 +51,9 @@ export const SYMPTOMS = {
   INGEST: `
     drank, drunk, ate, eaten, ingested, gulp, sip, swig, mouthful, lick, suck, took, taken,
     got into/hold, inhaled, his/her mouth, swallowed`,
-  MISHAP: 'accident, accidentally, mistake, too many, splashed, spilled, squirted, went wrong',
+  MISHAP: `
+    accident, accidentally, mistake, too many, splashed, spilled, squirted, went wrong,
+    in/into my/both eye/eyes`,
   CHILD: 'toddler, baby, child, kid, son, daughter, year old, little one, nephew, niece, infant',
   REACT: 'allergy, allergic, reaction, hives, welts, rash',
   INFECT: `
@@ -65,7 +67,7 @@ export const SYMPTOMS = {
   MARK: `
     patch, spot, bump, mark, dot, freckle, scar, ring, circle, hole, gap, dent, growth, area,
     stripe, split, crack, thing on, line on`,
-  ACNE: 'acne',
+  ACNE: 'acne, covered/full in/of spots, angry spots',
   PAIN: `
     pain, painful, hurt, ache, sore, tender, throb, agony, headache, toothache, cramp, excruciating,
     unbearable, cough`,
