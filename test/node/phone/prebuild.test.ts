@@ -18,7 +18,13 @@ const findAll = (text, pattern) => [...text.matchAll(pattern)].map((match) => ma
 const run = (tool, ...args) =>
   execFileSync(process.execPath, [require.resolve(`expo/bin/${tool}`), ...args], {
     cwd: project,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      CI: '1',
+      EAS_BUILD_IOS_BUILD_NUMBER: '42',
+    },
     stdio: 'pipe',
   });
 const autolink = (command, platform) =>
@@ -41,6 +47,12 @@ describe('the iOS project', () => {
       new Set(['16.4']),
     );
     expect(read('ios/Chairnote/Info.plist')).toMatch(/NSSupportsLiveActivities<\/key>\s*<true/);
+  });
+
+  test('gives the widget the build number that EAS gives the app', () => {
+    expect(read('ios/Chairnote.xcodeproj/project.pbxproj')).toMatch(
+      /CURRENT_PROJECT_VERSION = "?42"?;[^}]*targets\/widget\/Info\.plist/,
+    );
   });
 
   test.each(['Chairnote/Chairnote', '.targets/ChairnoteWidget/generated'])(
