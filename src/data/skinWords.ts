@@ -18,9 +18,9 @@ const eveningWash: SkinSuggestion = {
 };
 
 const sunscreen: SkinSuggestion = {
-  title: 'Apply SPF 30',
+  title: 'Apply sunscreen',
   timeOfDay: 'morning',
-  reason: 'Sun deepens differences in tone on every skin. Include the ears and neck.',
+  reason: 'Sun deepens differences in tone on every skin. Use SPF 30, on the ears and neck too.',
 };
 
 export const shineWords: Record<Shine, SkinWords> = {

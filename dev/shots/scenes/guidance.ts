@@ -33,7 +33,7 @@ export const scene: Scene = async (app, shoot) => {
   await shootAt('Where the lines go', 'beard-lines');
 
   await app.tap('Skin appearance');
-  await app.tap('Add to routine: Apply SPF 30');
+  await app.tap('Add to routine: Apply sunscreen');
   await shootAt('Your guidance', 'skin');
   await app.tap('Colors');
   await shootAt('Your guidance', 'colors');

@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { openPaywall } from '@/components/billing/paywallLink';
 import { PlanNotice } from '@/components/billing/PlanNotice';
@@ -46,9 +47,12 @@ function LatestScan({ scan }: { scan: ScanSummary }): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
   const latest = useScans((scans) => scans.latest);
   return (
     <Screen
+      scrollRef={page}
       hero={
         <Hero>
           <Row wrap justify="space-between" style={{ paddingTop: space.lg }}>

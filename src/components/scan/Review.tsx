@@ -3,9 +3,12 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { VIEW_TITLES } from '@/data/scanWords';
 import { finishScan } from '@/state/scan/session';
 
 import { ViewSlots } from './ViewSlots';
@@ -25,6 +28,13 @@ export function Review(): ReactNode {
         title={TITLE}
         message="If hair or glasses hide the edge of your face in one of them, take that view again."
       >
+        <Row aria-hidden gap="md">
+          {Object.values(VIEW_TITLES).map((title) => (
+            <Text key={title} variant="eyebrow" color="secondary" align="center" fill>
+              {title}
+            </Text>
+          ))}
+        </Row>
         <ViewSlots />
       </EmptyState>
     </Screen>

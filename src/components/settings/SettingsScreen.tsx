@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { PlanSection } from '@/components/billing/PlanSection';
 import { CloudSection } from '@/components/coach/CloudSection';
@@ -13,9 +14,11 @@ import { Section } from '@/components/ui/Section';
 import { DeleteAllSheet } from './DeleteAllSheet';
 
 export function SettingsScreen(): ReactNode {
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
   const [isDeleting, setDeleting] = useState(false);
   return (
-    <Screen>
+    <Screen scrollRef={page}>
       <ScreenTitle eyebrow="Chairnote" title="Settings" />
       <PlanSection />
       <RemindersSection />

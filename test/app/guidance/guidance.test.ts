@@ -124,12 +124,12 @@ test('a skin suggestion joins the routine in one tap, once', async () => {
   await openResult();
   await tap('Skin appearance');
   await see(/not a medical assessment/);
-  const add = await screen.findByLabelText('Add to routine: Apply SPF 30');
+  const add = await screen.findByLabelText('Add to routine: Apply sunscreen');
   fireEvent.press(add);
   fireEvent.press(add);
   await see('Added');
   expect(useRoutine.getState().steps).toMatchObject([
-    { title: 'Apply SPF 30', timeOfDay: 'morning' },
+    { title: 'Apply sunscreen', timeOfDay: 'morning' },
   ]);
 });
 
