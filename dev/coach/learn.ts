@@ -8,7 +8,7 @@ import { learnWeights } from './svm';
 
 /** How many weights each label keeps. Every hundred add about 0.9 KB to the app. */
 const REFUSAL_SIZES = { crisis: 1100, urgent: 790, medical: 1320, rating: 560 };
-const INTENT_SIZE = 215;
+const INTENT_SIZE = 212;
 const BURIED_EVERY = 2;
 
 interface Lesson {

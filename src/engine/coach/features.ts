@@ -1,5 +1,6 @@
 import { CONCEPTS } from '@/data/coach/concepts';
 import { FILLER_WORDS } from '@/data/coach/concepts/everyday';
+import { GROOMING } from '@/data/coach/concepts/grooming';
 import { CLINICAL_ENDINGS } from '@/data/coach/concepts/medicine';
 import { listPhrases, splitPhrases } from './phrases';
 import { createSpeller } from './speller';
@@ -24,7 +25,10 @@ function buildLexicon(): Lexicon {
   return {
     concepts,
     fillers: new Set(listWords(FILLER_WORDS)),
-    spell: createSpeller(listWords(Object.values(CONCEPTS).join())),
+    // Grooming words are listed twice, so they win when a typo is as near to a medical one.
+    spell: createSpeller(
+      listWords([...Object.values(CONCEPTS), ...Object.values(GROOMING)].join()),
+    ),
   };
 }
 

@@ -57,3 +57,10 @@ test.each([
   expect(findRefusal(`${STORY} Which cut should I ask for?`)).toBeNull();
   expect(findRefusal(`${STORY} ${aside} Which cut should I ask for?`)).toBe(REFUSALS[kind]);
 });
+
+test.each(['wat do i tell my barbar', 'how do i trim my beerd', 'best shampo for greesy hair'])(
+  'the typo in "%s" is not mended into a reason to refuse',
+  (question) => {
+    expect(findRefusal(question)).toBeNull();
+  },
+);

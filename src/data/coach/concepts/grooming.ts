@@ -33,7 +33,7 @@ export const GROOMING = {
     shampoo, conditioner, cowash, co wash, rinse, roots, ends, split/dead/dry/the ends, breakage,
     brittle, straw, tangle, detangle, dandruff, buildup, build up, sulfate, sulphate, silicone,
     porosity, argan, coconut, chlorine, pillowcase, bonnet, satin, brassy, damaged, leave in,
-    head and shoulders, keratin, 2 in 1, clarifying, shea, castor, platinum, limp`,
+    head and shoulders, keratin, 2 in 1, clarifying, shea, castor, platinum, limp, hard water`,
   DYE: `
     dye, dyed, dyeing, highlights, die/dying/dieing my/it/the, want/going/how to die my/it,
     about/of dying my/it`,
@@ -91,5 +91,6 @@ export const GROOMING = {
     suit, flatter, pull off, recommend, suggest, ideas, options, which, best, work on/for/with,
     go for, should i get/grow/keep/try, hide, cover, disguise, balance, avoid, or, versus`,
   HOWTO: `
-    how to, how do/can/should i, how often/much/long, technique, tips, prevent, use, apply, properly`,
+    how to, how do/can/should i, how often/much/long, technique, tips, prevent, use, apply,
+    properly, difference, clean`,
 } satisfies Concepts;
