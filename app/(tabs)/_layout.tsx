@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar, TabPage, TABS } from '@/components/shell/TabBar';
+import { WhenReady } from '@/components/shell/WhenReady';
 import { AboveTabBar } from '@/components/ui/Screen';
 
 export default function MainTabs(): ReactNode {
@@ -9,7 +10,11 @@ export default function MainTabs(): ReactNode {
     <AboveTabBar value>
       <Tabs
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+        screenLayout={({ children }) => (
+          <TabPage>
+            <WhenReady>{children}</WhenReady>
+          </TabPage>
+        )}
         tabBar={(props) => <TabBar {...props} />}
       >
         {TABS.map(({ name, title }) => (

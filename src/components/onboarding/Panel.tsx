@@ -1,10 +1,10 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { WelcomeDrawing } from '@/components/drawings/WelcomeDrawing';
 import { Text } from '@/components/ui/Text';
 import type { Size } from '@/components/ui/useSize';
-import { space } from '@/constants/theme';
+import { COLUMN_WIDTH, space } from '@/constants/theme';
 
 export const PANELS = [
   {
@@ -35,15 +35,18 @@ interface PanelProps {
   isShown: boolean;
 }
 
-export function Panel({ panel, size: { width, height }, isShown }: PanelProps): ReactNode {
-  const drawingSize = Math.min(width - 2 * space.gutter, height - ROOM_FOR_WORDS);
+export function Panel({ panel, size, isShown }: PanelProps): ReactNode {
+  // The words are in place in the first frame, before the pager has been measured.
+  const columnWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const width = size.width || columnWidth;
+  const drawingSize = Math.min(width - 2 * space.gutter, size.height - ROOM_FOR_WORDS);
   // The panels out of sight are drawn after the one that he sees.
   const hadRoom = useDeferredValue(drawingSize > 0);
   return (
     <ScrollView
       aria-hidden={!isShown}
       tabIndex={isShown ? 0 : -1}
-      style={{ width, height }}
+      style={{ width, height: size.height || undefined }}
       contentContainerStyle={styles.panel}
     >
       <View style={styles.drawing}>

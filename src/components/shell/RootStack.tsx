@@ -11,11 +11,10 @@ import { launch, stopBackgroundWork, useLaunch } from '@/state/launch';
 
 import { ErrorScreen } from './ErrorScreen';
 import { useSplashUntil } from './useSplashUntil';
+import { WhenReady } from './WhenReady';
 
-/** Holds a screen until his settings are known, so that Pro never flashes locked. */
-function WhenReady({ children }: { children: ReactNode }): ReactNode {
-  return useLaunch(({ phase }) => phase === 'ready') ? children : null;
-}
+/** These are drawn while the database opens. The tabs hold back each of their own screens. */
+const EARLY_ROUTES = ['onboarding', '(tabs)'];
 
 export function RootStack(): ReactNode {
   const { colors } = useTheme();
@@ -45,7 +44,7 @@ export function RootStack(): ReactNode {
           contentStyle: { backgroundColor: colors.page },
         }}
         screenLayout={({ route, children }) =>
-          route.name === 'onboarding' ? children : <WhenReady>{children}</WhenReady>
+          EARLY_ROUTES.includes(route.name) ? children : <WhenReady>{children}</WhenReady>
         }
       >
         <Stack.Protected guard={onboardingDone}>
