@@ -1,6 +1,9 @@
 import { expect, test } from '../support/browser';
 
-test('the keyboard alone works the tabs, a step, a sheet and the thread', async ({ app, page }) => {
+test('the keyboard alone works tabs, steps, sheets, links and the thread', async ({
+  app,
+  page,
+}) => {
   const press = (key) => page.keyboard.press(key);
   async function tabTo(label) {
     const control = app.control(label);
@@ -48,4 +51,16 @@ test('the keyboard alone works the tabs, a step, a sheet and the thread', async 
   await expect(page.getByRole('log').getByRole('button').last()).toBeInViewport();
   await press('Home');
   await expect(app.text('What is a simple skin care routine?')).toBeInViewport();
+
+  await app.given('givenLapsed');
+  await tabTo('Renew Pro');
+  await press('Enter');
+  await tabTo(/^Buy /);
+  await press('Enter');
+  await tabTo('Confirm purchase');
+  await press('Escape');
+  await expect(app.control(/^Buy /)).toBeFocused();
+  await tabTo('Terms');
+  await press('Enter');
+  await app.see('Terms of use');
 });

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { radius, space, TOUCH_TARGET, type ColorName } from '@/constants/theme';
+import { keyboard } from '@/services/keyboard/keyboard';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -36,6 +37,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { ink, fill, edge } = looks[variant];
+  // A browser takes the focus from a button while it is busy.
+  useEffect(() => (busy ? keyboard.restoreFocus : undefined), [busy]);
   return (
     <Touchable
       disabled={disabled || busy}

@@ -24,7 +24,9 @@ function workControl(event: KeyboardEvent<HTMLElement>): void {
   if (event.altKey || event.metaKey) return;
   if (key === 'Enter' || key === ' ')
     trail = [control, ...trail.filter((earlier) => earlier !== control && earlier.isConnected)];
-  if (key === ' ' && control.tagName !== 'BUTTON') {
+  // react-native-web leaves out Enter on a link, and Space on all but a button.
+  const missingKey = control.role === 'link' ? 'Enter' : ' ';
+  if (key === missingKey && control.tagName !== 'BUTTON') {
     event.preventDefault();
     if (!event.repeat) control.click();
   }
