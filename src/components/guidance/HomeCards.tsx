@@ -64,7 +64,7 @@ function usePreview({ kind, found, familyId }: HomeCardProps): {
   const first = styleIds.slice(0, 1);
   return {
     picture: <StylePortrait styleIds={first} familyId={familyId} view="front" size={PICTURE} />,
-    line: `${nameStyles(first)} and ${styleIds.length - 1} more`,
+    line: `${nameStyles(first)} and\u00A0${styleIds.length - 1}\u00A0more`,
   };
 }
 

@@ -45,7 +45,7 @@ export function PaywallHero({ reason, title, message }: PaywallHeroProps): React
       <Hero>
         <Row gap="md">
           <Column fill gap="xs">
-            <Text role="heading" variant="heading">
+            <Text role="heading" aria-level={1} variant="heading">
               {title}
             </Text>
             <Text variant="caption" color="secondary">
