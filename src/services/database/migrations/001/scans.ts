@@ -13,6 +13,7 @@ CREATE TABLE scans (
   overlay TEXT NOT NULL
 );
 CREATE INDEX scansByDate ON scans (createdAt);
+CREATE INDEX scansByStatus ON scans (status, createdAt, isFreeScan);
 
 CREATE TABLE scanViews (
   id TEXT PRIMARY KEY NOT NULL,
