@@ -8,6 +8,9 @@ const transformIgnorePatterns = [
   '/node_modules/@react-native/babel-preset/',
 ];
 
+// Jest's sandbox makes each look-up of a global slow, and the drawings make millions.
+const sandboxInjectedGlobals = ['Math'];
+
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
@@ -17,6 +20,7 @@ module.exports = {
       roots: ['<rootDir>/test/node'],
       moduleNameMapper,
       transformIgnorePatterns,
+      sandboxInjectedGlobals,
     },
     {
       displayName: 'app',
@@ -25,6 +29,7 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpFakes.ts'],
       moduleNameMapper,
       transformIgnorePatterns,
+      sandboxInjectedGlobals,
     },
   ],
 };

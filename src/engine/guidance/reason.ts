@@ -48,6 +48,10 @@ const EVIDENCE: Record<ProportionName, (measurement: Measurement) => string> = {
   chin: ({ chinAngle }) => `The sides of your chin meet at ${Math.round(chinAngle)}°.`,
 };
 
+/** "Your broad jaw" becomes "your jaw", for a man in the family who did not measure so. */
+const withoutTraitWord = (line: string): string =>
+  line.replace(/\b(your) (even|shorter|longer|broad|narrower|wider)\b/gi, '$1');
+
 /** Why a style suits him, from his own proportions. Null for a style outside his family. */
 export function explainStyle(
   id: StyleId,
@@ -67,7 +71,7 @@ export function explainStyle(
   const usual = why[traits[0]];
   if (reasons.length === 0 && usual) {
     const evidence = `This is the usual reason in the ${name} family, which goes by all four of your proportions together.`;
-    reasons.push({ line: usual, evidence });
+    reasons.push({ line: withoutTraitWord(usual), evidence });
   }
   // Neighbors in the list take turns among his traits, so the cards do not all make one point.
   const place = [...haircutIds, ...beardIds].indexOf(id);
