@@ -10,6 +10,8 @@ import { serveFolder, type ServedFolder } from '../../scripts/serveFolder';
 import { AppDriver } from '../appDriver';
 import { LARGE_PHONE, shoot, type Scene } from './shoot';
 
+const SETTLING_MS = 400;
+
 const { values: options, positionals: askedScenes } = parseArgs({
   allowPositionals: true,
   options: { only: { type: 'string', default: '' }, scale: { type: 'string', default: '1' } },
@@ -37,6 +39,8 @@ async function main(): Promise<void> {
     try {
       await app.open();
       await scene(app, async (state) => {
+        // What the scene has just done may still be loading or saving.
+        await app.page.waitForTimeout(SETTLING_MS);
         if (!new RegExp(options.only).test(state)) return;
         const faults = await shoot(app.page, `${sceneName}-${state}`);
         console.log([`shots/${sceneName}-${state}.png`, ...faults].join('\n  axe '));

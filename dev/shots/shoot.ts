@@ -30,7 +30,9 @@ const looks = [
 /** A browser has no system text size, so this does to each text what a phone at 200% would. */
 async function largestTextStyle(page: Page): Promise<string> {
   await page.evaluate(() => {
-    for (const text of document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')) {
+    for (const text of document.querySelectorAll<HTMLElement>(
+      '[dir="auto"], [dir="auto"] span, input, textarea',
+    )) {
       const { fontSize, fontFamily } = getComputedStyle(text);
       const staysSmall = /ionicons/i.test(fontFamily) || text.closest('[aria-label="Main"]');
       if (!staysSmall) text.dataset.size = fontSize;
@@ -60,8 +62,6 @@ export async function shoot(page: Page, name: string): Promise<string[]> {
   const pictures = [];
   let left = 0;
 
-  // A screen that was only just opened may still be loading.
-  await page.waitForTimeout(motion.entrance);
   for (const look of looks) {
     await page.setViewportSize(look.size);
     await page.emulateMedia({ colorScheme: look.colorScheme });

@@ -12,7 +12,11 @@ export function ViewPhotos({ views }: { views: ScanView[] }): ReactNode {
     <Row gap="md">
       {views.map(({ view, imagePath }) => (
         <Column key={view} fill gap="xs">
-          <ScanPhoto imagePath={imagePath} label={`Your ${view} view`} style={{ aspectRatio: 1 }} />
+          <ScanPhoto
+            imagePath={imagePath}
+            label={`Your ${view} view`}
+            style={{ aspectRatio: 5 / 6 }}
+          />
           <Text aria-hidden variant="caption" color="muted" align="center">
             {VIEW_TITLES[view]}
           </Text>

@@ -2,9 +2,13 @@ import { families } from '@/data/families';
 import { POPULATION } from '@/data/scan/calibration';
 import { explainStyle } from '@/engine/guidance/reason';
 
-const midRange = Object.fromEntries(
-  Object.entries(POPULATION).map(([name, { mean }]) => [name, mean]),
-);
+const { length, jaw, forehead, chin } = POPULATION;
+const midRange = {
+  lengthToWidth: length.mean,
+  jawToCheek: jaw.mean,
+  foreheadToJaw: forehead.mean,
+  chinAngle: chin.mean,
+};
 
 test('no reason gives a mid-range face a trait that its scales do not show', () => {
   const lines = Object.values(families).flatMap(({ id, haircutIds, beardIds }) =>
