@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -31,9 +31,6 @@ export function TabPage({ children }: { children: ReactNode }): ReactNode {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { colors } = useTheme();
   const current = state.routes[state.index];
-  // The tabs mount after launch, and the router hears of them only through an action. Until then a
-  // browser's address loses the tab, and its Back leaves the app.
-  useEffect(() => navigation.setParams({}), [navigation]);
   return (
     <View
       role="tablist"
