@@ -6,13 +6,12 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { WEAKNESS_WORDS } from '@/data/scanWords';
+import { percent } from '@/engine/guidance/standing';
 import { placeProportions } from '@/engine/scan/proportions';
 import type { ScanRecord } from '@/types/scanRecord';
 
 import { MeasuredPhoto } from './MeasuredPhoto';
 import { ProportionScale } from './ProportionScale';
-
-const percent = (ratio: number): string => `${Math.round(ratio * 100)}%`;
 
 export function WhyThisFamily({
   record: {

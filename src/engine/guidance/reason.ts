@@ -5,7 +5,7 @@ import type { Measurement } from '@/types/scan';
 import type { FaceTrait } from '@/types/style';
 
 import { styleOf, type StyleId } from './catalog';
-import { sideOf, type Side } from './standing';
+import { percent, sideOf, type Side } from './standing';
 
 export interface Reason {
   line: string;
@@ -37,14 +37,12 @@ const FAMILY_TRAITS: Record<FamilyId, readonly [FaceTrait, ...FaceTrait[]]> = {
   triangle: ['narrowForehead', 'broadJaw', 'long'],
 };
 
-const percent = (ratio: number): number => Math.round(ratio * 100);
-
 const EVIDENCE: Record<ProportionName, (measurement: Measurement) => string> = {
   length: ({ lengthToWidth }) =>
     `Your face measured ${lengthToWidth.toFixed(2)} times as long as it is wide.`,
-  jaw: ({ jawToCheek }) => `Your jaw measured ${percent(jawToCheek)}% of the width of your cheeks.`,
+  jaw: ({ jawToCheek }) => `Your jaw measured ${percent(jawToCheek)} of the width of your cheeks.`,
   forehead: ({ foreheadToJaw }) =>
-    `Your forehead measured ${percent(foreheadToJaw)}% of the width of your jaw.`,
+    `Your forehead measured ${percent(foreheadToJaw)} of the width of your jaw.`,
   chin: ({ chinAngle }) => `The sides of your chin meet at ${Math.round(chinAngle)}°.`,
 };
 
