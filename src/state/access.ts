@@ -9,12 +9,6 @@ import { useSettings } from './settings';
 export const useTier = (): Tier => useSettings(tierOf);
 export const currentTier = (): Tier => tierOf(useSettings.getState());
 
-export function onTierChange(listener: () => void): () => void {
-  return useSettings.subscribe((settings, before) => {
-    if (tierOf(settings) !== tierOf(before)) listener();
-  });
-}
-
 /** When Pro is known to stop. Null while it renews, and for Lifetime or a plan with no date. */
 export function proEndsAt(): Date | null {
   const end = knownEnd(useSettings.getState());

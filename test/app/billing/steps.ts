@@ -1,10 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
+import { millisecondsInDay as DAY } from 'date-fns/constants';
 
-import { currentTier, onTierChange } from '@/state/access';
+import { currentTier } from '@/state/access';
 
+import { skipTime } from '../../../dev/clock';
 import { deliverLateAnswers } from '../../../dev/store/counter';
 import { readLedger, signedIn } from '../../../dev/store/ledger';
-import { given, openHome, tap, wait } from '../../support/app';
+import { given, killApp, openApp, openHome, tap, wait } from '../../support/app';
+import { onTierChange } from '../../support/tier';
 
 /** On the paywall: picks the plan, taps the main button and confirms the store's sheet. */
 export async function buyPlan(name = 'Yearly') {
@@ -55,3 +58,9 @@ export async function tiersDuring(steps) {
 }
 
 export const expectTier = (tier) => expect(currentTier()).toBe(tier);
+
+export async function relaunchAfter(days, path = '/settings') {
+  await killApp();
+  skipTime(days * DAY);
+  await openApp(path);
+}

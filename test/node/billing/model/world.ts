@@ -1,6 +1,6 @@
 import { services } from '@/services/chosen';
 import { query } from '@/services/database/connection';
-import { currentTier, onTierChange } from '@/state/access';
+import { currentTier } from '@/state/access';
 import { startBilling } from '@/state/billing/start';
 import { resetStores } from '@/state/createStore';
 import { loadSettings } from '@/state/settings';
@@ -8,6 +8,7 @@ import { loadSettings } from '@/state/settings';
 import { practiceClock, resetClock, useClockOffsets } from '../../../../dev/clock';
 import { useCounter } from '../../../../dev/store/counter';
 import { resetLedger, setConditions } from '../../../../dev/store/ledger';
+import { onTierChange } from '../../../support/tier';
 import { Witness } from './witness';
 
 export const wait = (milliseconds = 0) => jest.advanceTimersByTimeAsync(milliseconds);
