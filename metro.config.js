@@ -4,8 +4,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// SQLite in the browser.
-config.resolver.assetExts.push('wasm');
+// SQLite in the browser, and the face model on phones.
+config.resolver.assetExts.push('wasm', 'tflite');
 
 // What the scripts write must not refresh the running app.
 config.resolver.blockList.push(
