@@ -4,6 +4,8 @@ export type Feature =
   | 'scan'
   | 'guidance'
   | 'readHistory'
+  | 'readNotebook'
+  | 'editNotebook'
   | 'readRoutine'
   | 'editRoutine'
   | 'readCoach'
@@ -16,7 +18,12 @@ interface Standing {
   freeScanUsed: boolean;
 }
 
-const READABLE_WHEN_LAPSED: readonly Feature[] = ['readHistory', 'readRoutine', 'readCoach'];
+const READABLE_WHEN_LAPSED: readonly Feature[] = [
+  'readHistory',
+  'readNotebook',
+  'readRoutine',
+  'readCoach',
+];
 
 /** The one rule for who may do what. Export, deleting and Restore are open to everyone. */
 export function allows({ tier, freeScanUsed }: Standing, feature: Feature): boolean {
