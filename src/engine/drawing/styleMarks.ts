@@ -24,8 +24,8 @@ const HEADS = { front: FRONT_HEAD, side: SIDE_HEAD };
 export function styleMarks({ familyId, view, haircutId, beardId }: StyleSitting): Mark[] {
   return portrait({
     head: HEADS[view],
-    hair: (haircutId ? HAIRCUT_DRAWINGS[haircutId] : NEUTRAL_CUT)[view],
-    beard: beardId && BEARD_DRAWINGS[beardId][view],
+    hair: ((haircutId && HAIRCUT_DRAWINGS[haircutId]) ?? NEUTRAL_CUT)[view],
+    beard: beardId && BEARD_DRAWINGS[beardId]?.[view],
     warp: familyWarp(familyId, view),
   });
 }

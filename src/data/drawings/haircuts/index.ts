@@ -8,7 +8,7 @@ import { LONG_CUTS } from './long';
 import { SHAVED_CUTS } from './shaved';
 import { SHORT_CUTS } from './short';
 
-export const HAIRCUT_DRAWINGS: Record<HaircutId, Haircut> = {
+export const HAIRCUT_DRAWINGS: Partial<Record<HaircutId, Haircut>> = {
   ...SHAVED_CUTS,
   ...SHORT_CUTS,
   ...COMBED_CUTS,
