@@ -1,4 +1,4 @@
-import { toRadians } from '@/engine/scan/geometry';
+import { toRadians } from '@/engine/geometry';
 import { ramp } from '@/engine/scan/statistics';
 import type { FaceLandmarks } from '@/types/observation';
 import type { Point } from '@/types/scan';

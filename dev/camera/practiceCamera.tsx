@@ -1,13 +1,9 @@
 import { useEffect, useImperativeHandle, useMemo, useState, type ReactNode } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 
-import type {
-  CameraChoice,
-  CameraFault,
-  CameraPreviewProps,
-  ScanCamera,
-} from '@/services/camera/types';
+import type { CameraChoice, CameraPreviewProps, ScanCamera } from '@/services/camera/types';
 import { useSession, viewToCapture } from '@/state/scan/session';
+import type { CameraFault } from '@/types/camera';
 
 import { FRAME } from './head';
 import { patchColor, patchPath } from './portrait';

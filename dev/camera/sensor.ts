@@ -1,4 +1,4 @@
-import { boundsOf } from '@/engine/scan/geometry';
+import { boundsOf } from '@/engine/geometry';
 import { observeFrame } from '@/engine/scan/observe';
 import type { Observation, RgbaImage, Still } from '@/types/observation';
 import type { Point, ViewName } from '@/types/scan';

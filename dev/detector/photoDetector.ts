@@ -1,13 +1,13 @@
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { centerOf } from '@/engine/geometry';
 import {
   cropFieldOfView,
   findFrameWindow,
   FRAME_ASPECT,
   LARGEST_FRAME_WIDTH,
 } from '@/engine/scan/framing';
-import { centerOf } from '@/engine/scan/geometry';
 import type { Observation, RgbaImage, Still } from '@/types/observation';
 
 import { chromiumOptions } from '../../scripts/chromium';

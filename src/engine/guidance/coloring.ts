@@ -1,4 +1,4 @@
-import { toDegrees } from '@/engine/scan/geometry';
+import { toDegrees } from '@/engine/geometry';
 import { mean } from '@/engine/scan/statistics';
 import type { Coloring, Depth, Undertone } from '@/types/guidance';
 

@@ -1,4 +1,4 @@
-import { distance } from '@/engine/scan/geometry';
+import { distance } from '@/engine/geometry';
 import { mean, median } from '@/engine/scan/statistics';
 import type { Evenness, Shine, SkinAppearance, SkinZone } from '@/types/guidance';
 

@@ -1,7 +1,8 @@
 import type { ConditionName } from '@/data/scan/calibration';
+import { distance, pointAt, toRadians } from '@/engine/geometry';
 import type { DetectedFace, Detection, FaceLandmarks } from '@/types/observation';
 
-import { distance, eyeDistance, pointAt, toRadians } from './geometry';
+import { eyeDistance } from './landmarks';
 
 /** A frame with a face in it, as far as measuring needs it. */
 export interface FaceFrame extends Pick<Detection, 'width' | 'fieldOfView'> {

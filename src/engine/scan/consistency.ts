@@ -1,9 +1,9 @@
 import { DETECTORS } from '@/data/scan/calibration';
+import { between, centerOf, distance, pointAt } from '@/engine/geometry';
 import type { FaceLandmarks } from '@/types/observation';
 import type { Point, ViewName } from '@/types/scan';
 
 import type { FaceFrame } from './conditions';
-import { between, centerOf, distance, pointAt } from './geometry';
 import { mean, median, ramp, removeTrends } from './statistics';
 
 /** Where a pair of mirror points lies, and half the way between them. */

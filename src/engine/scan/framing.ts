@@ -1,6 +1,5 @@
+import { toDegrees, toRadians, type Box } from '@/engine/geometry';
 import type { Point } from '@/types/scan';
-
-import { toDegrees, toRadians, type Box } from './geometry';
 
 export const FRAME_ASPECT = 3 / 4;
 /** Frames and stills are scaled down to this width, the one that the rules were calibrated at. */

@@ -1,8 +1,8 @@
+import { boundsOf } from '@/engine/geometry';
 import type { Observation, ObservedFace } from '@/types/observation';
 import type { GateFault, ViewName } from '@/types/scan';
 
 import { estimateDistanceCm, mouthGap } from './conditions';
-import { boundsOf } from './geometry';
 
 export interface ObservedFrame extends Observation {
   face: ObservedFace;

@@ -1,9 +1,10 @@
 import { DETECTORS, type ConditionName, type Drift } from '@/data/scan/calibration';
+import { angleAt, distance, pointAt } from '@/engine/geometry';
 import type { FaceLandmarks } from '@/types/observation';
 import type { FaceOverlay, Measurement, Point, SizeName } from '@/types/scan';
 
 import { readConditions, type FaceFrame } from './conditions';
-import { angleAt, distance, eyeDistance, pointAt } from './geometry';
+import { eyeDistance } from './landmarks';
 import { median } from './statistics';
 
 export function findMeasuredLines(

@@ -1,6 +1,5 @@
+import { boundsOf, type Box } from '@/engine/geometry';
 import type { Detection, FaceLandmarks, Observation } from '@/types/observation';
-
-import { boundsOf, type Box } from './geometry';
 
 // Everything here runs in the phone's frame worklet, with no JIT, on about 3,000 pixels a frame.
 

@@ -1,12 +1,9 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { Observation, Still } from '@/types/observation';
+import type { CameraFault, CameraHandle } from '@/types/camera';
+import type { Observation } from '@/types/observation';
 
-export type CameraFault = 'denied' | 'missing' | 'busy' | 'detectorFailed' | 'photoFailed';
-
-export interface CameraHandle {
-  capture(): Promise<Still>;
-}
+export type { CameraFault, CameraHandle };
 
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;

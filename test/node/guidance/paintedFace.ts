@@ -1,4 +1,5 @@
-import { centerOf, eyeDistance } from '@/engine/scan/geometry';
+import { centerOf } from '@/engine/geometry';
+import { eyeDistance } from '@/engine/scan/landmarks';
 import type { FaceLandmarks } from '@/types/observation';
 
 import { repaint, type Levels } from '../../../bench/guidance/retouch';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
+import { distance } from '@/engine/geometry';
 import { estimateDistanceCm } from '@/engine/scan/conditions';
 import { assumeFieldOfView, findFrameWindow } from '@/engine/scan/framing';
-import { distance } from '@/engine/scan/geometry';
 import { measureFace } from '@/engine/scan/measure';
 import { traceOverlay } from '@/engine/scan/overlay';
 import { placeProportions } from '@/engine/scan/proportions';

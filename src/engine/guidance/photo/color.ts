@@ -1,4 +1,4 @@
-import { toDegrees } from '@/engine/scan/geometry';
+import { toDegrees } from '@/engine/geometry';
 
 /** Linear light, 0 to 1, in which a lamp's color is a plain gain on each channel. */
 export interface Rgb {

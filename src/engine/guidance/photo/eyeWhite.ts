@@ -1,4 +1,5 @@
-import { between, distance, eyeDistance, pointAt } from '@/engine/scan/geometry';
+import { between, distance, pointAt } from '@/engine/geometry';
+import { eyeDistance } from '@/engine/scan/landmarks';
 import { mean } from '@/engine/scan/statistics';
 import type { Point } from '@/types/scan';
 

@@ -1,4 +1,5 @@
-import { between, centerOf, distance, eyeDistance, pointAt } from '@/engine/scan/geometry';
+import { between, centerOf, distance, pointAt } from '@/engine/geometry';
+import { eyeDistance } from '@/engine/scan/landmarks';
 import { mean, median } from '@/engine/scan/statistics';
 import type { SkinZone } from '@/types/guidance';
 import type { FaceLandmarks } from '@/types/observation';

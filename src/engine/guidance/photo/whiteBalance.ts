@@ -1,4 +1,4 @@
-import { boundsOf } from '@/engine/scan/geometry';
+import { boundsOf } from '@/engine/geometry';
 import { median } from '@/engine/scan/statistics';
 import type { Point } from '@/types/scan';
 

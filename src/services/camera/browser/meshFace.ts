@@ -1,4 +1,4 @@
-import { pointAt, toDegrees } from '@/engine/scan/geometry';
+import { pointAt, toDegrees } from '@/engine/geometry';
 import type { DetectedFace, HeadPose } from '@/types/observation';
 import type { Point } from '@/types/scan';
 

@@ -4,8 +4,8 @@ import {
   FRAME_ASPECT,
   LARGEST_FRAME_WIDTH,
 } from '@/engine/scan/framing';
+import type { CameraFault } from '@/types/camera';
 
-import type { CameraFault } from '../types';
 import { createCanvas } from './canvas';
 import { loadFaceDetector, type FaceDetector, type SeenFrame } from './faceDetector';
 import { closeWebcam, openWebcam, toCameraFault, tryWebcam } from './webcam';

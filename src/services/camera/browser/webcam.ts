@@ -1,4 +1,4 @@
-import type { CameraFault } from '../types';
+import type { CameraFault } from '@/types/camera';
 
 export function openWebcam(): Promise<MediaStream> {
   // Naming a height too would let the browser crop the picture, and so change its field of view.

@@ -1,6 +1,6 @@
 import type { Contours, Face } from 'react-native-vision-camera-face-detector';
 
-import { pointAt, toDegrees } from '@/engine/scan/geometry';
+import { pointAt, toDegrees } from '@/engine/geometry';
 import type { ContourName, FaceLandmarks, HeadPose } from '@/types/observation';
 import type { Point } from '@/types/scan';
 

@@ -1,7 +1,7 @@
 import type { Frame } from 'react-native-vision-camera';
 
+import { toDegrees } from '@/engine/geometry';
 import { assumeFieldOfView, cropFieldOfView, findFrameWindow } from '@/engine/scan/framing';
-import { toDegrees } from '@/engine/scan/geometry';
 import { observeFrame } from '@/engine/scan/observe';
 import type { Observation } from '@/types/observation';
 
