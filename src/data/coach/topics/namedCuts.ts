@@ -1,7 +1,5 @@
 import type { TopicGroup } from '@/types/coach';
 import type { FamilyId } from '@/types/family';
-import type { HaircutId } from '@/types/styleIds';
-import { haircuts } from '../../styles/haircuts';
 import { FADE_ADVICE } from '../familyAdvice';
 import { forFace, say } from '../sentences';
 
@@ -14,10 +12,7 @@ interface NamedCut {
   order: string;
 }
 
-function fromCatalog(id: HaircutId): string {
-  const { say: words, upkeep } = haircuts[id];
-  return `Say: “${words}”\n\nUpkeep: ${upkeep.trim}`;
-}
+const ON_ITS_CARD = 'Open it from Haircut: its card has the exact words for the barber.';
 
 const NAMED_CUTS: readonly NamedCut[] = [
   {
@@ -43,7 +38,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       heart: 'add stubble to balance it.',
       triangle: 'leave length at the temples.',
     },
-    order: fromCatalog('buzz-cut'),
+    order: ON_ITS_CARD,
   },
   {
     name: 'a crew cut',
@@ -55,7 +50,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       round: 'lift the front and keep the sides tight.',
       rectangle: 'keep the front low and the sides fuller.',
     },
-    order: fromCatalog('crew-cut'),
+    order: ON_ITS_CARD,
   },
   {
     name: 'a textured crop',
@@ -67,7 +62,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       round: 'ask for lift on top and a higher fade.',
       square: 'keep the fringe broken, not blunt.',
     },
-    order: fromCatalog('textured-crop'),
+    order: ON_ITS_CARD,
   },
   {
     name: 'a fringe',
@@ -82,7 +77,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       round: 'sweep it at an angle.',
       square: 'keep it broken, not blunt.',
     },
-    order: fromCatalog('textured-fringe'),
+    order: ON_ITS_CARD,
   },
   {
     name: 'a quiff',
@@ -95,7 +90,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       rectangle: 'keep it low, with fuller sides.',
       heart: 'keep it small.',
     },
-    order: fromCatalog('quiff'),
+    order: ON_ITS_CARD,
   },
   {
     name: 'a pompadour',
@@ -107,7 +102,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       rectangle: 'it adds length, so a side part is safer.',
       heart: 'a side sweep is easier to balance.',
     },
-    order: fromCatalog('pompadour'),
+    order: ON_ITS_CARD,
   },
   {
     name: 'a side part',
@@ -119,7 +114,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       square: 'it is a classic.',
       rectangle: 'keep it flat, with fuller sides.',
     },
-    order: fromCatalog('side-part'),
+    order: ON_ITS_CARD,
   },
   {
     name: 'curtains',
@@ -132,7 +127,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       rectangle: 'they add useful width.',
       round: 'part them off center.',
     },
-    order: fromCatalog('curtains'),
+    order: ON_ITS_CARD,
   },
   {
     name: 'a slick back',
@@ -144,7 +139,7 @@ const NAMED_CUTS: readonly NamedCut[] = [
       diamond: 'leave length at the sides.',
       triangle: 'keep the sides full.',
     },
-    order: fromCatalog('slick-back'),
+    order: ON_ITS_CARD,
   },
   {
     name: 'an undercut',
