@@ -16,7 +16,11 @@ const CHILD_COLUMNS = {
 
 /** What differs in a copy, as SQL for each column. The other columns are copied as they are. */
 const CHANGES: Record<string, Record<string, string>> = {
-  scans: { id: COPY_ID, createdAt: "copy.value ->> 'createdAt'" },
+  scans: {
+    id: COPY_ID,
+    createdAt: "copy.value ->> 'createdAt'",
+    sequence: 'original.sequence - 1 - copy.key',
+  },
   scanViews: CHILD_COLUMNS,
   measurements: CHILD_COLUMNS,
   guidance: CHILD_COLUMNS,
@@ -24,6 +28,10 @@ const CHANGES: Record<string, Record<string, string>> = {
 };
 
 async function copyRows(db: Database, scanId: string, copies: object[]): Promise<void> {
+  await db.runAsync('UPDATE scans SET sequence = sequence + ? WHERE id = ?', [
+    copies.length,
+    scanId,
+  ]);
   for (const [table, changes] of Object.entries(CHANGES)) {
     const columns = await db.getAllAsync<{ name: string }>(`PRAGMA table_info(${table})`);
     await db.runAsync(

@@ -1,12 +1,13 @@
 import type { FamilyId, StylingFamily } from '@/types/family';
+import type { Scan } from '@/types/scan';
 
+// A description says what suits the family and nothing about the face: men in one family differ.
 // The first five haircuts are what a man sees before he describes his hair, so they cover every texture.
 export const families: Record<FamilyId, StylingFamily> = {
   oval: {
     id: 'oval',
     name: 'Oval',
-    description:
-      'A little longer than it is wide, with forehead, cheekbones and jaw in step. Most cuts work, so the aim is to keep the balance.',
+    description: 'The all-rounder. Most cuts work, so the aim is to keep the balance you have.',
     haircutIds: [
       'side-part',
       'textured-crop',
@@ -41,7 +42,7 @@ export const families: Record<FamilyId, StylingFamily> = {
     id: 'round',
     name: 'Round',
     description:
-      'Compact in length, with full cheeks and a softly curved jaw. Cuts that add height and corners suit it best.',
+      'Suited by cuts and beards that add height and corners, with the sides kept close.',
     haircutIds: [
       'quiff',
       'pompadour',
@@ -74,7 +75,7 @@ export const families: Record<FamilyId, StylingFamily> = {
     id: 'square',
     name: 'Square',
     description:
-      'Straight sides and a broad, defined jaw. Short cuts show that jaw off, and soft texture eases it.',
+      'Suited by short, clean cuts that show the jawline, or soft texture that eases it.',
     haircutIds: [
       'crew-cut',
       'side-part',
@@ -106,8 +107,7 @@ export const families: Record<FamilyId, StylingFamily> = {
   rectangle: {
     id: 'rectangle',
     name: 'Rectangle',
-    description:
-      'Long, with straight sides and a firm jaw. A fringe or fuller sides balance it without adding length.',
+    description: 'Suited by a fringe or fuller sides, which add width without adding height.',
     haircutIds: [
       'textured-fringe',
       'scissor-taper',
@@ -137,8 +137,7 @@ export const families: Record<FamilyId, StylingFamily> = {
   diamond: {
     id: 'diamond',
     name: 'Diamond',
-    description:
-      'Widest at the cheekbones, narrowing to the forehead and the chin. Fullness above and below lets those cheekbones lead.',
+    description: 'Suited by fullness at the temples and the jaw, which lets the cheekbones lead.',
     haircutIds: [
       'textured-fringe',
       'side-sweep',
@@ -175,8 +174,7 @@ export const families: Record<FamilyId, StylingFamily> = {
   heart: {
     id: 'heart',
     name: 'Heart',
-    description:
-      'A wider forehead that tapers to a narrow chin. Keep the hair soft above, and let a beard add weight below.',
+    description: 'Suited by soft, easy hair above, and a beard that adds weight below.',
     haircutIds: [
       'side-sweep',
       'textured-fringe',
@@ -212,8 +210,7 @@ export const families: Record<FamilyId, StylingFamily> = {
   triangle: {
     id: 'triangle',
     name: 'Triangle',
-    description:
-      'A strong jaw below a narrower forehead. Volume on top and width at the temples bring the two level.',
+    description: 'Suited by volume on top and width at the temples, with the beard kept close.',
     haircutIds: [
       'side-part',
       'scissor-taper',
@@ -241,3 +238,6 @@ export const families: Record<FamilyId, StylingFamily> = {
     ],
   },
 };
+
+export const scanTitle = ({ familyId }: Pick<Scan, 'familyId'>): string =>
+  familyId ? families[familyId].name : 'Abstained';

@@ -87,7 +87,10 @@ export const GATE_WORDS: Record<GateFault, { hint: string; problem: string; reme
   },
 };
 
-export const WEAKNESS_WORDS: Record<ScanWeakness, { cause: string; changes: string[] }> = {
+export const WEAKNESS_WORDS: Record<
+  ScanWeakness | 'sideLight',
+  { cause: string; changes: string[] }
+> = {
   dim: {
     cause: 'The light was too low to trace your outline clearly.',
     changes: [
@@ -100,6 +103,13 @@ export const WEAKNESS_WORDS: Record<ScanWeakness, { cause: string; changes: stri
     changes: [
       'Step out of direct sun, or back from the lamp.',
       'Keep bright windows out of the picture.',
+    ],
+  },
+  sideLight: {
+    cause: 'The light came from one side, and left half of your face in shadow.',
+    changes: [
+      'Turn until the window or lamp is straight in front of you.',
+      'Check that both cheeks look equally bright.',
     ],
   },
   blur: {

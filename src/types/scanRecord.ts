@@ -10,4 +10,6 @@ export interface ScanRecord {
 
 export interface ScanSummary extends Scan {
   frontImagePath: string;
+  /** Another scan was made in the same minute. */
+  sharesMinute: boolean;
 }
