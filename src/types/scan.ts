@@ -30,11 +30,23 @@ export type GateFault =
   | 'mouthOpen'
   | 'blurry';
 
+/** What hides the face in a captured view. `mouthCovered` is a mask or a scarf. */
+export type CoverFault = 'mouthCovered' | 'sunglasses' | 'handOnFace';
+
+export type LightWeakness = 'dim' | 'glare' | 'sideLight';
+
 /** What cost a scan the most confidence. */
-export type ScanWeakness = 'dim' | 'glare' | 'blur' | 'distance' | 'pose' | 'mismatch';
+export type ScanWeakness = LightWeakness | 'blur' | 'distance' | 'pose' | 'mismatch';
+
+/**
+ * What measured a scan: 1 was each platform's live detector, and 2 is the landmark model. Figures
+ * from different rulers cannot be compared.
+ */
+export type Ruler = 1 | 2;
 
 /** Lengths are in interpupillary distances, and the chin angle is in degrees. */
 export interface Measurement {
+  ruler: Ruler;
   faceLength: number;
   cheekWidth: number;
   jawWidth: number;
@@ -92,13 +104,14 @@ export interface Scan {
   nearFamilyId: FamilyId | null;
   /** Null for a High scan. */
   weakness: ScanWeakness | null;
+  /** An earlier scan settled a close call. Today's figures alone gave `nearFamilyId`. */
+  keptEarlierFamily: boolean;
+  /** The outline that was measured is his beard's. */
+  hasFullBeard: boolean;
   isFreeScan: boolean;
 }
 
-export interface MeasuredScan extends Pick<
-  Scan,
-  'confidence' | 'confidenceBand' | 'familyId' | 'nearFamilyId' | 'weakness'
-> {
+export interface MeasuredScan extends Omit<Scan, 'id' | 'createdAt' | 'isFreeScan'> {
   status: 'complete' | 'abstained';
   measurement: Measurement;
   readings: Record<ViewName, ViewReading>;
@@ -108,6 +121,19 @@ export interface FailedScan {
   status: 'failed';
   view: ViewName;
   fault: GateFault;
+}
+
+/** A view that he must take again. A weak Front would abstain alone, though its sides are good. */
+export type Retake =
+  | { status: 'failed'; view: ViewName; fault: GateFault | CoverFault }
+  | { status: 'failed'; view: 'front'; fault: 'weakFront'; weakness: ScanWeakness };
+
+export interface AcceptedView {
+  status: 'measured';
+  /** Null when this view is good enough for a High scan. */
+  weakness: ScanWeakness | null;
+  /** As shares of the photo's width and height. */
+  outline: Point[];
 }
 
 export type ScanAnalysis = MeasuredScan | FailedScan;

@@ -34,6 +34,8 @@ export function analyzeScan(
 
   const scan = {
     ...judgeConfidence(held),
+    keptEarlierFamily: false,
+    hasFullBeard: false,
     measurement: measureFace(held.front),
     readings: mapViews((view) => readView(held[view])),
   };

@@ -1,6 +1,8 @@
+import type { Observation } from '@/types/observation';
 import {
   VIEW_NAMES,
   type ConfidenceBand,
+  type LightWeakness,
   type MeasuredScan,
   type ScanWeakness,
   type ViewName,
@@ -69,4 +71,17 @@ export function judgeConfidence(
     confidenceBand,
     weakness: confidenceBand === 'high' ? null : weakest.weakness,
   };
+}
+
+/** The light that would cost him a High result. It is a hint, and holds up no capture. */
+export function findLightHint(observation: Observation, view: ViewName): LightWeakness | null {
+  const { face } = observation;
+  if (!face) return null;
+  const costsHigh = (weakness: LightWeakness): boolean =>
+    QUALITY_PARTS.some(
+      (part) =>
+        part.weakness === weakness &&
+        bandOf(scorePart(part, [{ ...observation, face }], view)) !== 'high',
+    );
+  return (['dim', 'glare', 'sideLight'] as const).find(costsHigh) ?? null;
 }

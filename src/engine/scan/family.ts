@@ -7,6 +7,7 @@ import { placeProportions } from './proportions';
 export interface FamilyChoice {
   familyId: FamilyId;
   nearFamilyId: FamilyId | null;
+  keptEarlierFamily: boolean;
 }
 
 /** Two scans of one man differ by about this many standard deviations. */
@@ -52,5 +53,9 @@ export function chooseFamily(
   const familyId =
     findUnmistakable(measurement) ?? (keepsEarlier ? earlierFamilyId : nearest(FAMILY_IDS));
   const runnerUp = nearest(FAMILY_IDS.filter((id) => id !== familyId));
-  return { familyId, nearFamilyId: outside(runnerUp) <= CLOSE_TO_BORDER ? runnerUp : null };
+  return {
+    familyId,
+    nearFamilyId: outside(runnerUp) <= CLOSE_TO_BORDER ? runnerUp : null,
+    keptEarlierFamily: !findUnmistakable(measurement) && familyId !== nearest(FAMILY_IDS),
+  };
 }

@@ -69,6 +69,7 @@ export function measureFace(frames: FaceFrame[], drift?: Drift): Measurement {
   const jawWidth = size('jawWidth');
   const foreheadWidth = size('foreheadWidth');
   return {
+    ruler: 1,
     faceLength,
     cheekWidth,
     jawWidth,

@@ -5,19 +5,14 @@ import { analyzeScan } from '@/engine/scan/analyze';
 import { traceOverlay } from '@/engine/scan/overlay';
 import { mapViews } from '@/engine/scan/views';
 import { readLatestUndertone } from '@/services/database/guidance';
-import type { Observation, Still } from '@/types/observation';
 import { VIEW_NAMES, type FailedScan, type ViewName } from '@/types/scan';
 import type { ScanRecord } from '@/types/scanRecord';
 
 import { currentTier } from '../access';
 import { addScan, useScans } from './library';
+import type { Capture, Captures } from './measuring';
 
-export interface Capture {
-  frames: Observation[];
-  still: Still;
-}
-
-export type Captures = Record<ViewName, Capture>;
+export type { Capture, Captures };
 
 /** Measures three captured views and saves the result. A scan that fails leaves no record. */
 export async function measureAndSave(
