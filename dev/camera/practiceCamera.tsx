@@ -58,7 +58,7 @@ const camera: ScanCamera = {
   requestAccess: async () => accessFault(),
   isAllowed: async () => accessFault() !== 'denied',
   openSettings: null,
-  warmUp: () => undefined,
+  warmUp: async () => undefined,
   Preview,
 };
 

@@ -1,6 +1,6 @@
 import type { FamilyId } from '@/types/family';
 import type { FaceLandmarks } from '@/types/observation';
-import type { Proportions, SizeName } from '@/types/scan';
+import type { Proportions, Ruler, SizeName } from '@/types/scan';
 
 /** What moves a measurement when the man himself has not changed. Each is 0 at the reference. */
 export type ConditionName = 'nearness' | 'pitch' | 'turn' | 'mouthGap' | 'smile';
@@ -47,6 +47,11 @@ export const POPULATION: Population = {
   jaw: { mean: 0.8942, spread: 0.0146 },
   forehead: { mean: 0.9521, spread: 0.0313 },
   chin: { mean: 130.88, spread: 4.1 },
+};
+
+export const POPULATIONS: Record<Ruler, Population & { men: number }> = {
+  1: { men: 88, ...POPULATION },
+  2: { men: 88, ...POPULATION },
 };
 
 /** The typical man of each family, in standard deviations from the average man. */

@@ -1,4 +1,4 @@
-import { POPULATION } from '@/data/scan/calibration';
+import { POPULATIONS, type Population } from '@/data/scan/calibration';
 import type { Measurement, Proportions } from '@/types/scan';
 
 export type ProportionName = keyof Proportions;
@@ -10,7 +10,11 @@ export const PROPORTION_FIGURES = {
   chin: 'chinAngle',
 } as const satisfies Record<ProportionName, keyof Measurement>;
 
-export function placeProportions(measurement: Measurement, population = POPULATION): Proportions {
+/** His standing among the men whom the same ruler measured. */
+export function placeProportions(
+  measurement: Measurement,
+  population: Population = POPULATIONS[measurement.ruler],
+): Proportions {
   const place = (name: ProportionName): number =>
     (measurement[PROPORTION_FIGURES[name]] - population[name].mean) / population[name].spread;
   return {

@@ -18,6 +18,6 @@ export const camera: ScanCamera = {
   isAllowed,
   openSettings: () => Linking.openSettings(),
   // ML Kit's models ship inside the app and load with the first frame.
-  warmUp() {},
+  async warmUp() {},
   Preview: CameraPreview,
 };

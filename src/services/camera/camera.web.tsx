@@ -7,6 +7,6 @@ export const camera: ScanCamera = {
   requestAccess: tryWebcam,
   isAllowed: isWebcamAllowed,
   openSettings: null,
-  warmUp: () => void warmDetector(),
+  warmUp: async () => void (await warmDetector()),
   Preview: WebcamPreview,
 };

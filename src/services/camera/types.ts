@@ -19,8 +19,8 @@ export interface ScanCamera {
   isAllowed(): Promise<boolean>;
   /** Null where an app cannot open the settings, as in a browser. */
   openSettings: (() => Promise<void>) | null;
-  /** Starts loading the detector. A failure is reported later, by the preview. */
-  warmUp(): void;
+  /** Loads the models. It rejects if they cannot load, and tries again when it is next called. */
+  warmUp(): Promise<void>;
   /** The mirrored front camera, which runs while this is mounted. It fills a 3:4 parent. */
   Preview: ComponentType<CameraPreviewProps>;
 }
