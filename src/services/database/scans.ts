@@ -9,13 +9,18 @@ import { insertRow } from './insertRow';
 type Stored<Row> = { [Key in keyof Row]: Row[Key] extends boolean ? number : Row[Key] };
 
 const SCAN_COLUMNS =
-  'id, createdAt, status, confidence, confidenceBand, familyId, nearFamilyId, weakness, isFreeScan';
+  'id, createdAt, status, confidence, confidenceBand, familyId, nearFamilyId, weakness, keptEarlierFamily, hasFullBeard, isFreeScan';
 const FRONT_PHOTO = "(SELECT imagePath FROM scanViews WHERE scanId = scans.id AND view = 'front')";
 const MINUTE = 'substr(scans.createdAt, 1, 17)';
 const SHARES_MINUTE = `(SELECT count(*) > 1 FROM scans other
   WHERE other.createdAt BETWEEN ${MINUTE} || '00' AND ${MINUTE} || '60')`;
 
-const toScan = (row: Stored<Scan>): Scan => ({ ...row, isFreeScan: row.isFreeScan === 1 });
+const toScan = (row: Stored<Scan>): Scan => ({
+  ...row,
+  keptEarlierFamily: row.keptEarlierFamily === 1,
+  hasFullBeard: row.hasFullBeard === 1,
+  isFreeScan: row.isFreeScan === 1,
+});
 
 export async function insertScan(
   db: Database,
