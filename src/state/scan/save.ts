@@ -5,7 +5,7 @@ import { analyzeScan } from '@/engine/scan/analyze';
 import { traceOverlay } from '@/engine/scan/overlay';
 import { mapViews } from '@/engine/scan/views';
 import { readLatestUndertone } from '@/services/database/guidance';
-import { VIEW_NAMES, type FailedScan, type ViewName } from '@/types/scan';
+import { VIEW_NAMES, type FailedScan } from '@/types/scan';
 import type { ScanRecord } from '@/types/scanRecord';
 
 import { currentTier } from '../access';
