@@ -19,13 +19,18 @@ export function Plate({ marks, inks, ...frame }: Props): ReactElement {
           <path d={d} />
         </clipPath>
       ))}
-      {gradients.map(({ line, stops }) => (
-        <linearGradient key={line.id} gradientUnits="userSpaceOnUse" {...line}>
-          {stops.map((stop) => (
-            <stop key={stop.offset} {...stop} />
-          ))}
-        </linearGradient>
-      ))}
+      {gradients.map(({ id, stops, ...run }) => {
+        const shared = {
+          id,
+          gradientUnits: 'userSpaceOnUse' as const,
+          children: stops.map((stop, index) => <stop key={index} {...stop} />),
+        };
+        return 'ring' in run ? (
+          <radialGradient key={id} {...shared} {...run.ring} />
+        ) : (
+          <linearGradient key={id} {...shared} {...run.line} />
+        );
+      })}
       {groups.map(({ transform, paths }, group) => (
         <g key={group} transform={transform}>
           {paths.map((path, index) => (

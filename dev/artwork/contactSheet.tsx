@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { schemes, type SchemeName } from '@/constants/theme';
-import { INKS } from '@/data/drawings/inks';
+import { inksFor } from '@/data/drawings/inks';
 import { SCENES, type SceneName } from '@/data/drawings/scenes';
+import { GUIDE_SITTER } from '@/data/drawings/sitters';
 import { families } from '@/data/families';
 import { beards } from '@/data/styles/beards';
 import { haircuts } from '@/data/styles/haircuts';
@@ -57,10 +58,10 @@ const SECTIONS: { title: string; columns: number; entries: Entry[] }[] = [
         caption: 'Onboarding',
         drawings: (['measure', 'private', 'honest'] as const).map(welcomeMarks),
       },
-      { caption: 'Cheek line and neckline', drawings: VIEWS.map(beardLinesMarks) },
+      { caption: 'Cheek line and neckline', drawings: VIEWS.map((view) => beardLinesMarks(view)) },
       {
         caption: 'The three views',
-        drawings: (['left', 'front', 'right'] as const).map(turnMarks),
+        drawings: (['left', 'front', 'right'] as const).map((view) => turnMarks(view)),
       },
     ],
   },
@@ -102,7 +103,7 @@ function sheet(scheme: SchemeName): ReactElement {
             <Plate
               key={place}
               marks={marks}
-              inks={INKS[scheme]}
+              inks={inksFor(scheme, GUIDE_SITTER)}
               x={left + place * PITCH}
               y={y}
               width={DRAWING}

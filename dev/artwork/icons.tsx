@@ -1,7 +1,7 @@
 import type { Sharp } from 'sharp';
 
 import { schemes } from '@/constants/theme';
-import { INKS, type Inks } from '@/data/drawings/inks';
+import { inksFor, type Inks } from '@/data/drawings/inks';
 import { styleMarks } from '@/engine/drawing/styleMarks';
 
 import { Plate } from './Plate';
@@ -13,13 +13,17 @@ const CAMEO = styleMarks({
   haircutId: 'quiff',
   beardId: 'short-boxed',
 });
-const ON_BRASS: Inks = { ...INKS.light, disc: schemes.light.brass, brass: schemes.light.accent };
+const ON_BRASS: Inks = {
+  ...inksFor('light', { skinTone: 'fair', hairColor: 'black' }),
+  disc: schemes.light.brass,
+  brass: schemes.light.accent,
+};
 
 // As a mask, white shows and black cuts away: a disc with the hair, beard and lines cut out.
 const STENCIL: Inks = {
   line: '#000',
   hair: '#000',
-  stubble: '#000',
+  root: '#000',
   gloss: '#000',
   brass: '#000',
   guide: '#000',

@@ -1,12 +1,22 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, {
+  ClipPath,
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Stop,
+} from 'react-native-svg';
 
 import { useTheme } from '@/components/ui/theme';
 import { VIEW_BOX } from '@/data/drawings/canvas';
-import { INKS } from '@/data/drawings/inks';
+import { inksFor } from '@/data/drawings/inks';
+import { GUIDE_SITTER } from '@/data/drawings/sitters';
 import type { Mark } from '@/engine/drawing/marks';
 import { svgParts } from '@/engine/drawing/svg';
+import type { Figure } from '@/types/figure';
 
 export interface DrawingProps {
   /** Width and height. Without it the drawing fills its container's width. */
@@ -15,13 +25,14 @@ export interface DrawingProps {
   label?: string;
 }
 
-export function Drawing({
-  marks,
-  size,
-  label,
-}: DrawingProps & { marks: readonly Mark[] }): ReactElement {
+interface Props extends DrawingProps {
+  marks: readonly Mark[];
+  figure?: Figure;
+}
+
+export function Drawing({ marks, figure = GUIDE_SITTER, size, label }: Props): ReactElement {
   const { scheme } = useTheme();
-  const { clips, gradients, groups } = svgParts(marks, INKS[scheme], useId());
+  const { clips, gradients, groups } = svgParts(marks, inksFor(scheme, figure), useId());
   return (
     <View
       style={[styles.square, { width: size ?? '100%' }]}
@@ -36,13 +47,18 @@ export function Drawing({
               <Path d={d} />
             </ClipPath>
           ))}
-          {gradients.map(({ line, stops }) => (
-            <LinearGradient key={line.id} gradientUnits="userSpaceOnUse" {...line}>
-              {stops.map((stop) => (
-                <Stop key={stop.offset} {...stop} />
-              ))}
-            </LinearGradient>
-          ))}
+          {gradients.map(({ id, stops, ...run }) => {
+            const shared = {
+              id,
+              gradientUnits: 'userSpaceOnUse' as const,
+              children: stops.map((stop, index) => <Stop key={index} {...stop} />),
+            };
+            return 'ring' in run ? (
+              <RadialGradient key={id} {...shared} {...run.ring} />
+            ) : (
+              <LinearGradient key={id} {...shared} {...run.line} />
+            );
+          })}
         </Defs>
         {groups.map(({ transform, paths }, group) => (
           <G key={group} transform={transform} strokeLinecap="round" strokeLinejoin="round">

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { WELCOME_SITTERS } from '@/data/drawings/sitters';
 import type { WelcomePanel } from '@/data/drawings/welcome';
 import { welcomeMarks } from '@/engine/drawing/welcomeMarks';
 
@@ -12,5 +13,5 @@ interface Props extends DrawingProps {
 /** The picture on an onboarding panel. */
 export function WelcomeDrawing({ panel, ...frame }: Props): ReactElement {
   const marks = useMemo(() => welcomeMarks(panel), [panel]);
-  return <Drawing marks={marks} {...frame} />;
+  return <Drawing marks={marks} figure={WELCOME_SITTERS[panel]} {...frame} />;
 }

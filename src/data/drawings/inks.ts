@@ -1,38 +1,49 @@
 import { schemes, type SchemeName } from '@/constants/theme';
+import type { Figure, HairColor, SkinTone } from '@/types/figure';
 
 import type { Ink } from './types';
 
 export type Inks = Record<Ink, string>;
 
-// The dark set dims the paper and keeps the ink dark, so hair never turns into a negative.
-// Its disc is what parts dark hair from a dark card.
-export const INKS: Record<SchemeName, Inks> = {
+export const SKIN_INKS = {
+  fair: { skin: '#FBEBDC', shade: '#EBCBB2', guide: '#875A16' },
+  light: { skin: '#F3D6B5', shade: '#DFB68E', guide: '#7A4F12' },
+  medium: { skin: '#E0B388', shade: '#C79569', guide: '#5F3C0C' },
+  tan: { skin: '#C79364', shade: '#AA764A', guide: '#4A2D08' },
+  brown: { skin: '#A06B45', shade: '#845333', guide: '#FFF3DA' },
+  deep: { skin: '#7B4E34', shade: '#5F3924', guide: '#FBE7BF' },
+} satisfies Record<SkinTone, Partial<Inks>>;
+
+// Dark hair is combed with a light pen and light hair with a dark one. `root` is its darkest shade.
+export const HAIR_INKS = {
+  black: { hair: '#201A17', root: '#17120F', gloss: '#40362D', sheen: '#94826A' },
+  brown: { hair: '#533420', root: '#2E1C11', gloss: '#6F4A2E', sheen: '#B98F62' },
+  red: { hair: '#9A4722', root: '#55230E', gloss: '#B55F30', sheen: '#E8A56C' },
+  blond: { hair: '#C69A50', root: '#684719', gloss: '#E2C07C', sheen: '#866024' },
+  graying: { hair: '#484442', root: '#252220', gloss: '#6B6764', sheen: '#DAD6D0' },
+  gray: { hair: '#B3B0AC', root: '#4B4845', gloss: '#DEDCD8', sheen: '#6D6965' },
+} satisfies Record<HairColor, Partial<Inks>>;
+
+// A man keeps his colors in the dark theme. The disc is what parts him from a dark card.
+const SETTING_INKS = {
   light: {
     line: '#28221D',
-    hair: '#28221D',
-    stubble: '#6E4C28',
-    gloss: '#483C31',
-    sheen: '#9A866B',
-    skin: '#FAEFDD',
-    shade: '#E6D0AF',
     paper: '#FFFDF8',
     brass: schemes.light.brass,
-    guide: '#96661C',
     accent: schemes.light.accent,
     disc: '#E9DCC4',
   },
   dark: {
     line: '#17120F',
-    hair: '#17120F',
-    stubble: '#5C3E1F',
-    gloss: '#3A3028',
-    sheen: '#9C876A',
-    skin: '#E9D8BC',
-    shade: '#CFB58F',
     paper: schemes.dark.text,
     brass: schemes.dark.brass,
-    guide: '#875A16',
-    accent: '#E6CFA5',
-    disc: '#766144',
+    accent: '#F0DDB9',
+    disc: '#857860',
   },
-};
+} satisfies Record<SchemeName, Partial<Inks>>;
+
+export const inksFor = (scheme: SchemeName, { skinTone, hairColor }: Figure): Inks => ({
+  ...SETTING_INKS[scheme],
+  ...SKIN_INKS[skinTone],
+  ...HAIR_INKS[hairColor],
+});

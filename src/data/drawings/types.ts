@@ -8,12 +8,13 @@
  */
 export type Figures = string;
 
-export type HeadView = 'front' | 'side';
+export type FaceView = 'front' | 'side';
+export type HeadView = FaceView | 'back';
 
 export type Ink =
   | 'line'
   | 'hair'
-  | 'stubble'
+  | 'root'
   | 'gloss'
   | 'sheen'
   | 'skin'
@@ -24,8 +25,8 @@ export type Ink =
   | 'accent'
   | 'disc';
 
-/** Opacity runs from the first `[x, y, opacity]` to the second. */
-export type Fade = readonly [FadeStop, FadeStop];
+/** Opacity runs from each `[x, y, opacity]` to the next. They lie on one straight line. */
+export type Fade = readonly FadeStop[];
 export type FadeStop = readonly [x: number, y: number, opacity: number];
 
 export type Motif = 'dot' | 'coil' | 'curl';
@@ -35,21 +36,26 @@ interface Finish {
   width?: number;
   opacity?: number;
   fade?: Fade;
+  /** The fade runs in rings around its first stop. */
+  radial?: boolean;
   dashed?: boolean;
   /** Adds the ink outline to a filled shape. */
   outlined?: boolean;
   /** Keeps the layer inside the head's outline, or inside the disc behind it. */
   within?: 'head' | 'disc';
+  /** Moves the layer's points before they are bent to a family. */
+  bend?: (point: readonly [number, number]) => readonly [number, number];
 }
 
 export type Layer = Finish &
+  /** `edge` names an edge for the whole outline, in place of any that the figure has. */
   (
-    | { shape: Figures }
+    | { shape: Figures; edge?: string }
     | { line: Figures }
     /** Pen strokes that swell in the middle. */
     | { strokes: Figures }
     /** `count` pen strokes spread between guide lines, each cut into `pieces` for short hair. */
-    | { comb: Figures; count: number; pieces?: number }
+    | { comb: Figures; count: number; pieces?: number; wavy?: boolean }
     /** A motif repeated about every `gap` across an area. */
     | { scatter: Figures; motif: Motif; gap: number }
     /** The slanted turns of a rope along each line. */
@@ -63,13 +69,36 @@ export interface HairLayers {
   /** Hangs behind the head and neck. */
   behind?: readonly Layer[];
   /** Lies on the head, tucked behind the ears. */
-  on: readonly Layer[];
+  on?: readonly Layer[];
   /** Falls over the ears. */
   over?: readonly Layer[];
 }
 
-export type Haircut = Record<HeadView, HairLayers>;
-export type Beard = Record<HeadView, readonly Layer[]>;
+export type Neckline = 'tapered' | 'blocked' | 'rounded' | 'natural';
+export type FadeHeight = 'none' | 'taper' | 'low' | 'mid' | 'high' | 'drop' | 'burst';
+
+/** What a barber card can change about a cut. */
+export interface Sides {
+  fade?: FadeHeight;
+  toSkin?: boolean;
+  neckline?: Neckline;
+}
+
+/** The hair that lies close to the skull, under whatever is left longer. */
+export interface Clipping extends Sides {
+  hairline?: 'natural' | 'edged' | 'receded' | 'horseshoe';
+  /** How much of the scalp the hair hides, above any fade. */
+  cover?: readonly [top: number, sides: number];
+  /** The cut leaves no place for any fade but its own. */
+  fixed?: boolean;
+}
+
+/** From the back, the front's outline stands behind the head, so `back` need not repeat it. */
+export interface Haircut extends Record<HeadView, HairLayers> {
+  clipping?: Clipping;
+}
+
+export type Beard = Record<FaceView, readonly Layer[]>;
 
 export interface Head {
   outline: Figures;

@@ -15,6 +15,7 @@ export const between = (a: Point, b: Point, share: number): Point => [
   a[1] + (b[1] - a[1]) * share,
 ];
 export const across = (direction: Point): Point => [direction[1], -direction[0]];
+export const flipped = (point: Point): Point => [-point[0], point[1]];
 const dot = (a: Point, b: Point): number => a[0] * b[0] + a[1] * b[1];
 
 export function distance(a: Point, b: Point): number {
@@ -35,6 +36,12 @@ export function pointAt(points: readonly Point[], index: number): Point {
 
 export const chord = (curve: Curve): number =>
   distance(pointAt(curve, 0), pointAt(curve, curve.length));
+
+/** Rises gently from 0 to 1 as `share` does, and holds beyond them. */
+export function eased(share: number): number {
+  const held = Math.max(0, Math.min(1, share));
+  return held * held * (3 - 2 * held);
+}
 
 /** Repeatable noise from 0 to 1, so that a drawing is irregular yet the same every time. */
 export function wobble(seed: number): number {

@@ -1,11 +1,11 @@
 import { circle } from '@/data/drawings/canvas';
 import { FACE_SHAPES, MEASURED_SPANS } from '@/data/drawings/faceShapes';
 import { FRONT_HEAD } from '@/data/drawings/frontHead';
-import { NEUTRAL_CUT } from '@/data/drawings/haircuts/neutral';
 import type { Layer } from '@/data/drawings/types';
 import type { FamilyId } from '@/types/family';
 
 import { familyWarp } from './familyWarp';
+import { dressed, plainCut, type OwnHair } from './hair';
 import { areaPath, toMarks, type Mark, type Warp } from './marks';
 import { portrait } from './portrait';
 
@@ -19,7 +19,7 @@ export function measuringLines(warp: Warp = (point) => point): Layer[] {
   ];
 }
 
-export function familyMarks(familyId: FamilyId, measured = false): Mark[] {
+export function familyMarks(familyId: FamilyId, measured = false, own: OwnHair = {}): Mark[] {
   const warp = familyWarp(familyId, 'front');
   const emblem = areaPath(FACE_SHAPES[familyId].emblem);
   const setting: Layer[] = [
@@ -27,7 +27,12 @@ export function familyMarks(familyId: FamilyId, measured = false): Mark[] {
     { wire: emblem, ink: 'accent', width: 0.8 },
   ];
   return [
-    ...portrait({ head: FRONT_HEAD, hair: NEUTRAL_CUT.front, setting, warp }),
+    ...portrait({
+      head: FRONT_HEAD,
+      hair: dressed(plainCut(own), 'front', own.texture),
+      setting,
+      warp,
+    }),
     ...toMarks(measured ? measuringLines(warp) : []),
   ];
 }

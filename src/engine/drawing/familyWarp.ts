@@ -5,6 +5,7 @@ import type { FamilyId } from '@/types/family';
 import {
   between,
   distance,
+  eased,
   flatten,
   heading,
   placeIn,
@@ -66,7 +67,17 @@ function sideWarp(familyId: FamilyId): Warp {
   };
 }
 
+// The skull is the front's, and below the ears the neck only widens.
+function backWarp(familyId: FamilyId): Warp {
+  const skull = frontWarp(familyId);
+  const growth = (skull([33, 138])[0] / 33) ** 0.6;
+  return (point) =>
+    between(skull(point), [point[0] * growth, point[1]], eased((point[1] - 100) / 40));
+}
+
+const WARPS = { front: frontWarp, side: sideWarp, back: backWarp };
+
 /** Everything is drawn once, on the oval head, and bent to the other families. */
 export function familyWarp(familyId: FamilyId, view: HeadView): Warp {
-  return view === 'front' ? frontWarp(familyId) : sideWarp(familyId);
+  return WARPS[view](familyId);
 }

@@ -5,6 +5,7 @@ import {
   across,
   between,
   distance,
+  flipped,
   heading,
   plus,
   pointAt,
@@ -41,10 +42,7 @@ function readKnots(words: readonly string[]): EdgedKnot[] {
 }
 
 function withReflection(knots: readonly EdgedKnot[]): EdgedKnot[][] {
-  const twin = knots.map((knot): EdgedKnot => ({
-    ...knot,
-    point: [-knot.point[0], knot.point[1]],
-  }));
+  const twin = knots.map((knot): EdgedKnot => ({ ...knot, point: flipped(knot.point) }));
   if (knots[0]?.point[0] !== 0 || knots.at(-1)?.point[0] !== 0) return [[...knots], twin];
   const wayBack = twin.slice(1).map((knot, index): EdgedKnot => {
     const edge = knots[index]?.edge;
@@ -107,4 +105,16 @@ export function readFigures(figures: Figures, closed: boolean): Curve[] {
     const parts = words[0] === '=' ? withReflection(readKnots(words.slice(1))) : [readKnots(words)];
     return parts.map((knots) => draw(knots, closed));
   });
+}
+
+/** A closed outline with its points and tufts rounded off, and the named edge all the way round. */
+export function reEdged(outline: Curve, name: string): Curve {
+  const { length, at } = track(outline);
+  const count = Math.max(4, Math.round(length / 13));
+  const around = (place: number): Point => at(((place + count) % count) / count);
+  const knots = Array.from({ length: count }, (_, index) => ({
+    point: between(around(index), between(around(index - 0.4), around(index + 0.4), 0.5), 0.67),
+    edge: EDGES[name],
+  }));
+  return draw(knots, true);
 }

@@ -2,7 +2,7 @@ import { DISC } from '@/data/drawings/canvas';
 import type { Fade, FadeStop, Figures, Ink, Layer } from '@/data/drawings/types';
 
 import { chord, subdivide, type Curve, type Point } from './curve';
-import { readFigures } from './figures';
+import { readFigures, reEdged } from './figures';
 import { combed, scattered, swell, twisted } from './texture';
 
 /** One SVG path. A drawing is a list of them, from back to front. */
@@ -14,6 +14,7 @@ export interface Mark {
   dashed?: boolean;
   opacity?: number;
   fade?: Fade;
+  radial?: boolean;
   /** A figure inside another cuts a hole in it. */
   holes?: boolean;
   /** Path data of the area that the mark is confined to. */
@@ -42,17 +43,17 @@ function pathData(curves: readonly Curve[], closed: boolean): string {
 }
 
 // Figures are warped before they are textured: it is far fewer points, and curls stay round.
-function bent(figures: Figures, closed: boolean, warp?: Warp): Curve[] {
+function warped(figures: Figures, closed: boolean, warp?: Warp): Curve[] {
   const curves = readFigures(figures, closed);
   return warp ? curves.map((curve) => subdivide(curve, LONGEST_SEGMENT).map(warp)) : curves;
 }
 
 export const areaPath = (figures: Figures, warp?: Warp): string =>
-  pathData(bent(figures, true, warp), true);
+  pathData(warped(figures, true, warp), true);
 
 function inked(layer: Layer, warp?: Warp): Mark {
   const { ink, width = PEN_WIDTH } = layer;
-  const lines = (figures: Figures): Curve[] => bent(figures, false, warp);
+  const lines = (figures: Figures): Curve[] => warped(figures, false, warp);
   const filled = (d: string): Mark => ({
     d,
     fill: ink ?? 'hair',
@@ -70,26 +71,38 @@ function inked(layer: Layer, warp?: Warp): Mark {
 
   if ('solid' in layer) return filled(layer.solid);
   if ('wire' in layer) return stroked(layer.wire);
-  if ('shape' in layer) return { ...filled(areaPath(layer.shape, warp)), holes: true };
+  if ('shape' in layer) {
+    const { edge } = layer;
+    const outlines = warped(layer.shape, true, warp);
+    const edged = edge ? outlines.map((outline) => reEdged(outline, edge)) : outlines;
+    return { ...filled(pathData(edged, true)), holes: !edge };
+  }
   if ('line' in layer) return stroked(pathData(lines(layer.line), false));
   if ('strokes' in layer) return penned(lines(layer.strokes).map(full));
   if ('twists' in layer) return stroked(pathData(lines(layer.twists).flatMap(twisted), false));
   if ('comb' in layer) {
-    return penned(combed(lines(layer.comb), layer.count, layer.pieces ?? 1).map(slender));
+    return penned(combed(lines(layer.comb), layer).map(slender));
   }
-  const motifs = scattered(bent(layer.scatter, true, warp), layer.motif, layer.gap);
+  const motifs = scattered(warped(layer.scatter, true, warp), layer.motif, layer.gap);
   return layer.motif === 'dot' ? stroked(pathData(motifs, false)) : penned(motifs.map(full));
 }
 
 export function toMarks(layers: readonly Layer[], warp?: Warp, headPath?: string): Mark[] {
   const clips = { disc: DISC, head: headPath };
-  const moved = ([x, y, opacity]: FadeStop): FadeStop => [...(warp?.([x, y]) ?? [x, y]), opacity];
-  return layers.map((layer) => ({
-    ...inked(layer, warp),
-    opacity: layer.opacity,
-    fade: layer.fade && [moved(layer.fade[0]), moved(layer.fade[1])],
-    clip: layer.within && clips[layer.within],
-  }));
+  return layers.map((layer) => {
+    const { bend } = layer;
+    const move: Warp | undefined = bend && warp ? (point) => warp(bend(point)) : (bend ?? warp);
+    return {
+      ...inked(layer, move),
+      opacity: layer.opacity,
+      fade: layer.fade?.map(([x, y, opacity]): FadeStop => [
+        ...(move?.([x, y]) ?? [x, y]),
+        opacity,
+      ]),
+      radial: layer.radial,
+      clip: layer.within && clips[layer.within],
+    };
+  });
 }
 
 export const placed = (marks: readonly Mark[], transform?: string): Mark[] =>

@@ -4,7 +4,7 @@ import type { HairLayers, Head, Layer } from '@/data/drawings/types';
 import type { Point } from './curve';
 import { areaPath, toMarks, type Mark, type Warp } from './marks';
 
-interface Sitter {
+interface Subject {
   head: Head;
   hair: HairLayers;
   beard?: readonly Layer[];
@@ -16,9 +16,17 @@ interface Sitter {
 const JAW_CORNER: Point = [33, 138];
 const TEMPLE: Point = [42, 86];
 
+/** Lays a line under solid hair, so that only its outer edge shows. Light hair is lost without it. */
+function rimmed(marks: readonly Mark[]): Mark[] {
+  const rims = marks
+    .filter(({ fill, clip }) => fill === 'hair' && !clip)
+    .map(({ d, fade }): Mark => ({ d, fade, stroke: 'root', width: 1.2 }));
+  return [...rims, ...marks];
+}
+
 /** His neck, brows and nose widen but never bend, so he is the same man in every family. */
-export function portrait({ head, hair, beard = [], setting = [], warp }: Sitter): Mark[] {
-  const { behind = [], on, over = [] } = hair;
+export function portrait({ head, hair, beard = [], setting = [], warp }: Subject): Mark[] {
+  const { behind = [], on = [], over = [] } = hair;
   const outline = areaPath(head.outline, warp);
   const fitted = (layers: readonly Layer[]): Mark[] => toMarks(layers, warp, outline);
   const widened = (layers: readonly Layer[], like: Point): Mark[] => {
@@ -28,19 +36,19 @@ export function portrait({ head, hair, beard = [], setting = [], warp }: Sitter)
   };
   return [
     ...toMarks([BACKDROP, ...setting]),
-    ...fitted(behind),
+    ...rimmed(fitted(behind)),
     ...widened(head.bust, JAW_CORNER),
     ...fitted([
       { solid: outline, ink: 'skin', within: 'disc' },
       ...head.shading,
       { wire: outline, within: 'disc' },
       ...head.collar,
-      ...on,
-      ...head.ears,
-      ...beard,
     ]),
+    ...rimmed(fitted(on)),
+    ...fitted(head.ears),
+    ...rimmed(fitted(beard)),
     ...widened(head.features, TEMPLE),
-    ...fitted(over),
+    ...rimmed(fitted(over)),
     ...toMarks([RIM]),
   ];
 }

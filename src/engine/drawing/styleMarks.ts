@@ -1,35 +1,43 @@
+import { BACK_HEAD } from '@/data/drawings/backHead';
 import { BEARD_DRAWINGS } from '@/data/drawings/beards';
 import { BEARD_LINES } from '@/data/drawings/beards/lines';
 import { FRONT_HEAD } from '@/data/drawings/frontHead';
 import { HAIRCUT_DRAWINGS } from '@/data/drawings/haircuts';
-import { NEUTRAL_CUT } from '@/data/drawings/haircuts/neutral';
 import { SIDE_HEAD } from '@/data/drawings/sideHead';
-import type { HeadView } from '@/data/drawings/types';
+import type { FaceView, HeadView, Sides } from '@/data/drawings/types';
 import type { FamilyId } from '@/types/family';
 import type { BeardId, HaircutId } from '@/types/styleIds';
 
 import { familyWarp } from './familyWarp';
+import { dressed, groomed, plainCut, type OwnHair } from './hair';
 import type { Mark } from './marks';
 import { portrait } from './portrait';
+import { restyled } from './restyle';
 
-export interface StyleSitting {
+export interface StyleSitting extends Sides {
   familyId: FamilyId;
   view: HeadView;
   haircutId?: HaircutId;
   beardId?: BeardId;
 }
 
-const HEADS = { front: FRONT_HEAD, side: SIDE_HEAD };
+const HEADS = { front: FRONT_HEAD, side: SIDE_HEAD, back: BACK_HEAD };
 
-export function styleMarks({ familyId, view, haircutId, beardId }: StyleSitting): Mark[] {
+export function styleMarks(
+  { familyId, view, haircutId, beardId, ...sides }: StyleSitting,
+  own: OwnHair = {},
+): Mark[] {
+  const cut = (haircutId && HAIRCUT_DRAWINGS[haircutId]) ?? plainCut(own);
+  const beard = beardId && view !== 'back' ? BEARD_DRAWINGS[beardId]?.[view] : undefined;
   return portrait({
     head: HEADS[view],
-    hair: ((haircutId && HAIRCUT_DRAWINGS[haircutId]) ?? NEUTRAL_CUT)[view],
-    beard: beardId && BEARD_DRAWINGS[beardId]?.[view],
+    hair: dressed(restyled(cut, view, sides), view, own.texture),
+    beard: beard && groomed(beard, own.texture),
     warp: familyWarp(familyId, view),
   });
 }
 
-export function beardLinesMarks(view: HeadView): Mark[] {
-  return portrait({ head: HEADS[view], hair: NEUTRAL_CUT[view], beard: BEARD_LINES[view] });
+export function beardLinesMarks(view: FaceView, own: OwnHair = {}): Mark[] {
+  const hair = dressed(plainCut(own), view, own.texture);
+  return portrait({ head: HEADS[view], hair, beard: BEARD_LINES[view] });
 }

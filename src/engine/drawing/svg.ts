@@ -1,6 +1,7 @@
 import type { Inks } from '@/data/drawings/inks';
 import type { Fade, Ink } from '@/data/drawings/types';
 
+import { distance, eased, pointAt, type Point } from './curve';
 import type { Mark } from './marks';
 
 interface PathAttributes {
@@ -14,10 +15,13 @@ interface PathAttributes {
   clipPath?: string;
 }
 
-interface Gradient {
-  line: { id: string; x1: number; y1: number; x2: number; y2: number };
+type Gradient = {
+  id: string;
   stops: { offset: number; stopColor: string; stopOpacity: number }[];
-}
+} & (
+  | { line: { x1: number; y1: number; x2: number; y2: number } }
+  | { ring: { cx: number; cy: number; r: number } }
+);
 
 export interface SvgParts {
   clips: { id: string; d: string }[];
@@ -27,8 +31,25 @@ export interface SvgParts {
 }
 
 // A fade eases in and out, or the eye sees a band where it starts.
-const FADE_OFFSETS = [0, 0.15, 0.35, 0.6, 0.85, 1];
-const eased = (share: number): number => share * share * (3 - 2 * share);
+const EASING_STEPS = [0.2, 0.5, 0.8, 1];
+
+/** `[distance from the first stop, opacity]` all along a fade. */
+function easedStops(fade: Fade): Point[] {
+  const places = fade.map(([x, y]): Point => [x, y]);
+  const stops = fade.map(([x, y, opacity]): Point => [
+    distance(pointAt(places, 0), [x, y]),
+    opacity,
+  ]);
+  return stops.flatMap(([far, opacity], index) => {
+    const [near, before] = pointAt(stops, index - 1);
+    return (before === opacity ? [1] : EASING_STEPS).map((step): Point => [
+      near + (far - near) * step,
+      before + (opacity - before) * eased(step),
+    ]);
+  });
+}
+
+const WARMTH = '#5E3C1C';
 
 function blend(from: string, to: string, share: number): string {
   const channels = [1, 3, 5].map((start) => {
@@ -44,20 +65,23 @@ export function svgParts(marks: readonly Mark[], inks: Inks, prefix: string): Sv
   const clipId = (area: string): string => `${prefix}-clip${areas.indexOf(area)}`;
   const gradients: Gradient[] = [];
 
-  function paint(ink?: Ink, fade?: Fade): string {
+  function paint(ink: Ink | undefined, { fade, radial }: Mark): string {
     if (!ink) return 'none';
     if (!fade) return inks[ink];
-    const [[x1, y1, from], [x2, y2, to]] = fade;
+    const places = fade.map(([x, y]): Point => [x, y]);
+    const [[x1, y1], [x2, y2]] = [pointAt(places, 0), pointAt(places, places.length)];
+    const length = distance([x1, y1], [x2, y2]);
     const id = `${prefix}-fade${gradients.length}`;
     gradients.push({
-      line: { id, x1, y1, x2, y2 },
-      stops: FADE_OFFSETS.map((offset) => {
-        const stopOpacity = from + (to - from) * eased(offset);
-        // Thinned black turns gray on skin, so short hair takes a warmer ink.
-        const stopColor =
-          ink === 'hair' ? blend(inks.stubble, inks.hair, stopOpacity ** 2) : inks[ink];
-        return { offset, stopColor, stopOpacity };
-      }),
+      id,
+      ...(radial ? { ring: { cx: x1, cy: y1, r: length } } : { line: { x1, y1, x2, y2 } }),
+      stops: easedStops(fade).map(([far, stopOpacity]) => ({
+        offset: far / length,
+        // Thinned black turns gray on skin, so short hair takes some of the skin's warmth.
+        stopColor:
+          ink === 'hair' ? blend(inks.hair, WARMTH, (1 - stopOpacity ** 2) * 0.5) : inks[ink],
+        stopOpacity,
+      })),
     });
     return `url(#${id})`;
   }
@@ -69,9 +93,9 @@ export function svgParts(marks: readonly Mark[], inks: Inks, prefix: string): Sv
       groups.push({ transform, paths: [] });
     groups.at(-1)?.paths.push({
       d: mark.d,
-      fill: paint(mark.fill, mark.fade),
+      fill: paint(mark.fill, mark),
       fillRule: mark.holes ? 'evenodd' : undefined,
-      stroke: paint(mark.stroke, mark.fade),
+      stroke: paint(mark.stroke, mark),
       strokeWidth: mark.width,
       strokeDasharray: mark.dashed ? '4.6 4.6' : undefined,
       opacity: mark.opacity,

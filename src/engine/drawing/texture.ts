@@ -31,8 +31,17 @@ export function swell(curve: Curve, width: number): Curve {
   return out.concat(back.reverse());
 }
 
+interface Combing {
+  count: number;
+  pieces?: number;
+  wavy?: boolean;
+}
+
+const WAVE_LENGTH = 25;
+const WAVE_HEIGHT = 1.9;
+
 /** Strands spread evenly from the first guide to the last, each in `pieces` uneven lengths. */
-export function combed(guides: readonly Curve[], count: number, pieces: number): Curve[] {
+export function combed(guides: readonly Curve[], { count, pieces = 1, wavy }: Combing): Curve[] {
   const tracks = guides.map(track);
   return series(count, (strand) => {
     const place = (strand / (count - 1)) * (tracks.length - 1);
@@ -46,11 +55,17 @@ export function combed(guides: readonly Curve[], count: number, pieces: number):
       const seed = near.length + strand * 7 + piece * 3;
       const from = Math.max(0, piece + shift - overlap + wobble(seed) * 0.2) / span;
       const to = (piece + shift + 1 - wobble(seed + 1) * 0.26) / span;
-      const steps = Math.max(2, Math.round((near.length * (to - from)) / 17));
+      const length = near.length + (far.length - near.length) * (place % 1);
+      const steps = Math.max(2, Math.round((length * (to - from)) / (wavy ? WAVE_LENGTH / 4 : 17)));
+      const shares = series(steps + 1, (step) => from + ((to - from) * step) / steps);
+      const points = shares.map((share) => between(near.at(share), far.at(share), place % 1));
+      if (!wavy) return through(points);
+      // The swing follows the distance from the root, so neighbors rise and fall together.
       return through(
-        series(steps + 1, (step) => {
-          const share = from + ((to - from) * step) / steps;
-          return between(near.at(share), far.at(share), place % 1);
+        shares.map((share, step) => {
+          const side = across(heading(pointAt(points, step - 1), pointAt(points, step + 1)));
+          const swing = Math.sin((2 * Math.PI * share * length) / WAVE_LENGTH);
+          return plus(pointAt(points, step), side, WAVE_HEIGHT * swing);
         }),
       );
     });

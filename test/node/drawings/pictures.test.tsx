@@ -1,6 +1,6 @@
 import { wcagContrast, wcagLuminance } from 'culori';
 
-import { INKS } from '@/data/drawings/inks';
+import { inksFor } from '@/data/drawings/inks';
 import { SCENES, type SceneName } from '@/data/drawings/scenes';
 import { familyMarks } from '@/engine/drawing/familyMarks';
 import type { Mark } from '@/engine/drawing/marks';
@@ -19,6 +19,8 @@ const VIEWS = ['front', 'side'] as const;
 const HAIRCUTS = HAIRCUT_IDS.map((haircutId) => ({ name: haircutId, haircutId }));
 const BEARDS = BEARD_IDS.map((beardId) => ({ name: beardId, beardId }));
 const STYLES = [...HAIRCUTS, ...BEARDS];
+const FIGURE = { skinTone: 'fair', hairColor: 'black' } as const;
+const INKS = { light: inksFor('light', FIGURE), dark: inksFor('dark', FIGURE) };
 const SIZE = 128;
 
 const picture = (marks: Mark[]) =>
@@ -45,8 +47,8 @@ test('every drawing has sound path data in few nodes', () => {
       familyMarks(familyId, true),
       ...VIEWS.flatMap((view) => STYLES.map((style) => styleMarks({ familyId, view, ...style }))),
     ]),
-    ...VIEWS.map(beardLinesMarks),
-    ...(['front', 'left', 'right'] as const).map(turnMarks),
+    ...VIEWS.map((view) => beardLinesMarks(view)),
+    ...(['front', 'left', 'right'] as const).map((view) => turnMarks(view)),
     ...(['measure', 'private', 'honest'] as const).map(welcomeMarks),
     ...(Object.keys(SCENES) as SceneName[]).map(sceneMarks),
   ];
@@ -103,7 +105,7 @@ test.each(Object.entries(INKS))('hair is dark and parts from its ground in %s', 
 test('a drawing refers only to its own gradients and clips', () => {
   const marks = styleMarks({ familyId: 'round', view: 'side', beardId: 'faded-beard' });
   const { clips, gradients, groups } = svgParts(marks, INKS.dark, 'mine');
-  const defined = [...clips, ...gradients.map(({ line }) => line)].map(({ id }) => id);
+  const defined = [...clips, ...gradients].map(({ id }) => id);
   const used = [...JSON.stringify(groups).matchAll(/url\(#(.+?)\)/g)].map((match) => match[1]);
   expect([...new Set(used)].sort()).toEqual(defined.sort());
   expect(defined.filter((id) => !id.startsWith('mine'))).toEqual([]);

@@ -1,7 +1,7 @@
-import type { Fade, Figures, HeadView, Layer } from '../types';
+import type { Fade, Figures, FaceView, Layer } from '../types';
 
 /** The top of a full beard, from the sideburn to under the nose. */
-export const CHEEK_LINE: Record<HeadView, Figures> = {
+export const CHEEK_LINE: Record<FaceView, Figures> = {
   front: '42,92! 38,92! 37.4,105 34,116 26,124 17.6,127! 9,123.6 0,124.4',
   side: '3.6,92! 14.4,92! 14,104 18,115 27,122.6 37.6,126.4! 43.6,123.6 49.2,122.8!',
 };
@@ -23,7 +23,7 @@ export function whiskers(guides: Figures, count: number, pieces = 1): Layer[] {
   ];
 }
 
-export const CHEVRON: Record<HeadView, Layer[]> = {
+export const CHEVRON: Record<FaceView, Layer[]> = {
   front: [
     { shape: '= 0,124! 6,122.8 13,125.4 17.6,130 19.4,135! 12,133.8 5,133.2 0,132.4!' },
     {

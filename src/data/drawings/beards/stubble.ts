@@ -1,5 +1,5 @@
 import { stipple } from '../textures';
-import type { Beard, HeadView, Layer } from '../types';
+import type { Beard, FaceView, Layer } from '../types';
 import { CHEEK_LINE, CHEVRON, FRONT_LIPS, INTO_SIDEBURN, SIDE_LIPS } from './parts';
 
 const GROWTH = {
@@ -7,7 +7,7 @@ const GROWTH = {
   side: `${CHEEK_LINE.side} ${SIDE_LIPS} 52,160! 24,166! 12,157 3,143 1.4,130 3.6,116`,
 };
 
-export const stubble = (view: HeadView, opacity: number, gap: number): Layer[] => [
+export const stubble = (view: FaceView, opacity: number, gap: number): Layer[] => [
   {
     shape: GROWTH[view],
     fade: [

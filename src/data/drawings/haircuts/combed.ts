@@ -1,13 +1,13 @@
 import { strands } from '../textures';
 import type { Haircut } from '../types';
-import { clipped, MID_FADE, SCISSORED, TAPER } from './clipped';
+import { parted, sweptBack, whorl } from './backs';
 import { QUIFF } from './quiff';
 
 export const COMBED_CUTS = {
   'side-part': {
+    clipping: { fade: 'taper' },
     front: {
       on: [
-        clipped('front', TAPER),
         {
           shape: `-42,86! -46,66 -44,49 -37,39 -29,37! -24,27 -10,21.6 10,22 30,28 43,42 46.6,62 42,86!
           36,68 31,59! 14,60 -6,57.6 -24,54! -34,60`,
@@ -22,7 +22,6 @@ export const COMBED_CUTS = {
     },
     side: {
       on: [
-        clipped('side', TAPER),
         {
           shape: '40,57! 46,48 46,36 36,26 14,23 -12,26 -36,35 -52,53 -58,76 -51,100! -30,70 20,54',
         },
@@ -31,12 +30,13 @@ export const COMBED_CUTS = {
         { strokes: '31,58 6,52 -18,50 -42,52', ink: 'skin', width: 1.5 },
       ],
     },
+    back: { on: parted(24, 104) },
   },
   quiff: QUIFF,
   pompadour: {
+    clipping: { fade: 'mid' },
     front: {
       on: [
-        clipped('front', MID_FADE),
         {
           shape:
             '-42,78! -44,58 -41.6,45 -38,39! -35,27 -22,17 -2,13.4 20,16 35,25.6 40,40! 43.4,50 44,62 42,78! 37,62 29,55! 14,56 -2,59 -16,56.4 -29,55! -37,62',
@@ -50,7 +50,6 @@ export const COMBED_CUTS = {
     },
     side: {
       on: [
-        clipped('side', MID_FADE),
         {
           shape:
             '40,57! 49,50 53.6,38 48,24 32,17 10,18.6 -16,26 -39,38 -53,57 -54.6,84! -44,62 20,54',
@@ -61,11 +60,12 @@ export const COMBED_CUTS = {
         ),
       ],
     },
+    back: { on: sweptBack(15, 80) },
   },
   'slick-back': {
+    clipping: {},
     front: {
       on: [
-        clipped('front', SCISSORED),
         { shape: '= 0,25 20,27.6 37,39 45,60 45,78 42,92! 37,66 28,54! 13,55 0,59!' },
         ...strands(
           '-36,72 -41,58 -38,44; -24,53 -26,41 -19,30; 0,57 0,42 0,26; 24,53 26,41 19,30; 36,72 41,58 38,44',
@@ -75,7 +75,6 @@ export const COMBED_CUTS = {
     },
     side: {
       on: [
-        clipped('side', SCISSORED),
         {
           shape:
             '40,57! 40,44 28,31 2,25.6 -28,30 -51,47 -61,74 -58,100 -51,116 -50,128! -45,124! -42,133! -30,112 -10,70 20,56',
@@ -86,11 +85,12 @@ export const COMBED_CUTS = {
         ),
       ],
     },
+    back: { on: sweptBack(26, 120) },
   },
   'scissor-taper': {
+    clipping: {},
     front: {
       on: [
-        clipped('front', SCISSORED),
         {
           shape: `-42,94! -48,82 -49.6,66! -52,67! -48,52 -39,38 -27,31 -17,30! -8,26 8,25.6 24,28! 22,25! 36,33 46,47 52,66! 49.6,65! 48,82 42,94!
           37,78 32,62! 24,61 17,58! 18,63! 4,60 -6,56! -6,59! -16,54! -28,58 -36,74`,
@@ -102,7 +102,6 @@ export const COMBED_CUTS = {
     },
     side: {
       on: [
-        clipped('side', SCISSORED),
         {
           shape: `33,58! 40,60 46,63! 45,58! 50,57! 46,44 34,32 12,26 -14,26.6 -38,35 wisps -54,55 -59,80 -53,105 smooth -45,119 -38,130! -34,110 -10,70`,
         },
@@ -113,5 +112,6 @@ export const COMBED_CUTS = {
         ),
       ],
     },
+    back: { on: whorl(28, 118) },
   },
 } satisfies Record<string, Haircut>;

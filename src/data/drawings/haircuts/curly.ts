@@ -1,6 +1,6 @@
 import { curls } from '../textures';
 import type { Figures, Haircut, Layer } from '../types';
-import { clipped, SCISSORED, SKIN_FADE, TAPER } from './clipped';
+import { CROWN } from './backs';
 
 /** Ringlets that spring clear of the mass. */
 const ringlets = (lines: Figures): Layer[] => [
@@ -10,9 +10,9 @@ const ringlets = (lines: Figures): Layer[] => [
 
 export const CURLY_CUTS = {
   'curly-top-fade': {
+    clipping: { fade: 'high', toSkin: true },
     front: {
       on: [
-        clipped('front', SKIN_FADE),
         {
           shape:
             '-42,72! -42.4,54 curls -36,35 -20,24 2,20 23,24 38,36 42.4,54 smooth 42,72! 41,59! 33,57! curls 16,57 -2,58 -18,56 -33,57! smooth -41,59!',
@@ -22,7 +22,6 @@ export const CURLY_CUTS = {
     },
     side: {
       on: [
-        clipped('side', SKIN_FADE),
         {
           shape:
             '-54.4,78! -52,58 curls -42,39 -21,27 8,22 32,26 45,40 42,56 24,58! smooth -50,64!',
@@ -30,10 +29,16 @@ export const CURLY_CUTS = {
         ...curls('-46,60 -38,42 -20,30 8,25 30,29 42,41 37,53 -8,56'),
       ],
     },
+    back: {
+      on: [
+        { shape: '= 0,30 26,36 40,52! curls 22,60 0,63' },
+        ...curls('= 0,24 21,27 34,38 37,52! 0,61'),
+      ],
+    },
   },
   'curly-fringe': {
+    clipping: { fade: 'taper' },
     front: {
-      on: [clipped('front', TAPER)],
       over: [
         {
           shape:
@@ -46,7 +51,6 @@ export const CURLY_CUTS = {
     },
     side: {
       on: [
-        clipped('side', TAPER),
         {
           shape:
             '-52,98! -56,76 curls -53,54 -38,36 -10,26 21,28 42,41 49,58 44,68 30,69 18,72! smooth -20,76',
@@ -57,8 +61,16 @@ export const CURLY_CUTS = {
         ),
       ],
     },
+    back: {
+      on: [
+        CROWN,
+        { shape: '= 0,40 40,50! 43,76 curls 32,94 0,104' },
+        ...curls('= 0,27 23,32 39,48 41,72 30,92 0,102'),
+      ],
+    },
   },
   'curly-layers': {
+    clipping: { neckline: 'rounded', fixed: true },
     front: {
       behind: [
         { shape: '= 0,60 50,70! curls 56,94 51,117 38,135! smooth 0,138' },
@@ -66,7 +78,6 @@ export const CURLY_CUTS = {
           '= 50,90 56,99 53,108 55,115 61,117; = 43,112 48,121 44,129 45,136 50,139; = 35,122 39,131 35,138 37,146',
         ),
       ],
-      on: [clipped('front', SCISSORED)],
       over: [
         {
           shape:
@@ -78,7 +89,6 @@ export const CURLY_CUTS = {
       ],
     },
     side: {
-      on: [clipped('side', SCISSORED)],
       over: [
         {
           shape:
@@ -89,6 +99,15 @@ export const CURLY_CUTS = {
         ),
         ...ringlets(`38,44 47,52 46,61 48,68 54,70; 26,52 33,60 31,68 33,75 38,77; 12,68 19,77 16,85 17,92 22,95; -2,74 4,83 1,90 3,98;
           -53,88 -62,97 -60,106 -62,113 -68,115; -45,110 -53,120 -50,129 -52,136 -58,138; -34,117 -41,127 -38,135 -40,142 -45,145; -22,108 -27,119 -23,127 -24,134 -29,138`),
+      ],
+    },
+    back: {
+      over: [
+        { shape: '= 0,25 curls 24,27 44,44 53,72 55,98 48,121 30,135 0,140' },
+        ...curls('= 0,28 23,30 41,46 50,72 52,98 45,119 28,132 0,136'),
+        ...ringlets(
+          '= 45,56 54,64 53,74 56,82 62,83; = 50,90 56,99 53,108 55,115 61,117; = 38,116 44,124 41,132 42,139 47,142; = 21,124 26,132 22,139 23,146 28,149; 0,126 4,134 0,141 1,148 6,151',
+        ),
       ],
     },
   },

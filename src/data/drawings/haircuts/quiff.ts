@@ -1,11 +1,11 @@
 import { strands } from '../textures';
 import type { Haircut } from '../types';
-import { clipped, MID_FADE } from './clipped';
+import { sweptBack } from './backs';
 
 export const QUIFF: Haircut = {
+  clipping: { fade: 'mid' },
   front: {
     on: [
-      clipped('front', MID_FADE),
       {
         shape: `-42,74! -43.6,57 -39,43 -33,37! -28,27.6 -15,19.6 2,16 17,12.6! 15,17! 25,17 34,16! 30.6,21.6! 36,23 42,23! 40,29 36.6,33! 42.6,43 44,58 42,74!
         36,62 29,55! 12,57 -4,58.6 -16,57 -28,54! -36,62`,
@@ -18,11 +18,11 @@ export const QUIFF: Haircut = {
   },
   side: {
     on: [
-      clipped('side', MID_FADE),
       {
         shape: `40,57! 48.6,50 54,39 54,27! 51,30.6! 47.6,22.6 40,17! 40.6,21! 31,17.4 19,17.4! 22,20! 4,22.6 -14,27.6 -36,37.6 -51,56 -54.6,82! -44,62 20,54`,
       },
       ...strands('42,54 51,40 45,26 28,20; 33,55 35,40 16,30 -22,34; 23,59 6,52 -18,52 -49,62', 11),
     ],
   },
+  back: { on: sweptBack(19, 78) },
 };

@@ -1,0 +1,75 @@
+import { BLENDS, HAIRLINES, NAPES } from '@/data/drawings/haircuts/clipped';
+import { stipple } from '@/data/drawings/textures';
+import type { Clipping, FadeStop, Figures, HeadView, Layer } from '@/data/drawings/types';
+
+import { flipped, type Point } from './curve';
+
+/** From the ear to the back of the skull. */
+export const SKULL_DEPTH = 50;
+const EAR: Record<'side' | 'back', Point> = { side: [0, 104], back: [50, 108] };
+/** How much scalp the shortest guard still hides. */
+const SHADOW = 0.26;
+
+function scalp(view: HeadView, { hairline = 'natural', neckline = 'tapered' }: Clipping): Figures {
+  if (view === 'front') return HAIRLINES[hairline].front;
+  const nape = NAPES[neckline][view];
+  return view === 'side'
+    ? `${HAIRLINES[hairline].side} 5,107! 3,96! -8,96! -15,108 ${nape} -58,100! -58,54! -32,31! 26,31!`
+    : `= 0,31 26,31! 45,50! 45,89! 38.6,97 ${nape}`;
+}
+
+/** How much scalp is hidden at each height, from the crown down. */
+function levels({
+  fade = 'none',
+  toSkin,
+  neckline = 'tapered',
+  cover = [1, 1],
+}: Clipping): Point[] {
+  const { from, to, slope } = BLENDS[fade];
+  const [top, sides] = cover;
+  const edged = neckline !== 'tapered';
+  const above: Point[] = [
+    [Math.min(54, from - 12), top],
+    [Math.min(82, from), sides],
+    [from, sides],
+  ];
+  if (fade === 'none') return [...above, [to, edged ? sides : 0]];
+  // A line can only be cut into hair, so an edged neckline keeps some.
+  if (edged) return [...above, [to, sides * (toSkin ? SHADOW : SHADOW * 1.8)]];
+  if (toSkin) return [...above, [to, 0]];
+  const nape = 141 - 36 * slope;
+  return [...above, [Math.min(to, nape - 12), SHADOW], [nape - 12, SHADOW], [nape, 0]];
+}
+
+function burst(view: 'side' | 'back', shape: Figures, { toSkin }: Clipping): Layer[] {
+  const [x, y] = EAR[view];
+  const shortest = toSkin ? 0 : SHADOW;
+  const fade: FadeStop[] = [
+    [x, y, shortest],
+    [x - 19, y, shortest],
+    [x - 45, y, 1],
+  ];
+  const ring = { fade, radial: true, within: 'head' } as const;
+  if (view === 'side') return [{ shape, ...ring }];
+  const half = { shape: `${shape.slice(2)}! -1,136! -1,31!`, ...ring };
+  return [half, { ...half, bend: flipped }];
+}
+
+/** The hair that lies close to the skull, with its fade and neckline. */
+export function clipped(view: HeadView, clipping: Clipping): Layer[] {
+  const shape = scalp(view, clipping);
+  if (clipping.fade === 'burst' && view !== 'front') return burst(view, shape, clipping);
+
+  const { slope } = BLENDS[clipping.fade ?? 'none'];
+  const fade = levels(clipping).map(([level, cover]): FadeStop => {
+    if (view === 'front') return [0, level, cover];
+    if (view === 'back') return [0, level + slope * (SKULL_DEPTH - 10), cover];
+    const along = (level - 80) / (1 + slope ** 2);
+    return [along * slope, 80 + along, cover];
+  });
+  // Seen from behind, a level line around the skull dips in the middle.
+  const radial = view === 'back';
+  if (radial) fade.unshift([0, -30, clipping.cover?.[0] ?? 1]);
+  const close: Layer = { shape, fade, radial, within: 'head' };
+  return clipping.cover ? [close, { ...stipple(shape, 3.2, 0.8), fade, radial }] : [close];
+}

@@ -1,0 +1,57 @@
+import { BLENDS } from '@/data/drawings/haircuts/clipped';
+import type { FadeHeight, Haircut, HeadView, Layer, Sides } from '@/data/drawings/types';
+
+import { SKULL_DEPTH } from './clipping';
+import { between, eased, flipped } from './curve';
+import { bent, isMass } from './hair';
+import type { Warp } from './marks';
+
+/** The height over which longer hair is graded into a fade. */
+const GRADING = 22;
+
+/** Lifts the longer hair clear of a fade and lays its ends on the skull. A fringe is left alone. */
+function clearOf(fade: FadeHeight, view: HeadView): Warp {
+  const { from, slope } = BLENDS[fade];
+  const [middle, radius] = view === 'side' ? [-6, 48] : [0, 42];
+  return ([x, y]) => {
+    const depth = { front: 0, side: -x, back: SKULL_DEPTH }[view];
+    const start = from + slope * depth + 8 - GRADING;
+    if (y <= start) return [x, y];
+    const level = start + GRADING * Math.tanh((y - start) / GRADING);
+    const skull = radius * Math.sqrt(1 - Math.min(1, Math.max(0, 78 - level) / 45) ** 2);
+    const laid = Math.max(middle - skull, Math.min(middle + skull, x));
+    const ends = x + (laid - x) * eased((y - start) / GRADING);
+    const behindFace = { front: (Math.abs(x) - 30) / 7, side: (28 - x) / 14, back: 1 }[view];
+    // A burst fade leaves the back of the head as it is.
+    const nearEar = { front: 1, side: (x + 44) / 20, back: (Math.abs(x) - 10) / 20 }[view];
+    const reach = eased(behindFace) * (fade === 'burst' ? eased(nearEar) : 1);
+    return between([x, y], [ends, level], reach);
+  };
+}
+
+/** The cut, ready to be seen from `view`, with a card's own fade and neckline. */
+export function restyled(cut: Haircut, view: HeadView, sides: Sides): Haircut {
+  const own = cut.clipping;
+  const drawn = own?.fade ?? 'none';
+  const fade = own?.fixed ? drawn : (sides.fade ?? drawn);
+  const raised = BLENDS[fade].from < BLENDS[drawn].from || (drawn === 'burst' && fade !== drawn);
+  const trimmed = (layers: readonly Layer[] = [], seen = view): readonly Layer[] =>
+    raised ? layers.map((layer) => bent(layer, clearOf(fade, seen))) : layers;
+
+  const { behind = [], on, over = [] } = cut.front;
+  const outline = [...behind, ...trimmed([...(on ?? []), ...over], 'front')].filter(isMass);
+  return {
+    ...cut,
+    clipping: own && {
+      ...own,
+      fade,
+      toSkin: sides.toSkin ?? own.toSkin,
+      neckline: sides.neckline ?? own.neckline,
+    },
+    [view]: {
+      behind: view === 'back' ? outline.map((mass) => bent(mass, flipped)) : cut[view].behind,
+      on: trimmed(cut[view].on),
+      over: trimmed(cut[view].over),
+    },
+  };
+}
