@@ -1,13 +1,15 @@
 import { excludeFromBackups } from '@/services/backups/backups';
 import { archive } from '@/services/export/archive';
 import { loadFonts } from '@/services/fonts/fonts';
+import { sweepPhotos } from '@/services/photos/owners';
+import { photos } from '@/services/photos/photos';
 
 import { startBilling } from './billing/start';
 import { startCoach } from './coach/start';
 import { createStore } from './createStore';
 import { loadFlags, useFlags } from './flags';
 import { startRoutine } from './routine/start';
-import { loadScans, sweepPhotos } from './scan/library';
+import { loadScans } from './scan/library';
 import { loadSettings } from './settings';
 import { reportFailure } from './toast';
 import { startWidget } from './widget/start';
@@ -46,7 +48,7 @@ export async function launch(): Promise<void> {
     stops = [startBilling(), startRoutine(), startWidget(), startCoach()];
     useLaunch.setState({ phase: 'ready', error: null });
     reportFailure(
-      Promise.all([sweepPhotos(), archive.discard()]),
+      Promise.all([sweepPhotos(), photos.discardCaptures(), archive.discard()]),
       'Files from an unfinished scan or export could not be removed.',
     );
   } catch (error) {

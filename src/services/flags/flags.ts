@@ -1,6 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-export const NO_FLAGS = { onboardingDone: false, freeScanUsed: false, erasing: false };
+export const NO_FLAGS = {
+  onboardingDone: false,
+  freeScanUsed: false,
+  /** An import has added something, which stays readable without Pro. */
+  hasImported: false,
+  erasing: false,
+};
 
 export type Flags = typeof NO_FLAGS;
 export type FlagName = keyof Flags;

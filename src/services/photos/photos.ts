@@ -17,7 +17,8 @@ export const photos: Photos = {
       .map(({ name }) => name),
 
   async remove(paths) {
-    for (const path of paths) new File(photoFolder(), path).delete();
+    const parent = photoFolder();
+    for (const file of paths.map((path) => new File(parent, path))) if (file.exists) file.delete();
   },
 
   async discardCaptures() {

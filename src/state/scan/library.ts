@@ -1,16 +1,13 @@
 import { spendsFreeScan } from '@/engine/scan/freeScan';
-import { takeTurns } from '@/engine/takeTurns';
-import { transaction } from '@/services/database/connection';
 import { insertGuidance } from '@/services/database/guidance';
 import {
-  deleteScanRow,
   hasCompleteFreeScan,
   insertScan,
-  listImagePaths,
   listScans,
   readLatestCompleteScan,
   readScan,
 } from '@/services/database/scans';
+import { deleteForGood, saveWithPhotos } from '@/services/photos/owners';
 import { photos } from '@/services/photos/photos';
 import type { Still } from '@/types/observation';
 import type { ViewName } from '@/types/scan';
@@ -30,9 +27,6 @@ interface ScanLibrary {
 
 export const useScans = createStore<ScanLibrary>({ latest: null, revision: 0 });
 
-// A sweep must never see the photos of a scan whose rows are not written yet.
-const inTurn = takeTurns();
-
 async function refresh(): Promise<void> {
   const latest = await readLatestCompleteScan();
   useScans.setState(({ revision }) => ({ latest, revision: revision + 1 }));
@@ -47,44 +41,25 @@ export async function loadScans(): Promise<void> {
   if (mayBeUnrecorded && (await hasCompleteFreeScan())) await spendFreeScan();
 }
 
-async function deleteOrphanPhotos(): Promise<void> {
-  const kept = new Set(await listImagePaths());
-  await photos.remove((await photos.list()).filter((path) => !kept.has(path)));
-}
-
-/** Deletes every photo that belongs to no saved scan. */
-export async function sweepPhotos(): Promise<void> {
-  await Promise.all([photos.discardCaptures(), inTurn(deleteOrphanPhotos)]);
-}
-
-export function addScan(
+export async function addScan(
   record: ScanRecord,
   stills: Record<ViewName, Pick<Still, 'uri'>>,
   guidance: ScanGuidance,
 ): Promise<void> {
-  return inTurn(async () => {
-    try {
-      for (const { view, imagePath } of record.views)
-        await photos.keep(stills[view].uri, imagePath);
-      await transaction(async (db) => {
-        await insertScan(db, record);
-        await insertGuidance(db, record.scan.id, guidance);
-      });
-    } catch (error) {
-      await deleteOrphanPhotos();
-      throw error;
-    }
-    if (spendsFreeScan(record.scan)) await spendFreeScan();
-    await refresh();
-  });
+  await saveWithPhotos(
+    record.views.map(({ view, imagePath }) => ({ uri: stills[view].uri, path: imagePath })),
+    async (db) => {
+      await insertScan(db, record);
+      await insertGuidance(db, record.scan.id, guidance);
+    },
+  );
+  if (spendsFreeScan(record.scan)) await spendFreeScan();
+  await refresh();
 }
 
-export function deleteScan(id: string): Promise<void> {
-  return inTurn(async () => {
-    await deleteScanRow(id);
-    await refresh();
-    await deleteOrphanPhotos();
-  });
+export async function deleteScan(id: string): Promise<void> {
+  await deleteForGood((db) => db.runAsync('DELETE FROM scans WHERE id = ?', [id]));
+  await refresh();
 }
 
 const useRevision = (): number => useScans(({ revision }) => revision);
