@@ -10,6 +10,8 @@ const line = v.strictTuple([point, point]);
 export const scansTable = {
   name: 'scans',
   noun: ['scan', 'scans'],
+  deviceColumns: ['sequence'],
+  orderBy: 'sequence',
   columns: {
     id,
     createdAt: moment,
@@ -20,7 +22,13 @@ export const scansTable = {
     /** Set when he sits between two families: "Oval, close to Square". */
     nearFamilyId: familyId,
     /** What cost the scan the most confidence. Null for a High scan. */
-    weakness: v.nullable(v.picklist(['dim', 'glare', 'blur', 'distance', 'pose', 'mismatch'])),
+    weakness: v.nullable(
+      v.picklist(['dim', 'glare', 'sideLight', 'blur', 'distance', 'pose', 'mismatch']),
+    ),
+    /** An earlier scan settled a close call. Today's figures alone gave `nearFamilyId`. */
+    keptEarlierFamily: v.optional(v.boolean(), false),
+    /** The outline that was measured is his beard's. */
+    hasFullBeard: v.optional(v.boolean(), false),
     isFreeScan: v.boolean(),
     /** The measured lines on the front photo, as shares of its width and height. */
     overlay: v.object({
@@ -64,6 +72,7 @@ export const measurementsTable = {
     lengthToWidth: figure,
     jawToCheek: figure,
     foreheadToJaw: figure,
+    ruler: v.optional(v.picklist([1, 2]), 1),
   },
 } satisfies Table;
 
