@@ -1,24 +1,12 @@
-import type { BeardId, HaircutId } from './styleIds';
+import { UNANSWERED, type HairProfile } from './hairProfile';
+import type { BeardId, HaircutId, StyleId } from './styleIds';
 
 export const GUIDANCE_KINDS = ['haircut', 'beard', 'skin', 'color'] as const;
 
 export type GuidanceKind = (typeof GUIDANCE_KINDS)[number];
 export type StyleKind = 'haircut' | 'beard';
 
-export type Texture = 'straight' | 'wavy' | 'curly' | 'coily';
-export type Density = 'thin' | 'medium' | 'thick';
-export type Hairline = 'full' | 'receding' | 'bald';
-export type BeardGrowth = 'light' | 'patchy' | 'full';
-export type Effort = 'low' | 'medium' | 'high';
-
-/** Null is a question that he has not answered. */
-export interface HairProfile {
-  texture: Texture | null;
-  density: Density | null;
-  hairline: Hairline | null;
-  beardGrowth: BeardGrowth | null;
-  effort: Effort | null;
-}
+export type { HairProfile, Texture } from './hairProfile';
 
 export interface Look {
   haircut: HaircutId | null;
@@ -31,7 +19,7 @@ export interface StyleSettings {
 }
 
 export const defaultStyleSettings: StyleSettings = {
-  hairProfile: { texture: null, density: null, hairline: null, beardGrowth: null, effort: null },
+  hairProfile: UNANSWERED,
   look: { haircut: null, beard: null },
 };
 
@@ -74,8 +62,8 @@ type Gated<Found, Missing = unknown> =
 
 /** Its styles are those for any hair: the hair profile is applied when they are shown. */
 export interface ScanGuidance {
-  haircut: Gated<{ styleIds: HaircutId[] }, { styleIds: [] }>;
-  beard: Gated<{ styleIds: BeardId[] }, { styleIds: [] }>;
+  haircut: Gated<{ styleIds: StyleId[] }, { styleIds: [] }>;
+  beard: Gated<{ styleIds: StyleId[] }, { styleIds: [] }>;
   skin: Gated<SkinAppearance>;
   color: Gated<Coloring & { best: string[]; caution: string[] }, { undertone: null }>;
 }

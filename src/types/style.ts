@@ -1,17 +1,12 @@
-import type { BeardGrowth, Effort, Hairline, Texture } from './guidance';
+import type { BeardOrder, HairOrder, Sideburns } from './barberCard';
+import type { FamilyId } from './family';
+import type { Answer, HairTrait, Texture } from './hairProfile';
+import type { Proportions } from './scan';
 
-export type Guard = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8;
-
-/** By clipper, by scissors, or by a stubble trimmer's own scale. */
-export type Length =
-  | { guards: readonly [Guard] | readonly [Guard, Guard] }
-  | { inches: readonly [number, number] }
-  | { millimeters: readonly [number, number] }
-  | 'shaved';
-
-export interface Cutting {
-  length: Length;
-  how: string;
+/** What advice takes from a scan. */
+export interface Face {
+  familyId: FamilyId;
+  proportions: Proportions;
 }
 
 /** What his own proportions are like. */
@@ -44,39 +39,58 @@ export type Silhouette =
   | 'boxyBeard'
   | 'narrowGoatee';
 
+/** In standard deviations: a longer face, and a jaw that is broader against the forehead. */
+export type FacePoint = readonly [length: number, breadth: number];
+
+/** The words that reach a card (`cutting`, `shaping`, `tips`) give no order that its data holds. */
 export interface Style {
   name: string;
+  otherNames: readonly string[];
   summary: string;
-  /** Why it suits a face with each trait. */
-  why: Partial<Record<FaceTrait, string>>;
-  silhouettes: readonly Silhouette[];
-  effort: Effort;
-  /** One sentence for the chair. */
-  say: string;
-  neckline: string;
-  finish: string;
-  upkeep: { trim: string; daily: string; product: string };
+  /** The face that it does most for. */
+  bestFor: FacePoint;
+  /** How often men ask for it: 0 is a statement, and 2 is in every barbershop every day. */
+  demand: 0 | 1 | 2;
+  /** Why it suits a face with each trait, and what it does for any face. */
+  why: { any: string } & Partial<Record<FaceTrait, string>>;
+  /** Outlines that it cannot be worn without. Others follow from its order. */
+  silhouettes?: readonly Silhouette[];
+  effort: Answer<'effort'>;
+  goodFor?: readonly HairTrait[];
+  sideburns: Sideburns;
+  upkeep: { days: readonly [number, number]; daily: string; product: string };
+  /** What to tell the barber about his own hair. */
+  tips?: Partial<Record<HairTrait, string>>;
 }
+
+type HairLengths = Omit<HairOrder, 'styleId'>;
+type BeardLengths = Omit<BeardOrder, 'styleId'>;
 
 export interface Haircut extends Style {
   textures: readonly Texture[];
-  hairlines: readonly Hairline[];
-  worksThin: boolean;
-  top: Cutting;
-  sides: Cutting;
-  sideburns: string;
-  /** What to add for his own hair. */
-  tips: Partial<Record<Texture | 'thin' | 'thick' | 'receding' | 'bald', string>>;
+  notFor?: readonly ('thin' | 'receding' | 'crown')[];
+  /** Without it, the cut needs hair on top. */
+  bareTop?: 'allowed' | 'needed';
+  /** The top stands up. */
+  isTall?: true;
+  /** Its lengths are of hair pulled straight, not as it sits. */
+  isStretched?: true;
+  /** The top hangs over the sides, unblended. */
+  isDisconnected?: true;
+  order: Pick<HairLengths, 'top' | 'front' | 'sides' | 'neckline'> & Partial<HairLengths>;
+  /** How the top is cut, as it reads after its length. */
+  cutting: string;
+  changes?: Partial<Record<HairTrait, Partial<HairLengths>>>;
 }
 
 export interface Beard extends Style {
   /** The least growth that can wear it. */
-  needs: BeardGrowth;
+  needs: Answer<'beardGrowth'>;
   growIn: string | null;
-  cheeks: Cutting;
-  chin: Cutting;
-  mustache: Cutting;
-  tips: Partial<Record<'light' | 'patchy' | 'coily' | 'bald', string>>;
+  order: Pick<BeardLengths, 'cheeks' | 'chin' | 'mustache'> & Partial<BeardLengths>;
+  /** How each place is shaped, as it reads after its length. */
+  shaping: Partial<Record<'cheeks' | 'chin' | 'mustache', string>>;
+  changes?: Partial<Record<HairTrait, Partial<BeardLengths>>>;
 }
 
 export interface Pitfall {

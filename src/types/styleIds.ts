@@ -30,6 +30,19 @@ export const HAIRCUT_IDS = [
   'rounded-afro',
   'sponge-coils',
   'two-strand-twists',
+  'low-taper',
+  'mid-skin-fade',
+  'burst-fade',
+  'short-back-and-sides',
+  'undercut',
+  'french-crop',
+  'modern-mullet',
+  'two-block',
+  'comma',
+  'wavy-shag',
+  'tied-back',
+  'locs',
+  'cornrows',
 ] as const;
 
 export const BEARD_IDS = [
@@ -48,7 +61,11 @@ export const BEARD_IDS = [
   'balbo',
   'chevron-mustache',
   'beardstache',
+  'natural-beard',
+  'stubble-goatee',
+  'short-mustache',
 ] as const;
 
 export type HaircutId = (typeof HAIRCUT_IDS)[number];
 export type BeardId = (typeof BEARD_IDS)[number];
+export type StyleId = HaircutId | BeardId;

@@ -9,12 +9,11 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { space } from '@/constants/theme';
-import { HAIR_TOPICS, hairQuestions } from '@/data/styles/hairQuestions';
+import { hairQuestions, TOPICS_OF, type HairTopic } from '@/data/styles/hairQuestions';
 import { changeHairProfile, useHairProfile } from '@/state/guidance/hairProfile';
 import { reportFailure } from '@/state/toast';
-import type { HairProfile } from '@/types/guidance';
 
-function Question({ topic }: { topic: keyof HairProfile }): ReactNode {
+function Question({ topic }: { topic: HairTopic }): ReactNode {
   const chosen = useHairProfile()[topic];
   const { title, hint, answers } = hairQuestions[topic];
   const choose = (value: typeof chosen): void =>
@@ -59,7 +58,7 @@ export function HairProfileScreen(): ReactNode {
           clear it.
         </Text>
       </Column>
-      {HAIR_TOPICS.map((topic) => (
+      {[...TOPICS_OF.haircut, ...TOPICS_OF.beard].map((topic) => (
         <Question key={topic} topic={topic} />
       ))}
     </Screen>

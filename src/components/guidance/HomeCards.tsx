@@ -12,6 +12,7 @@ import { radius, space } from '@/constants/theme';
 import { UNDERTONE_NAMES } from '@/data/palettes';
 import { evennessWords, shineWords } from '@/data/skinWords';
 import { nameStyles } from '@/engine/guidance/catalog';
+import { typicalFace } from '@/engine/guidance/face';
 import { recommendStyles } from '@/engine/guidance/recommend';
 import { useGuidance } from '@/state/guidance/guidance';
 import { useHairProfile } from '@/state/guidance/hairProfile';
@@ -60,7 +61,11 @@ function usePreview({ kind, found, familyId }: HomeCardProps): {
       line: UNDERTONE_NAMES[found.undertone],
     };
 
-  const { styleIds } = recommendStyles(kind === 'beard' ? kind : 'haircut', familyId, profile);
+  const { styleIds } = recommendStyles(
+    kind === 'beard' ? kind : 'haircut',
+    typicalFace(familyId),
+    profile,
+  );
   const first = styleIds.slice(0, 1);
   return {
     picture: <StylePortrait styleIds={first} familyId={familyId} view="front" size={PICTURE} />,

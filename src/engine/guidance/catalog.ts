@@ -1,27 +1,38 @@
 import { beards } from '@/data/styles/beards';
 import { haircuts } from '@/data/styles/haircuts';
-import type { BeardGrowth, HairProfile, Look, StyleKind } from '@/types/guidance';
+import type { Look, StyleKind } from '@/types/guidance';
+import { TEXTURES, type Answer, type HairProfile } from '@/types/hairProfile';
 import type { Style } from '@/types/style';
-import { BEARD_IDS, HAIRCUT_IDS, type BeardId, type HaircutId } from '@/types/styleIds';
+import {
+  BEARD_IDS,
+  HAIRCUT_IDS,
+  type BeardId,
+  type HaircutId,
+  type StyleId,
+} from '@/types/styleIds';
 
-export type StyleId = HaircutId | BeardId;
+import { listWords } from './phrases';
+
+export const STYLE_IDS: Record<StyleKind, readonly StyleId[]> = {
+  haircut: HAIRCUT_IDS,
+  beard: BEARD_IDS,
+};
 
 export const isHaircut = (id: unknown): id is HaircutId =>
   HAIRCUT_IDS.some((known) => known === id);
 export const isBeard = (id: unknown): id is BeardId => BEARD_IDS.some((known) => known === id);
+export const isStyle = (id: unknown): id is StyleId => isHaircut(id) || isBeard(id);
 
 export const styleOf = (id: StyleId): Style => (isHaircut(id) ? haircuts[id] : beards[id]);
+export const kindOf = (id: StyleId): StyleKind => (isHaircut(id) ? 'haircut' : 'beard');
 
 export const stylesIn = ({ haircut, beard }: Look): StyleId[] =>
   [haircut, beard].filter((id) => id !== null);
 
-export const isStyle = (id: unknown): id is StyleId => isHaircut(id) || isBeard(id);
-export const kindOf = (id: StyleId): StyleKind => (isHaircut(id) ? 'haircut' : 'beard');
-
 export const nameStyles = (ids: readonly StyleId[]): string =>
   ids.map((id) => styleOf(id).name).join(' + ');
 
-const GROWTH_FITS: Record<BeardGrowth, string> = {
+const GROWTH_FITS: Record<Answer<'beardGrowth'>, string> = {
   light: 'For any growth.',
   patchy: 'Works with patchy cheeks.',
   full: 'Needs dense growth.',
@@ -30,9 +41,10 @@ const GROWTH_FITS: Record<BeardGrowth, string> = {
 /** The hair that can wear a style. */
 export function describeFit(id: StyleId): string {
   if (isBeard(id)) return GROWTH_FITS[beards[id].needs];
-  const { textures } = haircuts[id];
-  if (textures.includes('straight') && textures.includes('coily')) return 'For any texture.';
-  return `For ${textures.join(', ').replace(/, (\w+)$/, ' or $1')} hair.`;
+  const { textures, bareTop } = haircuts[id];
+  if (bareTop === 'needed') return 'For a bare top.';
+  if (textures.length === TEXTURES.length) return 'For any texture.';
+  return `For ${listWords(textures, 'or')} hair.`;
 }
 
 /** For a drawing that is not about the cut: short hair like his, clear of the forehead. */

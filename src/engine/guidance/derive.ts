@@ -1,22 +1,27 @@
 import { palettes } from '@/data/palettes';
+import { placeProportions } from '@/engine/scan/proportions';
 import {
-  defaultStyleSettings,
   type EvidenceGap,
   type ScanGuidance,
+  type StyleKind,
   type Swatch,
   type Undertone,
 } from '@/types/guidance';
-import type { Still } from '@/types/observation';
-import type { MeasuredScan } from '@/types/scan';
+import { UNANSWERED } from '@/types/hairProfile';
+import type { FaceLandmarks, RgbaImage } from '@/types/observation';
+import type { MeasuredScan, Measurement } from '@/types/scan';
 
 import { readColoring } from './coloring';
+import { typicalFace } from './face';
 import { findSkinPatches, type SkinPatch } from './photo/patches';
 import type { FacePhoto } from './photo/sample';
-import { recommendBeards, recommendHaircuts } from './recommend';
+import { recommendStyles } from './recommend';
 import { readSkinAppearance } from './skinAppearance';
 
 export interface GuidedScan extends Pick<MeasuredScan, 'confidenceBand' | 'familyId'> {
   readings: { front: { brightness: number } };
+  /** Without it, the styles are those of the family's typical man. */
+  measurement?: Measurement;
 }
 
 const SKIN_BRIGHTNESS = { least: 90, most: 180 };
@@ -24,16 +29,20 @@ const SKIN_BRIGHTNESS = { least: 90, most: 180 };
 function guideStyles({
   familyId,
   confidenceBand,
+  measurement,
 }: GuidedScan): Pick<ScanGuidance, 'haircut' | 'beard'> {
   if (!familyId || confidenceBand === 'low') {
     const failed = { gatePassed: false, gap: 'confidence' } as const;
     return { haircut: { ...failed, styleIds: [] }, beard: { ...failed, styleIds: [] } };
   }
-  const anyHair = defaultStyleSettings.hairProfile;
-  return {
-    haircut: { gatePassed: true, styleIds: recommendHaircuts(familyId, anyHair).styleIds },
-    beard: { gatePassed: true, styleIds: recommendBeards(familyId, anyHair).styleIds },
-  };
+  const face = measurement
+    ? { familyId, proportions: placeProportions(measurement) }
+    : typicalFace(familyId);
+  const guide = (kind: StyleKind): ScanGuidance[StyleKind] => ({
+    gatePassed: true,
+    styleIds: recommendStyles(kind, face, UNANSWERED).styleIds,
+  });
+  return { haircut: guide('haircut'), beard: guide('beard') };
 }
 
 function guideSkin(brightness: number, patches: SkinPatch[]): ScanGuidance['skin'] {
@@ -57,7 +66,7 @@ function guideColor(
 /** Applies the four gates. It runs for every scan, so that upgrading needs no rescan. */
 export function deriveGuidance(
   scan: GuidedScan,
-  { pixels, landmarks }: Pick<Still, 'pixels' | 'landmarks'>,
+  { pixels, landmarks }: { pixels: RgbaImage; landmarks: FaceLandmarks | null },
   earlierUndertone: Undertone | null = null,
 ): ScanGuidance {
   const styles = guideStyles(scan);

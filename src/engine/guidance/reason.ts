@@ -1,77 +1,49 @@
 import { families } from '@/data/families';
-import { placeProportions, type ProportionName } from '@/engine/scan/proportions';
-import type { FamilyId } from '@/types/family';
-import type { Measurement } from '@/types/scan';
-import type { FaceTrait } from '@/types/style';
+import type { Proportions } from '@/types/scan';
+import type { Face, FaceTrait } from '@/types/style';
+import type { StyleId } from '@/types/styleIds';
 
-import { styleOf, type StyleId } from './catalog';
-import { percent, sideOf, type Side } from './standing';
+import { styleOf } from './catalog';
+import { sideOf, type Side } from './standing';
 
 export interface Reason {
   line: string;
-  /** The measurement that the line rests on. */
+  /** What in his scan the line rests on. */
   evidence: string;
 }
 
-/** The proportion behind each trait, and the side of the average that it lies on. */
-const TRAITS: Record<FaceTrait, { proportion: ProportionName; side: Side }> = {
-  long: { proportion: 'length', side: 1 },
-  short: { proportion: 'length', side: -1 },
-  balanced: { proportion: 'length', side: 0 },
-  broadJaw: { proportion: 'jaw', side: 1 },
-  narrowJaw: { proportion: 'jaw', side: -1 },
-  wideForehead: { proportion: 'forehead', side: 1 },
-  narrowForehead: { proportion: 'forehead', side: -1 },
-  broadChin: { proportion: 'chin', side: 1 },
-  narrowChin: { proportion: 'chin', side: -1 },
-};
+interface Reading {
+  trait: FaceTrait;
+  proportion: keyof Proportions;
+  side: Side;
+  found: string;
+}
 
-/** The traits that are cited when he measures so. The first defines the family. */
-const FAMILY_TRAITS: Record<FamilyId, readonly [FaceTrait, ...FaceTrait[]]> = {
-  oval: ['balanced', 'long', 'short', 'broadJaw'],
-  round: ['short', 'broadChin'],
-  square: ['broadJaw', 'broadChin', 'short'],
-  rectangle: ['long', 'broadJaw'],
-  diamond: ['narrowJaw', 'narrowChin', 'long'],
-  heart: ['wideForehead', 'narrowChin', 'long'],
-  triangle: ['narrowForehead', 'broadJaw', 'long'],
-};
+// prettier-ignore
+const READINGS: readonly Reading[] = [
+  { trait: 'long',           proportion: 'length',   side:  1, found: 'face measured longer than most men’s, for its width' },
+  { trait: 'short',          proportion: 'length',   side: -1, found: 'face measured shorter than most men’s, for its width' },
+  { trait: 'balanced',       proportion: 'length',   side:  0, found: 'face measured mid-range in length, for its width' },
+  { trait: 'broadJaw',       proportion: 'jaw',      side:  1, found: 'jaw measured wider than most men’s, against the cheeks' },
+  { trait: 'narrowJaw',      proportion: 'jaw',      side: -1, found: 'jaw measured narrower than most men’s, against the cheeks' },
+  { trait: 'wideForehead',   proportion: 'forehead', side:  1, found: 'forehead measured wider than most men’s, against the jaw' },
+  { trait: 'narrowForehead', proportion: 'forehead', side: -1, found: 'forehead measured narrower than most men’s, against the jaw' },
+  { trait: 'broadChin',      proportion: 'chin',     side:  1, found: 'chin measured broader than most men’s' },
+  { trait: 'narrowChin',     proportion: 'chin',     side: -1, found: 'chin measured narrower than most men’s' },
+];
 
-const EVIDENCE: Record<ProportionName, (measurement: Measurement) => string> = {
-  length: ({ lengthToWidth }) =>
-    `Your face measured ${lengthToWidth.toFixed(2)} times as long as it is wide.`,
-  jaw: ({ jawToCheek }) => `Your jaw measured ${percent(jawToCheek)} of the width of your cheeks.`,
-  forehead: ({ foreheadToJaw }) =>
-    `Your forehead measured ${percent(foreheadToJaw)} of the width of your jaw.`,
-  chin: ({ chinAngle }) => `The sides of your chin meet at ${Math.round(chinAngle)}°.`,
-};
-
-/** "Your broad jaw" becomes "your jaw", for a man in the family who did not measure so. */
-const withoutTraitWord = (line: string): string =>
-  line.replace(/\b(your) (even|shorter|longer|broad|narrower|wider)\b/gi, '$1');
-
-/** Why a style suits him, from his own proportions. Null for a style outside his family. */
-export function explainStyle(
-  id: StyleId,
-  familyId: FamilyId,
-  measurement: Measurement,
-): Reason | null {
-  const { name, haircutIds, beardIds } = families[familyId];
-  const standing = placeProportions(measurement);
-  const traits = FAMILY_TRAITS[familyId];
+/** Why a style suits him: by the most marked of his proportions that it serves. */
+export function explainStyle(id: StyleId, { familyId, proportions }: Face): Reason {
   const { why } = styleOf(id);
-  const reasons = traits.flatMap((trait) => {
-    const { proportion, side } = TRAITS[trait];
-    const line = why[trait];
-    const isHis = sideOf(standing[proportion]) === side;
-    return line && isHis ? [{ line, evidence: EVIDENCE[proportion](measurement) }] : [];
-  });
-  const usual = why[traits[0]];
-  if (reasons.length === 0 && usual) {
-    const evidence = `This is the usual reason in the ${name} family, which goes by all four of your proportions together.`;
-    reasons.push({ line: withoutTraitWord(usual), evidence });
-  }
-  // Neighbors in the list take turns among his traits, so the cards do not all make one point.
-  const place = [...haircutIds, ...beardIds].indexOf(id);
-  return place < 0 ? null : (reasons[place % reasons.length] ?? null);
+  const strength = ({ proportion }: Reading): number => Math.abs(proportions[proportion]);
+  const [reason] = READINGS.filter(
+    ({ proportion, side }) => sideOf(proportions[proportion]) === side,
+  )
+    .sort((a, b) => strength(b) - strength(a))
+    .flatMap(({ trait, found }) => {
+      const line = why[trait];
+      return line ? { line, evidence: `Your ${found}.` } : [];
+    });
+  const evidence = `As your card has it, it is clear of the ${families[familyId].name} family’s avoid list.`;
+  return reason ?? { line: why.any, evidence };
 }

@@ -1,84 +1,135 @@
 import { families } from '@/data/families';
-import { beardAdvice, sparseBeardPitfall } from '@/data/styles/beardAdvice';
-import { beards } from '@/data/styles/beards';
-import { baldAdvice, haircutAdvice, recedingPitfall } from '@/data/styles/haircutAdvice';
 import { haircuts } from '@/data/styles/haircuts';
-import type { FamilyId } from '@/types/family';
-import type { BeardGrowth, Effort, HairProfile, StyleKind } from '@/types/guidance';
-import type { Advice, Haircut, Style } from '@/types/style';
-import type { BeardId, HaircutId } from '@/types/styleIds';
+import { RANKING_WEIGHTS, type RankingWeights } from '@/data/styles/ranking';
+import { FAMILY_IDS, type FamilyId } from '@/types/family';
+import type { StyleKind } from '@/types/guidance';
+import type { HairProfile, HairTrait, Texture } from '@/types/hairProfile';
+import type { Proportions } from '@/types/scan';
+import type { Advice, Face, FacePoint } from '@/types/style';
+import type { HaircutId, StyleId } from '@/types/styleIds';
 
-export interface Recommendation<Id> extends Advice {
+import { orderHaircut } from './card/orders';
+import { isHaircut, kindOf, STYLE_IDS, styleOf } from './catalog';
+import { typicalFace } from './face';
+import { monthsToGrow } from './growth';
+import { adviseOn, findPitfall, outlinesOf } from './outline';
+import { traitsOf } from './traits';
+import { ruleOut } from './verdict';
+import { missWishes } from './wishes';
+
+export interface Recommendation extends Advice {
   /** Three to five, best first. */
-  styleIds: Id[];
+  styleIds: StyleId[];
 }
 
 const FEWEST = 3;
 const MOST = 5;
-const EFFORT_RANK: Record<Effort, number> = { low: 0, medium: 1, high: 2 };
-const GROWTH_RANK: Record<BeardGrowth, number> = { light: 0, patchy: 1, full: 2 };
 
-/** His hair is a fact and his time a preference, so only the time gives way to fill a short list. */
-function shortlist<Id extends string>(
-  wearable: readonly Id[],
-  catalog: Record<Id, Style>,
-  advice: Advice,
-  effort: Effort | null,
-): Recommendation<Id> {
-  const isAvoided = (id: Id): boolean =>
-    advice.avoid.some(
-      ({ silhouette }) => silhouette && catalog[id].silhouettes.includes(silhouette),
+const GOOD_FOR_TRAIT = 0.6;
+const MADE_FOR_TEXTURE = 1.2;
+const PER_MONTH_AWAY = 0.4;
+/** Until he gives his texture, a cut scores by the chance that he can wear it. */
+const TEXTURE_ODDS: Record<Texture, number> = { straight: 1, wavy: 0.8, curly: 0.2, coily: 0.2 };
+
+type Nearness = { familyId: FamilyId; share: number }[];
+
+/** Jaw, forehead and chin move together, and their blend is steadier than any one of them. */
+const toPoint = ({ length, jaw, forehead, chin }: Proportions): FacePoint => [
+  length,
+  0.45 * jaw - 0.5 * forehead + 0.15 * chin,
+];
+
+/** Shares that add up to 1 and change smoothly, where the family itself jumps at a border. */
+function weighFamilies({ length, jaw, forehead, chin }: Proportions): Nearness {
+  const pulls = FAMILY_IDS.map((familyId) => {
+    const to = typicalFace(familyId).proportions;
+    const gap = Math.hypot(
+      length - to.length,
+      jaw - to.jaw,
+      forehead - to.forehead,
+      chin - to.chin,
     );
-  const extraEffort = (id: Id): number =>
-    Math.max(0, EFFORT_RANK[catalog[id].effort] - EFFORT_RANK[effort ?? 'high']);
-  const ranked = wearable
-    .filter((id) => !isAvoided(id))
-    .sort((a, b) => extraEffort(a) - extraEffort(b));
-  const withinEffort = ranked.filter((id) => extraEffort(id) === 0).length;
-  return { ...advice, styleIds: ranked.slice(0, Math.min(MOST, Math.max(FEWEST, withinEffort))) };
+    return { familyId, pull: 1 / (1 + gap ** 2) ** 3 };
+  });
+  const total = pulls.reduce((sum, { pull }) => sum + pull, 0);
+  return pulls.map(({ familyId, pull }) => ({ familyId, share: pull / total }));
 }
 
-function canWear(cut: Haircut, { texture, density, hairline }: HairProfile): boolean {
+function scoreForFace(
+  id: StyleId,
+  [length, breadth]: FacePoint,
+  nearness: Nearness,
+  traits: HairTrait[],
+  weights: RankingWeights,
+): number {
+  const { bestFor, demand } = styleOf(id);
+  const outlines = outlinesOf(id, traits);
+  const byFamily = nearness.map(({ familyId, share }) => {
+    const { haircutIds, beardIds } = families[familyId];
+    if (findPitfall(outlines, adviseOn(kindOf(id), familyId, traits)))
+      return -weights.avoided * share;
+    return [...haircutIds, ...beardIds].includes(id) ? weights.classic * share : 0;
+  });
   return (
-    (!texture || cut.textures.includes(texture)) &&
-    (density !== 'thin' || cut.worksThin) &&
-    cut.hairlines.includes(hairline ?? 'full')
+    byFamily.reduce((sum, part) => sum + part, weights.demand * demand) -
+    weights.length * (length - bestFor[0]) ** 2 -
+    weights.breadth * (breadth - bestFor[1]) ** 2
   );
 }
 
-function adviseOnHair(familyId: FamilyId, { hairline }: HairProfile): Advice {
-  if (hairline === 'bald') return baldAdvice;
-  const { aim, avoid } = haircutAdvice[familyId];
-  return { aim, avoid: hairline === 'receding' ? [...avoid, recedingPitfall] : avoid };
+function scoreTexture(id: HaircutId, { texture }: HairProfile): number {
+  const { textures } = haircuts[id];
+  if (texture) return textures.includes('straight') ? 0 : MADE_FOR_TEXTURE;
+  return textures.reduce((odds, worn) => odds + TEXTURE_ODDS[worn], 0);
 }
 
-export function recommendHaircuts(
-  familyId: FamilyId,
+function scoreForHair(id: StyleId, profile: HairProfile, traits: HairTrait[]): number {
+  const served = traits.filter((trait) => styleOf(id).goodFor?.includes(trait));
+  if (!isHaircut(id)) return GOOD_FOR_TRAIT * served.length;
+  const isWaiting = profile.goal === 'grow' || profile.hairline === 'bald';
+  const months = isWaiting ? 0 : (monthsToGrow(orderHaircut(id, traits), profile) ?? 0);
+  return GOOD_FOR_TRAIT * served.length + scoreTexture(id, profile) - PER_MONTH_AWAY * months;
+}
+
+/** Nobody is offered a cut for a bare top before he says that he has one. */
+const presumesBald = (id: StyleId, { hairline }: HairProfile): boolean =>
+  isHaircut(id) && haircuts[id].bareTop === 'needed' && hairline !== 'bald';
+
+/**
+ * Every style that his hair can wear and his avoid list allows, best first. His hair is a fact and
+ * his wishes are not, so styles that miss a wish come last instead of being dropped.
+ */
+export function rankStyles(
+  kind: StyleKind,
+  { familyId, proportions }: Face,
   profile: HairProfile,
-): Recommendation<HaircutId> {
-  // Cuts made for curls and coils come before those that merely allow them.
-  const isGeneral = (id: HaircutId): number =>
-    Number(!profile.texture || haircuts[id].textures.includes('straight'));
-  const wearable = families[familyId].haircutIds
-    .filter((id) => canWear(haircuts[id], profile))
-    .sort((a, b) => isGeneral(a) - isGeneral(b));
-  return shortlist(wearable, haircuts, adviseOnHair(familyId, profile), profile.effort);
-}
-
-export function recommendBeards(familyId: FamilyId, profile: HairProfile): Recommendation<BeardId> {
-  const growth = profile.beardGrowth ?? 'full';
-  const wearable = families[familyId].beardIds.filter(
-    (id) => GROWTH_RANK[beards[id].needs] <= GROWTH_RANK[growth],
-  );
-  const { aim, avoid } = beardAdvice[familyId];
-  const advice = { aim, avoid: growth === 'full' ? avoid : [...avoid, sparseBeardPitfall] };
-  return shortlist(wearable, beards, advice, profile.effort);
+  weights = RANKING_WEIGHTS,
+): StyleId[] {
+  const traits = traitsOf(profile);
+  const advice = adviseOn(kind, familyId, traits);
+  const [point, nearness] = [toPoint(proportions), weighFamilies(proportions)];
+  return STYLE_IDS[kind]
+    .filter((id) => !ruleOut(id, profile) && !presumesBald(id, profile))
+    .filter((id) => !findPitfall(outlinesOf(id, traits), advice))
+    .map((id) => ({
+      id,
+      miss: missWishes(id, profile),
+      score: scoreForFace(id, point, nearness, traits, weights) + scoreForHair(id, profile, traits),
+    }))
+    .sort((a, b) => a.miss.length - b.miss.length || a.miss.time - b.miss.time || b.score - a.score)
+    .map(({ id }) => id);
 }
 
 export function recommendStyles(
   kind: StyleKind,
-  familyId: FamilyId,
+  face: Face,
   profile: HairProfile,
-): Recommendation<HaircutId | BeardId> {
-  return (kind === 'haircut' ? recommendHaircuts : recommendBeards)(familyId, profile);
+  weights = RANKING_WEIGHTS,
+): Recommendation {
+  const meetsWishes = (id: StyleId): boolean =>
+    Object.values(missWishes(id, profile)).every((miss) => miss === 0);
+  const styleIds = rankStyles(kind, face, profile, weights)
+    .slice(0, MOST)
+    .filter((id, place) => place < FEWEST || meetsWishes(id));
+  return { ...adviseOn(kind, face.familyId, traitsOf(profile)), styleIds };
 }

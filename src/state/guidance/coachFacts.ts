@@ -1,11 +1,16 @@
 import { palettes } from '@/data/palettes';
-import { nameStyles, styleOf, stylesIn, type StyleId } from '@/engine/guidance/catalog';
-import { recommendBeards, recommendHaircuts } from '@/engine/guidance/recommend';
+import { makeCard } from '@/engine/guidance/card/make';
+import { sayCard } from '@/engine/guidance/card/sentence';
+import { nameStyles, styleOf, stylesIn } from '@/engine/guidance/catalog';
+import { typicalFace } from '@/engine/guidance/face';
+import { recommendStyles } from '@/engine/guidance/recommend';
 import { readGuidance } from '@/services/database/guidance';
 import type { CoachFacts } from '@/types/coach';
+import type { StyleId } from '@/types/styleIds';
 
 import { useScans } from '../scan/library';
 import { useSettings } from '../settings';
+import { readUnits } from './units';
 
 type GuidanceFacts = Pick<
   CoachFacts,
@@ -25,13 +30,14 @@ export async function readGuidanceFacts(): Promise<GuidanceFacts> {
   const { latest } = useScans.getState();
   const familyId = latest?.familyId;
   const nameOf = (id: StyleId): string => styleOf(id).name;
-  const barberWords = stylesIn(look)
-    .map((id) => styleOf(id).say)
-    .join(' ');
+  const barberWords = sayCard(makeCard(stylesIn(look), hairProfile, familyId ?? null), readUnits());
   return {
     hairProfile,
-    haircuts: familyId && recommendHaircuts(familyId, hairProfile).styleIds.map(nameOf),
-    beards: familyId && recommendBeards(familyId, hairProfile).styleIds.map(nameOf),
+    haircuts:
+      familyId &&
+      recommendStyles('haircut', typicalFace(familyId), hairProfile).styleIds.map(nameOf),
+    beards:
+      familyId && recommendStyles('beard', typicalFace(familyId), hairProfile).styleIds.map(nameOf),
     savedLook: barberWords ? { name: nameStyles(stylesIn(look)), barberWords } : null,
     palette: latest && (await readPalette(latest.id)),
   };

@@ -1,11 +1,14 @@
-import { writeBarberCard } from '@/engine/guidance/barberCard';
-import { kindOf, type StyleId } from '@/engine/guidance/catalog';
+import { writeCard } from '@/engine/guidance/card/rows';
+import { kindOf } from '@/engine/guidance/catalog';
 import { shareText } from '@/services/shareText/shareText';
+import type { BarberCard } from '@/types/barberCard';
 import type { Look } from '@/types/guidance';
+import type { StyleId } from '@/types/styleIds';
 
 import { requireAccess } from '../access';
 import { saveSettings, useSettings } from '../settings';
 import { showToast } from '../toast';
+import { readUnits } from './units';
 
 export const useLook = (): Look => useSettings(({ look }) => look);
 
@@ -22,8 +25,8 @@ export async function toggleKept(id: StyleId): Promise<void> {
   showToast(kept ? 'Kept. Your look is on Home.' : 'Removed from your look.');
 }
 
-export async function shareBarberCard(ids: readonly StyleId[]): Promise<void> {
+export async function shareBarberCard(card: BarberCard): Promise<void> {
   requireAccess('guidance');
-  const outcome = await shareText(writeBarberCard(ids, useSettings.getState().hairProfile));
+  const outcome = await shareText(writeCard(card, readUnits()));
   if (outcome === 'copied') showToast('Copied. Paste it into a message.');
 }

@@ -8,24 +8,28 @@ import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
-import { isBeard, isHaircut, styleOf } from '@/engine/guidance/catalog';
+import { makeCard } from '@/engine/guidance/card/make';
+import { nameCard } from '@/engine/guidance/card/sentence';
+import { isBeard, isHaircut } from '@/engine/guidance/catalog';
+import { useHairProfile } from '@/state/guidance/hairProfile';
 import { shareBarberCard } from '@/state/guidance/look';
 import { reportFailure } from '@/state/toast';
 import { FAMILY_IDS } from '@/types/family';
 
 import { ProRoute } from '../ProRoute';
 import { useScreenAwake } from '../useScreenAwake';
-import { Instructions } from './Instructions';
+import { CardView } from './CardView';
 import { KeepButton } from './KeepButton';
 import { FrontAndSide, type Sitting } from './StylePortrait';
 
 function BarberCard({ styleIds, familyId }: Sitting): ReactNode {
   useScreenAwake();
+  const card = makeCard(styleIds, useHairProfile(), familyId);
   const share = (
     <IconButton
       icon="share-outline"
       label="Share as text"
-      onPress={() => reportFailure(shareBarberCard(styleIds), 'The card could not be shared.')}
+      onPress={() => reportFailure(shareBarberCard(card), 'The card could not be shared.')}
     />
   );
   return (
@@ -33,15 +37,11 @@ function BarberCard({ styleIds, familyId }: Sitting): ReactNode {
       <Screen header={<TopBar title="Barber card" leave="Close" action={share} />}>
         <Column gap="lg">
           <FrontAndSide styleIds={styleIds} familyId={familyId} />
-          {styleIds.map((id) => (
-            <Column key={id} gap="md">
-              <Text role="heading" variant="display">
-                {styleOf(id).name}
-              </Text>
-              <Instructions id={id} />
-              <KeepButton id={id} />
-            </Column>
-          ))}
+          <Text role="heading" variant="display">
+            {nameCard(card)}
+          </Text>
+          <CardView card={card} />
+          {styleIds.length === 1 && styleIds.map((id) => <KeepButton key={id} id={id} />)}
         </Column>
       </Screen>
     </FixedSchemeRoute>

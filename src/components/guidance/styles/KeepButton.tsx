@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import type { StyleId } from '@/engine/guidance/catalog';
 import { toggleKept, useIsKept } from '@/state/guidance/look';
 import { reportFailure } from '@/state/toast';
+import type { StyleId } from '@/types/styleIds';
 
 export function KeepButton({ id, brief }: { id: StyleId; brief?: boolean }): ReactNode {
   const isKept = useIsKept(id);

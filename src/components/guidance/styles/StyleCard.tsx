@@ -10,8 +10,13 @@ import { ListGroup } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
-import { summarizeLengths } from '@/engine/guidance/barberCard';
-import { describeFit, isHaircut, styleOf, type StyleId } from '@/engine/guidance/catalog';
+import { makeCard } from '@/engine/guidance/card/make';
+import { summarizeCard } from '@/engine/guidance/card/rows';
+import { readUnits } from '@/state/guidance/units';
+import { placeProportions } from '@/engine/scan/proportions';
+import type { StyleId } from '@/types/styleIds';
+
+import { describeFit, isHaircut, styleOf } from '@/engine/guidance/catalog';
 import { explainStyle } from '@/engine/guidance/reason';
 import { useHairProfile } from '@/state/guidance/hairProfile';
 import { useIsKept } from '@/state/guidance/look';
@@ -31,8 +36,12 @@ interface StyleCardProps {
 
 export function StyleCard({ id, familyId, record }: StyleCardProps): ReactNode {
   const { name } = styleOf(id);
-  const why = explainStyle(id, familyId, record.measurement)?.line;
-  const { texture, beardGrowth } = useHairProfile();
+  const why = explainStyle(id, {
+    familyId,
+    proportions: placeProportions(record.measurement),
+  }).line;
+  const profile = useHairProfile();
+  const { texture, beardGrowth } = profile;
   const isFitKnown = isHaircut(id) ? texture : beardGrowth;
   const fit = isFitKnown ? null : describeFit(id);
   const isKept = useIsKept(id);
@@ -72,7 +81,7 @@ export function StyleCard({ id, familyId, record }: StyleCardProps): ReactNode {
       </Touchable>
       <Row wrap justify="space-between" style={styles.foot}>
         <Column style={styles.lengths}>
-          {summarizeLengths(id).map((line) => (
+          {summarizeCard(makeCard([id], profile, familyId), readUnits()).map((line) => (
             <Text key={line} variant="caption" color="muted">
               {line}
             </Text>

@@ -4,16 +4,11 @@ import type { DrawingProps } from '@/components/drawings/Drawing';
 import { StyleDrawing } from '@/components/drawings/StyleDrawing';
 import { Column, Row } from '@/components/ui/Layout';
 import type { HeadView } from '@/data/drawings/types';
-import {
-  isBeard,
-  isHaircut,
-  nameStyles,
-  plainCutFor,
-  type StyleId,
-} from '@/engine/guidance/catalog';
+import { isBeard, isHaircut, nameStyles, plainCutFor } from '@/engine/guidance/catalog';
 import { useHairProfile } from '@/state/guidance/hairProfile';
 import { useLook } from '@/state/guidance/look';
 import type { FamilyId } from '@/types/family';
+import type { StyleId } from '@/types/styleIds';
 
 export interface Sitting {
   /** A cut, a beard or one of each. */

@@ -13,15 +13,13 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { beards } from '@/data/styles/beards';
-import {
-  describeFit,
-  isBeard,
-  isStyle,
-  kindOf,
-  styleOf,
-  type StyleId,
-} from '@/engine/guidance/catalog';
+import { describeFit, isBeard, isStyle, kindOf, styleOf } from '@/engine/guidance/catalog';
 import { explainStyle, type Reason } from '@/engine/guidance/reason';
+import { placeProportions } from '@/engine/scan/proportions';
+import type { StyleId } from '@/types/styleIds';
+import { makeCard } from '@/engine/guidance/card/make';
+import { describeUpkeep } from '@/engine/guidance/upkeep';
+import { useHairProfile } from '@/state/guidance/hairProfile';
 import { useScanRecord } from '@/state/scan/library';
 import type { FamilyId } from '@/types/family';
 
@@ -29,7 +27,7 @@ import { KINDS } from '../kinds';
 import { openBarberCard } from '../links';
 import { ProRoute } from '../ProRoute';
 import { BeardLines } from './BeardLines';
-import { Instructions } from './Instructions';
+import { CardView } from './CardView';
 import { KeepButton } from './KeepButton';
 import { FrontAndSide } from './StylePortrait';
 
@@ -40,7 +38,9 @@ interface StyleDetailProps {
 }
 
 function StyleDetail({ id, familyId, reason }: StyleDetailProps): ReactNode {
-  const { name, summary, upkeep } = styleOf(id);
+  const { name, summary } = styleOf(id);
+  const profile = useHairProfile();
+  const upkeep = describeUpkeep(id, profile);
   const beard = isBeard(id) ? beards[id] : null;
   const hero = (
     <Hero>
@@ -79,14 +79,14 @@ function StyleDetail({ id, familyId, reason }: StyleDetailProps): ReactNode {
         </Section>
       )}
       <Section minor title="What to ask the barber">
-        <Instructions id={id} />
+        <CardView card={makeCard([id], profile, familyId)} />
       </Section>
       <Section title="Upkeep">
         <Card>
           {beard?.growIn && (
             <IconLine icon="hourglass-outline" title="To grow it" text={`${beard.growIn}.`} />
           )}
-          <IconLine icon="calendar-outline" title="Trims" text={upkeep.trim} />
+          <IconLine icon="calendar-outline" title="Trims" text={upkeep.trims} />
           <IconLine icon="sunny-outline" title="Day to day" text={upkeep.daily} />
           <IconLine icon="flask-outline" title="What to use" text={upkeep.product} />
         </Card>
@@ -106,7 +106,7 @@ function StyleOfScan({ id, scanId }: { id: StyleId; scanId: string }): ReactNode
     <StyleDetail
       id={id}
       familyId={familyId}
-      reason={explainStyle(id, familyId, record.measurement)}
+      reason={explainStyle(id, { familyId, proportions: placeProportions(record.measurement) })}
     />
   );
 }

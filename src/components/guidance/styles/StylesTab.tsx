@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { recommendStyles } from '@/engine/guidance/recommend';
+import { placeProportions } from '@/engine/scan/proportions';
 import { useHairProfile } from '@/state/guidance/hairProfile';
 import type { FamilyId } from '@/types/family';
 import type { StyleKind } from '@/types/guidance';
@@ -23,7 +24,11 @@ interface StylesTabProps {
 }
 
 export function StylesTab({ kind, familyId, record }: StylesTabProps): ReactNode {
-  const { aim, styleIds, avoid } = recommendStyles(kind, familyId, useHairProfile());
+  const { aim, styleIds, avoid } = recommendStyles(
+    kind,
+    { familyId, proportions: placeProportions(record.measurement) },
+    useHairProfile(),
+  );
   return (
     <>
       <Column gap="md">

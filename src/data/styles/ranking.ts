@@ -1,0 +1,21 @@
+/** How much each thing about his face counts in a style's score. */
+export interface RankingWeights {
+  /** Per squared standard deviation between his face and the one that a style does most for. */
+  length: number;
+  breadth: number;
+  /** Per step of a style's demand. */
+  demand: number;
+  /** For a classic of the families that he is near. */
+  classic: number;
+  /** For an outline that those families avoid. */
+  avoided: number;
+}
+
+// `npm run bench:styles -- --fit` prints these.
+export const RANKING_WEIGHTS: RankingWeights = {
+  length: 1,
+  breadth: 1,
+  demand: 0.3,
+  classic: 0.3,
+  avoided: 1,
+};

@@ -1,0 +1,91 @@
+import { FRONT_WORDS, NECKLINE_WORDS, SIDEBURN_WORDS } from '@/data/styles/cardWords';
+import type { BarberCard, BeardOrder, Fade, HairOrder, Length, Units } from '@/types/barberCard';
+import type { Haircut, Style } from '@/types/style';
+
+import { guardOf, isSameLength, sayLength, type Span } from '../lengths';
+import { listWords, toSentences } from '../phrases';
+import { shunsRazor } from '../traits';
+import { BEARD_PLACES, beardOn, haircutOn, nameFade } from './orders';
+import { necklineChoices, settleCard, sideburnChoices } from './settle';
+
+export const spanTop = ({ top, crown }: HairOrder): Span => (crown ? [crown, top] : [top]);
+
+/** Hair that is braided, locked or tied has a least length, and is not cut down to it. */
+export const isKeptWhole = (style: Haircut | null, length: Length): boolean =>
+  style?.isStretched === true && guardOf(length) === null;
+
+/** Such as "Quiff + Balbo". A part that he has changed past its style is his own. */
+export function nameCard(unsettled: BarberCard): string {
+  const card = settleCard(unsettled);
+  const cut = card.haircut && (haircutOn(card)?.name ?? 'My haircut');
+  const beard = card.beard && (beardOn(card)?.name ?? (cut ? 'my beard' : 'My beard'));
+  return [cut, beard].filter(Boolean).join(' + ') || 'My card';
+}
+
+const named = (style: Style | null, order: string): string =>
+  style ? `${style.name}: ${order}` : order;
+
+function sayFade(fade: Fade, units: Units): string {
+  const name = nameFade(fade);
+  return name.includes('skin') ? name : `${name} down to ${sayLength([fade.shortest], units)}`;
+}
+
+function sayHaircut(order: HairOrder, style: Haircut | null, units: Units): string[] {
+  const { top, crown, front, sides, back, fade } = order;
+  const isOneLength = !crown && !back && isSameLength(top, sides);
+  const ask = (span: Span): string => {
+    if (span[0] === 'shaved') return 'down to skin';
+    return `${isKeptWhole(style, span[0]) ? 'keep at least ' : ''}${sayLength(span, units)}`;
+  };
+  const onTop = [
+    `${ask(spanTop(order))} ${isOneLength ? 'all over' : 'on top'}`,
+    front !== 'natural' && FRONT_WORDS[front].say,
+    style?.isStretched && style.cutting,
+  ];
+  const onSides = [
+    `on the ${back ? 'sides' : 'back and sides'}`,
+    ask([sides]) + (fade ? ` with a ${sayFade(fade, units)}` : ''),
+    style?.isDisconnected && 'not blended into the top',
+    back && `and ${ask([back])} at the back`,
+  ];
+  const below = isOneLength ? [fade && `then a ${sayFade(fade, units)}`] : onSides;
+  return [named(style, onTop.filter(Boolean).join(', ')), below.filter(Boolean).join(', ')];
+}
+
+/** Places of one length are said together. */
+function sayBeard(order: BeardOrder, units: Units): string {
+  const lengthAt = (place: (typeof BEARD_PLACES)[number]): string =>
+    sayLength([order[place]], units);
+  const bare = BEARD_PLACES.filter((place) => order[place] === 'shaved');
+  const grown = BEARD_PLACES.filter((place) => order[place] !== 'shaved');
+  if (grown.length === 0) return 'all of it off, with the grain';
+  const lengths = [...new Set(grown.map(lengthAt))].map((length) => {
+    const places = grown.filter((place) => lengthAt(place) === length);
+    return `${length} on the ${places.length === 3 ? 'whole beard' : listWords(places, 'and')}`;
+  });
+  const edges = [
+    order.cheeks !== 'shaved' && `a ${order.cheekLine} cheek line`,
+    bare.length > 0 && `the ${listWords(bare, 'and').replace('mustache', 'upper lip')} bare`,
+  ];
+  return `${lengths.join(', ')}, with ${edges.filter(Boolean).join(' and ')}`;
+}
+
+/** What he says in the chair. It is empty for a card with neither a cut nor a beard. */
+export function sayCard(unsettled: BarberCard, units: Units): string {
+  const card = settleCard(unsettled);
+  const { haircut, beard, sideburns, traits } = card;
+  if (!haircut && !beard) return '';
+  // What a fade or a shave has already decided goes without saying.
+  const onSideburns =
+    (sideburnChoices(card).length > 1 || sideburns === 'fadedIntoBeard') &&
+    SIDEBURN_WORDS[sideburns].say;
+  const onNeckline =
+    haircut && necklineChoices(haircut).length > 1 && NECKLINE_WORDS[haircut.neckline].say;
+  return toSentences(
+    ...(haircut ? sayHaircut(haircut, haircutOn(card), units) : []),
+    [onNeckline, !beard && onSideburns].filter(Boolean).join(' and '),
+    beard && named(beardOn(card), sayBeard(beard, units)),
+    beard && onSideburns,
+    shunsRazor(traits) && 'no razor, please',
+  );
+}

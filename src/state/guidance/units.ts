@@ -1,0 +1,1 @@
+export { readUnits } from '@/services/units/units';
