@@ -6,7 +6,7 @@ import type { Ink } from './types';
 export type Inks = Record<Ink, string>;
 
 export const SKIN_INKS = {
-  fair: { skin: '#FBEBDC', shade: '#EBCBB2', guide: '#875A16' },
+  fair: { skin: '#FAE7D3', shade: '#EAC8AB', guide: '#875A16' },
   light: { skin: '#F3D6B5', shade: '#DFB68E', guide: '#7A4F12' },
   medium: { skin: '#E0B388', shade: '#C79569', guide: '#5F3C0C' },
   tan: { skin: '#C79364', shade: '#AA764A', guide: '#4A2D08' },
@@ -18,8 +18,8 @@ export const SKIN_INKS = {
 export const HAIR_INKS = {
   black: { hair: '#201A17', root: '#17120F', gloss: '#40362D', sheen: '#94826A' },
   brown: { hair: '#533420', root: '#2E1C11', gloss: '#6F4A2E', sheen: '#B98F62' },
-  red: { hair: '#9A4722', root: '#55230E', gloss: '#B55F30', sheen: '#E8A56C' },
-  blond: { hair: '#C69A50', root: '#684719', gloss: '#E2C07C', sheen: '#866024' },
+  red: { hair: '#934626', root: '#55230E', gloss: '#AF5E34', sheen: '#E8A56C' },
+  blond: { hair: '#C6A060', root: '#684719', gloss: '#E3C68C', sheen: '#866024' },
   graying: { hair: '#484442', root: '#252220', gloss: '#6B6764', sheen: '#DAD6D0' },
   gray: { hair: '#B3B0AC', root: '#4B4845', gloss: '#DEDCD8', sheen: '#6D6965' },
 } satisfies Record<HairColor, Partial<Inks>>;

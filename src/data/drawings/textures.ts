@@ -22,7 +22,7 @@ export function coils(area: Figures): Layer[] {
       scatter: area,
       motif: 'coil',
       gap: 5.6,
-      width: 1.15,
+      width: 0.95,
       fade: [
         [-16, 26, 0.8],
         [4, 76, 0],

@@ -1,3 +1,5 @@
+import type { Texture } from '@/types/guidance';
+
 /**
  * Figures on a canvas that runs from -100 to 100 across and from 0 to 200 down.
  *
@@ -58,8 +60,8 @@ export type Layer = Finish &
     | { comb: Figures; count: number; pieces?: number; wavy?: boolean }
     /** A motif repeated about every `gap` across an area. */
     | { scatter: Figures; motif: Motif; gap: number }
-    /** The slanted turns of a rope along each line. */
-    | { twists: Figures }
+    /** The slanted turns of a rope along each line, or the crossings of a braid. */
+    | { twists: Figures; braided?: boolean }
     /** SVG path data for objects, which never bend to a face: `solid` is filled, `wire` stroked. */
     | { solid: string }
     | { wire: string }
@@ -96,6 +98,10 @@ export interface Clipping extends Sides {
 /** From the back, the front's outline stands behind the head, so `back` need not repeat it. */
 export interface Haircut extends Record<HeadView, HairLayers> {
   clipping?: Clipping;
+  /** Textures that look like another in this cut, as short curls look like coils. */
+  drawnAs?: Partial<Record<Texture, Texture>>;
+  /** A drawing of its own, where the name means a different cut on coily hair. */
+  coily?: Haircut;
 }
 
 export type Beard = Record<FaceView, readonly Layer[]>;

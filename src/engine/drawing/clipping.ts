@@ -35,13 +35,17 @@ function levels({
   ];
   if (fade === 'none') return [...above, [to, edged ? sides : 0]];
   // A line can only be cut into hair, so an edged neckline keeps some.
-  if (edged) return [...above, [to, sides * (toSkin ? SHADOW : SHADOW * 1.8)]];
+  if (edged) return [...above, [to, sides * (toSkin ? 0.36 : 0.56)]];
   if (toSkin) return [...above, [to, 0]];
-  const nape = 141 - 36 * slope;
-  return [...above, [Math.min(to, nape - 12), SHADOW], [nape - 12, SHADOW], [nape, 0]];
+  const nape = 143 - 36 * slope;
+  return [...above, [Math.min(to, nape - 9), SHADOW], [nape - 9, SHADOW], [nape, 0]];
 }
 
-function burst(view: 'side' | 'back', shape: Figures, { toSkin }: Clipping): Layer[] {
+function burst(
+  view: 'side' | 'back',
+  shape: Figures,
+  { toSkin, neckline = 'tapered' }: Clipping,
+): Layer[] {
   const [x, y] = EAR[view];
   const shortest = toSkin ? 0 : SHADOW;
   const fade: FadeStop[] = [
@@ -50,16 +54,21 @@ function burst(view: 'side' | 'back', shape: Figures, { toSkin }: Clipping): Lay
     [x - 45, y, 1],
   ];
   const ring = { fade, radial: true, within: 'head' } as const;
-  if (view === 'side') return [{ shape, ...ring }];
   const half = { shape: `${shape.slice(2)}! -1,136! -1,31!`, ...ring };
-  return [half, { ...half, bend: flipped }];
+  const rings = view === 'side' ? [{ shape, ...ring }] : [half, { ...half, bend: flipped }];
+  const bareNape: Layer = {
+    shape,
+    ink: 'skin',
+    within: 'head',
+    fade: [
+      [0, 120, 0],
+      [0, 142, 1],
+    ],
+  };
+  return neckline === 'tapered' ? [...rings, bareNape] : rings;
 }
 
-/** The hair that lies close to the skull, with its fade and neckline. */
-export function clipped(view: HeadView, clipping: Clipping): Layer[] {
-  const shape = scalp(view, clipping);
-  if (clipping.fade === 'burst' && view !== 'front') return burst(view, shape, clipping);
-
+function graded(view: HeadView, shape: Figures, clipping: Clipping): Layer[] {
   const { slope } = BLENDS[clipping.fade ?? 'none'];
   const fade = levels(clipping).map(([level, cover]): FadeStop => {
     if (view === 'front') return [0, level, cover];
@@ -72,4 +81,15 @@ export function clipped(view: HeadView, clipping: Clipping): Layer[] {
   if (radial) fade.unshift([0, -30, clipping.cover?.[0] ?? 1]);
   const close: Layer = { shape, fade, radial, within: 'head' };
   return clipping.cover ? [close, { ...stipple(shape, 3.2, 0.8), fade, radial }] : [close];
+}
+
+/** The hair that lies close to the skull, with its fade and neckline. */
+export function clipped(view: HeadView, clipping: Clipping): Layer[] {
+  const { fade, neckline } = clipping;
+  const shape = scalp(view, clipping);
+  if (view === 'front') return graded(view, shape, clipping);
+  const close = (fade === 'burst' ? burst : graded)(view, shape, clipping);
+  if (neckline !== 'blocked' && neckline !== 'rounded') return close;
+  const line = `${view === 'back' ? '= ' : ''}${NAPES[neckline][view]}`;
+  return [...close, { line, ink: 'root', width: 0.9, within: 'head' }];
 }

@@ -23,7 +23,9 @@ export function bent(layer: Layer, warp: Warp): Layer {
   return { ...layer, bend: bend ? (point) => warp(bend(point)) : warp };
 }
 
-const rippled: Warp = ([x, y]) => [x + 1.1 * Math.sin(y / 3.8), y + 1.2 * Math.sin(x / 4.2)];
+const rippled: Warp = ([x, y]) => [x + 1.1 * Math.sin(y / 4.6), y + 1.2 * Math.sin(x / 5)];
+/** Coily hair shows less of its length. */
+const shrunk: Warp = ([x, y]) => [x, y < 36 ? 36 - (36 - y) * 0.65 : y];
 
 /** The area that a comb's guides sweep. */
 function swept(guides: Figures): Figures {
@@ -41,7 +43,8 @@ export function retextured(
   texture: Texture = 'straight',
 ): readonly Layer[] {
   if (texture === 'straight') return layers;
-  return layers.flatMap((layer): Layer | Layer[] => {
+  const grown = texture === 'coily' ? layers.map((layer) => bent(layer, shrunk)) : layers;
+  return grown.flatMap((layer): Layer | Layer[] => {
     if (texture === 'wavy') {
       if ('comb' in layer) return { ...layer, wavy: true };
       return isMass(layer) ? bent(layer, rippled) : layer;
@@ -60,8 +63,8 @@ export function retextured(
 export function dressed(cut: Haircut, view: HeadView, texture: Texture = 'straight'): HairLayers {
   const { behind = [], on = [], over = [] } = cut[view];
   const combed = [cut.front.on, cut.front.over].flat().some((layer) => layer && 'comb' in layer);
-  const worn = combed ? texture : 'straight';
-  const hairline = worn === 'coily' ? 'edged' : undefined;
+  const worn = combed ? (cut.drawnAs?.[texture] ?? texture) : 'straight';
+  const hairline = combed && texture === 'coily' ? 'edged' : undefined;
   const close = cut.clipping ? clipped(view, { hairline, ...cut.clipping }) : [];
   return {
     behind: retextured(behind, worn),

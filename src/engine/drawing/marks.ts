@@ -3,7 +3,7 @@ import type { Fade, FadeStop, Figures, Ink, Layer } from '@/data/drawings/types'
 
 import { chord, subdivide, type Curve, type Point } from './curve';
 import { readFigures, reEdged } from './figures';
-import { combed, scattered, swell, twisted } from './texture';
+import { braided, combed, scattered, swell, twisted } from './texture';
 
 /** One SVG path. A drawing is a list of them, from back to front. */
 export interface Mark {
@@ -79,7 +79,8 @@ function inked(layer: Layer, warp?: Warp): Mark {
   }
   if ('line' in layer) return stroked(pathData(lines(layer.line), false));
   if ('strokes' in layer) return penned(lines(layer.strokes).map(full));
-  if ('twists' in layer) return stroked(pathData(lines(layer.twists).flatMap(twisted), false));
+  if ('twists' in layer)
+    return stroked(pathData(lines(layer.twists).flatMap(layer.braided ? braided : twisted), false));
   if ('comb' in layer) {
     return penned(combed(lines(layer.comb), layer).map(slender));
   }

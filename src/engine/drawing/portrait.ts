@@ -16,19 +16,20 @@ interface Subject {
 const JAW_CORNER: Point = [33, 138];
 const TEMPLE: Point = [42, 86];
 
-/** Lays a line under solid hair, so that only its outer edge shows. Light hair is lost without it. */
-function rimmed(marks: readonly Mark[]): Mark[] {
-  const rims = marks
-    .filter(({ fill, clip }) => fill === 'hair' && !clip)
-    .map(({ d, fade }): Mark => ({ d, fade, stroke: 'root', width: 1.2 }));
-  return [...rims, ...marks];
-}
-
 /** His neck, brows and nose widen but never bend, so he is the same man in every family. */
 export function portrait({ head, hair, beard = [], setting = [], warp }: Subject): Mark[] {
   const { behind = [], on = [], over = [] } = hair;
   const outline = areaPath(head.outline, warp);
   const fitted = (layers: readonly Layer[]): Mark[] => toMarks(layers, warp, outline);
+  // A line lies under solid hair, so that only its outer edge shows. Light hair is lost without it.
+  const rimmed = (layers: readonly Layer[]): Mark[] => {
+    const marks = fitted(layers);
+    const solid = layers.map((layer) => 'shape' in layer && !layer.ink && !layer.within);
+    const rims = marks
+      .filter((_, index) => solid[index])
+      .map(({ d, fade }): Mark => ({ d, fade, stroke: 'root', width: 1.3 }));
+    return [...rims, ...marks];
+  };
   const widened = (layers: readonly Layer[], like: Point): Mark[] => {
     if (!warp) return toMarks(layers);
     const growth = (warp(like)[0] / like[0]) ** 0.6;
@@ -36,7 +37,7 @@ export function portrait({ head, hair, beard = [], setting = [], warp }: Subject
   };
   return [
     ...toMarks([BACKDROP, ...setting]),
-    ...rimmed(fitted(behind)),
+    ...rimmed(behind),
     ...widened(head.bust, JAW_CORNER),
     ...fitted([
       { solid: outline, ink: 'skin', within: 'disc' },
@@ -44,11 +45,11 @@ export function portrait({ head, hair, beard = [], setting = [], warp }: Subject
       { wire: outline, within: 'disc' },
       ...head.collar,
     ]),
-    ...rimmed(fitted(on)),
+    ...rimmed(on),
     ...fitted(head.ears),
-    ...rimmed(fitted(beard)),
+    ...rimmed(beard),
     ...widened(head.features, TEMPLE),
-    ...rimmed(fitted(over)),
+    ...rimmed(over),
     ...toMarks([RIM]),
   ];
 }

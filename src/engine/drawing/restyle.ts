@@ -15,10 +15,10 @@ function clearOf(fade: FadeHeight, view: HeadView): Warp {
   const [middle, radius] = view === 'side' ? [-6, 48] : [0, 42];
   return ([x, y]) => {
     const depth = { front: 0, side: -x, back: SKULL_DEPTH }[view];
-    const start = from + slope * depth + 8 - GRADING;
+    const start = from + slope * depth + 12 - GRADING;
     if (y <= start) return [x, y];
     const level = start + GRADING * Math.tanh((y - start) / GRADING);
-    const skull = radius * Math.sqrt(1 - Math.min(1, Math.max(0, 78 - level) / 45) ** 2);
+    const skull = radius * Math.sqrt(1 - Math.min(1, Math.max(0, 78 - level) / 52) ** 2);
     const laid = Math.max(middle - skull, Math.min(middle + skull, x));
     const ends = x + (laid - x) * eased((y - start) / GRADING);
     const behindFace = { front: (Math.abs(x) - 30) / 7, side: (28 - x) / 14, back: 1 }[view];

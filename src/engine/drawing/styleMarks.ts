@@ -27,7 +27,8 @@ export function styleMarks(
   { familyId, view, haircutId, beardId, ...sides }: StyleSitting,
   own: OwnHair = {},
 ): Mark[] {
-  const cut = (haircutId && HAIRCUT_DRAWINGS[haircutId]) ?? plainCut(own);
+  const named = (haircutId && HAIRCUT_DRAWINGS[haircutId]) ?? plainCut(own);
+  const cut = (own.texture === 'coily' && named.coily) || named;
   const beard = beardId && view !== 'back' ? BEARD_DRAWINGS[beardId]?.[view] : undefined;
   return portrait({
     head: HEADS[view],

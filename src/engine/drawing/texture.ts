@@ -37,8 +37,8 @@ interface Combing {
   wavy?: boolean;
 }
 
-const WAVE_LENGTH = 25;
-const WAVE_HEIGHT = 1.9;
+const WAVE_LENGTH = 33;
+const WAVE_HEIGHT = 2.2;
 
 /** Strands spread evenly from the first guide to the last, each in `pieces` uneven lengths. */
 export function combed(guides: readonly Curve[], { count, pieces = 1, wavy }: Combing): Curve[] {
@@ -129,5 +129,14 @@ export function twisted(rope: Curve): Curve[] {
       plus(between(from, to, 0.6), side, 0.5),
       plus(to, side, -1.7),
     ]);
+  });
+}
+
+export function braided(braid: Curve): Curve[] {
+  const { length, at } = track(braid);
+  const steps = Math.round((2 * length) / TWIST_PITCH);
+  return series(steps - 1, (index) => {
+    const [from, to] = [at(index / steps), at((index + 2) / steps)];
+    return [plus(from, across(heading(from, to)), index % 2 ? 2.6 : -2.6), between(from, to, 0.8)];
   });
 }

@@ -82,4 +82,8 @@ export const PARTIAL_BEARDS = {
     ],
   },
   'chevron-mustache': CHEVRON,
+  'short-mustache': {
+    front: [{ shape: '= 0.9,127.6! 7,128.2 13.6,132.4! 7,131.4 0.9,131!' }],
+    side: [{ shape: '49.4,127! 50.6,131! 45.6,131.4 40,133.4! 44,129' }],
+  },
 } satisfies Record<string, Beard>;

@@ -1,35 +1,41 @@
 import { strands } from '../textures';
 import type { Layer } from '../types';
 
-/** Hides the skull's outline under hair that stands above it. */
-export const CROWN: Layer = { shape: '= 0,32 23,36.6 38.4,52 41.6,66! 30,58 0,54' };
+// These hide the skull's outline under hair that stands out from it: on top, or down to the ears.
+export const CROWN: Layer = { shape: '= 0,32 23,36.6 38.4,52 41.6,66! 30,58 0,54', ink: 'hair' };
+export const FULL_CROWN: Layer = {
+  shape: '= 0,32 23,36.6 38.4,52 43,74 42.4,89! 36,64 0,54',
+  ink: 'hair',
+};
 
-/** Short hair that turns out from the crown, down to about `hem`. */
+const crownTo = (hem: number): Layer => (hem > 90 ? FULL_CROWN : CROWN);
+
+/** Short hair that turns out from the crown, from `top` down to about `hem`. */
 export const whorl = (top: number, hem: number): Layer[] => [
-  CROWN,
+  crownTo(hem),
   ...strands(
-    `-2,49 -20,47 -37,56; 0,46 -12,38 -24,${top + 8}; 4,45 4,37 0,${top}; 7,47 18,41 25,${top + 8}; 8,51 25,51 38,58`,
-    12,
+    `1,47 -18,44 -37,55; 3,44 -8,${top + 8} -26,${top + 9}; 7,43 5,${top + 6} -5,${top + 1}; 10,46 19,${top + 12} 19,${top + 4}; 10,49 27,50 35,${top + 18}`,
+    11,
   ),
   ...strands(
-    `-4,52 -26,57 -39,${hem - 10}; 0,54 -12,${(hem + 54) / 2} -16,${hem}; 4,55 12,${(hem + 54) / 2} 14,${hem}; 9,54 29,59 39,${hem - 10}`,
-    11,
+    `0,49 -25,54 -40,${hem - 12}; 2,51 -16,${hem / 2 + 25} -20,${hem}; 6,52 4,${hem / 2 + 27} 12,${hem}; 9,51 22,${hem / 2 + 24} 33,${hem - 7}; 12,51 28,55 41,${hem / 2 + 22}`,
+    14,
     hem > 84 ? 2 : 1,
   ),
 ];
 
-/** Hair combed from the forehead, over the crown and down to about `hem`. */
+/** Hair combed from the forehead over the crown. */
 export const sweptBack = (top: number, hem: number): Layer[] => [
-  CROWN,
+  crownTo(hem),
   ...strands(
-    `-28,${top + 12} -39,56 -33,${hem - 8}; -11,${top + 2} -18,52 -11,${hem}; 11,${top + 2} 18,52 11,${hem}; 28,${top + 12} 39,56 33,${hem - 8}`,
+    `-27,${top + 13} -40,56 -32,${hem - 8}; -9,${top + 3} -19,52 -8,${hem}; 9,${top + 3} 19,52 8,${hem}; 27,${top + 13} 40,56 32,${hem - 8}`,
     13,
   ),
 ];
 
-/** Hair that falls away from a part on his right, down to about `hem`. */
+/** Hair that falls away from a part on his right. */
 export const parted = (top: number, hem: number): Layer[] => [
-  CROWN,
+  crownTo(hem),
   ...strands(
     `24,38 4,${top + 2} -26,${top + 9}; 20,46 -14,44 -41,62; 17,52 -16,64 -32,${hem - 6}; 17,55 4,76 0,${hem}`,
     12,

@@ -28,8 +28,8 @@ export const NAPES: Record<Neckline, Record<'side' | 'back', Figures>> = {
   blocked: { side: '-19,122 -22,135! -44,139!', back: '33.6,112 28.6,125 27,138! 0,138.4' },
   rounded: { side: '-19,120 -28,133 -44,139!', back: '34.6,112 28,127 16,136.4 0,139' },
   natural: {
-    side: '-19,122 -25,133! snips -44,136! smooth',
-    back: '34,113 28.6,126 25,136! snips 12,134.6 0,136.6',
+    side: '-19,122 -25,133! bristles -44,136! smooth',
+    back: '34,113 28.6,126 25,136! bristles 12,134.6 0,136.6',
   },
 };
 
@@ -43,11 +43,11 @@ interface Blend {
 
 /** The ear's top is at 89, the temple at 76 and the crown's corner at 56. */
 export const BLENDS: Record<FadeHeight, Blend> = {
-  none: { from: 108, to: 134, slope: 0.2 },
-  taper: { from: 84, to: 116, slope: 0.56 },
-  low: { from: 70, to: 104, slope: 0.36 },
-  burst: { from: 58, to: 92, slope: 0 },
-  drop: { from: 58, to: 92, slope: 0.56 },
-  mid: { from: 58, to: 92, slope: 0.22 },
-  high: { from: 48, to: 78, slope: 0.14 },
+  none: { from: 108, to: 138, slope: 0.2 },
+  taper: { from: 89, to: 122, slope: 0.56 },
+  low: { from: 74, to: 110, slope: 0.34 },
+  burst: { from: 62, to: 98, slope: 0 },
+  drop: { from: 62, to: 98, slope: 0.56 },
+  mid: { from: 62, to: 98, slope: 0.2 },
+  high: { from: 48, to: 82, slope: 0.14 },
 };

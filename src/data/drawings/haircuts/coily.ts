@@ -1,6 +1,6 @@
 import { coils } from '../textures';
 import type { Figures, Haircut, Layer } from '../types';
-import { CROWN } from './backs';
+import { CROWN, FULL_CROWN } from './backs';
 
 const ropes = (lines: Figures): Layer[] => [
   { twists: lines, ink: 'hair', width: 5 },
@@ -17,6 +17,33 @@ const ripples = (lines: Figures): Layer[] => [
   { strokes: lines, ink: 'gloss', width: 3.4, within: 'head' },
   { strokes: lines, width: 1.1, within: 'head' },
 ];
+
+const nap = (area: Figures): Layer => ({
+  scatter: area,
+  motif: 'dot',
+  gap: 3.6,
+  ink: 'gloss',
+  width: 1.4,
+});
+
+export const COILY_CAESAR: Haircut = {
+  clipping: { hairline: 'edged', fade: 'taper' },
+  front: {
+    on: [
+      { shape: '= 0,31.6 23,36 38.6,52 43.2,72 42,88! 36,60 0,50' },
+      nap('= 0,34 22,38 37,54 39,76! 34,56! 0,56'),
+    ],
+  },
+  side: {
+    on: [
+      {
+        shape: '41.6,58.2! 38,48 21,35.4 -6,31.8 -39,41.6 -54.6,65 -55.4,88 -47,109! -30,60 20,52',
+      },
+      nap('38,56! 20,38 -6,35 -38,45 -52,68 -49,98! -18,90 -4,82 24,76! 24,57!'),
+    ],
+  },
+  back: { on: [FULL_CROWN, nap('= 0,34 22,38 37,54 39,88 0,108')] },
+};
 
 export const COILY_CUTS = {
   waves: {
@@ -48,14 +75,14 @@ export const COILY_CUTS = {
     clipping: { hairline: 'edged', fade: 'low', toSkin: true },
     front: {
       on: [
-        { shape: '= 0,28.6 coils 23,32 39,46 43.6,62 smooth 42,78! 35,58 0,50' },
-        ...coils('= 0,31 22,35 37,50 30,55 0,55'),
+        { shape: '= 0,30.6 coils 23,34.4 38,48 42.6,63 smooth 42,78! 35,58 0,50' },
+        ...coils('= 0,33 22,37 36,51 30,55 0,55'),
       ],
     },
     side: {
       on: [
-        { shape: '41,58.2! 42,50 coils 24,33 -6,28.6 -40,39 -56,64 smooth -54,88! -30,60 20,52' },
-        ...coils('38,53 22,36 -6,32 -38,42 -51,66 -20,70 18,62'),
+        { shape: '41,58.2! 40,51 coils 22,35 -6,30.6 -39,41 -54.6,65 smooth -54,88! -30,60 20,52' },
+        ...coils('36,53 21,38 -6,34 -37,44 -51,66 -20,70 18,62'),
       ],
     },
     back: { on: [CROWN, ...coils('= 0,32 22,36 37,51 38,74 0,84')] },
@@ -83,20 +110,20 @@ export const COILY_CUTS = {
     clipping: { hairline: 'edged', fade: 'taper' },
     front: {
       on: [
-        { shape: '= 0,15 coils 26,18.6 44,32 50,53 46.6,74 smooth 42,88! 36,60 0,50' },
-        ...coils('= 0,18.6 25,22 41,34 46,53 42,70 34,55 0,54'),
+        { shape: '= 0,17.6 coils 21,21 37.6,33 45,52 45,71 smooth 42,90! 36,60 0,50' },
+        ...coils('= 0,21 20,24.6 35,36 41.6,52 41,66 34,55 0,54'),
       ],
     },
     side: {
       on: [
         {
           shape:
-            '41,58.2! coils 49,45 42,26 18,16 -14,16 -43,28 -60,53 -59,80 smooth -49,105! -44,78 20,52',
+            '41,58.2! coils 40.6,43 31,27.6 10,18.6 -14,18.6 -39,29.6 -54.6,51 -57.6,78 smooth -53.6,96 -46,111! -40,78 20,52',
         },
-        ...coils('40,53 44,43 38,28 17,20 -14,20 -41,32 -56,54 -54,80 -20,74 16,62'),
+        ...coils('37,54 37,43 28,30 9,22 -14,22 -37,33 -52,52 -53,82 -20,74 16,62'),
       ],
     },
-    back: { on: [CROWN, ...coils('= 0,20 24,23 39,36 42,56 38,84 0,102')] },
+    back: { on: [FULL_CROWN, ...coils('= 0,21 20,24 35,35 41.6,54 38,84 0,102')] },
   },
   'rounded-afro': {
     clipping: { neckline: 'rounded', fixed: true },

@@ -1,6 +1,6 @@
 import { curls } from '../textures';
 import type { Figures, Haircut, Layer } from '../types';
-import { CROWN } from './backs';
+import { CROWN, FULL_CROWN } from './backs';
 
 /** Ringlets that spring clear of the mass. */
 const ringlets = (lines: Figures): Layer[] => [
@@ -31,7 +31,8 @@ export const CURLY_CUTS = {
     },
     back: {
       on: [
-        { shape: '= 0,30 26,36 40,52! curls 22,60 0,63' },
+        CROWN,
+        { shape: '= 0,42 24,44 36,54! curls 22,60 0,63' },
         ...curls('= 0,24 21,27 34,38 37,52! 0,61'),
       ],
     },
@@ -63,8 +64,8 @@ export const CURLY_CUTS = {
     },
     back: {
       on: [
-        CROWN,
-        { shape: '= 0,40 40,50! 43,76 curls 32,94 0,104' },
+        FULL_CROWN,
+        { shape: '= 0,46 32,54! 38,76 curls 32,94 0,104' },
         ...curls('= 0,27 23,32 39,48 41,72 30,92 0,102'),
       ],
     },

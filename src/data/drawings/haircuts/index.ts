@@ -4,7 +4,10 @@ import type { Haircut } from '../types';
 import { COILY_CUTS } from './coily';
 import { COMBED_CUTS } from './combed';
 import { CURLY_CUTS } from './curly';
+import { FADED_CUTS } from './faded';
+import { FRINGED_CUTS } from './fringed';
 import { LONG_CUTS } from './long';
+import { ROPED_CUTS } from './roped';
 import { SHAVED_CUTS } from './shaved';
 import { SHORT_CUTS } from './short';
 
@@ -15,4 +18,7 @@ export const HAIRCUT_DRAWINGS: Partial<Record<HaircutId, Haircut>> = {
   ...LONG_CUTS,
   ...CURLY_CUTS,
   ...COILY_CUTS,
+  ...FADED_CUTS,
+  ...FRINGED_CUTS,
+  ...ROPED_CUTS,
 };

@@ -47,6 +47,7 @@ export const SHAVED_CUTS = {
     back: {},
   },
   'high-and-tight': {
+    drawnAs: { curly: 'coily' },
     clipping: { fade: 'high', toSkin: true },
     front: {
       on: [

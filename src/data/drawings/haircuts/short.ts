@@ -1,9 +1,11 @@
 import { strands } from '../textures';
 import type { Haircut } from '../types';
 import { parted, sweptBack, whorl } from './backs';
+import { COILY_CAESAR } from './coily';
 
 export const SHORT_CUTS = {
   'crew-cut': {
+    drawnAs: { curly: 'coily' },
     clipping: { fade: 'taper' },
     front: {
       on: [
@@ -63,6 +65,8 @@ export const SHORT_CUTS = {
     back: { on: parted(29, 98) },
   },
   caesar: {
+    coily: COILY_CAESAR,
+    drawnAs: { curly: 'coily' },
     clipping: { fade: 'taper' },
     front: {
       on: [
