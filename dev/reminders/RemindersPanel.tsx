@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { formatTime } from '@/engine/routine/clockTime';
 import { monthAndDay } from '@/engine/routine/wording';
 import { DEVICE_CAN_REMIND } from '@/state/routine/reminders';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 
 import { usePracticeReminders } from './practiceReminders';
 

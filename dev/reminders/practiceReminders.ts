@@ -29,9 +29,9 @@ const scheduler: Reminders = phoneReminders ?? {
 /** The phone's own scheduler, where there is one, with a copy of its list for the control panel. */
 export const practiceReminders: Reminders = {
   ...scheduler,
-  async schedule(planned) {
-    await scheduler.schedule(planned);
-    usePracticeReminders.setState({ scheduled: planned });
+  async schedule(plan) {
+    await scheduler.schedule(plan);
+    usePracticeReminders.setState({ scheduled: plan.reminders });
   },
   async clear() {
     await scheduler.clear();

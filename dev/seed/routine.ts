@@ -1,21 +1,28 @@
 import { randomUUID } from 'expo-crypto';
 
+import { activeSteps, agendaOn } from '@/engine/routine/agenda';
 import { shiftDate } from '@/engine/routine/calendar';
-import { chainStreaks } from '@/engine/routine/days';
-import { dueSteps } from '@/engine/routine/progress';
+import { blankDay, withDays } from '@/engine/routine/days';
+import { withMark, withSteps } from '@/engine/routine/record';
+import { EVERY_DAY, isScheduled } from '@/engine/routine/schedule';
 import { nextOrder } from '@/engine/routine/steps';
-import { writeDays } from '@/services/database/routineDays';
-import { insertStep, readSteps } from '@/services/database/routineSteps';
+import { readMarks, writeMarks } from '@/services/database/routineLogs';
 import { turnRemindersOn } from '@/state/routine/reminders';
-import { recordTick } from '@/state/routine/steps';
-import { changeRoutine, recordDay } from '@/state/routine/store';
-import type { StepDetails } from '@/types/routine';
+import { changeRoutine, loadRoutine } from '@/state/routine/saving';
+import type { Marks, RoutineStep, StepMark } from '@/types/routine';
 
 export { startRun as givenRun } from '@/state/routine/run';
 
 export const givenReminders = (): Promise<unknown> => turnRemindersOn();
 
-type SeedStep = Partial<StepDetails> & { title: string; active?: boolean };
+type SeedStep = Partial<RoutineStep> & { title: string };
+
+const USUAL_STEP = {
+  timeOfDay: 'morning',
+  reminderTime: null,
+  schedule: EVERY_DAY,
+  active: true,
+} as const;
 
 const FOUR_STEPS: SeedStep[] = [
   { title: 'Wash face', reminderTime: '07:30' },
@@ -24,42 +31,48 @@ const FOUR_STEPS: SeedStep[] = [
   { title: 'Apply beard oil', timeOfDay: 'evening', reminderTime: '21:30' },
 ];
 
-/** Adds steps, in the morning unless they say otherwise, and ticks the first few today. */
+const ticksOf = (steps: RoutineStep[], date: string): StepMark[] =>
+  steps.map(({ id }) => ({ stepId: id, date, mark: 'done' }));
+
+/** Adds steps, every morning unless they say otherwise, and ticks the first few that are due. */
 export function givenRoutine({ steps = FOUR_STEPS, done = 0 } = {}): Promise<void> {
-  return changeRoutine(async (db, today) => {
-    const firstOrder = nextOrder(await readSteps(db));
-    for (const [index, step] of steps.entries()) {
-      const defaults = { timeOfDay: 'morning', reminderTime: null, active: true } as const;
-      await insertStep(db, { ...defaults, ...step, id: randomUUID(), order: firstOrder + index });
-    }
-    for (const { id } of dueSteps(await readSteps(db)).slice(0, done))
-      await recordTick(db, id, today, true);
-    await recordDay(db, today);
+  return changeRoutine(async (before, { date }, db) => {
+    const firstOrder = nextOrder(before.steps);
+    const added = steps.map((step, index) => ({
+      ...USUAL_STEP,
+      ...step,
+      id: randomUUID(),
+      order: firstOrder + index,
+    }));
+    const routine = withSteps(before, [...before.steps, ...added]);
+    const ticks = ticksOf(agendaOn(routine, date).steps.slice(0, done), date);
+    await writeMarks(db, ticks);
+    return ticks.reduce(withMark, routine);
   });
 }
 
 /**
- * Ticks the routine's steps on each of the days before today, in two statements. The last five
- * days are complete. Before them, two days in every fourteen fall short.
+ * Ticks what the schedules ask on each of the days before today. The last five days are complete.
+ * Before them, two days in every fourteen fall short.
  */
 export function givenTicks(dayCount: number): Promise<void> {
-  return changeRoutine(async (db, today) => {
-    const steps = dueSteps(await readSteps(db));
-    const total = steps.length;
-    const shortDays: Record<number, number> = { 6: Math.floor(total / 2), 7: 0 };
+  return changeRoutine(async (routine, { date: today }, db) => {
+    const steps = activeSteps(routine.steps);
+    const lastTicks: Marks = {};
+    const ticks: StepMark[] = [];
     const days = Array.from({ length: dayCount }, (_, index) => {
       const daysAgo = dayCount - index;
-      return { date: shiftDate(today, -daysAgo), done: shortDays[daysAgo % 14] ?? total, total };
+      const date = shiftDate(today, -daysAgo);
+      const due = steps.filter((step) => isScheduled(step, date, lastTicks));
+      const shortDays: Record<number, number> = { 6: Math.floor(due.length / 2), 7: 0 };
+      const done = due.slice(0, shortDays[daysAgo % 14]);
+      for (const { id } of done) lastTicks[id] = { [date]: 'done' };
+      ticks.push(...ticksOf(done, date));
+      const dueIds = due.map(({ id }) => id);
+      return { ...blankDay(date), dueIds, done: done.length, total: due.length };
     });
-    const logs = days.flatMap(({ date, done }) =>
-      steps.slice(0, done).map(({ id }) => [randomUUID(), id, date]),
-    );
-    await db.runAsync(
-      `INSERT OR REPLACE INTO routineLogs
-       SELECT value ->> 0, value ->> 1, value ->> 2, TRUE FROM json_each(?)`,
-      [JSON.stringify(logs)],
-    );
-    await writeDays(db, chainStreaks(null, days));
-    await recordDay(db, today);
-  });
+    await writeMarks(db, ticks);
+    const marks = await readMarks(db, today);
+    return withSteps({ ...routine, marks, days: withDays(routine.days, days) }, routine.steps);
+  }).then(loadRoutine);
 }

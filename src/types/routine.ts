@@ -1,63 +1,100 @@
 export type TimeOfDay = 'morning' | 'evening' | 'any';
 
-/** A local calendar date, as YYYY-MM-DD. */
+/** A date, as YYYY-MM-DD. A routine day runs from 4:00 to 4:00, and has the date of its start. */
 export type DateKey = string;
 /** A local time on the 24-hour clock, as HH:mm. */
 export type ClockTime = string;
+
+export type Schedule =
+  | { kind: 'daily' }
+  /** Sunday is 0. */
+  | { kind: 'weekdays'; weekdays: number[] }
+  /** Counted from when the step was last done. */
+  | { kind: 'interval'; days: number };
 
 export interface StepDetails {
   title: string;
   timeOfDay: TimeOfDay;
   reminderTime: ClockTime | null;
+  /** Every day, when left out. */
+  schedule?: Schedule;
 }
 
-export interface RoutineStep extends StepDetails {
+export interface RoutineStep extends Required<StepDetails> {
   id: string;
   order: number;
   /** False while paused. A paused step is not due and has no reminder. */
   active: boolean;
 }
 
+export type Mark = 'done' | 'skipped';
+
+export interface StepMark {
+  stepId: string;
+  date: DateKey;
+  /** Null takes a mark back. */
+  mark: Mark | null;
+}
+
+export type Marks = Partial<Record<string, Partial<Record<DateKey, Mark | null>>>>;
+
 export interface RoutineLog {
   id: string;
   stepId: string;
   date: DateKey;
   done: boolean;
+  skipped: boolean;
 }
 
-export interface DayCount {
-  date: DateKey;
+/** Why an unfinished day ends no streak. With "edit", nothing was due until he changed a step. */
+export type Excuse = 'lapse' | 'travel' | 'edit';
+
+export interface Count {
   done: number;
+  /** The steps due, less the skipped ones. */
   total: number;
 }
 
-export interface RoutineDay extends DayCount {
-  /** How many complete days in a row end with this one. Zero if it is not complete. */
-  streak: number;
-}
-
-export interface GuidedRun {
-  startedAt: string;
-  /** The day it began, which its ticks count for even after midnight. */
+export interface RoutineDay extends Count {
   date: DateKey;
-  stepIds: string[];
-  skippedIds: string[];
-  doneIds: string[];
+  /** The streak if nothing more is done on this day. */
+  streak: number;
+  /** Null for a day from format 1, which kept only the count. */
+  dueIds: string[] | null;
+  excuse: Excuse | null;
+  /** Minutes ahead of UTC when he last changed the routine on this day, if he did. */
+  utcOffset: number | null;
 }
 
+/** All that the rules need to know. */
 export interface Routine {
   today: DateKey;
   /** Paused steps included, in his order. */
   steps: RoutineStep[];
-  /** The steps ticked today. */
-  doneIds: string[];
-  /** The seven days that end today. */
-  week: RoutineDay[];
-  streak: { current: number; best: number };
-  /** Steps done over steps due in those seven days, from 0 to 1. */
-  completionRate7d: number;
-  /** Null once it is finished, ended or out of time. */
-  run: GuidedRun | null;
+  /** The last week's marks by step and date, and each step's last tick before them. */
+  marks: Marks;
+  /** Oldest first, from the last day stored before this week. */
+  days: RoutineDay[];
+}
+
+/** What is due on one date, and how far he is with it. */
+export interface Agenda extends Count {
+  date: DateKey;
+  /** On a finished or past day, some of these may have been deleted since. */
+  dueIds: string[];
+  /** The due steps that still exist, as a day meets them. */
+  steps: RoutineStep[];
+  /** Those of them that are neither done nor skipped. */
+  left: RoutineStep[];
+}
+
+export interface GuidedRun {
+  startedAt: string;
+  /** The day it began, which its ticks count for even after the day turns. */
+  date: DateKey;
+  stepIds: string[];
+  /** The steps that he left for later. They are still due. */
+  passedIds: string[];
 }
 
 export interface RoutineSettings {
@@ -73,11 +110,30 @@ export const defaultRoutineSettings: RoutineSettings = {
   dailyReminderTime: '08:00',
 };
 
-export interface PlannedReminder {
+interface ReminderContent {
   id: string;
   title: string;
   body: string;
+  /** The path that a tap opens. */
+  opens: string;
+}
+
+/** A reminder from outside the routine. It comes on its date, at the daily time in Settings. */
+export interface DatedReminder extends ReminderContent {
+  date: DateKey;
+}
+
+export interface PlannedReminder extends ReminderContent {
   time: ClockTime;
   /** Null for one that repeats every day. */
   date: DateKey | null;
+  /** When it next comes, in milliseconds since 1970. */
+  at: number;
+}
+
+export interface ReminderPlan {
+  /** Soonest first. */
+  reminders: PlannedReminder[];
+  /** Still wanted, though their time has just passed. Android may be about to deliver them. */
+  lateIds: string[];
 }

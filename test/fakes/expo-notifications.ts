@@ -28,11 +28,13 @@ export function tapReminder() {
   responseListeners.forEach((listener) => listener(notifications.lastResponse));
 }
 
-export const AndroidImportance = { DEFAULT: 5 };
+export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DAILY: 'daily', DATE: 'date' };
 
 export const setNotificationHandler = () => {};
 export const setNotificationChannelAsync = async () => null;
+
+export const deleteNotificationChannelAsync = async () => {};
 
 export const getPermissionsAsync = async () => ({
   status: notifications.permission,

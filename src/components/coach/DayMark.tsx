@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/engine/dates';
 import { dateKeyOf } from '@/engine/routine/calendar';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 
 const dayOf = (moment: string): string => dateKeyOf(new Date(moment));
 

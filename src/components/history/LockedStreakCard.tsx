@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { radius } from '@/constants/theme';
 import { blankChartPage } from '@/state/routine/chart';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 
 import { Bars } from './StreakBars';
 

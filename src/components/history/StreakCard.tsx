@@ -7,12 +7,12 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
 import { formatDate } from '@/engine/dates';
+import { isAllPaused } from '@/engine/routine/agenda';
 import { momentOf } from '@/engine/routine/calendar';
 import { isComplete } from '@/engine/routine/days';
-import { progressOf } from '@/engine/routine/progress';
 import { countDays, describeCount, monthAndDay } from '@/engine/routine/wording';
 import { useChartPage } from '@/state/routine/chart';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 
 import { StreakBars } from './StreakBars';
 
@@ -28,12 +28,11 @@ function Figure({ label, days }: { label: string; days: number }): ReactNode {
 }
 
 export function StreakCard(): ReactNode {
-  const { steps, doneIds, streak } = useRoutine();
+  const { steps, agenda, streak } = useRoutine();
   const [pagesBack, setPagesBack] = useState(0);
   const { first, last, days, hasEarlier } = useChartPage(pagesBack);
-  const today = progressOf(steps, doneIds);
-  const todayLine =
-    steps.length > 0 ? `Today: ${describeCount(today)}` : 'Add a step in Routine to begin';
+  const standing = isAllPaused(steps) ? 'Paused' : `Today: ${describeCount(agenda)}`;
+  const todayLine = steps.length > 0 ? standing : 'Add a step in Routine to begin';
   return (
     <Card style={styles.card}>
       <Row gap="md" align="flex-end">

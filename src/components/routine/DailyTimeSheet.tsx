@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { describeFailure } from '@/engine/failure';
 import { formatTime, parseTime } from '@/engine/routine/clockTime';
 import { setDailyReminderTime } from '@/state/routine/reminders';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 
 import { TimeField, UNREADABLE_TIME } from './TimeField';
 import { timeOfDayLooks } from './timesOfDay';

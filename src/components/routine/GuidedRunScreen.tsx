@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -6,13 +6,19 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { progressOf } from '@/engine/routine/progress';
+import { agendaOn, isAllPaused, nextStep } from '@/engine/routine/agenda';
 import { runProgress } from '@/engine/routine/run';
-import { countDays } from '@/engine/routine/wording';
+import {
+  countDays,
+  describeSettled,
+  describeSettledToday,
+  weekdayName,
+} from '@/engine/routine/wording';
 import { useAccess } from '@/state/access';
 import { startRun } from '@/state/routine/run';
-import { useRoutine, useRoutineLoaded } from '@/state/routine/store';
+import { useRoutine, useRoutineLoaded } from '@/state/routine/routine';
 import { reportFailure } from '@/state/toast';
+import type { Agenda, DateKey } from '@/types/routine';
 
 import { backToRoutine } from './links';
 import { ProgressRing } from './ProgressRing';
@@ -20,32 +26,42 @@ import { LockedRoute } from './RoutineLocked';
 import { RunStep } from './RunStep';
 import { WeekStrip } from './WeekStrip';
 
-/** Where today stands, once a run is over or when none is open. */
-function RunSummary(): ReactNode {
-  const { steps, doneIds, streak } = useRoutine();
-  const { done, total, next } = progressOf(steps, doneIds);
-  const later = next?.timeOfDay === 'evening' ? 'this evening' : 'today';
-  const words = next
-    ? {
-        title: done > 0 ? 'Done for now' : 'Ready when you are',
-        message: `Next ${later}: ${next.title}`,
-      }
-    : {
-        title: total > 0 ? 'All done for today' : 'Nothing is due',
-        message:
-          total > 0
-            ? `That makes a streak of ${countDays(streak.current)}.`
-            : 'Add or resume a step first.',
-      };
+function useSummaryWords(agenda: Agenda): { title: string; message: string } {
+  const { today, steps, streak, isEvening } = useRoutine();
+  const next = nextStep(agenda, isEvening);
+  if (agenda.date !== today) {
+    return {
+      title: next ? 'Done for now' : describeSettled(agenda),
+      message: `A new day has begun. These steps count for ${weekdayName(agenda.date)}.`,
+    };
+  }
+  if (next) {
+    const when = next.timeOfDay === 'evening' ? 'this evening' : 'today';
+    const title = agenda.done > 0 ? 'Done for now' : 'Ready when you are';
+    return { title, message: `Next ${when}: ${next.title}` };
+  }
+  if (isAllPaused(steps)) return { title: 'Paused', message: 'Resume a step when you are ready.' };
+  const title = describeSettledToday(agenda);
+  if (steps.length === 0) return { title, message: 'Add a step first.' };
+  if (agenda.total === 0) return { title, message: 'A day off leaves your streak as it is.' };
+  return { title, message: `That makes a streak of ${countDays(streak.current)}.` };
+}
+
+/** Where a day stands, once its run is over or when none is open. */
+function RunSummary({ date }: { date: DateKey }): ReactNode {
+  const routine = useRoutine();
+  const agenda = agendaOn(routine, date);
+  const words = useSummaryWords(agenda);
+  const ring = <ProgressRing {...agenda} isPaused={isAllPaused(routine.steps)} size={136} />;
   return (
     <Screen
       header={<TopBar leave="Close" onLeave={backToRoutine} />}
       footer={
         <>
           <Button label="Back to Routine" onPress={backToRoutine} />
-          {next && (
+          {date === routine.today && agenda.left.length > 0 && (
             <Button
-              label={done > 0 ? 'Do the rest now' : 'Start routine'}
+              label={agenda.done > 0 ? 'Do the rest now' : 'Start routine'}
               variant="quiet"
               onPress={() => reportFailure(startRun(), 'The routine could not be started.')}
             />
@@ -53,7 +69,7 @@ function RunSummary(): ReactNode {
         </>
       }
     >
-      <EmptyState drawing={<ProgressRing done={done} total={total} size={136} />} {...words}>
+      <EmptyState drawing={ring} {...words}>
         <Card>
           <WeekStrip />
         </Card>
@@ -65,9 +81,13 @@ function RunSummary(): ReactNode {
 export function GuidedRunScreen(): ReactNode {
   const canEdit = useAccess('editRoutine');
   const isLoaded = useRoutineLoaded();
-  const { steps, run } = useRoutine();
+  const routine = useRoutine();
+  const { run, today } = routine;
+  // The day may turn during a run, whose summary is still that of the day it began.
+  const [runDate, setRunDate] = useState(run?.date);
+  if (run && run.date !== runDate) setRunDate(run.date);
   if (!isLoaded) return <Loading />;
   if (!canEdit) return <LockedRoute />;
-  const step = run && runProgress(steps, run).next;
-  return run && step ? <RunStep run={run} step={step} /> : <RunSummary />;
+  const step = run && runProgress(routine, run).ahead[0];
+  return run && step ? <RunStep run={run} step={step} /> : <RunSummary date={runDate ?? today} />;
 }

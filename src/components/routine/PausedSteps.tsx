@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { useAccess } from '@/state/access';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 
 import { openStepEditor } from './links';
 import { timeOfDayLooks } from './timesOfDay';

@@ -5,10 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { radius, space } from '@/constants/theme';
-import { progressOf } from '@/engine/routine/progress';
 import { useAccess } from '@/state/access';
 import { startRun } from '@/state/routine/run';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 import { reportFailure } from '@/state/toast';
 
 import { TodaySummary } from './TodaySummary';
@@ -18,9 +17,9 @@ const openRun = (): void => router.navigate('/guided-run');
 
 // There is always a button, so the list below never shifts under his thumb on the last tick.
 function MainAction(): ReactNode {
-  const { steps, doneIds, run } = useRoutine();
+  const { agenda, run } = useRoutine();
   if (run) return <Button label="Continue routine" icon="play" onPress={openRun} />;
-  if (!progressOf(steps, doneIds).next) {
+  if (agenda.left.length === 0) {
     return (
       <Button
         label="See your streak"

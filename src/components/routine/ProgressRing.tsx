@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { isComplete } from '@/engine/routine/days';
@@ -34,21 +35,32 @@ export function Ring({ done, total, size }: RingProps): ReactNode {
   );
 }
 
-/** A ring around a count such as 2/4. */
-export function ProgressRing({ done, total, size }: RingProps): ReactNode {
+/** A ring around a count such as 2/4, or around a sign of rest when nothing is due. */
+export function ProgressRing({
+  done,
+  total,
+  size,
+  isPaused,
+}: RingProps & { isPaused: boolean }): ReactNode {
   const count = `${done}/${total}`;
   // The count is part of the drawing, so it is sized to the ring and not to the system's text.
   const fontSize = Math.round((1.7 * size) / (count.length + 3));
   return (
     <View style={styles.center}>
       <Ring done={done} total={total} size={size} />
-      <Text
-        variant="heading"
-        allowFontScaling={false}
-        style={[styles.count, { fontSize, lineHeight: fontSize * 1.3, paddingTop: fontSize / 5 }]}
-      >
-        {count}
-      </Text>
+      {total === 0 ? (
+        <View style={styles.count}>
+          <Icon name={isPaused ? 'pause' : 'cafe-outline'} size={Math.round(size * 0.4)} />
+        </View>
+      ) : (
+        <Text
+          variant="heading"
+          allowFontScaling={false}
+          style={[styles.count, { fontSize, lineHeight: fontSize * 1.3, paddingTop: fontSize / 5 }]}
+        >
+          {count}
+        </Text>
+      )}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import {
   turnRemindersOff,
   turnRemindersOn,
 } from '@/state/routine/reminders';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 import { useSettings } from '@/state/settings';
 import { reportFailure } from '@/state/toast';
 

@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { dayName } from '@/engine/routine/wording';
 import { useAccess } from '@/state/access';
-import { useRoutine, useRoutineLoaded } from '@/state/routine/store';
+import { useRoutine, useRoutineLoaded } from '@/state/routine/routine';
 
 import { DragArea } from './Draggable';
 import { writeStep } from './links';

@@ -11,12 +11,13 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { TopBar } from '@/components/ui/TopBar';
 import { radius, space } from '@/constants/theme';
-import { runSteps } from '@/engine/routine/run';
+import { runProgress } from '@/engine/routine/run';
 import { tipFor } from '@/engine/routine/steps';
-import { endRun, markRunStep } from '@/state/routine/run';
-import { useRoutine } from '@/state/routine/store';
+import { markStep } from '@/state/routine/marks';
+import { useRoutine } from '@/state/routine/routine';
+import { endRun, passStep, returnToStep } from '@/state/routine/run';
 import { reportFailure } from '@/state/toast';
-import type { GuidedRun, RoutineStep } from '@/types/routine';
+import type { GuidedRun, Mark, RoutineStep } from '@/types/routine';
 
 import { backToRoutine } from './links';
 import { timeOfDayLooks } from './timesOfDay';
@@ -37,8 +38,8 @@ function Segments({ count, position }: { count: number; position: number }): Rea
   );
 }
 
-const mark = (...call: Parameters<typeof markRunStep>): void =>
-  reportFailure(markRunStep(...call), 'That step could not be saved.');
+const save = (change: Promise<void>): void =>
+  reportFailure(change, 'That step could not be saved.');
 
 function close(): void {
   backToRoutine();
@@ -49,13 +50,11 @@ function close(): void {
 export function RunStep({ run, step }: { run: GuidedRun; step: RoutineStep }): ReactNode {
   // His hands are busy.
   useScreenAwake();
-  const steps = runSteps(
-    useRoutine((routine) => routine.steps),
-    run,
-  );
+  const { steps, ahead } = runProgress(useRoutine(), run);
   const position = steps.findIndex(({ id }) => id === step.id);
   const previous = steps[position - 1];
-  const following = steps[position + 1];
+  const following = ahead[1];
+  const mark = (as: Mark): void => save(markStep({ stepId: step.id, date: run.date, mark: as }));
   const tip = tipFor(step);
   return (
     <Screen
@@ -80,17 +79,24 @@ export function RunStep({ run, step }: { run: GuidedRun; step: RoutineStep }): R
             label="Done"
             accessibilityHint={step.title}
             icon="checkmark"
-            onPress={() => mark(step.id, 'done')}
+            onPress={() => mark('done')}
           />
-          <Row justify="space-between">
+          <Row wrap justify="space-between">
             <Button
               label="Previous"
               variant="quiet"
               compact
               disabled={!previous}
-              onPress={() => previous && mark(previous.id, 'waiting')}
+              onPress={() => previous && save(returnToStep(run, previous.id))}
             />
-            <Button label="Skip" variant="quiet" compact onPress={() => mark(step.id, 'skipped')} />
+            <Button label="Later" variant="quiet" compact onPress={() => save(passStep(step.id))} />
+            <Button
+              label="Skip today"
+              accessibilityHint={step.title}
+              variant="quiet"
+              compact
+              onPress={() => mark('skipped')}
+            />
           </Row>
         </>
       }

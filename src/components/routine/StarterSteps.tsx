@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { starterSteps, type StarterStep } from '@/data/starterSteps';
 import { hasStepTitled } from '@/engine/routine/steps';
 import { addStep } from '@/state/routine/steps';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 import { reportFailure } from '@/state/toast';
 
 import { writeStep } from './links';

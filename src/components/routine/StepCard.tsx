@@ -7,12 +7,12 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { CARD_SHADOW, motion, radius } from '@/constants/theme';
+import { countOf } from '@/engine/routine/agenda';
 import { dropPosition, limitDrag, stepAside } from '@/engine/routine/drag';
-import { dueSteps, progressOf } from '@/engine/routine/progress';
 import { describeCount } from '@/engine/routine/wording';
 import { haptics } from '@/services/haptics/haptics';
-import { moveStep } from '@/state/routine/steps';
-import { useRoutine } from '@/state/routine/store';
+import { reorderSteps } from '@/state/routine/steps';
+import { useRoutine } from '@/state/routine/routine';
 import { reportFailure } from '@/state/toast';
 import type { RoutineStep, TimeOfDay } from '@/types/routine';
 
@@ -67,16 +67,19 @@ function SlidingRow({ position, drag, onHeight, children }: SlidingRowProps): Re
 
 /** Apart from the card, so that a tick redraws its own row and not every row. */
 function DoneCount({ steps }: { steps: RoutineStep[] }): ReactNode {
+  const dueIds = steps.map(({ id }) => id);
   return (
     <Text variant="caption" color="muted">
-      {useRoutine(({ doneIds }) => describeCount(progressOf(steps, doneIds)))}
+      {useRoutine(({ marks, today }) =>
+        describeCount({ dueIds, ...countOf(dueIds, today, marks) }),
+      )}
     </Text>
   );
 }
 
 /** One time of day's steps, which he can drag into order. */
 export function StepCard({ timeOfDay }: { timeOfDay: TimeOfDay }): ReactNode {
-  const due = dueSteps(useRoutine((routine) => routine.steps));
+  const due = useRoutine(({ agenda }) => agenda.steps).filter((step) => step.active);
   const drawnCount = useDeferredValue(Infinity, FIRST_STEPS);
   const heights = useRef(new Map<string, number>());
   const [lastDrag, setDrag] = useState<Drag | null>(null);
@@ -98,7 +101,12 @@ export function StepCard({ timeOfDay }: { timeOfDay: TimeOfDay }): ReactNode {
   };
   const move = (id: string, to: number): void =>
     reportFailure(
-      moveStep(id, to).finally(() => setDrag(null)),
+      reorderSteps(
+        steps
+          .map((step) => step.id)
+          .filter((other) => other !== id)
+          .toSpliced(to, 0, id),
+      ).finally(() => setDrag(null)),
       'The new order could not be saved.',
     );
 

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { NotFound } from '@/components/shell/NotFound';
 import { Loading } from '@/components/ui/Loading';
 import { useAccess } from '@/state/access';
-import { useRoutine, useRoutineLoaded } from '@/state/routine/store';
+import { useRoutine, useRoutineLoaded } from '@/state/routine/routine';
 
 import { NEW_STEP } from './links';
 import { LockedRoute } from './RoutineLocked';

@@ -19,7 +19,7 @@ import { useAccess } from '@/state/access';
 import { forgetDraft, keepDraft, useDrafts } from '@/state/routine/drafts';
 import { useWillRemind } from '@/state/routine/reminders';
 import { addStep, deleteStep, editStep, restoreStep } from '@/state/routine/steps';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 import { reportFailure, showToast } from '@/state/toast';
 import type { ClockTime, RoutineStep, TimeOfDay } from '@/types/routine';
 

@@ -9,8 +9,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
 import { formatTime } from '@/engine/routine/clockTime';
 import { useAccess } from '@/state/access';
-import { toggleStep } from '@/state/routine/steps';
-import { useRoutine } from '@/state/routine/store';
+import { toggleStep } from '@/state/routine/marks';
+import { useRoutine } from '@/state/routine/routine';
 import { reportFailure } from '@/state/toast';
 import type { RoutineStep } from '@/types/routine';
 
@@ -19,7 +19,7 @@ import { openStepEditor } from './links';
 
 export function StepRow({ step, handle }: { step: RoutineStep; handle: ReactNode }): ReactNode {
   const canEdit = useAccess('editRoutine');
-  const isDone = useRoutine(({ doneIds }) => doneIds.includes(step.id));
+  const isDone = useRoutine(({ marks, today }) => marks[step.id]?.[today] === 'done');
   const uses24Hours = useRoutine((routine) => routine.uses24Hours);
   const time = step.reminderTime ? formatTime(step.reminderTime, uses24Hours) : undefined;
   return (

@@ -7,7 +7,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
 import { formatTime } from '@/engine/routine/clockTime';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 import type { ClockTime } from '@/types/routine';
 
 export const UNREADABLE_TIME = 'That isn’t a time. Try 7:30 am or 19:30.';

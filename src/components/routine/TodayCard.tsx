@@ -6,27 +6,26 @@ import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import { progressOf } from '@/engine/routine/progress';
-import { describeStreak } from '@/engine/routine/wording';
 import { useAccess } from '@/state/access';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 
-import { describeNext, TodaySummary } from './TodaySummary';
+import { TodaySummary, useTodayWords } from './TodaySummary';
 
 const openRoutine = (): void => router.navigate('/routine');
 
 export function TodayCard(): ReactNode {
   const canRead = useAccess('readRoutine');
   const canEdit = useAccess('editRoutine');
-  const { loaded, steps, doneIds, streak } = useRoutine();
+  const { loaded, steps, agenda } = useRoutine();
+  const { headline, streakLine } = useTodayWords();
   if (!loaded) return null;
 
-  const progress = progressOf(steps, doneIds);
+  const count = agenda.total > 0 ? `${agenda.done}/${agenda.total}. ` : '';
   return (
     <Section title="Today’s routine">
-      {canRead && progress.total > 0 ? (
+      {canRead && steps.length > 0 ? (
         <TouchableCard
-          label={`Today’s routine: ${progress.done}/${progress.total}. ${describeNext(progress)}. ${describeStreak(streak.current)}`}
+          label={`Today’s routine: ${count}${headline}. ${streakLine}`}
           onPress={openRoutine}
         >
           <TodaySummary accessory={<Icon name="chevron-forward" size={18} color="muted" />} />

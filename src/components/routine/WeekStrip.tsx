@@ -4,7 +4,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { isComplete } from '@/engine/routine/days';
 import { dayName, describeDay } from '@/engine/routine/wording';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 
 import { CHECK_RING_SIZE, CheckRing } from './CheckRing';
 import { Ring } from './ProgressRing';

@@ -1,6 +1,6 @@
-import { dueSteps } from '@/engine/routine/progress';
+import { activeSteps } from '@/engine/routine/agenda';
 import type { CloudQuestion } from '@/types/cloud';
-import type { Routine } from '@/types/routine';
+import type { RoutineStep } from '@/types/routine';
 
 export const COACH_PATH = '/coach';
 export const ID_HEADER = 'X-Anonymous-Id';
@@ -11,9 +11,9 @@ export const ANSWER_LIMIT = 4000;
 /** The one place that decides what leaves the device. The consent sheet shows its result. */
 export function buildCloudQuestion(
   question: string,
-  { steps, completionRate7d }: Pick<Routine, 'steps' | 'completionRate7d'>,
+  { steps, completionRate7d }: { steps: readonly RoutineStep[]; completionRate7d: number },
 ): CloudQuestion {
-  const activeStepTitles = dueSteps(steps)
+  const activeStepTitles = activeSteps(steps)
     .slice(0, MOST_STEP_TITLES)
     .map(({ title }) => title);
   return { question, context: { activeStepTitles, completionRate7d } };

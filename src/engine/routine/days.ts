@@ -1,47 +1,87 @@
-import type { DateKey, DayCount, RoutineDay } from '@/types/routine';
+import type { Count, DateKey, RoutineDay } from '@/types/routine';
 
-import { shiftDate } from './calendar';
+import { datesOf, shiftDate } from './calendar';
 
-type Count = Pick<RoutineDay, 'done' | 'total'>;
+/** The first of the seven days that he can correct. */
+export const weekStartOf = (today: DateKey): DateKey => shiftDate(today, -6);
 
 export const isComplete = ({ done, total }: Count): boolean => total > 0 && done === total;
 
+/** In format 1, a day with every step paused ended the streak too. */
+export const endsStreak = (day: RoutineDay): boolean =>
+  !isComplete(day) && day.excuse === null && (day.total > 0 || day.dueIds === null);
+
+export const blankDay = (date: DateKey): RoutineDay => ({
+  date,
+  done: 0,
+  total: 0,
+  streak: 0,
+  dueIds: [],
+  excuse: null,
+  utcOffset: null,
+});
+
 /** Gives each day its streak, counting on from the day before the first. Days are oldest first. */
-export function chainStreaks(before: RoutineDay | null, days: readonly DayCount[]): RoutineDay[] {
+export function chainStreaks(before: RoutineDay | null, days: readonly RoutineDay[]): RoutineDay[] {
   let last = before;
   return days.map((day) => {
-    const carried = last?.date === shiftDate(day.date, -1) ? last.streak : 0;
-    last = { ...day, streak: isComplete(day) ? carried + 1 : 0 };
+    // Dates with no record were missed, unless they lead up to a day of rest or a lapsed one.
+    const followsOn =
+      last?.date === shiftDate(day.date, -1) || day.total === 0 || day.excuse === 'lapse';
+    const carried = last && followsOn && !endsStreak(day) ? last.streak : 0;
+    const streak = carried + (isComplete(day) ? 1 : 0);
+    last = streak === day.streak ? day : { ...day, streak };
     return last;
   });
 }
 
 /**
- * Every day of a span, from the recorded ones (oldest first). Each change of steps records its
- * day, so a day with no record had the steps of the last record before it, and none done.
+ * One day, from the recorded ones (oldest first). Format 1 recorded only the days on which he
+ * changed something, so any other had the steps of the last record before it, and none done.
  */
-export function fillDays(
+export function dayOn(recorded: readonly RoutineDay[], date: DateKey): RoutineDay {
+  const latest = recorded.findLast((day) => day.date <= date);
+  if (!latest) return blankDay(date);
+  return latest.date === date ? latest : { ...blankDay(date), total: latest.total, dueIds: null };
+}
+
+export const fillDays = (
   recorded: readonly RoutineDay[],
   first: DateKey,
   last: DateKey,
+): RoutineDay[] => datesOf(first, last).map((date) => dayOn(recorded, date));
+
+/** Both lists as one, oldest first. Where they share a date, the second wins. */
+export function joinDays(days: readonly RoutineDay[], over: readonly RoutineDay[]): RoutineDay[] {
+  const byDate = new Map([...days, ...over].map((day) => [day.date, day]));
+  return [...byDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
+/** Puts changed days in their places, and counts the streak again from the first of them. */
+export function withDays(
+  days: readonly RoutineDay[],
+  changed: readonly RoutineDay[],
 ): RoutineDay[] {
-  const days: RoutineDay[] = [];
-  for (let date = first; date <= last; date = shiftDate(date, 1)) {
-    const latest = recorded.findLast((day) => day.date <= date);
-    days.push(
-      latest?.date === date ? latest : { date, done: 0, total: latest?.total ?? 0, streak: 0 },
-    );
-  }
-  return days;
+  const joined = joinDays(days, changed);
+  const first = joined.findIndex((day, place) => day !== days[place]);
+  if (first < 0) return joined;
+  return [
+    ...joined.slice(0, first),
+    ...chainStreaks(joined[first - 1] ?? null, joined.slice(first)),
+  ];
 }
 
 /** The streak as of the last of these days, which does not break it by being unfinished. */
 export const currentStreak = (days: readonly RoutineDay[]): number =>
   Math.max(0, ...days.slice(-2).map((day) => day.streak));
 
-/** Steps done over steps due, to two places. */
-export function completionRate(days: readonly Count[]): number {
-  const due = days.reduce((sum, day) => sum + day.total, 0);
+/** True when a lapse or a flight kept him from the rest of a day's steps. */
+export const wasOutOfReach = ({ excuse }: RoutineDay): boolean =>
+  excuse === 'lapse' || excuse === 'travel';
+
+/** Steps done over the steps that he could have done and did not skip, to two places. */
+export function completionRate(days: readonly RoutineDay[]): number {
+  const due = days.reduce((sum, day) => sum + (wasOutOfReach(day) ? day.done : day.total), 0);
   const done = days.reduce((sum, day) => sum + day.done, 0);
   return due === 0 ? 0 : Math.round((100 * done) / due) / 100;
 }

@@ -1,41 +1,42 @@
-import type { GuidedRun, RoutineStep } from '@/types/routine';
+import { millisecondsInHour } from 'date-fns/constants';
 
-import { dateKeyOf } from './calendar';
-import { dueSteps, progressOf, type Progress } from './progress';
+import type { Count, GuidedRun, Routine, RoutineStep } from '@/types/routine';
 
-const RUN_LIMIT_MS = 2 * 60 * 60 * 1000;
-const EVENING_HOUR = 17;
+import { agendaOn, countOf, stepsForNow } from './agenda';
+import { isEveningAt, type LocalTime } from './localTime';
 
-/** A run over what is left today. Until evening it leaves evening steps out, if there are others. */
-export function planRun(
-  steps: readonly RoutineStep[],
-  doneIds: readonly string[],
-  now: Date,
-): GuidedRun {
-  const left = dueSteps(steps).filter(({ id }) => !doneIds.includes(id));
-  const daytime = left.filter((step) => step.timeOfDay !== 'evening');
-  const chosen = now.getHours() < EVENING_HOUR && daytime.length > 0 ? daytime : left;
+const RUN_LIMIT_MS = 2 * millisecondsInHour;
+
+/** A run over what is left for this half of the day. */
+export function planRun(routine: Routine, now: LocalTime): GuidedRun {
+  const steps = stepsForNow(agendaOn(routine, routine.today), isEveningAt(now.time));
   return {
-    startedAt: now.toISOString(),
-    date: dateKeyOf(now),
-    stepIds: chosen.map(({ id }) => id),
-    skippedIds: [],
-    doneIds: [],
+    startedAt: new Date(now.at).toISOString(),
+    date: routine.today,
+    stepIds: steps.map(({ id }) => id),
+    passedIds: [],
   };
 }
 
-export const runSteps = (steps: readonly RoutineStep[], run: GuidedRun): RoutineStep[] =>
-  dueSteps(steps).filter(({ id }) => run.stepIds.includes(id));
-
-/** Progress through the run's own steps. Its next step is the one he is on. */
-export function runProgress(steps: readonly RoutineStep[], run: GuidedRun): Progress {
-  const own = runSteps(steps, run);
-  const { next } = progressOf(own, [...run.doneIds, ...run.skippedIds]);
-  return { ...progressOf(own, run.doneIds), next };
+interface RunProgress extends Count {
+  steps: RoutineStep[];
+  /** The step that he is on, and those still to come. */
+  ahead: RoutineStep[];
 }
 
-export const runEndsAt = (run: GuidedRun): Date =>
-  new Date(Date.parse(run.startedAt) + RUN_LIMIT_MS);
+export function runProgress(routine: Routine, run: GuidedRun): RunProgress {
+  const agenda = agendaOn(routine, run.date);
+  const steps = run.stepIds.flatMap((id) =>
+    agenda.steps.filter((step) => step.id === id && step.active),
+  );
+  const ids = steps.map(({ id }) => id);
+  const ahead = steps.filter(
+    (step) => agenda.left.includes(step) && !run.passedIds.includes(step.id),
+  );
+  return { steps, ahead, ...countOf(ids, run.date, routine.marks) };
+}
 
-export const isRunOpen = (steps: readonly RoutineStep[], run: GuidedRun, now: Date): boolean =>
-  now < runEndsAt(run) && runProgress(steps, run).next !== null;
+export const runEndsAt = (run: GuidedRun): number => Date.parse(run.startedAt) + RUN_LIMIT_MS;
+
+export const isRunOpen = (routine: Routine, run: GuidedRun, now: LocalTime): boolean =>
+  now.at < runEndsAt(run) && run.date <= now.date && runProgress(routine, run).ahead.length > 0;

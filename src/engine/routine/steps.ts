@@ -36,16 +36,27 @@ export const tipFor = (step: RoutineStep): string | undefined =>
 export const nextOrder = (steps: readonly RoutineStep[]): number =>
   Math.max(-1, ...steps.map((step) => step.order)) + 1;
 
-/** Moves a step to a position in its card. The card's steps trade the orders they already hold. */
-export function reorder(
-  steps: readonly RoutineStep[],
-  moved: RoutineStep,
-  position: number,
-): RoutineStep[] {
-  const card = steps.filter(
-    (step) => step.timeOfDay === moved.timeOfDay && step.active === moved.active,
+const inOrder = (steps: RoutineStep[]): RoutineStep[] => steps.sort((a, b) => a.order - b.order);
+
+/** Makes room at the step's order, which another may have taken since it was deleted. */
+export function withStepAdded(steps: readonly RoutineStep[], added: RoutineStep): RoutineStep[] {
+  const moved = steps.map((step) =>
+    step.order < added.order ? step : { ...step, order: step.order + 1 },
   );
-  const arranged = card.filter(({ id }) => id !== moved.id);
-  arranged.splice(Math.max(0, position), 0, moved);
-  return arranged.map((step, index) => ({ ...step, order: (card[index] ?? step).order }));
+  return inOrder([...moved, added]);
+}
+
+export const withStepsChanged = (
+  steps: readonly RoutineStep[],
+  changed: readonly RoutineStep[],
+): RoutineStep[] => inOrder(steps.map((step) => changed.find(({ id }) => id === step.id) ?? step));
+
+/** Puts some steps in this order. They trade the places they already hold, so no other moves. */
+export function reorder(steps: readonly RoutineStep[], ids: readonly string[]): RoutineStep[] {
+  const places = steps.filter(({ id }) => ids.includes(id));
+  const arranged = ids.flatMap((id) => places.filter((step) => step.id === id));
+  return withStepsChanged(
+    steps,
+    arranged.map((step, index) => ({ ...step, order: (places[index] ?? step).order })),
+  );
 }

@@ -1,22 +1,19 @@
-import type { GuidedRun, RoutineStep } from '@/types/routine';
+import type { GuidedRun, Routine } from '@/types/routine';
 import type { RunActivity } from '@/types/widget';
 
 import { runEndsAt, runProgress } from '../routine/run';
 
 /** Null when there is no step to be on, which ends the live activity. */
-export function runActivity(
-  steps: readonly RoutineStep[],
-  run: GuidedRun | null,
-): RunActivity | null {
+export function runActivity(routine: Routine, run: GuidedRun | null): RunActivity | null {
   if (!run) return null;
-  const { done, total, next: current } = runProgress(steps, run);
+  const { done, total, ahead } = runProgress(routine, run);
+  const [current, next] = ahead;
   if (!current) return null;
-  const { next } = runProgress(steps, { ...run, doneIds: [...run.doneIds, current.id] });
   return {
     done,
     total,
     title: current.title,
     detail: next ? `Then: ${next.title}` : 'Last step',
-    endsAt: runEndsAt(run).getTime(),
+    endsAt: runEndsAt(run),
   };
 }

@@ -1,4 +1,3 @@
-import { getCalendars } from 'expo-localization';
+import { readTimeSettings } from './timeSettings';
 
-/** The phone's own 12 or 24 hour setting. */
-export const uses24HourClock = (): boolean => getCalendars()[0].uses24hourClock ?? false;
+export const uses24HourClock = (): boolean => readTimeSettings().uses24Hours;

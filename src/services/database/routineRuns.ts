@@ -2,19 +2,14 @@ import type { GuidedRun } from '@/types/routine';
 
 import type { Database } from './connection';
 import { insertRow } from './insertRow';
-import { readDoneIds } from './routineSteps';
 
-type RunRow = Record<Exclude<keyof GuidedRun, 'doneIds'>, string>;
+type RunRow = Record<'startedAt' | 'date' | 'stepIds' | 'skippedIds', string>;
 
 export async function readRun(db: Database): Promise<GuidedRun | null> {
   const row = await db.getFirstAsync<RunRow>('SELECT * FROM routineRuns');
   if (!row) return null;
-  return {
-    ...row,
-    stepIds: JSON.parse(row.stepIds),
-    skippedIds: JSON.parse(row.skippedIds),
-    doneIds: await readDoneIds(db, row.date),
-  };
+  const { startedAt, date, stepIds, skippedIds } = row;
+  return { startedAt, date, stepIds: JSON.parse(stepIds), passedIds: JSON.parse(skippedIds) };
 }
 
 /** There is one run at most, so this replaces any other. */
@@ -25,6 +20,6 @@ export async function writeRun(db: Database, run: GuidedRun | null): Promise<voi
     startedAt: run.startedAt,
     date: run.date,
     stepIds: JSON.stringify(run.stepIds),
-    skippedIds: JSON.stringify(run.skippedIds),
+    skippedIds: JSON.stringify(run.passedIds),
   });
 }

@@ -1,47 +1,26 @@
-import type { DateKey, RoutineLog, RoutineStep } from '@/types/routine';
+import type { RoutineStep } from '@/types/routine';
 
 import type { Database } from './connection';
-import { insertRow } from './insertRow';
+
+type StepRow = Omit<RoutineStep, 'active' | 'schedule'> & { active: number; schedule: string };
 
 export async function readSteps(db: Database): Promise<RoutineStep[]> {
-  const rows = await db.getAllAsync<Omit<RoutineStep, 'active'> & { active: number }>(
-    'SELECT * FROM routineSteps ORDER BY "order"',
-  );
-  return rows.map((row) => ({ ...row, active: row.active === 1 }));
+  const rows = await db.getAllAsync<StepRow>('SELECT * FROM routineSteps ORDER BY "order"');
+  return rows.map((row) => ({
+    ...row,
+    active: row.active === 1,
+    schedule: JSON.parse(row.schedule),
+  }));
 }
 
-/** Makes room at the step's order, which another may have taken since it was deleted. */
-export async function insertStep(db: Database, step: RoutineStep): Promise<void> {
-  await db.runAsync('UPDATE routineSteps SET "order" = "order" + 1 WHERE "order" >= ?', [
-    step.order,
-  ]);
-  await insertRow(db, 'routineSteps', step);
-}
-
-export async function updateStep(db: Database, step: RoutineStep): Promise<void> {
+/** Makes these, and no others, the steps. */
+export async function writeSteps(db: Database, steps: readonly RoutineStep[]): Promise<void> {
+  await db.runAsync('DELETE FROM routineSteps');
   await db.runAsync(
-    `UPDATE routineSteps SET title = ?, timeOfDay = ?, "order" = ?, reminderTime = ?, active = ?
-     WHERE id = ?`,
-    [step.title, step.timeOfDay, step.order, step.reminderTime, step.active, step.id],
-  );
-}
-
-export async function deleteStepRow(db: Database, id: string): Promise<void> {
-  await db.runAsync('DELETE FROM routineSteps WHERE id = ?', [id]);
-}
-
-export async function readDoneIds(db: Database, date: DateKey): Promise<string[]> {
-  const rows = await db.getAllAsync<{ stepId: string }>(
-    'SELECT stepId FROM routineLogs WHERE date = ? AND done',
-    [date],
-  );
-  return rows.map((row) => row.stepId);
-}
-
-export async function writeLog(db: Database, log: RoutineLog): Promise<void> {
-  await db.runAsync(
-    `INSERT INTO routineLogs VALUES (?, ?, ?, ?)
-     ON CONFLICT (date, stepId) DO UPDATE SET done = excluded.done`,
-    [log.id, log.stepId, log.date, log.done],
+    `INSERT INTO routineSteps (id, title, timeOfDay, "order", reminderTime, active, schedule)
+     SELECT value ->> 'id', value ->> 'title', value ->> 'timeOfDay', value ->> 'order',
+       value ->> 'reminderTime', value ->> 'active', value ->> 'schedule'
+     FROM json_each(?)`,
+    [JSON.stringify(steps)],
   );
 }

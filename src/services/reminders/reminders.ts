@@ -1,58 +1,67 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
-import { momentOf } from '@/engine/routine/calendar';
 import { splitTime } from '@/engine/routine/clockTime';
 import { takeTurns } from '@/engine/takeTurns';
-import type { PlannedReminder } from '@/types/routine';
+import type { PlannedReminder, ReminderPlan } from '@/types/routine';
 
 import type { Reminders } from './types';
 
-const channelId = 'routine';
+const channelId = 'reminders';
+/** Version 1.0's channel. It showed no banner, and Android lets no app raise an importance. */
+const QUIET_CHANNEL = 'routine';
 
 // A slow older plan must never land after a newer one, or after Delete all.
 const inTurn = takeTurns();
 
+/** What this process has set. A force stop ends Android's alarms and leaves them on its list. */
+const armed = new Map<string, string>();
+
 /** Android asks for permission only once a channel exists. On iOS this does nothing. */
 async function openChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(channelId, {
-    name: 'Routine reminders',
-    importance: Notifications.AndroidImportance.DEFAULT,
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.HIGH,
   });
+  await Notifications.deleteNotificationChannelAsync(QUIET_CHANNEL);
 }
 
-function triggerOf({ date, time }: PlannedReminder): Notifications.NotificationTriggerInput {
+/** An identifier replaces its namesake. */
+async function arm(reminder: PlannedReminder): Promise<void> {
+  const { id, title, body, opens, date, time, at } = reminder;
   const { DAILY, DATE } = Notifications.SchedulableTriggerInputTypes;
-  return date
-    ? { type: DATE, channelId, date: momentOf(date, time) }
-    : { type: DAILY, channelId, ...splitTime(time) };
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data: { opens }, sound: true },
+    trigger: date
+      ? { type: DATE, channelId, date: at }
+      : { type: DAILY, channelId, ...splitTime(time) },
+  });
+  armed.set(id, JSON.stringify(reminder));
 }
 
-async function schedule(planned: readonly PlannedReminder[]): Promise<void> {
-  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (!planned.some(({ id }) => id === identifier))
-      await Notifications.cancelScheduledNotificationAsync(identifier);
+async function schedule({ reminders: planned, lateIds }: ReminderPlan): Promise<void> {
+  const untouched = new Set<string>();
+  for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+    const wanted = planned.find(({ id }) => id === identifier);
+    // Android loses an overdue reminder that is canceled or set again.
+    const isReworded = wanted && (wanted.title !== content.title || wanted.body !== content.body);
+    const mayBeOverdue = lateIds.includes(identifier) && !isReworded;
+    if (mayBeOverdue || (wanted && armed.get(identifier) === JSON.stringify(wanted)))
+      untouched.add(identifier);
+    else if (!wanted) await Notifications.cancelScheduledNotificationAsync(identifier);
   }
-  if (planned.length === 0) return;
-  await openChannel();
-  // An identifier replaces its namesake. Unchanged ones are set again too, because Android fixes
-  // the moment when it is set, and he may have changed time zone since.
-  await Promise.all(
-    planned.map((reminder) =>
-      Notifications.scheduleNotificationAsync({
-        identifier: reminder.id,
-        content: { title: reminder.title, body: reminder.body, sound: true },
-        trigger: triggerOf(reminder),
-      }),
-    ),
-  );
+  const missing = planned.filter(({ id }) => !untouched.has(id));
+  if (missing.length > 0) await openChannel();
+  await Promise.all(missing.map(arm));
 }
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Without a sound, Android shows no banner over the app.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
@@ -76,11 +85,13 @@ export const reminders: Reminders | null = {
     }),
 
   onTap(listener) {
-    const respond = (): void => {
+    const respond = ({ notification }: Notifications.NotificationResponse): void => {
+      const opens = notification.request.content.data?.opens;
       Notifications.clearLastNotificationResponse();
-      listener();
+      listener(typeof opens === 'string' ? opens : null);
     };
-    if (Notifications.getLastNotificationResponse()) respond();
+    const launchedBy = Notifications.getLastNotificationResponse();
+    if (launchedBy) respond(launchedBy);
     const subscription = Notifications.addNotificationResponseReceivedListener(respond);
     return () => subscription.remove();
   },

@@ -1,4 +1,4 @@
-import type { PlannedReminder } from '@/types/routine';
+import type { ReminderPlan } from '@/types/routine';
 
 export interface Reminders {
   hasPermission(): Promise<boolean>;
@@ -6,10 +6,10 @@ export interface Reminders {
   requestPermission(): Promise<boolean>;
   /** Opens the system's page where he can give the permission that he denied. */
   openSettings(): void;
-  /** Makes these, and no others, the scheduled reminders. */
-  schedule(planned: readonly PlannedReminder[]): Promise<void>;
+  /** Makes the plan's reminders, and no others, the scheduled ones. */
+  schedule(plan: ReminderPlan): Promise<void>;
   /** Cancels everything scheduled and removes everything shown. */
   clear(): Promise<void>;
-  /** Calls back when he taps a reminder, the one that launched the app included. */
-  onTap(listener: () => void): () => void;
+  /** Gives the path of each reminder that he taps, the one that launched the app included. */
+  onTap(listener: (path: string | null) => void): () => void;
 }

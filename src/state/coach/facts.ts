@@ -1,18 +1,17 @@
-import { dueSteps, progressOf } from '@/engine/routine/progress';
+import { nextStep } from '@/engine/routine/agenda';
 import { listScans } from '@/services/database/scans';
 import type { CoachFacts, RoutineFacts } from '@/types/coach';
 
 import { readGuidanceFacts } from '../guidance/coachFacts';
-import { useRoutine } from '../routine/store';
+import { useRoutine } from '../routine/routine';
 import { useScans } from '../scan/library';
 
 function routineFacts(): RoutineFacts {
-  const { steps, doneIds, streak } = useRoutine.getState();
-  const { done, next } = progressOf(steps, doneIds);
+  const { agenda, isEvening, streak } = useRoutine.getState();
   return {
-    steps: dueSteps(steps).map(({ title }) => title),
-    doneToday: done,
-    nextStep: next?.title ?? null,
+    steps: agenda.steps.map(({ title }) => title),
+    doneToday: agenda.done,
+    nextStep: nextStep(agenda, isEvening)?.title ?? null,
     streak: streak.current,
   };
 }

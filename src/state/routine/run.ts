@@ -1,27 +1,25 @@
 import { planRun } from '@/engine/routine/run';
-import { services } from '@/services/chosen';
-import { readRun, writeRun } from '@/services/database/routineRuns';
-import { readDoneIds, readSteps } from '@/services/database/routineSteps';
+import type { GuidedRun } from '@/types/routine';
 
-import { recordTick } from './steps';
-import { changeRoutine } from './store';
+import { markStep } from './marks';
+import { changeRoutine } from './saving';
 
-export function startRun(): Promise<void> {
-  return changeRoutine(async (db, today) => {
-    const [steps, doneIds] = await Promise.all([readSteps(db), readDoneIds(db, today)]);
-    await writeRun(db, planRun(steps, doneIds, services.clock.now()));
-  });
-}
+export const startRun = (): Promise<void> =>
+  changeRoutine((routine, now) => ({ ...routine, run: planRun(routine, now) }));
 
-export const endRun = (): Promise<void> => changeRoutine((db) => writeRun(db, null));
+export const endRun = (): Promise<void> => changeRoutine((routine) => ({ ...routine, run: null }));
 
-/** "Waiting" takes back a tick or a skip, which returns the run to that step. */
-export function markRunStep(id: string, mark: 'done' | 'skipped' | 'waiting'): Promise<void> {
-  return changeRoutine(async (db, today) => {
-    const run = await readRun(db);
-    if (mark !== 'skipped') await recordTick(db, id, run?.date ?? today, mark === 'done');
-    if (!run) return;
-    const others = run.skippedIds.filter((skipped) => skipped !== id);
-    await writeRun(db, { ...run, skippedIds: mark === 'skipped' ? [...others, id] : others });
-  });
-}
+const changePassed = (change: (passedIds: string[]) => string[]): Promise<void> =>
+  changeRoutine(({ run, ...routine }) => ({
+    ...routine,
+    run: run && { ...run, passedIds: change(run.passedIds) },
+  }));
+
+/** Moves on, and leaves the step due. */
+export const passStep = (stepId: string): Promise<void> => changePassed((ids) => [...ids, stepId]);
+
+/** Takes back whatever he did with a step, which returns the run to it. */
+export const returnToStep = ({ date, passedIds }: GuidedRun, stepId: string): Promise<void> =>
+  passedIds.includes(stepId)
+    ? changePassed((ids) => ids.filter((id) => id !== stepId))
+    : markStep({ stepId, date, mark: null });

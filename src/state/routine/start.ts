@@ -1,23 +1,29 @@
-import { momentOf, shiftDate } from '@/engine/routine/calendar';
+import { nextTurnAfter } from '@/engine/routine/localTime';
 import { runEndsAt } from '@/engine/routine/run';
 import { services } from '@/services/chosen';
 
-import { startReminders } from './reminders';
-import { loadRoutine, useRoutine } from './store';
+import { useSettings } from '../settings';
+import { useRoutine } from './routine';
+import { loadRoutine } from './saving';
+import { startReminders } from './scheduler';
 
 const reload = (): void => void loadRoutine();
 
-/** Loads the routine, and again on foreground, at midnight and when a run is out of time. */
+/**
+ * Loads the routine, and again on foreground, when Pro comes or goes, when the evening or a new
+ * day begins, and when a run is out of time.
+ */
 export function startRoutine(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const stops = [
-    useRoutine.subscribe(({ loaded, loadError, today, run }) => {
+    useRoutine.subscribe(({ loaded, loadError, today, isEvening, timeZone, run }) => {
       clearTimeout(timer);
       if (!loaded || loadError) return;
-      const midnight = momentOf(shiftDate(today, 1)).getTime();
-      const due = Math.min(midnight, run ? runEndsAt(run).getTime() : Infinity);
+      const turn = nextTurnAfter(today, isEvening, timeZone);
+      const due = Math.min(turn, run ? runEndsAt(run) : Infinity);
       timer = setTimeout(reload, due - services.clock.now().getTime());
     }),
+    useSettings.subscribe((now, before) => now.entitlement !== before.entitlement && reload()),
     services.clock.onResume(reload),
     startReminders(),
   ];

@@ -1,96 +1,64 @@
 import { randomUUID } from 'expo-crypto';
 
 import { Refusal } from '@/engine/failure';
-import { findTitleFault, nextOrder, reorder, STEP_LIMIT, tidyTitle } from '@/engine/routine/steps';
-import type { Database } from '@/services/database/connection';
+import { withSteps } from '@/engine/routine/record';
+import { EVERY_DAY, findScheduleFault } from '@/engine/routine/schedule';
 import {
-  deleteStepRow,
-  insertStep,
-  readDoneIds,
-  readSteps,
-  updateStep,
-  writeLog,
-} from '@/services/database/routineSteps';
-import type { DateKey, RoutineStep, StepDetails } from '@/types/routine';
+  findTitleFault,
+  nextOrder,
+  reorder,
+  STEP_LIMIT,
+  tidyTitle,
+  withStepAdded,
+  withStepsChanged,
+} from '@/engine/routine/steps';
+import type { RoutineStep, StepDetails } from '@/types/routine';
 
 import { offerReminders } from './reminders';
-import { changeRoutine, recordDay } from './store';
+import { changeRoutine } from './saving';
 
-function checkedTitle(typed: string): string {
-  const fault = findTitleFault(typed);
+function checked(step: RoutineStep): RoutineStep {
+  const fault = findTitleFault(step.title) ?? findScheduleFault(step.schedule);
   if (fault) throw new Refusal(fault);
-  return tidyTitle(typed);
+  return { ...step, title: tidyTitle(step.title) };
 }
 
-function findStep(steps: readonly RoutineStep[], id: string): RoutineStep {
-  const step = steps.find((candidate) => candidate.id === id);
-  if (!step) throw new Refusal('It is no longer in your routine.');
-  return step;
-}
-
-function requireRoom(steps: readonly RoutineStep[]): void {
+function addTo(steps: readonly RoutineStep[], step: RoutineStep): RoutineStep[] {
   if (steps.length >= STEP_LIMIT)
     throw new Refusal(`A routine holds up to ${STEP_LIMIT} steps. Delete one to make room.`);
+  return withStepAdded(steps, checked(step));
 }
 
-function changeSteps(change: (db: Database, steps: RoutineStep[]) => Promise<void>): Promise<void> {
-  return changeRoutine(async (db, today) => {
-    await change(db, await readSteps(db));
-    await recordDay(db, today);
-  });
-}
+const changeSteps = (change: (steps: RoutineStep[]) => RoutineStep[]): Promise<void> =>
+  changeRoutine((routine) => withSteps(routine, change(routine.steps)));
 
-export async function addStep({ title, timeOfDay, reminderTime }: StepDetails): Promise<void> {
-  const details = { title: checkedTitle(title), timeOfDay, reminderTime };
-  await changeSteps((db, steps) => {
-    requireRoom(steps);
-    return insertStep(db, { ...details, id: randomUUID(), order: nextOrder(steps), active: true });
-  });
+export async function addStep(details: StepDetails): Promise<void> {
+  const { title, timeOfDay, reminderTime, schedule = EVERY_DAY } = details;
+  const step = { id: randomUUID(), title, timeOfDay, reminderTime, schedule, active: true };
+  await changeSteps((steps) => addTo(steps, { ...step, order: nextOrder(steps) }));
   if (reminderTime) offerReminders();
 }
 
 export async function editStep(
   id: string,
-  changes: Partial<StepDetails & Pick<RoutineStep, 'active'>>,
+  changes: Partial<Omit<RoutineStep, 'id' | 'order'>>,
 ): Promise<void> {
-  await changeSteps((db, steps) => {
-    const before = findStep(steps, id);
-    const step = { ...before, ...changes };
+  await changeSteps((steps) => {
+    const before = steps.find((step) => step.id === id);
+    if (!before) throw new Refusal('It is no longer in your routine.');
+    const step = checked({ ...before, ...changes });
     const order = step.timeOfDay === before.timeOfDay ? step.order : nextOrder(steps);
-    return updateStep(db, { ...step, title: checkedTitle(step.title), order });
+    return withStepsChanged(steps, [{ ...step, order }]);
   });
   if (changes.reminderTime) offerReminders();
 }
 
-export const deleteStep = (id: string): Promise<void> => changeSteps((db) => deleteStepRow(db, id));
+export const deleteStep = (id: string): Promise<void> =>
+  changeSteps((steps) => steps.filter((step) => step.id !== id));
 
 /** Undoes a deletion. The step returns to its place, with its ticks. */
-export function restoreStep(step: RoutineStep): Promise<void> {
-  return changeSteps((db, steps) => {
-    requireRoom(steps);
-    return insertStep(db, step);
-  });
-}
+export const restoreStep = (step: RoutineStep): Promise<void> =>
+  changeSteps((steps) => addTo(steps, step));
 
-export function moveStep(id: string, position: number): Promise<void> {
-  return changeSteps(async (db, steps) => {
-    for (const step of reorder(steps, findStep(steps, id), position)) await updateStep(db, step);
-  });
-}
-
-export async function recordTick(
-  db: Database,
-  stepId: string,
-  date: DateKey,
-  done: boolean,
-): Promise<void> {
-  await writeLog(db, { id: randomUUID(), stepId, date, done });
-  await recordDay(db, date);
-}
-
-export function toggleStep(id: string): Promise<void> {
-  return changeRoutine(async (db, today) => {
-    const doneIds = await readDoneIds(db, today);
-    await recordTick(db, id, today, !doneIds.includes(id));
-  });
-}
+export const reorderSteps = (ids: readonly string[]): Promise<void> =>
+  changeSteps((steps) => reorder(steps, ids));

@@ -1,10 +1,9 @@
-import { knownEnd } from '@/engine/access/deadlines';
 import { runActivity } from '@/engine/widget/runActivity';
 import { lockedSnapshot, routineSnapshot } from '@/engine/widget/snapshot';
 import { services } from '@/services/chosen';
 
-import { currentTier, hasAccess } from '../access';
-import { useRoutine } from '../routine/store';
+import { currentTier, hasAccess, proEndsAt } from '../access';
+import { useRoutine } from '../routine/routine';
 import { useSettings } from '../settings';
 import { reportFailure } from '../toast';
 
@@ -33,14 +32,13 @@ export function startWidget(): () => void {
 
   const update = (): void => {
     const routine = useRoutine.getState();
-    if (!routine.loaded) return;
+    if (!routine.loaded || routine.isSaving) return;
     const isOn = hasAccess('widget');
-    const planEndsAt = knownEnd(useSettings.getState());
-    show(isOn ? routineSnapshot(routine, planEndsAt) : lockedSnapshot(currentTier()));
-    showRun(isOn ? runActivity(routine.steps, routine.run) : null);
+    show(isOn ? routineSnapshot(routine, proEndsAt()) : lockedSnapshot(currentTier()));
+    showRun(isOn ? runActivity(routine, routine.run) : null);
   };
 
-  // The routine reloads itself on foreground, at midnight and when a run is out of time.
+  // The routine reloads itself on foreground, when the day turns and when a run is out of time.
   const stops = [useRoutine.subscribe(update), useSettings.subscribe(update)];
   update();
   return () => stops.forEach((stop) => stop());

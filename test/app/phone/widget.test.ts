@@ -3,9 +3,8 @@ import { Paths } from 'expo-file-system';
 
 import { BLANK_CARD, EMPTY_CARD, FREE_CARD, LAPSED_CARD } from '@/engine/widget/cards';
 import { services } from '@/services/chosen';
-import { markRunStep } from '@/state/routine/run';
-import { toggleStep } from '@/state/routine/steps';
-import { useRoutine } from '@/state/routine/store';
+import { toggleStep } from '@/state/routine/marks';
+import { useRoutine } from '@/state/routine/routine';
 
 import {
   given,
@@ -76,9 +75,9 @@ test('the live activity follows a run through a restart, and ends with its last 
     detail: 'Then: Style hair',
   });
   await restartApp();
-  await onStep('Moisturize', (id) => markRunStep(id, 'done'));
+  await onStep('Moisturize', toggleStep);
   expect(system.liveActivity).toMatchObject({ done: 1, title: 'Style hair', detail: 'Last step' });
-  await onStep('Style hair', (id) => markRunStep(id, 'done'));
+  await onStep('Style hair', toggleStep);
   expect(system.liveActivity).toBeNull();
 });
 

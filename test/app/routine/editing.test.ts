@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { addStep, toggleStep } from '@/state/routine/steps';
-import { useRoutine } from '@/state/routine/store';
+import { toggleStep } from '@/state/routine/marks';
+import { useRoutine } from '@/state/routine/routine';
+import { addStep } from '@/state/routine/steps';
 
 import { calendar } from '../../fakes/expo-localization';
 import {

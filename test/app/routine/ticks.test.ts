@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { query } from '@/services/database/connection';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 
 import { given, restartApp, see, setAppState, tap, wait } from '../../support/app';
 import { device } from '../../support/device';

@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { DateKey, Marks, StepMark } from '@/types/routine';
+
+import type { Database } from './connection';
+
+/** Every mark from a date on, and each step's last tick before it. */
+export async function readMarks(db: Database, first: DateKey): Promise<Marks> {
+  const rows = await db.getAllAsync<{ stepId: string; byDate: string }>(
+    `SELECT stepId, json_group_object(date, iif(done, 'done', 'skipped')) AS byDate FROM (
+       SELECT stepId, date, done FROM routineLogs WHERE date >= ? AND (done OR skipped)
+       UNION ALL
+       SELECT step.id, (
+         SELECT max(date) FROM routineLogs WHERE stepId = step.id AND done AND date < ?
+       ), TRUE FROM routineSteps AS step
+     ) WHERE date IS NOT NULL GROUP BY stepId`,
+    [first, first],
+  );
+  return Object.fromEntries(rows.map(({ stepId, byDate }) => [stepId, JSON.parse(byDate)]));
+}
+
+export async function writeMarks(db: Database, marks: readonly StepMark[]): Promise<void> {
+  await db.runAsync(
+    `INSERT INTO routineLogs (id, stepId, date, done, skipped)
+     SELECT value ->> 'id', value ->> 'stepId', value ->> 'date',
+       value ->> 'mark' IS 'done', value ->> 'mark' IS 'skipped'
+     FROM json_each(?) WHERE TRUE
+     ON CONFLICT (date, stepId) DO UPDATE SET done = excluded.done, skipped = excluded.skipped`,
+    [JSON.stringify(marks.map((mark) => ({ ...mark, id: randomUUID() })))],
+  );
+}

@@ -1,0 +1,122 @@
+import { weekStartOf } from '@/engine/routine/days';
+import { isEveningAt, localTimeAt, type LocalTime } from '@/engine/routine/localTime';
+import { caughtUp, hasNews, withMark, type Circumstances } from '@/engine/routine/record';
+import { isRunOpen } from '@/engine/routine/run';
+import { services } from '@/services/chosen';
+import { readTimeSettings } from '@/services/clock/timeSettings';
+import { query, transaction, type Database } from '@/services/database/connection';
+import { readBestStreakBefore, readDays, writeDays } from '@/services/database/routineDays';
+import { readMarks } from '@/services/database/routineLogs';
+import { readRun, writeRun } from '@/services/database/routineRuns';
+import { readSteps, writeSteps } from '@/services/database/routineSteps';
+import type { GuidedRun, Routine, RoutineDay, StepMark } from '@/types/routine';
+
+import { hasAccess, requireAccess } from '../access';
+import { createStore } from '../createStore';
+import { useSettings } from '../settings';
+import { showRoutine, useRoutine, type SavedRoutine } from './routine';
+
+type Changed = Routine & { run?: GuidedRun | null };
+type Change = (routine: SavedRoutine, now: LocalTime, db: Database) => Changed | Promise<Changed>;
+
+interface Saving {
+  saved: SavedRoutine | null;
+  /** Marks that are on screen while they wait for the database. */
+  unsaved: StepMark[];
+}
+
+const useSaving = createStore<Saving>({ saved: null, unsaved: [] });
+
+function update(change: (saving: Saving) => Partial<Saving>): void {
+  useSaving.setState(change);
+  const { saved, unsaved } = useSaving.getState();
+  if (saved)
+    showRoutine({ ...saved, ...unsaved.reduce<Routine>(withMark, saved) }, unsaved.length > 0);
+}
+
+export const localNow = (): LocalTime =>
+  localTimeAt(services.clock.now().getTime(), readTimeSettings().timeZone);
+
+function circumstancesAt({ at, timeZone, utcOffset }: LocalTime): Circumstances {
+  if (hasAccess('editRoutine')) return { utcOffset, lapse: null };
+  const endedAt = Date.parse(useSettings.getState().plan?.endsAt ?? '');
+  const since = endedAt <= at ? localTimeAt(endedAt, timeZone).date : null;
+  return { utcOffset, lapse: { since } };
+}
+
+/** A few indexed reads, however long his history is. */
+async function readRoutine(db: Database, now: LocalTime): Promise<SavedRoutine> {
+  const weekStart = weekStartOf(now.date);
+  const [steps, marks, days, earlierBest, run] = await Promise.all([
+    readSteps(db),
+    readMarks(db, weekStart),
+    readDays(db, weekStart),
+    readBestStreakBefore(db, weekStart),
+    readRun(db),
+  ]);
+  const time = { today: now.date, isEvening: isEveningAt(now.time), ...readTimeSettings() };
+  return { ...time, steps, marks, days, earlierBest, run };
+}
+
+function changedDays(stored: Routine, { days }: Routine): RoutineDay[] {
+  const unchanged = new Set(stored.days);
+  return days.filter((day) => !unchanged.has(day));
+}
+
+/** A run that is over is deleted, or else unticking one of its steps would reopen it. */
+async function settleRun(
+  db: Database,
+  stored: SavedRoutine,
+  routine: SavedRoutine,
+  now: LocalTime,
+): Promise<SavedRoutine> {
+  const run = routine.run && isRunOpen(routine, routine.run, now) ? routine.run : null;
+  if (run !== stored.run) await writeRun(db, run);
+  return { ...routine, run };
+}
+
+export async function loadRoutine(): Promise<void> {
+  try {
+    const now = localNow();
+    // Taken before waiting, in which time the store may say that a lapse is over.
+    const circumstances = circumstancesAt(now);
+    const saved = await query(async (db) => {
+      const stored = await readRoutine(db, now);
+      const routine = { ...stored, ...caughtUp(stored, circumstances) };
+      // A full disk must not keep him from reading. The next load tries again.
+      if (hasNews(stored, routine))
+        await writeDays(db, changedDays(stored, routine)).catch(() => undefined);
+      return settleRun(db, stored, routine, now);
+    });
+    update(() => ({ saved }));
+  } catch (loadError) {
+    useRoutine.setState({ loadError });
+  }
+}
+
+/**
+ * Every change is one transaction. They run in the order of his taps, each seeing the last.
+ * A mark that is given shows at once, and is taken back if the change fails.
+ */
+export async function changeRoutine(change: Change, shownAtOnce?: StepMark): Promise<void> {
+  requireAccess('editRoutine');
+  const now = localNow();
+  const circumstances = circumstancesAt(now);
+  const others = ({ unsaved }: Saving): StepMark[] =>
+    unsaved.filter((mark) => mark !== shownAtOnce);
+  if (shownAtOnce) update(({ unsaved }) => ({ unsaved: [...unsaved, shownAtOnce] }));
+  try {
+    const saved = await transaction(async (db) => {
+      const stored = await readRoutine(db, now);
+      const before = { ...stored, ...caughtUp(stored, circumstances) };
+      const routine = { ...before, ...(await change(before, now, db)) };
+      if (routine.steps !== stored.steps) await writeSteps(db, routine.steps);
+      await writeDays(db, changedDays(stored, routine));
+      return settleRun(db, stored, routine, now);
+    });
+    update((saving) => ({ saved, unsaved: others(saving) }));
+  } catch (error) {
+    update((saving) => ({ unsaved: others(saving) }));
+    throw error;
+  }
+}
