@@ -1,20 +1,17 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 
-import { ConfidenceBadge } from '@/components/result/ConfidenceBadge';
-import { ScanPhoto } from '@/components/result/ScanPhoto';
+import { ScanCard } from '@/components/result/ScanCard';
 import { Draggable } from '@/components/routine/Draggable';
 import { IconButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { NATIVE_DRIVER, useAnimatedNumber, useReducedMotion } from '@/components/ui/motion';
-import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { motion, radius, space } from '@/constants/theme';
-import { families } from '@/data/families';
-import { formatDate } from '@/engine/dates';
+import { scanTitle } from '@/data/families';
+import { scanMoment } from '@/state/result/moment';
 import type { ScanSummary } from '@/types/scanRecord';
 
 const SWIPE_TO_DELETE = 72;
@@ -33,8 +30,7 @@ export const ScanRow = memo(function ScanRow({
   const { colors } = useTheme();
   const duration = useReducedMotion() ? 0 : motion.quick;
   const offset = useAnimatedNumber(0);
-  const name = scan.familyId ? families[scan.familyId].name : 'Abstained';
-  const date = formatDate(scan.createdAt);
+  const name = `${scanTitle(scan)}, ${scanMoment(scan)}`;
 
   const drop = (distance: number): void => {
     Animated.timing(offset, { toValue: 0, duration, ...NATIVE_DRIVER }).start();
@@ -62,7 +58,7 @@ export const ScanRow = memo(function ScanRow({
         >
           <Draggable
             axis="X"
-            label={`${name}, ${date}, ${scan.confidenceBand} confidence`}
+            label={`${name}, ${scan.confidenceBand} confidence`}
             accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
             onAccessibilityAction={() => onDelete(scan.id)}
             onPress={() => router.navigate(`/result/${scan.id}`)}
@@ -70,18 +66,7 @@ export const ScanRow = memo(function ScanRow({
             onDrop={drop}
             style={styles.slider}
           >
-            <Card style={styles.card}>
-              <ScanPhoto imagePath={scan.frontImagePath} style={styles.photo} />
-              <Row fill wrap gap="xs" justify="space-between">
-                <View style={styles.words}>
-                  <Text variant="heading">{name}</Text>
-                  <Text variant="caption" color="muted">
-                    {date}
-                  </Text>
-                </View>
-                <ConfidenceBadge band={scan.confidenceBand} short />
-              </Row>
-            </Card>
+            <ScanCard scan={scan} />
           </Draggable>
         </Animated.View>
       </Column>
@@ -90,7 +75,7 @@ export const ScanRow = memo(function ScanRow({
           icon="trash-outline"
           color="bad"
           fill="badWash"
-          label={`Delete ${name}, ${date}`}
+          label={`Delete ${name}`}
           onPress={() => onDelete(scan.id)}
         />
       )}
@@ -109,7 +94,4 @@ const styles = StyleSheet.create({
   },
   // Opaque, or the red would show through the pressed card.
   slider: { borderRadius: radius.card },
-  card: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingRight: space.md },
-  photo: { width: 51, borderRadius: radius.card - space.sm },
-  words: { maxWidth: '100%' },
 });

@@ -1,63 +1,50 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { GuidanceTabs } from '@/components/guidance/GuidanceTabs';
-import { Button } from '@/components/ui/Button';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Hero } from '@/components/ui/Hero';
-import { useReducedMotion } from '@/components/ui/motion';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 import { families } from '@/data/families';
+import { WEAKNESS_WORDS } from '@/data/scanWords';
 import type { FamilyId } from '@/types/family';
 import type { ScanRecord } from '@/types/scanRecord';
 
 import { ScanHeadline } from './ScanHeadline';
-import { ResultBar } from './ResultBar';
-import { useScrollTarget } from './useScrollTarget';
-import { ViewPhotos } from './ViewPhotos';
 import { WhyThisFamily } from './WhyThisFamily';
 
-export function FamilyResult({
-  record,
-  familyId,
-}: {
+interface FamilyResultProps {
   record: ScanRecord;
   familyId: FamilyId;
-}): ReactNode {
-  const { tab } = useLocalSearchParams();
-  const isStill = useReducedMotion();
-  const { scrollRef, scrollToTarget, onHeroLayout, onTargetLayout } = useScrollTarget(
-    tab !== undefined,
-  );
+  header: ReactNode;
+}
+
+export function FamilyResult({ record, familyId, header }: FamilyResultProps): ReactNode {
+  const { scan } = record;
   return (
     <Screen
-      scrollRef={scrollRef}
-      header={<ResultBar scan={record.scan} />}
+      header={header}
       hero={
-        <View onLayout={onHeroLayout}>
-          <Hero>
-            <FadeIn>
-              <ScanHeadline scan={record.scan} />
-            </FadeIn>
+        <Hero>
+          <FadeIn style={{ gap: space.sm }}>
+            <ScanHeadline scan={scan} />
             <Text color="secondary">{families[familyId].description}</Text>
-            <Button
-              label="See what suits you"
-              variant="secondary"
-              compact
-              icon="arrow-down"
-              onPress={() => scrollToTarget(!isStill)}
-            />
-          </Hero>
-        </View>
+          </FadeIn>
+        </Hero>
       }
     >
-      <ViewPhotos views={record.views} />
-      <WhyThisFamily record={record} />
-      <View onLayout={onTargetLayout}>
-        <GuidanceTabs record={record} />
-      </View>
+      <WhyThisFamily record={record} familyId={familyId} />
+      <GuidanceTabs record={record} />
+      {scan.weakness && (
+        <Notice
+          tone="caution"
+          icon="contrast"
+          title="For High confidence next time"
+          message={WEAKNESS_WORDS[scan.weakness].changes.join(' ')}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,35 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
-import { radius } from '@/constants/theme';
-import { MID_RANGE, sideOf } from '@/engine/guidance/standing';
+import { radius, space } from '@/constants/theme';
+import { MID_RANGE } from '@/engine/guidance/standing';
+import type { Scale } from '@/engine/result/scales';
 import { ramp } from '@/engine/scan/statistics';
 
 const SCALE_END = 2.5;
 const MARKER = 16;
 
-interface ProportionScaleProps {
-  title: string;
-  /** For the low end, the middle and the high end. */
-  words: readonly [string, string, string];
-  figure: string;
-  /** Among men, in standard deviations. */
-  standing: number;
-}
-
 export function ProportionScale({
-  title,
-  words,
-  figure,
-  standing,
-}: ProportionScaleProps): ReactNode {
+  scale: { title, verdict, figure, average, standing },
+}: {
+  scale: Scale;
+}): ReactNode {
   const { colors } = useTheme();
   return (
     <Column accessible gap="xs">
       <Row wrap justify="space-between">
         <Text variant="strong">{title}</Text>
         <Text variant="strong" color="accent">
-          {words[sideOf(standing) + 1]}
+          {verdict}
         </Text>
       </Row>
       <View style={styles.scale}>
@@ -50,14 +41,20 @@ export function ProportionScale({
           ]}
         />
       </View>
-      <Text variant="caption" color="muted">
-        {figure}
-      </Text>
+      <Row wrap justify="space-between" style={styles.figures}>
+        <Text variant="caption" color="secondary">
+          {figure}
+        </Text>
+        <Text variant="caption" color="muted">
+          Average {average}
+        </Text>
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  figures: { columnGap: space.sm },
   scale: { height: MARKER, justifyContent: 'center', marginHorizontal: MARKER / 2 },
   track: { alignItems: 'center', marginHorizontal: -MARKER / 2, borderRadius: radius.pill },
   middle: { height: 4, width: `${(100 * MID_RANGE) / SCALE_END}%`, opacity: 0.6 },

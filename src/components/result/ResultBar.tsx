@@ -1,14 +1,19 @@
 import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/Button';
-import { goBack } from '@/components/ui/navigation';
 import { TopBar } from '@/components/ui/TopBar';
 import { formatDate } from '@/engine/dates';
 import type { Scan } from '@/types/scan';
 
 import { DeleteScanSheet } from './DeleteScanSheet';
 
-export function ResultBar({ scan }: { scan: Scan }): ReactNode {
+export function ResultBar({
+  scan,
+  onDelete,
+}: {
+  scan: Scan;
+  onDelete: () => Promise<void>;
+}): ReactNode {
   const [isConfirming, setConfirming] = useState(false);
   return (
     <>
@@ -24,7 +29,11 @@ export function ResultBar({ scan }: { scan: Scan }): ReactNode {
         }
       />
       {isConfirming && (
-        <DeleteScanSheet scanId={scan.id} onClose={() => setConfirming(false)} onDeleted={goBack} />
+        <DeleteScanSheet
+          scanId={scan.id}
+          onClose={() => setConfirming(false)}
+          onDelete={onDelete}
+        />
       )}
     </>
   );

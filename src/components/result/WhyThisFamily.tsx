@@ -1,70 +1,70 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
+import { TouchableCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { WEAKNESS_WORDS } from '@/data/scanWords';
-import { percent } from '@/engine/guidance/standing';
-import { placeProportions } from '@/engine/scan/proportions';
+import { explainFamily, listCaveats } from '@/engine/result/why';
+import type { FamilyId } from '@/types/family';
 import type { ScanRecord } from '@/types/scanRecord';
 
-import { MeasuredPhoto } from './MeasuredPhoto';
-import { ProportionScale } from './ProportionScale';
+import { MeasurementsSheet } from './MeasurementsSheet';
+import { ScanPhoto } from './ScanPhoto';
+
+const TITLE = 'Why this family';
 
 export function WhyThisFamily({
-  record: {
-    scan,
-    views: [front],
-    measurement,
-    overlay,
-  },
+  record,
+  familyId,
 }: {
   record: ScanRecord;
+  familyId: FamilyId;
 }): ReactNode {
-  const { length, jaw, forehead, chin } = placeProportions(measurement);
+  const [isOpen, setOpen] = useState(false);
+  const why = explainFamily(familyId, record.measurement);
+  const caveats = listCaveats(record.scan);
   return (
-    <Section title="Why this family">
-      <Card style={{ gap: space.lg }}>
-        {front && <MeasuredPhoto imagePath={front.imagePath} overlay={overlay} />}
-        <ProportionScale
-          title="Length"
-          words={['Shorter', 'Mid-range', 'Longer']}
-          standing={length}
-          figure={`${measurement.lengthToWidth.toFixed(2)} times the width of your cheeks`}
-        />
-        <ProportionScale
-          title="Jaw"
-          words={['Narrower', 'Mid-range', 'Wider']}
-          standing={jaw}
-          figure={`${percent(measurement.jawToCheek)} of the width of your cheeks`}
-        />
-        <ProportionScale
-          title="Forehead"
-          words={['Narrower', 'Mid-range', 'Wider']}
-          standing={forehead}
-          figure={`${percent(measurement.foreheadToJaw)} of the width of your jaw`}
-        />
-        <ProportionScale
-          title="Chin"
-          words={['More tapered', 'Mid-range', 'Broader']}
-          standing={chin}
-          figure={`Meets at ${Math.round(measurement.chinAngle)}°`}
-        />
-      </Card>
-      {scan.weakness && (
-        <Notice
-          tone="caution"
-          icon="contrast"
-          title="For High confidence next time"
-          message={WEAKNESS_WORDS[scan.weakness].changes.join(' ')}
-        />
-      )}
-      <Text variant="caption" color="muted">
-        A family is an estimate for choosing looks, and no place on a scale is better than another.
-        A full beard is measured as part of the jaw.
-      </Text>
-    </Section>
+    <>
+      <TouchableCard
+        label={[`${TITLE}:`, why, ...caveats].join(' ')}
+        accessibilityHint="Opens your photos and measurements"
+        onPress={() => setOpen(true)}
+        style={styles.card}
+      >
+        <Row gap="xs">
+          <Text variant="heading" fill>
+            {TITLE}
+          </Text>
+          {record.views.map(({ view, imagePath }) => (
+            <ScanPhoto
+              key={view}
+              imagePath={imagePath}
+              label={`Your ${view} view`}
+              style={styles.thumbnail}
+            />
+          ))}
+        </Row>
+        <Row gap="xs">
+          <Text color="secondary" fill>
+            {why}
+          </Text>
+          <Icon name="chevron-forward" size={18} color="muted" />
+        </Row>
+        {caveats.map((caveat) => (
+          <Text key={caveat} variant="caption" color="accent">
+            {caveat}
+          </Text>
+        ))}
+      </TouchableCard>
+      {isOpen && <MeasurementsSheet record={record} onClose={() => setOpen(false)} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // It laps over the hero, which leaves room for guidance on the first screenful.
+  card: { gap: space.sm, marginTop: -space.xxl, paddingVertical: space.md },
+  thumbnail: { width: 32, borderRadius: space.sm },
+});
