@@ -1,4 +1,4 @@
-import type { GateFault, ScanWeakness, ViewName } from '@/types/scan';
+import type { CoverFault, GateFault, LightWeakness, ScanWeakness, ViewName } from '@/types/scan';
 
 export const VIEW_TITLES: Record<ViewName, string> = {
   front: 'Front',
@@ -6,8 +6,32 @@ export const VIEW_TITLES: Record<ViewName, string> = {
   right: 'Right',
 };
 
-/** The live hint for each gate, and what to say when it has blocked capture for a long while. */
-export const GATE_WORDS: Record<GateFault, { hint: string; problem: string; remedy: string }> = {
+/** The live hint, and what to say when it has not been enough. */
+export interface FaultWords {
+  hint: string;
+  problem: string;
+  remedy: string;
+}
+
+export const COVER_WORDS: Record<CoverFault, FaultWords> = {
+  mouthCovered: {
+    hint: 'Take off your mask or scarf',
+    problem: 'Something covers your mouth',
+    remedy: 'Your mouth, jaw and chin need to be in view to be measured. A beard is fine.',
+  },
+  sunglasses: {
+    hint: 'Take off your sunglasses',
+    problem: 'Something covers your eyes',
+    remedy: 'Every measurement starts from your eyes, so they need to be in view.',
+  },
+  handOnFace: {
+    hint: 'Take your hand off your face',
+    problem: 'Something covers your jaw',
+    remedy: 'The whole line of your jaw needs to be in view to be measured.',
+  },
+};
+
+export const GATE_WORDS: Record<GateFault, FaultWords> = {
   noFace: {
     hint: 'Fit your face in the oval',
     problem: 'No face in view',
@@ -63,12 +87,12 @@ export const GATE_WORDS: Record<GateFault, { hint: string; problem: string; reme
   chinTooHigh: {
     hint: 'Lower your chin',
     problem: 'The camera sees you from below',
-    remedy: 'Raise the camera to eye level and look straight ahead.',
+    remedy: 'Raise the camera to eye level, or lower your chin a little.',
   },
   chinTooLow: {
     hint: 'Lift your chin',
     problem: 'The camera sees you from above',
-    remedy: 'Bring the camera down to eye level and look straight ahead.',
+    remedy: 'Bring the camera down to eye level, or lift your chin a little.',
   },
   tilted: {
     hint: 'Level your head',
@@ -87,11 +111,38 @@ export const GATE_WORDS: Record<GateFault, { hint: string; problem: string; reme
   },
 };
 
-export const WEAKNESS_WORDS: Record<
-  ScanWeakness | 'sideLight',
-  { cause: string; changes: string[] }
-> = {
+export const FAULT_WORDS = { ...GATE_WORDS, ...COVER_WORDS };
+
+export const NOT_FACING_FRONT: FaultWords = {
+  hint: 'Look straight ahead',
+  problem: 'You are not facing the camera',
+  remedy:
+    'Hold the camera in front of your nose and look straight ahead, so that both cheeks show equally.',
+};
+
+export const TURNED_TOO_FAR: FaultWords = {
+  hint: 'Turn back a little',
+  problem: 'You have turned too far',
+  remedy:
+    'Keep the camera still and turn back toward it a little. Stop when the oval starts to fill.',
+};
+
+export const LIGHT_HINTS: Record<LightWeakness, string> = {
+  dim: 'More light would help',
+  glare: 'Softer light would help',
+  sideLight: 'One side is in shadow. Face the light',
+};
+
+interface WeaknessWords {
+  /** On the weak view's photo. */
+  mark: string;
+  cause: string;
+  changes: [string, ...string[]];
+}
+
+export const WEAKNESS_WORDS: Record<ScanWeakness, WeaknessWords> = {
   dim: {
+    mark: 'Low light',
     cause: 'The light was too low to trace your outline clearly.',
     changes: [
       'Face a window, or turn on the main light.',
@@ -99,6 +150,7 @@ export const WEAKNESS_WORDS: Record<
     ],
   },
   glare: {
+    mark: 'Harsh light',
     cause: 'Strong light washed out the edges of your face.',
     changes: [
       'Step out of direct sun, or back from the lamp.',
@@ -106,6 +158,7 @@ export const WEAKNESS_WORDS: Record<
     ],
   },
   sideLight: {
+    mark: 'Uneven light',
     cause: 'The light came from one side, and left half of your face in shadow.',
     changes: [
       'Turn until the window or lamp is straight in front of you.',
@@ -113,10 +166,12 @@ export const WEAKNESS_WORDS: Record<
     ],
   },
   blur: {
+    mark: 'Not sharp',
     cause: 'The photos were not sharp enough to trace your outline.',
     changes: ['Wipe the front lens.', 'Rest your elbow on something while you hold still.'],
   },
   distance: {
+    mark: 'Too far',
     cause: 'Your face was not at a good distance from the camera.',
     changes: [
       'Hold the camera about a forearm’s length away.',
@@ -124,10 +179,12 @@ export const WEAKNESS_WORDS: Record<
     ],
   },
   pose: {
+    mark: 'Not level',
     cause: 'Your head was not level, and that changes its proportions.',
     changes: ['Hold the camera upright, at eye level.', 'Keep your chin level as you turn.'],
   },
   mismatch: {
+    mark: 'No match',
     cause: 'The three views did not agree with each other.',
     changes: ['Keep one relaxed expression for all three.', 'Move only your head, not the camera.'],
   },

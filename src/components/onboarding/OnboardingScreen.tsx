@@ -56,7 +56,8 @@ export function OnboardingScreen(): ReactNode {
       {page === PANELS.length - 1 ? (
         <Button label="Start scan" icon="scan-outline" onPress={startScan} />
       ) : (
-        <Button label="Continue" onPress={goOn} />
+        // The hint makes it another control on each page, so a double tap turns only one.
+        <Button label="Continue" accessibilityHint={`To page ${page + 2}`} onPress={goOn} />
       )}
       <Row wrap justify="space-around">
         <RestoreButton />

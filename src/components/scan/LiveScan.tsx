@@ -10,18 +10,20 @@ import { space } from '@/constants/theme';
 import { VIEW_TITLES } from '@/data/scanWords';
 import { FRAME_ASPECT } from '@/engine/scan/framing';
 import { GUIDE_FACE_RATIO } from '@/engine/scan/gates';
-import type { CameraHandle, ScanCamera } from '@/services/camera/types';
-import { reportCameraFault } from '@/state/scan/camera';
+import { reportCameraFault, useCamera } from '@/state/scan/camera';
 import { observe } from '@/state/scan/session';
+import type { CameraHandle } from '@/types/camera';
 import type { Observation } from '@/types/observation';
 import { VIEW_NAMES, type ViewName } from '@/types/scan';
 
 import { Hint } from './Hint';
+import { LightHint } from './LightHint';
 import { OvalGuide } from './OvalGuide';
 import { StuckSheet } from './StuckSheet';
 import { ViewSlots } from './ViewSlots';
 
-export function LiveScan({ camera, view }: { camera: ScanCamera; view: ViewName }): ReactNode {
+export function LiveScan({ view }: { view: ViewName }): ReactNode {
+  const camera = useCamera((state) => state.camera);
   useScreenAwake();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -38,21 +40,30 @@ export function LiveScan({ camera, view }: { camera: ScanCamera; view: ViewName 
         <View
           style={{ position: 'absolute', width: frameWidth, height: frameWidth / FRAME_ASPECT }}
         >
-          <camera.Preview ref={handle} onObservation={onObservation} onFault={reportCameraFault} />
+          {camera && (
+            <camera.Preview
+              ref={handle}
+              onObservation={onObservation}
+              onFault={reportCameraFault}
+            />
+          )}
         </View>
         <OvalGuide stage={stage} ovalWidth={frameWidth * GUIDE_FACE_RATIO} />
         <View style={[StyleSheet.absoluteFill, styles.controls, { paddingTop: insets.top }]}>
-          <TopBar
-            leave="Cancel"
-            title={`${VIEW_TITLES[view]} · ${VIEW_NAMES.indexOf(view) + 1} of ${VIEW_NAMES.length}`}
-          />
+          <View>
+            <TopBar
+              leave="Cancel"
+              title={`${VIEW_TITLES[view]} · ${VIEW_NAMES.indexOf(view) + 1} of ${VIEW_NAMES.length}`}
+            />
+            <LightHint />
+          </View>
           <Hint view={view} />
         </View>
       </View>
       <View style={styles.slots}>
         <ViewSlots />
       </View>
-      <StuckSheet />
+      <StuckSheet view={view} />
     </View>
   );
 }

@@ -8,13 +8,14 @@ import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/components/ui/theme';
 import { motion, radius } from '@/constants/theme';
-import { boundsOf } from '@/engine/scan/geometry';
+import { boundsOf } from '@/engine/geometry';
 import { useSession } from '@/state/scan/session';
 import type { Still } from '@/types/observation';
 
 import { TracedPath } from './TracedPath';
 
-function TracedPhoto({ still: { uri, pixels, landmarks } }: { still: Still }): ReactNode {
+function TracedPhoto({ still: { uri, pixels } }: { still: Still }): ReactNode {
+  const outline = useSession(({ views }) => views.front?.measured?.outline);
   const { colors } = useTheme();
   return (
     <View
@@ -23,11 +24,11 @@ function TracedPhoto({ still: { uri, pixels, landmarks } }: { still: Still }): R
     >
       <View style={photoStyles.mirrored}>
         <Image source={{ uri }} style={StyleSheet.absoluteFill} />
-        {landmarks && (
+        {outline && (
           <Svg viewBox={`0 0 ${pixels.width} ${pixels.height}`} style={StyleSheet.absoluteFill}>
             <TracedPath
-              d={`M${landmarks.oval.map(({ x, y }) => `${x} ${y}`).join('L')}z`}
-              length={Math.PI * boundsOf(landmarks.oval).height}
+              d={`M${outline.map(({ x, y }) => `${x * pixels.width} ${y * pixels.height}`).join('L')}z`}
+              length={Math.PI * boundsOf(outline).height * pixels.height}
               duration={motion.entrance}
               stroke={colors.text}
               strokeWidth={pixels.width / 120}
@@ -40,7 +41,7 @@ function TracedPhoto({ still: { uri, pixels, landmarks } }: { still: Still }): R
 }
 
 export function Processing(): ReactNode {
-  const still = useSession(({ captures }) => captures.front?.still);
+  const still = useSession(({ views }) => views.front?.capture.still);
   return (
     <Screen>
       <EmptyState

@@ -5,9 +5,11 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import { GATE_WORDS } from '@/data/scanWords';
-import { finishScan, retake } from '@/state/scan/session';
-import type { FailedScan } from '@/types/scan';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { COVER_WORDS } from '@/data/scanWords';
+import { wordRetake } from '@/engine/result/faultWords';
+import { finishScan, resumeCapturing } from '@/state/scan/session';
+import type { Retake } from '@/types/scan';
 
 interface ScanProblemProps {
   scene: ComponentProps<typeof SceneDrawing>['scene'];
@@ -17,6 +19,7 @@ interface ScanProblemProps {
 }
 
 export function ScanProblem({ scene, children, ...words }: ScanProblemProps): ReactNode {
+  useAnnouncement(words.title);
   return (
     <Screen header={<TopBar leave="Cancel" />} footer={children}>
       <EmptyState drawing={<SceneDrawing scene={scene} size={150} />} {...words} />
@@ -24,14 +27,18 @@ export function ScanProblem({ scene, children, ...words }: ScanProblemProps): Re
   );
 }
 
-export function Unmeasured({ failure: { view, fault } }: { failure: FailedScan }): ReactNode {
+export function Refused({ retake }: { retake: Retake }): ReactNode {
+  const { hint, remedy } = wordRetake(retake);
+  const words =
+    retake.fault in COVER_WORDS
+      ? { title: hint, message: `${remedy} This scan has not counted.` }
+      : {
+          title: 'Scan could not be measured',
+          message: `The ${retake.view} view could not be read, so this scan has not counted. ${remedy}`,
+        };
   return (
-    <ScanProblem
-      scene="error"
-      title="Scan could not be measured"
-      message={`The ${view} view could not be read, so this scan did not count. ${GATE_WORDS[fault].remedy}`}
-    >
-      <Button label="Retry" icon="refresh" onPress={() => retake(view)} />
+    <ScanProblem scene="error" {...words}>
+      <Button label="Retry" icon="refresh" onPress={resumeCapturing} />
     </ScanProblem>
   );
 }

@@ -9,16 +9,18 @@ import { openCamera, recheckPermission, useCamera } from '@/state/scan/camera';
 import { dropSession, interruptSession, useSession, viewToCapture } from '@/state/scan/session';
 
 import { CameraProblem } from './CameraProblem';
+import { LeaveGuard } from './LeaveGuard';
 import { LiveScan } from './LiveScan';
 import { Processing } from './Processing';
 import { Review } from './Review';
-import { Unmeasured, Unsaved } from './ScanProblem';
+import { Refused, Unsaved } from './ScanProblem';
 import { Tips } from './Tips';
 
 function ScanSteps(): ReactNode {
   const stage = useSession((session) => session.stage);
   const view = useSession(viewToCapture);
   const { camera, fault } = useCamera();
+  const mayScan = useAccess('scan');
 
   useEffect(() => {
     void openCamera();
@@ -34,11 +36,11 @@ function ScanSteps(): ReactNode {
 
   if (stage.name === 'saved') return <Redirect href={`/result/${stage.scanId}`} />;
   if (stage.name === 'processing') return <Processing />;
-  if (stage.name === 'unmeasured') return <Unmeasured failure={stage.failure} />;
-  if (stage.name === 'unsaved') return <Unsaved message={stage.message} />;
+  if (stage.name === 'refused') return <Refused retake={stage.retake} />;
+  if (stage.name === 'unsaved' && mayScan) return <Unsaved message={stage.message} />;
   if (!view) return <Review />;
   if (fault) return <CameraProblem fault={fault} />;
-  if (stage.name === 'capturing' && camera) return <LiveScan camera={camera} view={view} />;
+  if (stage.name === 'capturing' && camera) return <LiveScan view={view} />;
   return (
     <Tips
       isReady={camera !== null}
@@ -49,14 +51,13 @@ function ScanSteps(): ReactNode {
 
 export function ScanScreen(): ReactNode {
   const mayStart = useAccess('scan');
-  // Saving the free scan is what uses it up, and that must not send him to the paywall.
-  const isFinishing = useSession(
-    ({ stage }) => stage.name === 'processing' || stage.name === 'saved',
-  );
-  if (!mayStart && !isFinishing) return <Redirect href={paywallHref('scan', '/scan')} />;
+  const stage = useSession((session) => session.stage.name);
+  // Once he has begun, a plan that ends locks Review and costs him no views.
+  if (!mayStart && stage === 'tips') return <Redirect href={paywallHref('scan', '/scan')} />;
   return (
     <FixedSchemeRoute scheme="dark">
       <ScanSteps />
+      {stage !== 'processing' && stage !== 'saved' && <LeaveGuard />}
     </FixedSchemeRoute>
   );
 }

@@ -4,24 +4,31 @@ import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/navigation';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { GATE_WORDS } from '@/data/scanWords';
-import { resumeCapturing, useSession } from '@/state/scan/session';
+import { wordFault } from '@/engine/result/faultWords';
+import { cancelRetake, resumeCapturing, useSession } from '@/state/scan/session';
+import type { ViewName } from '@/types/scan';
 
-export function StuckSheet(): ReactNode {
+export function StuckSheet({ view }: { view: ViewName }): ReactNode {
   const fault = useSession(({ stubbornFault }) => stubbornFault);
+  const isRetaking = useSession(({ retaking }) => retaking !== null);
   if (!fault) return null;
+  const { problem, remedy } = wordFault(fault, view);
   return (
     <Sheet
-      title={GATE_WORDS[fault].problem}
+      title={problem}
       onClose={resumeCapturing}
       footer={
         <>
           <Button label="Keep trying" onPress={resumeCapturing} />
-          <Button label="Scan later" variant="quiet" onPress={goBack} />
+          {isRetaking ? (
+            <Button label="Keep the earlier photo" variant="quiet" onPress={cancelRetake} />
+          ) : (
+            <Button label="Scan later" variant="quiet" onPress={goBack} />
+          )}
         </>
       }
     >
-      <Text color="secondary">{GATE_WORDS[fault].remedy}</Text>
+      <Text color="secondary">{remedy}</Text>
     </Sheet>
   );
 }

@@ -3,24 +3,47 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { TurnDrawing } from '@/components/drawings/TurnDrawing';
 import { photoStyles } from '@/components/result/ScanPhoto';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
-import { VIEW_TITLES } from '@/data/scanWords';
+import { VIEW_TITLES, WEAKNESS_WORDS } from '@/data/scanWords';
 import { retake, useSession, viewToCapture } from '@/state/scan/session';
 import { VIEW_NAMES, type ViewName } from '@/types/scan';
 
-function Slot({ view }: { view: ViewName }): ReactNode {
+interface SlotsProps {
+  /** Where there is room, a weak view's mark has words. */
+  namesWeakness?: boolean;
+}
+
+function Slot({ view, namesWeakness }: SlotsProps & { view: ViewName }): ReactNode {
   const { colors } = useTheme();
-  const uri = useSession(({ captures }) => captures[view]?.still.uri);
+  const taken = useSession(({ views }) => views[view]);
   const isCurrent = useSession(viewToCapture) === view;
-  if (uri) {
+  if (taken && !isCurrent) {
+    const weakness = taken.measured?.weakness;
+    const mark = weakness ? WEAKNESS_WORDS[weakness].mark : null;
     return (
-      <Touchable label={`Retake ${view}`} onPress={() => retake(view)} style={styles.slot}>
+      <Touchable
+        label={mark ? `Retake ${view}, ${mark}` : `Retake ${view}`}
+        onPress={() => retake(view)}
+        style={styles.slot}
+      >
         <View aria-hidden style={photoStyles.frame}>
-          <Image source={{ uri }} style={photoStyles.mirrored} />
+          <Image source={{ uri: taken.capture.still.uri }} style={photoStyles.mirrored} />
+          {mark !== null && (
+            <View style={[styles.mark, { backgroundColor: colors.caution }]}>
+              {namesWeakness ? (
+                <Text variant="tiny" color="onAccent" align="center">
+                  {mark}
+                </Text>
+              ) : (
+                <Icon name="alert-circle" size={14} color="onAccent" />
+              )}
+            </View>
+          )}
         </View>
         <Text variant="label" color="accent" style={styles.caption}>
           Retake
@@ -50,11 +73,11 @@ function Slot({ view }: { view: ViewName }): ReactNode {
   );
 }
 
-export function ViewSlots(): ReactNode {
+export function ViewSlots(props: SlotsProps): ReactNode {
   return (
     <Row gap="md" align="flex-start">
       {VIEW_NAMES.map((view) => (
-        <Slot key={view} view={view} />
+        <Slot key={view} view={view} {...props} />
       ))}
     </Row>
   );
@@ -62,6 +85,14 @@ export function ViewSlots(): ReactNode {
 
 const styles = StyleSheet.create({
   slot: { flex: 1, gap: space.xs },
+  mark: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+  },
   // Large text may use the gaps between slots.
   caption: { textAlign: 'center', maxWidth: '200%', marginHorizontal: -space.lg },
 });

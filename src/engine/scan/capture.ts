@@ -1,11 +1,14 @@
 import type { Observation } from '@/types/observation';
-import type { GateFault, ViewName } from '@/types/scan';
+import type { GateFault, LightWeakness, ViewName } from '@/types/scan';
 
+import { findLightHint } from './confidence';
 import { findGateFault } from './gates';
 
 export const HOLD_MS = 1000;
 /** A hint stays until its cause has been gone this long, so that hints do not flicker. */
 export const HINT_LINGER_MS = 600;
+const LIGHT_LINGER_MS = 1000;
+const LIGHT_GATES: (GateFault | null)[] = ['tooDark', 'tooBright', 'backlit'];
 const STEADY_MS = 300;
 const STUCK_MS = 15_000;
 // A stall in the camera must not count as holding still.
@@ -58,4 +61,23 @@ export function findStubbornFault({ blockedMs }: Hold): GateFault | null {
   const blocks = (Object.entries(blockedMs) as [GateFault, number][]).sort((a, b) => b[1] - a[1]);
   const total = blocks.reduce((sum, [, milliseconds]) => sum + milliseconds, 0);
   return total >= STUCK_MS ? (blocks[0]?.[0] ?? null) : null;
+}
+
+export interface LightHint {
+  weakness: LightWeakness;
+  seenAt: number;
+}
+
+/** It lingers for longer than a gate's hint, since light near its limit comes and goes. */
+export function advanceLightHint(
+  hint: LightHint | null,
+  observation: Observation,
+  view: ViewName,
+  now: number,
+): LightHint | null {
+  // The main hint is already about the light.
+  if (LIGHT_GATES.includes(findGateFault(observation, view))) return null;
+  const weakness = findLightHint(observation, view);
+  const isLingering = hint && hint.weakness !== weakness && now - hint.seenAt < LIGHT_LINGER_MS;
+  return isLingering ? hint : weakness && { weakness, seenAt: now };
 }

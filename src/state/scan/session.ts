@@ -1,64 +1,151 @@
 import { describeFailure } from '@/engine/failure';
-import { advanceHold, findStubbornFault, isHeld, type Hold } from '@/engine/scan/capture';
-import type { CameraHandle } from '@/services/camera/types';
+import {
+  advanceHold,
+  advanceLightHint,
+  findStubbornFault,
+  isHeld,
+  type Hold,
+  type LightHint,
+} from '@/engine/scan/capture';
 import { services } from '@/services/chosen';
 import { haptics } from '@/services/haptics/haptics';
 import { photos } from '@/services/photos/photos';
+import type { CameraHandle } from '@/types/camera';
 import type { Observation } from '@/types/observation';
-import { VIEW_NAMES, type FailedScan, type GateFault, type ViewName } from '@/types/scan';
+import {
+  VIEW_NAMES,
+  type GateFault,
+  type Point,
+  type Retake,
+  type ScanWeakness,
+  type ViewName,
+} from '@/types/scan';
 
 import { requireAccess } from '../access';
 import { createStore } from '../createStore';
 import { reportCameraFault } from './camera';
-import { measureAndSave, type Captures } from './save';
+import { checkView, findRetake, type Capture, type Captures } from './measuring';
+import { measureAndSave } from './save';
 
 type Stage =
   | { name: 'tips'; wasInterrupted: boolean }
   | { name: 'capturing' }
   | { name: 'processing' }
-  | { name: 'unmeasured'; failure: FailedScan }
+  | { name: 'refused'; retake: Retake }
   | { name: 'unsaved'; message: string }
   | { name: 'saved'; scanId: string };
 
+interface TakenView {
+  capture: Capture;
+  /** Null while it is being measured. */
+  measured: { weakness: ScanWeakness | null; outline: Point[] } | null;
+}
+
 interface Session {
   stage: Stage;
-  captures: Partial<Captures>;
+  views: Partial<Record<ViewName, TakenView>>;
+  /** The view that he is taking again. Its earlier photo stays until the new one is in. */
+  retaking: ViewName | null;
+  /** Why Front must be retaken, which is known only once all three views are measured. */
+  weakFront: ScanWeakness | null;
+  measuring: Promise<void>[];
   hold: Hold | null;
   stubbornFault: GateFault | null;
+  lightHint: LightHint | null;
 }
 
 const FRESH_VIEW = { hold: null, stubbornFault: null };
+const FRESH_SCAN = {
+  ...FRESH_VIEW,
+  views: {},
+  retaking: null,
+  weakFront: null,
+  measuring: [],
+  lightHint: null,
+};
 
 export const useSession = createStore<Session>({
-  ...FRESH_VIEW,
+  ...FRESH_SCAN,
   stage: { name: 'tips', wasInterrupted: false },
-  captures: {},
 });
 
-/** Undefined once all three are captured. */
-export const viewToCapture = ({ captures }: Session): ViewName | undefined =>
-  VIEW_NAMES.find((view) => !captures[view]);
+/** Undefined on Review. */
+export const viewToCapture = ({ views, retaking }: Session): ViewName | undefined =>
+  retaking ?? VIEW_NAMES.find((view) => !views[view]);
+
+function allCaptures({ views: { front, left, right } }: Session): Captures | null {
+  if (!front || !left || !right) return null;
+  return { front: front.capture, left: left.capture, right: right.capture };
+}
+
+export const hasAllViews = (session: Session): boolean => allCaptures(session) !== null;
 
 export function resumeCapturing(): void {
   useSession.setState({ ...FRESH_VIEW, stage: { name: 'capturing' } });
 }
 
 export function retake(view: ViewName): void {
-  useSession.setState(({ captures }) => ({ captures: { ...captures, [view]: undefined } }));
+  useSession.setState({ retaking: view });
+  resumeCapturing();
+}
+
+/** He keeps the earlier photo. */
+export function cancelRetake(): void {
+  useSession.setState({ retaking: null });
   resumeCapturing();
 }
 
 /** Discards every frame and photo of the scan. */
 export function dropSession(wasInterrupted = false): void {
   const isSaving = useSession.getState().stage.name === 'processing';
-  useSession.setState({ ...FRESH_VIEW, stage: { name: 'tips', wasInterrupted }, captures: {} });
+  useSession.setState({ ...FRESH_SCAN, stage: { name: 'tips', wasInterrupted } });
   if (!isSaving) void photos.discardCaptures();
 }
 
-/** Views taken before and after he left the app would not be one sitting. */
+/** Views taken before and after he left the app would not be one sitting. A full set is kept. */
 export function interruptSession(): void {
   const session = useSession.getState();
-  if (session.stage.name === 'capturing' && viewToCapture(session)) dropSession(true);
+  if (session.stage.name !== 'capturing') return;
+  if (hasAllViews(session)) cancelRetake();
+  else dropSession(true);
+}
+
+function setView(view: ViewName, taken: TakenView | undefined): void {
+  useSession.setState(({ views }) => ({ views: { ...views, [view]: taken }, weakFront: null }));
+}
+
+async function judgeFront(): Promise<void> {
+  const session = useSession.getState();
+  const captures = allCaptures(session);
+  if (!captures || VIEW_NAMES.some((view) => !session.views[view]?.measured)) return;
+  const found = await findRetake(captures);
+  if (found?.fault === 'weakFront' && useSession.getState().views === session.views)
+    useSession.setState({ weakFront: found.weakness });
+}
+
+/** Runs while he turns to the next view. A photo that cannot be measured is taken back. */
+async function keepAndMeasure(view: ViewName, capture: Capture): Promise<void> {
+  const earlier = useSession.getState().views[view];
+  setView(view, { capture, measured: null });
+  useSession.setState({ ...FRESH_VIEW, retaking: null });
+
+  const check = await checkView(view, capture).catch(() => null);
+  const { stage, views } = useSession.getState();
+  if (views[view]?.capture !== capture) return;
+
+  if (check?.status === 'measured') {
+    setView(view, { capture, measured: check });
+  } else {
+    const fallback = earlier?.measured ? earlier : undefined;
+    setView(view, fallback);
+    useSession.setState({ ...FRESH_VIEW, retaking: fallback ? view : null });
+    if (!check) reportCameraFault('detectorFailed');
+    if (stage.name !== 'refused')
+      useSession.setState({
+        stage: check ? { name: 'refused', retake: check } : { name: 'capturing' },
+      });
+  }
+  await judgeFront();
 }
 
 async function takeStill(camera: CameraHandle, view: ViewName, hold: Hold): Promise<void> {
@@ -69,10 +156,8 @@ async function takeStill(camera: CameraHandle, view: ViewName, hold: Hold): Prom
     if (session.stage.name === 'tips') await photos.discardCaptures();
   } else if (still) {
     haptics.success();
-    useSession.setState({
-      ...FRESH_VIEW,
-      captures: { ...session.captures, [view]: { frames: hold.frames, still } },
-    });
+    const measuring = keepAndMeasure(view, { frames: hold.frames, still });
+    useSession.setState({ measuring: [...session.measuring, measuring] });
   } else {
     useSession.setState(FRESH_VIEW);
     reportCameraFault('photoFailed');
@@ -85,33 +170,39 @@ export function observe(observation: Observation, camera: CameraHandle): void {
   if (session.stage.name !== 'capturing' || !view || session.stubbornFault || isHeld(session.hold))
     return;
 
-  const hold = advanceHold(session.hold, observation, view, performance.now());
-  useSession.setState({ hold, stubbornFault: findStubbornFault(hold) });
+  const now = performance.now();
+  const hold = advanceHold(session.hold, observation, view, now);
+  useSession.setState({
+    hold,
+    stubbornFault: findStubbornFault(hold),
+    lightHint: advanceLightHint(session.lightHint, observation, view, now),
+  });
   if (isHeld(hold)) void takeStill(camera, view, hold);
 }
 
-async function processCaptures(captures: Captures): Promise<Stage> {
+async function saveCaptures(captures: Captures): Promise<Stage> {
   try {
     requireAccess('scan');
     const outcome = await measureAndSave(captures, services.clock.now());
-    return 'scan' in outcome
-      ? { name: 'saved', scanId: outcome.scan.id }
-      : { name: 'unmeasured', failure: outcome };
+    // Each view has passed by itself, so all that can fail is a weak Front, which Review explains.
+    return 'scan' in outcome ? { name: 'saved', scanId: outcome.scan.id } : { name: 'capturing' };
   } catch (error) {
     return { name: 'unsaved', message: describeFailure(error) };
   }
 }
 
 export async function finishScan(): Promise<void> {
-  const { stage, captures } = useSession.getState();
-  const { front, left, right } = captures;
-  if (!front || !left || !right || stage.name === 'processing' || stage.name === 'saved') return;
+  const session = useSession.getState();
+  const captures = allCaptures(session);
+  if (!captures || session.stage.name === 'processing' || session.stage.name === 'saved') return;
 
   const processing: Stage = { name: 'processing' };
+  const isStillWanted = (): boolean => useSession.getState().stage === processing;
   useSession.setState({ stage: processing });
-  // Lets Processing be drawn before the measuring takes the thread.
-  await new Promise((resolve) => setTimeout(resolve));
-  const next = await processCaptures({ front, left, right });
-  if (useSession.getState().stage === processing) useSession.setState({ stage: next });
-  else await photos.discardCaptures();
+  // The pause lets Processing be drawn before the measuring takes the thread.
+  await Promise.all([...session.measuring, new Promise((resolve) => setTimeout(resolve))]);
+
+  const next = isStillWanted() ? await saveCaptures(captures) : null;
+  if (next && isStillWanted()) useSession.setState({ stage: next });
+  else if (useSession.getState().stage.name === 'tips') await photos.discardCaptures();
 }
