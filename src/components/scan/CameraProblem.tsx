@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { IconLine } from '@/components/ui/IconLine';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';

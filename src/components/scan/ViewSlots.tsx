@@ -27,7 +27,7 @@ function Slot({ view, namesWeakness }: SlotsProps & { view: ViewName }): ReactNo
     const mark = weakness ? WEAKNESS_WORDS[weakness].mark : null;
     return (
       <Touchable
-        label={mark ? `Retake ${view}, ${mark}` : `Retake ${view}`}
+        label={mark ? `Retake ${view}: ${mark}` : `Retake ${view}`}
         onPress={() => retake(view)}
         style={styles.slot}
       >
