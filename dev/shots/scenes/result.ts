@@ -20,8 +20,9 @@ export const scene: Scene = async (app, shoot) => {
   await app.tap('View result');
   await app.see('Why this family');
   await shoot('family');
-  await app.scrollTo('Why this family');
+  await app.tap('Why this family');
   await shoot('why');
+  await app.tap('Dismiss');
   await app.tap('Delete');
   await shoot('delete');
 

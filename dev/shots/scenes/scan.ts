@@ -2,6 +2,8 @@ import { describeFailure } from '@/engine/failure';
 
 import type { Scene } from '../shoot';
 
+const MEDIUM_LIGHT = 0.57;
+
 export const scene: Scene = async (app, shoot) => {
   for (const panel of [1, 2, 3]) {
     await app.see('Not now');
@@ -27,11 +29,18 @@ export const scene: Scene = async (app, shoot) => {
   await shoot('stuck');
   await app.given('givenSitter', { trouble: 'leavesThePhoto' });
   await app.tap('Keep trying');
-  await app.see('See my result');
-  await shoot('review');
-  await app.tap('See my result');
   await app.see('Scan could not be measured');
   await shoot('unmeasured');
+  await app.given('givenSitter', { trouble: 'staysFacingFront', light: MEDIUM_LIGHT });
+  await app.tap('Retry');
+  await app.see('More light would help');
+  await shoot('light-hint');
+  await app.given('givenSitter', { trouble: null });
+  await app.see('Low light');
+  await shoot('review');
+  await app.tap('Cancel');
+  await shoot('discard');
+  await app.tap('Keep my views');
   await app.given('givenScanStage', { name: 'processing' });
   await shoot('processing');
   await app.given('givenScanStage', { name: 'unsaved', message: describeFailure('ENOSPC') });

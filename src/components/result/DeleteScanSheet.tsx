@@ -7,8 +7,6 @@ import { useScanSummary } from '@/state/result/summary';
 import { deleteScan } from '@/state/scan/library';
 import { reportFailure } from '@/state/toast';
 
-import { ScanCard } from './ScanCard';
-
 interface DeleteScanSheetProps {
   scanId: string;
   onClose: () => void;
@@ -33,8 +31,6 @@ export function DeleteScanSheet({
       cancelLabel="Keep it"
       onConfirm={() => reportFailure(onDelete(scanId), 'The scan could not be deleted.')}
       onClose={onClose}
-    >
-      <ScanCard scan={scan} />
-    </ConfirmSheet>
+    />
   );
 }

@@ -100,7 +100,7 @@ export function CameraProblem({ fault }: { fault: CameraFault }): ReactNode {
       ) : (
         <Column gap="md">
           <StillFailing />
-          <RetryButton label={fault === 'dismissed' ? 'Allow the camera' : 'Try again'} />
+          <RetryButton label="Try again" />
         </Column>
       )}
       <OtherCameras />

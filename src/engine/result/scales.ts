@@ -1,4 +1,4 @@
-import { CURRENT_RULER, POPULATIONS } from '@/data/scan/calibration';
+import { POPULATIONS } from '@/data/scan/calibration';
 import { sideOf, type Side } from '@/engine/guidance/standing';
 import {
   placeProportions,
@@ -71,7 +71,7 @@ export const readScales = (measurement: Measurement): Scale[] =>
 /** Who he is compared with. */
 export function describeComparison({ ruler }: Measurement): string {
   const comparison = `The dot is you, beside ${POPULATIONS[ruler].men} men measured the same way. The band is their mid-range.`;
-  return ruler === CURRENT_RULER
-    ? comparison
-    : `${comparison} An earlier version of Chairnote made this scan, so it keeps that version’s scales, and a new scan may read differently.`;
+  return ruler === 1
+    ? `${comparison} An earlier version of Chairnote made this scan, so it keeps that version’s scales, and a new scan may read differently.`
+    : comparison;
 }

@@ -14,8 +14,8 @@ import type { CameraHandle } from '@/types/camera';
 import type { Observation } from '@/types/observation';
 import {
   VIEW_NAMES,
+  type AcceptedView,
   type GateFault,
-  type Point,
   type Retake,
   type ScanWeakness,
   type ViewName,
@@ -38,7 +38,7 @@ type Stage =
 interface TakenView {
   capture: Capture;
   /** Null while it is being measured. */
-  measured: { weakness: ScanWeakness | null; outline: Point[] } | null;
+  measured: AcceptedView | null;
 }
 
 interface Session {

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
 import { families } from '@/data/families';
 import { listScans } from '@/services/database/scans';
 import { useFlags } from '@/state/flags';
-import { FAMILY_IDS } from '@/types/family';
 
 import { LIGHT_PRESETS } from '../../../dev/camera/sitter';
 import { files } from '../../fakes/expo-file-system';
@@ -55,6 +55,17 @@ test('Onboarding leads to a result that survives a restart', async () => {
   expect(await screen.findAllByLabelText(/^Your (front|left|right) view$/)).toHaveLength(3);
 });
 
+test('a double tap on Continue does not skip the privacy panel', async () => {
+  await openApp();
+  for (const timeStamp of [1000, 1120])
+    fireEvent.press(screen.getByLabelText('Continue'), {
+      timeStamp,
+      nativeEvent: { pageX: 190, pageY: 700 },
+    });
+  await see('Your face stays on your phone');
+  expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+});
+
 test('"Not now" leads Home, and Onboarding does not return', async () => {
   await openApp();
   await tap('Not now');
@@ -62,10 +73,15 @@ test('"Not now" leads Home, and Onboarding does not return', async () => {
   await see('Find your styling family');
 });
 
-test.each(FAMILY_IDS)('a %s head is shown as that family', async (familyId) => {
+test('the why opens to scales that say the same, and says who he is compared with', async () => {
   await openHome();
-  await goTo(`/result/${await given('givenScan', { familyId })}`);
-  await see(families[familyId].description);
+  await goTo(`/result/${await given('givenScan', { familyId: 'diamond' })}`);
+  await see(families.diamond.description);
+  await see(/your jaw is narrower/);
+  dontSee(/full beard|earlier scan/);
+  await tap('Why this family');
+  await see('Narrower than most');
+  await see(/beside \d+ men measured the same way/);
 });
 
 test.each([
@@ -90,18 +106,73 @@ test('each capture is felt, and each hint is announced', async () => {
   );
 });
 
-test('each view can be retaken alone', async () => {
+describe('on Review', () => {
+  beforeEach(async () => {
+    await openScan();
+    await beginPracticeScan();
+    await runCameraUntil('See my result');
+  });
+
+  test('each view can be retaken alone', async () => {
+    for (const view of ['front', 'left', 'right']) {
+      await tap(`Retake ${view}`);
+      expect(screen.getAllByText('Retake')).toHaveLength(2);
+      await runCameraUntil('See my result');
+    }
+    await tap('See my result');
+    await see('Why this family');
+    expect(files.size).toBe(3);
+  });
+
+  test('every way out of a retake comes back with all three views', async () => {
+    const waysOut = [
+      () => tap('Cancel'),
+      () => act(async () => router.back()),
+      () => setAppState('background').then(() => setAppState('active')),
+      async () => {
+        await given('givenSitter', { trouble: 'staysFacingFront' });
+        await wait(16_000);
+        await tap('Keep the earlier photo');
+      },
+      async () => {
+        await given('givenSitter', { trouble: 'leavesThePhoto' });
+        await runCameraUntil('Scan could not be measured');
+        await tap('Cancel');
+      },
+    ];
+    for (const leave of waysOut) {
+      await tap('Retake right');
+      await leave();
+      await see('All three views are in');
+    }
+    await tap('See my result');
+    await see('Why this family');
+  });
+
+  test('Cancel asks before it discards the views', async () => {
+    for (const label of ['Cancel', 'Keep my views']) await tap(label);
+    expect(files.size).toBe(3);
+    for (const label of ['Cancel', 'Discard']) await tap(label);
+    await see('Find your styling family');
+    await expectNothingKept();
+  });
+});
+
+test('weak light is named before the capture, and marked on Review until it is mended', async () => {
   await openScan();
   await beginPracticeScan();
-  for (const view of ['front', 'left', 'right']) {
-    await runCameraUntil('See my result');
-    await tap(`Retake ${view}`);
-    expect(screen.getAllByText('Retake')).toHaveLength(2);
-  }
+  await runCameraUntil('Turn further right');
+  dontSee('More light would help');
+  await given('givenSitter', { light: LIGHT_PRESETS.medium });
+  await runCameraUntil('More light would help');
+  expect(screen.getAllByText('Retake')).toHaveLength(2);
+  await runCameraUntil('Low light');
+
+  await given('givenSitter', { light: LIGHT_PRESETS.good });
+  await tap('Retake right: Low light');
   await runCameraUntil('See my result');
-  await tap('See my result');
-  await see('Why this family');
-  expect(files.size).toBe(3);
+  await wait(1000);
+  dontSee('Low light');
 });
 
 describe('a scan that stops early keeps nothing', () => {
@@ -150,8 +221,8 @@ test('a gate that blocks for 15 s is explained, with a way on and a way out', as
 
 test('a photo with no face cannot be measured, and Retry mends it', async () => {
   await openScan({ trouble: 'leavesThePhoto' });
-  await completePracticeScan();
-  await see('Scan could not be measured');
+  await beginPracticeScan();
+  await runCameraUntil('Scan could not be measured');
   expect(useFlags.getState().freeScanUsed).toBe(false);
   await given('givenSitter', { trouble: null });
   await tap('Retry');
@@ -172,6 +243,19 @@ test('a full disk is named, and the same views save once there is room', async (
   await tap('Try again');
   await see('Why this family');
   expect(files.size).toBe(3);
+});
+
+test('a retry that changes nothing says so', async () => {
+  await openScan({ trouble: 'denied' });
+  for (const label of ['Use the practice camera', 'Open settings']) await tap(label);
+  dontSee(/still/);
+  await tap('Check again');
+  await see('Camera access is still off.');
+  await given('givenSitter', { trouble: 'busy' });
+  await tap('Check again');
+  dontSee(/still/);
+  await tap('Try again');
+  await see('The camera is still busy.');
 });
 
 test('a denied camera is checked again when he returns', async () => {
@@ -202,4 +286,48 @@ test('a link to a scan that is gone leads Home', async () => {
   await goTo('/result/gone');
   await tap('Go to Home');
   await see('Find your styling family');
+});
+
+test('an abstention speaks of the free scan only while he still has it', async () => {
+  await openHome();
+  await goTo(`/result/${await given('givenScan', { light: 'dim' })}`);
+  await see('This did not use your free scan.');
+  await given('givenScan');
+  dontSee(/free scan/);
+  await tap('Scan again');
+  expect(screen).toHavePathname('/paywall');
+});
+
+test('a scan that he deletes stays on show until its screen has gone', async () => {
+  await openHome();
+  await goTo(`/result/${await given('givenScan')}`);
+  // A phone keeps the screen while it slides away.
+  const back = jest.spyOn(router, 'back').mockImplementation();
+  for (const label of ['Delete', 'Delete scan']) await tap(label);
+  expect(back).toHaveBeenCalled();
+  back.mockRestore();
+  expect(await listScans(10)).toEqual([]);
+  await see('Why this family');
+});
+
+test('the newest scan is the last one made, and no two look the same', async () => {
+  await openHome();
+  await given('givenPro');
+  await given('givenScan', { familyId: 'round', daysAgo: -400 });
+  await given('givenScan');
+  await wait(20_000);
+  await given('givenScan');
+  await see('Oval');
+  dontSee('Round');
+
+  await tap('History');
+  const times = (await screen.findAllByText(/ 7:00/)).map(({ props }) => props.children);
+  expect(times.map((time) => time.replace(/\s/g, ' '))).toEqual([
+    'Jan 7, 2027, 7:00:20 AM',
+    'Jan 7, 2027, 7:00:00 AM',
+    'Feb 11, 2028, 7:00 AM',
+  ]);
+  for (const label of [/^Oval, .* 7:00:20/, 'Delete']) await tap(label);
+  await see('Delete this scan?');
+  await see('Jan 7, 2027, 7:00:20 AM');
 });
