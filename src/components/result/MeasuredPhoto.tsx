@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { useTheme } from '@/components/ui/theme';
 import { schemes } from '@/constants/theme';
-import { boundsOf } from '@/engine/scan/geometry';
+import { boundsOf } from '@/engine/geometry';
 import { usePhotoUri } from '@/state/scan/library';
 import type { FaceOverlay, Point } from '@/types/scan';
 
@@ -12,7 +11,7 @@ import { photoStyles } from './ScanPhoto';
 
 const SIZE = 100;
 const FACE_SHARE = 0.72;
-const { text: chalk, page: shade, accent: brass } = schemes.dark;
+const { text: chalk, page: shade, accent: brass, inset: slate } = schemes.dark;
 
 /** A square crop of the front photo around his face, with the measured lines on it. */
 export function MeasuredPhoto({
@@ -22,7 +21,6 @@ export function MeasuredPhoto({
   imagePath: string;
   overlay: FaceOverlay;
 }): ReactNode {
-  const { colors } = useTheme();
   const uri = usePhotoUri(imagePath);
   const face = boundsOf([...overlay.outline, ...overlay.length]);
   const height = Math.max((SIZE * FACE_SHARE) / face.height, SIZE, SIZE / overlay.aspectRatio);
@@ -45,7 +43,7 @@ export function MeasuredPhoto({
       accessible
       role="img"
       aria-label="Your front view, with lines for length, forehead, cheeks, jaw and chin"
-      style={[photoStyles.frame, { aspectRatio: 1, backgroundColor: colors.inset }]}
+      style={[photoStyles.frame, { aspectRatio: 1, backgroundColor: slate }]}
     >
       <View style={photoStyles.mirrored}>
         {!!uri && (

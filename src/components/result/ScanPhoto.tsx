@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { SceneDrawing } from '@/components/drawings/SceneDrawing';
 import { useTheme } from '@/components/ui/theme';
 import { radius } from '@/constants/theme';
 import { usePhotoUri } from '@/state/scan/library';
@@ -21,11 +21,15 @@ export function ScanPhoto({ imagePath, label, style }: ScanPhotoProps): ReactNod
     <View
       accessible={!!label}
       role="img"
-      aria-label={label}
+      aria-label={label && uri === null ? `${label}, not on this device` : label}
       aria-hidden={!label}
       style={[photoStyles.frame, { backgroundColor: colors.inset }, style]}
     >
-      {uri === null && <Icon name="image-outline" color="muted" />}
+      {uri === null && (
+        <View style={photoStyles.standIn}>
+          <SceneDrawing scene="photo" />
+        </View>
+      )}
       {!!uri && <Image source={{ uri }} style={photoStyles.mirrored} />}
     </View>
   );
@@ -39,6 +43,7 @@ export const photoStyles = StyleSheet.create({
     borderRadius: radius.control,
     overflow: 'hidden',
   },
+  standIn: { width: '86%' },
   // Photos are stored as the camera saw him, and shown as a mirror would.
   mirrored: { position: 'absolute', width: '100%', height: '100%', transform: [{ scaleX: -1 }] },
 });
