@@ -13,6 +13,9 @@ test.each([
   expect(remedy).toMatch(move);
 });
 
-test.each(['dim', 'glare', 'sideLight'])('a Front that is weak from %s names the light', (weakness) => {
-  expect(wordRetake({ view: 'front', fault: 'weakFront', weakness }).problem).toMatch(/light/);
-});
+test.each(['dim', 'glare', 'sideLight'])(
+  'a Front that is weak from %s names the light',
+  (weakness) => {
+    expect(wordRetake({ view: 'front', fault: 'weakFront', weakness }).problem).toMatch(/light/);
+  },
+);

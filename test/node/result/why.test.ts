@@ -81,7 +81,11 @@ test('a scale’s word agrees with its dot, and with its figure as printed besid
     for (const { verdict, standing, figure, average } of readScales(measurement)) {
       const side = sideSaid(verdict);
       if (side === 0) expect(Math.abs(standing)).toBeLessThan(0.5);
-      else expect([standing, parseFloat(figure) - parseFloat(average)].map(Math.sign)).toEqual([side, side]);
+      else
+        expect([standing, parseFloat(figure) - parseFloat(average)].map(Math.sign)).toEqual([
+          side,
+          side,
+        ]);
     }
   });
 });
@@ -93,7 +97,10 @@ test('each family’s typical man gets a reason of his own', () => {
 });
 
 test('the why quotes his own figure', () => {
-  const measurement = { ...measure({ length: 0, jaw: 0, forehead: 0, chin: 0 }), lengthToWidth: 1.2 };
+  const measurement = {
+    ...measure({ length: 0, jaw: 0, forehead: 0, chin: 0 }),
+    lengthToWidth: 1.2,
+  };
   expect(explainFamily('round', measurement)).toBe(
     'Among men, your face is shorter (1.20 times your cheek width).',
   );
