@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import { HAIR_TRAITS } from './hairProfile';
+import * as v from './stored/valibot';
 import { BEARD_IDS, HAIRCUT_IDS } from './styleIds';
 
 /** 0 is the bare blade. */

@@ -1,5 +1,8 @@
-import { UNANSWERED, type HairProfile } from './hairProfile';
-import type { BeardId, HaircutId, StyleId } from './styleIds';
+import { UNANSWERED } from './hairProfile';
+import type { SettingsOf } from './stored/declare';
+import type { payloads, storedGuidance } from './stored/guidance';
+import type * as v from './stored/valibot';
+import type { StyleId } from './styleIds';
 
 export const GUIDANCE_KINDS = ['haircut', 'beard', 'skin', 'color'] as const;
 
@@ -8,39 +11,27 @@ export type StyleKind = 'haircut' | 'beard';
 
 export type { HairProfile, Texture } from './hairProfile';
 
-export interface Look {
-  haircut: HaircutId | null;
-  beard: BeardId | null;
-}
-
-export interface StyleSettings {
-  hairProfile: HairProfile;
-  look: Look;
-}
+export type StyleSettings = SettingsOf<typeof storedGuidance>;
+export type Look = StyleSettings['look'];
 
 export const defaultStyleSettings: StyleSettings = {
   hairProfile: UNANSWERED,
+  skippedQuestions: [],
   look: { haircut: null, beard: null },
 };
 
-export type SkinZone = 'forehead' | 'nose' | 'cheeks';
-export type Shine = 'matte' | 'sheen' | 'shiny';
-export type Evenness = 'even' | 'mostlyEven' | 'varied';
+type Payload<Kind extends GuidanceKind, Outcome extends 'found' | 'missing'> = v.InferOutput<
+  (typeof payloads)[Kind][Outcome]
+>;
 
-export interface SkinAppearance {
-  shine: Shine;
-  /** Where the shine shows. Empty when matte. */
-  shineZones: SkinZone[];
-  evenness: Evenness;
-}
+export type SkinAppearance = Payload<'skin', 'found'>;
+export type SkinZone = SkinAppearance['shineZones'][number];
+export type Shine = SkinAppearance['shine'];
+export type Evenness = SkinAppearance['evenness'];
 
-export type Undertone = 'warm' | 'cool' | 'neutral';
-export type Depth = 'light' | 'medium' | 'deep';
-
-export interface Coloring {
-  undertone: Undertone;
-  depth: Depth;
-}
+export type Coloring = Pick<Payload<'color', 'found'>, 'undertone' | 'depth'>;
+export type Undertone = Coloring['undertone'];
+export type Depth = Coloring['depth'];
 
 export interface Swatch {
   name: string;
@@ -55,7 +46,7 @@ export interface Palette {
 }
 
 /** Why a gate did not pass. */
-export type EvidenceGap = 'confidence' | 'dim' | 'bright' | 'skinHidden' | 'tintedLight';
+export type EvidenceGap = Payload<'skin', 'missing'>['gap'];
 
 type Gated<Found, Missing = unknown> =
   ({ gatePassed: true } & Found) | ({ gatePassed: false; gap: EvidenceGap } & Missing);
@@ -67,3 +58,13 @@ export interface ScanGuidance {
   skin: Gated<SkinAppearance>;
   color: Gated<Coloring & { best: string[]; caution: string[] }, { undertone: null }>;
 }
+
+export interface ScanSource {
+  scanId: string;
+  scannedAt: string;
+}
+
+/** Each kind from the newest scan that passed its gate, or else from the newest complete scan. */
+export type LatestGuidance = {
+  [Kind in GuidanceKind]: ScanGuidance[Kind] & ScanSource;
+};

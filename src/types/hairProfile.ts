@@ -1,17 +1,13 @@
-import * as v from 'valibot';
-
 import { HAIR_COLORS, SKIN_TONES } from './figure';
+import * as v from './stored/valibot';
 
 export const TEXTURES = ['straight', 'wavy', 'curly', 'coily'] as const;
 
-type AnswerSchema<Options extends v.PicklistOptions> = v.NullishSchema<
-  v.PicklistSchema<Options, undefined>,
-  null
->;
-
 /** Null is a question that he has not answered, or that an earlier release did not ask. */
-const answer = <const Options extends v.PicklistOptions>(options: Options): AnswerSchema<Options> =>
-  v.nullish(v.picklist(options), null);
+const answer = <const Option extends string>(
+  options: readonly Option[],
+): v.GenericSchema<Option | null | undefined, Option | null> =>
+  v.optional(v.nullable(v.picklist(options)), null);
 
 export const hairProfileSchema = v.object({
   texture: answer(TEXTURES),
@@ -33,7 +29,7 @@ export type HairProfile = v.InferOutput<typeof hairProfileSchema>;
 export type Answer<Topic extends keyof HairProfile> = NonNullable<HairProfile[Topic]>;
 export type Texture = Answer<'texture'>;
 
-export const UNANSWERED: HairProfile = v.getDefaults(hairProfileSchema);
+export const UNANSWERED: HairProfile = v.parse(hairProfileSchema, {});
 
 /** What a barber would notice and cut differently for. */
 export const HAIR_TRAITS = [

@@ -10,5 +10,8 @@ export const typicalFace = (familyId: FamilyId): Face => ({
 });
 
 /** Null for a scan that abstained. */
-export const faceOf = ({ scan, measurement }: ScanRecord): Face | null =>
+export const faceOf = ({
+  scan,
+  measurement,
+}: Pick<ScanRecord, 'scan' | 'measurement'>): Face | null =>
   scan.familyId && { familyId: scan.familyId, proportions: placeProportions(measurement) };

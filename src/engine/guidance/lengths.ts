@@ -2,6 +2,7 @@ import { GUARDS, type Length, type Units } from '@/types/barberCard';
 
 const MM_PER_INCH = 25.4;
 const BARE_BLADE_MM = 0.8;
+export const STUBBLE_MM = 5;
 const EIGHTHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
 
 export const GUARD_LENGTHS: readonly Length[] = GUARDS.map((guard) => ({ guard }));
@@ -16,6 +17,10 @@ export const isShorter = (length: Length, than: Length): boolean =>
   Math.round(millimetersOf(length)) < Math.round(millimetersOf(than));
 
 export const isSameLength = (a: Length, b: Length): boolean => !isShorter(a, b) && !isShorter(b, a);
+
+/** How many times one length is the other, as a logarithm. Stubble is added to both, so skin is near it. */
+export const lengthGap = (mm: number, otherMm: number): number =>
+  Math.abs(Math.log((mm + STUBBLE_MM) / (otherMm + STUBBLE_MM)));
 
 export const guardOf = (length: Length): number | null =>
   length !== 'shaved' && 'guard' in length ? length.guard : null;
@@ -65,7 +70,8 @@ export function sayLength(span: Span, units: Units): string {
   if (guards) return `a ${units === 'uk' ? 'grade' : 'number'} ${guards}`;
   const millimeters = span.map(millimetersOf);
   // Stubble trimmers are marked in millimeters in every country.
-  if (units === 'metric' || Math.max(...millimeters) < 6) return inMetric(millimeters, ' to ');
+  if (units === 'metric' || Math.max(...millimeters) <= STUBBLE_MM)
+    return inMetric(millimeters, ' to ');
   const unit = Math.max(...millimeters) > 28 ? 'inches' : 'inch';
   return `${millimeters.map(toInches).join(' to ')} ${unit}`;
 }

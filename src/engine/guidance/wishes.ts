@@ -6,7 +6,7 @@ import type { BeardId, HaircutId, StyleId } from '@/types/styleIds';
 import { BEARD_PLACES, orderHaircut } from './card/orders';
 import { isHaircut, styleOf } from './catalog';
 import { topAsItSits } from './growth';
-import { millimetersOf } from './lengths';
+import { lengthGap, millimetersOf, STUBBLE_MM } from './lengths';
 import { traitsOf } from './traits';
 import { MINUTES_A_DAY } from './upkeep';
 
@@ -22,20 +22,15 @@ const GOAL_SHARES: Record<Answer<'goal'>, Range> = {
 /** The longest part of the beard that each wish asks for, in millimeters. */
 const BEARD_WISHES: Record<Answer<'beardWish'>, Range> = {
   none: [0, 0],
-  stubble: [1, 5],
-  beard: [6, Infinity],
+  stubble: [1, STUBBLE_MM],
+  beard: [STUBBLE_MM + 1, Infinity],
 };
 
-/** Added to both lengths before they are compared, so that skin is near stubble. */
-const STUBBLE_MM = 5;
 /** Growing from nothing starts as growing from a buzz cut does. */
 const LEAST_TO_GROW_MM = TOP_TODAY.buzzed;
 
-/** How many times too short or too long, as a logarithm. */
-function outside(mm: number, [least, most]: Range): number {
-  const nearest = Math.min(most, Math.max(least, mm));
-  return Math.abs(Math.log((mm + STUBBLE_MM) / (nearest + STUBBLE_MM)));
-}
+const outside = (mm: number, [least, most]: Range): number =>
+  lengthGap(mm, Math.min(most, Math.max(least, mm)));
 
 function missGoal(id: HaircutId, profile: HairProfile): number {
   const { goal, length, hairline } = profile;

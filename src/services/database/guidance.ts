@@ -1,49 +1,64 @@
 import { randomUUID } from 'expo-crypto';
 
-import { GUIDANCE_KINDS, type ScanGuidance, type Undertone } from '@/types/guidance';
+import {
+  GUIDANCE_KINDS,
+  type GuidanceKind,
+  type LatestGuidance,
+  type ScanGuidance,
+  type ScanSource,
+  type Undertone,
+} from '@/types/guidance';
+import { guidanceTable, palettesTable } from '@/types/stored/guidance';
+import * as v from '@/types/stored/valibot';
 
 import { query, type Database } from './connection';
-import { insertRow } from './insertRow';
+import { insertRows, selectRows } from './rows';
 
 export async function insertGuidance(
   db: Database,
   scanId: string,
   guidance: ScanGuidance,
 ): Promise<void> {
-  for (const kind of GUIDANCE_KINDS) {
+  const rows = GUIDANCE_KINDS.map((kind) => {
     const { gatePassed, ...found } = guidance[kind];
-    const payload = JSON.stringify(found);
-    await insertRow(db, 'guidance', { id: randomUUID(), scanId, kind, gatePassed, payload });
-  }
-  const { color } = guidance;
-  if (!color.gatePassed) return;
-  await insertRow(db, 'palettes', {
-    scanId,
-    undertone: color.undertone,
-    best: JSON.stringify(color.best),
-    caution: JSON.stringify(color.caution),
+    const payload = v.parse(guidanceTable.columns.payload, found);
+    return { id: randomUUID(), scanId, kind, gatePassed, payload };
   });
+  await insertRows(db, guidanceTable, rows);
+  const { color } = guidance;
+  if (color.gatePassed) await insertRows(db, palettesTable, [{ scanId, ...color }]);
 }
 
 export async function readGuidance(scanId: string): Promise<ScanGuidance | null> {
-  const rows = await query((db) =>
-    db.getAllAsync<{ kind: string; gatePassed: number; payload: string }>(
-      'SELECT kind, gatePassed, payload FROM guidance WHERE scanId = ?',
-      [scanId],
-    ),
-  );
-  const entries = rows.map(({ kind, gatePassed, payload }) => [
-    kind,
-    { ...JSON.parse(payload), gatePassed: gatePassed === 1 },
-  ]);
+  const rows = await query((db) => selectRows(db, guidanceTable, 'WHERE scanId = ?', [scanId]));
+  const entries = rows.map(({ kind, gatePassed, payload }) => [kind, { ...payload, gatePassed }]);
   return rows.length > 0 ? Object.fromEntries(entries) : null;
 }
 
-export async function readLatestUndertone(): Promise<Undertone | null> {
-  const row = await query((db) =>
-    db.getFirstAsync<{ undertone: Undertone }>(
-      'SELECT undertone FROM scans JOIN palettes ON scanId = id ORDER BY createdAt DESC LIMIT 1',
+async function readLatestOf<Kind extends GuidanceKind>(
+  kind: Kind,
+): Promise<(ScanGuidance[Kind] & ScanSource) | null> {
+  const source = await query((db) =>
+    db.getFirstAsync<ScanSource>(
+      `SELECT scanId, createdAt AS scannedAt FROM scans JOIN guidance ON scanId = scans.id
+       WHERE kind = ? AND status = 'complete' ORDER BY gatePassed DESC, sequence DESC LIMIT 1`,
+      [kind],
     ),
   );
-  return row?.undertone ?? null;
+  const guidance = source && (await readGuidance(source.scanId));
+  return guidance && { ...guidance[kind], ...source };
 }
+
+/** Null until a scan has given a family. */
+export async function readLatestGuidance(): Promise<LatestGuidance | null> {
+  const [haircut, beard, skin, color] = await Promise.all([
+    readLatestOf('haircut'),
+    readLatestOf('beard'),
+    readLatestOf('skin'),
+    readLatestOf('color'),
+  ]);
+  return haircut && beard && skin && color && { haircut, beard, skin, color };
+}
+
+export const readLatestUndertone = async (): Promise<Undertone | null> =>
+  (await readLatestOf('color'))?.undertone ?? null;

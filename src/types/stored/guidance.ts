@@ -1,4 +1,5 @@
 import { GUIDANCE_KINDS } from '../guidance';
+import { hairProfileSchema, UNANSWERED } from '../hairProfile';
 import { BEARD_IDS, HAIRCUT_IDS } from '../styleIds';
 import { id, type StoredFeature, type Table } from './declare';
 import * as v from './valibot';
@@ -54,14 +55,9 @@ export const palettesTable = {
 export const storedGuidance = {
   tables: [guidanceTable, palettesTable],
   importedSettings: {
-    /** Null is a question that he has not answered. */
-    hairProfile: v.object({
-      texture: v.nullable(v.picklist(['straight', 'wavy', 'curly', 'coily'])),
-      density: v.nullable(v.picklist(['thin', 'medium', 'thick'])),
-      hairline: v.nullable(v.picklist(['full', 'receding', 'bald'])),
-      beardGrowth: v.nullable(v.picklist(['light', 'patchy', 'full'])),
-      effort: v.nullable(v.picklist(['low', 'medium', 'high'])),
-    }),
+    hairProfile: hairProfileSchema,
+    /** Profile questions that he has passed over, which Result does not ask again. */
+    skippedQuestions: v.array(v.picklist(Object.keys(UNANSWERED))),
     look: v.object({
       haircut: v.nullable(v.picklist(HAIRCUT_IDS)),
       beard: v.nullable(v.picklist(BEARD_IDS)),

@@ -20,7 +20,7 @@ import { ProRoute } from '../ProRoute';
 import { useScreenAwake } from '../useScreenAwake';
 import { CardView } from './CardView';
 import { KeepButton } from './KeepButton';
-import { FrontAndSide, type Sitting } from './StylePortrait';
+import { CardPortraits, type Sitting } from './StylePortrait';
 
 function BarberCard({ styleIds, familyId }: Sitting): ReactNode {
   useScreenAwake();
@@ -36,7 +36,7 @@ function BarberCard({ styleIds, familyId }: Sitting): ReactNode {
     <FixedSchemeRoute scheme="light">
       <Screen header={<TopBar title="Barber card" leave="Close" action={share} />}>
         <Column gap="lg">
-          <FrontAndSide styleIds={styleIds} familyId={familyId} />
+          <CardPortraits card={card} familyId={familyId} />
           <Text role="heading" variant="display">
             {nameCard(card)}
           </Text>

@@ -3,10 +3,13 @@ import type { ReactNode } from 'react';
 import type { DrawingProps } from '@/components/drawings/Drawing';
 import { StyleDrawing } from '@/components/drawings/StyleDrawing';
 import { Column, Row } from '@/components/ui/Layout';
-import type { HeadView } from '@/data/drawings/types';
-import { isBeard, isHaircut, nameStyles, plainCutFor } from '@/engine/guidance/catalog';
-import { useHairProfile } from '@/state/guidance/hairProfile';
-import { useLook } from '@/state/guidance/look';
+import type { HeadView, Sides } from '@/data/drawings/types';
+import { nearestStyles } from '@/engine/guidance/card/nearest';
+import { nameCard } from '@/engine/guidance/card/sentence';
+import { settleCard } from '@/engine/guidance/card/settle';
+import { isBeard, isHaircut } from '@/engine/guidance/catalog';
+import { isShorter } from '@/engine/guidance/lengths';
+import type { BarberCard, HairOrder } from '@/types/barberCard';
 import type { FamilyId } from '@/types/family';
 import type { StyleId } from '@/types/styleIds';
 
@@ -16,31 +19,64 @@ export interface Sitting {
   familyId: FamilyId;
 }
 
-/** Without a cut of its own, the head wears hair like his, where that is known. */
 export function StylePortrait({
   styleIds,
   ...drawing
 }: Sitting & DrawingProps & { view: HeadView }): ReactNode {
-  const profile = useHairProfile();
-  const kept = useLook().haircut;
   return (
     <StyleDrawing
-      haircutId={styleIds.find(isHaircut) ?? kept ?? plainCutFor(profile)}
+      haircutId={styleIds.find(isHaircut)}
       beardId={styleIds.find(isBeard)}
       {...drawing}
     />
   );
 }
 
-export function FrontAndSide(sitting: Sitting): ReactNode {
+interface CardSitting {
+  card: BarberCard;
+  familyId: FamilyId | null;
+}
+
+function drawSides({ fade, neckline }: HairOrder): Sides {
+  if (!fade) return { fade: 'none', toSkin: false, neckline };
+  const { kind, height, shortest } = fade;
+  const shapes = {
+    fade: height,
+    taper: 'taper',
+    temple: 'taper',
+    drop: 'drop',
+    burst: 'burst',
+  } as const;
+  return { fade: shapes[kind], toSkin: isShorter(shortest, { guard: 1 }), neckline };
+}
+
+/** The figure wears the card's own fade and neckline, so that it agrees with the words. */
+export function CardPortrait({
+  card,
+  familyId,
+  ...drawing
+}: CardSitting & DrawingProps & { view: HeadView }): ReactNode {
+  const settled = settleCard(card);
   return (
-    <Row gap="md">
-      {(['front', 'side'] as const).map((view) => (
+    <StyleDrawing
+      familyId={familyId ?? 'oval'}
+      {...nearestStyles(settled)}
+      {...(settled.haircut && drawSides(settled.haircut))}
+      {...drawing}
+    />
+  );
+}
+
+export function CardPortraits(sitting: CardSitting): ReactNode {
+  const views: HeadView[] = sitting.card.haircut ? ['front', 'side', 'back'] : ['front', 'side'];
+  return (
+    <Row gap="sm">
+      {views.map((view) => (
         <Column key={view} fill>
-          <StylePortrait
+          <CardPortrait
             {...sitting}
             view={view}
-            label={`${nameStyles(sitting.styleIds)}, from the ${view}`}
+            label={`${nameCard(sitting.card)}, from the ${view}`}
           />
         </Column>
       ))}

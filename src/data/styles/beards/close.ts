@@ -3,7 +3,7 @@ import type { Beard } from '@/types/style';
 export const closeBeards = {
   'clean-shaven': {
     name: 'Clean shave',
-    otherNames: ['Clean-shaven', 'No beard', 'Wet shave', 'Hot towel shave'],
+    otherNames: ['Clean-shaven', 'No beard'],
     summary: 'Smooth all over.',
     needs: 'light',
     growIn: null,

@@ -36,7 +36,7 @@ export const coilyCuts = {
   },
   'line-up': {
     name: 'Line-up and low fade',
-    otherNames: ['Line-up', 'Shape-up', 'Edge-up', 'Low fade'],
+    otherNames: ['Line-up', 'Shape-up', 'Edge-up'],
     summary: 'A short natural top with crisp edges.',
     textures: ['curly', 'coily'],
     goodFor: ['thin', 'crown', 'gray'],
@@ -163,7 +163,7 @@ export const coilyCuts = {
   },
   'sponge-coils': {
     name: 'Sponge coils',
-    otherNames: ['Sponge twists', 'Sponge curls', 'Drop fade'],
+    otherNames: ['Sponge twists', 'Sponge curls'],
     summary: 'Short, defined coils over a mid fade.',
     textures: ['coily'],
     notFor: ['thin', 'crown'],
