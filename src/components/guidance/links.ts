@@ -11,3 +11,7 @@ export function openBarberCard(styleIds: readonly string[], family: FamilyId): v
 }
 
 export const openHairProfile = (): void => router.navigate('/hair-profile');
+
+export function openExampleCard(from: 'result' | 'paywall'): void {
+  router.navigate({ pathname: '/example-card', params: { from } });
+}

@@ -29,7 +29,7 @@ import { ProRoute } from '../ProRoute';
 import { BeardLines } from './BeardLines';
 import { CardView } from './CardView';
 import { KeepButton } from './KeepButton';
-import { FrontAndSide } from './StylePortrait';
+import { CardPortraits } from './StylePortrait';
 
 interface StyleDetailProps {
   id: StyleId;
@@ -44,7 +44,7 @@ function StyleDetail({ id, familyId, reason }: StyleDetailProps): ReactNode {
   const beard = isBeard(id) ? beards[id] : null;
   const hero = (
     <Hero>
-      <FrontAndSide styleIds={[id]} familyId={familyId} />
+      <CardPortraits card={makeCard([id], profile, familyId)} familyId={familyId} />
       <Column gap="xs">
         <Text role="heading" variant="display">
           {name}

@@ -1,0 +1,1 @@
+export { ExampleCardScreen as default } from '@/components/guidance/ExampleCardScreen';
