@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useBillingRecord } from '@/state/billing/record';
-import { isFreeToRestore, useBilling } from '@/state/billing/store';
+import { isFreeToRestore, useBilling } from '@/state/billing/useBilling';
 import { restore, type RestoreOutcome } from '@/state/billing/transactions';
 
 import { OutcomeSheet } from './OutcomeSheet';

@@ -4,7 +4,7 @@ import { services } from '@/services/chosen';
 import type { BillingSettings } from '@/types/billing';
 
 import { billingRecord, keepRecord } from './record';
-import { useBilling } from './store';
+import { useBilling } from './useBilling';
 import type { StoreLine } from './storeLine';
 
 /** How long a question that needs nothing from the user may go unanswered. */

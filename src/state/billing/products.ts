@@ -1,7 +1,7 @@
 import { inDisplayOrder } from '@/engine/access/offers';
 
 import { checkEntitlement, SILENT_LIMIT } from './check';
-import { useBilling } from './store';
+import { useBilling } from './useBilling';
 import type { StoreLine } from './storeLine';
 
 async function askProducts(line: StoreLine): Promise<void> {

@@ -5,7 +5,7 @@ import type { BillingSettings } from '@/types/billing';
 
 import { useSettings } from '../settings';
 import { reportFailure, showToast } from '../toast';
-import { useBilling } from './store';
+import { useBilling } from './useBilling';
 
 const billingPart = (settings: BillingSettings): BillingSettings => ({
   entitlement: settings.entitlement,

@@ -3,7 +3,7 @@ import { defaultBillingSettings } from '@/types/billing';
 
 import { useSettings } from '../settings';
 import { checkEntitlement } from './check';
-import { useBilling } from './store';
+import { useBilling } from './useBilling';
 import { StoreLine } from './storeLine';
 
 export function startBilling(): () => void {

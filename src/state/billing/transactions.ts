@@ -7,7 +7,7 @@ import type { FailureReason, ProductId } from '@/types/billing';
 
 import { accept, checkEntitlement, numberQuestion } from './check';
 import { billingRecord } from './record';
-import { isFreeToBuy, isFreeToRestore, lineOpened, useBilling } from './store';
+import { isFreeToBuy, isFreeToRestore, lineOpened, useBilling } from './useBilling';
 import type { StoreLine } from './storeLine';
 
 /** How long a call that may show the store's own sheet keeps blocking Restore. */

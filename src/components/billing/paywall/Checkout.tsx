@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
 import { refreshOffers } from '@/state/billing/products';
-import { useBilling } from '@/state/billing/store';
+import { useBilling } from '@/state/billing/useBilling';
 import type { BillingSettings, Product, ProductId } from '@/types/billing';
 
 import { offerWords } from './offerWords';

@@ -7,7 +7,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { selectedProduct } from '@/engine/access/offers';
 import { planStatus } from '@/engine/access/planStatus';
 import { useMissingGuidance } from '@/state/billing/missingGuidance';
-import { useBilling } from '@/state/billing/store';
+import { useBilling } from '@/state/billing/useBilling';
 import type { BillingSettings, ProductId } from '@/types/billing';
 
 import type { Words } from '../outcomeWords';

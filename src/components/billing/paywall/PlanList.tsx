@@ -5,7 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { holds } from '@/engine/access/entitlement';
 import { yearlySaving } from '@/engine/access/offers';
 import { refreshOffers } from '@/state/billing/products';
-import { isFreeToBuy, useBilling } from '@/state/billing/store';
+import { isFreeToBuy, useBilling } from '@/state/billing/useBilling';
 import { PRODUCT_IDS, type BillingSettings, type Product, type ProductId } from '@/types/billing';
 
 import { BlankPlanRow, PlanRow } from './PlanRow';
