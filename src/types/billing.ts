@@ -50,6 +50,34 @@ export const FAILURE_REASONS = [
 
 export type FailureReason = (typeof FAILURE_REASONS)[number];
 
+export type PlanOutcome = 'unlocked' | 'restored' | 'updated' | 'started' | 'paid' | 'canceled';
+
+export type PurchaseOutcome =
+  | FailureReason
+  /** A reported success that carried no such plan in force. */
+  | 'notDelivered'
+  | 'notApproved'
+  /** No longer pending, and the store's word does not show how that came about. */
+  | 'dropped'
+  | 'stillHeld'
+  /** Neither delivered nor listed as pending, by a store that cannot tell or cannot be asked. */
+  | 'unanswered';
+
+/** Those that do not give Pro. "lapsed" found a plan that is not in force. */
+export type RestoreOutcome = 'lapsed' | 'nothing' | 'cancelled' | 'offline' | 'failed' | 'noStore';
+
+export type BillingNews =
+  | { about: 'plan'; outcome: PlanOutcome }
+  | { about: 'purchase'; outcome: PurchaseOutcome; productId: ProductId }
+  | { about: 'restore'; outcome: RestoreOutcome };
+
+export interface PendingPurchase {
+  productId: ProductId;
+  since: number;
+  /** The store named it as pending when it was last asked. */
+  isListed?: boolean;
+}
+
 /** The device's last seen time, and how far it has been turned back in all, in milliseconds. */
 export interface SteadyClock {
   seenAt: number;
@@ -63,9 +91,11 @@ export interface BillingSettings {
   entitlementSource: ProductId | null;
   plan: Plan | null;
   planConfirmedAt: number;
-  pendingPurchase: { productId: ProductId; since: number } | null;
+  pendingPurchase: PendingPurchase | null;
   billingClock: SteadyClock;
   lapseNoticeDismissed: boolean;
+  /** What he has yet to see, oldest first. */
+  billingNews: BillingNews[];
 }
 
 export const defaultBillingSettings: BillingSettings = {
@@ -76,4 +106,5 @@ export const defaultBillingSettings: BillingSettings = {
   pendingPurchase: null,
   billingClock: { seenAt: 0, setBackBy: 0 },
   lapseNoticeDismissed: false,
+  billingNews: [],
 };

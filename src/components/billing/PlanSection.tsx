@@ -5,20 +5,17 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
-import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
-import { awaitedProduct } from '@/engine/access/deadlines';
 import { mayBuy } from '@/engine/access/offers';
 import { tierOf } from '@/engine/access/planStatus';
 import { useBillingRecord } from '@/state/billing/record';
 
-import { pendingWords } from './outcomeWords';
 import { openPaywall } from './paywallLink';
 import { remedyFor, storeLink } from './planActions';
 import { PlanSummary } from './PlanSummary';
-import { StillRenewingNotice } from './StillRenewingNotice';
+import { PendingNotice, StillRenewingNotice } from './standingNotices';
 import { useRestore } from './useRestore';
 
 const seePlans = (): void => openPaywall('plan');
@@ -26,9 +23,8 @@ const seePlans = (): void => openPaywall('plan');
 export function PlanSection(): ReactNode {
   const { colors } = useTheme();
   const record = useBillingRecord();
-  const { control: restore, sheet } = useRestore();
+  const restore = useRestore();
   const tier = tierOf(record);
-  const awaited = awaitedProduct(record);
   const hasOffers = mayBuy(record, 'lifetime');
   const remedy = remedyFor(record);
   const manage = storeLink(record.plan, 'Manage subscription');
@@ -72,9 +68,8 @@ export function PlanSection(): ReactNode {
           onPress={restore.onPress}
         />
       </ListGroup>
-      {awaited && <Notice icon="hourglass-outline" {...pendingWords(awaited)} />}
-      <StillRenewingNotice plan={record.plan} />
-      {sheet}
+      <PendingNotice />
+      <StillRenewingNotice />
     </Section>
   );
 }

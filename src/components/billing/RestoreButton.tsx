@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 
 import { useRestore } from './useRestore';
 
-export function RestoreButton(): ReactNode {
-  const { control, sheet } = useRestore();
-  return (
-    <>
-      <Button {...control} variant="quiet" compact />
-      {sheet}
-    </>
-  );
+export function RestoreButton({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+  return <Button {...useRestore()} variant="quiet" compact style={style} />;
 }

@@ -1,6 +1,12 @@
 import { planStatus } from '@/engine/access/planStatus';
-import type { PurchaseFailure, RestoreOutcome } from '@/state/billing/transactions';
-import type { BillingSettings, ProductId } from '@/types/billing';
+import type {
+  BillingNews,
+  BillingSettings,
+  PlanOutcome,
+  ProductId,
+  PurchaseOutcome,
+  RestoreOutcome,
+} from '@/types/billing';
 
 import { describePlan, PLAN_NAMES, STATUS_WORDS } from './planWords';
 
@@ -20,12 +26,14 @@ export const pendingWords = (productId: ProductId): Words => ({
   message: `The store is holding your ${PLAN_NAMES[productId]} purchase until it is approved or paid. It then unlocks by itself, so there is no need to buy again.`,
 });
 
+const OFFLINE_WORDS: Words = {
+  title: 'You are offline',
+  message: 'The store could not be reached. Check your connection, then try again.',
+};
+
 // Only a refusal that comes before any payment says that he was not charged.
-export const FAILURE_WORDS: Record<PurchaseFailure, Words> = {
-  offline: {
-    title: 'You are offline',
-    message: 'The store could not be reached. Check your connection, then try again.',
-  },
+const purchaseWords = (plan: string): Record<PurchaseOutcome, Words> => ({
+  offline: OFFLINE_WORDS,
   storeUnavailable: {
     title: 'The store is not responding',
     message: 'The trouble is on the store’s side. Try again in a few minutes.',
@@ -59,9 +67,25 @@ export const FAILURE_WORDS: Record<PurchaseFailure, Words> = {
     message:
       'The store gave no reason. If it sent you a receipt, restore the purchase. Otherwise, try again.',
   },
-};
+  notApproved: {
+    title: 'Your purchase was not approved',
+    message: `You were not charged for ${plan}. You can ask again, or choose another plan.`,
+  },
+  dropped: {
+    title: 'Your purchase is no longer waiting',
+    message: `The store has stopped holding your ${plan} purchase. The purchase history in your store account shows whether it went through.`,
+  },
+  stillHeld: {
+    title: 'The store still holds your purchase',
+    message: `${plan} has not been approved or paid yet. If it is, it unlocks by itself. Withdraw it in the store before you buy another plan.`,
+  },
+  unanswered: {
+    title: 'No word on your purchase yet',
+    message: `The store has not said whether ${plan} was approved. If it is, it unlocks by itself. Check your store account before you buy again.`,
+  },
+});
 
-const RESTORE_WORDS: Record<Exclude<RestoreOutcome, 'found' | 'pending'>, Words> = {
+const RESTORE_WORDS: Record<Exclude<RestoreOutcome, 'lapsed'>, Words> = {
   nothing: {
     title: 'Nothing to restore',
     message:
@@ -72,7 +96,7 @@ const RESTORE_WORDS: Record<Exclude<RestoreOutcome, 'found' | 'pending'>, Words>
     title: 'Restore was not finished',
     message: 'Nothing has changed. To restore, stay online and sign in when the store asks.',
   },
-  offline: FAILURE_WORDS.offline,
+  offline: OFFLINE_WORDS,
   failed: {
     title: 'The store did not answer',
     message:
@@ -81,15 +105,19 @@ const RESTORE_WORDS: Record<Exclude<RestoreOutcome, 'found' | 'pending'>, Words>
   noStore: NO_STORE_WORDS,
 };
 
-export const RESTORED_TITLE = 'Pro is restored';
+const PLAN_TITLES: Record<PlanOutcome, string> = {
+  unlocked: 'Pro is unlocked',
+  restored: 'Pro is restored',
+  updated: 'Your plan is updated',
+  started: 'Your new plan has started',
+  paid: 'Your payment went through',
+  canceled: 'Your plan will not renew',
+};
 
-export function restoreWords(outcome: RestoreOutcome, record: BillingSettings): Words {
-  if (outcome !== 'found' && outcome !== 'pending') return RESTORE_WORDS[outcome];
-  const { entitlement, entitlementSource, pendingPurchase } = record;
-  if (entitlement === 'pro' && entitlementSource) {
-    const message = `Your ${PLAN_NAMES[entitlementSource]} plan is on this device. ${describePlan(record)}`;
-    return { title: RESTORED_TITLE, message };
-  }
-  if (outcome === 'pending' && pendingPurchase) return pendingWords(pendingPurchase.productId);
-  return { title: STATUS_WORDS[planStatus(record)].title, message: describePlan(record) };
+export function newsWords(news: BillingNews, record: BillingSettings): Words {
+  if (news.about === 'purchase') return purchaseWords(PLAN_NAMES[news.productId])[news.outcome];
+  const message = describePlan(record);
+  if (news.about === 'plan') return { title: PLAN_TITLES[news.outcome], message };
+  if (news.outcome === 'lapsed') return { title: STATUS_WORDS[planStatus(record)].title, message };
+  return RESTORE_WORDS[news.outcome];
 }

@@ -4,7 +4,7 @@ import { goBack } from '@/components/ui/navigation';
 import type { GuidanceKind } from '@/types/guidance';
 
 export type PaywallReason =
-  GuidanceKind | 'scan' | 'routine' | 'history' | 'coach' | 'reminders' | 'plan';
+  GuidanceKind | 'scan' | 'notebook' | 'routine' | 'history' | 'coach' | 'reminders' | 'plan';
 
 const IN_APP_PATH = /^(?!\/paywall)(\/[\w-]+)+(\?[\w=&-]*)?$/;
 
@@ -19,6 +19,7 @@ export function openPaywall(reason: PaywallReason, next?: string): void {
 
 /** `next` comes from the URL, which anyone can write, so it may lead only within the app. */
 export function continueFromPaywall(next: unknown): void {
-  if (typeof next === 'string' && IN_APP_PATH.test(next)) router.replace(next);
+  // Unlike replace, this goes back to a screen that is already beneath, such as the tabs.
+  if (typeof next === 'string' && IN_APP_PATH.test(next)) router.dismissTo(next);
   else goBack();
 }

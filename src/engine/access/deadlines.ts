@@ -27,6 +27,7 @@ export function withoutAnswer(record: BillingSettings, now: number): BillingSett
   return {
     ...record,
     entitlement: isTrusted ? record.entitlement : 'none',
+    pendingPurchase: record.pendingPurchase && { ...record.pendingPurchase, isListed: false },
     billingClock: noteTime(record.billingClock, now),
   };
 }

@@ -1,4 +1,11 @@
-import type { BillingSettings, Entitlement, Plan, ProductId, SteadyClock } from '@/types/billing';
+import type {
+  BillingSettings,
+  Entitlement,
+  PendingPurchase,
+  Plan,
+  ProductId,
+  SteadyClock,
+} from '@/types/billing';
 
 import { noteTime, steadyTime } from './steadyClock';
 
@@ -11,6 +18,10 @@ export const isOngoing = (plan: Plan | null): boolean =>
 
 const hasEndedBy = (plan: Plan | null, time: number): boolean =>
   !!plan?.endsAt && Date.parse(plan.endsAt) <= time;
+
+/** As of the last check. Offline, a plan that renews outlasts its end date by some days. */
+export const isPastEnd = ({ plan, billingClock }: BillingSettings): boolean =>
+  hasEndedBy(plan, billingClock.seenAt);
 
 const grantsPro = ({ entitlement, source, plan }: Entitlement): boolean =>
   entitlement === 'pro' && source !== null && isInForce(plan);
@@ -33,12 +44,25 @@ export function needsSecondAsk(record: BillingSettings, answer: Entitlement): bo
   return answer.plan === null && (isOngoing(record.plan) || dropsPending);
 }
 
+export const planInForce = (record: BillingSettings): ProductId | null =>
+  record.entitlement === 'pro' ? record.entitlementSource : null;
+
+/** What the store will charge him for next. */
+export const renewsAs = ({ plan, entitlementSource }: BillingSettings): ProductId | null =>
+  plan?.renews ? (plan.queued ?? entitlementSource) : null;
+
 /** Whether he has this product and will keep it, so that buying it would change nothing. */
-export function holds(record: BillingSettings, productId: ProductId): boolean {
-  const { entitlement, entitlementSource, plan } = record;
-  const renewsAs = entitlement === 'pro' && plan?.renews && (plan.queued ?? entitlementSource);
-  return ownsLifetime(record) || renewsAs === productId;
-}
+export const holds = (record: BillingSettings, productId: ProductId): boolean =>
+  ownsLifetime(record) || (record.entitlement === 'pro' && renewsAs(record) === productId);
+
+/** Whether a purchase has arrived, even if he has canceled its renewal since. */
+export const isDelivered = (
+  before: BillingSettings,
+  after: BillingSettings,
+  productId: ProductId,
+): boolean =>
+  holds(after, productId) ||
+  (planInForce(after) === productId && planInForce(before) !== productId);
 
 /** A plan that is in force past its end shows that the clock was wrongly ahead, then put right. */
 function clockAfter(clock: SteadyClock, answer: Entitlement, now: number): SteadyClock {
@@ -59,14 +83,17 @@ function asEnded(plan: Plan, now: number): Plan {
 }
 
 function pendingAfter(
-  record: BillingSettings,
+  before: BillingSettings,
+  after: BillingSettings,
   { pending }: Entitlement,
-): BillingSettings['pendingPurchase'] {
-  const known = record.pendingPurchase;
-  const productId = pending === 'unknown' ? known?.productId : pending;
-  if (!productId || holds(record, productId)) return null;
+): PendingPurchase | null {
+  const known = before.pendingPurchase;
+  const isListed = pending !== 'unknown';
+  const productId = isListed ? pending : known?.productId;
+  if (!productId) return null;
+  if (isListed ? holds(after, productId) : isDelivered(before, after, productId)) return null;
   const firstSeen = known?.productId === productId ? known.since : Infinity;
-  return { productId, since: Math.min(firstSeen, record.planConfirmedAt) };
+  return { productId, since: Math.min(firstSeen, after.planConfirmedAt), isListed };
 }
 
 /** The record once the store has answered. Its word wins over the device's clock. */
@@ -85,7 +112,7 @@ export function withAnswer(
     billingClock,
     lapseNoticeDismissed: record.lapseNoticeDismissed && !grantsPro(answer),
   };
-  return { ...confirmed, pendingPurchase: pendingAfter(confirmed, answer) };
+  return { ...confirmed, pendingPurchase: pendingAfter(record, confirmed, answer) };
 }
 
 export function withPendingPurchase(

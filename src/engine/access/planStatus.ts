@@ -7,7 +7,6 @@ export type PlanStatus =
   | 'free'
   | 'lifetime'
   | 'renewing'
-  | 'changing'
   | 'ending'
   /** In force at the store's last word, which is now too old to rely on. */
   | 'unconfirmed';
@@ -23,6 +22,5 @@ export function planStatus({ entitlement, entitlementSource, plan }: BillingSett
   if (entitlement === 'none') return 'unconfirmed';
   if (entitlementSource === 'lifetime') return 'lifetime';
   if (!plan.renews) return 'ending';
-  if (plan.state === 'grace') return 'grace';
-  return plan.queued ? 'changing' : 'renewing';
+  return plan.state === 'grace' ? 'grace' : 'renewing';
 }

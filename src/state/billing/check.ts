@@ -1,5 +1,6 @@
 import { nextCheckDelay, withoutAnswer } from '@/engine/access/deadlines';
 import { needsSecondAsk, withAnswer } from '@/engine/access/entitlement';
+import { newsAfter } from '@/engine/access/news';
 import { services } from '@/services/chosen';
 import type { BillingSettings } from '@/types/billing';
 
@@ -17,8 +18,9 @@ function apply(rule: Rule): void {
   const { line, cancelNextCheck } = useBilling.getState();
   if (!line) return;
   const now = services.clock.now().getTime();
-  const record = rule(billingRecord(), now);
-  keepRecord(record);
+  const before = billingRecord();
+  const record = rule(before, now);
+  keepRecord({ ...record, billingNews: newsAfter(before, record) });
 
   cancelNextCheck?.();
   const delay = nextCheckDelay(record, now);
@@ -61,8 +63,10 @@ async function askCurrent(line: StoreLine, doubted?: number): Promise<boolean> {
   return true;
 }
 
-/** Brings the record up to date. What he has stays as it is until the store answers or fails to. */
-export async function checkEntitlement(): Promise<void> {
+/** Brings the record up to date, and gives whether the store answered. */
+export async function checkEntitlement(): Promise<boolean> {
   const { line } = useBilling.getState();
-  if (line && !(await line.within(SILENT_LIMIT, askCurrent(line)))) apply(withoutAnswer);
+  if (line && (await line.within(SILENT_LIMIT, askCurrent(line)))) return true;
+  apply(withoutAnswer);
+  return false;
 }

@@ -1,8 +1,11 @@
+import { isConfirmation } from '@/engine/access/news';
 import { inDisplayOrder } from '@/engine/access/offers';
 
 import { checkEntitlement, SILENT_LIMIT } from './check';
-import { useBilling } from './useBilling';
+import { markSeen } from './news';
+import { billingRecord } from './record';
 import type { StoreLine } from './storeLine';
+import { useBilling } from './useBilling';
 
 async function askProducts(line: StoreLine): Promise<void> {
   const result = await line.ask((billing) => billing.getProducts(), null);
@@ -29,5 +32,8 @@ export function refreshOffers(): void {
 export function enterPaywall(): () => void {
   useBilling.setState({ isPaywallOpen: true });
   refreshOffers();
-  return () => useBilling.setState({ isPaywallOpen: false, products: null });
+  return () => {
+    billingRecord().billingNews.filter(isConfirmation).forEach(markSeen);
+    useBilling.setState({ isPaywallOpen: false, products: null });
+  };
 }

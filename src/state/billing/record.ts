@@ -1,11 +1,11 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { tierOf } from '@/engine/access/planStatus';
 import { writeSettings } from '@/services/database/settings';
 import type { BillingSettings } from '@/types/billing';
 
 import { useSettings } from '../settings';
-import { reportFailure, showToast } from '../toast';
-import { useBilling } from './useBilling';
+import { reportFailure } from '../toast';
 
 const billingPart = (settings: BillingSettings): BillingSettings => ({
   entitlement: settings.entitlement,
@@ -15,19 +15,14 @@ const billingPart = (settings: BillingSettings): BillingSettings => ({
   pendingPurchase: settings.pendingPurchase,
   billingClock: settings.billingClock,
   lapseNoticeDismissed: settings.lapseNoticeDismissed,
+  billingNews: settings.billingNews,
 });
 
 export const useBillingRecord = (): BillingSettings => useSettings(useShallow(billingPart));
 export const billingRecord = (): BillingSettings => billingPart(useSettings.getState());
 
-const isBlank = ({ entitlement, entitlementSource, pendingPurchase }: BillingSettings): boolean =>
-  entitlement === 'none' && !entitlementSource && !pendingPurchase;
-
-function announceLateUnlock(before: BillingSettings): void {
-  const { purchase, isPaywallOpen } = useBilling.getState();
-  const wasAwaited = purchase !== 'idle' || before.pendingPurchase !== null;
-  if (wasAwaited && !isPaywallOpen) showToast('Your purchase went through. Pro is unlocked.');
-}
+const isBlank = (record: BillingSettings): boolean =>
+  tierOf(record) === 'free' && !record.pendingPurchase && record.billingNews.length === 0;
 
 /** Unlike other settings this is not taken back when the write fails: he has still paid. */
 export function keepRecord(record: BillingSettings): void {
@@ -40,7 +35,6 @@ export function keepRecord(record: BillingSettings): void {
     written.catch(() => undefined);
     return;
   }
-  if (record.entitlement === 'pro') announceLateUnlock(before);
   reportFailure(written, 'Your plan could not be saved for offline use.');
 }
 

@@ -10,13 +10,13 @@ export function startBilling(): () => void {
   const line = services.billing && new StoreLine(services.billing);
   // With no store, nothing vouches for a record that another build left behind.
   if (!line) useSettings.setState(defaultBillingSettings);
-  useBilling.setState({ ...useBilling.getInitialState(), line });
+  useBilling.setState({ ...useBilling.getInitialState(), hasStarted: true, line });
 
   void checkEntitlement();
   const stopListening = services.clock.onResume(() => void checkEntitlement());
   return () => {
     stopListening();
     line?.close();
-    useBilling.setState({ line: null });
+    useBilling.setState({ hasStarted: false, line: null });
   };
 }

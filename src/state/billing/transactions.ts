@@ -1,26 +1,25 @@
-import { awaitedProduct } from '@/engine/access/deadlines';
-import { holds, unlocksAtOnce, withAnswer, withPendingPurchase } from '@/engine/access/entitlement';
+import {
+  isDelivered,
+  unlocksAtOnce,
+  withAnswer,
+  withPendingPurchase,
+} from '@/engine/access/entitlement';
+import { newsOfWaiting } from '@/engine/access/news';
 import { mayBuy } from '@/engine/access/offers';
 import type { Failed, PurchaseResult, RestoreResult } from '@/services/billing/types';
 import { services } from '@/services/chosen';
-import type { FailureReason, ProductId } from '@/types/billing';
+import type { BillingNews, ProductId, PurchaseOutcome, RestoreOutcome } from '@/types/billing';
 
 import { accept, checkEntitlement, numberQuestion } from './check';
+import { tell } from './news';
 import { billingRecord } from './record';
-import { isFreeToBuy, isFreeToRestore, lineOpened, useBilling } from './useBilling';
 import type { StoreLine } from './storeLine';
+import { billingStarted, isFreeToBuy, isFreeToRestore, useBilling } from './useBilling';
 
 /** How long a call that may show the store's own sheet keeps blocking Restore. */
 const PROMPT_LIMIT = 120_000;
 const THROWN: Failed = { status: 'failed', reason: 'unknown' };
-
-/** "notDelivered" is a reported success that carried no plan in force. */
-export type PurchaseFailure = FailureReason | 'notDelivered';
-type PurchaseOutcome = 'bought' | 'pending' | 'cancelled' | PurchaseFailure;
-
-/** After "found", the record holds the plan, which may be one that has ended. */
-export type RestoreOutcome =
-  'found' | 'pending' | 'nothing' | 'cancelled' | 'offline' | 'failed' | 'noStore';
+const RESTORED: BillingNews = { about: 'plan', outcome: 'restored' };
 
 /** Good news counts as the newest answer: a check made while the sheet was up may have missed it. */
 function unlockFrom(result: PurchaseResult | RestoreResult): boolean {
@@ -31,58 +30,66 @@ function unlockFrom(result: PurchaseResult | RestoreResult): boolean {
   return true;
 }
 
-async function runPurchase(line: StoreLine, productId: ProductId): Promise<PurchaseOutcome> {
+/** Gives what went wrong, if anything. Every other outcome shows in the record. */
+async function runPurchase(line: StoreLine, productId: ProductId): Promise<PurchaseOutcome | null> {
+  const before = billingRecord();
+  const hasArrived = (): boolean => isDelivered(before, billingRecord(), productId);
   const result = await line.ask((billing) => billing.purchase(productId), THROWN);
-  if (unlockFrom(result)) return 'bought';
+  if (unlockFrom(result) && hasArrived()) return null;
   if (result.status === 'pending') {
     accept(numberQuestion(), (record, now) => withPendingPurchase(record, productId, now));
   }
   // Whatever the store said, he may have been charged.
-  await checkEntitlement();
-  if (holds(billingRecord(), productId)) return 'bought';
-  if (result.status === 'answered') return 'notDelivered';
-  return result.status === 'failed' ? result.reason : result.status;
+  const isChecked = await checkEntitlement();
+  if (hasArrived()) return null;
+  if (result.status === 'answered') return isChecked ? 'notDelivered' : 'unverified';
+  return result.status === 'failed' ? result.reason : null;
 }
 
-/** Gives null, without asking the store, when this purchase must not start. */
-export async function buy(productId: ProductId): Promise<PurchaseOutcome | null> {
+/** Does not ask the store when this purchase must not start. */
+export async function buy(productId: ProductId): Promise<void> {
   const state = useBilling.getState();
-  if (!state.line || !isFreeToBuy(state) || !mayBuy(billingRecord(), productId)) return null;
+  if (!state.line || !isFreeToBuy(state) || !mayBuy(billingRecord(), productId)) return;
   useBilling.setState({ purchase: 'running' });
   const cancel = state.line.after(PROMPT_LIMIT, () => useBilling.setState({ purchase: 'overdue' }));
   const outcome = await runPurchase(state.line, productId);
   cancel();
   useBilling.setState({ purchase: 'idle' });
-  return outcome;
+  if (outcome) tell({ about: 'purchase', outcome, productId });
 }
 
-async function runRestore(line: StoreLine): Promise<RestoreOutcome> {
+const tellOfRestore = (outcome: RestoreOutcome): void => tell({ about: 'restore', outcome });
+
+async function runRestore(line: StoreLine): Promise<void> {
   const question = numberQuestion();
   const result = await line.ask((billing) => billing.restore(), THROWN);
-  if (result.status === 'cancelled') return 'cancelled';
-  if (result.status === 'failed') return result.reason === 'offline' ? 'offline' : 'failed';
-  if (unlockFrom(result)) return 'found';
+  if (result.status === 'cancelled') return tellOfRestore('cancelled');
+  if (result.status === 'failed') {
+    return tellOfRestore(result.reason === 'offline' ? 'offline' : 'failed');
+  }
+  if (unlockFrom(result)) return tell(RESTORED);
 
   // A restore never takes Pro away on its own word: the check does that, with its second ask.
   if (result.plan && billingRecord().entitlement === 'none') {
     accept(question, (record, now) => withAnswer(record, result, now));
   }
   await checkEntitlement();
-  const record = billingRecord();
-  if (record.entitlement === 'pro') return 'found';
-  if (awaitedProduct(record)) return 'pending';
-  return result.plan && record.plan ? 'found' : 'nothing';
+  const { entitlement, plan, pendingPurchase } = billingRecord();
+  if (entitlement === 'pro') tell(RESTORED);
+  else if (result.plan && plan && !pendingPurchase?.isListed) tellOfRestore('lapsed');
+  else if (pendingPurchase) tell(newsOfWaiting(pendingPurchase));
+  else tellOfRestore('nothing');
 }
 
-/** Gives null, without asking the store, while another purchase or restore is running. */
-export async function restore(): Promise<RestoreOutcome | null> {
-  if (!services.billing) return 'noStore';
+/** Does not ask the store while another purchase or restore is running. */
+export async function restore(): Promise<void> {
   // Onboarding offers Restore before the database has opened.
-  if (!useBilling.getState().line) await lineOpened();
+  if (!useBilling.getState().hasStarted) await billingStarted();
   const state = useBilling.getState();
-  if (!state.line || !isFreeToRestore(state)) return null;
+  if (!state.line) return tellOfRestore('noStore');
+  if (!isFreeToRestore(state)) return;
   useBilling.setState({ isRestoring: true });
-  const outcome = await state.line.within(PROMPT_LIMIT, runRestore(state.line));
+  const isOverdue = (await state.line.within(PROMPT_LIMIT, runRestore(state.line))) === null;
   useBilling.setState({ isRestoring: false });
-  return outcome ?? 'failed';
+  if (isOverdue) tellOfRestore('failed');
 }

@@ -4,6 +4,7 @@ import { createStore } from '../createStore';
 import type { StoreLine } from './storeLine';
 
 interface BillingState {
+  hasStarted: boolean;
   /** Null in a build with no store. */
   line: StoreLine | null;
   /** Questions are numbered as they are asked, so that an older answer never undoes a newer one. */
@@ -18,6 +19,7 @@ interface BillingState {
 }
 
 export const useBilling = createStore<BillingState>({
+  hasStarted: false,
   line: null,
   lastAsked: 0,
   lastAccepted: 0,
@@ -35,10 +37,10 @@ export const isFreeToBuy = ({ purchase, isRestoring }: BillingState): boolean =>
 export const isFreeToRestore = ({ purchase, isRestoring }: BillingState): boolean =>
   purchase !== 'running' && !isRestoring;
 
-export function lineOpened(): Promise<void> {
+export function billingStarted(): Promise<void> {
   return new Promise((resolve) => {
-    const stopListening = useBilling.subscribe(({ line }) => {
-      if (!line) return;
+    const stopListening = useBilling.subscribe(({ hasStarted }) => {
+      if (!hasStarted) return;
       stopListening();
       resolve();
     });

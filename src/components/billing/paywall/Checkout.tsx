@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
@@ -7,10 +7,13 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
 import { refreshOffers } from '@/state/billing/products';
+import { buy } from '@/state/billing/transactions';
 import { useBilling } from '@/state/billing/useBilling';
-import type { BillingSettings, Product, ProductId } from '@/types/billing';
+import type { BillingSettings, Product } from '@/types/billing';
 
+import { storeLink } from '../planActions';
 import { offerWords } from './offerWords';
+import { SmallLink } from './SmallLink';
 
 const OVERDUE =
   'The store is taking a long time. You can close this: Pro unlocks by itself if the payment goes through.';
@@ -18,10 +21,9 @@ const OVERDUE =
 interface CheckoutProps {
   record: BillingSettings;
   product: Product | undefined;
-  onBuy: (id: ProductId) => void;
 }
 
-function MainButton({ record, product, onBuy }: CheckoutProps): ReactNode {
+function MainButton({ record, product }: CheckoutProps): ReactNode {
   const { products, purchase, isRestoring } = useBilling();
   const isWaiting = purchase !== 'idle' || !products;
   if (isWaiting || !product) {
@@ -32,7 +34,7 @@ function MainButton({ record, product, onBuy }: CheckoutProps): ReactNode {
     <Button
       label={offerWords(product, record).action}
       disabled={isRestoring}
-      onPress={() => onBuy(product.id)}
+      onPress={() => void buy(product.id)}
     />
   );
 }
@@ -42,12 +44,19 @@ export function Checkout(checkout: CheckoutProps): ReactNode {
   const { product, record } = checkout;
   const isOverdue = useBilling(({ purchase }) => purchase === 'overdue');
   const smallPrint = isOverdue ? OVERDUE : product && offerWords(product, record).terms;
+  const mustCancel = product?.id === 'lifetime' && record.plan?.renews;
+  const cancel = mustCancel && storeLink(record.plan, 'Cancel in the store');
   return (
     <Column gap="sm" style={[styles.checkout, { borderColor: colors.hairline }]}>
       {smallPrint !== undefined && (
         <Text variant="caption" color="secondary" align="center" aria-live="polite">
           {smallPrint}
         </Text>
+      )}
+      {cancel && (
+        <View style={styles.cancel}>
+          <SmallLink {...cancel} />
+        </View>
       )}
       <MainButton {...checkout} />
     </Column>
@@ -63,4 +72,5 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     borderTopWidth: 1,
   },
+  cancel: { marginVertical: -space.sm },
 });

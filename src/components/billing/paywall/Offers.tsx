@@ -12,9 +12,8 @@ import type { BillingSettings, ProductId } from '@/types/billing';
 
 import type { Words } from '../outcomeWords';
 import type { PaywallReason } from '../paywallLink';
-import { storeLink } from '../planActions';
 import { describePlan, PLAN_NAMES, STATUS_WORDS } from '../planWords';
-import type { RestoreControl } from '../useRestore';
+import { PendingNotice } from '../standingNotices';
 import { Checkout } from './Checkout';
 import { FooterLinks } from './FooterLinks';
 import { PaywallHero } from './PaywallHero';
@@ -41,11 +40,9 @@ function headline(reason: PaywallReason, record: BillingSettings): Words {
 interface OffersProps {
   reason: PaywallReason;
   record: BillingSettings;
-  restore: RestoreControl;
-  onBuy: (id: ProductId) => void;
 }
 
-export function Offers({ reason, record, restore, onBuy }: OffersProps): ReactNode {
+export function Offers({ reason, record }: OffersProps): ReactNode {
   const isShort = useDrawingRoom() === null;
   const products = useBilling((billing) => billing.products);
   const missing = useMissingGuidance().map((kind) => MISSING_NAMES[kind]);
@@ -59,12 +56,13 @@ export function Offers({ reason, record, restore, onBuy }: OffersProps): ReactNo
       hero={<PaywallHero reason={reason} {...headline(reason, record)} />}
       footer={
         <>
-          <Checkout record={record} product={product} onBuy={onBuy} />
-          <FooterLinks restore={restore} />
+          <Checkout record={record} product={product} />
+          <FooterLinks />
         </>
       }
     >
       <Column gap="lg">
+        <PendingNotice />
         {isNew && missing.length > 0 && (
           <Notice
             tone="caution"
@@ -78,13 +76,6 @@ export function Offers({ reason, record, restore, onBuy }: OffersProps): ReactNo
           selectedId={product?.id}
           onSelect={setChoice}
         />
-        {product?.id === 'lifetime' && record.plan?.renews && (
-          <Notice
-            tone="caution"
-            message="Your subscription needs canceling."
-            action={storeLink(record.plan, 'Cancel in the store')}
-          />
-        )}
       </Column>
       <ProContents />
     </Screen>

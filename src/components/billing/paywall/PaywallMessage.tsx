@@ -18,6 +18,7 @@ interface PaywallMessageProps {
   title: string;
   message?: string;
   action: PlanAction;
+  onClose?: () => void;
   /** Goes under the main button. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -30,6 +31,7 @@ export function PaywallMessage({
   title,
   message,
   action,
+  onClose,
   footer,
   children,
 }: PaywallMessageProps): ReactNode {
@@ -39,7 +41,7 @@ export function PaywallMessage({
   }, [title]);
   return (
     <Screen
-      header={<TopBar leave="Close" title="Chairnote Pro" />}
+      header={<TopBar leave="Close" title="Chairnote Pro" onLeave={onClose} />}
       footer={
         <>
           <Button {...action} />

@@ -20,6 +20,11 @@ const CONTENTS: (Words & { drawing: PaywallReason })[] = [
     message: 'Styles for your family, with lengths, upkeep and what to ask the barber.',
   },
   {
+    drawing: 'notebook',
+    title: 'A haircut notebook',
+    message: 'Your own barber card, a log of your cuts with photos, and when the next is due.',
+  },
+  {
     drawing: 'color',
     title: 'Skin and colors',
     message: 'Notes on how your skin looks and a palette to wear, where the scan supports them.',
@@ -27,22 +32,17 @@ const CONTENTS: (Words & { drawing: PaywallReason })[] = [
   {
     drawing: 'scan',
     title: 'Unlimited scans',
-    message: 'Rescan after a cut, a shave or in better light. Photos stay on your phone.',
+    message: 'Rescan after a shave or in better light. History keeps each one, on your phone.',
   },
   {
     drawing: 'routine',
     title: 'A daily routine',
-    message: 'Your own checklist, with reminders and a home-screen widget.',
+    message: 'Your own checklist, with a streak, reminders and a home-screen widget.',
   },
   {
     drawing: 'coach',
     title: 'A private Coach',
     message: 'Answers to grooming questions, worked out on your phone.',
-  },
-  {
-    drawing: 'history',
-    title: 'Your history',
-    message: 'Every scan in one place, and the days you kept your routine.',
   },
 ];
 
@@ -80,7 +80,8 @@ export function ProContents(): ReactNode {
       <Section title="What stays free">
         <Text color="secondary">
           Your first scan and its styling family, and exporting or deleting your data. If Pro ends,
-          your scans, routine and Coach thread stay readable. There are no ads on any plan.
+          your scans, barber card, haircut log, routine and Coach thread stay readable. There are no
+          ads on any plan.
         </Text>
       </Section>
     </Column>

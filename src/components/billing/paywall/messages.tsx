@@ -6,14 +6,13 @@ import { Card } from '@/components/ui/Card';
 import { goBack } from '@/components/ui/navigation';
 import { planStatus } from '@/engine/access/planStatus';
 import { haptics } from '@/services/haptics/haptics';
-import type { BillingSettings, ProductId } from '@/types/billing';
+import type { BillingNews, BillingSettings, ProductId } from '@/types/billing';
 
-import { NO_STORE_WORDS, pendingWords } from '../outcomeWords';
+import { newsWords, NO_STORE_WORDS, pendingWords } from '../outcomeWords';
 import { remedyFor } from '../planActions';
 import { PlanSummary } from '../PlanSummary';
 import { describePlan, STATUS_WORDS } from '../planWords';
-import { StillRenewingNotice } from '../StillRenewingNotice';
-import type { RestoreControl } from '../useRestore';
+import { StillRenewingNotice, TroubleNotice } from '../standingNotices';
 import { FooterLinks } from './FooterLinks';
 import { PaywallMessage } from './PaywallMessage';
 import { ReasonDrawing } from './ReasonDrawing';
@@ -24,33 +23,30 @@ const drawChair = (size: number): ReactNode => <SceneDrawing scene="chair" size=
 
 export function NoStore(): ReactNode {
   return (
-    <PaywallMessage draw={drawChair} {...NO_STORE_WORDS} action={LEAVE} footer={<FooterLinks />} />
+    <PaywallMessage
+      draw={drawChair}
+      {...NO_STORE_WORDS}
+      action={LEAVE}
+      footer={<FooterLinks withRestore={false} />}
+    />
   );
 }
 
-interface AwaitingProps {
-  productId: ProductId;
-  restore: RestoreControl;
-}
-
-export function Awaiting({ productId, restore }: AwaitingProps): ReactNode {
+export function Awaiting({ productId }: { productId: ProductId }): ReactNode {
   return (
     <PaywallMessage
       draw={drawChair}
       seal={{ icon: 'hourglass-outline', tone: 'accent' }}
       {...pendingWords(productId)}
       action={LEAVE}
-      footer={<FooterLinks restore={restore} />}
-    />
+      footer={<FooterLinks />}
+    >
+      <TroubleNotice />
+    </PaywallMessage>
   );
 }
 
-interface SuspendedProps {
-  record: BillingSettings;
-  restore: RestoreControl;
-}
-
-export function Suspended({ record, restore }: SuspendedProps): ReactNode {
+export function Suspended({ record }: { record: BillingSettings }): ReactNode {
   const { title, tone } = STATUS_WORDS[planStatus(record)];
   return (
     <PaywallMessage
@@ -59,20 +55,20 @@ export function Suspended({ record, restore }: SuspendedProps): ReactNode {
       title={title}
       message={`${describePlan(record)} There is no need to buy again.`}
       action={remedyFor(record) ?? LEAVE}
-      footer={<FooterLinks restore={restore} />}
+      footer={<FooterLinks />}
     />
   );
 }
 
 interface UnlockedProps {
   record: BillingSettings;
-  /** What has just happened. Null when he had Pro all along. */
-  news: string | null;
+  /** What has just happened. There is none when he had Pro all along. */
+  news: BillingNews | undefined;
   onContinue: () => void;
 }
 
 export function Unlocked({ record, news, onContinue }: UnlockedProps): ReactNode {
-  const isNews = news !== null;
+  const isNews = news !== undefined;
   const remedy = remedyFor(record);
   useEffect(() => {
     if (isNews) haptics.success();
@@ -82,10 +78,11 @@ export function Unlocked({ record, news, onContinue }: UnlockedProps): ReactNode
     <PaywallMessage
       draw={(size) => <ReasonDrawing reason="plan" size={size} />}
       seal={{ icon: 'checkmark', tone: 'good' }}
-      title={news ?? STATUS_WORDS[planStatus(record)].title}
+      title={news ? newsWords(news, record).title : STATUS_WORDS[planStatus(record)].title}
       action={{ label: 'Continue', onPress: onContinue }}
+      onClose={onContinue}
     >
-      <StillRenewingNotice plan={record.plan} />
+      <StillRenewingNotice />
       <Card>
         <PlanSummary record={record} />
         {remedy && <Button {...remedy} variant="secondary" compact />}

@@ -27,6 +27,11 @@ export const PITCHES: Record<PaywallReason, Words> = {
     title: 'Rescan any time',
     message: 'You have used your free scan. With Pro, rescan after any cut or shave.',
   },
+  notebook: {
+    title: 'Get that cut again',
+    message:
+      'Your own barber card and haircut log are part of Pro, with a reminder when you are due.',
+  },
   routine: {
     title: 'Stay sharp every day',
     message: 'The daily routine is part of Pro, with reminders and a home-screen widget.',
