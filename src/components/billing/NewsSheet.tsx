@@ -16,9 +16,8 @@ import { PendingNotice, StillRenewingNotice } from './standingNotices';
 
 function OneNews({ news }: { news: BillingNews }): ReactNode {
   const record = useBillingRecord();
-  const isPaywallOpen = useBilling((billing) => billing.isPaywallOpen);
   const { title, message } = newsWords(news, record);
-  const nextStep = nextStepAfter(news, record, isPaywallOpen);
+  const nextStep = nextStepAfter(news, record, useBilling());
   const goOn = (): void => {
     markSeen(news);
     nextStep?.onPress();

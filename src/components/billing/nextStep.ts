@@ -1,5 +1,6 @@
 import { refreshOffers } from '@/state/billing/products';
 import { buy } from '@/state/billing/transactions';
+import { isFreeToBuy, type BillingState } from '@/state/billing/useBilling';
 import type {
   BillingNews,
   BillingSettings,
@@ -23,8 +24,9 @@ const WORTH_BUYING_AGAIN: readonly PurchaseOutcome[] = [
 export function nextStepAfter(
   news: BillingNews,
   record: BillingSettings,
-  isPaywallOpen: boolean,
+  billing: BillingState,
 ): PlanAction | undefined {
+  const { isPaywallOpen } = billing;
   const seePlans = {
     label: 'See plans',
     onPress: isPaywallOpen ? refreshOffers : () => openPaywall('plan'),
@@ -42,7 +44,7 @@ export function nextStepAfter(
       if (news.outcome === 'productUnavailable') return seePlans;
       if (!WORTH_BUYING_AGAIN.includes(news.outcome)) return undefined;
       // He buys only with the price and its terms in view.
-      return isPaywallOpen
+      return isPaywallOpen && isFreeToBuy(billing)
         ? { label: 'Try again', onPress: () => void buy(news.productId) }
         : seePlans;
   }

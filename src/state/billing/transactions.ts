@@ -8,7 +8,7 @@ import { newsOfWaiting } from '@/engine/access/news';
 import { mayBuy } from '@/engine/access/offers';
 import type { Failed, PurchaseResult, RestoreResult } from '@/services/billing/types';
 import { services } from '@/services/chosen';
-import type { BillingNews, ProductId, PurchaseOutcome, RestoreOutcome } from '@/types/billing';
+import type { ProductId, PurchaseOutcome, RestoreOutcome } from '@/types/billing';
 
 import { accept, checkEntitlement, numberQuestion } from './check';
 import { tell } from './news';
@@ -19,7 +19,6 @@ import { billingStarted, isFreeToBuy, isFreeToRestore, useBilling } from './useB
 /** How long a call that may show the store's own sheet keeps blocking Restore. */
 const PROMPT_LIMIT = 120_000;
 const THROWN: Failed = { status: 'failed', reason: 'unknown' };
-const RESTORED: BillingNews = { about: 'plan', outcome: 'restored' };
 
 /** Good news counts as the newest answer: a check made while the sheet was up may have missed it. */
 function unlockFrom(result: PurchaseResult | RestoreResult): boolean {
@@ -30,20 +29,22 @@ function unlockFrom(result: PurchaseResult | RestoreResult): boolean {
   return true;
 }
 
-/** Gives what went wrong, if anything. Every other outcome shows in the record. */
-async function runPurchase(line: StoreLine, productId: ProductId): Promise<PurchaseOutcome | null> {
+async function runPurchase(line: StoreLine, productId: ProductId): Promise<void> {
   const before = billingRecord();
   const hasArrived = (): boolean => isDelivered(before, billingRecord(), productId);
+  const tellUnlessArrived = (outcome: PurchaseOutcome): void => {
+    if (!hasArrived()) tell({ about: 'purchase', outcome, productId });
+  };
+
   const result = await line.ask((billing) => billing.purchase(productId), THROWN);
-  if (unlockFrom(result) && hasArrived()) return null;
+  if (unlockFrom(result) && hasArrived()) return;
+  if (result.status === 'failed') tellUnlessArrived(result.reason);
   if (result.status === 'pending') {
     accept(numberQuestion(), (record, now) => withPendingPurchase(record, productId, now));
   }
   // Whatever the store said, he may have been charged.
   const isChecked = await checkEntitlement();
-  if (hasArrived()) return null;
-  if (result.status === 'answered') return isChecked ? 'notDelivered' : 'unverified';
-  return result.status === 'failed' ? result.reason : null;
+  if (result.status === 'answered') tellUnlessArrived(isChecked ? 'notDelivered' : 'unverified');
 }
 
 /** Does not ask the store when this purchase must not start. */
@@ -52,12 +53,12 @@ export async function buy(productId: ProductId): Promise<void> {
   if (!state.line || !isFreeToBuy(state) || !mayBuy(billingRecord(), productId)) return;
   useBilling.setState({ purchase: 'running' });
   const cancel = state.line.after(PROMPT_LIMIT, () => useBilling.setState({ purchase: 'overdue' }));
-  const outcome = await runPurchase(state.line, productId);
+  await runPurchase(state.line, productId);
   cancel();
   useBilling.setState({ purchase: 'idle' });
-  if (outcome) tell({ about: 'purchase', outcome, productId });
 }
 
+const tellRestored = (): void => tell({ about: 'plan', outcome: 'restored' });
 const tellOfRestore = (outcome: RestoreOutcome): void => tell({ about: 'restore', outcome });
 
 async function runRestore(line: StoreLine): Promise<void> {
@@ -67,7 +68,7 @@ async function runRestore(line: StoreLine): Promise<void> {
   if (result.status === 'failed') {
     return tellOfRestore(result.reason === 'offline' ? 'offline' : 'failed');
   }
-  if (unlockFrom(result)) return tell(RESTORED);
+  if (unlockFrom(result)) return tellRestored();
 
   // A restore never takes Pro away on its own word: the check does that, with its second ask.
   if (result.plan && billingRecord().entitlement === 'none') {
@@ -75,7 +76,7 @@ async function runRestore(line: StoreLine): Promise<void> {
   }
   await checkEntitlement();
   const { entitlement, plan, pendingPurchase } = billingRecord();
-  if (entitlement === 'pro') tell(RESTORED);
+  if (entitlement === 'pro') tellRestored();
   else if (result.plan && plan && !pendingPurchase?.isListed) tellOfRestore('lapsed');
   else if (pendingPurchase) tell(newsOfWaiting(pendingPurchase));
   else tellOfRestore('nothing');

@@ -3,7 +3,7 @@ import type { Product } from '@/types/billing';
 import { createStore } from '../createStore';
 import type { StoreLine } from './storeLine';
 
-interface BillingState {
+export interface BillingState {
   hasStarted: boolean;
   /** Null in a build with no store. */
   line: StoreLine | null;

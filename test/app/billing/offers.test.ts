@@ -1,7 +1,9 @@
 import './withoutDrawings';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { millisecondsInMinute as MINUTE } from 'date-fns/constants';
+
+import { openPaywall } from '@/components/billing/paywallLink';
 
 import { dontSee, given, goTo, openHome, see, tap, wait } from '../../support/app';
 import { buyPlan, offeredPlans, openOffers, reopenOffers } from './steps';
@@ -52,6 +54,20 @@ test('with his free scan used, New scan opens the paywall and a purchase goes on
   await tap('Continue');
   expect(screen).toHavePathname('/scan');
 });
+
+test.each(['Continue', 'Close'])(
+  'after buying from Home, %s goes on within the one set of tabs',
+  async (leave) => {
+    await openHome();
+    await act(async () => openPaywall('routine', '/routine'));
+    await buyPlan();
+    await tap(leave);
+    expect(screen).toHavePathname('/routine');
+    expect(screen.getAllByRole('tab', { name: 'Home', includeHiddenElements: true })).toHaveLength(
+      1,
+    );
+  },
+);
 
 test('he is told before he pays that a weak scan gives no Skin or Colors', async () => {
   await openHome();

@@ -18,6 +18,7 @@ import {
   type,
   wait,
 } from '../../support/app';
+import { beginPracticeScan, runCameraUntil } from '../../support/scan';
 import {
   buyPlan,
   charges,
@@ -65,6 +66,8 @@ test('14: a launch past the renewal draws nothing locked, even with the store ha
 test('15: canceled with time left, he keeps Pro and sees when it ends', async () => {
   await openSettingsAsPro('monthly');
   await given('givenStoreEvent', 'cancel');
+  await see('Your plan will not renew');
+  await tap('Continue');
   await see(/^Ends on Feb 7, 2027/);
   expectTier('pro');
 
@@ -83,6 +86,8 @@ test('16: in a grace period he keeps Pro and is asked to fix the payment', async
   expect(Linking.openURL).toHaveBeenCalledWith(MANAGE_PAGE);
   expectTier('pro');
   await given('givenStoreEvent', 'recover');
+  await see('Your payment went through');
+  await tap('Continue');
   dontSee('Your payment needs attention');
 });
 
@@ -100,14 +105,42 @@ test.each([
   await given('givenStoreEvent', event);
   await see(title);
   expect(scheduledReminders()).toEqual([]);
-  await tap('Routine');
-  await tap('Renew Pro');
+  await tap('Coach');
+  await see(title);
+  dontSee(/Pro has ended/);
+  await goTo('/paywall');
   await see(/no need to buy again/);
   expect(offeredPlans()).toEqual([]);
 
   await given('givenStoreEvent', 'recover');
   await see('Pro is unlocked');
   expect(scheduledReminders()).toEqual(reminders);
+});
+
+test('17: a purchase that waits does not hide a hold', async () => {
+  await openSettingsAsPro('monthly', { purchase: 'pending' });
+  await tap('Change plan');
+  await buyPlan('Lifetime');
+  await given('givenStoreEvent', 'hold');
+  await see('Update payment');
+  await restartApp();
+  await see('Waiting for approval');
+  await see('Update payment');
+});
+
+test('18: expiry on Review keeps his three views until he has renewed', async () => {
+  await openHome();
+  await given('givenScan');
+  await given('givenPro');
+  await goTo('/scan');
+  await beginPracticeScan();
+  await runCameraUntil('See my result');
+  await given('givenStoreEvent', 'expire');
+  await tap('Renew Pro');
+  await buyPlan();
+  await tap('Continue');
+  await tap('See my result');
+  await see(/confidence$/);
 });
 
 test('18: expiry locks an open editor in place, and keeps what he typed', async () => {
@@ -162,10 +195,39 @@ test.each([
     await see(`Changes to ${to} on ${date}.`);
     await tap('Continue');
     await given('givenDaysPassed', days);
+    await see('Your new plan has started');
     await see(`Pro ${to}`);
     expect(await charges()).toEqual([from.toLowerCase(), to.toLowerCase()]);
   },
 );
+
+test('20: a change made in a grace period is named, and starts with the payment', async () => {
+  await openSettingsAsPro('monthly');
+  await given('givenStoreEvent', 'grace');
+  await tap('Change plan');
+  await see(/^From your next payment, which is due now, renews at \$19.99/);
+  await buyPlan('Yearly');
+  await tap('Continue');
+  await see(/Yearly starts with your next payment/);
+  await given('givenStoreEvent', 'recover');
+  await see('Your new plan has started');
+  await see('Renews on Jan 7, 2028.');
+});
+
+test.each([
+  ['Lifetime', 'Cancel your Monthly plan', []],
+  ['Lifetime', 'Cancel your Monthly plan', ['Close']],
+  ['Yearly', 'Changes to Yearly on Feb 7, 2027.', []],
+  ['Yearly', 'Changes to Yearly on Feb 7, 2027.', ['Close']],
+])('20: an approved change to %s is confirmed with "%s", after %j', async (plan, detail, taps) => {
+  await openSettingsAsPro('monthly', { purchase: 'pending' });
+  await tap('Change plan');
+  await buyPlan(plan);
+  for (const label of taps) await tap(label);
+  await given('givenStoreEvent', 'approve');
+  await see('Your plan is updated');
+  await see(detail);
+});
 
 test('21: buying Lifetime while subscribed, he is told before and after to cancel', async () => {
   await openSettingsAsPro('monthly');

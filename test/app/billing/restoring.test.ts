@@ -94,6 +94,19 @@ test('24: Restore tapped before the database has opened waits for it', async () 
   await see('Pro is restored');
 });
 
+test('24: after a reinstall, he is told to restore before he buys over an unseen plan', async () => {
+  await openSettingsAsPro('monthly');
+  await reinstall('/paywall');
+  await see(/Restore first: this may change your plan/);
+  await tap(/^Lifetime,/);
+  await see(/Restore first: that plan would keep renewing/);
+  dontSee(/nothing to cancel/);
+  await buyPlan('Lifetime');
+  await reinstall();
+  await tap('Restore purchase');
+  await see('Cancel your Monthly plan');
+});
+
 test('25: Restore on the other account finds nothing, and says to check the account', async () => {
   await openSettingsAsPro('lifetime');
   await reinstall();
@@ -146,6 +159,7 @@ test('27: a hanging Restore gives up after two minutes, and its late answer stil
   await wait(120_000);
   await see('The store did not answer');
   await letLateAnswersArrive();
+  await see('Pro is restored');
   expectTier('pro');
 });
 

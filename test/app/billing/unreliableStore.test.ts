@@ -49,6 +49,15 @@ test('30: offline at launch, a canceled plan gets no extra days', async () => {
   expectTier('lapsed');
 });
 
+test('30: offline past a grace deadline, he is not told to pay before it', async () => {
+  await openSettingsAsPro('monthly');
+  await given('givenStoreEvent', 'grace');
+  await see(/before Jan 23, 2027 to keep Pro/);
+  await given('givenStore', { connection: 'offline' });
+  await relaunchAfter(17);
+  await see(/Update your payment method now to keep Pro/);
+});
+
 test('30: offline at launch, Lifetime stays', async () => {
   await openSettingsAsPro('lifetime');
   await given('givenStore', { connection: 'offline' });

@@ -23,7 +23,7 @@ async function live(kind, steps) {
       await take(world, step);
       await checkAlways(world);
     }
-    await checkRecovery();
+    await checkRecovery(world);
     await checkAlways(world);
   } finally {
     world.close();
@@ -31,7 +31,7 @@ async function live(kind, steps) {
 }
 
 test(
-  `in ${numRuns} random sequences nobody is locked out, gets Pro unpaid, pays twice or loses data`,
+  `in ${numRuns} random sequences nobody is locked out, gets Pro unpaid, pays twice or loses data, and every outcome is told once, and truly`,
   () => fc.assert(fc.asyncProperty(kindOfStore, anySequence, live), { numRuns, seed }),
   AN_HOUR,
 );

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { allows } from '@/engine/access/access';
 import { awaitedProduct, knownEnd, nextCheckDelay, withoutAnswer } from '@/engine/access/deadlines';
 import { unlocksAtOnce, withAnswer, withPendingPurchase } from '@/engine/access/entitlement';
+import { newsAfter } from '@/engine/access/news';
 import { inDisplayOrder, yearlySaving } from '@/engine/access/offers';
 import { defaultBillingSettings } from '@/types/billing';
 
@@ -21,11 +22,11 @@ const isProOffline = (record, time) => withoutAnswer(record, time).entitlement =
 test.each([
   ['free', false, ['scan']],
   ['free', true, []],
-  ['lapsed', false, ['scan', 'readHistory', 'readRoutine', 'readCoach']],
-  ['lapsed', true, ['readHistory', 'readRoutine', 'readCoach']],
+  ['lapsed', false, ['scan', 'readHistory', 'readNotebook', 'readRoutine', 'readCoach']],
+  ['lapsed', true, ['readHistory', 'readNotebook', 'readRoutine', 'readCoach']],
 ])('a %s user, free scan used: %s, may %j', (tier, freeScanUsed, allowed) => {
   const features =
-    'scan guidance readHistory readRoutine editRoutine readCoach askCoach reminders widget'.split(
+    'scan guidance readHistory readNotebook editNotebook readRoutine editRoutine readCoach askCoach reminders widget'.split(
       ' ',
     );
   expect(features.filter((feature) => allows({ tier, freeScanUsed }, feature))).toEqual(allowed);
@@ -139,5 +140,25 @@ describe('offers', () => {
   test('products are shown once each, in order, and strangers are left out', () => {
     const listed = ['lifetime', 'weekly', 'monthly', 'monthly'].map((id) => priced(id, 1));
     expect(inDisplayOrder(listed).map(({ id }) => id)).toEqual(['monthly', 'lifetime']);
+  });
+});
+
+describe('a pending purchase that the store stops listing', () => {
+  const waiting = withPendingPurchase(defaultBillingSettings, 'monthly', START);
+  const nothing = { entitlement: 'none', source: null, plan: null, pending: null };
+  const ended = { ...answer('monthly', { state: 'refunded', renews: false }), entitlement: 'none' };
+
+  test.each([
+    ['was declined, when nothing else has changed', nothing, 1, 'notApproved'],
+    [
+      'was approved, even if he has canceled since',
+      answer('monthly', { renews: false }),
+      1,
+      'unlocked',
+    ],
+    ['may have been charged, when a plan has come and gone', ended, 1, 'dropped'],
+    ['may have been charged, when a whole period has passed', nothing, 40, 'dropped'],
+  ])('%s', (_, word, days, outcome) => {
+    expect(newsAfter(waiting, withAnswer(waiting, word, day(days)))).toMatchObject([{ outcome }]);
   });
 });

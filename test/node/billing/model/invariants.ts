@@ -2,6 +2,7 @@ import { query } from '@/services/database/connection';
 import { readSettings } from '@/services/database/settings';
 import { currentTier } from '@/state/access';
 import { restore } from '@/state/billing/transactions';
+import { useBilling } from '@/state/billing/useBilling';
 import { useSettings } from '@/state/settings';
 
 import { resumeApp, storeTime } from '../../../../dev/clock';
@@ -10,6 +11,7 @@ import { NO_FAULTS } from '../../../../dev/store/conditions';
 import { deliverLateAnswers, useCounter } from '../../../../dev/store/counter';
 import { readLedger, setConditions, signedIn } from '../../../../dev/store/ledger';
 import { hasReceipt } from '../../../../dev/store/receipt';
+import { unseenNews } from './reader';
 import { wait } from './world';
 
 const A_MINUTE = 60_000;
@@ -55,10 +57,19 @@ export async function checkAlways({ witness, saved }) {
     ({ cloudConsentAt = null }) => cloudConsentAt === saved.cloudConsentAt,
   );
   hold(days === saved.days && isKept, 'DATA LOST');
+
+  const { faults, refusal, isOwedRestoreOutcome } = witness.reader;
+  const { purchase, isRestoring } = useBilling.getState();
+  hold(faults.length === 0, faults[0]);
+  hold(!refusal || purchase !== 'idle', 'NOT TOLD that his purchase was refused');
+  hold(!isOwedRestoreOutcome || isRestoring, 'NOT TOLD what Restore found');
+  hold(isPro() || unseenNews().every(({ about }) => about !== 'plan'), 'TOLD FALSELY of Pro');
+  const [shown, stored] = copies.map(({ billingNews = [] }) => JSON.stringify(billingNews));
+  hold(shown === stored, 'NOT TOLD, or TOLD TWICE, after a restart');
 }
 
 /** Once the store behaves again, the app must come to agree with it. */
-export async function checkRecovery() {
+export async function checkRecovery({ witness }) {
   await setConditions(NO_FAULTS);
   useCounter.getState().request?.answer(false);
   do {
@@ -76,4 +87,9 @@ export async function checkRecovery() {
 
   if (hasPaid(signedIn(await readLedger()))) hold(isPro(), 'LOCKED OUT although the store answers');
   else hold(!isPro(), 'UNPAID PRO although the store answers');
+
+  witness.reader.readAll();
+  resumeApp();
+  await wait(5000);
+  hold(unseenNews().length === 0, 'TOLD TWICE although nothing has changed');
 }

@@ -27,6 +27,7 @@ const actions = {
   answerSheet: (_, isConfirmed) => answerSheet(isConfirmed),
   tapRestore: () => void restore(),
   visitPaywall: () => enterPaywall()(),
+  readNews: ({ witness }) => witness.reader.readAll(),
   foreground: resumeApp,
   async saveData({ saved }) {
     saved.days += 1;
@@ -102,6 +103,7 @@ const anyStep = fc.oneof(
   weighted(3, 'answerSheet', fc.boolean()),
   weighted(3, 'tapRestore'),
   weighted(1, 'visitPaywall'),
+  weighted(3, 'readNews'),
   weighted(3, 'foreground'),
   weighted(2, 'saveData'),
   weighted(6, 'storeEvent', fc.nat(59)),
@@ -129,6 +131,12 @@ const offline = fc.constant({ connection: 'offline' });
 const anyEpisode = fc.oneof(
   inOrder(['fault', oneOf('purchase')], ['buy', product], ['clearFaults']),
   inOrder(['fault', fc.constant({ purchase: 'replaysExpired' })], ['buy', product]),
+  inOrder(
+    ['fault', fc.constant({ purchase: 'pending' })],
+    ['buy', product],
+    ['storeEvent', fc.nat(59)],
+    ['foreground'],
+  ),
   inOrder(['slowAnswer'], ['storeEvent', fc.nat(59)], ['foreground'], ['deliverOne', fc.nat(11)]),
   inOrder(['fault', offline], ['turnClock', fc.constant(-400)], ['passDays', fc.constant(400)]),
 );

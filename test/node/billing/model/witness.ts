@@ -2,6 +2,7 @@ import { millisecondsInDay as DAY } from 'date-fns/constants';
 
 import { practiceClock, storeTime } from '../../../../dev/clock';
 import { practiceBilling } from '../../../../dev/store/practiceBilling';
+import { Reader } from './reader';
 
 const PERIOD = { monthly: 31 * DAY, yearly: 366 * DAY, lifetime: Infinity };
 
@@ -29,6 +30,7 @@ export class Witness {
   wasClockTurned = false;
   openPurchases = 0;
   doublePurchases = [];
+  reader = new Reader();
 
   #era = 0;
   #launch = 0;
@@ -44,6 +46,7 @@ export class Witness {
   noteLaunch() {
     this.#launch += 1;
     this.openPurchases = 0;
+    this.reader.isOwedRestoreOutcome = false;
   }
 
   noteTier(tier) {
@@ -58,14 +61,25 @@ export class Witness {
   billing = {
     getProducts: practiceBilling.getProducts,
     current: () => this.#overhear(practiceBilling.current(), true),
-    restore: () => this.#overhear(practiceBilling.restore()),
+    restore: () => {
+      this.reader.isOwedRestoreOutcome = true;
+      return this.#overhear(practiceBilling.restore());
+    },
     purchase: async (productId) => {
       if (this.openPurchases > 0) this.doublePurchases.push('while another was running');
       if (this.isAwaiting) this.doublePurchases.push('while another was pending');
       const launch = this.#launch;
+      const noteRefusal = (reason) => {
+        if (launch === this.#launch) this.reader.refusal = { productId, reason };
+      };
       this.openPurchases += 1;
       try {
-        return await this.#overhear(practiceBilling.purchase(productId));
+        const result = await this.#overhear(practiceBilling.purchase(productId));
+        if (result.status === 'failed') noteRefusal(result.reason);
+        return result;
+      } catch (error) {
+        noteRefusal('unknown');
+        throw error;
       } finally {
         if (launch === this.#launch) this.openPurchases -= 1;
       }

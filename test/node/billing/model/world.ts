@@ -50,7 +50,7 @@ export class World {
     this.witness.noteLaunch();
     const stopWatching = onTierChange(() => this.witness.noteTier(currentTier()));
     await loadSettings();
-    this.#stops = [stopWatching, startBilling()];
+    this.#stops = [stopWatching, this.witness.reader.watch(), startBilling()];
   }
 
   close() {
