@@ -9,22 +9,16 @@ import { useSettings } from './settings';
 export const useTier = (): Tier => useSettings(tierOf);
 export const currentTier = (): Tier => tierOf(useSettings.getState());
 
-/** When Pro is known to stop. Null while it renews, and for Lifetime or a plan with no date. */
-export function proEndsAt(): Date | null {
-  const end = knownEnd(useSettings.getState());
-  return end === null ? null : new Date(end);
-}
+/** When Pro stops at the latest. Null while it renews, and for Lifetime. */
+export const proEndsAt = (): Date | null => knownEnd(useSettings.getState());
 
 export function useAccess(feature: Feature): boolean {
-  return allows(
-    { tier: useTier(), freeScanUsed: useFlags((flags) => flags.freeScanUsed) },
-    feature,
-  );
+  const tier = useTier();
+  return useFlags((flags) => allows({ ...flags, tier }, feature));
 }
 
-export function hasAccess(feature: Feature): boolean {
-  return allows({ tier: currentTier(), freeScanUsed: useFlags.getState().freeScanUsed }, feature);
-}
+export const hasAccess = (feature: Feature): boolean =>
+  allows({ ...useFlags.getState(), tier: currentTier() }, feature);
 
 /** Every guarded action starts with this, so a stale screen gets no further than a tap would. */
 export function requireAccess(feature: Feature): void {

@@ -1,3 +1,6 @@
+import type { storedBilling } from './stored/billing';
+import type { SettingsOf } from './stored/declare';
+
 export const PRODUCT_IDS = ['monthly', 'yearly', 'lifetime'] as const;
 
 export type ProductId = (typeof PRODUCT_IDS)[number];
@@ -13,20 +16,17 @@ export interface Product {
   currency: string;
 }
 
-export type PlanState = 'active' | 'grace' | 'onHold' | 'paused' | 'expired' | 'refunded';
+/** The store's last word, kept so that launch never waits for it. */
+export type BillingSettings = SettingsOf<typeof storedBilling>;
+export type Plan = NonNullable<BillingSettings['plan']>;
+export type PlanState = Plan['state'];
+export type PendingPurchase = NonNullable<BillingSettings['pendingPurchase']>;
+export type SteadyClock = BillingSettings['billingClock'];
 
-export interface Plan {
-  state: PlanState;
-  renews: boolean;
-  /** When access ends or ended, grace included, in ISO 8601. Play gives none on the device. */
-  endsAt: string | null;
-  /** The subscription that takes over at the next renewal. */
-  queued: SubscriptionId | null;
-  /** A subscription that keeps charging although he owns Lifetime. */
-  stillRenewing: SubscriptionId | null;
-  /** The store's page for his subscription. */
-  manageUrl: string | null;
-}
+export type BillingNews = BillingSettings['billingNews'][number];
+export type PlanOutcome = Extract<BillingNews, { about: 'plan' }>['outcome'];
+export type PurchaseOutcome = Extract<BillingNews, { about: 'purchase' }>['outcome'];
+export type RestoreOutcome = Extract<BillingNews, { about: 'restore' }>['outcome'];
 
 /** What the store says that he holds. Lifetime wins over a subscription. */
 export interface Entitlement {
@@ -50,59 +50,13 @@ export const FAILURE_REASONS = [
 
 export type FailureReason = (typeof FAILURE_REASONS)[number];
 
-export type PlanOutcome = 'unlocked' | 'restored' | 'updated' | 'started' | 'paid' | 'canceled';
-
-export type PurchaseOutcome =
-  | FailureReason
-  /** A reported success that carried no such plan in force. */
-  | 'notDelivered'
-  | 'notApproved'
-  /** No longer pending, and the store's word does not show how that came about. */
-  | 'dropped'
-  | 'stillHeld'
-  /** Neither delivered nor listed as pending, by a store that cannot tell or cannot be asked. */
-  | 'unanswered';
-
-/** Those that do not give Pro. "lapsed" found a plan that is not in force. */
-export type RestoreOutcome = 'lapsed' | 'nothing' | 'cancelled' | 'offline' | 'failed' | 'noStore';
-
-export type BillingNews =
-  | { about: 'plan'; outcome: PlanOutcome }
-  | { about: 'purchase'; outcome: PurchaseOutcome; productId: ProductId }
-  | { about: 'restore'; outcome: RestoreOutcome };
-
-export interface PendingPurchase {
-  productId: ProductId;
-  since: number;
-  /** The store named it as pending when it was last asked. */
-  isListed?: boolean;
-}
-
-/** The device's last seen time, and how far it has been turned back in all, in milliseconds. */
-export interface SteadyClock {
-  seenAt: number;
-  setBackBy: number;
-}
-
-/** The store's last word, kept so that launch never waits for it. Numbers are steady times. */
-export interface BillingSettings {
-  entitlement: 'none' | 'pro';
-  /** Outlives the entitlement, which is how a lapsed user differs from a free one. */
-  entitlementSource: ProductId | null;
-  plan: Plan | null;
-  planConfirmedAt: number;
-  pendingPurchase: PendingPurchase | null;
-  billingClock: SteadyClock;
-  lapseNoticeDismissed: boolean;
-  /** What he has yet to see, oldest first. */
-  billingNews: BillingNews[];
-}
-
 export const defaultBillingSettings: BillingSettings = {
   entitlement: 'none',
   entitlementSource: null,
   plan: null,
   planConfirmedAt: 0,
+  planBoughtAt: null,
+  planCanceledAt: null,
   pendingPurchase: null,
   billingClock: { seenAt: 0, setBackBy: 0 },
   lapseNoticeDismissed: false,

@@ -17,7 +17,7 @@ interface ReadOnlyNoticeProps {
 export function ReadOnlyNotice({ reason, message }: ReadOnlyNoticeProps): ReactNode {
   const record = useBillingRecord();
   const status = planStatus(record);
-  const label = status === 'free' ? 'Unlock with Pro' : 'Renew Pro';
+  const label = status === 'free' ? 'Restore or get Pro' : 'Renew Pro';
   return (
     <Notice
       icon="lock-closed-outline"

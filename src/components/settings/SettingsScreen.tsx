@@ -1,5 +1,5 @@
 import { router, useScrollToTop } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { PlanSection } from '@/components/billing/PlanSection';
@@ -11,12 +11,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Section } from '@/components/ui/Section';
 
-import { DeleteAllSheet } from './DeleteAllSheet';
+import { DataSection } from './DataSection';
 
 export function SettingsScreen(): ReactNode {
   const page = useRef<ScrollView>(null);
   useScrollToTop(page);
-  const [isDeleting, setDeleting] = useState(false);
   return (
     <Screen scrollRef={page}>
       <ScreenTitle eyebrow="Chairnote" title="Settings" />
@@ -47,24 +46,7 @@ export function SettingsScreen(): ReactNode {
           />
         </ListGroup>
       </Section>
-      <Section minor title="Your data">
-        <ListGroup>
-          <ListRow
-            icon="share-outline"
-            title="Export"
-            detail="A ZIP of everything you have stored"
-            onPress={() => router.navigate('/export')}
-          />
-          <ListRow
-            icon="trash-outline"
-            tone="bad"
-            title="Delete all data"
-            detail="Leaves the app as it was installed"
-            onPress={() => setDeleting(true)}
-          />
-        </ListGroup>
-      </Section>
-      {isDeleting && <DeleteAllSheet onClose={() => setDeleting(false)} />}
+      <DataSection />
     </Screen>
   );
 }

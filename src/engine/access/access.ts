@@ -16,6 +16,7 @@ export type Feature =
 interface Standing {
   tier: Tier;
   freeScanUsed: boolean;
+  hasImported: boolean;
 }
 
 const READABLE_WHEN_LAPSED: readonly Feature[] = [
@@ -26,8 +27,8 @@ const READABLE_WHEN_LAPSED: readonly Feature[] = [
 ];
 
 /** The one rule for who may do what. Export, deleting and Restore are open to everyone. */
-export function allows({ tier, freeScanUsed }: Standing, feature: Feature): boolean {
+export function allows({ tier, freeScanUsed, hasImported }: Standing, feature: Feature): boolean {
   if (tier === 'pro') return true;
   if (feature === 'scan') return !freeScanUsed;
-  return tier === 'lapsed' && READABLE_WHEN_LAPSED.includes(feature);
+  return (tier === 'lapsed' || hasImported) && READABLE_WHEN_LAPSED.includes(feature);
 }

@@ -1,11 +1,13 @@
+import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay as DAY } from 'date-fns/constants';
 
 import type { BillingSettings, ProductId, SubscriptionId } from '@/types/billing';
 
-import { isOngoing } from './entitlement';
+import { isOngoing, planInForce } from './entitlement';
 import { noteTime, steadyTime } from './steadyClock';
 
 const LONGEST_PERIOD: Record<SubscriptionId, number> = { monthly: 31 * DAY, yearly: 366 * DAY };
+const MONTHS: Record<SubscriptionId, number> = { monthly: 1, yearly: 12 };
 const RENEWAL_LEEWAY = 3 * DAY;
 const PENDING_LIMIT = 3 * DAY;
 const RECHECK_INTERVAL = 30_000;
@@ -54,7 +56,29 @@ export function nextCheckDelay(record: BillingSettings, now: number): number | n
   return left > 0 ? Math.min(left, DAY) : RECHECK_INTERVAL;
 }
 
-/** When Pro is known to stop: the end of a dated plan that will not renew. */
-export function knownEnd({ entitlement, plan }: BillingSettings): string | null {
-  return entitlement === 'pro' && plan && !plan.renews ? plan.endsAt : null;
+function renewalAfter(time: number, boughtAt: number, source: SubscriptionId): number {
+  let months = MONTHS[source];
+  while (addMonths(boughtAt, months).getTime() <= time) months += MONTHS[source];
+  return addMonths(boughtAt, months).getTime();
+}
+
+/** The latest that a canceled plan can end, from what the app saw of it. */
+function undatedEnd(record: BillingSettings, source: SubscriptionId): number {
+  const { planBoughtAt, planConfirmedAt } = record;
+  const canceledAt = record.planCanceledAt ?? planConfirmedAt;
+  const bounds = [
+    planBoughtAt === null ? Infinity : renewalAfter(canceledAt, planBoughtAt, source),
+    canceledAt + LONGEST_PERIOD[source],
+    planConfirmedAt + LONGEST_PERIOD[source],
+  ];
+  // A bound that the plan has outlasted was wrong.
+  return Math.min(...bounds.filter((bound) => bound > planConfirmedAt));
+}
+
+/** When a plan that will not renew stops giving Pro. */
+export function knownEnd(record: BillingSettings): Date | null {
+  const source = planInForce(record);
+  const { plan, billingClock } = record;
+  if (!plan || plan.renews || source === null || source === 'lifetime') return null;
+  return new Date(plan.endsAt ?? undatedEnd(record, source) - billingClock.setBackBy);
 }

@@ -103,16 +103,31 @@ export function withAnswer(
   now: number,
 ): BillingSettings {
   const billingClock = clockAfter(record.billingClock, answer, now);
+  const planConfirmedAt = steadyTime(billingClock, now);
+  const goesOn = answer.source === record.entitlementSource && answer.plan?.state === 'active';
+  const isCanceled = grantsPro(answer) && !answer.plan?.renews && answer.source !== 'lifetime';
   const confirmed: BillingSettings = {
     ...record,
     entitlement: grantsPro(answer) ? 'pro' : 'none',
     entitlementSource: answer.source ?? record.entitlementSource,
     plan: answer.plan ?? (record.plan && asEnded(record.plan, now)),
-    planConfirmedAt: steadyTime(billingClock, now),
+    planConfirmedAt,
+    planBoughtAt: goesOn ? record.planBoughtAt : null,
+    planCanceledAt: isCanceled ? (goesOn && record.planCanceledAt) || planConfirmedAt : null,
     billingClock,
     lapseNoticeDismissed: record.lapseNoticeDismissed && !grantsPro(answer),
   };
   return { ...confirmed, pendingPurchase: pendingAfter(record, confirmed, answer) };
+}
+
+/** A plan that starts with his own purchase ends on that day of a month or year, dated or not. */
+export function withPurchase(
+  record: BillingSettings,
+  result: Entitlement,
+  now: number,
+): BillingSettings {
+  const bought = withAnswer(record, result, now);
+  return isInForce(record.plan) ? bought : { ...bought, planBoughtAt: bought.planConfirmedAt };
 }
 
 export function withPendingPurchase(
@@ -122,7 +137,7 @@ export function withPendingPurchase(
 ): BillingSettings {
   return {
     ...record,
-    pendingPurchase: { productId, since: steadyTime(record.billingClock, now) },
+    pendingPurchase: { productId, since: steadyTime(record.billingClock, now), isListed: false },
     billingClock: noteTime(record.billingClock, now),
   };
 }

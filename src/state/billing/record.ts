@@ -12,6 +12,8 @@ const billingPart = (settings: BillingSettings): BillingSettings => ({
   entitlementSource: settings.entitlementSource,
   plan: settings.plan,
   planConfirmedAt: settings.planConfirmedAt,
+  planBoughtAt: settings.planBoughtAt,
+  planCanceledAt: settings.planCanceledAt,
   pendingPurchase: settings.pendingPurchase,
   billingClock: settings.billingClock,
   lapseNoticeDismissed: settings.lapseNoticeDismissed,

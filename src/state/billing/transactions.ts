@@ -3,6 +3,7 @@ import {
   unlocksAtOnce,
   withAnswer,
   withPendingPurchase,
+  withPurchase,
 } from '@/engine/access/entitlement';
 import { newsOfWaiting } from '@/engine/access/news';
 import { mayBuy } from '@/engine/access/offers';
@@ -21,10 +22,10 @@ const PROMPT_LIMIT = 120_000;
 const THROWN: Failed = { status: 'failed', reason: 'unknown' };
 
 /** Good news counts as the newest answer: a check made while the sheet was up may have missed it. */
-function unlockFrom(result: PurchaseResult | RestoreResult): boolean {
+function unlockFrom(result: PurchaseResult | RestoreResult, rule: typeof withAnswer): boolean {
   if (result.status !== 'answered') return false;
   if (!unlocksAtOnce(billingRecord(), result, services.clock.now().getTime())) return false;
-  accept(numberQuestion(), (record, now) => withAnswer(record, result, now));
+  accept(numberQuestion(), (record, now) => rule(record, result, now));
   void checkEntitlement();
   return true;
 }
@@ -37,7 +38,7 @@ async function runPurchase(line: StoreLine, productId: ProductId): Promise<void>
   };
 
   const result = await line.ask((billing) => billing.purchase(productId), THROWN);
-  if (unlockFrom(result) && hasArrived()) return;
+  if (unlockFrom(result, withPurchase) && hasArrived()) return;
   if (result.status === 'failed') tellUnlessArrived(result.reason);
   if (result.status === 'pending') {
     accept(numberQuestion(), (record, now) => withPendingPurchase(record, productId, now));
@@ -68,7 +69,7 @@ async function runRestore(line: StoreLine): Promise<void> {
   if (result.status === 'failed') {
     return tellOfRestore(result.reason === 'offline' ? 'offline' : 'failed');
   }
-  if (unlockFrom(result)) return tellRestored();
+  if (unlockFrom(result, withAnswer)) return tellRestored();
 
   // A restore never takes Pro away on its own word: the check does that, with its second ask.
   if (result.plan && billingRecord().entitlement === 'none') {

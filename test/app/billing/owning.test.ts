@@ -99,6 +99,7 @@ test.each([
   await given('givenPro');
   await given('givenRoutine');
   await given('givenReminders');
+  await given('givenMessages', 2);
   const reminders = scheduledReminders();
   expect(reminders).not.toEqual([]);
 

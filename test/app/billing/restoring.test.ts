@@ -22,6 +22,7 @@ import {
 } from '../../support/app';
 import { completePracticeScan } from '../../support/scan';
 import {
+  buyPlan,
   charges,
   expectTier,
   letLateAnswersArrive,

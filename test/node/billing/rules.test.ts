@@ -3,7 +3,12 @@ import fc from 'fast-check';
 
 import { allows } from '@/engine/access/access';
 import { awaitedProduct, knownEnd, nextCheckDelay, withoutAnswer } from '@/engine/access/deadlines';
-import { unlocksAtOnce, withAnswer, withPendingPurchase } from '@/engine/access/entitlement';
+import {
+  unlocksAtOnce,
+  withAnswer,
+  withPendingPurchase,
+  withPurchase,
+} from '@/engine/access/entitlement';
 import { newsAfter } from '@/engine/access/news';
 import { inDisplayOrder, yearlySaving } from '@/engine/access/offers';
 import { defaultBillingSettings } from '@/types/billing';
@@ -112,10 +117,31 @@ test('the next check falls on the end date, and never overflows a timer', () => 
   expect(nextCheckDelay(defaultBillingSettings, START)).toBeNull();
 });
 
-test('only a dated plan that will not renew has a known end', () => {
-  expect(knownEnd(confirmed('monthly', { endsOn: 1, renews: false }))).toMatch(/^2027-01-08/);
+test('only a plan that will not renew has a known end', () => {
+  expect(knownEnd(confirmed('monthly', { endsOn: 1, renews: false }))).toEqual(new Date(day(1)));
   expect(knownEnd(confirmed('monthly', { endsOn: 1 }))).toBeNull();
   expect(knownEnd(confirmed('lifetime'))).toBeNull();
+});
+
+test.each([
+  ['bought here, on its day of the month', withPurchase, '2027-03-07'],
+  ['restored, one period after it was first seen canceled', withAnswer, '2027-03-19'],
+])('an undated plan ends, if %s', (_, start, end) => {
+  const canceled = answer('monthly', { renews: false });
+  const record = [40, 50].reduce(
+    (last, days) => withAnswer(last, canceled, day(days)),
+    start(defaultBillingSettings, answer('monthly'), START),
+  );
+  expect(knownEnd(record).toISOString()).toContain(end);
+});
+
+test('what a free user has imported is his to read, and no more', () => {
+  const standing = { tier: 'free', freeScanUsed: true, hasImported: true };
+  const features = ['scan', 'guidance', 'readRoutine', 'editRoutine', 'readNotebook'];
+  expect(features.filter((feature) => allows(standing, feature))).toEqual([
+    'readRoutine',
+    'readNotebook',
+  ]);
 });
 
 describe('offers', () => {

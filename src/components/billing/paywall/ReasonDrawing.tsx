@@ -36,8 +36,6 @@ export function ReasonDrawing({
       return <PaletteDisc hexes={SAMPLES.map((name) => swatches[name].hex)} size={size} />;
     case 'scan':
       return <FamilyDrawing {...head} measured />;
-    case 'notebook':
-      return <SceneDrawing scene="chair" size={size} />;
     case 'reminders':
       return <SceneDrawing scene="routine" size={size} />;
     default:
