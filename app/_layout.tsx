@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { ErrorScreen } from '@/components/shell/ErrorScreen';
 import { RootStack } from '@/components/shell/RootStack';
-import { retryLaunch } from '@/services/relaunch/retryLaunch';
+import { TopSheet } from '@/components/ui/sheets/TopSheet';
+import { retryLaunch } from '@/state/shell';
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <AppFrame>
       <ErrorScreen error={error} retry={() => retryLaunch(retry)} />
+      <TopSheet />
     </AppFrame>
   );
 }

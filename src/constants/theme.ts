@@ -99,7 +99,12 @@ export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 480;
 export const CARD_SHADOW = '0px 2px 10px rgba(43, 39, 34, 0.06)';
 
-export const motion = { quick: 200, entrance: 360, pressedScale: 0.97 } as const;
+export const motion = {
+  quick: 200,
+  entrance: 360,
+  pressedScale: 0.97,
+  pressedOpacity: 0.82,
+} as const;
 
 export const serif = {
   upright: 'Newsreader_500Medium',

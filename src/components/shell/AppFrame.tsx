@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MotionRoot } from '@/components/ui/moving/MotionRoot';
 import { SystemScheme, useTheme } from '@/components/ui/theme';
 import { COLUMN_WIDTH } from '@/constants/theme';
 
@@ -18,7 +19,9 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   return (
     <SystemScheme>
       <StatusBar style="auto" />
-      <CenteredColumn>{children}</CenteredColumn>
+      <MotionRoot>
+        <CenteredColumn>{children}</CenteredColumn>
+      </MotionRoot>
     </SystemScheme>
   );
 }

@@ -2,19 +2,26 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { useReducedMotion } from '@/components/ui/motion';
+import { TopSheet } from '@/components/ui/sheets/TopSheet';
 import { useTheme } from '@/components/ui/theme';
 import { Toast } from '@/components/ui/Toast';
-import { services } from '@/services/chosen';
-import { retryLaunch } from '@/services/relaunch/retryLaunch';
 import { useFlags } from '@/state/flags';
 import { launch, stopBackgroundWork, useLaunch } from '@/state/launch';
+import { retryLaunch, ServicesOverlay } from '@/state/shell';
 
 import { ErrorScreen } from './ErrorScreen';
+import { SheetOpener } from './SheetRoute';
 import { useSplashUntil } from './useSplashUntil';
 import { WhenReady } from './WhenReady';
 
 /** These are drawn while the database opens. The tabs hold back each of their own screens. */
-const EARLY_ROUTES = ['onboarding', '(tabs)'];
+const EARLY_ROUTES = ['onboarding', '(tabs)', 'sheet'];
+
+const SHEET = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
 
 export function RootStack(): ReactNode {
   const { colors } = useTheme();
@@ -29,7 +36,16 @@ export function RootStack(): ReactNode {
   useSplashUntil(phase === 'opening' ? !onboardingDone : phase !== 'starting');
 
   if (phase === 'starting') return null;
-  if (phase === 'failed') return <ErrorScreen error={error} retry={() => retryLaunch(launch)} />;
+  if (phase === 'failed') {
+    return (
+      <>
+        <ErrorScreen error={error} retry={() => retryLaunch(launch)} />
+        {/* There is no navigator to show one. */}
+        <TopSheet />
+        <Toast />
+      </>
+    );
+  }
 
   const rising = {
     animation: isStill ? 'fade' : 'slide_from_bottom',
@@ -40,6 +56,8 @@ export function RootStack(): ReactNode {
       <Stack
         screenOptions={{
           headerShown: false,
+          // Unsaid, a screen that opens while a sheet is up would be a modal too.
+          presentation: 'card',
           animation: isStill ? 'fade' : 'default',
           contentStyle: { backgroundColor: colors.page },
         }}
@@ -55,9 +73,11 @@ export function RootStack(): ReactNode {
         </Stack.Protected>
         <Stack.Screen name="scan" options={rising} />
         <Stack.Screen name="paywall" options={rising} />
+        <Stack.Screen name="sheet" options={SHEET} />
       </Stack>
       <Toast />
-      {services.Overlay && <services.Overlay />}
+      {ServicesOverlay && <ServicesOverlay />}
+      <SheetOpener />
     </>
   );
 }

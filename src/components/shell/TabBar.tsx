@@ -3,12 +3,12 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { keyboard } from '@/components/ui/hardwareKeyboard/keyboard';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
-import { keyboard } from '@/services/keyboard/keyboard';
 
 export const TABS = [
   { name: 'index', title: 'Home', icon: 'home' },

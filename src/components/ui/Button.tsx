@@ -2,8 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { radius, space, TOUCH_TARGET, type ColorName } from '@/constants/theme';
-import { keyboard } from '@/services/keyboard/keyboard';
 
+import { keyboard } from './hardwareKeyboard/keyboard';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { closeTopSheet } from './sheets/openSheets';
 import { Text } from './Text';
 
 interface ConfirmSheetProps {
@@ -23,7 +24,7 @@ export function ConfirmSheet({
   onClose,
 }: ConfirmSheetProps): ReactNode {
   const confirm = (): void => {
-    onClose();
+    closeTopSheet();
     onConfirm();
   };
   return (

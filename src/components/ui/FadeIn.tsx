@@ -1,34 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
-import { Animated, Easing, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { motion } from '@/constants/theme';
+import { Entering } from './moving/Entering';
+import type { EnteringProps } from './moving/types';
 
-import { NATIVE_DRIVER, useAnimatedNumber, useReducedMotion } from './motion';
-
-interface FadeInProps {
-  /** How far below its place it starts. */
-  rise?: number;
-  style?: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
-
-export function FadeIn({ rise = 10, style, children }: FadeInProps): ReactNode {
-  const progress = useAnimatedNumber(useReducedMotion() ? 1 : 0);
-  useEffect(() => {
-    const entrance = Animated.timing(progress, {
-      toValue: 1,
-      duration: motion.entrance,
-      easing: Easing.out(Easing.cubic),
-      ...NATIVE_DRIVER,
-    });
-    entrance.start();
-    return entrance.stop;
-  }, [progress]);
-
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [rise, 0] });
-  return (
-    <Animated.View style={[style, { opacity: progress, transform: [{ translateY }] }]}>
-      {children}
-    </Animated.View>
-  );
+/** Springs into place when it is mounted. With reduced motion it is simply there. */
+export function FadeIn({
+  entrance = 'rise',
+  delay = 0,
+  ...rest
+}: Partial<EnteringProps>): ReactNode {
+  return <Entering entrance={entrance} delay={delay} {...rest} />;
 }

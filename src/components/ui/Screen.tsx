@@ -1,14 +1,18 @@
-import { createContext, use, useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/constants/theme';
 
 import { Column } from './Layout';
+import { AboveKeyboard, KeyboardPage } from './moving/keyboardViews';
 import { useTheme } from './theme';
 
 /** True inside the tabs, whose bar already keeps content clear of the home bar. */
 export const AboveTabBar = createContext(false);
+
+/** The Screen's own scroll view, for a drag that has to scroll it. */
+export const ScrollingPage = createContext<ScrollView | null>(null);
 
 interface ScreenProps {
   /** Stays in view above the content: a TopBar, or a ScreenTitle over a list. */
@@ -36,11 +40,19 @@ export function Screen({
   const bottom = use(AboveTabBar) ? 0 : insets.bottom;
   const contentBottom = footer ? 0 : bottom;
   const [isScrolled, setScrolled] = useState(false);
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { backgroundColor: colors.page }]}
+  const [page, setPage] = useState<ScrollView | null>(null);
+  useImperativeHandle<ScrollView | null, ScrollView | null>(scrollRef, () => page, [page]);
+
+  const dock = footer && (
+    <Column
+      gap="xs"
+      style={[styles.footer, { backgroundColor: colors.page, paddingBottom: bottom + space.md }]}
     >
+      {footer}
+    </Column>
+  );
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.page }]}>
       <View
         style={[
           styles.header,
@@ -54,8 +66,10 @@ export function Screen({
         )}
       </View>
       {scroll ? (
-        <ScrollView
-          ref={scrollRef}
+        <KeyboardPage
+          ref={setPage}
+          footer={dock}
+          homeBar={bottom}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
@@ -70,18 +84,16 @@ export function Screen({
               { paddingBottom: contentBottom + space.xl },
             ]}
           >
-            {children}
+            <ScrollingPage value={page}>{children}</ScrollingPage>
           </View>
-        </ScrollView>
+        </KeyboardPage>
       ) : (
-        <View style={[styles.screen, { paddingBottom: contentBottom }]}>{children}</View>
+        <AboveKeyboard style={styles.screen}>
+          <View style={[styles.screen, { paddingBottom: contentBottom }]}>{children}</View>
+          {dock}
+        </AboveKeyboard>
       )}
-      {footer && (
-        <Column gap="xs" style={[styles.footer, { paddingBottom: bottom + space.md }]}>
-          {footer}
-        </Column>
-      )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

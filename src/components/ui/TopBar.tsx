@@ -2,9 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space, TOUCH_TARGET } from '@/constants/theme';
-import { keyboard } from '@/services/keyboard/keyboard';
 
 import { IconButton } from './Button';
+import { keyboard } from './hardwareKeyboard/keyboard';
 import { Row } from './Layout';
 import { goBack } from './navigation';
 import { Text } from './Text';

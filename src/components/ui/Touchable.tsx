@@ -1,54 +1,41 @@
 import { useId, type ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { motion, TOUCH_TARGET } from '@/constants/theme';
-import { haptics } from '@/services/haptics/haptics';
-import { keyboard } from '@/services/keyboard/keyboard';
+import { TOUCH_TARGET } from '@/constants/theme';
+import { haptics } from '@/state/haptics';
 
-import { useReducedMotion } from './motion';
+import { keyboard } from './hardwareKeyboard/keyboard';
+import { SpringPressable } from './moving/SpringPressable';
+import type { SpringPressableProps } from './moving/types';
 import { isStrayTap } from './strayTap';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TouchableProps extends Omit<SpringPressableProps, 'onPress'> {
   label: string;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
+  /** For a stepper, where every quick tap counts. Elsewhere a double tap counts once. */
+  repeats?: boolean;
 }
 
 /** The base of every control: a role, a label, a thumb-sized target and press feedback. */
 export function Touchable({
   label,
   onPress,
+  repeats,
   role = 'button',
-  disabled,
   style,
   ...rest
 }: TouchableProps): ReactNode {
-  const isStill = useReducedMotion();
-  // With other words, the same button is another control to him.
-  const identity = [useId(), label, rest.accessibilityHint].join();
+  const id = useId();
   return (
-    <Pressable
+    <SpringPressable
       role={role}
       aria-label={label}
-      disabled={disabled}
       onPress={(event) => {
-        if (isStrayTap(identity, event)) return;
+        if (isStrayTap(repeats ? id : null, event)) return;
         haptics.tap();
         onPress();
       }}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.dimmed,
-        pressed && !isStill && styles.shrunk,
-      ]}
+      style={[styles.target, style]}
       {...keyboard.controlProps}
       {...rest}
     />
@@ -57,6 +44,4 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, userSelect: 'none' },
-  dimmed: { opacity: 0.82 },
-  shrunk: { transform: [{ scale: motion.pressedScale }] },
 });

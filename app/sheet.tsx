@@ -1,0 +1,1 @@
+export { SheetRoute as default } from '@/components/shell/SheetRoute';

@@ -1,0 +1,3 @@
+import * as library from './library';
+
+export const useGestures = (): typeof library | undefined => library;
