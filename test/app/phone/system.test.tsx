@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { DATABASE_NAME, destroyDatabase, query } from '@/services/database/connection';
