@@ -1,8 +1,16 @@
 const moduleNameMapper = {
+  '\\.tflite$': '<rootDir>/test/support/modelAsset',
   '^@/services/chosen$': '<rootDir>/test/support/chosen',
   '^@/(.*)$': '<rootDir>/src/$1',
 };
-const untranspiled = ['.*react-native', '.*expo', 'standard-navigation', 'stemmer', 'culori'];
+const untranspiled = [
+  '.*react-native',
+  '.*expo',
+  'standard-navigation',
+  'stemmer',
+  'culori',
+  '@litertjs',
+];
 const transformIgnorePatterns = [
   `/node_modules/(?!(${untranspiled.join('|')}))`,
   '/node_modules/@react-native/babel-preset/',

@@ -12,6 +12,8 @@ interface ConfirmSheetProps {
   cancelLabel: string;
   onConfirm: () => void;
   onClose: () => void;
+  /** Shows what the question is about, above the message. */
+  children?: ReactNode;
 }
 
 /** Asks before something that cannot be undone. */
@@ -22,6 +24,7 @@ export function ConfirmSheet({
   cancelLabel,
   onConfirm,
   onClose,
+  children,
 }: ConfirmSheetProps): ReactNode {
   const confirm = (): void => {
     closeTopSheet();
@@ -38,6 +41,7 @@ export function ConfirmSheet({
         </>
       }
     >
+      {children}
       <Text color="secondary">{message}</Text>
     </Sheet>
   );

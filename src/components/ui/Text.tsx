@@ -40,4 +40,8 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, wrap: { flexShrink: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  // Without a least width, a browser makes room for the longest word and pushes the rest aside.
+  fill: { flex: 1, minWidth: 0 },
+  wrap: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+});
