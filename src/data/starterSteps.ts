@@ -1,8 +1,10 @@
-import type { TimeOfDay } from '@/types/routine';
+import type { Schedule, TimeOfDay } from '@/types/routine';
 
 export interface StarterStep {
   title: string;
   timeOfDay: TimeOfDay;
+  /** Every day, when left out. */
+  schedule?: Schedule;
   /** Shown in the guided run, for any step with this title. */
   tip: string;
 }
@@ -24,6 +26,18 @@ export const starterSteps: readonly StarterStep[] = [
     tip: 'SPF 30 or higher. Cover your ears, neck and any bare scalp.',
   },
   {
+    title: 'Shave',
+    timeOfDay: 'morning',
+    schedule: { kind: 'interval', days: 2 },
+    tip: 'Soften the stubble with warm water, then go with the grain.',
+  },
+  {
+    title: 'Wash hair',
+    timeOfDay: 'morning',
+    schedule: { kind: 'interval', days: 3 },
+    tip: 'Work the shampoo into your scalp, and rinse longer than you think.',
+  },
+  {
     title: 'Style hair',
     timeOfDay: 'morning',
     tip: 'Warm a little product in your palms and start at the back.',
@@ -37,5 +51,11 @@ export const starterSteps: readonly StarterStep[] = [
     title: 'Apply beard oil',
     timeOfDay: 'evening',
     tip: 'Work a few drops down to the skin, then comb through.',
+  },
+  {
+    title: 'Trim beard',
+    timeOfDay: 'any',
+    schedule: { kind: 'weekdays', weekdays: [0] },
+    tip: 'Trim it dry, and start one guard longer than you want.',
   },
 ];

@@ -1,16 +1,18 @@
-export type TimeOfDay = 'morning' | 'evening' | 'any';
+import type { RowOf, SettingsOf } from './stored/declare';
+import type { routineDaysTable, routineStepsTable, storedRoutine } from './stored/routine';
 
 /** A date, as YYYY-MM-DD. A routine day runs from 4:00 to 4:00, and has the date of its start. */
 export type DateKey = string;
 /** A local time on the 24-hour clock, as HH:mm. */
 export type ClockTime = string;
 
-export type Schedule =
-  | { kind: 'daily' }
-  /** Sunday is 0. */
-  | { kind: 'weekdays'; weekdays: number[] }
-  /** Counted from when the step was last done. */
-  | { kind: 'interval'; days: number };
+export type RoutineStep = RowOf<typeof routineStepsTable>;
+export type RoutineDay = RowOf<typeof routineDaysTable>;
+export type RoutineSettings = SettingsOf<typeof storedRoutine>;
+
+export type TimeOfDay = RoutineStep['timeOfDay'];
+export type Schedule = RoutineStep['schedule'];
+export type Count = Pick<RoutineDay, 'done' | 'total'>;
 
 export interface StepDetails {
   title: string;
@@ -18,13 +20,6 @@ export interface StepDetails {
   reminderTime: ClockTime | null;
   /** Every day, when left out. */
   schedule?: Schedule;
-}
-
-export interface RoutineStep extends Required<StepDetails> {
-  id: string;
-  order: number;
-  /** False while paused. A paused step is not due and has no reminder. */
-  active: boolean;
 }
 
 export type Mark = 'done' | 'skipped';
@@ -37,34 +32,6 @@ export interface StepMark {
 }
 
 export type Marks = Partial<Record<string, Partial<Record<DateKey, Mark | null>>>>;
-
-export interface RoutineLog {
-  id: string;
-  stepId: string;
-  date: DateKey;
-  done: boolean;
-  skipped: boolean;
-}
-
-/** Why an unfinished day ends no streak. With "edit", nothing was due until he changed a step. */
-export type Excuse = 'lapse' | 'travel' | 'edit';
-
-export interface Count {
-  done: number;
-  /** The steps due, less the skipped ones. */
-  total: number;
-}
-
-export interface RoutineDay extends Count {
-  date: DateKey;
-  /** The streak if nothing more is done on this day. */
-  streak: number;
-  /** Null for a day from format 1, which kept only the count. */
-  dueIds: string[] | null;
-  excuse: Excuse | null;
-  /** Minutes ahead of UTC when he last changed the routine on this day, if he did. */
-  utcOffset: number | null;
-}
 
 /** All that the rules need to know. */
 export interface Routine {
@@ -95,13 +62,6 @@ export interface GuidedRun {
   stepIds: string[];
   /** The steps that he left for later. They are still due. */
   passedIds: string[];
-}
-
-export interface RoutineSettings {
-  remindersEnabled: boolean;
-  /** Why they are off: he chose that, or the system denied permission. Null before he is asked. */
-  remindersOffReason: 'chosen' | 'denied' | null;
-  dailyReminderTime: ClockTime;
 }
 
 export const defaultRoutineSettings: RoutineSettings = {

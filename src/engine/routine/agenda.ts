@@ -28,7 +28,7 @@ export const isAllPaused = (steps: readonly RoutineStep[]): boolean =>
 function likelyDueIds({ steps, marks }: Routine, { date, done, total }: RoutineDay): string[] {
   const known = [...activeSteps(steps), ...steps].map(({ id }) => id);
   const ids = [...new Set([...known, ...Object.keys(marks)])];
-  const deleted = Array.from({ length: total - done }, (_, place) => `deleted ${place}`);
+  const deleted = Array.from({ length: total - done }, (_, place) => `deleted-${place}`);
   return [
     ...ids.filter((id) => markOf(marks, id, date) === 'done').slice(0, done),
     ...[...ids.filter((id) => !markOf(marks, id, date)), ...deleted].slice(0, total - done),

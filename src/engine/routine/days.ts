@@ -71,6 +71,12 @@ export function withDays(
   ];
 }
 
+/** The days to save. One that stays as it was stays the same object. */
+export function changedDays(before: readonly RoutineDay[], after: RoutineDay[]): RoutineDay[] {
+  const unchanged = new Set(before);
+  return after.filter((day) => !unchanged.has(day));
+}
+
 /** The streak as of the last of these days, which does not break it by being unfinished. */
 export const currentStreak = (days: readonly RoutineDay[]): number =>
   Math.max(0, ...days.slice(-2).map((day) => day.streak));

@@ -1,37 +1,57 @@
-import type { Routine, RoutineDay } from '@/types/routine';
+import type { Marks, Routine, RoutineDay, RoutineStep } from '@/types/routine';
 
 import { endsStreak, isComplete, joinDays, withDays } from './days';
 import { daysAway } from './record';
 import { markOf } from './schedule';
+import { hasStepTitled } from './steps';
+
+type Phone = Pick<Routine, 'steps' | 'days'>;
+
+/** For each imported step that he has written again on this phone, its ID here. */
+export function matchSteps(
+  own: readonly RoutineStep[],
+  imported: readonly RoutineStep[],
+): Map<string, string> {
+  const notIn = (steps: readonly RoutineStep[]) => (step: RoutineStep) =>
+    !steps.some(({ id }) => id === step.id);
+  const unmatched = new Set(own.filter(notIn(imported)));
+  const twins = new Map<string, string>();
+  for (const { id, title, timeOfDay } of imported.filter(notIn(own))) {
+    const twin = [...unmatched].find(
+      (step) => step.timeOfDay === timeOfDay && hasStepTitled([step], title),
+    );
+    if (!twin) continue;
+    unmatched.delete(twin);
+    twins.set(id, twin.id);
+  }
+  return twins;
+}
 
 const worthOf = (day: RoutineDay): number => (isComplete(day) ? 2 : endsStreak(day) ? 0 : 1);
 
-/**
- * This phone's days with another's. A date that both have stays as it is here, unless it went
- * better there and he has not taken those ticks back. `imported.marks` holds both phones' marks.
- */
-export function mergeDays(
-  own: readonly RoutineDay[],
-  imported: Omit<Routine, 'today'>,
-): RoutineDay[] {
-  const [ownFirst] = own;
-  const days = joinDays([], imported.days);
-  const importedLast = days.at(-1);
-  if (!ownFirst || !importedLast) return [...own, ...days];
+/** The days from one phone's last to the other's first, if there are any. */
+function daysUntil(earlier: Phone, later: Phone, marks: Marks): RoutineDay[] {
+  const [last, first] = [earlier.days.at(-1), later.days[0]];
+  return last && first ? daysAway({ ...earlier, marks }, last.date, first.date) : [];
+}
 
-  const ownByDate = new Map(own.map((day) => [day.date, day]));
+/**
+ * This phone's days with another's, given the marks of both. A date that both have stays as it is
+ * here, unless it went better there and he has not taken those ticks back.
+ */
+export function mergeDays(own: Phone, other: Phone, marks: Marks): RoutineDay[] {
+  const imported = { ...other, days: joinDays([], other.days) };
+  const ownByDate = new Map(own.days.map((day) => [day.date, day]));
   const hasItsTicks = ({ date, done, dueIds }: RoutineDay): boolean =>
-    (dueIds ?? Object.keys(imported.marks)).filter(
-      (id) => markOf(imported.marks, id, date) === 'done',
-    ).length >= done;
-  const gained = days.filter((day) => {
+    (dueIds ?? Object.keys(marks)).filter((id) => markOf(marks, id, date) === 'done').length >=
+    done;
+  const gained = imported.days.filter((day) => {
     const rival = ownByDate.get(day.date);
     return !rival || (worthOf(day) > worthOf(rival) && hasItsTicks(day));
   });
+  const between = [...daysUntil(imported, own, marks), ...daysUntil(own, imported, marks)];
+
   // The days before this phone's first keep their streaks, and the count goes on from them.
-  const earlier = gained.filter(({ date }) => date < ownFirst.date);
-  const later = gained.filter(({ date }) => date >= ownFirst.date);
-  if (earlier.length === 0) return withDays(own, later);
-  const between = daysAway({ ...imported, days }, importedLast.date, ownFirst.date);
-  return withDays(earlier, [...between, ...own, ...later]);
+  const earlier = gained.filter(({ date }) => !own.days[0] || date < own.days[0].date);
+  return withDays(earlier.length > 0 ? earlier : own.days, [...own.days, ...between, ...gained]);
 }

@@ -5,8 +5,6 @@ import { datesOf, daysBetween, shiftDate } from './calendar';
 import { blankDay, dayOn, endsStreak, fillDays, weekStartOf, withDays } from './days';
 import { isScheduled, markOf } from './schedule';
 
-// How the record of days changes. A day that stays as it was stays the same object.
-
 /** A clock that is set years ahead must not fill the database. */
 const LONGEST_GAP = 366;
 /** A flight this far east, in minutes of time zone, can swallow a whole date. */

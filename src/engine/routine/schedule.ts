@@ -1,16 +1,14 @@
 import type { DateKey, Mark, Marks, RoutineStep, Schedule } from '@/types/routine';
+import { LONGEST_INTERVAL, SHORTEST_INTERVAL } from '@/types/stored/routine';
 
 import { daysBetween, shiftDate, weekdayOf } from './calendar';
 
 export const EVERY_DAY: Schedule = { kind: 'daily' };
-export const WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
-export const SHORTEST_INTERVAL = 2;
-export const LONGEST_INTERVAL = 90;
 
 export function findScheduleFault(schedule: Schedule): string | null {
   if (schedule.kind === 'daily') return null;
   if (schedule.kind === 'weekdays')
-    return WEEKDAYS.some((day) => schedule.weekdays.includes(day)) ? null : 'Choose a day or more.';
+    return schedule.weekdays.length > 0 ? null : 'Choose at least one day.';
   const { days } = schedule;
   return Number.isInteger(days) && days >= SHORTEST_INTERVAL && days <= LONGEST_INTERVAL
     ? null

@@ -46,6 +46,9 @@ export function withStepAdded(steps: readonly RoutineStep[], added: RoutineStep)
   return inOrder([...moved, added]);
 }
 
+export const withoutStep = (steps: readonly RoutineStep[], id: string): RoutineStep[] =>
+  steps.filter((step) => step.id !== id);
+
 export const withStepsChanged = (
   steps: readonly RoutineStep[],
   changed: readonly RoutineStep[],

@@ -1,22 +1,22 @@
 import type { DateKey, RoutineDay } from '@/types/routine';
+import { routineDaysTable } from '@/types/stored/routine';
 
 import type { Database } from './connection';
-
-type DayRow = Omit<RoutineDay, 'dueIds'> & { dueIds: string | null };
+import { insertRows, selectRows } from './rows';
 
 /** The recorded days of a span, oldest first, led by the last one before it if there is one. */
-export async function readDays(
+export function readDays(
   db: Database,
   first: DateKey,
   last: DateKey = '9999-12-31',
 ): Promise<RoutineDay[]> {
-  const rows = await db.getAllAsync<DayRow>(
-    `SELECT * FROM routineDays
-     WHERE date BETWEEN coalesce((SELECT max(date) FROM routineDays WHERE date < ?), ?) AND ?
+  return selectRows(
+    db,
+    routineDaysTable,
+    `WHERE date BETWEEN coalesce((SELECT max(date) FROM routineDays WHERE date < ?), ?) AND ?
      ORDER BY date`,
     [first, first, last],
   );
-  return rows.map((row) => ({ ...row, dueIds: row.dueIds ? JSON.parse(row.dueIds) : null }));
 }
 
 export async function readBestStreakBefore(db: Database, date: DateKey): Promise<number> {
@@ -28,13 +28,7 @@ export async function readBestStreakBefore(db: Database, date: DateKey): Promise
   return row?.best ?? 0;
 }
 
-export async function writeDays(db: Database, days: readonly RoutineDay[]): Promise<void> {
-  if (days.length === 0) return;
-  await db.runAsync(
-    `INSERT OR REPLACE INTO routineDays (date, done, total, streak, dueIds, excuse, utcOffset)
-     SELECT value ->> 'date', value ->> 'done', value ->> 'total', value ->> 'streak',
-       value ->> 'dueIds', value ->> 'excuse', value ->> 'utcOffset'
-     FROM json_each(?)`,
-    [JSON.stringify(days)],
-  );
+export function writeDays(db: Database, days: readonly RoutineDay[]): Promise<void> {
+  const updates = Object.keys(routineDaysTable.columns).map((name) => `${name} = excluded.${name}`);
+  return insertRows(db, routineDaysTable, days, `ON CONFLICT DO UPDATE SET ${updates.join()}`);
 }

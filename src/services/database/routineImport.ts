@@ -1,37 +1,42 @@
-import { mergeDays } from '@/engine/routine/merge';
+import { changedDays } from '@/engine/routine/days';
+import { matchSteps, mergeDays } from '@/engine/routine/merge';
 import { nextOrder } from '@/engine/routine/steps';
-import type { RoutineDay, RoutineLog, RoutineStep } from '@/types/routine';
+import type { IncomingRows } from '@/types/stored/declare';
+import {
+  routineDaysTable,
+  routineLogsTable,
+  routineRunsTable,
+  routineStepsTable,
+} from '@/types/stored/routine';
 
 import type { Database } from './connection';
 import { readDays, writeDays } from './routineDays';
 import { readMarks } from './routineLogs';
-import { readSteps, writeSteps } from './routineSteps';
+import { readSteps } from './routineSteps';
+import { insertNewRows } from './rows';
 
-interface ExportedRoutine {
-  routineSteps: RoutineStep[];
-  routineLogs: RoutineLog[];
-  routineDays: RoutineDay[];
-}
+/** Adds another phone's routine. His own steps and marks stay, and new steps go after them. */
+export async function mergeRoutine(db: Database, rowsOf: IncomingRows): Promise<void> {
+  const own = { steps: await readSteps(db), days: await readDays(db, '') };
+  const twins = matchSteps(own.steps, rowsOf(routineStepsTable));
+  const idHere = (id: string): string => twins.get(id) ?? id;
 
-/** Adds another phone's routine, in the caller's transaction. His own steps and marks stay. */
-export async function importRoutine(db: Database, exported: ExportedRoutine): Promise<void> {
-  const { routineSteps: steps, routineLogs: logs, routineDays: days } = exported;
-  const [ownSteps, ownDays] = await Promise.all([readSteps(db), readDays(db, '')]);
-  const added = steps
-    .filter(({ id }) => !ownSteps.some((own) => own.id === id))
-    .map((step) => ({ ...step, order: nextOrder(ownSteps) + step.order }));
-  if (added.length > 0) await writeSteps(db, [...ownSteps, ...added]);
-  await db.runAsync(
-    `INSERT OR IGNORE INTO routineLogs (id, stepId, date, done, skipped)
-     SELECT value ->> 'id', value ->> 'stepId', value ->> 'date', value ->> 'done',
-       value ->> 'skipped'
-     FROM json_each(?)`,
-    [JSON.stringify(logs)],
-  );
-  const merged = mergeDays(ownDays, { steps, days, marks: await readMarks(db, '') });
-  const unchanged = new Set(ownDays);
-  await writeDays(
-    db,
-    merged.filter((day) => !unchanged.has(day)),
-  );
+  const firstOrder = nextOrder(own.steps);
+  const steps = rowsOf(routineStepsTable).map((step) => ({
+    ...step,
+    id: idHere(step.id),
+    order: firstOrder + step.order,
+  }));
+  const logs = rowsOf(routineLogsTable).map((log) => ({ ...log, stepId: idHere(log.stepId) }));
+  const days = rowsOf(routineDaysTable).map((day) => ({
+    ...day,
+    dueIds: day.dueIds && day.dueIds.map(idHere),
+  }));
+
+  await insertNewRows(db, routineStepsTable, steps);
+  await insertNewRows(db, routineLogsTable, logs);
+  const merged = mergeDays(own, { steps, days }, await readMarks(db, ''));
+  await writeDays(db, changedDays(own.days, merged));
+  if (own.steps.length === 0 && steps.length > 0)
+    await insertNewRows(db, routineRunsTable, rowsOf(routineRunsTable).slice(0, 1));
 }

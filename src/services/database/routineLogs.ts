@@ -1,8 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { DateKey, Marks, StepMark } from '@/types/routine';
+import { routineLogsTable } from '@/types/stored/routine';
 
 import type { Database } from './connection';
+import { insertRows } from './rows';
 
 /** Every mark from a date on, and each step's last tick before it. */
 export async function readMarks(db: Database, first: DateKey): Promise<Marks> {
@@ -19,13 +21,18 @@ export async function readMarks(db: Database, first: DateKey): Promise<Marks> {
   return Object.fromEntries(rows.map(({ stepId, byDate }) => [stepId, JSON.parse(byDate)]));
 }
 
-export async function writeMarks(db: Database, marks: readonly StepMark[]): Promise<void> {
-  await db.runAsync(
-    `INSERT INTO routineLogs (id, stepId, date, done, skipped)
-     SELECT value ->> 'id', value ->> 'stepId', value ->> 'date',
-       value ->> 'mark' IS 'done', value ->> 'mark' IS 'skipped'
-     FROM json_each(?) WHERE TRUE
-     ON CONFLICT (date, stepId) DO UPDATE SET done = excluded.done, skipped = excluded.skipped`,
-    [JSON.stringify(marks.map((mark) => ({ ...mark, id: randomUUID() })))],
+export function writeMarks(db: Database, marks: readonly StepMark[]): Promise<void> {
+  const logs = marks.map(({ stepId, date, mark }) => ({
+    id: randomUUID(),
+    stepId,
+    date,
+    done: mark === 'done',
+    skipped: mark === 'skipped',
+  }));
+  return insertRows(
+    db,
+    routineLogsTable,
+    logs,
+    'ON CONFLICT (date, stepId) DO UPDATE SET done = excluded.done, skipped = excluded.skipped',
   );
 }

@@ -14,7 +14,7 @@ export function markStep(mark: StepMark): Promise<void> {
       throw new Refusal('Only the last seven days can be changed.');
     await writeMarks(db, [mark]);
     return withMark(routine, mark);
-  }, mark);
+  }, { shownAtOnce: mark });
 }
 
 /** Gives a step this mark, or takes it back if it has it. */

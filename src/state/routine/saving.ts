@@ -1,4 +1,4 @@
-import { weekStartOf } from '@/engine/routine/days';
+import { changedDays, weekStartOf } from '@/engine/routine/days';
 import { isEveningAt, localTimeAt, type LocalTime } from '@/engine/routine/localTime';
 import { caughtUp, hasNews, withMark, type Circumstances } from '@/engine/routine/record';
 import { isRunOpen } from '@/engine/routine/run';
@@ -9,7 +9,7 @@ import { readBestStreakBefore, readDays, writeDays } from '@/services/database/r
 import { readMarks } from '@/services/database/routineLogs';
 import { readRun, writeRun } from '@/services/database/routineRuns';
 import { readSteps, writeSteps } from '@/services/database/routineSteps';
-import type { GuidedRun, Routine, RoutineDay, StepMark } from '@/types/routine';
+import type { GuidedRun, Routine, StepMark } from '@/types/routine';
 
 import { hasAccess, requireAccess } from '../access';
 import { createStore } from '../createStore';
@@ -58,11 +58,6 @@ async function readRoutine(db: Database, now: LocalTime): Promise<SavedRoutine> 
   return { ...time, steps, marks, days, earlierBest, run };
 }
 
-function changedDays(stored: Routine, { days }: Routine): RoutineDay[] {
-  const unchanged = new Set(stored.days);
-  return days.filter((day) => !unchanged.has(day));
-}
-
 /** A run that is over is deleted, or else unticking one of its steps would reopen it. */
 async function settleRun(
   db: Database,
@@ -85,7 +80,7 @@ export async function loadRoutine(): Promise<void> {
       const routine = { ...stored, ...caughtUp(stored, circumstances) };
       // A full disk must not keep him from reading. The next load tries again.
       if (hasNews(stored, routine))
-        await writeDays(db, changedDays(stored, routine)).catch(() => undefined);
+        await writeDays(db, changedDays(stored.days, routine.days)).catch(() => undefined);
       return settleRun(db, stored, routine, now);
     });
     update(() => ({ saved }));
@@ -94,25 +89,31 @@ export async function loadRoutine(): Promise<void> {
   }
 }
 
-/**
- * Every change is one transaction. They run in the order of his taps, each seeing the last.
- * A mark that is given shows at once, and is taken back if the change fails.
- */
-export async function changeRoutine(change: Change, shownAtOnce?: StepMark): Promise<void> {
+interface ChangeOptions {
+  /** It is taken back if the change fails. */
+  shownAtOnce?: StepMark;
+  commit?: (write: (db: Database) => Promise<void>) => Promise<void>;
+}
+
+/** Every change is one transaction. They run in the order of his taps, each seeing the last. */
+export async function changeRoutine(
+  change: Change,
+  { shownAtOnce, commit = transaction }: ChangeOptions = {},
+): Promise<void> {
   requireAccess('editRoutine');
   const now = localNow();
   const circumstances = circumstancesAt(now);
-  const others = ({ unsaved }: Saving): StepMark[] =>
-    unsaved.filter((mark) => mark !== shownAtOnce);
+  const others = ({ unsaved }: Saving): StepMark[] => unsaved.filter((mark) => mark !== shownAtOnce);
   if (shownAtOnce) update(({ unsaved }) => ({ unsaved: [...unsaved, shownAtOnce] }));
   try {
-    const saved = await transaction(async (db) => {
+    let saved: SavedRoutine;
+    await commit(async (db) => {
       const stored = await readRoutine(db, now);
       const before = { ...stored, ...caughtUp(stored, circumstances) };
       const routine = { ...before, ...(await change(before, now, db)) };
       if (routine.steps !== stored.steps) await writeSteps(db, routine.steps);
-      await writeDays(db, changedDays(stored, routine));
-      return settleRun(db, stored, routine, now);
+      await writeDays(db, changedDays(stored.days, routine.days));
+      saved = await settleRun(db, stored, routine, now);
     });
     update((saving) => ({ saved, unsaved: others(saving) }));
   } catch (error) {

@@ -9,9 +9,11 @@ import {
   reorder,
   STEP_LIMIT,
   tidyTitle,
+  withoutStep,
   withStepAdded,
   withStepsChanged,
 } from '@/engine/routine/steps';
+import { deleteForGood } from '@/services/photos/owners';
 import type { RoutineStep, StepDetails } from '@/types/routine';
 
 import { offerReminders } from './reminders';
@@ -54,7 +56,7 @@ export async function editStep(
 }
 
 export const deleteStep = (id: string): Promise<void> =>
-  changeSteps((steps) => steps.filter((step) => step.id !== id));
+  changeRoutine((routine) => withSteps(routine, withoutStep(routine.steps, id)), { commit: deleteForGood });
 
 /** Undoes a deletion. The step returns to its place, with its ticks. */
 export const restoreStep = (step: RoutineStep): Promise<void> =>
