@@ -5,6 +5,7 @@ import type { CloudQuestion } from '@/types/cloud';
 import { readCompletion } from './completion';
 import { HttpError } from './httpError';
 import { buildMessages } from './prompt';
+import { findObjection } from './screening';
 import type { ModelSettings } from './settings';
 
 type AskModel = (body: CloudQuestion, call: AbortController) => Promise<string>;
@@ -50,6 +51,8 @@ export function connectModel(settings: ModelSettings): AskModel {
       const reply = await client.post('/chat/completions', request, { signal: call.signal });
       const answer = readCompletion(reply.data);
       if (answer === null) throw modelFailed('NO_ANSWER');
+      const objection = findObjection(answer);
+      if (objection) throw modelFailed(objection);
       return answer;
     } catch (error) {
       call.signal.throwIfAborted();

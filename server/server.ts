@@ -12,18 +12,21 @@ import { createLimits } from './limits';
 import { connectModel } from './model';
 import { coachSchema } from './schema';
 import type { ServerSettings } from './settings';
+import { paceShedding } from './shedding';
 
 // Holds the longest valid body, even with every character written as a JSON escape.
 const LARGEST_BODY_BYTES = 16 * 1024;
 
 /** Fastify's own lines hold addresses, URLs and error text. These hold a status, a code and a time. */
 function reportOutcomes(server: FastifyInstance): void {
+  const waitToShed = paceShedding();
   server.setNotFoundHandler(async () => {
     throw new HttpError(404, 'NOT_FOUND', `The only endpoint is POST ${COACH_PATH}.`);
   });
   server.setErrorHandler<FastifyError>(async (error, request, reply) => {
     const { statusCode = 500, code = error.name } = error;
     request.log = request.log.child({ code });
+    if (statusCode === 429 || statusCode === 503) await waitToShed();
     reply.code(statusCode);
     return { error: statusCode === 500 ? 'The server failed.' : error.message };
   });

@@ -19,8 +19,8 @@ export interface ModelServer {
 }
 
 /** Replies in the shape that llama.cpp's server gives. */
-export function complete({ response }: ModelCall, content: string): void {
-  const choice = { finish_reason: 'stop', index: 0, message: { role: 'assistant', content } };
+export function complete({ response }: ModelCall, content: string, finishReason = 'stop'): void {
+  const choice = { finish_reason: finishReason, index: 0, message: { role: 'assistant', content } };
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.end(JSON.stringify({ choices: [choice], object: 'chat.completion' }));
 }

@@ -77,5 +77,5 @@ export async function startServer(environment = {}) {
     for (const request of requests) statuses.push((await ask(request)).status);
     return statuses;
   }
-  return { model, log, ask, statusesOf };
+  return { url, model, log, ask, statusesOf };
 }

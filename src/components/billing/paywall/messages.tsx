@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { goBack } from '@/components/ui/navigation';
 import { planStatus } from '@/engine/access/planStatus';
-import { haptics } from '@/services/haptics/haptics';
+import { haptics } from '@/state/haptics';
 import type { BillingNews, BillingSettings, ProductId } from '@/types/billing';
 
 import { newsWords, NO_STORE_WORDS, pendingWords } from '../outcomeWords';
