@@ -14,6 +14,8 @@ export const scene: Scene = async (app, shoot) => {
   await app.given('givenScan');
   await open('haircut', 'Save 66%');
   await shoot('offers');
+  await app.tap(/^Lifetime,/);
+  await shoot('lifetime');
   await app.scrollTo('What Pro adds');
   await shoot('contents');
   await app.tap('Terms');
@@ -51,6 +53,10 @@ export const scene: Scene = async (app, shoot) => {
   await shoot('weak-scan');
   await buy();
   await shoot('pending');
+  await app.given('givenDaysPassed', 3);
+  await shoot('still-held');
+  await app.tap('Continue');
+  await shoot('offers-while-held');
   await app.given('givenStoreEvent', 'approve');
   await shoot('unlocked');
 

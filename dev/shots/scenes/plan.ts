@@ -11,6 +11,9 @@ export const scene: Scene = async (app, shoot) => {
   await shoot('grace');
   await app.tap('Home');
   await shoot('home-grace');
+  await app.given('givenStoreEvent', 'recover');
+  await shoot('news');
+  await app.tap('Continue');
   await app.given('givenStoreEvent', 'expire');
   await shoot('home-ended');
   await app.tap('Settings');

@@ -76,8 +76,11 @@ test('he is told before he pays that a weak scan gives no Skin or Colors', async
   await see(/^Skin and Colors will need a better scan/);
 });
 
-test('the paywall says what stays free, and links to Terms and Privacy', async () => {
+test('the paywall says what stays free, and links to an example card, Terms and Privacy', async () => {
   await openOffers();
+  await tap('See an example card');
+  await see('Neckline');
+  await tap('Close');
   await see('What stays free');
   await tap('Terms');
   await see('Terms of use');

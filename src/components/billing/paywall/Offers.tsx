@@ -20,7 +20,7 @@ import { PaywallHero } from './PaywallHero';
 import { PITCHES } from './pitches';
 import { PlanList } from './PlanList';
 import { ProChecklist, ProContents } from './ProContents';
-import { useDrawingRoom } from './Room';
+import { useSpareRoom } from './Room';
 
 const MISSING_NAMES = { skin: 'Skin', color: 'Colors' };
 
@@ -43,7 +43,7 @@ interface OffersProps {
 }
 
 export function Offers({ reason, record }: OffersProps): ReactNode {
-  const isShort = useDrawingRoom() === null;
+  const { fitsChecklist } = useSpareRoom();
   const products = useBilling((billing) => billing.products);
   const missing = useMissingGuidance().map((kind) => MISSING_NAMES[kind]);
   const [choice, setChoice] = useState<ProductId | null>(null);
@@ -69,7 +69,9 @@ export function Offers({ reason, record }: OffersProps): ReactNode {
             message={`${missing.join(' and ')} will need a better scan than your latest. Pro includes rescans.`}
           />
         )}
-        {isNew && missing.length === 0 && !isShort && <ProChecklist />}
+        {isNew && missing.length === 0 && fitsChecklist && !record.pendingPurchase && (
+          <ProChecklist />
+        )}
         <PlanList
           record={record}
           products={products}

@@ -2,16 +2,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StyleDrawing } from '@/components/drawings/StyleDrawing';
+import { openExampleCard } from '@/components/guidance/links';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Hero } from '@/components/ui/Hero';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useAccess } from '@/state/access';
 
 import type { Words } from '../outcomeWords';
 import type { PaywallReason } from '../paywallLink';
 import { Medallion } from './Medallion';
 import { ReasonDrawing, useDrawnFamily } from './ReasonDrawing';
-import { useDrawingRoom } from './Room';
+import { useSpareRoom } from './Room';
+import { SmallLink } from './SmallLink';
 
 const PROFILE_SHARE = 0.68;
 const SHORT_DRAWING = 72;
@@ -34,12 +38,21 @@ function Triptych({ reason, size }: { reason: PaywallReason; size: number }): Re
   );
 }
 
+function ExampleLink({ justify }: { justify: 'center' | 'flex-start' }): ReactNode {
+  if (useAccess('guidance')) return null;
+  return (
+    <Row justify={justify} style={styles.example}>
+      <SmallLink label="See an example card" onPress={() => openExampleCard('paywall')} />
+    </Row>
+  );
+}
+
 interface PaywallHeroProps extends Words {
   reason: PaywallReason;
 }
 
 export function PaywallHero({ reason, title, message }: PaywallHeroProps): ReactNode {
-  const room = useDrawingRoom();
+  const room = useSpareRoom().drawing;
   if (room === null) {
     return (
       <Hero>
@@ -51,6 +64,7 @@ export function PaywallHero({ reason, title, message }: PaywallHeroProps): React
             <Text variant="caption" color="secondary">
               {message}
             </Text>
+            <ExampleLink justify="flex-start" />
           </Column>
           <ReasonDrawing reason={reason} size={SHORT_DRAWING} />
         </Row>
@@ -67,6 +81,7 @@ export function PaywallHero({ reason, title, message }: PaywallHeroProps): React
         <Text color="secondary" align="center" style={styles.message}>
           {message}
         </Text>
+        <ExampleLink justify="center" />
       </Column>
     </Hero>
   );
@@ -75,5 +90,7 @@ export function PaywallHero({ reason, title, message }: PaywallHeroProps): React
 const styles = StyleSheet.create({
   triptych: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   message: { alignSelf: 'center', maxWidth: 320 },
+  // The link's words, not its touch target, set the spacing.
+  example: { marginTop: -space.md, marginBottom: -space.lg, marginHorizontal: -space.xs },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

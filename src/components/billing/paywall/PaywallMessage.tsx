@@ -10,7 +10,7 @@ import { TopBar } from '@/components/ui/TopBar';
 
 import type { PlanAction } from '../planActions';
 import { Medallion, type Seal } from './Medallion';
-import { useDrawingRoom } from './Room';
+import { useSpareRoom } from './Room';
 
 interface PaywallMessageProps {
   draw: (size: number) => ReactNode;
@@ -35,7 +35,7 @@ export function PaywallMessage({
   footer,
   children,
 }: PaywallMessageProps): ReactNode {
-  const size = useDrawingRoom() === null ? 128 : 216;
+  const size = useSpareRoom().drawing === null ? 128 : 216;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);

@@ -11,7 +11,7 @@ import { CARD_SHADOW, radius, space } from '@/constants/theme';
 import type { Product } from '@/types/billing';
 
 import { PLAN_NAMES } from '../planWords';
-import { useDrawingRoom } from './Room';
+import { useSpareRoom } from './Room';
 
 interface PlanRowProps {
   product: Product;
@@ -32,7 +32,7 @@ export function PlanRow({
   onSelect,
 }: PlanRowProps): ReactNode {
   const { colors } = useTheme();
-  const isShort = useDrawingRoom() === null;
+  const isShort = useSpareRoom().drawing === null;
   const name = PLAN_NAMES[product.id];
   const cadence = product.period ? `a ${product.period}` : 'once';
   const mark = isSelected ? 'checkmark-circle' : 'ellipse-outline';
