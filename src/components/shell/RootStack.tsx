@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
+import { NewsSheet } from '@/components/billing/NewsSheet';
 import { useReducedMotion } from '@/components/ui/motion';
 import { TopSheet } from '@/components/ui/sheets/TopSheet';
 import { useTheme } from '@/components/ui/theme';
@@ -77,6 +78,7 @@ export function RootStack(): ReactNode {
       </Stack>
       <Toast />
       {ServicesOverlay && <ServicesOverlay />}
+      <NewsSheet />
       <SheetOpener />
     </>
   );

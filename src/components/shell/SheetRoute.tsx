@@ -8,8 +8,11 @@ import {
 import { useEffect, type ReactNode } from 'react';
 
 import { tabOrOnboarding } from '@/components/ui/navigation';
-import { closeSheets, useOpenSheets } from '@/components/ui/sheets/openSheets';
+import { closeSheets, closeTopSheet, useOpenSheets } from '@/components/ui/sheets/openSheets';
 import { TopSheet } from '@/components/ui/sheets/TopSheet';
+
+/** Android's back button, and the browser's. */
+const BACK_ACTIONS = ['GO_BACK', 'RESET'];
 
 const hasSheet = (): boolean => useOpenSheets.getState().sheets.length > 0;
 
@@ -40,7 +43,10 @@ export function SheetRoute(): ReactNode {
     const stops = [
       useOpenSheets.subscribe(leaveIfEmpty),
       navigation.addListener('blur', closeSheets),
-      navigation.addListener('beforeRemove', closeSheets),
+      navigation.addListener('beforeRemove', ({ data }) => {
+        if (BACK_ACTIONS.includes(data.action.type)) closeTopSheet();
+        closeSheets();
+      }),
     ];
     return () => stops.forEach((stop) => stop());
   }, [key, navigation]);

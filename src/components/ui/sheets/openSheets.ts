@@ -8,6 +8,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Buttons that stay in view while the content scrolls. */
   footer?: ReactNode;
+  /** For news that he must see: a link does not close it, and it opens again over the next screen. */
+  outlastsScreen?: boolean;
   children: ReactNode;
 }
 
@@ -31,11 +33,18 @@ export function removeSheet(id: string): void {
   useOpenSheets.setState(({ sheets }) => ({ sheets: sheets.filter((open) => open.id !== id) }));
 }
 
-function close({ id, onClose }: OpenSheet): void {
-  removeSheet(id);
-  onClose();
+// These do not wait for React, so the very next line navigates from the screen beneath.
+
+export function closeTopSheet(): void {
+  const sheet = useOpenSheets.getState().sheets.at(-1);
+  if (!sheet) return;
+  removeSheet(sheet.id);
+  sheet.onClose();
 }
 
-/** These do not wait for React, so the very next line navigates from the screen beneath. */
-export const closeSheets = (): void => useOpenSheets.getState().sheets.forEach(close);
-export const closeTopSheet = (): void => useOpenSheets.getState().sheets.slice(-1).forEach(close);
+export function closeSheets(): void {
+  const { sheets } = useOpenSheets.getState();
+  if (sheets.length === 0) return;
+  useOpenSheets.setState({ sheets: [] });
+  for (const { outlastsScreen, onClose } of sheets) if (!outlastsScreen) onClose();
+}
