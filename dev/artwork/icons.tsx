@@ -23,6 +23,8 @@ const ON_BRASS: Inks = {
 const STENCIL: Inks = {
   line: '#000',
   hair: '#000',
+  sore: '#000',
+  stubble: '#000',
   root: '#000',
   gloss: '#000',
   brass: '#000',

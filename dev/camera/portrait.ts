@@ -1,4 +1,4 @@
-import { flatten, placeIn, pointAlong, through, type Point as Spot } from '@/engine/drawing/curve';
+import { flatten, placeIn, pointAlong, through } from '@/engine/drawing/curve';
 import { readFigures } from '@/engine/drawing/figures';
 import type { Warp } from '@/engine/drawing/marks';
 import { swell } from '@/engine/drawing/texture';
@@ -28,7 +28,7 @@ export interface Patch {
 
 interface Piece {
   color: Rgb;
-  spots: readonly Spot[];
+  spots: readonly Point[];
 }
 
 const STEP = 5;
@@ -36,10 +36,10 @@ const FULL_TURN = 30;
 
 /** Where a full turn to the picture's right carries each distance from the center line. */
 // prettier-ignore
-const TURNED: readonly Spot[] = [
-  [-131, -136], [-112, -100], [-90, -56], [-50, -13], [0, 36], [50, 73], [90, 99], [112, 106], [131, 116],
+const TURNED: readonly Point[] = [
+  { x: -131, y: -136 }, { x: -112, y: -100 }, { x: -90, y: -56 }, { x: -50, y: -13 }, { x: 0, y: 36 }, { x: 50, y: 73 }, { x: 90, y: 99 }, { x: 112, y: 106 }, { x: 131, y: 116 },
 ];
-const UNTURNED = TURNED.map(([x]) => x);
+const UNTURNED = TURNED.map(({ x }) => x);
 
 function cut(parts: readonly Part[]): Piece[] {
   return parts.flatMap(([color, figures, width]) =>
@@ -63,15 +63,15 @@ const CHEEKS = readFigures(CHEEK_LINE, false).flatMap((curve) => flatten(curve, 
 const moved = (pieces: readonly Piece[], warp: Warp): Piece[] =>
   pieces.map(({ color, spots }) => ({ color, spots: spots.map(warp) }));
 
-function skullOf(shape: HeadShape): { jaw: Spot[]; temple: number; ear: number; top: number } {
-  const oval = shapeOval(shape).map(([x, y]): Spot => [x * 100, y * 100]);
+function skullOf(shape: HeadShape): { jaw: Point[]; temple: number; ear: number; top: number } {
+  const oval = shapeOval(shape).map(([x, y]): Point => ({ x: x * 100, y: y * 100 }));
   const widthAbove = (level: number): number =>
-    Math.max(...oval.filter(([, y]) => y < level).map(([x]) => x));
+    Math.max(...oval.filter(({ y }) => y < level).map(({ x }) => x));
   return {
-    jaw: flatten(through(oval.filter(([, y]) => y > -40)), STEP),
+    jaw: flatten(through(oval.filter(({ y }) => y > -40)), STEP),
     temple: widthAbove(0),
     ear: widthAbove(50),
-    top: Math.min(...oval.map(([, y]) => y)),
+    top: Math.min(...oval.map(({ y }) => y)),
   };
 }
 
@@ -83,36 +83,39 @@ function drawHead(shape: HeadShape, turn: number): Piece[] {
   const toward = Math.sign(turn);
   const ears = [-1, 1]
     .filter((side) => side * turn < 0.6)
-    .flatMap((side) => moved(PIECES.ear, ([x, y]) => [side * (x + ear - AVERAGE.ear), y]));
+    .flatMap((side) => moved(PIECES.ear, ({ x, y }) => ({ x: side * (x + ear - AVERAGE.ear), y })));
   // The nose and lips stand out from the face, so they swing further than it does.
   const proud =
     (reach: number, halfWidth: number): Warp =>
-    ([x, y]) => [x + turn * reach * ramp(Math.abs(x), halfWidth, 0) * ramp(y, -30, 50), y];
+    ({ x, y }) => ({ x: x + turn * reach * ramp(Math.abs(x), halfWidth, 0) * ramp(y, -30, 50), y });
 
   const facingFront = [
     ...ears,
-    { color: SKIN, spots: [...jaw, [-95, -130], [95, -130]] satisfies Spot[] },
-    { color: STUBBLE, spots: [...jaw.filter(([, y]) => y > 20), ...CHEEKS] },
+    { color: SKIN, spots: [...jaw, { x: -95, y: -130 }, { x: 95, y: -130 }] satisfies Point[] },
+    { color: STUBBLE, spots: [...jaw.filter(({ y }) => y > 20), ...CHEEKS] },
     ...PIECES.eyes,
     ...moved(PIECES.lips, proud(12, 60)),
     ...moved(PIECES.nose, proud(22, 44)),
-    ...moved(PIECES.hair, ([x, y]) => [(x * temple) / AVERAGE.temple, y + top - AVERAGE.top]),
+    ...moved(PIECES.hair, ({ x, y }) => ({
+      x: (x * temple) / AVERAGE.temple,
+      y: y + top - AVERAGE.top,
+    })),
   ];
-  return moved(facingFront, ([x, y]) => {
-    const [, turned] = pointAlong(TURNED, placeIn(UNTURNED, x * toward));
+  return moved(facingFront, ({ x, y }) => {
+    const { y: turned } = pointAlong(TURNED, placeIn(UNTURNED, x * toward));
     // The corners of the jaw and the crown lie deeper, near the axis of the turn.
     const lag = (ramp(y, 50, 140) * Math.abs(x)) / 8 + ramp(y, -120, -200) * 14;
-    return [x + turn * (turned - lag - x * toward), y];
+    return { x: x + turn * (turned - lag - x * toward), y };
   });
 }
 
 const BACKDROP: Piece = {
   color: WALL,
   spots: [
-    [-400, -400],
-    [400, -400],
-    [400, 400],
-    [-400, 400],
+    { x: -400, y: -400 },
+    { x: 400, y: -400 },
+    { x: 400, y: 400 },
+    { x: -400, y: 400 },
   ],
 };
 
@@ -122,7 +125,7 @@ export function paintPortrait(shape: HeadShape, yaw: number, light: number): Pat
   return pieces.map(({ color: [red, green, blue], spots }) => ({
     color: [red * light, green * light, blue * light],
     outline: project(
-      spots.map(([x, y]) => [x / 100, y / 100, 0]),
+      spots.map(({ x, y }) => [x / 100, y / 100, 0]),
       0,
     ),
   }));

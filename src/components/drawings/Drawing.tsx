@@ -13,7 +13,6 @@ import Svg, {
 import { useTheme } from '@/components/ui/theme';
 import { VIEW_BOX } from '@/data/drawings/canvas';
 import { inksFor } from '@/data/drawings/inks';
-import { GUIDE_SITTER } from '@/data/drawings/sitters';
 import type { Mark } from '@/engine/drawing/marks';
 import { svgParts } from '@/engine/drawing/svg';
 import type { Figure } from '@/types/figure';
@@ -27,10 +26,10 @@ export interface DrawingProps {
 
 interface Props extends DrawingProps {
   marks: readonly Mark[];
-  figure?: Figure;
+  figure: Figure;
 }
 
-export function Drawing({ marks, figure = GUIDE_SITTER, size, label }: Props): ReactElement {
+export function Drawing({ marks, figure, size, label }: Props): ReactElement {
   const { scheme } = useTheme();
   const { clips, gradients, groups } = svgParts(marks, inksFor(scheme, figure), useId());
   return (

@@ -24,6 +24,16 @@ export const HAIR_INKS = {
   gray: { hair: '#B3B0AC', root: '#4B4845', gloss: '#DEDCD8', sheen: '#6D6965' },
 } satisfies Record<HairColor, Partial<Inks>>;
 
+// Thinned hair needs its own ink: warm, or it turns gray on pale skin, and strong, or deep skin hides it.
+const STUBBLE_INKS: Record<HairColor, { onPale: string; onDeep: string }> = {
+  black: { onPale: '#3A2716', onDeep: '#050303' },
+  brown: { onPale: '#4E311A', onDeep: '#1C1009' },
+  red: { onPale: '#743A1B', onDeep: '#4A1B08' },
+  blond: { onPale: '#805C28', onDeep: '#E3C68C' },
+  graying: { onPale: '#47403A', onDeep: '#1F1D1C' },
+  gray: { onPale: '#69645F', onDeep: '#DEDCD8' },
+};
+
 // A man keeps his colors in the dark theme. The disc is what parts him from a dark card.
 const SETTING_INKS = {
   light: {
@@ -43,6 +53,8 @@ const SETTING_INKS = {
 } satisfies Record<SchemeName, Partial<Inks>>;
 
 export const inksFor = (scheme: SchemeName, { skinTone, hairColor }: Figure): Inks => ({
+  sore: '#C4523F',
+  stubble: STUBBLE_INKS[hairColor][['brown', 'deep'].includes(skinTone) ? 'onDeep' : 'onPale'],
   ...SETTING_INKS[scheme],
   ...SKIN_INKS[skinTone],
   ...HAIR_INKS[hairColor],

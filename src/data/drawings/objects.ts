@@ -10,6 +10,7 @@ export const piece = (solid: string, ink: Ink): Layer => ({
   width: OBJECT_LINE,
 });
 export const tint = (solid: string, ink: Ink): Layer => ({ solid, ink });
+export const shadow = (solid: string): Layer => ({ solid, ink: 'brass', opacity: 0.45 });
 export const wire = (path: string, ink: Ink = 'line', width = OBJECT_LINE): Layer => ({
   wire: path,
   ink,

@@ -1,19 +1,7 @@
 import { box, circle } from './canvas';
-import { piece, repeated, tint, wire, type Prop } from './objects';
+import { piece, repeated, shadow, tint, wire, type Prop } from './objects';
+import { PAPER_SCENES } from './paperScenes';
 import type { Layer } from './types';
-
-export type SceneName =
-  | 'camera'
-  | 'light'
-  | 'routine'
-  | 'history'
-  | 'coach'
-  | 'chair'
-  | 'error'
-  | 'notebook'
-  | 'import'
-  | 'damaged'
-  | 'photo';
 
 function pocketComb(brokenTooth?: number): Layer[] {
   const teeth = repeated(11, (index) =>
@@ -36,16 +24,7 @@ const SCISSORS: Layer[] = [
   piece(circle(0, 0, 2.6), 'brass'),
 ];
 
-const FOLD = piece('M16 -54v20q0 4 4 4h20Z', 'brass');
-const TEAR = 'l-11 6l-9 -9l-12 10l-10 -9l-13 8l-11 -10';
-const SHEET: Layer[] = [
-  { ...piece('M-40 50V-50q0 -4 4 -4h52l24 24V50q0 4 -4 4h-72q-4 0 -4 -4Z', 'paper'), width: 2.2 },
-  { ...FOLD, width: 2.2 },
-  wire('M-26 -28h28', 'line', 3.6),
-  wire('M-26 -8h50M-26 8h50M-26 24h30', 'brass', 3),
-];
-
-export const SCENES: Record<SceneName, readonly Prop[]> = {
+export const SCENES = {
   camera: [
     {
       layers: [
@@ -60,7 +39,7 @@ export const SCENES: Record<SceneName, readonly Prop[]> = {
           ink: 'sheen',
           width: 0.7,
         },
-        piece(box(38, 72, 17, 10, 2) + box(-9, 56, 18, 6, 1.5), 'shade'),
+        piece(box(38, 72, 17, 10, 2) + box(-9, 56, 18, 6, 1.5), 'brass'),
         piece(circle(0, 108, 33), 'paper'),
         piece(circle(0, 108, 26), 'brass'),
         piece(circle(0, 108, 19), 'hair'),
@@ -110,7 +89,7 @@ export const SCENES: Record<SceneName, readonly Prop[]> = {
         tint('M1 102q6 8 4 11a4.6 4.6 0 0 1 -8 0q-2 -3 4 -11Z', 'guide'),
         wire('M-10 121h22M-5 126h12', 'line', 1),
         piece('M39 114Q30 98 27 84Q48 66 69 84Q66 98 57 114Z', 'paper'),
-        tint('M33 101L29.5 91Q48 80 66.5 91L63 101Q48 94 33 101Z', 'shade'),
+        shadow('M33 101L29.5 91Q48 80 66.5 91L63 101Q48 94 33 101Z'),
         {
           comb: '42,114 36,98 32,82; 48,114 48,96 48,76; 54,114 60,98 64,82',
           count: 7,
@@ -131,9 +110,9 @@ export const SCENES: Record<SceneName, readonly Prop[]> = {
         piece(box(-73, 56, 146, 94, 5), 'hair'),
         piece('M10 140h10v28l-5 -5l-5 5Z', 'brass'),
         piece('M0 56Q-28 45 -68 52V143Q-28 137 0 146Q28 137 68 143V52Q28 45 0 56Z', 'paper'),
-        tint('M0 57l7 -2.2v88l-7 2.2Z', 'shade'),
+        shadow('M0 57l7 -2.2v88l-7 2.2Z'),
         wire('M0 56v90'),
-        tint(circle(-34, 90, 27), 'shade'),
+        shadow(circle(-34, 90, 27)),
         {
           shape: '-49,88 -46,92 -47,98 -50,94; -19,88 -22,92 -21,98 -18,94',
           ink: 'skin',
@@ -252,56 +231,7 @@ export const SCENES: Record<SceneName, readonly Prop[]> = {
     },
     { layers: SCISSORS, transform: 'translate(44 112) rotate(16) scale(0.92)' },
   ],
-  import: [
-    {
-      layers: [
-        piece(box(2, 42, 64, 116, 11), 'hair'),
-        tint(box(6, 46, 56, 108, 8), 'paper'),
-        tint(box(26, 50, 16, 4.6, 2.3), 'hair'),
-        tint(circle(34, 92, 19), 'disc'),
-        wire('M25 92l7 7l12 -14', 'line', 2.8),
-        wire('M18 124h32M18 133h22', 'brass', 1.8),
-      ],
-    },
-    { layers: SHEET, transform: 'translate(-44 116) rotate(-9) scale(0.62)' },
-    { layers: [wire('M-50 68Q-40 44 -10 54M-17 44l8 10.4l-12 5', 'accent', 3)] },
-  ],
-  damaged: [
-    {
-      transform: 'translate(-3 92) rotate(-7)',
-      layers: [
-        piece(`M-40 4V-50q0 -4 4 -4h52l24 24V4${TEAR}Z`, 'paper'),
-        FOLD,
-        wire('M-26 -32h28', 'line', 2.6),
-        wire('M-26 -16h50', 'brass', 2),
-      ],
-    },
-    {
-      transform: 'translate(4 106) rotate(6)',
-      layers: [
-        piece(`M-40 4V50q0 4 4 4h72q4 0 4 -4V4${TEAR}Z`, 'paper'),
-        wire('M-26 24h50M-26 38h30', 'brass', 2),
-      ],
-    },
-    { layers: [wire('M52 98l12 -1M50 86l9 -7M52 110l10 5', 'accent', 1.8)] },
-  ],
-  photo: [
-    {
-      layers: [piece(box(-44, -54, 88, 108, 4), 'brass')],
-      transform: 'translate(8 101) rotate(9)',
-    },
-    {
-      transform: 'translate(-5 99) rotate(-6)',
-      layers: [
-        piece(box(-44, -54, 88, 108, 4), 'paper'),
-        piece(box(-36, -46, 72, 76, 1), 'disc'),
-        {
-          line: '-27,30 -21,19 -8,13! -8,6! -15,-12 -11,-29 0,-33 11,-29 15,-12 8,6! 8,13! 21,19 27,30',
-          width: 1.5,
-          dashed: true,
-        },
-        wire('M-22 42h30', 'brass', 2),
-      ],
-    },
-  ],
-};
+  ...PAPER_SCENES,
+} satisfies Record<string, readonly Prop[]>;
+
+export type SceneName = keyof typeof SCENES;

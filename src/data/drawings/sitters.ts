@@ -1,6 +1,6 @@
 import type { FamilyId } from '@/types/family';
 import type { Figure, HairColor, SkinTone } from '@/types/figure';
-import type { Texture } from '@/types/guidance';
+import type { Texture } from '@/types/hairProfile';
 
 import type { WelcomePanel } from './welcome';
 

@@ -1,8 +1,8 @@
-import type { BeardId, HaircutId } from '@/types/styleIds';
+import type { StyleId } from '@/types/styleIds';
 
 import { man, type Sitter } from './sitters';
 
-const SITTERS = {
+export const STYLE_SITTERS: Record<StyleId, Sitter> = {
   'clean-shave': man('brown', 'black'),
   'shadow-shave': man('medium', 'black'),
   'close-horseshoe': man('light', 'graying'),
@@ -65,5 +65,3 @@ const SITTERS = {
   'stubble-goatee': man('tan', 'black', 'coily'),
   'short-mustache': man('deep', 'graying', 'coily'),
 };
-
-export const STYLE_SITTERS: Record<HaircutId | BeardId, Sitter> = SITTERS;

@@ -33,5 +33,5 @@ export function coils(area: Figures): Layer[] {
 
 /** The cut ends of very short hair. */
 export function stipple(area: Figures, gap = 3, opacity = 0.5): Layer {
-  return { scatter: area, motif: 'dot', gap, ink: 'root', width: 0.5, opacity, within: 'head' };
+  return { scatter: area, motif: 'dot', gap, ink: 'stubble', width: 0.5, opacity, within: 'head' };
 }

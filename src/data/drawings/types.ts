@@ -1,4 +1,6 @@
-import type { Texture } from '@/types/guidance';
+import type { Neckline } from '@/types/barberCard';
+import type { Texture } from '@/types/hairProfile';
+import type { Point } from '@/types/scan';
 
 /**
  * Figures on a canvas that runs from -100 to 100 across and from 0 to 200 down.
@@ -17,10 +19,12 @@ export type Ink =
   | 'line'
   | 'hair'
   | 'root'
+  | 'stubble'
   | 'gloss'
   | 'sheen'
   | 'skin'
   | 'shade'
+  | 'sore'
   | 'paper'
   | 'brass'
   | 'guide'
@@ -46,7 +50,7 @@ interface Finish {
   /** Keeps the layer inside the head's outline, or inside the disc behind it. */
   within?: 'head' | 'disc';
   /** Moves the layer's points before they are bent to a family. */
-  bend?: (point: readonly [number, number]) => readonly [number, number];
+  bend?: (point: Point) => Point;
 }
 
 export type Layer = Finish &
@@ -76,7 +80,6 @@ export interface HairLayers {
   over?: readonly Layer[];
 }
 
-export type Neckline = 'tapered' | 'blocked' | 'rounded' | 'natural';
 export type FadeHeight = 'none' | 'taper' | 'low' | 'mid' | 'high' | 'drop' | 'burst';
 
 /** What a barber card can change about a cut. */
@@ -97,6 +100,7 @@ export interface Clipping extends Sides {
 
 /** From the back, the front's outline stands behind the head, so `back` need not repeat it. */
 export interface Haircut extends Record<HeadView, HairLayers> {
+  /** With the fade that its longer hair was drawn over. The catalog and the card have the last word. */
   clipping?: Clipping;
   /** Textures that look like another in this cut, as short curls look like coils. */
   drawnAs?: Partial<Record<Texture, Texture>>;

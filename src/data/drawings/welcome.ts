@@ -33,7 +33,7 @@ export const PADLOCK: readonly Layer[] = [
 export const NOTE_CARD: readonly Layer[] = [
   piece(box(-27, -34, 54, 68, 4), 'paper'),
   wire('M-19 -23h24', 'line', 2.2),
-  wire('M-19 -8l3 3l5 -7M-19 7l3 3l5 -7', 'brass', 1.7),
-  wire('M-18.4 18.4a3.2 3.2 0 1 1 4.6 2.9q-1.4 0.8 -1.4 2.2M-15.2 26.6v0.1', 'brass', 1.5),
+  wire('M-19 -8l3 3l5 -7M-19 7l3 3l5 -7', 'line', 1.7),
+  wire('M-18.4 18.4a3.2 3.2 0 1 1 4.6 2.9q-1.4 0.8 -1.4 2.2M-15.2 26.6v0.1', 'line', 1.5),
   wire('M-4 -8h23M-4 7h18M-4 22h1M1 22h1M6 22h1', 'line', 1.1),
 ];

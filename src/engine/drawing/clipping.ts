@@ -1,12 +1,14 @@
 import { BLENDS, HAIRLINES, NAPES } from '@/data/drawings/haircuts/clipped';
 import { stipple } from '@/data/drawings/textures';
 import type { Clipping, FadeStop, Figures, HeadView, Layer } from '@/data/drawings/types';
+import type { Point } from '@/types/scan';
 
-import { flipped, type Point } from './curve';
+import { flipped } from './curve';
 
 /** From the ear to the back of the skull. */
 export const SKULL_DEPTH = 50;
-const EAR: Record<'side' | 'back', Point> = { side: [0, 104], back: [50, 108] };
+const EAR: Record<'side' | 'back', Point> = { side: { x: 0, y: 104 }, back: { x: 50, y: 108 } };
+const NAPE: Point = { x: -36, y: 143 };
 /** How much scalp the shortest guard still hides. */
 const SHADOW = 0.26;
 
@@ -18,17 +20,14 @@ function scalp(view: HeadView, { hairline = 'natural', neckline = 'tapered' }: C
     : `= 0,31 26,31! 45,50! 45,89! 38.6,97 ${nape}`;
 }
 
+type Level = readonly [height: number, cover: number];
+
 /** How much scalp is hidden at each height, from the crown down. */
-function levels({
-  fade = 'none',
-  toSkin,
-  neckline = 'tapered',
-  cover = [1, 1],
-}: Clipping): Point[] {
+function levels(clipping: Clipping): Level[] {
+  const { fade = 'none', toSkin, neckline = 'tapered', cover: [top, sides] = [1, 1] } = clipping;
   const { from, to, slope } = BLENDS[fade];
-  const [top, sides] = cover;
   const edged = neckline !== 'tapered';
-  const above: Point[] = [
+  const above: Level[] = [
     [Math.min(54, from - 12), top],
     [Math.min(82, from), sides],
     [from, sides],
@@ -37,7 +36,7 @@ function levels({
   // A line can only be cut into hair, so an edged neckline keeps some.
   if (edged) return [...above, [to, sides * (toSkin ? 0.36 : 0.56)]];
   if (toSkin) return [...above, [to, 0]];
-  const nape = 143 - 36 * slope;
+  const nape = NAPE.y + NAPE.x * slope;
   return [...above, [Math.min(to, nape - 9), SHADOW], [nape - 9, SHADOW], [nape, 0]];
 }
 
@@ -46,7 +45,7 @@ function burst(
   shape: Figures,
   { toSkin, neckline = 'tapered' }: Clipping,
 ): Layer[] {
-  const [x, y] = EAR[view];
+  const { x, y } = EAR[view];
   const shortest = toSkin ? 0 : SHADOW;
   const fade: FadeStop[] = [
     [x, y, shortest],
@@ -54,7 +53,8 @@ function burst(
     [x - 45, y, 1],
   ];
   const ring = { fade, radial: true, within: 'head' } as const;
-  const half = { shape: `${shape.slice(2)}! -1,136! -1,31!`, ...ring };
+  // From behind, each half of the scalp fades around its own ear.
+  const half = { shape: `${shape.replace('=', '')}! -1,136! -1,31!`, ...ring };
   const rings = view === 'side' ? [{ shape, ...ring }] : [half, { ...half, bend: flipped }];
   const bareNape: Layer = {
     shape,
@@ -80,7 +80,7 @@ function graded(view: HeadView, shape: Figures, clipping: Clipping): Layer[] {
   const radial = view === 'back';
   if (radial) fade.unshift([0, -30, clipping.cover?.[0] ?? 1]);
   const close: Layer = { shape, fade, radial, within: 'head' };
-  return clipping.cover ? [close, { ...stipple(shape, 3.2, 0.8), fade, radial }] : [close];
+  return clipping.cover ? [close, { ...stipple(shape, 3.4, 0.8), fade, radial }] : [close];
 }
 
 /** The hair that lies close to the skull, with its fade and neckline. */

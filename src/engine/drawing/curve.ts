@@ -1,41 +1,32 @@
-export type Point = readonly [x: number, y: number];
+import { between, distance } from '@/engine/geometry';
+import type { Point } from '@/types/scan';
 
 /** A start point, then two handles and an end point for each cubic Bézier segment. */
 export type Curve = readonly Point[];
 
-const ORIGIN: Point = [0, 0];
+const ORIGIN: Point = { x: 0, y: 0 };
 
 // These run thousands of times a drawing on an engine with no JIT, so each does its own arithmetic.
-export const plus = (a: Point, b: Point, times = 1): Point => [
-  a[0] + b[0] * times,
-  a[1] + b[1] * times,
-];
-export const between = (a: Point, b: Point, share: number): Point => [
-  a[0] + (b[0] - a[0]) * share,
-  a[1] + (b[1] - a[1]) * share,
-];
-export const across = (direction: Point): Point => [direction[1], -direction[0]];
-export const flipped = (point: Point): Point => [-point[0], point[1]];
-const dot = (a: Point, b: Point): number => a[0] * b[0] + a[1] * b[1];
-
-export function distance(a: Point, b: Point): number {
-  const x = b[0] - a[0];
-  const y = b[1] - a[1];
-  return Math.sqrt(x * x + y * y);
-}
+export const plus = (a: Point, b: Point, times = 1): Point => ({
+  x: a.x + b.x * times,
+  y: a.y + b.y * times,
+});
+export const across = (direction: Point): Point => ({ x: direction.y, y: -direction.x });
+export const flipped = (point: Point): Point => ({ x: -point.x, y: point.y });
+const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
 
 export function heading(from: Point, to: Point): Point {
   const length = distance(from, to) || 1;
-  return [(to[0] - from[0]) / length, (to[1] - from[1]) / length];
+  return { x: (to.x - from.x) / length, y: (to.y - from.y) / length };
 }
 
 /** An index past either end gives that end. */
-export function pointAt(points: readonly Point[], index: number): Point {
+export function heldAt(points: readonly Point[], index: number): Point {
   return points[index] ?? points[index < 0 ? 0 : points.length - 1] ?? ORIGIN;
 }
 
 export const chord = (curve: Curve): number =>
-  distance(pointAt(curve, 0), pointAt(curve, curve.length));
+  distance(heldAt(curve, 0), heldAt(curve, curve.length));
 
 /** Rises gently from 0 to 1 as `share` does, and holds beyond them. */
 export function eased(share: number): number {
@@ -51,12 +42,12 @@ export function wobble(seed: number): number {
 
 /** The same curve in segments of about `longest` at most. */
 export function subdivide(curve: Curve, longest: number): Curve {
-  const result = [pointAt(curve, 0)];
+  const result = [heldAt(curve, 0)];
   for (let index = 1; index < curve.length; index += 3) {
-    let start = pointAt(curve, index - 1);
-    let first = pointAt(curve, index);
-    let second = pointAt(curve, index + 1);
-    const end = pointAt(curve, index + 2);
+    let start = heldAt(curve, index - 1);
+    let first = heldAt(curve, index);
+    let second = heldAt(curve, index + 1);
+    const end = heldAt(curve, index + 2);
     for (let left = Math.ceil(distance(start, end) / longest); left > 1; left--) {
       const share = 1 / left;
       const out = between(start, first, share);
@@ -97,14 +88,14 @@ export function placeIn(rising: readonly number[], goal: number): number {
 
 export function pointAlong(points: readonly Point[], place: number): Point {
   const index = Math.floor(place);
-  return between(pointAt(points, index), pointAt(points, index + 1), place - index);
+  return between(heldAt(points, index), heldAt(points, index + 1), place - index);
 }
 
 export function track(curve: Curve): Track {
   const points = flatten(curve, 4);
   let length = 0;
   const reached = points.map(
-    (point, index) => (length += distance(pointAt(points, index - 1), point)),
+    (point, index) => (length += distance(heldAt(points, index - 1), point)),
   );
   return { length, at: (share) => pointAlong(points, placeIn(reached, share * length)) };
 }

@@ -11,10 +11,17 @@ import { portrait } from './portrait';
 
 /** Only the ends follow the face, so the lines stay straight. */
 export function measuringLines(warp: Warp = (point) => point): Layer[] {
-  const spans = MEASURED_SPANS.map(([x1, y1, x2, y2]) => [warp([x1, y1]), warp([x2, y2])]);
-  const pins = spans.flat().map(([x, y]) => circle(x, y, 1.9));
+  const spans = MEASURED_SPANS.map(([x1, y1, x2, y2]) => [
+    warp({ x: x1, y: y1 }),
+    warp({ x: x2, y: y2 }),
+  ]);
+  const pins = spans.flat().map(({ x, y }) => circle(x, y, 1.9));
   return [
-    { wire: spans.map((ends) => `M${ends.join('L')}`).join(''), ink: 'guide', width: 0.8 },
+    {
+      wire: spans.map((ends) => `M${ends.map(({ x, y }) => `${x} ${y}`).join('L')}`).join(''),
+      ink: 'guide',
+      width: 0.8,
+    },
     { solid: pins.join(''), ink: 'brass', outlined: true, width: 0.6 },
   ];
 }

@@ -1,21 +1,20 @@
 import { EDGES, type Edge } from '@/data/drawings/edges';
 import type { Figures } from '@/data/drawings/types';
+import { between, distance } from '@/engine/geometry';
+import type { Point } from '@/types/scan';
 
 import {
   across,
-  between,
-  distance,
   flipped,
   heading,
   plus,
-  pointAt,
+  heldAt,
   spline,
   through,
   track,
   wobble,
   type Curve,
   type Knot,
-  type Point,
 } from './curve';
 
 interface EdgedKnot extends Knot {
@@ -31,7 +30,11 @@ function readKnots(words: readonly string[]): EdgedKnot[] {
     const last = knots.at(-1);
     const [, x, y, corner] = POINT.exec(word) ?? [];
     if (x && y) {
-      knots.push({ point: [Number(x), Number(y)], corner: Boolean(corner), edge: last?.edge });
+      knots.push({
+        point: { x: Number(x), y: Number(y) },
+        corner: Boolean(corner),
+        edge: last?.edge,
+      });
     } else if (last && (word === 'smooth' || word in EDGES)) {
       last.edge = EDGES[word];
     } else {
@@ -43,7 +46,7 @@ function readKnots(words: readonly string[]): EdgedKnot[] {
 
 function withReflection(knots: readonly EdgedKnot[]): EdgedKnot[][] {
   const twin = knots.map((knot): EdgedKnot => ({ ...knot, point: flipped(knot.point) }));
-  if (knots[0]?.point[0] !== 0 || knots.at(-1)?.point[0] !== 0) return [[...knots], twin];
+  if (knots[0]?.point.x !== 0 || knots.at(-1)?.point.x !== 0) return [[...knots], twin];
   const wayBack = twin.slice(1).map((knot, index): EdgedKnot => {
     const edge = knots[index]?.edge;
     return { ...knot, edge: edge?.lean ? { ...edge, lean: -edge.lean } : edge };
@@ -53,8 +56,8 @@ function withReflection(knots: readonly EdgedKnot[]): EdgedKnot[][] {
 
 /** 1 when the figure runs clockwise on the screen, else -1. */
 function winding(curve: Curve): number {
-  const area = curve.reduce((sum, [x, y], index) => {
-    const [nextX, nextY] = pointAt(curve, (index + 1) % curve.length);
+  const area = curve.reduce((sum, { x, y }, index) => {
+    const { x: nextX, y: nextY } = heldAt(curve, (index + 1) % curve.length);
     return sum + x * nextY - nextX * y;
   }, 0);
   return area < 0 ? -1 : 1;
@@ -85,7 +88,7 @@ function draw(knots: readonly EdgedKnot[], closed: boolean): Curve {
   const plain = spline(knots, closed);
   const outward = winding(plain);
   const segments = (plain.length - 1) / 3;
-  const curve = [pointAt(plain, 0)];
+  const curve = [heldAt(plain, 0)];
   let start = 0;
   for (let end = 1; end <= segments; end++) {
     const edge = knots[start]?.edge;

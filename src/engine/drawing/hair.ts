@@ -1,19 +1,20 @@
-import { BARE_HEAD, NEUTRAL_CUT } from '@/data/drawings/haircuts/neutral';
+import { BARE_HEAD, NEUTRAL_COILS, NEUTRAL_CUT } from '@/data/drawings/haircuts/neutral';
+import type { Sitter } from '@/data/drawings/sitters';
 import { coils, curls } from '@/data/drawings/textures';
 import type { Figures, Haircut, HairLayers, HeadView, Layer } from '@/data/drawings/types';
-import type { Texture } from '@/types/guidance';
+import type { Texture } from '@/types/hairProfile';
 
 import { clipped } from './clipping';
 import type { Warp } from './marks';
 
 /** What grows on the sitter's head, whatever the cut. */
-export interface OwnHair {
-  texture?: Texture;
-  bald?: boolean;
-}
+export type OwnHair = Pick<Sitter, 'texture' | 'bald'>;
 
 /** For drawings that are about the face or the beard. */
-export const plainCut = ({ bald }: OwnHair): Haircut => (bald ? BARE_HEAD : NEUTRAL_CUT);
+export function plainCut({ bald, texture }: OwnHair): Haircut {
+  if (bald) return BARE_HEAD;
+  return texture === 'coily' ? NEUTRAL_COILS : NEUTRAL_CUT;
+}
 
 /** A solid body of hair, as against its strands or a fade. */
 export const isMass = (layer: Layer): boolean => 'shape' in layer && !layer.ink && !layer.fade;
@@ -23,9 +24,12 @@ export function bent(layer: Layer, warp: Warp): Layer {
   return { ...layer, bend: bend ? (point) => warp(bend(point)) : warp };
 }
 
-const rippled: Warp = ([x, y]) => [x + 1.1 * Math.sin(y / 4.6), y + 1.2 * Math.sin(x / 5)];
+const rippled: Warp = ({ x, y }) => ({
+  x: x + 1.1 * Math.sin(y / 4.6),
+  y: y + 1.2 * Math.sin(x / 5),
+});
 /** Coily hair shows less of its length. */
-const shrunk: Warp = ([x, y]) => [x, y < 36 ? 36 - (36 - y) * 0.65 : y];
+const shrunk: Warp = ({ x, y }) => ({ x, y: y < 36 ? 36 - (36 - y) * 0.65 : y });
 
 /** The area that a comb's guides sweep. */
 function swept(guides: Figures): Figures {

@@ -1,6 +1,6 @@
 import type { Sitter } from '@/data/drawings/sitters';
 import type { FigureChoice, HairColor, SkinTone } from '@/types/figure';
-import type { Texture } from '@/types/guidance';
+import type { Texture } from '@/types/hairProfile';
 
 export interface Likeness extends FigureChoice {
   texture?: Texture | null;

@@ -1,9 +1,14 @@
 import { DISC } from '@/data/drawings/canvas';
-import type { Fade, FadeStop, Figures, Ink, Layer } from '@/data/drawings/types';
+import type { Figures, Ink, Layer } from '@/data/drawings/types';
+import type { Point } from '@/types/scan';
 
-import { chord, subdivide, type Curve, type Point } from './curve';
+import { chord, subdivide, type Curve } from './curve';
 import { readFigures, reEdged } from './figures';
 import { braided, combed, scattered, swell, twisted } from './texture';
+
+export interface FadePoint extends Point {
+  opacity: number;
+}
 
 /** One SVG path. A drawing is a list of them, from back to front. */
 export interface Mark {
@@ -13,7 +18,7 @@ export interface Mark {
   width?: number;
   dashed?: boolean;
   opacity?: number;
-  fade?: Fade;
+  fade?: readonly FadePoint[];
   radial?: boolean;
   /** A figure inside another cuts a hole in it. */
   holes?: boolean;
@@ -30,16 +35,36 @@ const LONGEST_SEGMENT = 9;
 /** A strand any stouter than this looks like a seed. */
 const LENGTHS_PER_WIDTH = 11;
 
-const printed = (point: Point): string =>
-  `${Math.round(point[0] * 10) / 10} ${Math.round(point[1] * 10) / 10}`;
+// Printing a fraction is the dearest step without a JIT, and a drawing needs only a few hundred.
+const numerals = new Map<number, string>();
 
+function numeral(tenths: number): string {
+  const known = numerals.get(tenths);
+  if (known) return known;
+  numerals.set(tenths, String(tenths / 10));
+  return numeral(tenths);
+}
+
+/** Each segment is relative to its start, so the numbers are small and repeat. */
 function pathData(curves: readonly Curve[], closed: boolean): string {
-  return curves
-    .map((curve) => {
-      const points = curve.map(printed);
-      return `M${points[0]}${curve.length === 2 ? 'L' : 'C'}${points.slice(1).join(' ')}${closed ? 'Z' : ''}`;
-    })
-    .join('');
+  const words: string[] = [];
+  for (const curve of curves) {
+    let fromX = 0;
+    let fromY = 0;
+    words.push('M');
+    curve.forEach((point, index) => {
+      const x = Math.round(point.x * 10);
+      const y = Math.round(point.y * 10);
+      if (index === 1) words.push(curve.length === 2 ? 'l' : 'c');
+      words.push(numeral(x - fromX), numeral(y - fromY));
+      if (index % 3 === 0) {
+        fromX = x;
+        fromY = y;
+      }
+    });
+    if (closed) words.push('Z');
+  }
+  return words.join(' ');
 }
 
 // Figures are warped before they are textured: it is far fewer points, and curls stay round.
@@ -81,9 +106,7 @@ function inked(layer: Layer, warp?: Warp): Mark {
   if ('strokes' in layer) return penned(lines(layer.strokes).map(full));
   if ('twists' in layer)
     return stroked(pathData(lines(layer.twists).flatMap(layer.braided ? braided : twisted), false));
-  if ('comb' in layer) {
-    return penned(combed(lines(layer.comb), layer).map(slender));
-  }
+  if ('comb' in layer) return penned(combed(lines(layer.comb), layer).map(slender));
   const motifs = scattered(warped(layer.scatter, true, warp), layer.motif, layer.gap);
   return layer.motif === 'dot' ? stroked(pathData(motifs, false)) : penned(motifs.map(full));
 }
@@ -96,10 +119,7 @@ export function toMarks(layers: readonly Layer[], warp?: Warp, headPath?: string
     return {
       ...inked(layer, move),
       opacity: layer.opacity,
-      fade: layer.fade?.map(([x, y, opacity]): FadeStop => [
-        ...(move?.([x, y]) ?? [x, y]),
-        opacity,
-      ]),
+      fade: layer.fade?.map(([x, y, opacity]) => ({ x, y, ...move?.({ x, y }), opacity })),
       radial: layer.radial,
       clip: layer.within && clips[layer.within],
     };

@@ -1,7 +1,8 @@
 import { BACKDROP, RIM } from '@/data/drawings/canvas';
 import type { HairLayers, Head, Layer } from '@/data/drawings/types';
+import type { Point } from '@/types/scan';
 
-import type { Point } from './curve';
+import { widening } from './familyWarp';
 import { areaPath, toMarks, type Mark, type Warp } from './marks';
 
 interface Subject {
@@ -13,43 +14,55 @@ interface Subject {
   warp?: Warp;
 }
 
-const JAW_CORNER: Point = [33, 138];
-const TEMPLE: Point = [42, 86];
+interface BareHead extends Record<'bust' | 'skin' | 'ears' | 'features', Mark[]> {
+  outline: string;
+}
+
+const TEMPLE: Point = { x: 42, y: 86 };
 
 /** His neck, brows and nose widen but never bend, so he is the same man in every family. */
-export function portrait({ head, hair, beard = [], setting = [], warp }: Subject): Mark[] {
-  const { behind = [], on = [], over = [] } = hair;
+function bareHead(head: Head, warp?: Warp): BareHead {
   const outline = areaPath(head.outline, warp);
-  const fitted = (layers: readonly Layer[]): Mark[] => toMarks(layers, warp, outline);
+  const skin: Layer[] = [
+    { solid: outline, ink: 'skin', within: 'disc' },
+    ...head.shading,
+    { wire: outline, within: 'disc' },
+    ...head.collar,
+  ];
+  return {
+    outline,
+    bust: toMarks(head.bust, warp && widening(warp)),
+    skin: toMarks(skin, warp, outline),
+    ears: toMarks(head.ears, warp),
+    features: toMarks(head.features, warp && widening(warp, TEMPLE)),
+  };
+}
+
+// A list of styles shares one head. A warp belongs to one family and view, so it names the head too.
+const bareHeads = new WeakMap<Warp | Head, BareHead>();
+
+export function portrait({ head, hair, beard, setting = [], warp }: Subject): Mark[] {
+  const bare = bareHeads.get(warp ?? head) ?? bareHead(head, warp);
+  bareHeads.set(warp ?? head, bare);
   // A line lies under solid hair, so that only its outer edge shows. Light hair is lost without it.
-  const rimmed = (layers: readonly Layer[]): Mark[] => {
-    const marks = fitted(layers);
+  const rimmed = (layers: readonly Layer[] = []): Mark[] => {
+    const marks = toMarks(layers, warp, bare.outline);
     const solid = layers.map((layer) => 'shape' in layer && !layer.ink && !layer.within);
     const rims = marks
       .filter((_, index) => solid[index])
       .map(({ d, fade }): Mark => ({ d, fade, stroke: 'root', width: 1.3 }));
     return [...rims, ...marks];
   };
-  const widened = (layers: readonly Layer[], like: Point): Mark[] => {
-    if (!warp) return toMarks(layers);
-    const growth = (warp(like)[0] / like[0]) ** 0.6;
-    return toMarks(layers, (point) => [point[0] * growth, point[1]]);
-  };
   return [
     ...toMarks([BACKDROP, ...setting]),
-    ...rimmed(behind),
-    ...widened(head.bust, JAW_CORNER),
-    ...fitted([
-      { solid: outline, ink: 'skin', within: 'disc' },
-      ...head.shading,
-      { wire: outline, within: 'disc' },
-      ...head.collar,
-    ]),
-    ...rimmed(on),
-    ...fitted(head.ears),
+    ...rimmed(hair.behind),
+    ...bare.bust,
+    ...bare.skin,
+    ...rimmed(hair.on),
+    ...bare.ears,
     ...rimmed(beard),
-    ...widened(head.features, TEMPLE),
-    ...rimmed(over),
+    ...bare.features,
+    ...rimmed(hair.over),
     ...toMarks([RIM]),
   ];
 }

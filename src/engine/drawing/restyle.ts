@@ -1,10 +1,22 @@
 import { BLENDS } from '@/data/drawings/haircuts/clipped';
 import type { FadeHeight, Haircut, HeadView, Layer, Sides } from '@/data/drawings/types';
+import { between } from '@/engine/geometry';
+import { isShorter } from '@/engine/guidance/lengths';
+import type { HairOrder } from '@/types/barberCard';
 
 import { SKULL_DEPTH } from './clipping';
-import { between, eased, flipped } from './curve';
+import { eased, flipped } from './curve';
 import { bent, isMass } from './hair';
 import type { Warp } from './marks';
+
+/** How an order's fade and neckline are drawn. */
+export function sidesOf({ fade, neckline }: Partial<HairOrder>): Sides {
+  if (!fade) return { fade: 'none', toSkin: false, neckline };
+  const { kind, height, shortest } = fade;
+  const toSkin = isShorter(shortest, { guard: 1 });
+  if (kind === 'fade') return { fade: height, toSkin, neckline };
+  return { fade: kind === 'temple' ? 'taper' : kind, toSkin, neckline };
+}
 
 /** The height over which longer hair is graded into a fade. */
 const GRADING = 22;
@@ -13,10 +25,10 @@ const GRADING = 22;
 function clearOf(fade: FadeHeight, view: HeadView): Warp {
   const { from, slope } = BLENDS[fade];
   const [middle, radius] = view === 'side' ? [-6, 48] : [0, 42];
-  return ([x, y]) => {
+  return ({ x, y }) => {
     const depth = { front: 0, side: -x, back: SKULL_DEPTH }[view];
     const start = from + slope * depth + 12 - GRADING;
-    if (y <= start) return [x, y];
+    if (y <= start) return { x, y };
     const level = start + GRADING * Math.tanh((y - start) / GRADING);
     const skull = radius * Math.sqrt(1 - Math.min(1, Math.max(0, 78 - level) / 52) ** 2);
     const laid = Math.max(middle - skull, Math.min(middle + skull, x));
@@ -25,7 +37,7 @@ function clearOf(fade: FadeHeight, view: HeadView): Warp {
     // A burst fade leaves the back of the head as it is.
     const nearEar = { front: 1, side: (x + 44) / 20, back: (Math.abs(x) - 10) / 20 }[view];
     const reach = eased(behindFace) * (fade === 'burst' ? eased(nearEar) : 1);
-    return between([x, y], [ends, level], reach);
+    return between({ x, y }, { x: ends, y: level }, reach);
   };
 }
 
@@ -38,16 +50,11 @@ export function restyled(cut: Haircut, view: HeadView, sides: Sides): Haircut {
   const trimmed = (layers: readonly Layer[] = [], seen = view): readonly Layer[] =>
     raised ? layers.map((layer) => bent(layer, clearOf(fade, seen))) : layers;
 
-  const { behind = [], on, over = [] } = cut.front;
-  const outline = [...behind, ...trimmed([...(on ?? []), ...over], 'front')].filter(isMass);
+  const { behind = [], on = [], over = [] } = cut.front;
+  const outline = [...behind, ...trimmed([...on, ...over], 'front')].filter(isMass);
   return {
     ...cut,
-    clipping: own && {
-      ...own,
-      fade,
-      toSkin: sides.toSkin ?? own.toSkin,
-      neckline: sides.neckline ?? own.neckline,
-    },
+    clipping: own && { ...own, ...sides, fade },
     [view]: {
       behind: view === 'back' ? outline.map((mass) => bent(mass, flipped)) : cut[view].behind,
       on: trimmed(cut[view].on),

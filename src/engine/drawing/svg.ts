@@ -1,8 +1,9 @@
 import type { Inks } from '@/data/drawings/inks';
-import type { Fade, Ink } from '@/data/drawings/types';
+import type { Ink } from '@/data/drawings/types';
+import { between, distance } from '@/engine/geometry';
 
-import { distance, eased, pointAt, type Point } from './curve';
-import type { Mark } from './marks';
+import { eased, heldAt } from './curve';
+import type { FadePoint, Mark } from './marks';
 
 interface PathAttributes {
   d: string;
@@ -33,23 +34,15 @@ export interface SvgParts {
 // A fade eases in and out, or the eye sees a band where it starts.
 const EASING_STEPS = [0.2, 0.5, 0.8, 1];
 
-/** `[distance from the first stop, opacity]` all along a fade. */
-function easedStops(fade: Fade): Point[] {
-  const places = fade.map(([x, y]): Point => [x, y]);
-  const stops = fade.map(([x, y, opacity]): Point => [
-    distance(pointAt(places, 0), [x, y]),
-    opacity,
-  ]);
-  return stops.flatMap(([far, opacity], index) => {
-    const [near, before] = pointAt(stops, index - 1);
-    return (before === opacity ? [1] : EASING_STEPS).map((step): Point => [
-      near + (far - near) * step,
-      before + (opacity - before) * eased(step),
-    ]);
+function easedStops(fade: readonly FadePoint[]): FadePoint[] {
+  return fade.flatMap((to, index) => {
+    const from = fade[index - 1] ?? to;
+    return (from.opacity === to.opacity ? [1] : EASING_STEPS).map((step) => ({
+      ...between(from, to, step),
+      opacity: from.opacity + (to.opacity - from.opacity) * eased(step),
+    }));
   });
 }
-
-const WARMTH = '#5E3C1C';
 
 function blend(from: string, to: string, share: number): string {
   const channels = [1, 3, 5].map((start) => {
@@ -68,19 +61,18 @@ export function svgParts(marks: readonly Mark[], inks: Inks, prefix: string): Sv
   function paint(ink: Ink | undefined, { fade, radial }: Mark): string {
     if (!ink) return 'none';
     if (!fade) return inks[ink];
-    const places = fade.map(([x, y]): Point => [x, y]);
-    const [[x1, y1], [x2, y2]] = [pointAt(places, 0), pointAt(places, places.length)];
-    const length = distance([x1, y1], [x2, y2]);
+    const [from, to] = [heldAt(fade, 0), heldAt(fade, fade.length)];
+    const length = distance(from, to);
     const id = `${prefix}-fade${gradients.length}`;
     gradients.push({
       id,
-      ...(radial ? { ring: { cx: x1, cy: y1, r: length } } : { line: { x1, y1, x2, y2 } }),
-      stops: easedStops(fade).map(([far, stopOpacity]) => ({
-        offset: far / length,
-        // Thinned black turns gray on skin, so short hair takes some of the skin's warmth.
-        stopColor:
-          ink === 'hair' ? blend(inks.hair, WARMTH, (1 - stopOpacity ** 2) * 0.5) : inks[ink],
-        stopOpacity,
+      ...(radial
+        ? { ring: { cx: from.x, cy: from.y, r: length } }
+        : { line: { x1: from.x, y1: from.y, x2: to.x, y2: to.y } }),
+      stops: easedStops(fade).map((stop) => ({
+        offset: Math.min(1, distance(from, stop) / length),
+        stopColor: ink === 'hair' ? blend(inks.stubble, inks.hair, stop.opacity ** 2) : inks[ink],
+        stopOpacity: stop.opacity,
       })),
     });
     return `url(#${id})`;

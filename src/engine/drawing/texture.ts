@@ -1,17 +1,17 @@
 import type { Motif } from '@/data/drawings/types';
+import { between } from '@/engine/geometry';
+import type { Point } from '@/types/scan';
 
 import {
   across,
-  between,
   flatten,
   heading,
   plus,
-  pointAt,
+  heldAt,
   through,
   track,
   wobble,
   type Curve,
-  type Point,
 } from './curve';
 
 const series = <Item>(length: number, item: (index: number) => Item): Item[] =>
@@ -23,7 +23,7 @@ export function swell(curve: Curve, width: number): Curve {
   const out: Point[] = [];
   const back: Point[] = [];
   curve.forEach((point, index) => {
-    const normal = across(heading(pointAt(curve, index - 1), pointAt(curve, index + 1)));
+    const normal = across(heading(heldAt(curve, index - 1), heldAt(curve, index + 1)));
     const reach = width * 0.55 * Math.sin((Math.PI * index) / last);
     out.push(plus(point, normal, reach));
     if (index < last) back.push(plus(point, normal, -reach));
@@ -63,9 +63,9 @@ export function combed(guides: readonly Curve[], { count, pieces = 1, wavy }: Co
       // The swing follows the distance from the root, so neighbors rise and fall together.
       return through(
         shares.map((share, step) => {
-          const side = across(heading(pointAt(points, step - 1), pointAt(points, step + 1)));
+          const side = across(heading(heldAt(points, step - 1), heldAt(points, step + 1)));
           const swing = Math.sin((2 * Math.PI * share * length) / WAVE_LENGTH);
-          return plus(pointAt(points, step), side, WAVE_HEIGHT * swing);
+          return plus(heldAt(points, step), side, WAVE_HEIGHT * swing);
         }),
       );
     });
@@ -77,20 +77,19 @@ function crossings(polygons: readonly Point[][], y: number): number[] {
   const found: number[] = [];
   for (const polygon of polygons) {
     polygon.forEach((from, index) => {
-      const to = pointAt(polygon, index + 1);
-      if (from[1] > y !== to[1] > y)
-        found.push(between(from, to, (y - from[1]) / (to[1] - from[1]))[0]);
+      const to = heldAt(polygon, index + 1);
+      if (from.y > y !== to.y > y) found.push(between(from, to, (y - from.y) / (to.y - from.y)).x);
     });
   }
   return found.sort((a, b) => a - b);
 }
 
 function motifAt(center: Point, motif: Motif, gap: number, seed: number): Curve {
-  if (motif === 'dot') return [center, plus(center, [wobble(seed) * 0.4 - 0.2, 0.6])];
+  if (motif === 'dot') return [center, plus(center, { x: wobble(seed) * 0.4 - 0.2, y: 0.6 })];
   const start = wobble(seed) * 2 * Math.PI;
   const radius = gap * (0.27 + 0.14 * wobble(seed + 1));
   const at = (turn: number, share: number): Point =>
-    plus(center, [Math.cos(start + turn), Math.sin(start + turn)], radius * share);
+    plus(center, { x: Math.cos(start + turn), y: Math.sin(start + turn) }, radius * share);
   // A coil is the first half turn of a curl, in a single segment because there are hundreds.
   if (motif === 'coil') return [at(0, 1.1), at(0.9, 1.7), at(2.2, 1.5), at(3.1, 0.82)];
   return through([at(0, 1.1), at(1.55, 0.96), at(3.1, 0.82), at(4.65, 0.68)]);
@@ -108,8 +107,8 @@ export function scattered(area: readonly Curve[], motif: Motif, gap: number): Cu
       const [from = 0, to = 0] = edges.slice(pair);
       for (let x = Math.ceil((from - offset) / gap) * gap + offset; x < to; x += gap) {
         const seed = row * 211 + x;
-        const nudge: Point = [wobble(seed + 0.3) - 0.5, wobble(seed + 0.6) - 0.5];
-        motifs.push(motifAt(plus([x, y], nudge, looseness), motif, gap, seed));
+        const nudge: Point = { x: wobble(seed + 0.3) - 0.5, y: wobble(seed + 0.6) - 0.5 };
+        motifs.push(motifAt(plus({ x, y }, nudge, looseness), motif, gap, seed));
       }
     }
   }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Drawing, type DrawingProps } from '@/components/drawings/Drawing';
+import { useSitter } from '@/components/drawings/useSitter';
 import { box } from '@/data/drawings/canvas';
+import { GUIDE_SITTER } from '@/data/drawings/sitters';
 import { familyWarp } from '@/engine/drawing/familyWarp';
 import { toMarks } from '@/engine/drawing/marks';
 import { styleMarks } from '@/engine/drawing/styleMarks';
-import { plainCutFor } from '@/engine/guidance/catalog';
-import { useHairProfile } from '@/state/guidance/hairProfile';
 import type { FamilyId } from '@/types/family';
 import type { SkinZone } from '@/types/guidance';
 
@@ -24,17 +24,21 @@ interface SkinMapProps extends DrawingProps {
 
 /** Outlines where the skin was read, and fills the places that shine. */
 export function SkinMap({ familyId, shineZones, ...frame }: SkinMapProps): ReactNode {
-  const haircutId = plainCutFor(useHairProfile());
+  const sitter = useSitter(GUIDE_SITTER);
   const warp = familyWarp(familyId, 'front');
   const areas = AREAS.flatMap(([zone, centerX, centerY, width, height]) => {
-    const [x, y] = warp([centerX, centerY]);
+    const { x, y } = warp({ x: centerX, y: centerY });
     const outline = box(x - width / 2, y - height / 2, width, height, Math.min(width, height) / 2);
     return toMarks([
-      { solid: outline, ink: 'brass', opacity: shineZones.includes(zone) ? 0.8 : 0 },
+      { solid: outline, ink: 'guide', opacity: shineZones.includes(zone) ? 0.5 : 0 },
       { wire: outline, ink: 'guide', width: 1.3, dashed: true },
     ]);
   });
   return (
-    <Drawing marks={[...styleMarks({ familyId, view: 'front', haircutId }), ...areas]} {...frame} />
+    <Drawing
+      marks={[...styleMarks({ familyId, view: 'front' }, sitter), ...areas]}
+      figure={sitter}
+      {...frame}
+    />
   );
 }

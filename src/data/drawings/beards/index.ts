@@ -5,7 +5,7 @@ import { FULL_BEARDS } from './full';
 import { PARTIAL_BEARDS } from './partial';
 import { STUBBLE_BEARDS } from './stubble';
 
-export const BEARD_DRAWINGS: Partial<Record<BeardId, Beard>> = {
+export const BEARD_DRAWINGS: Record<BeardId, Beard> = {
   ...STUBBLE_BEARDS,
   ...FULL_BEARDS,
   ...PARTIAL_BEARDS,

@@ -8,7 +8,7 @@ export const BEARD_LINES: Beard = {
   front: [
     {
       shape: '= 0,168 16,164.6 29,154! 29,143! 21.6,151 11.6,157.8 0,159.2',
-      ink: 'root',
+      ink: 'stubble',
       opacity: 0.3,
     },
     ...stubble('front', 0.27, 2.6),

@@ -19,14 +19,14 @@ export const stubble = (view: FaceView, opacity: number, gap: number): Layer[] =
   { ...stipple(GROWTH[view], gap, 0.3 + opacity * 0.7), fade: INTO_SIDEBURN },
 ];
 
-const patch = (area: Figures): Layer[] => [
-  { shape: area, opacity: 0.5, within: 'head' },
+export const patch = (area: Figures, opacity = 0.5): Layer[] => [
+  { shape: area, ink: 'stubble', opacity, within: 'head' },
   stipple(area, 1.7, 0.8),
 ];
 
 export const STUBBLE_BEARDS = {
   'clean-shaven': { front: [], side: [] },
-  'light-stubble': { front: stubble('front', 0.15, 3), side: stubble('side', 0.15, 3) },
+  'light-stubble': { front: stubble('front', 0.19, 3), side: stubble('side', 0.19, 3) },
   'heavy-stubble': { front: stubble('front', 0.54, 2.1), side: stubble('side', 0.54, 2.1) },
   beardstache: {
     front: [...stubble('front', 0.28, 2.5), ...CHEVRON.front],

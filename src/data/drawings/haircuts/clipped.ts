@@ -1,4 +1,6 @@
-import type { Clipping, FaceView, FadeHeight, Figures, Neckline } from '../types';
+import type { Neckline } from '@/types/barberCard';
+
+import type { Clipping, FaceView, FadeHeight, Figures } from '../types';
 
 const FRONT_CROWN = '45,106! 45,50! 26,31! 0,31';
 

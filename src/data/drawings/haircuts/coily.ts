@@ -72,7 +72,7 @@ export const COILY_CUTS = {
     },
   },
   'line-up': {
-    clipping: { hairline: 'edged', fade: 'low', toSkin: true },
+    clipping: { hairline: 'edged', fade: 'low' },
     front: {
       on: [
         { shape: '= 0,30.6 coils 23,34.4 38,48 42.6,63 smooth 42,78! 35,58 0,50' },
@@ -88,7 +88,7 @@ export const COILY_CUTS = {
     back: { on: [CROWN, ...coils('= 0,32 22,36 37,51 38,74 0,84')] },
   },
   'flat-top': {
-    clipping: { hairline: 'edged', fade: 'high', toSkin: true },
+    clipping: { hairline: 'edged', fade: 'high' },
     front: {
       on: [
         { shape: '= 0,21 20,21 36,21.2! 38.4,22.2 39.4,24.6! 41,48 42,72! 40.4,58! 0,50' },
@@ -126,7 +126,7 @@ export const COILY_CUTS = {
     back: { on: [FULL_CROWN, ...coils('= 0,21 20,24 35,35 41.6,54 38,84 0,102')] },
   },
   'rounded-afro': {
-    clipping: { neckline: 'rounded', fixed: true },
+    clipping: { fixed: true },
     front: {
       behind: [{ shape: '= 0,11 coils 43,25 64,67 57,101 40,116! smooth 0,110' }],
       on: [

@@ -10,7 +10,7 @@ const ringlets = (lines: Figures): Layer[] => [
 
 export const CURLY_CUTS = {
   'curly-top-fade': {
-    clipping: { fade: 'high', toSkin: true },
+    clipping: { fade: 'high' },
     front: {
       on: [
         {
@@ -71,7 +71,7 @@ export const CURLY_CUTS = {
     },
   },
   'curly-layers': {
-    clipping: { neckline: 'rounded', fixed: true },
+    clipping: { fixed: true },
     front: {
       behind: [
         { shape: '= 0,60 50,70! curls 56,94 51,117 38,135! smooth 0,138' },

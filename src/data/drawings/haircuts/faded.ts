@@ -4,7 +4,7 @@ import { CROWN, whorl } from './backs';
 
 export const FADED_CUTS = {
   'low-taper': {
-    clipping: { fade: 'taper', toSkin: true },
+    clipping: { fade: 'taper' },
     front: {
       on: [
         {
@@ -33,7 +33,7 @@ export const FADED_CUTS = {
     back: { on: whorl(27, 106) },
   },
   'mid-skin-fade': {
-    clipping: { fade: 'mid', toSkin: true },
+    clipping: { fade: 'mid' },
     front: {
       on: [
         {
@@ -63,7 +63,7 @@ export const FADED_CUTS = {
     back: { on: whorl(30, 74) },
   },
   'burst-fade': {
-    clipping: { fade: 'burst', toSkin: true, neckline: 'rounded' },
+    clipping: { fade: 'burst' },
     front: {
       on: [
         {
@@ -125,7 +125,7 @@ export const FADED_CUTS = {
     back: { on: whorl(29, 72) },
   },
   undercut: {
-    clipping: { cover: [0.52, 0.52], fixed: true },
+    clipping: { cover: [0.52, 0.52] },
     front: {
       on: [
         {

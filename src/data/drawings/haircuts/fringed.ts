@@ -29,7 +29,7 @@ export const FRINGED_CUTS = {
     back: { on: whorl(31, 72) },
   },
   'modern-mullet': {
-    clipping: { fade: 'burst', neckline: 'natural', fixed: true },
+    clipping: { fade: 'burst', fixed: true },
     front: {
       behind: [
         {
@@ -81,7 +81,7 @@ export const FRINGED_CUTS = {
     },
   },
   'two-block': {
-    clipping: { cover: [0.6, 0.6], fixed: true },
+    clipping: { cover: [0.6, 0.6] },
     front: {
       over: [
         {

@@ -11,7 +11,7 @@ import { ROPED_CUTS } from './roped';
 import { SHAVED_CUTS } from './shaved';
 import { SHORT_CUTS } from './short';
 
-export const HAIRCUT_DRAWINGS: Partial<Record<HaircutId, Haircut>> = {
+export const HAIRCUT_DRAWINGS: Record<HaircutId, Haircut> = {
   ...SHAVED_CUTS,
   ...SHORT_CUTS,
   ...COMBED_CUTS,

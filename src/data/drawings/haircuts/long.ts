@@ -76,7 +76,7 @@ export const LONG_CUTS = {
     },
   },
   'layered-flow': {
-    clipping: { neckline: 'natural', fixed: true },
+    clipping: { fixed: true },
     front: {
       behind: [
         {
@@ -122,7 +122,7 @@ export const LONG_CUTS = {
     },
   },
   'wavy-shag': {
-    clipping: { neckline: 'natural', fixed: true },
+    clipping: { fixed: true },
     drawnAs: { straight: 'wavy' },
     front: {
       behind: [
@@ -174,7 +174,7 @@ export const LONG_CUTS = {
   },
   'tied-back': {
     drawnAs: { curly: 'wavy' },
-    clipping: { neckline: 'natural', fixed: true },
+    clipping: { fixed: true },
     front: {
       behind: [
         { shape: '= 0,19 10,22 14,30 10,38 0,40' },

@@ -1,6 +1,6 @@
-import { strands } from '../textures';
+import { coils, strands } from '../textures';
 import type { Haircut } from '../types';
-import { parted } from './backs';
+import { FULL_CROWN, parted } from './backs';
 
 /** A plain short cut that draws no attention. */
 export const NEUTRAL_CUT: Haircut = {
@@ -31,6 +31,23 @@ export const NEUTRAL_CUT: Haircut = {
     ],
   },
   back: { on: parted(26, 102) },
+};
+
+export const NEUTRAL_COILS: Haircut = {
+  clipping: { hairline: 'edged', fade: 'taper' },
+  front: {
+    on: [
+      { shape: '= 0,27 coils 23,30.6 39,45 44,64 smooth 42,86! 35,58 0,50' },
+      ...coils('= 0,30 22,34 37,50 30,55 0,55'),
+    ],
+  },
+  side: {
+    on: [
+      { shape: '41,58.2! 41.6,49 coils 24,31.6 -6,27 -40,38 -56.6,64 smooth -53,96! -30,60 20,52' },
+      ...coils('38,53 22,35 -6,31 -38,42 -51,66 -20,70 18,62'),
+    ],
+  },
+  back: { on: [FULL_CROWN, ...coils('= 0,30 22,34 37,50 38,80 0,96')] },
 };
 
 export const BARE_HEAD: Haircut = {

@@ -19,7 +19,7 @@ const braids = (lines: Figures): Layer[] => [
 
 export const ROPED_CUTS = {
   locs: {
-    clipping: { hairline: 'edged', neckline: 'natural', fixed: true },
+    clipping: { hairline: 'edged', fixed: true },
     front: {
       behind: locs('= 36,100 36,126 35,150; = 44,90 45,120 43,146; = 48,70 53,108 52,141'),
       on: [{ shape: '= 0,27 24,30 42,46 46,76! 34,58 0,54' }],
@@ -55,7 +55,7 @@ export const ROPED_CUTS = {
     },
   },
   cornrows: {
-    clipping: { hairline: 'edged', cover: [0.16, 0.16], neckline: 'rounded', fixed: true },
+    clipping: { hairline: 'edged', cover: [0.16, 0.16], fixed: true },
     front: {
       behind: braids('= 31,130 34,146 38,160'),
       on: braids(

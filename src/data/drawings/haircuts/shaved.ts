@@ -5,7 +5,7 @@ import { BARE_HEAD } from './neutral';
 export const SHAVED_CUTS = {
   'clean-shave': BARE_HEAD,
   'shadow-shave': {
-    clipping: { hairline: 'receded', cover: [0.3, 0.3], neckline: 'natural', fixed: true },
+    clipping: { hairline: 'receded', cover: [0.3, 0.3], fixed: true },
     front: {},
     side: {},
     back: {},
@@ -32,7 +32,7 @@ export const SHAVED_CUTS = {
     back: {},
   },
   'buzz-fade': {
-    clipping: { fade: 'high', toSkin: true, cover: [0.96, 0.88] },
+    clipping: { fade: 'high', cover: [0.96, 0.88] },
     front: {
       on: [{ shape: '= 0,31.6 22.6,36 36.6,49 40.4,62! 35.6,52 21.6,39.6 0,35' }],
     },
@@ -48,7 +48,7 @@ export const SHAVED_CUTS = {
   },
   'high-and-tight': {
     drawnAs: { curly: 'coily' },
-    clipping: { fade: 'high', toSkin: true },
+    clipping: { fade: 'high' },
     front: {
       on: [
         { shape: '= 0,29.4 bristles 18,30.4 31,36 smooth 37.4,54! 31,48 24,55! 13,56 0,57' },
