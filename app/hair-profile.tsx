@@ -1,1 +1,1 @@
-export { HairProfileScreen as default } from '@/components/guidance/HairProfileScreen';
+export { HairProfileScreen as default } from '@/components/guidance/profile/HairProfileScreen';

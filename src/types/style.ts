@@ -1,12 +1,14 @@
 import type { BeardOrder, HairOrder, Sideburns } from './barberCard';
 import type { FamilyId } from './family';
 import type { Answer, HairTrait, Texture } from './hairProfile';
-import type { Proportions } from './scan';
+import type { Measurement, Proportions } from './scan';
 
 /** What advice takes from a scan. */
 export interface Face {
   familyId: FamilyId;
   proportions: Proportions;
+  /** A family's typical man has none. */
+  measurement?: Measurement;
 }
 
 /** What his own proportions are like. */

@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { openPaywall } from '@/components/billing/paywallLink';
 import { FadeIn } from '@/components/ui/FadeIn';
+import { Column } from '@/components/ui/Layout';
 import { Loading } from '@/components/ui/Loading';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
+import { faceOf } from '@/engine/guidance/face';
 import { useAccess } from '@/state/access';
 import { useGuidance } from '@/state/guidance/guidance';
 import { GUIDANCE_KINDS, type GuidanceKind, type ScanGuidance } from '@/types/guidance';
@@ -41,11 +42,8 @@ function TabContent({ kind, guidance, record }: TabProps): ReactNode {
   if (!found.gatePassed) return <NotEnoughEvidence gap={found.gap} weakness={weakness} />;
   if ('shine' in found) return familyId && <SkinTab skin={found} familyId={familyId} />;
   if ('undertone' in found) return <ColorsTab scanId={id} coloring={found} />;
-  return (
-    familyId && (
-      <StylesTab kind={kind === 'beard' ? kind : 'haircut'} familyId={familyId} record={record} />
-    )
-  );
+  const face = faceOf(record);
+  return face && <StylesTab kind={kind === 'beard' ? kind : 'haircut'} face={face} scanId={id} />;
 }
 
 function OpenTab(tab: TabProps): ReactNode {
@@ -74,9 +72,9 @@ export function GuidanceTabs({ record }: { record: ScanRecord }): ReactNode {
   if (!useAccess('guidance'))
     return <LockedCards band={record.scan.confidenceBand} onOpen={unlockTab} />;
   return (
-    <Section title="Your guidance">
+    <Column gap="md">
       {guidance ? <OpenTab kind={kind} guidance={guidance} record={record} /> : <Loading />}
-    </Section>
+    </Column>
   );
 }
 

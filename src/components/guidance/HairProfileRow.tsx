@@ -1,28 +1,21 @@
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/List';
-import { hairQuestions, TOPICS_OF } from '@/data/styles/hairQuestions';
+import { summarizeProfile } from '@/engine/guidance/profile';
 import { useHairProfile } from '@/state/guidance/hairProfile';
+import type { StyleKind } from '@/types/guidance';
 
 import { openHairProfile } from './links';
 
-export function HairProfileRow(): ReactNode {
-  const profile = useHairProfile();
-  const summary = [...TOPICS_OF.haircut, ...TOPICS_OF.beard]
-    .flatMap(
-      (topic) =>
-        hairQuestions[topic].answers.find(({ value }) => value === profile[topic])?.summary ?? [],
-    )
-    .join(', ');
+/** With a kind, it names only the answers that choose that list. */
+export function HairProfileRow({ kind }: { kind?: StyleKind }): ReactNode {
+  const summary = summarizeProfile(kind ? [kind] : ['haircut', 'beard'], useHairProfile());
   return (
     <ListRow
       icon="options-outline"
       title="Hair profile"
-      detail={
-        summary.replace(/^./, (first) => first.toUpperCase()) ||
-        'A few taps to fit the styles to your hair'
-      }
-      onPress={openHairProfile}
+      detail={summary || 'A few taps to fit the styles to your hair'}
+      onPress={() => openHairProfile(kind)}
     />
   );
 }

@@ -5,43 +5,45 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { ListGroup } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { radius, space } from '@/constants/theme';
 import { UNDERTONE_NAMES } from '@/data/palettes';
 import { evennessWords, shineWords } from '@/data/skinWords';
-import { nameStyles } from '@/engine/guidance/catalog';
-import { typicalFace } from '@/engine/guidance/face';
+import { formatDate } from '@/engine/dates';
+import { makeCard } from '@/engine/guidance/card/make';
+import { nameCard } from '@/engine/guidance/card/sentence';
 import { recommendStyles } from '@/engine/guidance/recommend';
-import { useGuidance } from '@/state/guidance/guidance';
+import { useFace, useLatestGuidance } from '@/state/guidance/guidance';
 import { useHairProfile } from '@/state/guidance/hairProfile';
-import type { FamilyId } from '@/types/family';
-import { GUIDANCE_KINDS, type GuidanceKind, type ScanGuidance } from '@/types/guidance';
+import { GUIDANCE_KINDS, type GuidanceKind, type LatestGuidance } from '@/types/guidance';
+import type { Face } from '@/types/style';
 
+import { BrowseRow } from './browse/BrowseRow';
 import { PaletteDisc } from './colors/PaletteDisc';
 import { KINDS } from './kinds';
 import { tabHref } from './links';
 import { SkinMap } from './skin/SkinMap';
 import { LookCard } from './styles/LookCard';
-import { StylePortrait } from './styles/StylePortrait';
+import { CardPortrait } from './styles/StylePortrait';
 
 const PICTURE = 96;
 
-interface HomeCardsProps {
-  scanId: string;
-  familyId: FamilyId;
-}
-
-interface HomeCardProps extends HomeCardsProps {
+interface HomeCardProps {
   kind: GuidanceKind;
-  found: ScanGuidance[GuidanceKind];
+  found: LatestGuidance[GuidanceKind];
+  face: Face;
+  /** It comes from an earlier scan than the one on Home. */
+  isEarlier: boolean;
 }
 
-function usePreview({ kind, found, familyId }: HomeCardProps): {
+function usePreview({ kind, found, face }: HomeCardProps): {
   picture: ReactNode;
   line: string;
 } {
+  const { familyId } = face;
   const { colors } = useTheme();
   const profile = useHairProfile();
   const icon = (
@@ -61,25 +63,22 @@ function usePreview({ kind, found, familyId }: HomeCardProps): {
       line: UNDERTONE_NAMES[found.undertone],
     };
 
-  const { styleIds } = recommendStyles(
-    kind === 'beard' ? kind : 'haircut',
-    typicalFace(familyId),
-    profile,
-  );
-  const first = styleIds.slice(0, 1);
+  const { styleIds } = recommendStyles(kind === 'beard' ? kind : 'haircut', face, profile);
+  const card = makeCard(styleIds.slice(0, 1), profile, familyId);
   return {
-    picture: <StylePortrait styleIds={first} familyId={familyId} view="front" size={PICTURE} />,
-    line: `${nameStyles(first)} and\u00A0${styleIds.length - 1}\u00A0more`,
+    picture: <CardPortrait card={card} familyId={familyId} view="front" size={PICTURE} />,
+    line: `${nameCard(card)} and\u00A0${styleIds.length - 1}\u00A0more`,
   };
 }
 
 function HomeCard(card: HomeCardProps): ReactNode {
   const { picture, line } = usePreview(card);
   const { title } = KINDS[card.kind];
+  const source = card.isEarlier && `From ${formatDate(card.found.scannedAt)}`;
   return (
     <TouchableCard
-      label={`${title}: ${line}`}
-      onPress={() => router.navigate(tabHref(card.scanId, card.kind))}
+      label={`${title}: ${source ? `${line}. ${source}` : line}`}
+      onPress={() => router.navigate(tabHref(card.found.scanId, card.kind))}
       style={styles.card}
     >
       {picture}
@@ -90,22 +89,37 @@ function HomeCard(card: HomeCardProps): ReactNode {
         <Text variant="caption" color="muted" align="center">
           {line}
         </Text>
+        {source && (
+          <Text variant="label" color="accent" align="center">
+            {source}
+          </Text>
+        )}
       </Column>
     </TouchableCard>
   );
 }
 
-export function HomeCards(scan: HomeCardsProps): ReactNode {
-  const guidance = useGuidance(scan.scanId);
+export function HomeCards({ scanId }: { scanId: string }): ReactNode {
+  const guidance = useLatestGuidance();
+  const face = useFace(scanId);
+  if (!guidance || !face) return null;
   return (
     <Section title="Your guidance">
-      <LookCard familyId={scan.familyId} />
+      <LookCard familyId={face.familyId} />
       <Row wrap gap="md" align="stretch">
-        {guidance &&
-          GUIDANCE_KINDS.map((kind) => (
-            <HomeCard key={kind} {...scan} kind={kind} found={guidance[kind]} />
-          ))}
+        {GUIDANCE_KINDS.map((kind) => (
+          <HomeCard
+            key={kind}
+            kind={kind}
+            found={guidance[kind]}
+            face={face}
+            isEarlier={guidance[kind].scanId !== scanId}
+          />
+        ))}
       </Row>
+      <ListGroup>
+        <BrowseRow />
+      </ListGroup>
     </Section>
   );
 }

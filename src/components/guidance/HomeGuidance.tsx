@@ -9,12 +9,12 @@ import { tabHref } from './links';
 import { LockedCards } from './LockedCards';
 
 export function HomeGuidance({ scan }: { scan: ScanSummary }): ReactNode {
-  const { id, familyId, confidenceBand } = scan;
+  const { id, confidenceBand } = scan;
   // The catalog and its drawings wait until Home is on screen.
   const isFirstFrame = useDeferredValue(false, true);
   if (!useAccess('guidance'))
     return (
       <LockedCards band={confidenceBand} onOpen={(kind) => openPaywall(kind, tabHref(id, kind))} />
     );
-  return familyId && !isFirstFrame && <HomeCards scanId={id} familyId={familyId} />;
+  return !isFirstFrame && <HomeCards scanId={id} />;
 }

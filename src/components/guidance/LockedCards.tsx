@@ -1,44 +1,35 @@
 import { BlurView } from 'expo-blur';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
-import { radius, space, type ColorName } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { GUIDANCE_KINDS, type GuidanceKind } from '@/types/guidance';
 import type { ConfidenceBand } from '@/types/scan';
 
 import { KINDS } from './kinds';
+import { openExampleCard } from './links';
+import { LockedExample } from './LockedExample';
 
-type Blob = [color: ColorName, left: number, top: number, width: number, height: number];
+const EXAMPLE_SIZE = 80;
 
-/** The same shapes for every man, so nothing of his guidance lies under the blur. */
-// prettier-ignore
-const FILLER: Record<GuidanceKind, Blob[]> = {
-  haircut: [['brass', 17, 16, 38, 50], ['secondary', 14, 7, 44, 24]],
-  beard: [['brass', 17, 7, 38, 50], ['secondary', 17, 38, 38, 28]],
-  skin: [['brass', 9, 9, 54, 54], ['card', 19, 16, 20, 14]],
-  color: [['good', 7, 7, 27, 27], ['bad', 38, 7, 27, 27], ['brass', 7, 38, 27, 27], ['secondary', 38, 38, 27, 27]],
-};
-
-function BlurredFiller({ kind }: { kind: GuidanceKind }): ReactNode {
+function BlurredExample({ kind }: { kind: GuidanceKind }): ReactNode {
   const { colors, scheme } = useTheme();
+  // The drawings wait until the screen is up.
+  const isFirstFrame = useDeferredValue(false, true);
   return (
-    <View aria-hidden style={[styles.filler, { backgroundColor: colors.accentWash }]}>
-      {FILLER[kind].map(([color, left, top, width, height]) => (
-        <View
-          key={color}
-          style={[styles.blob, { left, top, width, height, backgroundColor: colors[color] }]}
-        />
-      ))}
-      <BlurView intensity={22} tint={scheme} style={[StyleSheet.absoluteFill, styles.rounded]} />
-      <View style={[styles.lock, { backgroundColor: colors.card }]}>
-        <Icon name="lock-closed" size={14} />
+    <View aria-hidden style={[styles.example, { backgroundColor: colors.accentWash }]}>
+      {!isFirstFrame && <LockedExample kind={kind} size={EXAMPLE_SIZE} />}
+      <BlurView intensity={6} tint={scheme} style={[StyleSheet.absoluteFill, styles.blur]} />
+      <View style={[styles.lock, { backgroundColor: colors.accent, borderColor: colors.card }]}>
+        <Icon name="lock-closed" size={12} color="onAccent" />
       </View>
     </View>
   );
@@ -57,6 +48,13 @@ export function LockedCards({ band, onOpen }: LockedCardsProps): ReactNode {
       : KINDS[kind].offer;
   return (
     <Section title="Your guidance" accessory={<Badge label="Pro" icon="lock-closed" />}>
+      <Button
+        label="See an example barber card"
+        icon="reader-outline"
+        variant="secondary"
+        compact
+        onPress={() => openExampleCard('result')}
+      />
       {GUIDANCE_KINDS.map((kind) => (
         <TouchableCard
           key={kind}
@@ -64,7 +62,7 @@ export function LockedCards({ band, onOpen }: LockedCardsProps): ReactNode {
           onPress={() => onOpen(kind)}
           style={styles.card}
         >
-          <BlurredFiller kind={kind} />
+          <BlurredExample kind={kind} />
           <Column fill>
             <Text variant="heading">{KINDS[kind].title}</Text>
             <Text variant="caption" color="secondary">
@@ -80,14 +78,14 @@ export function LockedCards({ band, onOpen }: LockedCardsProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: space.md },
-  filler: {
-    width: 72,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
+  example: { width: EXAMPLE_SIZE, height: EXAMPLE_SIZE, borderRadius: radius.pill },
+  blur: { borderRadius: radius.pill, overflow: 'hidden' },
+  lock: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    padding: space.xs,
+    borderWidth: 2,
+    borderRadius: radius.pill,
   },
-  rounded: { borderRadius: radius.control, overflow: 'hidden' },
-  blob: { position: 'absolute', borderRadius: radius.pill, opacity: 0.8 },
-  lock: { padding: space.sm, borderRadius: radius.pill },
 });

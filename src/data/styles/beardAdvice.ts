@@ -117,5 +117,5 @@ export const sparseBeardPitfall: Pitfall = {
 export const beardLines = {
   cheek:
     'Picture a line from the bottom of your sideburn to the corner of your mouth. Clear only what grows above it.',
-  neck: 'Lay two fingers above your Adam’s apple. From there, curve up behind each corner of the jaw, and shave below.',
+  neck: 'Lay two fingers above your Adam’s apple. From there, curve up behind each corner of the jaw, and clear what grows below.',
 };

@@ -14,4 +14,8 @@ export const faceOf = ({
   scan,
   measurement,
 }: Pick<ScanRecord, 'scan' | 'measurement'>): Face | null =>
-  scan.familyId && { familyId: scan.familyId, proportions: placeProportions(measurement) };
+  scan.familyId && {
+    familyId: scan.familyId,
+    proportions: placeProportions(measurement),
+    measurement,
+  };

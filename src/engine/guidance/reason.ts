@@ -1,5 +1,6 @@
 import { families } from '@/data/families';
-import type { Proportions } from '@/types/scan';
+import { readScale } from '@/engine/result/scales';
+import type { Measurement, Proportions } from '@/types/scan';
 import type { Face, FaceTrait } from '@/types/style';
 import type { StyleId } from '@/types/styleIds';
 
@@ -16,34 +17,37 @@ interface Reading {
   trait: FaceTrait;
   proportion: keyof Proportions;
   side: Side;
-  found: string;
 }
 
-// prettier-ignore
 const READINGS: readonly Reading[] = [
-  { trait: 'long',           proportion: 'length',   side:  1, found: 'face measured longer than most men’s, for its width' },
-  { trait: 'short',          proportion: 'length',   side: -1, found: 'face measured shorter than most men’s, for its width' },
-  { trait: 'balanced',       proportion: 'length',   side:  0, found: 'face measured mid-range in length, for its width' },
-  { trait: 'broadJaw',       proportion: 'jaw',      side:  1, found: 'jaw measured wider than most men’s, against the cheeks' },
-  { trait: 'narrowJaw',      proportion: 'jaw',      side: -1, found: 'jaw measured narrower than most men’s, against the cheeks' },
-  { trait: 'wideForehead',   proportion: 'forehead', side:  1, found: 'forehead measured wider than most men’s, against the jaw' },
-  { trait: 'narrowForehead', proportion: 'forehead', side: -1, found: 'forehead measured narrower than most men’s, against the jaw' },
-  { trait: 'broadChin',      proportion: 'chin',     side:  1, found: 'chin measured broader than most men’s' },
-  { trait: 'narrowChin',     proportion: 'chin',     side: -1, found: 'chin measured narrower than most men’s' },
+  { trait: 'long', proportion: 'length', side: 1 },
+  { trait: 'short', proportion: 'length', side: -1 },
+  { trait: 'balanced', proportion: 'length', side: 0 },
+  { trait: 'broadJaw', proportion: 'jaw', side: 1 },
+  { trait: 'narrowJaw', proportion: 'jaw', side: -1 },
+  { trait: 'wideForehead', proportion: 'forehead', side: 1 },
+  { trait: 'narrowForehead', proportion: 'forehead', side: -1 },
+  { trait: 'broadChin', proportion: 'chin', side: 1 },
+  { trait: 'narrowChin', proportion: 'chin', side: -1 },
 ];
 
+function citeScale(proportion: keyof Proportions, measurement: Measurement): string {
+  const { title, figure, average } = readScale(proportion, measurement);
+  return `${title}: ${figure}. The average man’s is ${average}.`;
+}
+
 /** Why a style suits him: by the most marked of his proportions that it serves. */
-export function explainStyle(id: StyleId, { familyId, proportions }: Face): Reason {
+export function explainStyle(id: StyleId, { familyId, proportions, measurement }: Face): Reason {
   const { why } = styleOf(id);
   const strength = ({ proportion }: Reading): number => Math.abs(proportions[proportion]);
-  const [reason] = READINGS.filter(
-    ({ proportion, side }) => sideOf(proportions[proportion]) === side,
-  )
-    .sort((a, b) => strength(b) - strength(a))
-    .flatMap(({ trait, found }) => {
-      const line = why[trait];
-      return line ? { line, evidence: `Your ${found}.` } : [];
-    });
-  const evidence = `As your card has it, it is clear of the ${families[familyId].name} family’s avoid list.`;
-  return reason ?? { line: why.any, evidence };
+  const [served] = READINGS.filter(
+    ({ trait, proportion, side }) => why[trait] && sideOf(proportions[proportion]) === side,
+  ).sort((a, b) => strength(b) - strength(a));
+  return {
+    line: (served && why[served.trait]) ?? why.any,
+    evidence:
+      served && measurement
+        ? citeScale(served.proportion, measurement)
+        : `Cut this way, it has nothing that the ${families[familyId].name} family should avoid.`,
+  };
 }

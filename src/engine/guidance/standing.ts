@@ -8,5 +8,3 @@ export function sideOf(standing: number): Side {
   if (Math.abs(standing) < MID_RANGE) return 0;
   return standing < 0 ? -1 : 1;
 }
-
-export const percent = (ratio: number): string => `${Math.round(ratio * 100)}%`;

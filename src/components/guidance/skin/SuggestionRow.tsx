@@ -9,7 +9,7 @@ import { TOUCH_TARGET } from '@/constants/theme';
 import type { SkinSuggestion } from '@/data/skinWords';
 import { hasStepTitled } from '@/engine/routine/steps';
 import { addStep } from '@/state/routine/steps';
-import { useRoutine } from '@/state/routine/store';
+import { useRoutine } from '@/state/routine/routine';
 import { reportFailure } from '@/state/toast';
 
 export function SuggestionRow({ title, timeOfDay, reason }: SkinSuggestion): ReactNode {

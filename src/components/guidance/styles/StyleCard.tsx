@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,78 +9,64 @@ import { ListGroup } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
-import { makeCard } from '@/engine/guidance/card/make';
 import { summarizeCard } from '@/engine/guidance/card/rows';
+import { styleOf } from '@/engine/guidance/catalog';
+import { describeWait } from '@/engine/guidance/growth';
+import { explainStyle } from '@/engine/guidance/reason';
+import { useIsKept } from '@/state/guidance/look';
 import { readUnits } from '@/state/guidance/units';
-import { placeProportions } from '@/engine/scan/proportions';
+import type { Face } from '@/types/style';
 import type { StyleId } from '@/types/styleIds';
 
-import { describeFit, isHaircut, styleOf } from '@/engine/guidance/catalog';
-import { explainStyle } from '@/engine/guidance/reason';
-import { useHairProfile } from '@/state/guidance/hairProfile';
-import { useIsKept } from '@/state/guidance/look';
-import type { FamilyId } from '@/types/family';
-import type { ScanRecord } from '@/types/scanRecord';
+import { openBarberCard, openStyle } from '../links';
+import { CardPortrait } from './StylePortrait';
+import { useStyleAdvice } from './useStyleAdvice';
+import { WaitBadge } from './VerdictBadges';
 
-import { openBarberCard } from '../links';
-import { StylePortrait } from './StylePortrait';
-
-const KEPT = 'Your look';
+const KEPT = 'On your card';
 
 interface StyleCardProps {
   id: StyleId;
-  familyId: FamilyId;
-  record: ScanRecord;
+  face: Face;
+  scanId: string;
 }
 
-export function StyleCard({ id, familyId, record }: StyleCardProps): ReactNode {
+export function StyleCard({ id, face, scanId }: StyleCardProps): ReactNode {
   const { name } = styleOf(id);
-  const why = explainStyle(id, {
-    familyId,
-    proportions: placeProportions(record.measurement),
-  }).line;
-  const profile = useHairProfile();
-  const { texture, beardGrowth } = profile;
-  const isFitKnown = isHaircut(id) ? texture : beardGrowth;
-  const fit = isFitKnown ? null : describeFit(id);
+  const { card, wait, needs } = useStyleAdvice(id, face.familyId);
+  const why = explainStyle(id, face).line;
   const isKept = useIsKept(id);
+  const label = [`${name}:`, why, needs, wait && describeWait(wait.months), isKept && KEPT];
   return (
     <ListGroup>
       <Touchable
-        label={[`${name}:`, why, fit, isKept && KEPT].filter(Boolean).join(' ')}
-        onPress={() => router.navigate(`/style/${id}?scanId=${record.scan.id}`)}
+        label={label.filter(Boolean).join(' ')}
+        onPress={() => openStyle(id, scanId)}
         style={styles.main}
       >
         <Column style={styles.portrait}>
-          <StylePortrait
-            styleIds={[id]}
-            familyId={familyId}
-            view={isHaircut(id) ? 'side' : 'front'}
-          />
+          <CardPortrait card={card} familyId={face.familyId} />
         </Column>
-        <Column fill gap="xs">
-          <Row>
+        <Column fill gap="xs" align="flex-start">
+          <Row style={styles.title}>
             <Text variant="heading" fill>
               {name}
             </Text>
             <Icon name="chevron-forward" size={18} color="muted" />
           </Row>
           <Text color="secondary">{why}</Text>
-          {fit && (
+          {needs && (
             <Text variant="caption" color="muted">
-              {fit}
+              {needs}
             </Text>
           )}
-          {isKept && (
-            <Row>
-              <Badge label={KEPT} tone="good" icon="bookmark" />
-            </Row>
-          )}
+          {wait && <WaitBadge months={wait.months} />}
+          {isKept && <Badge label={KEPT} tone="good" icon="bookmark" />}
         </Column>
       </Touchable>
       <Row wrap justify="space-between" style={styles.foot}>
         <Column style={styles.lengths}>
-          {summarizeCard(makeCard([id], profile, familyId), readUnits()).map((line) => (
+          {summarizeCard(card, readUnits()).map((line) => (
             <Text key={line} variant="caption" color="muted">
               {line}
             </Text>
@@ -93,7 +78,7 @@ export function StyleCard({ id, familyId, record }: StyleCardProps): ReactNode {
           icon="reader-outline"
           variant="quiet"
           compact
-          onPress={() => openBarberCard([id], familyId)}
+          onPress={() => openBarberCard([id], face.familyId)}
         />
       </Row>
     </ListGroup>
@@ -103,6 +88,7 @@ export function StyleCard({ id, familyId, record }: StyleCardProps): ReactNode {
 const styles = StyleSheet.create({
   main: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   portrait: { width: '36%' },
+  title: { alignSelf: 'stretch' },
   foot: { padding: space.xs },
   lengths: { paddingHorizontal: space.md, paddingVertical: space.xs },
 });

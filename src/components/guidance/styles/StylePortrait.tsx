@@ -54,12 +54,14 @@ function drawSides({ fade, neckline }: HairOrder): Sides {
 export function CardPortrait({
   card,
   familyId,
+  view = card.haircut ? 'side' : 'front',
   ...drawing
-}: CardSitting & DrawingProps & { view: HeadView }): ReactNode {
+}: CardSitting & DrawingProps & { view?: HeadView }): ReactNode {
   const settled = settleCard(card);
   return (
     <StyleDrawing
       familyId={familyId ?? 'oval'}
+      view={view}
       {...nearestStyles(settled)}
       {...(settled.haircut && drawSides(settled.haircut))}
       {...drawing}

@@ -8,20 +8,21 @@ import { Hero } from '@/components/ui/Hero';
 import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Loading } from '@/components/ui/Loading';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { beards } from '@/data/styles/beards';
-import { describeFit, isBeard, isStyle, kindOf, styleOf } from '@/engine/guidance/catalog';
-import { explainStyle, type Reason } from '@/engine/guidance/reason';
-import { placeProportions } from '@/engine/scan/proportions';
-import type { StyleId } from '@/types/styleIds';
-import { makeCard } from '@/engine/guidance/card/make';
+import { isBeard, isStyle, kindOf, styleOf } from '@/engine/guidance/catalog';
+import { describeWait } from '@/engine/guidance/growth';
+import { listWords } from '@/engine/guidance/phrases';
+import { explainStyle } from '@/engine/guidance/reason';
 import { describeUpkeep } from '@/engine/guidance/upkeep';
+import { useFace } from '@/state/guidance/guidance';
 import { useHairProfile } from '@/state/guidance/hairProfile';
-import { useScanRecord } from '@/state/scan/library';
-import type { FamilyId } from '@/types/family';
+import type { Face } from '@/types/style';
+import type { StyleId } from '@/types/styleIds';
 
 import { KINDS } from '../kinds';
 import { openBarberCard } from '../links';
@@ -30,27 +31,52 @@ import { BeardLines } from './BeardLines';
 import { CardView } from './CardView';
 import { KeepButton } from './KeepButton';
 import { CardPortraits } from './StylePortrait';
+import { useStyleAdvice } from './useStyleAdvice';
+import { FIT_MARKS } from './VerdictBadges';
 
-interface StyleDetailProps {
-  id: StyleId;
-  familyId: FamilyId;
-  reason: Reason | null;
+function Why({ id, face }: { id: StyleId; face: Face }): ReactNode {
+  const { line, evidence } = explainStyle(id, face);
+  return (
+    <Section minor title="Why it suits you">
+      <Column gap="xs">
+        <Text variant="heading">{line}</Text>
+        <Text variant="caption" color="muted">
+          {evidence}
+        </Text>
+      </Column>
+    </Section>
+  );
 }
 
-function StyleDetail({ id, familyId, reason }: StyleDetailProps): ReactNode {
-  const { name, summary } = styleOf(id);
-  const profile = useHairProfile();
-  const upkeep = describeUpkeep(id, profile);
-  const beard = isBeard(id) ? beards[id] : null;
+function Upkeep({ id }: { id: StyleId }): ReactNode {
+  const { trims, daily, product, minutes } = describeUpkeep(id, useHairProfile());
+  const growIn = isBeard(id) && beards[id].growIn;
+  return (
+    <Section title="Upkeep">
+      <Card>
+        {growIn && <IconLine icon="hourglass-outline" title="To grow it" text={`${growIn}.`} />}
+        <IconLine icon="calendar-outline" title="Trims" text={trims} />
+        <IconLine icon="sunny-outline" title={`About ${minutes} min a day`} text={daily} />
+        <IconLine icon="flask-outline" title="What to use" text={product} />
+      </Card>
+    </Section>
+  );
+}
+
+function StyleDetail({ id, face }: { id: StyleId; face: Face | null }): ReactNode {
+  const { name, otherNames, summary } = styleOf(id);
+  const familyId = face?.familyId ?? null;
+  const { card, fit, note, wait, needs } = useStyleAdvice(id, familyId);
   const hero = (
     <Hero>
-      <CardPortraits card={makeCard([id], profile, familyId)} familyId={familyId} />
+      <CardPortraits card={card} familyId={familyId} />
       <Column gap="xs">
         <Text role="heading" variant="display">
           {name}
         </Text>
-        <Text color="secondary">
-          {summary} {describeFit(id)}
+        <Text color="secondary">{needs ? `${summary} ${needs}` : summary}</Text>
+        <Text variant="caption" color="secondary">
+          Also called {listWords(otherNames, 'or')}.
         </Text>
       </Column>
     </Hero>
@@ -66,49 +92,34 @@ function StyleDetail({ id, familyId, reason }: StyleDetailProps): ReactNode {
       />
     </Row>
   );
+  const { label, ...mark } = FIT_MARKS[fit];
   return (
     <Screen header={<TopBar title={KINDS[kindOf(id)].title} />} hero={hero} footer={footer}>
-      {reason && (
-        <Section minor title="Why it suits you">
-          <Column gap="xs">
-            <Text variant="heading">{reason.line}</Text>
-            <Text variant="caption" color="muted">
-              {reason.evidence}
-            </Text>
-          </Column>
-        </Section>
+      {face && (fit === 'suits' || fit === 'change') && <Why id={id} face={face} />}
+      {(note || wait) && (
+        <Column gap="sm">
+          {note && <Notice {...mark} title={label} message={note} />}
+          {wait && (
+            <Notice
+              icon="hourglass-outline"
+              title={describeWait(wait.months)}
+              message={`Until then, say: “${wait.meanwhile}”`}
+            />
+          )}
+        </Column>
       )}
       <Section minor title="What to ask the barber">
-        <CardView card={makeCard([id], profile, familyId)} />
+        <CardView card={card} />
       </Section>
-      <Section title="Upkeep">
-        <Card>
-          {beard?.growIn && (
-            <IconLine icon="hourglass-outline" title="To grow it" text={`${beard.growIn}.`} />
-          )}
-          <IconLine icon="calendar-outline" title="Trims" text={upkeep.trims} />
-          <IconLine icon="sunny-outline" title="Day to day" text={upkeep.daily} />
-          <IconLine icon="flask-outline" title="What to use" text={upkeep.product} />
-        </Card>
-      </Section>
-      {beard?.needs === 'full' && <BeardLines />}
+      <Upkeep id={id} />
+      {isBeard(id) && beards[id].needs === 'full' && <BeardLines />}
     </Screen>
   );
 }
 
-function StyleOfScan({ id, scanId }: { id: StyleId; scanId: string }): ReactNode {
-  const record = useScanRecord(scanId);
-  if (record === undefined) return <Loading />;
-  const familyId = record?.scan.familyId;
-  if (!record || !familyId)
-    return <NotFound title="This style needs a scan" message="Open it from one of your results." />;
-  return (
-    <StyleDetail
-      id={id}
-      familyId={familyId}
-      reason={explainStyle(id, { familyId, proportions: placeProportions(record.measurement) })}
-    />
-  );
+function StyleOfScan({ id, scanId }: { id: StyleId; scanId?: string }): ReactNode {
+  const face = useFace(scanId);
+  return face === undefined ? <Loading /> : <StyleDetail id={id} face={face} />;
 }
 
 export function StyleScreen(): ReactNode {
@@ -122,7 +133,7 @@ export function StyleScreen(): ReactNode {
     );
   return (
     <ProRoute kind={kindOf(styleId)}>
-      <StyleOfScan id={styleId} scanId={String(scanId)} />
+      <StyleOfScan id={styleId} scanId={scanId?.toString()} />
     </ProRoute>
   );
 }

@@ -1,36 +1,33 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { FadeIn } from '@/components/ui/FadeIn';
 import { IconLine } from '@/components/ui/IconLine';
 import { Column } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { recommendStyles } from '@/engine/guidance/recommend';
-import { placeProportions } from '@/engine/scan/proportions';
 import { useHairProfile } from '@/state/guidance/hairProfile';
-import type { FamilyId } from '@/types/family';
 import type { StyleKind } from '@/types/guidance';
-import type { ScanRecord } from '@/types/scanRecord';
+import type { Face } from '@/types/style';
 
-import { HairProfileRow } from '../HairProfileRow';
+import { BrowseRow } from '../browse/BrowseRow';
+import { ProfilePrompt } from '../profile/ProfilePrompt';
 import { BeardLines } from './BeardLines';
 import { StyleCard } from './StyleCard';
 
 interface StylesTabProps {
   kind: StyleKind;
-  familyId: FamilyId;
-  record: ScanRecord;
+  face: Face;
+  scanId: string;
 }
 
-export function StylesTab({ kind, familyId, record }: StylesTabProps): ReactNode {
-  const { aim, styleIds, avoid } = recommendStyles(
-    kind,
-    { familyId, proportions: placeProportions(record.measurement) },
-    useHairProfile(),
-  );
+export function StylesTab({ kind, face, scanId }: StylesTabProps): ReactNode {
+  const { aim, styleIds, avoid } = recommendStyles(kind, face, useHairProfile());
   return (
     <>
+      <ProfilePrompt kind={kind} />
       <Column gap="md">
         <Column gap="xs">
           <Text variant="eyebrow" color="accent">
@@ -38,12 +35,14 @@ export function StylesTab({ kind, familyId, record }: StylesTabProps): ReactNode
           </Text>
           <Text variant="heading">{aim}</Text>
         </Column>
-        <ListGroup>
-          <HairProfileRow />
-        </ListGroup>
         {styleIds.map((id) => (
-          <StyleCard key={id} id={id} familyId={familyId} record={record} />
+          <FadeIn key={id}>
+            <StyleCard id={id} face={face} scanId={scanId} />
+          </FadeIn>
         ))}
+        <ListGroup>
+          <BrowseRow kind={kind} scanId={scanId} />
+        </ListGroup>
       </Column>
       {kind === 'beard' && <BeardLines />}
       <Section title="Styles to avoid">
