@@ -10,10 +10,14 @@ export const scene: Scene = async (app, shoot) => {
   await app.given('givenScan', { familyId: 'round' });
   await app.tap('View result');
   await shootAt('Your guidance', 'locked');
+  await app.tap('See an example barber card');
+  await shoot('example');
+  await shootAt('Sideburns', 'example-rows');
+  await app.tap('Close');
 
   await app.given('givenPro');
   await app.see('The aim');
-  await shootAt('Your guidance', 'haircuts');
+  await shootAt('Skin appearance', 'haircuts');
   await shootAt('Styles to avoid', 'avoid');
   await app.tap(/^Quiff/);
   await shoot('style');
@@ -23,40 +27,30 @@ export const scene: Scene = async (app, shoot) => {
   await app.tap('Close');
   await app.tap('Back');
 
-  await app.tap(/^Hair profile/);
-  await app.tap('Coily');
-  await app.tap('Thick');
-  await shoot('hair-profile');
-  await app.tap('Done');
+  await app.given('givenHairProfile', { texture: 'coily', skinTone: 'deep' });
   await app.tap('Beard');
-  await shootAt('Your guidance', 'beards');
+  await shootAt('Skin appearance', 'beards');
   await shootAt('Where the lines go', 'beard-lines');
 
   await app.tap('Skin appearance');
   await app.tap('Add to routine: Apply sunscreen');
-  await shootAt('Your guidance', 'skin');
+  await shootAt('Skin appearance', 'skin');
   await app.tap('Colors');
-  await shootAt('Your guidance', 'colors');
+  await shootAt('Skin appearance', 'colors');
   await shootAt('Use with care', 'colors-careful');
   await app.tap(/^(Warm navy|Navy)/);
   await shoot('color-panel');
   await app.tap('Close');
   await app.tap('Back');
 
-  await app.given('givenLook', { haircut: 'sponge-coils', beard: 'faded-beard' });
-  await app.see('Open the barber card');
-  await shootAt('Your guidance', 'home');
-  await app.tap(/^Your look/);
-  await shoot('look');
-  await app.tap('Close');
-
   await app.given('givenHairProfile', { hairline: 'bald' });
   await app.given('givenScan', { familyId: 'diamond', light: 'medium' });
+  await app.see(/^From /);
+  await shootAt('Your guidance', 'home');
   await app.tap('View result');
-  await app.see('The aim');
-  await shootAt('Your guidance', 'medium-bald');
+  await shootAt('The aim', 'medium-bald');
   await app.tap('Skin appearance');
-  await shootAt('Your guidance', 'not-enough-evidence');
+  await shootAt('Skin appearance', 'not-enough-evidence');
 
   await app.given('givenLapsed');
   await app.open('/barber-card?styles=quiff');

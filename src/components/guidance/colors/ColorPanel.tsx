@@ -6,12 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { keyboard } from '@/components/ui/hardwareKeyboard/keyboard';
 import { Column, Row } from '@/components/ui/Layout';
 import { goBack } from '@/components/ui/navigation';
 import { isStrayTap } from '@/components/ui/strayTap';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
-import { keyboard } from '@/services/keyboard/keyboard';
 import type { Palette } from '@/types/guidance';
 
 import { useScreenAwake } from '../useScreenAwake';

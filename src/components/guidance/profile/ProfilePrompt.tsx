@@ -40,7 +40,7 @@ export function ProfilePrompt({ kind }: { kind: StyleKind }): ReactNode {
   const done = topics.length - open.length;
   return (
     <Card style={styles.card}>
-      <FadeIn key={topic} rise={0}>
+      <FadeIn key={topic}>
         <Question
           title={title}
           hint={hint}
