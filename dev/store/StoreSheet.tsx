@@ -17,6 +17,7 @@ function KilledSheet(): ReactNode {
   useEffect(() => stopBackgroundWork(), []);
   return (
     <Sheet
+      outlastsScreen
       title="The app was killed"
       onClose={killAndRelaunch}
       footer={<Button label="Launch again" onPress={killAndRelaunch} />}
@@ -36,6 +37,7 @@ export function StoreSheet(): ReactNode {
   const { product, answer } = request;
   return (
     <Sheet
+      outlastsScreen
       title="Practice store"
       onClose={() => answer(false)}
       footer={

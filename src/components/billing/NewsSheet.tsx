@@ -24,6 +24,7 @@ function OneNews({ news }: { news: BillingNews }): ReactNode {
   };
   return (
     <Sheet
+      outlastsScreen
       title={title}
       onClose={() => markSeen(news)}
       footer={<Button label={nextStep?.label ?? 'Continue'} onPress={goOn} />}
