@@ -130,7 +130,7 @@ export const TURNED_TOO_FAR: FaultWords = {
 export const LIGHT_HINTS: Record<LightWeakness, string> = {
   dim: 'More light would help',
   glare: 'Softer light would help',
-  sideLight: 'One side is in shadow. Face the light',
+  sideLight: 'Face the light evenly',
 };
 
 interface WeaknessWords {

@@ -36,7 +36,7 @@ export const scene: Scene = async (app, shoot) => {
   await app.see('More light would help');
   await shoot('light-hint');
   await app.given('givenSitter', { trouble: null });
-  await app.see('Low light');
+  await app.see('retake what is marked');
   await shoot('review');
   await app.tap('Cancel');
   await shoot('discard');

@@ -1,20 +1,13 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { Animated, StyleSheet } from 'react-native';
 
 import { ScanCard } from '@/components/result/ScanCard';
-import { Draggable } from '@/components/routine/Draggable';
 import { IconButton } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import { NATIVE_DRIVER, useAnimatedNumber, useReducedMotion } from '@/components/ui/motion';
-import { useTheme } from '@/components/ui/theme';
-import { motion, radius, space } from '@/constants/theme';
+import { SwipeRow } from '@/components/ui/SwipeRow';
 import { scanTitle } from '@/data/families';
 import { scanMoment } from '@/state/result/moment';
 import type { ScanSummary } from '@/types/scanRecord';
-
-const SWIPE_TO_DELETE = 72;
 
 interface ScanRowProps {
   scan: ScanSummary;
@@ -27,48 +20,17 @@ export const ScanRow = memo(function ScanRow({
   showsDelete,
   onDelete,
 }: ScanRowProps): ReactNode {
-  const { colors } = useTheme();
-  const duration = useReducedMotion() ? 0 : motion.quick;
-  const offset = useAnimatedNumber(0);
   const name = `${scanTitle(scan)}, ${scanMoment(scan)}`;
-
-  const drop = (distance: number): void => {
-    Animated.timing(offset, { toValue: 0, duration, ...NATIVE_DRIVER }).start();
-    if (distance <= -SWIPE_TO_DELETE) onDelete(scan.id);
-  };
-  const opacity = offset.interpolate({
-    inputRange: [-SWIPE_TO_DELETE, 0],
-    outputRange: [1, 0],
-    extrapolate: 'clamp',
-  });
   return (
     <Row gap="sm">
       <Column fill>
-        <Animated.View
-          aria-hidden
-          style={[styles.beneath, { backgroundColor: colors.bad, opacity }]}
+        <SwipeRow
+          label={`${name}, ${scan.confidenceBand} confidence`}
+          onPress={() => router.navigate(`/result/${scan.id}`)}
+          onDelete={() => onDelete(scan.id)}
         >
-          <Icon name="trash-outline" size={24} color="onAccent" />
-        </Animated.View>
-        <Animated.View
-          style={[
-            styles.slider,
-            { backgroundColor: colors.card, transform: [{ translateX: offset }] },
-          ]}
-        >
-          <Draggable
-            axis="X"
-            label={`${name}, ${scan.confidenceBand} confidence`}
-            accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
-            onAccessibilityAction={() => onDelete(scan.id)}
-            onPress={() => router.navigate(`/result/${scan.id}`)}
-            onDrag={(distance) => offset.setValue(Math.min(0, distance))}
-            onDrop={drop}
-            style={styles.slider}
-          >
-            <ScanCard scan={scan} />
-          </Draggable>
-        </Animated.View>
+          <ScanCard scan={scan} />
+        </SwipeRow>
       </Column>
       {showsDelete && (
         <IconButton
@@ -81,17 +43,4 @@ export const ScanRow = memo(function ScanRow({
       )}
     </Row>
   );
-});
-
-const styles = StyleSheet.create({
-  beneath: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingRight: space.xl,
-    borderRadius: radius.card,
-  },
-  // Opaque, or the red would show through the pressed card.
-  slider: { borderRadius: radius.card },
 });

@@ -44,24 +44,35 @@ export function OnboardingScreen(): ReactNode {
   const header = (
     <Row justify="space-between" style={styles.header}>
       <Text variant="heading">Chairnote</Text>
-      <Row accessible role="img" aria-label={`Page ${page + 1} of ${PANELS.length}`} gap="sm">
-        {PANELS.map(({ id }, index) => (
-          <View key={id} style={[styles.dot, index === page && styles.currentDot]} />
-        ))}
-      </Row>
+      <Button label="Not now" variant="quiet" compact onPress={finish} />
     </Row>
   );
   const footer = (
     <>
+      <Row
+        accessible
+        role="img"
+        aria-label={`Page ${page + 1} of ${PANELS.length}`}
+        gap="sm"
+        style={styles.dots}
+      >
+        {PANELS.map(({ id }, index) => (
+          <View key={id} style={[styles.dot, index === page && styles.currentDot]} />
+        ))}
+      </Row>
       {page === PANELS.length - 1 ? (
         <Button label="Start scan" icon="scan-outline" onPress={startScan} />
       ) : (
-        // The hint makes it another control on each page, so a double tap turns only one.
-        <Button label="Continue" accessibilityHint={`To page ${page + 2}`} onPress={goOn} />
+        <Button label="Continue" onPress={goOn} />
       )}
       <Row wrap justify="space-around">
         <RestoreButton />
-        <Button label="Not now" variant="quiet" compact onPress={finish} />
+        <Button
+          label="Import data"
+          variant="quiet"
+          compact
+          onPress={() => router.push('/import')}
+        />
       </Row>
     </>
   );
@@ -95,7 +106,9 @@ export function OnboardingScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: space.lg },
+  // The button's word, not its touch target, lines up with the gutter.
+  header: { paddingTop: space.xs, marginRight: -space.md },
+  dots: { marginTop: -space.sm, marginBottom: space.md },
   dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: schemes.dark.edge },
   currentDot: { width: 22, backgroundColor: schemes.dark.accent },
 });

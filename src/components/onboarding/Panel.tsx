@@ -37,9 +37,10 @@ interface PanelProps {
 
 export function Panel({ panel, size, isShown }: PanelProps): ReactNode {
   // The words are in place in the first frame, before the pager has been measured.
-  const columnWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const columnWidth = Math.min(windowWidth, COLUMN_WIDTH);
   const width = size.width || columnWidth;
-  const drawingSize = Math.min(width - 2 * space.gutter, size.height - ROOM_FOR_WORDS);
+  const drawingSize = Math.min(width - 2 * space.gutter, size.height - ROOM_FOR_WORDS * fontScale);
   // The panels out of sight are drawn after the one that he sees.
   const hadRoom = useDeferredValue(drawingSize > 0);
   return (

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { scanTitle } from '@/data/families';
 import { spendsFreeScan } from '@/engine/scan/freeScan';
 import { useAccess } from '@/state/access';
-import { scanMoment } from '@/state/result/moment';
 import { useScanSummary } from '@/state/result/summary';
 import { deleteScan } from '@/state/scan/library';
 import { reportFailure } from '@/state/toast';
+
+import { ScanCard } from './ScanCard';
 
 interface DeleteScanSheetProps {
   scanId: string;
@@ -28,11 +28,13 @@ export function DeleteScanSheet({
   return (
     <ConfirmSheet
       title="Delete this scan?"
-      message={`${scanTitle(scan)}, ${scanMoment(scan)}. Its photos, measurements and guidance are removed from this device for good.${warning}`}
+      message={`Its photos, measurements and guidance are removed from this device for good.${warning}`}
       confirmLabel="Delete scan"
       cancelLabel="Keep it"
       onConfirm={() => reportFailure(onDelete(scanId), 'The scan could not be deleted.')}
       onClose={onClose}
-    />
+    >
+      <ScanCard scan={scan} />
+    </ConfirmSheet>
   );
 }

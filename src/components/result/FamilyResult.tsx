@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { GuidanceTabs } from '@/components/guidance/GuidanceTabs';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Hero } from '@/components/ui/Hero';
+import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +15,9 @@ import type { ScanRecord } from '@/types/scanRecord';
 
 import { ScanHeadline } from './ScanHeadline';
 import { WhyThisFamily } from './WhyThisFamily';
+
+// The first card laps over the hero, which leaves room for guidance on the first screenful.
+const HERO_OVERLAP = space.hero;
 
 interface FamilyResultProps {
   record: ScanRecord;
@@ -28,14 +32,18 @@ export function FamilyResult({ record, familyId, header }: FamilyResultProps): R
       header={header}
       hero={
         <Hero>
-          <FadeIn style={{ gap: space.sm }}>
-            <ScanHeadline scan={scan} />
+          <Column gap="sm" style={{ paddingBottom: HERO_OVERLAP - space.sm }}>
+            <FadeIn entrance="reveal">
+              <ScanHeadline scan={scan} />
+            </FadeIn>
             <Text color="secondary">{families[familyId].description}</Text>
-          </FadeIn>
+          </Column>
         </Hero>
       }
     >
-      <WhyThisFamily record={record} familyId={familyId} />
+      <Column style={{ marginTop: -space.xl - HERO_OVERLAP }}>
+        <WhyThisFamily record={record} familyId={familyId} />
+      </Column>
       <GuidanceTabs record={record} />
       {scan.weakness && (
         <Notice

@@ -15,7 +15,7 @@ export function ScanHeadline({ scan }: { scan: Scan }): ReactNode {
   return (
     <Row gap="lg" justify="space-between">
       <Column gap="sm" align="flex-start" style={styles.words}>
-        <Column style={styles.words}>
+        <Column gap="xs" style={styles.words}>
           <Text variant="eyebrow" color="secondary">
             {familyId ? 'Styling family' : 'No family given'}
           </Text>

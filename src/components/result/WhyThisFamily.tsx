@@ -64,7 +64,6 @@ export function WhyThisFamily({
 }
 
 const styles = StyleSheet.create({
-  // It laps over the hero, which leaves room for guidance on the first screenful.
-  card: { gap: space.sm, marginTop: -space.xxl, paddingVertical: space.md },
+  card: { gap: space.sm, paddingVertical: space.md },
   thumbnail: { width: 32, borderRadius: space.sm },
 });

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { Stroke } from '@/components/ui/moving/Stroke';
 import { useTheme } from '@/components/ui/theme';
 import type { Size } from '@/components/ui/useSize';
 import { HOLD_MS } from '@/engine/scan/capture';
 import { useSession } from '@/state/scan/session';
-
-import { TracedPath } from './TracedPath';
 
 const HEIGHT_TO_WIDTH = 1.36;
 
@@ -36,7 +35,9 @@ export function OvalGuide({
       />
       <Path d={oval} fill="none" stroke={colors.text} strokeWidth={1.5} />
       {isHolding && (
-        <TracedPath
+        <Stroke
+          from={0}
+          share={1}
           d={oval}
           length={perimeter}
           duration={HOLD_MS}

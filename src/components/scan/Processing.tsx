@@ -5,14 +5,13 @@ import Svg from 'react-native-svg';
 import { photoStyles } from '@/components/result/ScanPhoto';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
+import { Stroke } from '@/components/ui/moving/Stroke';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/components/ui/theme';
 import { motion, radius } from '@/constants/theme';
 import { boundsOf } from '@/engine/geometry';
 import { useSession } from '@/state/scan/session';
 import type { Still } from '@/types/observation';
-
-import { TracedPath } from './TracedPath';
 
 function TracedPhoto({ still: { uri, pixels } }: { still: Still }): ReactNode {
   const outline = useSession(({ views }) => views.front?.measured?.outline);
@@ -26,7 +25,9 @@ function TracedPhoto({ still: { uri, pixels } }: { still: Still }): ReactNode {
         <Image source={{ uri }} style={StyleSheet.absoluteFill} />
         {outline && (
           <Svg viewBox={`0 0 ${pixels.width} ${pixels.height}`} style={StyleSheet.absoluteFill}>
-            <TracedPath
+            <Stroke
+              from={0}
+              share={1}
               d={`M${outline.map(({ x, y }) => `${x * pixels.width} ${y * pixels.height}`).join('L')}z`}
               length={Math.PI * boundsOf(outline).height * pixels.height}
               duration={motion.entrance}

@@ -48,11 +48,16 @@ const WORDS: Record<ProportionName, ScaleWords> = {
 
 const capitalize = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
 
+export const PROPORTION_NAMES = ['length', 'jaw', 'forehead', 'chin'] as const;
+
+const wordSide = (name: ProportionName, side: Side): string =>
+  ({ [-1]: WORDS[name].low, 0: 'mid-range', 1: WORDS[name].high })[side];
+
 export function readScale(name: ProportionName, measurement: Measurement): Scale {
-  const { title, subject, low, high, amount, unit } = WORDS[name];
+  const { title, subject, amount, unit } = WORDS[name];
   const standing = placeProportions(measurement)[name];
   const side = sideOf(standing);
-  const word = { [-1]: low, 0: 'mid-range', 1: high }[side];
+  const word = wordSide(name, side);
   return {
     name,
     title,
@@ -66,7 +71,11 @@ export function readScale(name: ProportionName, measurement: Measurement): Scale
 }
 
 export const readScales = (measurement: Measurement): Scale[] =>
-  (['length', 'jaw', 'forehead', 'chin'] as const).map((name) => readScale(name, measurement));
+  PROPORTION_NAMES.map((name) => readScale(name, measurement));
+
+/** "a wider jaw" */
+export const nameTrait = (name: ProportionName, side: Side): string =>
+  `a ${wordSide(name, side)} ${WORDS[name].subject}`;
 
 /** Who he is compared with. */
 export function describeComparison({ ruler }: Measurement): string {

@@ -4,9 +4,11 @@ import { sideOf } from '@/engine/guidance/standing';
 import type { FamilyId } from '@/types/family';
 import type { Measurement, Scan } from '@/types/scan';
 
-import { readScales, type Scale } from './scales';
+import { nameTrait, PROPORTION_NAMES, readScales, type Scale } from './scales';
 
 const MOST_CITED = 2;
+/** A trait marks a family when it is at least this share of the family's strongest. */
+const MARKING_SHARE = 0.6;
 
 const cite = (scales: Scale[]): string =>
   scales
@@ -24,10 +26,22 @@ export function explainFamily(familyId: FamilyId, measurement: Measurement): str
 
   // Oval is the family of the middle, so being mid-range is a reason for it and for no other.
   const reasons = shared.filter(({ side }) => side !== 0 || familyId === 'oval').sort(byPull);
-  if (reasons.length > 0) return `Among men, ${cite(reasons)}.`;
+  if (reasons.length > 0) return `Compared with other men, ${cite(reasons)}.`;
 
   const strongest = scales.sort(byPull).slice(0, 1);
-  return `Among men, ${cite(strongest)}, and the family rests on all four proportions together.`;
+  return `Compared with other men, ${cite(strongest)}, and the family rests on all four proportions together.`;
+}
+
+/** What marks a family, for someone who has no figures yet. */
+export function describeTypical(familyId: FamilyId): string {
+  const typical = FAMILY_CENTERS[familyId];
+  const strongest = Math.max(...Object.values(typical).map(Math.abs));
+  const traits = PROPORTION_NAMES.filter(
+    (name) => sideOf(typical[name]) !== 0 && Math.abs(typical[name]) >= MARKING_SHARE * strongest,
+  ).map((name) => nameTrait(name, sideOf(typical[name])));
+  return traits.length === 0
+    ? 'Typically mid-range among men in length, jaw, forehead and chin.'
+    : `Typically ${traits.join(', ').replace(/, ([^,]*)$/, ' and $1')} than most men.`;
 }
 
 /** What shaped the answer beside his figures. */

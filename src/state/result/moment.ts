@@ -1,7 +1,7 @@
 import { formatMoment } from '@/engine/dates';
-import { uses24HourClock } from '@/services/clock/hourCycle';
+import { readTimeSettings } from '@/services/clock/timeSettings';
 import type { ScanSummary } from '@/types/scanRecord';
 
 /** When a scan was made, exactly enough to tell it from every other. */
 export const scanMoment = ({ createdAt, sharesMinute }: ScanSummary): string =>
-  formatMoment(createdAt, uses24HourClock(), sharesMinute);
+  formatMoment(createdAt, readTimeSettings().uses24Hours, sharesMinute);

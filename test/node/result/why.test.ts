@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { families } from '@/data/families';
 import { FAMILY_CENTERS, POPULATIONS } from '@/data/scan/calibration';
 import { describeComparison, readScales } from '@/engine/result/scales';
-import { explainFamily } from '@/engine/result/why';
+import { describeTypical, explainFamily } from '@/engine/result/why';
 import { FAMILY_IDS } from '@/types/family';
 
 function measure(standing, ruler = 2) {
@@ -44,6 +44,9 @@ function readClaims(prose) {
     );
 }
 
+const scalesShown = (measurement) =>
+  readScales(measurement).map(({ title, verdict }) => [title, sideSaid(verdict)]);
+
 const anyStanding = fc.integer({ min: -300, max: 300 }).map((hundredths) => hundredths / 100);
 const anyMeasurement = fc
   .tuple(
@@ -67,10 +70,9 @@ test('the reader of claims finds them in free prose', () => {
 // Any family goes with any figures, since an earlier scan or an older ruler may have chosen it.
 test('neither the why nor the description says what a scale does not', () => {
   check(fc.constantFrom(...FAMILY_IDS), anyMeasurement, (familyId, measurement) => {
-    const shown = readScales(measurement).map(({ title, verdict }) => [title, sideSaid(verdict)]);
     const why = readClaims(explainFamily(familyId, measurement));
     expect(why.length).toBeGreaterThan(0);
-    expect(shown).toEqual(
+    expect(scalesShown(measurement)).toEqual(
       expect.arrayContaining([...why, ...readClaims(families[familyId].description)]),
     );
   });
@@ -96,13 +98,19 @@ test('each family’s typical man gets a reason of his own', () => {
   expect(new Set(whys).size).toBe(FAMILY_IDS.length);
 });
 
+test.each(FAMILY_IDS)('what is called typical of %s is what its typical man’s scales say', (id) => {
+  const claims = readClaims(describeTypical(id));
+  expect(claims.length).toBeGreaterThan(0);
+  expect(scalesShown(measure(FAMILY_CENTERS[id]))).toEqual(expect.arrayContaining(claims));
+});
+
 test('the why quotes his own figure', () => {
   const measurement = {
     ...measure({ length: 0, jaw: 0, forehead: 0, chin: 0 }),
     lengthToWidth: 1.2,
   };
   expect(explainFamily('round', measurement)).toBe(
-    'Among men, your face is shorter (1.20 times your cheek width).',
+    'Compared with other men, your face is shorter (1.20 times your cheek width).',
   );
 });
 
