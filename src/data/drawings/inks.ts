@@ -14,24 +14,64 @@ export const SKIN_INKS = {
   deep: { skin: '#7B4E34', shade: '#5F3924', guide: '#FBE7BF' },
 } satisfies Record<SkinTone, Partial<Inks>>;
 
-// Dark hair is combed with a light pen and light hair with a dark one. `root` is its darkest shade.
+// Dark hair is combed with a light pen and light hair with a dark one. `root` is its darkest shade, and
+// `stubble` is for thinned hair, which would otherwise turn gray on skin.
 export const HAIR_INKS = {
-  black: { hair: '#201A17', root: '#17120F', gloss: '#40362D', sheen: '#94826A' },
-  brown: { hair: '#533420', root: '#2E1C11', gloss: '#6F4A2E', sheen: '#B98F62' },
-  red: { hair: '#934626', root: '#55230E', gloss: '#AF5E34', sheen: '#E8A56C' },
-  blond: { hair: '#C6A060', root: '#684719', gloss: '#E3C68C', sheen: '#866024' },
-  graying: { hair: '#484442', root: '#252220', gloss: '#6B6764', sheen: '#DAD6D0' },
-  gray: { hair: '#B3B0AC', root: '#4B4845', gloss: '#DEDCD8', sheen: '#6D6965' },
+  black: {
+    hair: '#201A17',
+    root: '#17120F',
+    stubble: '#3A2716',
+    gloss: '#40362D',
+    sheen: '#94826A',
+  },
+  brown: {
+    hair: '#533420',
+    root: '#2E1C11',
+    stubble: '#4E311A',
+    gloss: '#6F4A2E',
+    sheen: '#B98F62',
+  },
+  red: { hair: '#934626', root: '#55230E', stubble: '#743A1B', gloss: '#AF5E34', sheen: '#E8A56C' },
+  blond: {
+    hair: '#C6A060',
+    root: '#684719',
+    stubble: '#805C28',
+    gloss: '#E3C68C',
+    sheen: '#866024',
+  },
+  graying: {
+    hair: '#484442',
+    root: '#252220',
+    stubble: '#47403A',
+    gloss: '#6B6764',
+    sheen: '#DAD6D0',
+  },
+  gray: {
+    hair: '#A6A6A7',
+    root: '#4B4845',
+    stubble: '#69645F',
+    gloss: '#DEDCD8',
+    sheen: '#6D6965',
+  },
 } satisfies Record<HairColor, Partial<Inks>>;
 
-// Thinned hair needs its own ink: warm, or it turns gray on pale skin, and strong, or deep skin hides it.
-const STUBBLE_INKS: Record<HairColor, { onPale: string; onDeep: string }> = {
-  black: { onPale: '#3A2716', onDeep: '#050303' },
-  brown: { onPale: '#4E311A', onDeep: '#1C1009' },
-  red: { onPale: '#743A1B', onDeep: '#4A1B08' },
-  blond: { onPale: '#805C28', onDeep: '#E3C68C' },
-  graying: { onPale: '#47403A', onDeep: '#1F1D1C' },
-  gray: { onPale: '#69645F', onDeep: '#DEDCD8' },
+type Retouching = Partial<Record<HairColor, Partial<Inks>>>;
+
+const ON_DEEP_SKIN: Retouching = {
+  black: { hair: '#181311', stubble: '#050303' },
+  brown: { hair: '#2F1B10', root: '#1C1009', stubble: '#1C1009', gloss: '#553622' },
+  red: { hair: '#45140A', root: '#2A0C05', stubble: '#3A1006', gloss: '#7E3418' },
+  blond: { stubble: '#E3C68C' },
+  graying: { hair: '#383534', stubble: '#1F1D1C' },
+  gray: { stubble: '#DEDCD8' },
+};
+
+/** Hair that is too near the skin's own color moves a shade away from it. */
+const RETOUCHED: Partial<Record<SkinTone, Retouching>> = {
+  medium: { blond: { hair: '#A88442', gloss: '#CFAE6C' } },
+  tan: { blond: { hair: '#8F7433', stubble: '#5E4618', gloss: '#D9BC78' } },
+  brown: ON_DEEP_SKIN,
+  deep: ON_DEEP_SKIN,
 };
 
 // A man keeps his colors in the dark theme. The disc is what parts him from a dark card.
@@ -54,8 +94,8 @@ const SETTING_INKS = {
 
 export const inksFor = (scheme: SchemeName, { skinTone, hairColor }: Figure): Inks => ({
   sore: '#C4523F',
-  stubble: STUBBLE_INKS[hairColor][['brown', 'deep'].includes(skinTone) ? 'onDeep' : 'onPale'],
   ...SETTING_INKS[scheme],
   ...SKIN_INKS[skinTone],
   ...HAIR_INKS[hairColor],
+  ...RETOUCHED[skinTone]?.[hairColor],
 });

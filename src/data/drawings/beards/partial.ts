@@ -83,7 +83,7 @@ export const PARTIAL_BEARDS = {
   },
   'chevron-mustache': CHEVRON,
   'short-mustache': {
-    front: [{ shape: '= 0.9,127.6! 7,128.2 13.6,132.4! 7,131.4 0.9,131!' }],
-    side: [{ shape: '49.4,127! 50.6,131! 45.6,131.4 40,133.4! 44,129' }],
+    front: [{ shape: '= 0,127! 6.6,126.8 13.6,132.2! 7,131.4 0,131!' }],
+    side: [{ shape: '49.2,125! 50.6,128 51,131.2! 45.6,131.6 39.4,133.4! 43,127.6' }],
   },
 } satisfies Record<string, Beard>;

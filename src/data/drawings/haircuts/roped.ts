@@ -5,11 +5,18 @@ const cords = (lines: Figures, width: number): Layer[] => [
   { line: lines, ink: 'hair', width },
 ];
 
-const locs = (lines: Figures): Layer[] => [
-  ...cords(lines, 6),
-  { line: lines, ink: 'gloss', width: 3.4 },
-  { line: lines, ink: 'sheen', width: 0.6, dashed: true },
-];
+const locs = (lines: Figures): Layer[] => {
+  const layers: Layer[] = [
+    ...cords(lines, 6),
+    { line: lines, ink: 'gloss', width: 3.6 },
+    { twists: lines, ink: 'sheen', width: 0.45, opacity: 0.7 },
+  ];
+  // No loc hangs quite straight.
+  return layers.map((layer) => ({
+    ...layer,
+    bend: ({ x, y }) => ({ x: x + Math.sin(y / 7 + x / 5) * 0.9, y }),
+  }));
+};
 
 const braids = (lines: Figures): Layer[] => [
   ...cords(lines, 6.8),
