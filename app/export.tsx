@@ -1,1 +1,1 @@
-export { ExportScreen as default } from '@/components/settings/ExportScreen';
+export { ExportScreen as default } from '@/components/transfer/ExportScreen';

@@ -3,12 +3,14 @@ export class Refusal extends Error {}
 
 // As SQLite, Android, iOS and browsers each word it.
 const STORAGE_FULL =
-  /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|quota/i;
+  /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of (space|storage)|quota/i;
+
+export const isStorageFull = (error: unknown): boolean => STORAGE_FULL.test(String(error));
 
 /** The cause and the next step, to follow a sentence that says what failed. */
 export function describeFailure(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  return STORAGE_FULL.test(String(error))
+  return isStorageFull(error)
     ? 'This device is out of storage. Free some space, then try again.'
     : 'Please try again.';
 }

@@ -2,9 +2,9 @@ import { Refusal } from '@/engine/failure';
 import { services } from '@/services/chosen';
 import { deleteAnonymousId } from '@/services/cloud/anonymousId';
 import { destroyDatabase } from '@/services/database/connection';
-import { archive } from '@/services/export/archive';
 import { clearFlags } from '@/services/flags/flags';
 import { photos } from '@/services/photos/photos';
+import { archive } from '@/services/transfer/archive';
 
 /** Removes all that the app has stored. Each part is tried, whatever becomes of the others. */
 export async function wipeDevice(): Promise<void> {

@@ -1,4 +1,4 @@
-import { device, onUninstall } from '../support/device';
+import { beforeWrite, device, onUninstall } from '../support/device';
 
 /** Every file in the sandbox, by URI. */
 export const files = new Map();
@@ -25,7 +25,12 @@ export class File extends Entry {
     return files.has(this.uri);
   }
 
+  get size() {
+    return files.get(this.uri)?.length ?? 0;
+  }
+
   write(content) {
+    beforeWrite();
     if (device.isDiskFull) throw new Error('write failed: ENOSPC (No space left on device)');
     files.set(this.uri, Buffer.from(content));
   }
@@ -40,7 +45,21 @@ export class File extends Entry {
     destination.write(await this.bytes());
   }
 
+  async text() {
+    return (await this.bytes()).toString();
+  }
+
+  open() {
+    return { readBytes: (count) => files.get(this.uri).subarray(0, count), close() {} };
+  }
+
+  async move(destination) {
+    await this.copy(destination);
+    this.delete();
+  }
+
   delete() {
+    beforeWrite();
     if (!files.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
   }
 }
@@ -51,7 +70,7 @@ export class Directory extends Entry {
   }
 
   get size() {
-    return this.list().reduce((sum, { uri }) => sum + files.get(uri).length, 0);
+    return this.descendants().reduce((sum, { size }) => sum + size, 0);
   }
 
   create({ idempotent } = {}) {
@@ -60,14 +79,22 @@ export class Directory extends Entry {
   }
 
   list() {
-    return [...files.keys()]
-      .filter((uri) => uri.startsWith(`${this.uri}/`))
-      .map((uri) => new File(uri));
+    const names = this.descendants().map(({ uri }) => uri.slice(this.uri.length + 1).split('/')[0]);
+    return [...new Set(names)].map((name) =>
+      new File(this, name).exists ? new File(this, name) : new Directory(this, name),
+    );
   }
 
   delete() {
-    if (!folders.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
-    this.list().forEach((file) => file.delete());
+    if (!folders.has(this.uri)) throw new Error(`${this.uri} does not exist`);
+    this.descendants().forEach((file) => file.delete());
+    folders.delete(this.uri);
+  }
+
+  private descendants() {
+    return [...files.keys()]
+      .filter((uri) => uri.startsWith(`${this.uri}/`))
+      .map((uri) => new File(uri));
   }
 }
 

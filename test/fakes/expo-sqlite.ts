@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 
-import { device, onUninstall } from '../support/device';
+import { device, onUninstall, beforeWrite } from '../support/device';
 
 const engine = initSqlJs();
 
@@ -14,56 +14,81 @@ onUninstall(async () => {
   openDatabases.clear();
 });
 
-function refuseIfFull(sql) {
-  if (device.isDiskFull && /^\s*(CREATE|INSERT|UPDATE)/i.test(sql))
-    throw new Error('database or disk is full');
+const WRITE = /^\s*(CREATE|ALTER|INSERT|UPDATE|DELETE)/i;
+
+function write() {
+  beforeWrite();
+  if (device.isDiskFull) throw new Error('database or disk is full');
 }
 
-function wrap(name, db) {
-  const run = (sql, params) => {
-    refuseIfFull(sql);
-    const [first] = params;
-    const statement = db.prepare(sql);
-    try {
-      statement.bind(params.length === 1 && typeof first === 'object' && first ? first : params);
-      const rows = [];
-      while (statement.step()) rows.push(statement.getAsObject());
-      return rows;
-    } finally {
-      statement.free();
+class Connection {
+  /** Every opening of a name shares one connection, which the last closing ends. */
+  openings = 0;
+
+  constructor(name, db) {
+    Object.assign(this, { name, db });
+  }
+
+  // Even deleting needs room for a journal, unless that is kept in memory.
+  admit(sql) {
+    if (/journal_mode = MEMORY/.test(sql)) this.needsNoRoom = true;
+    if (WRITE.test(sql) && !this.needsNoRoom) write();
+    if (sql === 'COMMIT') beforeWrite();
+  }
+
+  async execAsync(sql) {
+    for (const statement of this.db.iterateStatements(sql)) {
+      this.admit(statement.getSQL());
+      statement.step();
     }
-  };
-  return {
-    /** Every opening of a name shares one connection, which the last closing ends. */
-    openings: 0,
-    async execAsync(sql) {
-      refuseIfFull(sql);
-      db.exec(sql);
-    },
-    getAllAsync: async (sql, ...params) => run(sql, params),
-    getFirstAsync: async (sql, ...params) => run(sql, params)[0] ?? null,
-    async runAsync(sql, ...params) {
-      run(sql, params);
-      return { changes: db.getRowsModified() };
-    },
-    async closeAsync() {
-      if (--this.openings > 0) return;
-      databaseFiles.set(name, db.export());
-      openDatabases.delete(name);
-      db.close();
-    },
-  };
+  }
+
+  async prepareAsync(sql) {
+    const statement = this.db.prepare(sql);
+    return {
+      executeAsync: async (values) => {
+        this.admit(sql);
+        statement.bind(values);
+        const rows = [];
+        while (statement.step()) rows.push(statement.getAsObject());
+        return {
+          changes: this.db.getRowsModified(),
+          getFirstAsync: async () => rows[0] ?? null,
+          getAllAsync: async () => rows,
+        };
+      },
+      finalizeAsync: async () => void statement.free(),
+    };
+  }
+
+  async closeAsync() {
+    if (--this.openings > 0) return;
+    databaseFiles.set(this.name, this.db.export());
+    openDatabases.delete(this.name);
+    this.db.close();
+  }
 }
 
 export async function openDatabaseAsync(name) {
   const { Database } = await engine;
   if (!openDatabases.has(name))
-    openDatabases.set(name, wrap(name, new Database(databaseFiles.get(name))));
+    openDatabases.set(name, new Connection(name, new Database(databaseFiles.get(name))));
   openDatabases.get(name).openings++;
   return openDatabases.get(name);
 }
 
+export async function backupDatabaseAsync({ sourceDatabase, destDatabase }) {
+  // Throws if the target is no database.
+  destDatabase.db.exec('PRAGMA user_version');
+  write();
+  destDatabase.db.close();
+  destDatabase.db = new (await engine).Database(sourceDatabase.db.export());
+  // sql.js reopens a database to export it.
+  sourceDatabase.db.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+}
+
 export async function deleteDatabaseAsync(name) {
+  beforeWrite();
   if (openDatabases.has(name))
     throw new Error(`Unable to delete database '${name}' that is currently open.`);
   if (!databaseFiles.delete(name)) throw new Error(`Database '${name}' not found`);

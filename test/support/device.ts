@@ -1,5 +1,10 @@
 /** The state of the pretend phone that the fakes share. */
-export const device = { isDiskFull: false };
+export const device = { isDiskFull: false, writesBeforeKill: Infinity };
+
+/** The fakes call this before each write. Once the app is killed, none of its writes arrives. */
+export function beforeWrite() {
+  if (--device.writesBeforeKill < 0) throw new Error('The app was killed.');
+}
 
 const wipes = [];
 
@@ -9,5 +14,6 @@ export function onUninstall(wipe) {
 }
 
 export async function uninstall() {
+  device.writesBeforeKill = Infinity;
   for (const wipe of wipes) await wipe();
 }

@@ -1,30 +1,33 @@
 import type { ReactNode } from 'react';
 
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
+import { DamagedScreen } from '@/components/recovery/DamagedScreen';
+import { RestoredScreen } from '@/components/recovery/RestoredScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { describeFailure, Refusal } from '@/engine/failure';
+import { describeFailure, isStorageFull } from '@/engine/failure';
+import { BeyondRepair, RestoredFromCopy } from '@/engine/recovery/damage';
 
 // A browser lets one tab hold the database.
 const HELD_BY_ANOTHER_TAB = /NoModificationAllowedError|Access Handle|Invalid VFS state/i;
 
+function wordsFor(error: unknown): { title: string; message: string } {
+  if (isStorageFull(error)) return { title: 'There is no room', message: describeFailure(error) };
+  if (!HELD_BY_ANOTHER_TAB.test(String(error)))
+    return { title: 'Something went wrong', message: describeFailure(error) };
+  return {
+    title: 'Chairnote is open in another tab',
+    message: 'Your notes open in one tab at a time. Close the other one, then try again.',
+  };
+}
+
 export function ErrorScreen({ error, retry }: { error: unknown; retry: () => unknown }): ReactNode {
-  const words = HELD_BY_ANOTHER_TAB.test(String(error))
-    ? {
-        title: 'Chairnote is open in another tab',
-        message: 'Your notes open in one tab at a time. Close the other one, then try again.',
-      }
-    : {
-        title: 'Something went wrong',
-        message:
-          error instanceof Refusal
-            ? error.message
-            : `Your scans and notes are untouched. ${describeFailure(error)}`,
-      };
+  if (error instanceof RestoredFromCopy) return <RestoredScreen copyTime={error.copyTime} />;
+  if (error instanceof BeyondRepair) return <DamagedScreen />;
   return (
     <Screen footer={<Button label="Try again" onPress={retry} />}>
-      <EmptyState drawing={<SceneDrawing scene="error" size={150} />} {...words} />
+      <EmptyState drawing={<SceneDrawing scene="error" size={150} />} {...wordsFor(error)} />
     </Screen>
   );
 }

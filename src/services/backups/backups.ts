@@ -7,6 +7,6 @@ const backups = requireOptionalNativeModule<{ exclude(folderUri: string): Promis
 );
 
 /** Keeps the documents folder, which holds the database and the photos, out of backups. */
-export async function excludeFromBackups(): Promise<void> {
+export async function keepOnDevice(): Promise<void> {
   await backups?.exclude(Paths.document.uri);
 }

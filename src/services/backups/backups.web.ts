@@ -1,4 +1,7 @@
 import type * as phone from './backups';
 
-// A browser does not back up a site's storage.
-export const excludeFromBackups: typeof phone.excludeFromBackups = () => Promise.resolve();
+/** A browser backs up no site's storage, and may clear it unless asked to keep it. */
+export const keepOnDevice: typeof phone.keepOnDevice = async () => {
+  // Firefox asks the user, and launch must not wait for the answer.
+  void navigator.storage.persist();
+};

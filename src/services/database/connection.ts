@@ -1,19 +1,28 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import { Refusal } from '@/engine/failure';
+import { isStorageFull, Refusal } from '@/engine/failure';
+import { BeyondRepair, isDamage } from '@/engine/recovery/damage';
 import { takeTurns } from '@/engine/takeTurns';
 
+import { deleteFile, readFormat, statementsOf, type Database } from './file';
+import { setMark } from './marks';
 import { migrations } from './migrations';
+import { deleteSpareCopy, restoreSpareCopy, writeSpareCopy } from './spareCopy';
+
+export type { Database };
 
 export const DATABASE_NAME = 'chairnote.db';
 
-export type Database = Pick<
-  SQLiteDatabase,
-  'execAsync' | 'runAsync' | 'getFirstAsync' | 'getAllAsync'
->;
 type Work<Result> = (db: Database) => Promise<Result>;
 
+interface Watcher {
+  onChange(): void;
+  onDamage(): void;
+}
+
 let connection: SQLiteDatabase | null = null;
+let watcher: Watcher | null = null;
+let isKnownDamaged = false;
 
 // There is one connection, so no statement may run during another caller's transaction.
 const inTurn = takeTurns();
@@ -31,52 +40,107 @@ async function transact<Result>(db: Database, work: Work<Result>): Promise<Resul
   }
 }
 
-async function prepare(db: Database): Promise<void> {
-  await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
-  const row = await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
-  const version = row?.user_version ?? 0;
-  if (version > migrations.length)
+async function migrate(db: Database, format: number): Promise<void> {
+  if (format > migrations.length)
     throw new Refusal('Your notes were saved by a newer Chairnote. Update the app to open them.');
-  if (version < migrations.length) {
-    const steps = [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`];
-    await transact(db, () => db.execAsync(steps.join('\n')));
-  }
+  if (format === migrations.length) return;
+  const steps = [...migrations.slice(format), `PRAGMA user_version = ${migrations.length}`];
+  await transact(db, async () => {
+    await db.execAsync(steps.join('\n'));
+    if (format === 0) await setMark(db, 'isNew');
+  });
 }
 
-async function open(): Promise<SQLiteDatabase> {
-  const db = await openDatabaseAsync(DATABASE_NAME);
+async function close(): Promise<void> {
+  const file = connection;
+  connection = null;
+  await file?.closeAsync();
+}
+
+/** An empty file is a first launch only if there is no spare copy. */
+async function open(mayHaveSpare = true): Promise<SQLiteDatabase> {
+  if (isKnownDamaged && !(await restoreSpareCopy(DATABASE_NAME))) throw new BeyondRepair();
+  isKnownDamaged = false;
+  const file = (connection = await openDatabaseAsync(DATABASE_NAME));
+  const db = statementsOf(file);
   try {
-    await prepare(db);
-    return db;
+    await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    const format = await readFormat(db);
+    if (format === 0 && mayHaveSpare) {
+      await close();
+      await restoreSpareCopy(DATABASE_NAME);
+      return await open(false);
+    }
+    await migrate(db, format);
+    return file;
   } catch (error) {
-    // A phone counts each opening, and refuses to delete the file until all are closed.
-    await db.closeAsync();
+    await close();
     throw error;
   }
 }
 
+function withConnection<Result>(work: (file: SQLiteDatabase) => Promise<Result>): Promise<Result> {
+  return inTurn(async () => {
+    try {
+      return await work(connection ?? (await open()));
+    } catch (error) {
+      if (isDamage(error)) {
+        isKnownDamaged = true;
+        await close();
+        watcher?.onDamage();
+      }
+      throw error;
+    }
+  });
+}
+
 /** Runs statements outside a transaction. Never call `query` or `transaction` from inside one. */
 export function query<Result>(work: Work<Result>): Promise<Result> {
-  return inTurn(async () => work((connection ??= await open())));
+  return withConnection((file) => work(statementsOf(file, () => watcher?.onChange())));
 }
 
 export function transaction<Result>(work: Work<Result>): Promise<Result> {
   return query((db) => transact(db, work));
 }
 
+/** For deleting, which is how he makes room. If no journal fits on the disk, it is kept in memory. */
+export async function transactionEvenIfFull(work: Work<unknown>): Promise<void> {
+  try {
+    await transaction(work);
+  } catch (error) {
+    if (!isStorageFull(error)) throw error;
+    await query(async (db) => {
+      await db.execAsync('PRAGMA journal_mode = MEMORY');
+      await transact(db, work).finally(close);
+    });
+  }
+}
+
+/** There is one watcher at a time. After damage, the next query falls back to the spare copy. */
+export function watchDatabase(next: Watcher): () => void {
+  watcher = next;
+  return () => void (watcher = null);
+}
+
+export const renewSpareCopy = (now: Date): Promise<void> =>
+  withConnection((file) => writeSpareCopy(file, now));
+
+export const dropSpareCopy = (): Promise<void> => inTurn(deleteSpareCopy);
+
 /** Waits for queued work, then closes. The next query opens the file again. */
 export function closeDatabase(): Promise<void> {
   return inTurn(async () => {
-    await connection?.closeAsync();
-    connection = null;
+    await close();
+    isKnownDamaged = false;
   });
 }
 
 export function destroyDatabase(): Promise<void> {
   return inTurn(async () => {
-    // Opening first clears any journal that a killed process left beside the file.
-    await (connection ?? (await open())).closeAsync();
-    connection = null;
-    await deleteDatabaseAsync(DATABASE_NAME);
+    await close();
+    // The copy goes first, or a kill here would bring everything back.
+    await deleteSpareCopy();
+    await deleteFile(DATABASE_NAME);
+    isKnownDamaged = false;
   });
 }

@@ -11,8 +11,10 @@ export const NO_FLAGS = {
 export type Flags = typeof NO_FLAGS;
 export type FlagName = keyof Flags;
 
+export const FLAG_NAMES = Object.keys(NO_FLAGS) as FlagName[];
+
 export async function readFlags(): Promise<Flags> {
-  const stored = await AsyncStorage.multiGet(Object.keys(NO_FLAGS));
+  const stored = await AsyncStorage.multiGet(FLAG_NAMES);
   return {
     ...NO_FLAGS,
     ...Object.fromEntries(stored.map(([name, value]) => [name, value !== null])),
@@ -21,4 +23,4 @@ export async function readFlags(): Promise<Flags> {
 
 export const writeFlag = (name: FlagName): Promise<void> => AsyncStorage.setItem(name, 'true');
 
-export const clearFlags = (): Promise<void> => AsyncStorage.multiRemove(Object.keys(NO_FLAGS));
+export const clearFlags = (): Promise<void> => AsyncStorage.multiRemove(FLAG_NAMES);

@@ -1,6 +1,15 @@
+import { isDamage } from '@/engine/recovery/damage';
 import { takeTurns } from '@/engine/takeTurns';
+import { services } from '@/services/chosen';
 
-import { query, transaction, type Database } from '../database/connection';
+import {
+  dropSpareCopy,
+  query,
+  renewSpareCopy,
+  transaction,
+  transactionEvenIfFull,
+  type Database,
+} from '../database/connection';
 import { storedTables } from '../database/registry';
 import { photos } from './photos';
 
@@ -9,23 +18,21 @@ import { photos } from './photos';
 
 type Write = (db: Database) => Promise<unknown>;
 
-interface OwnedPhoto {
-  path: string;
-  owner: string;
-}
-
 // A sweep must never see the photos of rows that are not written yet.
 const inTurn = takeTurns();
 
-export function listOwnedPhotos(db: Database): Promise<OwnedPhoto[]> {
+const selectPaths = async (db: Database, sql: string): Promise<string[]> =>
+  (await db.getAllAsync<{ path: string }>(sql)).map(({ path }) => path);
+
+function ownedPaths(db: Database): Promise<string[]> {
   const selects = storedTables.flatMap(({ name, photo }) =>
-    photo ? `SELECT "${photo.path}" AS path, "${photo.owner}" AS owner FROM ${name}` : [],
+    photo ? `SELECT "${photo.path}" AS path FROM ${name}` : [],
   );
-  return db.getAllAsync(selects.join(' UNION ALL '));
+  return selectPaths(db, selects.join(' UNION ALL '));
 }
 
-const ownedPaths = async (db: Database): Promise<string[]> =>
-  (await listOwnedPhotos(db)).map(({ path }) => path);
+const loosePaths = (db: Database): Promise<string[]> =>
+  selectPaths(db, 'SELECT * FROM loosePhotos');
 
 const markLoose = (db: Database, paths: readonly string[]): Promise<unknown> =>
   db.runAsync('INSERT OR IGNORE INTO loosePhotos SELECT value FROM json_each(?)', [
@@ -33,15 +40,18 @@ const markLoose = (db: Database, paths: readonly string[]): Promise<unknown> =>
   ]);
 
 async function removeLoosePhotos(): Promise<void> {
-  const loose = await query((db) => db.getAllAsync<{ path: string }>('SELECT * FROM loosePhotos'));
+  const loose = await query(loosePaths);
   if (loose.length === 0) return;
-  await photos.remove(loose.map(({ path }) => path));
-  await query((db) => db.runAsync('DELETE FROM loosePhotos'));
+  await photos.remove(loose);
+  await transactionEvenIfFull((db) => db.runAsync('DELETE FROM loosePhotos'));
 }
 
+// The next launch tries again, so this has no say in whether a change succeeded.
+const tidy = (): Promise<unknown> => Promise.allSettled([removeLoosePhotos()]);
+
 /** Afterward, the loose photos are those, old or new, that no row names. */
-function changeRows(write: Write, newPaths: readonly string[]): Promise<void> {
-  return transaction(async (db) => {
+function trackingPhotos(write: Write, newPaths: readonly string[]): Write {
+  return async (db) => {
     const before = await ownedPaths(db);
     await write(db);
     const owned = new Set(await ownedPaths(db));
@@ -52,6 +62,16 @@ function changeRows(write: Write, newPaths: readonly string[]): Promise<void> {
       db,
       [...before, ...newPaths].filter((path) => !owned.has(path)),
     );
+  };
+}
+
+/** Whether there are photos that the database knows nothing of. */
+export function hasStrayPhotos(): Promise<boolean> {
+  return inTurn(async () => {
+    const files = await photos.list();
+    if (files.length === 0) return false;
+    const known = new Set([...(await query(ownedPaths)), ...(await query(loosePaths))]);
+    return files.some((path) => !known.has(path));
   });
 }
 
@@ -68,10 +88,9 @@ export function addPhotos(
     try {
       await query((db) => markLoose(db, paths));
       await storeFiles();
-      await changeRows(write, paths);
+      await transaction(trackingPhotos(write, paths));
     } finally {
-      // The next launch tries again, so this has no say in the outcome.
-      await Promise.allSettled([removeLoosePhotos()]);
+      await tidy();
     }
   });
 }
@@ -91,10 +110,14 @@ export function saveWithPhotos(
   );
 }
 
-/** One transaction for whatever the user deletes. The photos of its rows go too. */
+/** One transaction for whatever the user deletes. It goes from the photos and the spare copy too. */
 export function deleteForGood(write: Write): Promise<void> {
   return inTurn(async () => {
-    await changeRows(write, []);
-    await removeLoosePhotos();
+    await transactionEvenIfFull(trackingPhotos(write, []));
+    await tidy();
+    await renewSpareCopy(services.clock.now()).catch((error: unknown) => {
+      if (isDamage(error)) throw error;
+      return dropSpareCopy();
+    });
   });
 }

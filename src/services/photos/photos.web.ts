@@ -1,18 +1,30 @@
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { delMany, keys } from 'idb-keyval';
 
+import { photoAt, photoStore, readPhotos, writePhotos } from './browserStore';
 import type { Photos } from './types';
 
-const store = createStore('chairnote-photos', 'photos');
+// An address keeps its photo's bytes alive, so each photo gets one, which ends when it is deleted.
+const addresses = new Map<string, string>();
 
-// A browser still is a data URL, so it is stored as it is and leaves no file behind.
 export const photos: Photos = {
-  keep: (stillUri, path) => set(path, stillUri, store),
+  keep: async (stillUri, path) => writePhotos([[path, await photoAt(stillUri)]]),
 
-  locate: async (path) => (await get<string>(path, store)) ?? null,
+  async locate(path) {
+    const [photo] = addresses.has(path) ? [] : await readPhotos([path]);
+    if (photo && !addresses.has(path)) addresses.set(path, URL.createObjectURL(photo));
+    return addresses.get(path) ?? null;
+  },
 
-  list: () => keys<string>(store),
+  list: () => keys<string>(photoStore),
 
-  remove: (paths) => delMany(paths, store),
+  async remove(paths) {
+    await delMany(paths, photoStore);
+    for (const path of paths) {
+      URL.revokeObjectURL(addresses.get(path) ?? '');
+      addresses.delete(path);
+    }
+  },
 
+  // A browser's still is an address in memory, and leaves no file behind.
   discardCaptures: () => Promise.resolve(),
 };

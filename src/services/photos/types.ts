@@ -1,6 +1,6 @@
-/** Scan photos, by path relative to the photo folder. */
+/** Photos, by path relative to the photo folder. */
 export interface Photos {
-  /** Copies a camera still into the photo folder. */
+  /** Copies a JPEG into the photo folder. */
   keep(stillUri: string, path: string): Promise<void>;
   /** An address that an Image can show, or null when the photo is missing. */
   locate(path: string): Promise<string | null>;

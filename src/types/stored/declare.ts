@@ -45,17 +45,22 @@ export type SettingsOf<Feature> = (Feature extends { importedSettings: v.ObjectE
     ? Output<Feature['deviceSettings']>
     : unknown);
 
-const isRealMoment = (iso: string): boolean => new Date(iso).toJSON() === iso;
+const isRealDate = (iso: string): boolean =>
+  new Date(iso).toJSON()?.slice(0, 10) === iso.slice(0, 10);
 
 export const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 export const figure = v.pipe(v.number(), v.finite());
 export const wholeNumber = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(2 ** 31 - 1));
 /** ISO 8601 in UTC, as `toISOString` writes it, so that moments sort as text. */
-export const moment = v.pipe(v.string(), v.check(isRealMoment));
+export const moment = v.pipe(
+  v.string(),
+  v.check((iso) => /^\d{4}-\d\d-\d\dT[\d:.]+Z$/.test(iso) && isRealDate(iso)),
+  v.transform((iso) => new Date(iso).toISOString()),
+);
 /** A local calendar date, as YYYY-MM-DD. */
 export const dateKey = v.pipe(
   v.string(),
-  v.check((date) => date.length === 10 && isRealMoment(`${date}T00:00:00.000Z`)),
+  v.check((date) => date.length === 10 && isRealDate(date)),
 );
 /** A local time on the 24-hour clock, as HH:mm. */
 export const clockTime = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));

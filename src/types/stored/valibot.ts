@@ -26,6 +26,7 @@ export {
   strictObject,
   strictTuple,
   string,
+  transform,
   union,
   unknown,
   variant,

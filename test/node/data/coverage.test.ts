@@ -8,7 +8,7 @@ import * as v from '@/types/stored/valibot';
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('expo-crypto', () => ({}));
 
-const BOOKKEEPING = ['loosePhotos', 'owedFlags', 'spareCopy'];
+const BOOKKEEPING = ['loosePhotos', 'marks'];
 
 test('every table and column of the database is declared in src/types/stored', async () => {
   const db = new (await initSqlJs()).Database();

@@ -1,8 +1,6 @@
-// The device's own bookkeeping, which holds nothing of the user's and is not exported.
+// These hold nothing of the user's, and are not exported.
 export const storageChanges = `
 CREATE TABLE loosePhotos (path TEXT PRIMARY KEY) WITHOUT ROWID;
 
-CREATE TABLE owedFlags (name TEXT PRIMARY KEY) WITHOUT ROWID;
-
-CREATE TABLE spareCopy (id INTEGER PRIMARY KEY CHECK (id = 1), madeAt TEXT NOT NULL);
+CREATE TABLE marks (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
 `;

@@ -6,24 +6,25 @@ import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { space } from '@/constants/theme';
 import { describeFailure } from '@/engine/failure';
-import { exportData } from '@/state/exportData';
 import { useScanList } from '@/state/scan/library';
+import { exportData } from '@/state/transfer/exportData';
 
 import { ScanChoice, TickCard } from './ExportChoices';
+import { useJob } from './useJob';
 
 type Outcome = ComponentProps<typeof Notice>;
 
 // To SQLite, a negative limit is none.
 const EVERY_SCAN = -1;
 
-function describeExport(missingPhotos: number): Outcome {
+function describeExport(missingPhotos: number | 'cancelled'): Outcome {
+  if (missingPhotos === 'cancelled') return { message: 'The export was canceled.' };
   if (missingPhotos === 0) return { tone: 'good', message: 'Your export was created.' };
   const count = missingPhotos === 1 ? '1 photo that is' : `${missingPhotos} photos that are`;
   return {
@@ -35,7 +36,7 @@ function describeExport(missingPhotos: number): Outcome {
 export function ExportScreen(): ReactNode {
   const [withPhotos, setWithPhotos] = useState(false);
   const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());
-  const [progress, setProgress] = useState<number | null>(null);
+  const { start, progress } = useJob('Export');
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const scans = useScanList(withPhotos ? EVERY_SCAN : 0) ?? [];
 
@@ -46,21 +47,20 @@ export function ExportScreen(): ReactNode {
   };
   const run = (): void => {
     setOutcome(null);
-    setProgress(0);
-    void exportData((scanId) => withPhotos && !unticked.has(scanId), setProgress)
+    void start((job) => exportData((owner) => withPhotos && !unticked.has(owner), job))
       .then(describeExport, (error: unknown): Outcome => ({
         tone: 'bad',
         message: `The export could not be created. ${describeFailure(error)}`,
       }))
-      .then(setOutcome)
-      .finally(() => setProgress(null));
+      .then(setOutcome);
   };
 
   const introduction = (
     <Column gap="lg">
       <ScreenTitle eyebrow="Your data" title="Export" />
       <Text color="secondary">
-        One ZIP file with everything Chairnote has stored, as JSON. You choose where it goes.
+        One ZIP file with everything Chairnote has stored. Keep it somewhere safe, or import it on a
+        new phone.
       </Text>
       <Card>
         <IconLine icon="scan-outline" text="Scans, measurements and guidance" />
@@ -92,8 +92,7 @@ export function ExportScreen(): ReactNode {
   const footer = (
     <Column gap="sm">
       {outcome && <Notice {...outcome} />}
-      {progress !== null && <ProgressBar label="Export progress" share={progress} />}
-      <Button label="Create export" icon="share-outline" busy={progress !== null} onPress={run} />
+      {progress ?? <Button label="Create export" icon="share-outline" onPress={run} />}
     </Column>
   );
   return (

@@ -8,8 +8,8 @@ import { Column } from '@/components/ui/Layout';
 import { spokenLabel } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { space, TOUCH_TARGET } from '@/constants/theme';
-import { families } from '@/data/families';
-import { formatDate } from '@/engine/dates';
+import { scanTitle } from '@/data/families';
+import { scanMoment } from '@/state/result/moment';
 import type { ScanSummary } from '@/types/scanRecord';
 
 interface Tick {
@@ -51,8 +51,8 @@ export function TickCard({ title, detail, picture, isTicked, onPress }: TickCard
 export function ScanChoice({ scan, ...tick }: Tick & { scan: ScanSummary }): ReactNode {
   return (
     <TickCard
-      title={formatDate(scan.createdAt)}
-      detail={scan.familyId ? families[scan.familyId].name : 'Abstained'}
+      title={scanMoment(scan)}
+      detail={scanTitle(scan)}
       picture={<ScanPhoto imagePath={scan.frontImagePath} style={styles.photo} />}
       {...tick}
     />

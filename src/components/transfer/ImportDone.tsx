@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { RestoreButton } from '@/components/billing/RestoreButton';
+import { SceneDrawing } from '@/components/drawings/SceneDrawing';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import type { Tally } from '@/engine/transfer/tally';
+import { currentTier } from '@/state/access';
+
+import { TallyCard } from './TallyCard';
+
+export function ImportDone({ added }: { added: Tally }): ReactNode {
+  // Read once, so that the button outlives a restore and can tell him how it went.
+  const [isPro] = useState(() => currentTier() === 'pro');
+  const words =
+    added.length === 0
+      ? { title: 'Nothing new to add', message: 'You already have all that this export holds.' }
+      : {
+          title: 'Import complete',
+          message: isPro
+            ? 'It is all here, beside what you already had.'
+            : 'It is all here to read. Pro does not travel in an export: if you have it, restore it.',
+        };
+  const footer = (
+    <>
+      <Button label="Done" onPress={() => router.dismissTo('/')} />
+      {!isPro && <RestoreButton />}
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <EmptyState drawing={<SceneDrawing scene="notebook" size={140} />} {...words}>
+        {added.length > 0 && <TallyCard title="Added" tally={added} />}
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { backupDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import { BeyondRepair, isDamage } from '@/engine/recovery/damage';
+
+import { checkPages, deleteFile, readFormat, statementsOf, withFile } from './file';
+import { setMark } from './marks';
+
+export const SPARE_NAME = 'chairnote-spare.db';
+
+// SQLite writes a backup in one transaction, so a kill leaves the target as it was.
+const copyInto = (name: string, sourceDatabase: SQLiteDatabase): Promise<void> =>
+  withFile(name, (destDatabase) => backupDatabaseAsync({ sourceDatabase, destDatabase }));
+
+export const deleteSpareCopy = (): Promise<void> => deleteFile(SPARE_NAME);
+
+/** A damaged database rejects, and is never copied. */
+export async function writeSpareCopy(file: SQLiteDatabase, now: Date): Promise<void> {
+  const db = statementsOf(file);
+  await checkPages(db);
+  await setMark(db, 'copiedAt', now.toISOString());
+  try {
+    await copyInto(SPARE_NAME, file);
+  } catch (error) {
+    if (!isDamage(error)) throw error;
+    await deleteSpareCopy();
+    await copyInto(SPARE_NAME, file);
+  }
+}
+
+/** Puts the spare copy in the place of a closed database. False if none was ever made. */
+export function restoreSpareCopy(name: string): Promise<boolean> {
+  return withFile(SPARE_NAME, async (spare) => {
+    const db = statementsOf(spare);
+    try {
+      if ((await readFormat(db)) === 0) return false;
+      await checkPages(db);
+    } catch (error) {
+      throw isDamage(error) ? new BeyondRepair() : error;
+    }
+    await setMark(db, 'wasRestored');
+    await deleteFile(name);
+    await copyInto(name, spare);
+    return true;
+  });
+}

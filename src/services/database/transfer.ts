@@ -1,0 +1,66 @@
+import { fillSettings } from '@/engine/transfer/fillSettings';
+import type { IncomingExport } from '@/engine/transfer/format';
+import { damagedData } from '@/engine/transfer/refusals';
+import { counted, SETTINGS, tallyOf, type Tally } from '@/engine/transfer/tally';
+import type { IncomingRows, Table } from '@/types/stored/declare';
+
+import type { Database } from './connection';
+import { storedFeatures, storedTables } from './registry';
+import { insertNewRows, selectRows } from './rows';
+import { replaceSettings, selectSettings } from './settings';
+
+/** Every declared row, by table. */
+export async function selectTables(db: Database): Promise<Record<string, object[]>> {
+  const tables: Record<string, object[]> = {};
+  for (const table of storedTables)
+    tables[table.name] = await selectRows(db, table, table.orderBy && `ORDER BY ${table.orderBy}`);
+  return tables;
+}
+
+/** The photos that these rows name, each once. */
+export function photosOf(rowsOf: IncomingRows, isWanted = (_owner: string) => true): string[] {
+  const paths = storedTables.flatMap((table) => {
+    const { photo } = table;
+    if (!photo) return [];
+    return rowsOf(table)
+      .filter((row) => isWanted(String(row[photo.owner])))
+      .map((row) => String(row[photo.path]));
+  });
+  return [...new Set(paths)];
+}
+
+async function countRows(db: Database): Promise<(table: Table) => number> {
+  const selects = storedTables.map(({ name }) => `(SELECT count(*) FROM ${name}) AS ${name}`);
+  const counts = await db.getFirstAsync<Record<string, number>>(`SELECT ${selects.join()}`);
+  return ({ name }) => counts?.[name] ?? 0;
+}
+
+async function mergeRows(db: Database, rowsOf: IncomingRows, exportedAt: string): Promise<void> {
+  try {
+    for (const { merge, tables = [] } of storedFeatures) {
+      if (merge) await merge(db, rowsOf, exportedAt);
+      else for (const table of tables) await insertNewRows(db, table, rowsOf(table));
+    }
+  } catch (error) {
+    throw /constraint failed/i.test(String(error)) ? damagedData() : error;
+  }
+}
+
+/** Adds an export's rows and settings to his own, within the caller's transaction. Counts what is new. */
+export async function mergeExport(
+  db: Database,
+  { rowsOf, settings, exportedAt }: IncomingExport,
+  now: Date,
+): Promise<Tally> {
+  // The exporting phone's clock may have been ahead.
+  const madeBy = exportedAt < now.toISOString() ? exportedAt : now.toISOString();
+  const before = await countRows(db);
+  await mergeRows(db, rowsOf, madeBy);
+  const filled = fillSettings(await selectSettings(db), settings);
+  await replaceSettings(db, filled);
+  const after = await countRows(db);
+  return [
+    ...tallyOf(storedTables, (table) => after(table) - before(table)),
+    ...counted(Object.keys(filled).length, SETTINGS),
+  ];
+}

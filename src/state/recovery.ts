@@ -1,0 +1,45 @@
+import { formatMoment } from '@/engine/dates';
+import { BeyondRepair, RestoredFromCopy } from '@/engine/recovery/damage';
+import { services } from '@/services/chosen';
+import { uses24HourClock } from '@/services/clock/hourCycle';
+import { query, renewSpareCopy, watchDatabase } from '@/services/database/connection';
+import { clearMark, readMarks } from '@/services/database/marks';
+import { FLAG_NAMES } from '@/services/flags/flags';
+import { hasStrayPhotos } from '@/services/photos/owners';
+
+import { raiseFlag, useFlags } from './flags';
+
+export const QUIET_BEFORE_COPY_MS = 2000;
+
+/** Rejects if he must first be told of a loss. Raises the flags that an import called for. */
+export async function followMarks(): Promise<void> {
+  const marks = await query(readMarks);
+  if (marks.wasRestored && marks.copiedAt)
+    throw new RestoredFromCopy(formatMoment(marks.copiedAt, uses24HourClock(), false));
+  if (marks.isNew) {
+    // Photos beside a new database mean that an earlier one was lost.
+    if (await hasStrayPhotos()) throw new BeyondRepair();
+    await query((db) => clearMark(db, 'isNew'));
+  }
+  const owed = FLAG_NAMES.filter((name) => marks[name] && !useFlags.getState()[name]);
+  await Promise.allSettled(owed.map(raiseFlag));
+}
+
+export const acceptRestoredCopy = (): Promise<void> => query((db) => clearMark(db, 'wasRestored'));
+
+/** Checks the database and renews its spare copy, soon after launch and after every change. */
+export function startSafeguards(onDamage: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // If this fails, the last copy stays, and the next change tries again.
+  const copy = (): void => void renewSpareCopy(services.clock.now()).catch(() => undefined);
+  const onChange = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(copy, QUIET_BEFORE_COPY_MS);
+  };
+  const stopWatching = watchDatabase({ onChange, onDamage });
+  onChange();
+  return () => {
+    stopWatching();
+    clearTimeout(timer);
+  };
+}

@@ -1,0 +1,104 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { BeyondRepair } from '@/engine/recovery/damage';
+import { fillSettings } from '@/engine/transfer/fillSettings';
+import { readExport, type IncomingExport } from '@/engine/transfer/format';
+import { advance, partOf, type Job } from '@/engine/transfer/job';
+import { LIMITS, refusal } from '@/engine/transfer/refusals';
+import { counted, PHOTOS, SETTINGS, tallyOf, type Tally } from '@/engine/transfer/tally';
+import { services } from '@/services/chosen';
+import { destroyDatabase } from '@/services/database/connection';
+import { clearMark, setMark } from '@/services/database/marks';
+import { storedFeatures, storedTables } from '@/services/database/registry';
+import { mergeExport, photosOf } from '@/services/database/transfer';
+import { addPhotos, sweepPhotos } from '@/services/photos/owners';
+import { photos } from '@/services/photos/photos';
+import { archive } from '@/services/transfer/archive';
+import type { OpenedArchive } from '@/services/transfer/types';
+
+import { createStore } from '../createStore';
+import { relaunch, useLaunch } from '../launch';
+import { useSettings } from '../settings';
+import { showToast } from '../toast';
+
+/** An export that he has picked, and that has passed every check. */
+export interface ChosenExport {
+  fileName: string;
+  exportedAt: string;
+  holds: Tally;
+  /** Photos that its rows name, and that neither it nor this device has. */
+  absentPhotos: number;
+  /** Adds all of it, or none. */
+  merge(job: Job): Promise<void>;
+}
+
+/** What the last import added. It is kept here because the app relaunches around its screen. */
+export const useImported = createStore<{ added: Tally | null }>({ added: null });
+
+async function photosNotHere({ rowsOf }: IncomingExport): Promise<string[]> {
+  const onDevice = new Set(await photos.list());
+  return photosOf(rowsOf).filter((path) => !onDevice.has(path));
+}
+
+async function store(incoming: IncomingExport, zip: OpenedArchive, job: Job): Promise<Tally> {
+  // What an interrupted import left must not pass for photos that he has.
+  await sweepPhotos();
+  const paths = (await photosNotHere(incoming)).filter(zip.hasPhoto);
+  const added = counted(paths.length, PHOTOS);
+  await addPhotos(
+    paths,
+    () => zip.keepPhotos(paths, partOf(job, 0, 0.85)),
+    async (db) => {
+      added.unshift(...(await mergeExport(db, incoming, services.clock.now())));
+      await clearMark(db, 'isNew');
+      await setMark(db, 'onboardingDone');
+      if (incoming.freeScanUsed) await setMark(db, 'freeScanUsed');
+      if (added.length > 0) await setMark(db, 'hasImported');
+      advance(job, 1);
+    },
+  );
+  return added;
+}
+
+async function merge(incoming: IncomingExport, zip: OpenedArchive, job: Job): Promise<void> {
+  const isRescue = useLaunch.getState().error instanceof BeyondRepair;
+  if (isRescue) await destroyDatabase();
+  const added = await store(incoming, zip, job);
+  // Permission to remind him does not come along from the other phone.
+  const { remindersEnabled, remindersOffReason } = useSettings.getState();
+  if (incoming.settings.remindersEnabled && !remindersEnabled && !remindersOffReason)
+    await Promise.allSettled([services.reminders?.requestPermission()]);
+  const relaunching = relaunch();
+  if (isRescue) showToast('Your export was imported.');
+  else useImported.setState({ added });
+  await relaunching;
+}
+
+/** Lets him pick a file, and checks it without changing anything. Null if he picks none. */
+export async function chooseExport(): Promise<ChosenExport | null> {
+  // Any type, since mail and chat apps often pass a ZIP on as an unknown one.
+  const picked = (await getDocumentAsync({ base64: false })).assets?.[0];
+  if (!picked) return null;
+  if ((picked.size ?? 0) > LIMITS.whole) throw refusal('tooLarge');
+  const zip = await archive.open(picked);
+  const incoming = readExport(zip.json, storedFeatures);
+  return {
+    fileName: picked.name,
+    exportedAt: incoming.exportedAt,
+    holds: [
+      ...tallyOf(storedTables, (table) => incoming.rowsOf(table).length),
+      ...counted(Object.keys(fillSettings({}, incoming.settings)).length, SETTINGS),
+      ...counted(photosOf(incoming.rowsOf).filter(zip.hasPhoto).length, PHOTOS),
+    ],
+    absentPhotos: (await photosNotHere(incoming)).filter((path) => !zip.hasPhoto(path)).length,
+    merge: (job) => merge(incoming, zip, job),
+  };
+}
+
+/** Forgets the import and the copy of its file, unless the screen is only gone for the relaunch. */
+export function leaveImport(): void {
+  if (useLaunch.getState().phase === 'opening') return;
+  useImported.setState({ added: null });
+  // The next launch tries again.
+  archive.discard().catch(() => undefined);
+}
