@@ -1,7 +1,7 @@
 import { formatMoment } from '@/engine/dates';
 import { BeyondRepair, RestoredFromCopy } from '@/engine/recovery/damage';
 import { services } from '@/services/chosen';
-import { uses24HourClock } from '@/services/clock/hourCycle';
+import { readTimeSettings } from '@/services/clock/timeSettings';
 import { query, renewSpareCopy, watchDatabase } from '@/services/database/connection';
 import { clearMark, readMarks } from '@/services/database/marks';
 import { FLAG_NAMES } from '@/services/flags/flags';
@@ -15,7 +15,7 @@ export const QUIET_BEFORE_COPY_MS = 2000;
 export async function followMarks(): Promise<void> {
   const marks = await query(readMarks);
   if (marks.wasRestored && marks.copiedAt)
-    throw new RestoredFromCopy(formatMoment(marks.copiedAt, uses24HourClock(), false));
+    throw new RestoredFromCopy(formatMoment(marks.copiedAt, readTimeSettings().uses24Hours, false));
   if (marks.isNew) {
     // Photos beside a new database mean that an earlier one was lost.
     if (await hasStrayPhotos()) throw new BeyondRepair();

@@ -41,7 +41,6 @@ export function useJob(name: 'Export' | 'Import'): JobControl {
     }
   };
 
-  // Cancel keeps to one side, so that a double tap on the button that it replaces seldom lands on it.
   const progress = running && (
     <Row gap="lg">
       <Column gap="sm" fill>

@@ -1,21 +1,24 @@
-import type { HairProfile } from '@/types/guidance';
+import type { HairProfile } from '@/types/hairProfile';
 import type { IncomingRows } from '@/types/stored/declare';
-import { scansTable } from '@/types/stored/scans';
+import { measurementsTable, scansTable } from '@/types/stored/scans';
 
-import { recommendBeards, recommendHaircuts } from '../guidance/recommend';
+import { faceOf } from '../guidance/face';
+import { recommendStyles } from '../guidance/recommend';
 import type { OutgoingExport } from './format';
 
 export function listShownStyles(
   rowsOf: IncomingRows,
   profile: HairProfile,
 ): OutgoingExport['shownStyles'] {
-  return rowsOf(scansTable).flatMap(({ id, familyId }) =>
-    familyId
-      ? {
-          scanId: id,
-          haircutIds: recommendHaircuts(familyId, profile).styleIds,
-          beardIds: recommendBeards(familyId, profile).styleIds,
-        }
-      : [],
-  );
+  const measurements = new Map(rowsOf(measurementsTable).map((row) => [row.scanId, row]));
+  return rowsOf(scansTable).flatMap((scan) => {
+    const measurement = measurements.get(scan.id);
+    const face = measurement && faceOf({ scan, measurement });
+    if (!face) return [];
+    return {
+      scanId: scan.id,
+      haircutIds: recommendStyles('haircut', face, profile).styleIds,
+      beardIds: recommendStyles('beard', face, profile).styleIds,
+    };
+  });
 }

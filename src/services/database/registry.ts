@@ -7,6 +7,8 @@ import { storedScans } from '@/types/stored/scans';
 import type { ObjectEntries } from '@/types/stored/valibot';
 
 import type { Database } from './connection';
+import { mergeRoutine } from './routineImport';
+import { mergeScans } from './scans';
 
 interface RegisteredFeature extends StoredFeature {
   /** Brings in an export's rows, where adding those with new keys is not enough. */
@@ -16,20 +18,15 @@ interface RegisteredFeature extends StoredFeature {
 /** All that export and import cover. A feature comes after those that its rows refer to. */
 export const storedFeatures: readonly RegisteredFeature[] = [
   storedBilling,
-  storedScans,
+  { ...storedScans, merge: mergeScans },
   storedGuidance,
-  storedRoutine,
+  { ...storedRoutine, merge: mergeRoutine },
   storedCoach,
 ];
 
 export const storedTables: readonly Table[] = storedFeatures.flatMap(({ tables = [] }) => tables);
 
-export const importedSettings: ObjectEntries = Object.assign(
-  {},
-  ...storedFeatures.map((feature) => feature.importedSettings),
-);
-
 export const storedSettings: ObjectEntries = Object.assign(
-  { ...importedSettings },
-  ...storedFeatures.map((feature) => feature.deviceSettings),
+  {},
+  ...storedFeatures.flatMap((feature) => [feature.importedSettings, feature.deviceSettings]),
 );
