@@ -8,6 +8,7 @@ import {
 } from '@/types/stored/declare';
 import * as v from '@/types/stored/valibot';
 
+import { escapes } from './layout';
 import { damagedData, refusal } from './refusals';
 
 const FORMAT = 'chairnote-export';
@@ -68,7 +69,9 @@ function checked<Schema extends v.GenericSchema>(
 ): v.InferOutput<Schema> {
   const read = v.safeParse(schema, json, { abortEarly: true });
   if (read.success) return read.output;
-  throw damagedData(read.issues[0].path?.map(({ key }) => key).join('.'));
+  const [{ input, path }] = read.issues;
+  if (typeof input === 'string' && escapes(input)) throw refusal('escapes');
+  throw damagedData(path?.map(({ key }) => key).join('.'));
 }
 
 /** Checks all of chairnote.json, and refuses with the cause. */

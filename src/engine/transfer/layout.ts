@@ -21,14 +21,14 @@ export const partsOf = (path: string): string[] =>
   path.split(/[\\/]/).filter((part) => part !== '.');
 
 // Dropbox lists the root itself, as "/".
-const escapes = ({ path }: ZipEntry): boolean =>
+export const escapes = (path: string): boolean =>
   /^([\\/].|[a-z]:)/i.test(path) || partsOf(path).includes('..');
 
 const plainPath = ({ path }: ZipEntry): string => `/${partsOf(path).join('/')}`;
 
 /** Finds the export in a ZIP, in whatever folder zipping it again has put it. Nothing is unpacked. */
 export function findExport<Entry extends ZipEntry>(entries: readonly Entry[]): ExportLayout<Entry> {
-  if (entries.some(escapes)) throw refusal('escapes');
+  if (entries.some(({ path }) => escapes(path))) throw refusal('escapes');
   const [data, second] = entries.filter((entry) =>
     plainPath(entry).toLowerCase().endsWith(`/${DATA_FILE}`),
   );

@@ -1,8 +1,8 @@
 import type { Settings } from '@/types/settings';
+import { storedSettings } from '@/types/stored/registry';
 import * as v from '@/types/stored/valibot';
 
 import { query, transaction, type Database } from './connection';
-import { storedSettings } from './registry';
 
 /** A setting that its schema refuses is left out, so that its default holds. */
 export async function selectSettings(db: Database): Promise<Partial<Settings>> {

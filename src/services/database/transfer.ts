@@ -2,12 +2,24 @@ import { fillSettings } from '@/engine/transfer/fillSettings';
 import type { IncomingExport } from '@/engine/transfer/format';
 import { damagedData } from '@/engine/transfer/refusals';
 import { counted, SETTINGS, tallyOf, type Tally } from '@/engine/transfer/tally';
-import type { IncomingRows, Table } from '@/types/stored/declare';
+import type { IncomingRows, StoredFeature, Table } from '@/types/stored/declare';
+import { storedFeatures, storedTables } from '@/types/stored/registry';
+import { storedRoutine } from '@/types/stored/routine';
+import { storedScans } from '@/types/stored/scans';
 
 import type { Database } from './connection';
-import { storedFeatures, storedTables } from './registry';
+import { mergeRoutine } from './routineImport';
 import { insertNewRows, selectRows } from './rows';
+import { mergeScans } from './scans';
 import { replaceSettings, selectSettings } from './settings';
+
+type Merge = (db: Database, rowsOf: IncomingRows, exportedAt: string) => Promise<void>;
+
+/** The features for which adding the rows with new keys is not enough. */
+const MERGES = new Map<StoredFeature, Merge>([
+  [storedScans, mergeScans],
+  [storedRoutine, mergeRoutine],
+]);
 
 /** Every declared row, by table. */
 export async function selectTables(db: Database): Promise<Record<string, object[]>> {
@@ -37,9 +49,10 @@ async function countRows(db: Database): Promise<(table: Table) => number> {
 
 async function mergeRows(db: Database, rowsOf: IncomingRows, exportedAt: string): Promise<void> {
   try {
-    for (const { merge, tables = [] } of storedFeatures) {
+    for (const feature of storedFeatures) {
+      const merge = MERGES.get(feature);
       if (merge) await merge(db, rowsOf, exportedAt);
-      else for (const table of tables) await insertNewRows(db, table, rowsOf(table));
+      else for (const table of feature.tables ?? []) await insertNewRows(db, table, rowsOf(table));
     }
   } catch (error) {
     throw /constraint failed/i.test(String(error)) ? damagedData() : error;

@@ -1,6 +1,7 @@
 import { isDamage } from '@/engine/recovery/damage';
 import { takeTurns } from '@/engine/takeTurns';
 import { services } from '@/services/chosen';
+import { storedTables } from '@/types/stored/registry';
 
 import {
   dropSpareCopy,
@@ -10,7 +11,6 @@ import {
   transactionEvenIfFull,
   type Database,
 } from '../database/connection';
-import { storedTables } from '../database/registry';
 import { photos } from './photos';
 
 // A photo is a file that a row names. Files cannot join a transaction, so one that is on its way in

@@ -5,10 +5,10 @@ import { partOf, type Job } from '@/engine/transfer/job';
 import { listShownStyles } from '@/engine/transfer/shownStyles';
 import { services } from '@/services/chosen';
 import { query } from '@/services/database/connection';
-import { storedSettings } from '@/services/database/registry';
 import { photosOf, selectTables } from '@/services/database/transfer';
 import { photos } from '@/services/photos/photos';
 import { archive } from '@/services/transfer/archive';
+import { storedSettings } from '@/types/stored/registry';
 
 import { useFlags } from '../flags';
 import { useSettings } from '../settings';

@@ -9,12 +9,12 @@ import { counted, PHOTOS, SETTINGS, tallyOf, type Tally } from '@/engine/transfe
 import { services } from '@/services/chosen';
 import { destroyDatabase } from '@/services/database/connection';
 import { clearMark, setMark } from '@/services/database/marks';
-import { storedFeatures, storedTables } from '@/services/database/registry';
 import { mergeExport, photosOf } from '@/services/database/transfer';
 import { addPhotos, sweepPhotos } from '@/services/photos/owners';
 import { photos } from '@/services/photos/photos';
 import { archive } from '@/services/transfer/archive';
 import type { OpenedArchive } from '@/services/transfer/types';
+import { storedFeatures, storedTables } from '@/types/stored/registry';
 
 import { createStore } from '../createStore';
 import { relaunch, useLaunch } from '../launch';

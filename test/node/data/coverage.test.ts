@@ -1,12 +1,9 @@
 import initSqlJs from 'sql.js';
 
 import { migrations } from '@/services/database/migrations';
-import { storedSettings, storedTables } from '@/services/database/registry';
 import { defaultSettings } from '@/types/settings';
+import { storedSettings, storedTables } from '@/types/stored/registry';
 import * as v from '@/types/stored/valibot';
-
-jest.mock('expo-sqlite', () => ({}));
-jest.mock('expo-crypto', () => ({}));
 
 const BOOKKEEPING = ['loosePhotos', 'marks'];
 
