@@ -1,6 +1,6 @@
 import { storedBilling } from './billing';
 import { storedCoach } from './coach';
-import type { IncomingRows, StoredFeature, Table } from './declare';
+import type { StoredFeature, Table } from './declare';
 import { storedGuidance } from './guidance';
 import { storedRoutine } from './routine';
 import { storedScans } from './scans';
