@@ -68,8 +68,8 @@ const ON_DEEP_SKIN: Retouching = {
 
 /** Hair that is too near the skin's own color moves a shade away from it. */
 const RETOUCHED: Partial<Record<SkinTone, Retouching>> = {
-  medium: { blond: { hair: '#A88442', gloss: '#CFAE6C' } },
-  tan: { blond: { hair: '#8F7433', stubble: '#5E4618', gloss: '#D9BC78' } },
+  medium: { blond: { hair: '#AA7836', gloss: '#DDB872' } },
+  tan: { blond: { hair: '#E5C371', stubble: '#F3E4BE', gloss: '#F7E6B8' } },
   brown: ON_DEEP_SKIN,
   deep: ON_DEEP_SKIN,
 };
