@@ -16,7 +16,7 @@ export interface StylingFamily {
   id: FamilyId;
   name: string;
   description: string;
-  /** Styles that suit the family, best first. */
+  /** The family's classics. They rank higher for any face that is near it. */
   haircutIds: readonly HaircutId[];
   beardIds: readonly BeardId[];
 }

@@ -41,7 +41,7 @@ function shelvesOf(id: StyleId): Shelf[] {
     if (cheeks === 'shaved' && chin !== 'shaved') return ['Goatees'];
     return [millimetersOf(mustache) > STUBBLE_MM ? 'Mustaches' : 'Shaved or stubble'];
   }
-  const { order, textures } = haircuts[id];
+  const { order, textures, goodFor } = haircuts[id];
   const byLength = (['Buzzed', 'Short', 'Medium'] as const).find(
     (shelf) => millimetersOf(order.top) <= LONGEST_TOP_MM[shelf],
   );
@@ -50,7 +50,7 @@ function shelvesOf(id: StyleId): Shelf[] {
   const shelves: (Shelf | false)[] = [
     byLength ?? 'Long',
     !!isFaded && 'Fades',
-    !textures.includes('straight') && 'Curls and coils',
+    (!textures.includes('straight') || !!goodFor?.includes('coily')) && 'Curls and coils',
   ];
   return shelves.flatMap((shelf) => shelf || []);
 }

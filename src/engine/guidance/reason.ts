@@ -40,8 +40,10 @@ function citeScale(proportion: keyof Proportions, measurement: Measurement): str
 export function explainStyle(id: StyleId, { familyId, proportions, measurement }: Face): Reason {
   const { why } = styleOf(id);
   const strength = ({ proportion }: Reading): number => Math.abs(proportions[proportion]);
+  const isEven = sideOf(proportions.jaw) === 0 && sideOf(proportions.forehead) === 0;
   const [served] = READINGS.filter(
-    ({ trait, proportion, side }) => why[trait] && sideOf(proportions[proportion]) === side,
+    ({ trait, proportion, side }) =>
+      why[trait] && sideOf(proportions[proportion]) === side && (side !== 0 || isEven),
   ).sort((a, b) => strength(b) - strength(a));
   return {
     line: (served && why[served.trait]) ?? why.any,

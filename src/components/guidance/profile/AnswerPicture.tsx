@@ -1,10 +1,15 @@
 import type { ComponentProps, ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { AnswerDrawing } from '@/components/drawings/AnswerDrawing';
 import { StyleDrawing } from '@/components/drawings/StyleDrawing';
 import { useTheme } from '@/components/ui/theme';
+import type { DrawnTopic } from '@/data/drawings/answers';
+import { haircuts } from '@/data/styles/haircuts';
 import type { HairTopic } from '@/data/styles/hairQuestions';
+import { useHairProfile } from '@/state/guidance/hairProfile';
 import type { Answer } from '@/types/hairProfile';
+import type { HaircutId } from '@/types/styleIds';
 
 /** Strokes on a 64-unit disc. `ghost` is dashed: hair to be cut off, or still to grow. */
 interface Glyph {
@@ -21,6 +26,32 @@ const strands = (count: number, apart: number, shape: string, from = 48): string
     (_, at) => `M${32 + (at - (count - 1) / 2) * apart} ${from}${shape}`,
   ).join('');
 
+/** A curl seen from the side, rising 32 units. */
+function spiral(turns: number, radius: number): string {
+  const steps = turns * 12;
+  const at = (step: number): [number, number] => {
+    const angle = (2 * Math.PI * step) / 12;
+    return [
+      radius * Math.sin(angle),
+      (20 / turns) * (Math.cos(angle) - 1) * 0.6 - (28 * step) / steps,
+    ];
+  };
+  return Array.from({ length: steps }, (_, step) => {
+    const [[x, y], [nextX, nextY]] = [at(step), at(step + 1)];
+    return `l${(nextX - x).toFixed(2)} ${(nextY - y).toFixed(2)}`;
+  }).join('');
+}
+
+/** The first that his texture can wear is drawn. */
+const CUTS_OF_LENGTH: Record<Answer<'length'>, HaircutId[]> = {
+  shaved: ['shadow-shave'],
+  buzzed: ['buzz-cut'],
+  short: ['short-back-and-sides'],
+  medium: ['textured-fringe', 'curly-fringe', 'tapered-afro'],
+  long: ['layered-flow', 'curly-layers', 'rounded-afro'],
+  veryLong: ['tied-back'],
+};
+
 const SCALP = 'M13 45h38';
 const DIAL = 'M32 14a18 18 0 1 0 .01 0zM32 32V14';
 const growing = (count: number, apart: number): Glyph => ({
@@ -28,14 +59,14 @@ const growing = (count: number, apart: number): Glyph => ({
 });
 const standing = (height: number): string => SCALP + strands(4, 9, `v-${height}`, 45);
 
-const PICTURES: { [Topic in HairTopic]: Record<Answer<Topic>, Glyph | Head> } = {
+const PICTURES: {
+  [Topic in Exclude<HairTopic, DrawnTopic | 'length'>]: Record<Answer<Topic>, Glyph | Head>;
+} = {
   texture: {
     straight: { strokes: strands(3, 11, 'v-32') },
     wavy: { strokes: strands(3, 11, 'q-6-5.3 0-10.7t0-10.7t0-10.7') },
-    curly: {
-      strokes: strands(2, 17, `m-5 2${'c15 1 15-12 6-11c-5 1-4 7-1 4q-6-1-5-5'.repeat(3)}`),
-    },
-    coily: { strokes: strands(3, 12, `m-3 0${'c9 1 9-6 3-5c-3 1-2 3 0 2q-4 0-3-2.4'.repeat(6)}`) },
+    curly: { strokes: strands(2, 18, spiral(3, 6)) },
+    coily: { strokes: strands(3, 13, spiral(5, 4)) },
   },
   density: { thin: growing(3, 13), medium: growing(5, 7.5), thick: growing(9, 4) },
   goal: {
@@ -48,14 +79,6 @@ const PICTURES: { [Topic in HairTopic]: Record<Answer<Topic>, Glyph | Head> } = 
     medium: { strokes: DIAL, wedge: 'M32 32V14a18 18 0 0 1 9 33.6z' },
     high: { strokes: DIAL, wedge: 'M32 32V14a18 18 0 1 1-15.6 9z' },
   },
-  length: {
-    shaved: { view: 'side', haircutId: 'shadow-shave' },
-    buzzed: { view: 'side', haircutId: 'buzz-cut' },
-    short: { view: 'side', haircutId: 'short-back-and-sides' },
-    medium: { view: 'side', haircutId: 'textured-fringe' },
-    long: { view: 'side', haircutId: 'layered-flow' },
-    veryLong: { view: 'side', haircutId: 'tied-back' },
-  },
   gray: {
     none: { view: 'side', figure: { hairColor: 'black' } },
     some: { view: 'side', figure: { hairColor: 'graying' } },
@@ -65,24 +88,6 @@ const PICTURES: { [Topic in HairTopic]: Record<Answer<Topic>, Glyph | Head> } = 
     none: { view: 'front', beardId: 'clean-shaven' },
     stubble: { view: 'front', beardId: 'heavy-stubble' },
     beard: { view: 'front', beardId: 'natural-beard' },
-  },
-  hairline: {
-    full: { view: 'front', haircutId: 'buzz-cut' },
-    receding: { view: 'front', haircutId: 'shadow-shave' },
-    bald: { view: 'front', haircutId: 'close-horseshoe' },
-  },
-  crown: {
-    full: { view: 'back', haircutId: 'buzz-cut' },
-    thinning: { view: 'back', haircutId: 'close-horseshoe' },
-  },
-  beardGrowth: {
-    light: { view: 'front', beardId: 'light-stubble' },
-    patchy: { view: 'front', beardId: 'circle-beard' },
-    full: { view: 'front', beardId: 'short-boxed' },
-  },
-  neck: {
-    clear: { view: 'side', beardId: 'clean-shaven' },
-    bumps: { view: 'side', beardId: 'light-stubble' },
   },
 };
 
@@ -94,6 +99,15 @@ interface AnswerPictureProps {
 
 export function AnswerPicture({ topic, value, size }: AnswerPictureProps): ReactNode {
   const { colors } = useTheme();
+  const texture = useHairProfile().texture ?? 'straight';
+  if (topic === 'hairline' || topic === 'crown' || topic === 'beardGrowth' || topic === 'neck')
+    return <AnswerDrawing topic={topic} value={value as Answer<DrawnTopic>} size={size} />;
+  if (topic === 'length') {
+    const haircutId = CUTS_OF_LENGTH[value as Answer<'length'>].find((id) =>
+      haircuts[id].textures.includes(texture),
+    );
+    return <StyleDrawing familyId="oval" view="side" haircutId={haircutId} size={size} />;
+  }
   const pictures: Partial<Record<string, Glyph | Head>> = PICTURES[topic];
   const picture = pictures[value];
   if (!picture) return null;

@@ -74,7 +74,7 @@ export function ProfilePrompt({ kind }: { kind: StyleKind }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: 0 },
-  foot: { marginRight: -space.md },
+  card: { gap: 0 },
+  foot: { marginRight: -space.md, marginBottom: -space.lg },
   count: { flexGrow: 1 },
 });

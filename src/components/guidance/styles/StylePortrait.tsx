@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import type { DrawingProps } from '@/components/drawings/Drawing';
 import { StyleDrawing } from '@/components/drawings/StyleDrawing';
 import { Column, Row } from '@/components/ui/Layout';
-import type { HeadView, Sides } from '@/data/drawings/types';
+import type { HeadView } from '@/data/drawings/types';
+import { sidesOf } from '@/engine/drawing/restyle';
 import { nearestStyles } from '@/engine/guidance/card/nearest';
 import { nameCard } from '@/engine/guidance/card/sentence';
 import { settleCard } from '@/engine/guidance/card/settle';
 import { isBeard, isHaircut } from '@/engine/guidance/catalog';
-import { isShorter } from '@/engine/guidance/lengths';
-import type { BarberCard, HairOrder } from '@/types/barberCard';
+import type { BarberCard } from '@/types/barberCard';
 import type { FamilyId } from '@/types/family';
 import type { StyleId } from '@/types/styleIds';
 
@@ -37,19 +37,6 @@ interface CardSitting {
   familyId: FamilyId | null;
 }
 
-function drawSides({ fade, neckline }: HairOrder): Sides {
-  if (!fade) return { fade: 'none', toSkin: false, neckline };
-  const { kind, height, shortest } = fade;
-  const shapes = {
-    fade: height,
-    taper: 'taper',
-    temple: 'taper',
-    drop: 'drop',
-    burst: 'burst',
-  } as const;
-  return { fade: shapes[kind], toSkin: isShorter(shortest, { guard: 1 }), neckline };
-}
-
 /** The figure wears the card's own fade and neckline, so that it agrees with the words. */
 export function CardPortrait({
   card,
@@ -63,7 +50,7 @@ export function CardPortrait({
       familyId={familyId ?? 'oval'}
       view={view}
       {...nearestStyles(settled)}
-      {...(settled.haircut && drawSides(settled.haircut))}
+      {...(settled.haircut && sidesOf(settled.haircut))}
       {...drawing}
     />
   );

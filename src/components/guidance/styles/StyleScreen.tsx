@@ -16,8 +16,8 @@ import { TopBar } from '@/components/ui/TopBar';
 import { beards } from '@/data/styles/beards';
 import { isBeard, isStyle, kindOf, styleOf } from '@/engine/guidance/catalog';
 import { describeWait } from '@/engine/guidance/growth';
-import { listWords } from '@/engine/guidance/phrases';
 import { explainStyle } from '@/engine/guidance/reason';
+import { rankStyles } from '@/engine/guidance/recommend';
 import { describeUpkeep } from '@/engine/guidance/upkeep';
 import { useFace } from '@/state/guidance/guidance';
 import { useHairProfile } from '@/state/guidance/hairProfile';
@@ -35,6 +35,8 @@ import { useStyleAdvice } from './useStyleAdvice';
 import { FIT_MARKS } from './VerdictBadges';
 
 function Why({ id, face }: { id: StyleId; face: Face }): ReactNode {
+  // A reason describes the usual cut, not one that was changed to get it off his avoid list.
+  if (!rankStyles(kindOf(id), face, useHairProfile()).includes(id)) return null;
   const { line, evidence } = explainStyle(id, face);
   return (
     <Section minor title="Why it suits you">
@@ -76,7 +78,7 @@ function StyleDetail({ id, face }: { id: StyleId; face: Face | null }): ReactNod
         </Text>
         <Text color="secondary">{needs ? `${summary} ${needs}` : summary}</Text>
         <Text variant="caption" color="secondary">
-          Also called {listWords(otherNames, 'or')}.
+          Also: {otherNames.join(' · ')}
         </Text>
       </Column>
     </Hero>
@@ -95,7 +97,7 @@ function StyleDetail({ id, face }: { id: StyleId; face: Face | null }): ReactNod
   const { label, ...mark } = FIT_MARKS[fit];
   return (
     <Screen header={<TopBar title={KINDS[kindOf(id)].title} />} hero={hero} footer={footer}>
-      {face && (fit === 'suits' || fit === 'change') && <Why id={id} face={face} />}
+      {face && <Why id={id} face={face} />}
       {(note || wait) && (
         <Column gap="sm">
           {note && <Notice {...mark} title={label} message={note} />}

@@ -27,8 +27,8 @@ export const partialBeards = {
     sideburns: 'midEar',
     upkeep: {
       days: [5, 7],
-      daily: 'Shave away from the edges, so the ring does not creep inward.',
-      product: 'Clear shave gel and a detail trimmer.',
+      daily: 'Work away from the edges, so the ring does not creep inward.',
+      product: 'A detail trimmer and a drop of beard oil.',
     },
     tips: { patchy: 'Go lightly over the links beside the mouth, where it is thinnest.' },
   },
@@ -54,7 +54,7 @@ export const partialBeards = {
     upkeep: {
       days: [5, 7],
       daily: 'Comb it down, and check that it is still centered.',
-      product: 'Clear shave gel and a detail trimmer.',
+      product: 'A detail trimmer and a drop of beard oil.',
     },
   },
   'extended-goatee': {
@@ -82,7 +82,7 @@ export const partialBeards = {
     upkeep: {
       days: [5, 7],
       daily: 'Brush it toward the chin.',
-      product: 'Beard oil and clear shave gel.',
+      product: 'Beard oil and a detail trimmer.',
     },
     tips: { patchy: 'End both wings where the thinner side stops being solid.' },
   },
@@ -139,7 +139,7 @@ export const partialBeards = {
     upkeep: {
       days: [5, 7],
       daily: 'Comb it down, and check both sides against your pupils.',
-      product: 'A detail trimmer and clear shave gel.',
+      product: 'A detail trimmer and a fine comb.',
     },
   },
 } satisfies Record<string, Beard>;

@@ -106,7 +106,7 @@ export const clippedCuts = {
     name: 'Short back and sides',
     otherNames: ['Regular cut', 'Businessman’s cut', 'Standard cut'],
     summary: 'The everyday cut: clippered sides under a tidy top.',
-    textures: ['straight', 'wavy', 'curly'],
+    textures: TEXTURES,
     goodFor: ['receding', 'gray'],
     effort: 'low',
     demand: 2,
@@ -124,9 +124,12 @@ export const clippedCuts = {
       sides: { guard: 2 },
       neckline: 'tapered',
     },
-    cutting: 'scissor-cut',
+    cutting: 'blended into the sides',
     sideburns: 'midEar',
-    changes: { thin: { top: { mm: 40 }, crown: { mm: 30 } } },
+    changes: {
+      coily: { top: { mm: 25 }, crown: null, front: 'linedUp' },
+      thin: { top: { mm: 40 }, crown: { mm: 30 } },
+    },
     upkeep: {
       days: [21, 28],
       daily: 'Towel it dry and push it to one side with your fingers.',

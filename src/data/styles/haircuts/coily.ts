@@ -1,3 +1,4 @@
+import { TEXTURES } from '@/types/hairProfile';
 import type { Haircut } from '@/types/style';
 
 export const coilyCuts = {
@@ -38,10 +39,10 @@ export const coilyCuts = {
     name: 'Line-up and low fade',
     otherNames: ['Line-up', 'Shape-up', 'Edge-up'],
     summary: 'A short natural top with crisp edges.',
-    textures: ['curly', 'coily'],
-    goodFor: ['thin', 'crown', 'gray'],
+    textures: TEXTURES,
+    goodFor: ['coily', 'curly', 'thin', 'crown', 'gray'],
     effort: 'low',
-    demand: 2,
+    demand: 1,
     bestFor: [-0.1, 0.1],
     why: {
       any: 'Crisp edges frame the face, and the low top adds no height.',
@@ -74,8 +75,8 @@ export const coilyCuts = {
     tips: { receding: 'Round the corners. Never push the hairline back to get a straight line.' },
   },
   'flat-top': {
-    name: 'Flat top',
-    otherNames: ['High top', 'High top fade', 'Box fade'],
+    name: 'Afro flat top',
+    otherNames: ['Flat top', 'High top', 'High top fade', 'Box fade'],
     summary: 'Coils sculpted into a level top with upright walls.',
     textures: ['coily'],
     notFor: ['thin', 'receding', 'crown'],
