@@ -13,9 +13,9 @@ export interface RankingWeights {
 
 // `npm run bench:styles -- --fit` prints these.
 export const RANKING_WEIGHTS: RankingWeights = {
-  length: 1,
-  breadth: 1,
-  demand: 0.3,
-  classic: 0.3,
+  length: 0.3,
+  breadth: 0.6,
+  demand: 1,
+  classic: 0.8,
   avoided: 1,
 };

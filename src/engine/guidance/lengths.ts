@@ -69,9 +69,10 @@ export function sayLength(span: Span, units: Units): string {
   if (guards === '0') return 'a zero';
   if (guards) return `a ${units === 'uk' ? 'grade' : 'number'} ${guards}`;
   const millimeters = span.map(millimetersOf);
+  const metric = inMetric(millimeters, ' to ');
+  if (units === 'metric') return metric;
+  const longest = Math.max(...millimeters);
+  const inches = `${millimeters.map(toInches).join(' to ')} ${longest > 28 ? 'inches' : 'inch'}`;
   // Stubble trimmers are marked in millimeters in every country.
-  if (units === 'metric' || Math.max(...millimeters) <= STUBBLE_MM)
-    return inMetric(millimeters, ' to ');
-  const unit = Math.max(...millimeters) > 28 ? 'inches' : 'inch';
-  return `${millimeters.map(toInches).join(' to ')} ${unit}`;
+  return longest <= STUBBLE_MM ? `${inches} (${metric})` : inches;
 }

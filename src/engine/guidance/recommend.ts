@@ -25,8 +25,8 @@ export interface Recommendation extends Advice {
 const FEWEST = 3;
 const MOST = 5;
 
-const GOOD_FOR_TRAIT = 0.6;
-const MADE_FOR_TEXTURE = 1.2;
+const GOOD_FOR_TRAIT = 0.8;
+const MADE_FOR_TEXTURE = 1.8;
 const PER_MONTH_AWAY = 0.4;
 /** Until he gives his texture, a cut scores by the chance that he can wear it. */
 const TEXTURE_ODDS: Record<Texture, number> = { straight: 1, wavy: 0.8, curly: 0.2, coily: 0.2 };

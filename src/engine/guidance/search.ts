@@ -13,7 +13,7 @@ const wordsOf = (text: string): string[] =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, '')
-    .match(/[a-z\d]+/g) ?? [];
+    .match(/[\p{L}\d]+/gu) ?? [];
 
 /** "Buzzcut" and "manbun" are typed as one word. */
 const withJoined = (name: string): string => `${name} ${wordsOf(name).join('')}`;

@@ -40,7 +40,7 @@ export const fringedCuts = {
   },
   'two-block': {
     name: 'Two-block',
-    otherNames: ['Two-block cut', 'Korean two-block', 'K-pop cut'],
+    otherNames: ['2 block', 'Korean two-block', 'K-pop cut'],
     summary: 'A soft, full top that hangs over clipped sides and nape.',
     textures: ['straight', 'wavy'],
     notFor: ['thin', 'receding', 'crown'],
