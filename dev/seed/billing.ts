@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { withAnswer } from '@/engine/access/entitlement';
+import { query } from '@/services/database/connection';
 import { checkEntitlement } from '@/state/billing/check';
 import { billingRecord } from '@/state/billing/record';
 import { saveSettings } from '@/state/settings';
@@ -40,3 +41,6 @@ export async function givenStoreEvent(name: StoreEventName): Promise<void> {
 }
 
 export const givenDaysPassed = (days: number): void => skipTime(days * millisecondsInDay);
+
+/** Waits for the writes under way, which a reload would cut off. */
+export const givenSaved = (): Promise<void> => query(async () => undefined);

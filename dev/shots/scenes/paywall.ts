@@ -6,6 +6,7 @@ export const scene: Scene = async (app, shoot) => {
     await app.tap('Confirm purchase');
   };
   const open = async (reason: string, shown: string | RegExp): Promise<void> => {
+    await app.given('givenSaved');
     await app.open(`/paywall?reason=${reason}`);
     await app.see(shown);
   };
@@ -59,6 +60,7 @@ export const scene: Scene = async (app, shoot) => {
   await shoot('offers-while-held');
   await app.given('givenStoreEvent', 'approve');
   await shoot('unlocked');
+  await app.tap('Continue');
 
   await app.given('givenStore', { purchase: 'succeeds' });
   await open('plan', 'Change your plan');
@@ -67,6 +69,7 @@ export const scene: Scene = async (app, shoot) => {
   await shoot('lifetime-warning');
   await buy();
   await shoot('lifetime-bought');
+  await app.tap('Continue');
 
   await app.given('givenLapsed');
   await open('beard', 'Save 66%');

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { families } from '@/data/families';
+import { describeTypical } from '@/engine/result/why';
 import type { StylingFamily } from '@/types/family';
 
 export function FamilyGallery(): ReactNode {
@@ -38,6 +39,7 @@ export function FamilyGallery(): ReactNode {
           <Column align="center">
             <FamilyDrawing familyId={opened.id} measured size={200} />
           </Column>
+          <Text>{describeTypical(opened.id)}</Text>
           <Text color="secondary">{opened.description}</Text>
         </Sheet>
       )}

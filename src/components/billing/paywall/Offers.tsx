@@ -4,6 +4,7 @@ import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { space } from '@/constants/theme';
 import { selectedProduct } from '@/engine/access/offers';
 import { planStatus } from '@/engine/access/planStatus';
 import { useMissingGuidance } from '@/state/billing/missingGuidance';
@@ -43,7 +44,7 @@ interface OffersProps {
 }
 
 export function Offers({ reason, record }: OffersProps): ReactNode {
-  const { fitsChecklist } = useSpareRoom();
+  const { drawing, fitsChecklist } = useSpareRoom();
   const products = useBilling((billing) => billing.products);
   const missing = useMissingGuidance().map((kind) => MISSING_NAMES[kind]);
   const [choice, setChoice] = useState<ProductId | null>(null);
@@ -61,7 +62,7 @@ export function Offers({ reason, record }: OffersProps): ReactNode {
         </>
       }
     >
-      <Column gap="lg">
+      <Column gap="lg" style={{ marginTop: drawing === null ? -space.md : -space.xs }}>
         <PendingNotice />
         {isNew && missing.length > 0 && (
           <Notice

@@ -47,5 +47,5 @@ export function offerWords(
   }
   const mayHaveOne = !record.plan || isOngoing(record.plan);
   const warning = mayHaveOne ? ` ${RESTORE_FIRST}: this may change your plan.` : '';
-  return { action, terms: `Renews ${renewal}${warning}` };
+  return { action, terms: `Auto-renews ${renewal}${warning}` };
 }
