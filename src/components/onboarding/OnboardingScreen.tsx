@@ -108,7 +108,7 @@ export function OnboardingScreen(): ReactNode {
 const styles = StyleSheet.create({
   // The button's word, not its touch target, lines up with the gutter.
   header: { paddingTop: space.xs, marginRight: -space.md },
-  dots: { marginTop: -space.sm, marginBottom: space.md },
+  dots: { marginTop: -space.xs, marginBottom: space.md },
   dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: schemes.dark.edge },
   currentDot: { width: 22, backgroundColor: schemes.dark.accent },
 });

@@ -11,44 +11,54 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { VIEW_TITLES, WEAKNESS_WORDS } from '@/data/scanWords';
 import { retake, useSession, viewToCapture } from '@/state/scan/session';
-import { VIEW_NAMES, type ViewName } from '@/types/scan';
+import { VIEW_NAMES, type ScanWeakness, type ViewName } from '@/types/scan';
 
 interface SlotsProps {
   /** Where there is room, a weak view's mark has words. */
   namesWeakness?: boolean;
 }
 
-function Slot({ view, namesWeakness }: SlotsProps & { view: ViewName }): ReactNode {
+function WeakMark({ weakness, namesWeakness }: SlotsProps & { weakness: ScanWeakness }): ReactNode {
+  const { colors } = useTheme();
+  const { mark } = WEAKNESS_WORDS[weakness];
+  return (
+    <View style={[photoStyles.frame, styles.overPhoto]}>
+      <View
+        accessible
+        role="img"
+        aria-label={mark}
+        style={[styles.mark, { backgroundColor: colors.caution }]}
+      >
+        {namesWeakness ? (
+          <Text variant="tiny" color="onAccent" align="center">
+            {mark}
+          </Text>
+        ) : (
+          <Icon name="alert-circle" size={14} color="onAccent" />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function Slot({ view, ...props }: SlotsProps & { view: ViewName }): ReactNode {
   const { colors } = useTheme();
   const taken = useSession(({ views }) => views[view]);
   const isCurrent = useSession(viewToCapture) === view;
   if (taken && !isCurrent) {
     const weakness = taken.measured?.weakness;
-    const mark = weakness ? WEAKNESS_WORDS[weakness].mark : null;
     return (
-      <Touchable
-        label={mark ? `Retake ${view}: ${mark}` : `Retake ${view}`}
-        onPress={() => retake(view)}
-        style={styles.slot}
-      >
-        <View aria-hidden style={photoStyles.frame}>
-          <Image source={{ uri: taken.capture.still.uri }} style={photoStyles.mirrored} />
-          {mark !== null && (
-            <View style={[styles.mark, { backgroundColor: colors.caution }]}>
-              {namesWeakness ? (
-                <Text variant="tiny" color="onAccent" align="center">
-                  {mark}
-                </Text>
-              ) : (
-                <Icon name="alert-circle" size={14} color="onAccent" />
-              )}
-            </View>
-          )}
-        </View>
-        <Text variant="label" color="accent" style={styles.caption}>
-          Retake
-        </Text>
-      </Touchable>
+      <View style={styles.slot}>
+        <Touchable label={`Retake ${view}`} onPress={() => retake(view)} style={{ gap: space.xs }}>
+          <View aria-hidden style={photoStyles.frame}>
+            <Image source={{ uri: taken.capture.still.uri }} style={photoStyles.mirrored} />
+          </View>
+          <Text variant="label" color="accent" style={styles.caption}>
+            Retake
+          </Text>
+        </Touchable>
+        {weakness && <WeakMark weakness={weakness} {...props} />}
+      </View>
     );
   }
   return (
@@ -85,14 +95,13 @@ export function ViewSlots(props: SlotsProps): ReactNode {
 
 const styles = StyleSheet.create({
   slot: { flex: 1, gap: space.xs },
-  mark: {
+  overPhoto: {
     position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    alignItems: 'center',
-    paddingVertical: space.xs,
+    width: '100%',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
   },
+  mark: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: space.xs },
   // Large text may use the gaps between slots.
   caption: { textAlign: 'center', maxWidth: '200%', marginHorizontal: -space.lg },
 });

@@ -1,4 +1,5 @@
 import { POPULATIONS } from '@/data/scan/calibration';
+import { capitalize } from '@/engine/guidance/phrases';
 import { sideOf, type Side } from '@/engine/guidance/standing';
 import {
   placeProportions,
@@ -45,8 +46,6 @@ const WORDS: Record<ProportionName, ScaleWords> = {
   forehead: { title: 'Forehead', subject: 'forehead', low: 'narrower',     high: 'wider',   amount: percent, unit: 'of your jaw width' },
   chin:     { title: 'Chin',     subject: 'chin',     low: 'more tapered', high: 'broader', amount: degrees, unit: 'at the tip' },
 };
-
-const capitalize = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
 
 export const PROPORTION_NAMES = ['length', 'jaw', 'forehead', 'chin'] as const;
 

@@ -1,5 +1,6 @@
 import { families } from '@/data/families';
 import { FAMILY_CENTERS } from '@/data/scan/calibration';
+import { listWords } from '@/engine/guidance/phrases';
 import { sideOf } from '@/engine/guidance/standing';
 import type { FamilyId } from '@/types/family';
 import type { Measurement, Scan } from '@/types/scan';
@@ -41,7 +42,7 @@ export function describeTypical(familyId: FamilyId): string {
   ).map((name) => nameTrait(name, sideOf(typical[name])));
   return traits.length === 0
     ? 'Typically mid-range among men in length, jaw, forehead and chin.'
-    : `Typically ${traits.join(', ').replace(/, ([^,]*)$/, ' and $1')} than most men.`;
+    : `Typically ${listWords(traits, 'and')} than most men.`;
 }
 
 /** What shaped the answer beside his figures. */

@@ -114,38 +114,53 @@ function setView(view: ViewName, taken: TakenView | undefined): void {
   useSession.setState(({ views }) => ({ views: { ...views, [view]: taken }, weakFront: null }));
 }
 
-async function judgeFront(): Promise<void> {
+/** Gives up a photo that cannot be measured. One that it was to replace is his again. */
+function takeBack(view: ViewName, earlier: TakenView | undefined, next: Stage): void {
+  setView(view, earlier);
+  useSession.setState(({ stage }) => ({
+    ...FRESH_VIEW,
+    retaking: earlier ? view : null,
+    // Of several refusals in a row, he reads the first.
+    stage: stage.name === 'refused' ? stage : next,
+  }));
+}
+
+function askFor(needed: Retake, earlier?: TakenView): void {
+  if (needed.fault === 'weakFront')
+    useSession.setState(({ stage }) => ({
+      weakFront: needed.weakness,
+      stage: stage.name === 'processing' ? { name: 'capturing' } : stage,
+    }));
+  else takeBack(needed.view, earlier, { name: 'refused', retake: needed });
+}
+
+async function judgeTogether(): Promise<void> {
   const session = useSession.getState();
   const captures = allCaptures(session);
   if (!captures || VIEW_NAMES.some((view) => !session.views[view]?.measured)) return;
-  const found = await findRetake(captures);
-  if (found?.fault === 'weakFront' && useSession.getState().views === session.views)
-    useSession.setState({ weakFront: found.weakness });
+  const needed = await findRetake(captures);
+  if (needed && useSession.getState().views === session.views) askFor(needed);
 }
 
-/** Runs while he turns to the next view. A photo that cannot be measured is taken back. */
+/** Runs while he turns to the next view. */
 async function keepAndMeasure(view: ViewName, capture: Capture): Promise<void> {
-  const earlier = useSession.getState().views[view];
+  const replaced = useSession.getState().views[view];
+  const earlier = replaced?.measured ? replaced : undefined;
+  const isKept = (): boolean => useSession.getState().views[view]?.capture === capture;
   setView(view, { capture, measured: null });
   useSession.setState({ ...FRESH_VIEW, retaking: null });
 
-  const check = await checkView(view, capture).catch(() => null);
-  const { stage, views } = useSession.getState();
-  if (views[view]?.capture !== capture) return;
-
-  if (check?.status === 'measured') {
-    setView(view, { capture, measured: check });
-  } else {
-    const fallback = earlier?.measured ? earlier : undefined;
-    setView(view, fallback);
-    useSession.setState({ ...FRESH_VIEW, retaking: fallback ? view : null });
-    if (!check) reportCameraFault('detectorFailed');
-    if (stage.name !== 'refused')
-      useSession.setState({
-        stage: check ? { name: 'refused', retake: check } : { name: 'capturing' },
-      });
+  try {
+    const check = await checkView(view, capture);
+    if (!isKept()) return;
+    if (check.status === 'measured') setView(view, { capture, measured: check });
+    else askFor(check, earlier);
+    await judgeTogether();
+  } catch {
+    if (!isKept()) return;
+    takeBack(view, earlier, { name: 'capturing' });
+    reportCameraFault('detectorFailed');
   }
-  await judgeFront();
 }
 
 async function takeStill(camera: CameraHandle, view: ViewName, hold: Hold): Promise<void> {
@@ -180,12 +195,11 @@ export function observe(observation: Observation, camera: CameraHandle): void {
   if (isHeld(hold)) void takeStill(camera, view, hold);
 }
 
-async function saveCaptures(captures: Captures): Promise<Stage> {
+async function saveCaptures(captures: Captures): Promise<Stage | Retake> {
   try {
     requireAccess('scan');
     const outcome = await measureAndSave(captures, services.clock.now());
-    // Each view has passed by itself, so all that can fail is a weak Front, which Review explains.
-    return 'scan' in outcome ? { name: 'saved', scanId: outcome.scan.id } : { name: 'capturing' };
+    return 'scan' in outcome ? { name: 'saved', scanId: outcome.scan.id } : outcome;
   } catch (error) {
     return { name: 'unsaved', message: describeFailure(error) };
   }
@@ -202,7 +216,9 @@ export async function finishScan(): Promise<void> {
   // The pause lets Processing be drawn before the measuring takes the thread.
   await Promise.all([...session.measuring, new Promise((resolve) => setTimeout(resolve))]);
 
-  const next = isStillWanted() ? await saveCaptures(captures) : null;
-  if (next && isStillWanted()) useSession.setState({ stage: next });
-  else if (useSession.getState().stage.name === 'tips') await photos.discardCaptures();
+  const outcome = isStillWanted() ? await saveCaptures(captures) : null;
+  if (useSession.getState().stage.name === 'tips') await photos.discardCaptures();
+  if (!outcome || !isStillWanted()) return;
+  if ('fault' in outcome) askFor(outcome);
+  else useSession.setState({ stage: outcome });
 }

@@ -166,13 +166,13 @@ test('weak light is named before the capture, and marked on Review until it is m
   await given('givenSitter', { light: LIGHT_PRESETS.medium });
   await runCameraUntil('More light would help');
   expect(screen.getAllByText('Retake')).toHaveLength(2);
-  await runCameraUntil(/retake what is marked/);
+  await runCameraUntil('Low light');
 
   await given('givenSitter', { light: LIGHT_PRESETS.good });
-  await tap('Retake right: Low light');
+  await tap('Retake right');
   await runCameraUntil('See my result');
   await wait(1000);
-  dontSee(/marked/);
+  dontSee('Low light');
 });
 
 describe('a scan that stops early keeps nothing', () => {

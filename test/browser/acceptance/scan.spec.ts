@@ -31,7 +31,9 @@ test('2. a good scan gives a family, a High or Medium badge and locked Pro cards
   await finishScan(app);
   await app.see(/^(Oval|Round|Square|Rectangle|Diamond|Heart|Triangle)$/);
   await app.see(/^(High|Medium) confidence$/);
-  await expect(page.getByRole('button', { name: /Locked$/ })).toHaveCount(4);
+  const lockedCards = page.getByRole('button', { name: /Locked$/ });
+  await expect(lockedCards).toHaveCount(4);
+  await expect(lockedCards.first()).toBeInViewport();
 });
 
 test('3. with the free scan used, New scan opens the paywall', async ({ app }) => {
