@@ -148,6 +148,7 @@ test('18: expiry locks an open editor in place, and keeps what he typed', async 
   await openHome();
   await given('givenPro', 'monthly');
   await given('givenStoreEvent', 'cancel');
+  await tap('Continue');
   await given('givenDaysPassed', 31 - MINUTE / DAY);
   await tap('Routine');
   await tap('Add step');

@@ -32,7 +32,11 @@ const actions = {
   async saveData({ saved }) {
     saved.days += 1;
     saved.cloudConsentAt = new Date(saved.days).toISOString();
-    await query((db) => db.runAsync('INSERT INTO routineDays VALUES (?, 1, 1, 1)', [saved.days]));
+    await query((db) =>
+      db.runAsync('INSERT INTO routineDays (date, done, total, streak) VALUES (?, 1, 1, 1)', [
+        saved.days,
+      ]),
+    );
     await saveSettings({ cloudConsentAt: saved.cloudConsentAt });
   },
 
