@@ -10,7 +10,7 @@ import { startBilling } from './billing/start';
 import { startCoach } from './coach/start';
 import { createStore, resetStores } from './createStore';
 import { loadFlags, useFlags } from './flags';
-import { acceptRestoredCopy, followMarks, startSafeguards } from './recovery';
+import { acceptRestoredCopy, followStamps, startSafeguards } from './recovery';
 import { startRoutine } from './routine/start';
 import { loadScans } from './scan/library';
 import { loadSettings } from './settings';
@@ -35,7 +35,7 @@ export function stopBackgroundWork(): void {
 }
 
 const readStored = (): Promise<unknown> =>
-  Promise.all([followMarks(), loadSettings(), loadScans(), keepOnDevice()]);
+  Promise.all([followStamps(), loadSettings(), loadScans(), keepOnDevice()]);
 
 async function open(): Promise<void> {
   // Once damage has shown, the next read is of the spare copy.

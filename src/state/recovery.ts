@@ -3,7 +3,7 @@ import { BeyondRepair, RestoredFromCopy } from '@/engine/recovery/damage';
 import { services } from '@/services/chosen';
 import { readTimeSettings } from '@/services/clock/timeSettings';
 import { query, renewSpareCopy, watchDatabase } from '@/services/database/connection';
-import { clearMark, readMarks } from '@/services/database/marks';
+import { clearStamp, readStamps } from '@/services/database/stamps';
 import { FLAG_NAMES } from '@/services/flags/flags';
 import { hasStrayPhotos } from '@/services/photos/owners';
 
@@ -12,20 +12,22 @@ import { raiseFlag, useFlags } from './flags';
 export const QUIET_BEFORE_COPY_MS = 2000;
 
 /** Rejects if he must first be told of a loss. Raises the flags that an import called for. */
-export async function followMarks(): Promise<void> {
-  const marks = await query(readMarks);
-  if (marks.wasRestored && marks.copiedAt)
-    throw new RestoredFromCopy(formatMoment(marks.copiedAt, readTimeSettings().uses24Hours, false));
-  if (marks.isNew) {
+export async function followStamps(): Promise<void> {
+  const stamps = await query(readStamps);
+  if (stamps.wasRestored && stamps.copiedAt)
+    throw new RestoredFromCopy(
+      formatMoment(stamps.copiedAt, readTimeSettings().uses24Hours, false),
+    );
+  if (stamps.isNew) {
     // Photos beside a new database mean that an earlier one was lost.
     if (await hasStrayPhotos()) throw new BeyondRepair();
-    await query((db) => clearMark(db, 'isNew'));
+    await query((db) => clearStamp(db, 'isNew'));
   }
-  const owed = FLAG_NAMES.filter((name) => marks[name] && !useFlags.getState()[name]);
+  const owed = FLAG_NAMES.filter((name) => stamps[name] && !useFlags.getState()[name]);
   await Promise.allSettled(owed.map(raiseFlag));
 }
 
-export const acceptRestoredCopy = (): Promise<void> => query((db) => clearMark(db, 'wasRestored'));
+export const acceptRestoredCopy = (): Promise<void> => query((db) => clearStamp(db, 'wasRestored'));
 
 /** Checks the database and renews its spare copy, soon after launch and after every change. */
 export function startSafeguards(onDamage: () => void): () => void {

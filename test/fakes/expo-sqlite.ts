@@ -63,7 +63,11 @@ class Connection {
 
   async closeAsync() {
     if (--this.openings > 0) return;
-    databaseFiles.set(this.name, this.db.export());
+    try {
+      databaseFiles.set(this.name, this.db.export());
+    } catch {
+      // sql.js cannot export a file that it cannot read, and has then not changed it either.
+    }
     openDatabases.delete(this.name);
     this.db.close();
   }

@@ -5,9 +5,9 @@ import { BeyondRepair, isDamage } from '@/engine/recovery/damage';
 import { takeTurns } from '@/engine/takeTurns';
 
 import { deleteFile, readFormat, statementsOf, type Database } from './file';
-import { setMark } from './marks';
 import { migrations } from './migrations';
 import { deleteSpareCopy, restoreSpareCopy, writeSpareCopy } from './spareCopy';
+import { setStamp } from './stamps';
 
 export type { Database };
 
@@ -47,7 +47,7 @@ async function migrate(db: Database, format: number): Promise<void> {
   const steps = [...migrations.slice(format), `PRAGMA user_version = ${migrations.length}`];
   await transact(db, async () => {
     await db.execAsync(steps.join('\n'));
-    if (format === 0) await setMark(db, 'isNew');
+    if (format === 0) await setStamp(db, 'isNew');
   });
 }
 

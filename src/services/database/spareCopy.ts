@@ -3,7 +3,7 @@ import { backupDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { BeyondRepair, isDamage } from '@/engine/recovery/damage';
 
 import { checkPages, deleteFile, readFormat, statementsOf, withFile } from './file';
-import { setMark } from './marks';
+import { setStamp } from './stamps';
 
 export const SPARE_NAME = 'chairnote-spare.db';
 
@@ -17,7 +17,7 @@ export const deleteSpareCopy = (): Promise<void> => deleteFile(SPARE_NAME);
 export async function writeSpareCopy(file: SQLiteDatabase, now: Date): Promise<void> {
   const db = statementsOf(file);
   await checkPages(db);
-  await setMark(db, 'copiedAt', now.toISOString());
+  await setStamp(db, 'copiedAt', now.toISOString());
   try {
     await copyInto(SPARE_NAME, file);
   } catch (error) {
@@ -37,7 +37,7 @@ export function restoreSpareCopy(name: string): Promise<boolean> {
     } catch (error) {
       throw isDamage(error) ? new BeyondRepair() : error;
     }
-    await setMark(db, 'wasRestored');
+    await setStamp(db, 'wasRestored');
     await deleteFile(name);
     await copyInto(name, spare);
     return true;

@@ -8,7 +8,7 @@ import { LIMITS, refusal } from '@/engine/transfer/refusals';
 import { counted, PHOTOS, SETTINGS, tallyOf, type Tally } from '@/engine/transfer/tally';
 import { services } from '@/services/chosen';
 import { destroyDatabase } from '@/services/database/connection';
-import { clearMark, setMark } from '@/services/database/marks';
+import { clearStamp, setStamp } from '@/services/database/stamps';
 import { mergeExport, photosOf } from '@/services/database/transfer';
 import { addPhotos, sweepPhotos } from '@/services/photos/owners';
 import { photos } from '@/services/photos/photos';
@@ -50,10 +50,10 @@ async function store(incoming: IncomingExport, zip: OpenedArchive, job: Job): Pr
     () => zip.keepPhotos(paths, partOf(job, 0, 0.85)),
     async (db) => {
       added.unshift(...(await mergeExport(db, incoming, services.clock.now())));
-      await clearMark(db, 'isNew');
-      await setMark(db, 'onboardingDone');
-      if (incoming.freeScanUsed) await setMark(db, 'freeScanUsed');
-      if (added.length > 0) await setMark(db, 'hasImported');
+      await clearStamp(db, 'isNew');
+      await setStamp(db, 'onboardingDone');
+      if (incoming.freeScanUsed) await setStamp(db, 'freeScanUsed');
+      if (added.length > 0) await setStamp(db, 'hasImported');
       advance(job, 1);
     },
   );

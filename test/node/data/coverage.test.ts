@@ -5,7 +5,7 @@ import { defaultSettings } from '@/types/settings';
 import { storedSettings, storedTables } from '@/types/stored/registry';
 import * as v from '@/types/stored/valibot';
 
-const BOOKKEEPING = ['loosePhotos', 'marks'];
+const BOOKKEEPING = ['loosePhotos', 'stamps'];
 
 test('every table and column of the database is declared in src/types/stored', async () => {
   const db = new (await initSqlJs()).Database();

@@ -2,5 +2,5 @@
 export const storageChanges = `
 CREATE TABLE loosePhotos (path TEXT PRIMARY KEY) WITHOUT ROWID;
 
-CREATE TABLE marks (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
+CREATE TABLE stamps (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
 `;
