@@ -87,8 +87,6 @@ export async function backupDatabaseAsync({ sourceDatabase, destDatabase }) {
   write();
   destDatabase.db.close();
   destDatabase.db = new (await engine).Database(sourceDatabase.db.export());
-  // sql.js reopens a database to export it.
-  sourceDatabase.db.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
 }
 
 export async function deleteDatabaseAsync(name) {

@@ -4,7 +4,15 @@ import { isStorageFull, Refusal } from '@/engine/failure';
 import { BeyondRepair, isDamage } from '@/engine/recovery/damage';
 import { takeTurns } from '@/engine/takeTurns';
 
-import { deleteFile, readFormat, statementsOf, type Database } from './file';
+import {
+  closeFile,
+  deleteFile,
+  readFormat,
+  statementsOf,
+  transact,
+  type Database,
+  type Work,
+} from './file';
 import { migrations } from './migrations';
 import { deleteSpareCopy, restoreSpareCopy, writeSpareCopy } from './spareCopy';
 import { setStamp } from './stamps';
@@ -12,8 +20,6 @@ import { setStamp } from './stamps';
 export type { Database };
 
 export const DATABASE_NAME = 'chairnote.db';
-
-type Work<Result> = (db: Database) => Promise<Result>;
 
 interface Watcher {
   onChange(): void;
@@ -27,34 +33,20 @@ let isKnownDamaged = false;
 // There is one connection, so no statement may run during another caller's transaction.
 const inTurn = takeTurns();
 
-async function transact<Result>(db: Database, work: Work<Result>): Promise<Result> {
-  await db.execAsync('BEGIN');
-  try {
-    const result = await work(db);
-    await db.execAsync('COMMIT');
-    return result;
-  } catch (error) {
-    // On a full disk SQLite has already rolled back, and a second error would hide the cause.
-    await db.execAsync('ROLLBACK').catch(() => undefined);
-    throw error;
-  }
-}
-
-async function migrate(db: Database, format: number): Promise<void> {
+async function migrate(file: SQLiteDatabase, format: number): Promise<void> {
   if (format > migrations.length)
     throw new Refusal('Your notes were saved by a newer Chairnote. Update the app to open them.');
   if (format === migrations.length) return;
   const steps = [...migrations.slice(format), `PRAGMA user_version = ${migrations.length}`];
-  await transact(db, async () => {
+  await transact(file, async (db) => {
     await db.execAsync(steps.join('\n'));
     if (format === 0) await setStamp(db, 'isNew');
   });
 }
 
 async function close(): Promise<void> {
-  const file = connection;
+  if (connection) await closeFile(connection);
   connection = null;
-  await file?.closeAsync();
 }
 
 /** An empty file is a first launch only if there is no spare copy. */
@@ -71,7 +63,7 @@ async function open(mayHaveSpare = true): Promise<SQLiteDatabase> {
       await restoreSpareCopy(DATABASE_NAME);
       return await open(false);
     }
-    await migrate(db, format);
+    await migrate(file, format);
     return file;
   } catch (error) {
     await close();
@@ -84,6 +76,7 @@ function withConnection<Result>(work: (file: SQLiteDatabase) => Promise<Result>)
     try {
       return await work(connection ?? (await open()));
     } catch (error) {
+      if (isStorageFull(error)) await close();
       if (isDamage(error)) {
         isKnownDamaged = true;
         await close();
@@ -94,13 +87,15 @@ function withConnection<Result>(work: (file: SQLiteDatabase) => Promise<Result>)
   });
 }
 
+const onChange = (): void => watcher?.onChange();
+
 /** Runs statements outside a transaction. Never call `query` or `transaction` from inside one. */
 export function query<Result>(work: Work<Result>): Promise<Result> {
-  return withConnection((file) => work(statementsOf(file, () => watcher?.onChange())));
+  return withConnection((file) => work(statementsOf(file, onChange)));
 }
 
 export function transaction<Result>(work: Work<Result>): Promise<Result> {
-  return query((db) => transact(db, work));
+  return withConnection((file) => transact(file, work, onChange));
 }
 
 /** For deleting, which is how he makes room. If no journal fits on the disk, it is kept in memory. */
@@ -109,9 +104,9 @@ export async function transactionEvenIfFull(work: Work<unknown>): Promise<void> 
     await transaction(work);
   } catch (error) {
     if (!isStorageFull(error)) throw error;
-    await query(async (db) => {
-      await db.execAsync('PRAGMA journal_mode = MEMORY');
-      await transact(db, work).finally(close);
+    await withConnection(async (file) => {
+      await file.execAsync('PRAGMA journal_mode = MEMORY');
+      await transact(file, work, onChange).finally(close);
     });
   }
 }

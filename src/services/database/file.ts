@@ -6,6 +6,8 @@ import {
   type SQLiteExecuteAsyncResult,
 } from 'expo-sqlite';
 
+import { takeTurns } from '@/engine/takeTurns';
+
 export interface Database {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, values?: SQLiteBindParams): Promise<{ changes: number }>;
@@ -13,11 +15,13 @@ export interface Database {
   getAllAsync<Row>(sql: string, values?: SQLiteBindParams): Promise<Row[]>;
 }
 
+export type Work<Result> = (db: Database) => Promise<Result>;
+
 /**
  * The library's own shorthands will not do: in a browser they report every failed statement as
  * "Error finalizing statement", which hides a full disk and a damaged file.
  */
-export function statementsOf(file: SQLiteDatabase, onChange?: () => void): Database {
+function bareStatements(file: SQLiteDatabase, onChange?: () => void): Database {
   async function execute<Row, Result>(
     sql: string,
     values: SQLiteBindParams = [],
@@ -44,6 +48,40 @@ export function statementsOf(file: SQLiteDatabase, onChange?: () => void): Datab
   };
 }
 
+export async function transact<Result>(
+  file: SQLiteDatabase,
+  work: Work<Result>,
+  onChange?: () => void,
+): Promise<Result> {
+  await file.execAsync('BEGIN');
+  try {
+    const result = await work(bareStatements(file, onChange));
+    await file.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has already rolled back, and a second error would hide the cause.
+    await file.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+/**
+ * For use outside a transaction. Each write still gets one: a browser that is out of room throws
+ * straight through SQLite, which would then commit the half of the statement that had run.
+ */
+export function statementsOf(file: SQLiteDatabase, onChange?: () => void): Database {
+  const inTurn = takeTurns();
+  return {
+    ...bareStatements(file),
+    runAsync: (sql, values) =>
+      inTurn(() => transact(file, (db) => db.runAsync(sql, values), onChange)),
+  };
+}
+
+/** After such a throw closing can fail too. The next opening puts the file right from its journal. */
+export const closeFile = (file: SQLiteDatabase): Promise<void> =>
+  file.closeAsync().catch(() => undefined);
+
 /** A phone counts each opening, and refuses to delete a file until all are closed. */
 export async function withFile<Result>(
   name: string,
@@ -53,7 +91,7 @@ export async function withFile<Result>(
   try {
     return await work(file);
   } finally {
-    await file.closeAsync();
+    await closeFile(file);
   }
 }
 
