@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { transaction, type Database } from '@/services/database/connection';
 import { photos } from '@/services/photos/photos';
 import { loadScans } from '@/state/scan/library';
-import type { Captures } from '@/state/scan/save';
+import type { Captures } from '@/state/scan/measuring';
 import type { ScanRecord } from '@/types/scanRecord';
 
 const COPY_ID = "copy.value ->> 'id'";
