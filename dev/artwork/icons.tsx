@@ -14,7 +14,7 @@ const CAMEO = styleMarks({
   beardId: 'short-boxed',
 });
 const ON_BRASS: Inks = {
-  ...inksFor('light', { skinTone: 'fair', hairColor: 'black' }),
+  ...inksFor('light', { skinTone: 'light', hairColor: 'black' }),
   disc: schemes.light.brass,
   brass: schemes.light.accent,
 };

@@ -10,7 +10,7 @@ export const SKULL_DEPTH = 50;
 const EAR: Record<'side' | 'back', Point> = { side: { x: 0, y: 104 }, back: { x: 50, y: 108 } };
 const NAPE: Point = { x: -36, y: 143 };
 /** How much scalp the shortest guard still hides. */
-const SHADOW = 0.26;
+const SHADOW = 0.34;
 
 function scalp(view: HeadView, { hairline = 'natural', neckline = 'tapered' }: Clipping): Figures {
   if (view === 'front') return HAIRLINES[hairline].front;
@@ -37,7 +37,7 @@ function levels(clipping: Clipping): Level[] {
   if (edged) return [...above, [to, sides * (toSkin ? 0.36 : 0.56)]];
   if (toSkin) return [...above, [to, 0]];
   const nape = NAPE.y + NAPE.x * slope;
-  return [...above, [Math.min(to, nape - 9), SHADOW], [nape - 9, SHADOW], [nape, 0]];
+  return [...above, [Math.min(to, nape - 9), SHADOW], [nape, 0]];
 }
 
 function burst(

@@ -4,8 +4,8 @@ import { FRONT_LIPS, whiskers } from './parts';
 /** It is short enough for the skin to show through on the cheeks. */
 const CLOSE: Fade = [
   [0, 92, 0],
-  [0, 108, 0.8],
-  [0, 150, 0.96],
+  [0, 110, 0.8],
+  [0, 130, 1],
 ];
 
 export const SHORT_BOXED: Beard = {
