@@ -24,7 +24,7 @@ type Gradient = {
   | { ring: { cx: number; cy: number; r: number } }
 );
 
-export interface SvgParts {
+interface SvgParts {
   clips: { id: string; d: string }[];
   gradients: Gradient[];
   /** A transform goes on a group, where every platform also applies it to clips and gradients. */
