@@ -3,17 +3,26 @@ import { randomUUID } from 'expo-crypto';
 import { activeSteps, agendaOn } from '@/engine/routine/agenda';
 import { shiftDate } from '@/engine/routine/calendar';
 import { blankDay, withDays } from '@/engine/routine/days';
+import { instantOf } from '@/engine/routine/localTime';
 import { withMark, withSteps } from '@/engine/routine/record';
 import { EVERY_DAY, isScheduled } from '@/engine/routine/schedule';
 import { nextOrder } from '@/engine/routine/steps';
 import { readMarks, writeMarks } from '@/services/database/routineLogs';
 import { turnRemindersOn } from '@/state/routine/reminders';
-import { changeRoutine, loadRoutine } from '@/state/routine/saving';
+import { changeRoutine, loadRoutine, localNow } from '@/state/routine/saving';
 import type { Marks, RoutineStep, StepMark } from '@/types/routine';
+
+import { skipTime } from '../clock';
 
 export { startRun as givenRun } from '@/state/routine/run';
 
 export const givenReminders = (): Promise<unknown> => turnRemindersOn();
+
+/** Skips ahead to the next day's 7:00. */
+export function givenMorning(): void {
+  const { at, date, timeZone } = localNow();
+  skipTime(instantOf(shiftDate(date, 1), '07:00', timeZone) - at);
+}
 
 type SeedStep = Partial<RoutineStep> & { title: string };
 

@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +14,10 @@ const SLOT = 22;
 const BAR = 16;
 const HEIGHT = 84;
 
-/** A bar a day, filled by the share of its steps that he did. A complete day carries a check. */
+/**
+ * A bar a day, filled by the share of its steps that he did. A complete day carries a check, and
+ * a day off within a streak a dot.
+ */
 export function Bars({ days }: { days: readonly RoutineDay[] }): ReactNode {
   const { colors } = useTheme();
   const width = days.length * SLOT;
@@ -28,6 +31,9 @@ export function Bars({ days }: { days: readonly RoutineDay[] }): ReactNode {
           return (
             <Fragment key={day.date}>
               <Rect {...bar} height={HEIGHT} fill={colors.inset} />
+              {day.done === 0 && day.streak > 0 && (
+                <Circle cx={center} cy={HEIGHT - BAR / 2} r={2.5} fill={colors.accent} />
+              )}
               {day.done > 0 && (
                 <Rect
                   {...bar}

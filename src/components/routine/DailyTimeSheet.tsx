@@ -3,26 +3,22 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { describeFailure } from '@/engine/failure';
-import { formatTime, parseTime } from '@/engine/routine/clockTime';
 import { setDailyReminderTime } from '@/state/routine/reminders';
-import { useRoutine } from '@/state/routine/routine';
+import type { ClockTime } from '@/types/routine';
 
-import { TimeField, UNREADABLE_TIME } from './TimeField';
-import { timeOfDayLooks } from './timesOfDay';
+import { TimeField, UNFINISHED_TIME } from './TimeField';
 
 interface DailyTimeSheetProps {
-  current: string;
+  current: ClockTime;
   onClose: () => void;
 }
 
 export function DailyTimeSheet({ current, onClose }: DailyTimeSheetProps): ReactNode {
-  const uses24Hours = useRoutine((routine) => routine.uses24Hours);
-  const [typed, setTyped] = useState(current);
+  const [time, setTime] = useState<ClockTime | null>(current);
   const [error, setError] = useState<string | null>(null);
-  const time = parseTime(typed);
 
   const save = (): void => {
-    if (!time) return setError(UNREADABLE_TIME);
+    if (!time) return setError(UNFINISHED_TIME);
     setDailyReminderTime(time).then(onClose, (failure: unknown) =>
       setError(`The time was not saved. ${describeFailure(failure)}`),
     );
@@ -34,16 +30,13 @@ export function DailyTimeSheet({ current, onClose }: DailyTimeSheetProps): React
       footer={<Button label="Save time" onPress={save} />}
     >
       <TimeField
-        label="Time"
-        suggestions={timeOfDayLooks.morning.usualTimes}
-        value={typed}
-        hint={time ? `Every day at ${formatTime(time, uses24Hours)}.` : 'Such as 7:30 am or 19:30.'}
+        timeOfDay="morning"
+        value={time}
         error={error}
-        onChangeText={(text) => {
-          setTyped(text);
+        onChange={(picked) => {
+          setTime(picked);
           setError(null);
         }}
-        onSubmitEditing={save}
       />
     </Sheet>
   );

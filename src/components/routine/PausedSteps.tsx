@@ -1,16 +1,18 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { useAccess } from '@/state/access';
 import { useRoutine } from '@/state/routine/routine';
 
-import { openStepEditor } from './links';
+import { StepSheet } from './StepSheet';
 import { timeOfDayLooks } from './timesOfDay';
 
 export function PausedSteps(): ReactNode {
   const canEdit = useAccess('editRoutine');
   const paused = useRoutine(({ steps }) => steps).filter((step) => !step.active);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const opened = paused.find(({ id }) => id === openId);
   if (paused.length === 0) return null;
   return (
     <Section minor title="Paused">
@@ -21,10 +23,11 @@ export function PausedSteps(): ReactNode {
             icon="pause"
             title={title}
             detail={timeOfDayLooks[timeOfDay].name}
-            onPress={canEdit ? () => openStepEditor(id) : undefined}
+            onPress={canEdit ? () => setOpenId(id) : undefined}
           />
         ))}
       </ListGroup>
+      {canEdit && opened && <StepSheet step={opened} onClose={() => setOpenId(null)} />}
     </Section>
   );
 }

@@ -4,11 +4,12 @@ import { openPaywall } from '@/components/billing/paywallLink';
 import { ListGroup, ListRow, SwitchRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { isAllPaused } from '@/engine/routine/agenda';
 import { formatTime } from '@/engine/routine/clockTime';
-import { services } from '@/services/chosen';
 import { useAccess } from '@/state/access';
 import {
   DEVICE_CAN_REMIND,
+  hasScheduler,
   openNotificationSettings,
   turnRemindersOff,
   turnRemindersOn,
@@ -16,6 +17,7 @@ import {
 import { useRoutine } from '@/state/routine/routine';
 import { useSettings } from '@/state/settings';
 import { reportFailure } from '@/state/toast';
+import type { RoutineStep } from '@/types/routine';
 
 import { DailyTimeSheet } from './DailyTimeSheet';
 
@@ -32,9 +34,14 @@ const reminderRow = (detail: string) =>
 const setReminders = (isOn: boolean): void =>
   reportFailure(isOn ? turnRemindersOn() : turnRemindersOff(), 'Reminders could not be changed.');
 
+function caveatFor(steps: readonly RoutineStep[]): string {
+  if (isAllPaused(steps)) return '. Paused with your steps';
+  return steps.length > 0 ? '' : ', once your routine has a step';
+}
+
 function ReminderControls(): ReactNode {
   const { remindersEnabled, remindersOffReason, dailyReminderTime } = useSettings();
-  const hasSteps = useRoutine(({ steps }) => steps.some((step) => step.active));
+  const caveat = useRoutine(({ steps }) => caveatFor(steps));
   const time = useRoutine(({ uses24Hours }) => formatTime(dailyReminderTime, uses24Hours));
   const [isEditingTime, setIsEditingTime] = useState(false);
   return (
@@ -43,14 +50,14 @@ function ReminderControls(): ReactNode {
         <SwitchRow
           {...reminderRow('Once a day, and at each step’s own time')}
           value={remindersEnabled}
-          disabled={!services.reminders}
+          disabled={!hasScheduler()}
           onChange={setReminders}
         />
-        {services.reminders && (
+        {hasScheduler() && (
           <ListRow
             icon="time-outline"
             title="Daily reminder time"
-            detail={hasSteps ? time : `${time}, once your routine has a step`}
+            detail={time + caveat}
             onPress={() => setIsEditingTime(true)}
           />
         )}
@@ -62,7 +69,9 @@ function ReminderControls(): ReactNode {
           action={openNotificationSettings}
         />
       )}
-      {isEditingTime && <DailyTimeSheet current={time} onClose={() => setIsEditingTime(false)} />}
+      {isEditingTime && (
+        <DailyTimeSheet current={dailyReminderTime} onClose={() => setIsEditingTime(false)} />
+      )}
     </>
   );
 }

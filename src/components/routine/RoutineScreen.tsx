@@ -7,14 +7,12 @@ import { SceneDrawing } from '@/components/drawings/SceneDrawing';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { dayName } from '@/engine/routine/wording';
 import { useAccess } from '@/state/access';
 import { useRoutine, useRoutineLoaded } from '@/state/routine/routine';
 
-import { DragArea } from './Draggable';
 import { writeStep } from './links';
 import { PausedSteps } from './PausedSteps';
 import { ProgressCard } from './ProgressCard';
@@ -22,15 +20,12 @@ import { RoutineLocked } from './RoutineLocked';
 import { StarterSteps } from './StarterSteps';
 import { StepCard } from './StepCard';
 import { TIMES_OF_DAY } from './timesOfDay';
+import { UpcomingSteps } from './UpcomingSteps';
 
 const SUGGEST_BELOW = 4;
 
 function Overview(): ReactNode {
-  const steps = useRoutine((routine) => routine.steps);
-  if (steps.some((step) => step.active)) return <ProgressCard />;
-  if (steps.length > 0) {
-    return <Notice icon="pause-circle-outline" message="Every step is paused. Nothing is due." />;
-  }
+  if (useRoutine(({ steps }) => steps.length > 0)) return <ProgressCard />;
   return (
     <EmptyState
       drawing={<SceneDrawing scene="routine" size={136} />}
@@ -60,6 +55,7 @@ function Checklist(): ReactNode {
       {TIMES_OF_DAY.map((timeOfDay) => (
         <StepCard key={timeOfDay} timeOfDay={timeOfDay} />
       ))}
+      <UpcomingSteps />
       <PausedSteps />
       {canEdit && (isPicking || stepCount < SUGGEST_BELOW) && (
         <StarterSteps onPick={() => setIsPicking(true)} />
@@ -75,25 +71,23 @@ export function RoutineScreen(): ReactNode {
   const page = useRef<ScrollView>(null);
   useScrollToTop(page);
   return (
-    <DragArea>
-      <Screen scrollRef={page}>
-        <ScreenTitle
-          eyebrow={isLoaded ? dayName(today) : 'Today'}
-          title="Routine"
-          accessory={
-            canEdit && (
-              <IconButton
-                icon="add"
-                label="Add step"
-                color="onAccent"
-                fill="accent"
-                onPress={writeStep}
-              />
-            )
-          }
-        />
-        {isLoaded ? <Checklist /> : <Loading />}
-      </Screen>
-    </DragArea>
+    <Screen scrollRef={page}>
+      <ScreenTitle
+        eyebrow={isLoaded ? dayName(today) : 'Today'}
+        title="Routine"
+        accessory={
+          canEdit && (
+            <IconButton
+              icon="add"
+              label="Add step"
+              color="onAccent"
+              fill="accent"
+              onPress={writeStep}
+            />
+          )
+        }
+      />
+      {isLoaded ? <Checklist /> : <Loading />}
+    </Screen>
   );
 }

@@ -90,13 +90,7 @@ export function RunStep({ run, step }: { run: GuidedRun; step: RoutineStep }): R
               onPress={() => previous && save(returnToStep(run, previous.id))}
             />
             <Button label="Later" variant="quiet" compact onPress={() => save(passStep(step.id))} />
-            <Button
-              label="Skip today"
-              accessibilityHint={step.title}
-              variant="quiet"
-              compact
-              onPress={() => mark('skipped')}
-            />
+            <Button label="Skip today" variant="quiet" compact onPress={() => mark('skipped')} />
           </Row>
         </>
       }

@@ -1,77 +1,78 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
-import { ListGroup, ListRow, SwitchRow } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { TopBar } from '@/components/ui/TopBar';
 import { describeFailure } from '@/engine/failure';
-import { formatTime } from '@/engine/routine/clockTime';
-import { draftOf, draftTime, type StepDraft } from '@/engine/routine/draft';
+import { DAY_START, EVENING_START } from '@/engine/routine/localTime';
+import { EVERY_DAY } from '@/engine/routine/schedule';
 import { findTitleFault, TITLE_LIMIT, titleLength } from '@/engine/routine/steps';
 import { useAccess } from '@/state/access';
-import { forgetDraft, keepDraft, useDrafts } from '@/state/routine/drafts';
+import { forgetDraft, keepDraft, useDrafts, type StepDraft } from '@/state/routine/drafts';
 import { useWillRemind } from '@/state/routine/reminders';
-import { addStep, deleteStep, editStep, restoreStep } from '@/state/routine/steps';
-import { useRoutine } from '@/state/routine/routine';
-import { reportFailure, showToast } from '@/state/toast';
+import { addStep, editStep } from '@/state/routine/steps';
 import type { ClockTime, RoutineStep, TimeOfDay } from '@/types/routine';
 
 import { DiscardGuard } from './DiscardGuard';
 import { backToRoutine, NEW_STEP } from './links';
-import { TimeField, UNREADABLE_TIME } from './TimeField';
-import { TimeOfDayPicker } from './TimeOfDayPicker';
+import { ScheduleField } from './ScheduleField';
+import { TileChoice } from './TileChoice';
+import { TimeField, UNFINISHED_TIME } from './TimeField';
 import { timeOfDayLooks } from './timesOfDay';
 
-async function deleteWithUndo(step: RoutineStep): Promise<void> {
-  await deleteStep(step.id);
-  showToast(`Deleted “${step.title}”`, {
-    label: 'Undo',
-    onPress: () => reportFailure(restoreStep(step), 'The step could not be restored.'),
-  });
+const NEW_DRAFT: StepDraft = {
+  title: '',
+  timeOfDay: 'morning',
+  reminderTime: null,
+  schedule: EVERY_DAY,
+};
+
+const draftOf = ({
+  title,
+  timeOfDay,
+  reminderTime,
+  schedule,
+}: StepDraft = NEW_DRAFT): StepDraft => ({ title, timeOfDay, reminderTime, schedule });
+
+function describeTime(time: ClockTime | null, willRemind: boolean): string {
+  if (!time) return willRemind ? 'Optional. Add one to be reminded.' : 'Optional.';
+  if (time < DAY_START) return 'After midnight. It counts for the day that is ending.';
+  return willRemind ? 'Reminds you on the days it is due.' : 'Shown beside the step.';
 }
 
-function describeTime(time: string | null, willRemind: boolean): string {
-  if (!time)
-    return willRemind ? 'Optional. Add one to be reminded.' : 'Optional. Type one, or tap below.';
-  return willRemind ? `Reminds you every day at ${time}.` : `Every day at ${time}.`;
-}
-
-/** The other half of the day, when the time that he typed plainly belongs there. */
-function findFittingPart(chosen: TimeOfDay, time: ClockTime | null): TimeOfDay | null {
+/** The part of the day that a time belongs in, when it plainly is not the one that he chose. */
+function findFittingPart({ timeOfDay, reminderTime: time }: StepDraft): TimeOfDay | null {
   if (!time) return null;
-  if (chosen === 'morning' && time >= '17:00') return 'evening';
-  return chosen === 'evening' && time >= '05:00' && time < '12:00' ? 'morning' : null;
+  if (timeOfDay === 'morning' && time >= EVENING_START) return 'evening';
+  if (timeOfDay !== 'evening' || time < DAY_START || time >= '15:00') return null;
+  return time < '12:00' ? 'morning' : 'any';
 }
 
 /** Edits a step, or writes a new one. */
 export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
   const canEdit = useAccess('editRoutine');
   const willRemind = useWillRemind();
-  const uses24Hours = useRoutine((routine) => routine.uses24Hours);
-  const [original] = useState(() => draftOf(step, uses24Hours));
+  const [original] = useState(() => draftOf(step));
   const stepId = step?.id ?? NEW_STEP;
   const [draft, setDraft] = useState(() => useDrafts.getState()[stepId] ?? original);
   const [phase, setPhase] = useState<'typing' | 'refused' | 'saving' | 'saved'>('typing');
   const [failure, setFailure] = useState<string | null>(null);
   const titleField = useRef<TextInput>(null);
-  const timeField = useRef<TextInput>(null);
 
   // Leaves after a render, by when the guard knows that there is nothing to lose.
   useEffect(() => {
     if (phase === 'saved') backToRoutine();
   }, [phase]);
 
-  const reminderTime = draftTime(draft, uses24Hours);
-  const fittingPart = findFittingPart(draft.timeOfDay, reminderTime);
+  const fittingPart = findFittingPart(draft);
   const titleFault = findTitleFault(draft.title);
-  const timeFault = !reminderTime && draft.time.trim() ? UNREADABLE_TIME : null;
+  const timeFault = draft.reminderTime === '' ? UNFINISHED_TIME : null;
   const showsFaults = phase === 'refused';
   const isBusy = phase === 'saving' || phase === 'saved';
 
@@ -81,30 +82,20 @@ export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
     keepDraft(stepId, changed);
   };
 
-  const finish = async (work: Promise<void>, whatFailed: string): Promise<void> => {
-    setPhase('saving');
+  const save = async (): Promise<void> => {
+    if (isBusy) return;
     setFailure(null);
+    if (titleFault) titleField.current?.focus();
+    if (titleFault || timeFault) return setPhase('refused');
+    setPhase('saving');
     try {
-      await work;
+      await (step ? editStep(step.id, draft) : addStep(draft));
       forgetDraft(stepId);
       setPhase('saved');
     } catch (error) {
       setPhase('typing');
-      setFailure(`${whatFailed} ${describeFailure(error)}`);
+      setFailure(`This step was not saved. ${describeFailure(error)}`);
     }
-  };
-
-  const save = (): void => {
-    if (isBusy) return;
-    if (titleFault || timeFault) {
-      setPhase('refused');
-      (titleFault ? titleField : timeField).current?.focus();
-      return;
-    }
-    const { title, timeOfDay, active } = draft;
-    const details = { title, timeOfDay, reminderTime };
-    const work = step ? editStep(step.id, { ...details, active }) : addStep(details);
-    void finish(work, 'This step was not saved.');
   };
 
   return (
@@ -135,53 +126,38 @@ export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
         onChangeText={(title) => change({ title })}
         onSubmitEditing={save}
       />
-      <TimeOfDayPicker
+      <TileChoice
+        label="When"
+        looks={timeOfDayLooks}
         value={draft.timeOfDay}
         disabled={!canEdit}
         onChange={(timeOfDay) => change({ timeOfDay })}
       />
+      <ScheduleField
+        value={draft.schedule}
+        disabled={!canEdit}
+        onChange={(schedule) => change({ schedule })}
+      />
       <TimeField
-        ref={timeField}
-        label="Time"
-        placeholder="No set time"
-        suggestions={timeOfDayLooks[draft.timeOfDay].usualTimes}
-        readOnly={!canEdit}
-        value={draft.time}
-        hint={describeTime(reminderTime && formatTime(reminderTime, uses24Hours), willRemind)}
+        isOptional
+        timeOfDay={draft.timeOfDay}
+        disabled={!canEdit}
+        value={draft.reminderTime}
+        hint={describeTime(draft.reminderTime, willRemind)}
         error={showsFaults ? timeFault : null}
-        onChangeText={(time) => change({ time })}
-        onSubmitEditing={save}
+        onChange={(reminderTime) => change({ reminderTime })}
       />
       {canEdit && fittingPart && (
         <Notice
-          message={`That time is in the ${fittingPart}, but the step is listed under ${timeOfDayLooks[draft.timeOfDay].name}.`}
+          message={`That time is in the ${fittingPart === 'any' ? 'middle of the day' : fittingPart}, but the step is listed under ${timeOfDayLooks[draft.timeOfDay].name}.`}
           action={{
             label: `Move to ${timeOfDayLooks[fittingPart].name}`,
             onPress: () => change({ timeOfDay: fittingPart }),
           }}
         />
       )}
-      {step && canEdit && (
-        <ListGroup>
-          <SwitchRow
-            icon="pause"
-            title="Pause this step"
-            detail="Not due, and no reminder"
-            value={!draft.active}
-            onChange={(isPaused) => change({ active: !isPaused })}
-          />
-          <ListRow
-            icon="trash-outline"
-            tone="bad"
-            title="Delete step"
-            accessory={false}
-            disabled={isBusy}
-            onPress={() => void finish(deleteWithUndo(step), 'This step was not deleted.')}
-          />
-        </ListGroup>
-      )}
       <DiscardGuard
-        hasChanges={phase !== 'saved' && !shallow(draft, original)}
+        hasChanges={phase !== 'saved' && JSON.stringify(draft) !== JSON.stringify(original)}
         onDiscard={() => forgetDraft(stepId)}
       />
     </Screen>

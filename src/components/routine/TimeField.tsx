@@ -1,47 +1,49 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
-import { TextField } from '@/components/ui/TextField';
+import { PickerField, type PickerFieldProps } from '@/components/ui/PickerField';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
 import { formatTime } from '@/engine/routine/clockTime';
 import { useRoutine } from '@/state/routine/routine';
-import type { ClockTime } from '@/types/routine';
+import type { TimeOfDay } from '@/types/routine';
 
-export const UNREADABLE_TIME = 'That isn’t a time. Try 7:30 am or 19:30.';
+import { timeOfDayLooks } from './timesOfDay';
 
-interface TimeFieldProps extends ComponentProps<typeof TextField> {
-  /** Offered for a tap, to save typing. */
-  suggestions: readonly ClockTime[];
-  onChangeText: (text: string) => void;
+export const UNFINISHED_TIME = 'That time is not complete. Fill in every part of it.';
+const NO_TIME = 'No set time';
+
+interface TimeFieldProps extends Omit<PickerFieldProps, 'mode' | 'label' | 'shown' | 'startsAt'> {
+  /** Its usual times are offered for a tap. */
+  timeOfDay: TimeOfDay;
+  isOptional?: boolean;
 }
 
-export function TimeField({ suggestions, ...field }: TimeFieldProps): ReactNode {
+export function TimeField({ timeOfDay, isOptional, ...field }: TimeFieldProps): ReactNode {
   const { colors } = useTheme();
   const uses24Hours = useRoutine((routine) => routine.uses24Hours);
-  const labels = suggestions.map((time) => formatTime(time, uses24Hours));
+  const { usualTimes } = timeOfDayLooks[timeOfDay];
+  const offers = isOptional && field.value !== null ? [...usualTimes, null] : usualTimes;
+  const inWords = (time: string | null): string => (time ? formatTime(time, uses24Hours) : NO_TIME);
   return (
     <Column gap="md">
-      <TextField
-        // A number pad has no colon, and no letters for "pm".
-        keyboardType="numbers-and-punctuation"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        selectTextOnFocus
+      <PickerField
         {...field}
+        mode="time"
+        label="Time"
+        shown={inWords(field.value)}
+        startsAt={usualTimes[1]}
       />
-      {!field.readOnly && (
+      {!field.disabled && (
         <Row wrap gap="sm">
-          {labels.map((label) => (
+          {offers.map((time) => (
             <Chip
-              key={label}
-              label={label}
-              onPress={() => field.onChangeText(label)}
-              style={[styles.suggestion, { backgroundColor: colors.inset }]}
+              key={time}
+              label={inWords(time)}
+              onPress={() => field.onChange(time)}
+              style={[styles.offer, { backgroundColor: colors.inset }]}
             />
           ))}
         </Row>
@@ -51,5 +53,5 @@ export function TimeField({ suggestions, ...field }: TimeFieldProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  suggestion: { flexGrow: 1, minWidth: '30%', borderWidth: 0, paddingHorizontal: space.sm },
+  offer: { flexGrow: 1, borderWidth: 0, paddingHorizontal: space.sm },
 });

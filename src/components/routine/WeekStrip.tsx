@@ -1,37 +1,66 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
+import { Ring } from '@/components/ui/Ring';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
+import { Tick, TICK_SIZE } from '@/components/ui/Tick';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, space } from '@/constants/theme';
 import { isComplete } from '@/engine/routine/days';
-import { dayName, describeDay } from '@/engine/routine/wording';
+import { describeDay, weekdayName } from '@/engine/routine/wording';
 import { useRoutine } from '@/state/routine/routine';
+import type { DateKey, RoutineDay } from '@/types/routine';
 
-import { CHECK_RING_SIZE, CheckRing } from './CheckRing';
-import { Ring } from './ProgressRing';
+import { DaySheet } from './DaySheet';
+import { RestMark } from './RestMark';
 
+function DaySign({ day }: { day: RoutineDay }): ReactNode {
+  if (isComplete(day)) return <Tick isDone />;
+  if (day.excuse === 'travel') return <RestMark icon="airplane" />;
+  if (day.excuse === 'lapse') return <RestMark icon="pause" />;
+  if (day.total === 0) return <RestMark />;
+  return <Ring share={day.done / day.total} size={TICK_SIZE} />;
+}
+
+/** The last seven days. A tap opens one, to put it right. */
 export function WeekStrip(): ReactNode {
+  const { colors } = useTheme();
   const { week, today } = useRoutine();
+  const [opened, setOpened] = useState<DateKey | null>(null);
   return (
-    <Row justify="space-between">
+    <Row style={styles.strip}>
       {week.map((day) => (
-        <Column
+        <Touchable
           key={day.date}
-          gap="xs"
-          align="center"
-          accessible
-          role="img"
-          aria-label={describeDay(day)}
+          label={describeDay(day)}
+          onPress={() => setOpened(day.date)}
+          style={[styles.day, day.date === today && { borderColor: colors.brass }]}
         >
-          {isComplete(day) ? (
-            <CheckRing isDone />
-          ) : (
-            <Ring done={day.done} total={day.total} size={CHECK_RING_SIZE} />
-          )}
+          <DaySign day={day} />
           <Text variant="tiny" color={day.date === today ? 'text' : 'muted'}>
-            {dayName(day.date).slice(0, 2)}
+            {weekdayName(day.date).slice(0, 2)}
           </Text>
-        </Column>
+        </Touchable>
       ))}
+      {opened !== null && <DaySheet date={opened} onClose={() => setOpened(null)} />}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -space.sm, marginVertical: -space.xs },
+  day: {
+    flex: 1,
+    // Seven must fit across the narrowest phone.
+    minWidth: 0,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
+});

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { goBackOr } from '@/components/ui/navigation';
+
 export const NEW_STEP = 'new';
 
 export function openStepEditor(stepId: string): void {
@@ -9,7 +11,4 @@ export function openStepEditor(stepId: string): void {
 export const writeStep = (): void => openStepEditor(NEW_STEP);
 
 /** Back, or to Routine when the screen was opened directly. */
-export function backToRoutine(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/routine');
-}
+export const backToRoutine = (): void => goBackOr('/routine');

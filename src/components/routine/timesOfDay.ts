@@ -6,7 +6,7 @@ export const TIMES_OF_DAY: readonly TimeOfDay[] = ['morning', 'evening', 'any'];
 interface TimeOfDayLook {
   name: string;
   icon: IconName;
-  usualTimes: readonly ClockTime[];
+  usualTimes: readonly [ClockTime, ClockTime, ClockTime];
 }
 
 export const timeOfDayLooks: Record<TimeOfDay, TimeOfDayLook> = {

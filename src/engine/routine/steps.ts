@@ -1,5 +1,5 @@
 import { starterSteps } from '@/data/starterSteps';
-import type { RoutineStep } from '@/types/routine';
+import type { Agenda, RoutineStep, TimeOfDay } from '@/types/routine';
 
 export const TITLE_LIMIT = 60;
 export const STEP_LIMIT = 100;
@@ -54,12 +54,12 @@ export const withStepsChanged = (
   changed: readonly RoutineStep[],
 ): RoutineStep[] => inOrder(steps.map((step) => changed.find(({ id }) => id === step.id) ?? step));
 
-/** Puts some steps in this order. They trade the places they already hold, so no other moves. */
-export function reorder(steps: readonly RoutineStep[], ids: readonly string[]): RoutineStep[] {
-  const places = steps.filter(({ id }) => ids.includes(id));
-  const arranged = ids.flatMap((id) => places.filter((step) => step.id === id));
-  return withStepsChanged(
-    steps,
-    arranged.map((step, index) => ({ ...step, order: (places[index] ?? step).order })),
-  );
+export const stepsInCard = (agenda: Agenda, timeOfDay: TimeOfDay): RoutineStep[] =>
+  agenda.steps.filter((step) => step.active && step.timeOfDay === timeOfDay);
+
+/** Moves a step to a position in its card. The card's steps trade the orders they already hold. */
+export function reorder(card: readonly RoutineStep[], id: string, position: number): RoutineStep[] {
+  const arranged = withoutStep(card, id);
+  arranged.splice(Math.max(0, position), 0, ...card.filter((step) => step.id === id));
+  return arranged.map((step, index) => ({ ...step, order: (card[index] ?? step).order }));
 }

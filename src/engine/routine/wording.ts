@@ -1,8 +1,9 @@
 import { format } from 'date-fns/format';
 
-import type { Agenda, Count, DateKey, RoutineDay, Schedule } from '@/types/routine';
+import type { Agenda, Count, DateKey, RoutineDay, RoutineStep, Schedule } from '@/types/routine';
 
 import { daysBetween, momentOf } from './calendar';
+import { formatTime } from './clockTime';
 import { isComplete } from './days';
 
 export const WEEKDAY_NAMES = [
@@ -40,6 +41,15 @@ export function describeSchedule(schedule: Schedule): string {
   return names.length === 1 ? `${names[0]}s` : (NAMED_WEEKS[list] ?? list);
 }
 
+/** A step's time and its schedule, leaving out what goes without saying. */
+export function describeTiming(
+  { reminderTime, schedule }: RoutineStep,
+  uses24Hours: boolean,
+): string {
+  const time = reminderTime ? [formatTime(reminderTime, uses24Hours)] : [];
+  return time.concat(schedule.kind === 'daily' ? [] : describeSchedule(schedule)).join(' · ');
+}
+
 export function describeCount({ done, total, dueIds }: Count & Pick<RoutineDay, 'dueIds'>): string {
   if (total > 0) return `${done} of ${total} done`;
   return dueIds?.length ? 'skipped' : 'nothing due';
@@ -49,6 +59,15 @@ export function describeDay(day: RoutineDay): string {
   const excuse = isComplete(day) ? null : day.excuse;
   const note = excuse === 'lapse' ? ', without Pro' : excuse === 'travel' ? ', traveling' : '';
   return `${dayName(day.date)}: ${describeCount(day)}${note}`;
+}
+
+/** What a day means for the streak. Each fits one line, so that nothing shifts as he ticks. */
+export function describeOutcome(day: RoutineDay): string {
+  if (isComplete(day)) return 'All done. It counts in your streak.';
+  if (day.excuse === 'lapse') return 'A day without Pro ends no streak.';
+  if (day.excuse === 'travel') return 'A day lost to travel ends no streak.';
+  if (day.total === 0) return 'A day off leaves your streak as it is.';
+  return `${describeCount(day)}. Check or skip the rest.`;
 }
 
 /** The headline of a day that has no step left to do. */

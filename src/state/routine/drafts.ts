@@ -1,6 +1,8 @@
-import type { StepDraft } from '@/engine/routine/draft';
+import type { StepDetails } from '@/types/routine';
 
 import { createStore } from '../createStore';
+
+export type StepDraft = Required<StepDetails>;
 
 /** Unsaved edits by step. A browser's Back cannot be asked about, so they wait for his return. */
 export const useDrafts = createStore<Partial<Record<string, StepDraft>>>({});

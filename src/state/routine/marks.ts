@@ -8,13 +8,20 @@ import type { DateKey, Mark, StepMark } from '@/types/routine';
 import { useRoutine } from './routine';
 import { changeRoutine, localNow } from './saving';
 
+/** Today's, when no date is given. */
+export const useMark = (stepId: string, date?: DateKey): Mark | null =>
+  useRoutine(({ marks, today }) => markOf(marks, stepId, date ?? today));
+
 export function markStep(mark: StepMark): Promise<void> {
-  return changeRoutine(async (routine, _now, db) => {
-    if (mark.date < weekStartOf(routine.today) || mark.date > routine.today)
-      throw new Refusal('Only the last seven days can be changed.');
-    await writeMarks(db, [mark]);
-    return withMark(routine, mark);
-  }, { shownAtOnce: mark });
+  return changeRoutine(
+    async (routine, _now, db) => {
+      if (mark.date < weekStartOf(routine.today) || mark.date > routine.today)
+        throw new Refusal('Only the last seven days can be changed.');
+      await writeMarks(db, [mark]);
+      return withMark(routine, mark);
+    },
+    { shownAtOnce: mark },
+  );
 }
 
 /** Gives a step this mark, or takes it back if it has it. */

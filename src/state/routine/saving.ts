@@ -103,7 +103,8 @@ export async function changeRoutine(
   requireAccess('editRoutine');
   const now = localNow();
   const circumstances = circumstancesAt(now);
-  const others = ({ unsaved }: Saving): StepMark[] => unsaved.filter((mark) => mark !== shownAtOnce);
+  const others = ({ unsaved }: Saving): StepMark[] =>
+    unsaved.filter((mark) => mark !== shownAtOnce);
   if (shownAtOnce) update(({ unsaved }) => ({ unsaved: [...unsaved, shownAtOnce] }));
   try {
     let saved: SavedRoutine;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { Refusal } from '@/engine/failure';
+import { agendaOn } from '@/engine/routine/agenda';
 import { withSteps } from '@/engine/routine/record';
 import { EVERY_DAY, findScheduleFault } from '@/engine/routine/schedule';
 import {
@@ -8,13 +9,14 @@ import {
   nextOrder,
   reorder,
   STEP_LIMIT,
+  stepsInCard,
   tidyTitle,
   withoutStep,
   withStepAdded,
   withStepsChanged,
 } from '@/engine/routine/steps';
 import { deleteForGood } from '@/services/photos/owners';
-import type { RoutineStep, StepDetails } from '@/types/routine';
+import type { Routine, RoutineStep, StepDetails } from '@/types/routine';
 
 import { offerReminders } from './reminders';
 import { changeRoutine } from './saving';
@@ -25,14 +27,21 @@ function checked(step: RoutineStep): RoutineStep {
   return { ...step, title: tidyTitle(step.title) };
 }
 
+function findStep(steps: readonly RoutineStep[], id: string): RoutineStep {
+  const step = steps.find((candidate) => candidate.id === id);
+  if (!step) throw new Refusal('It is no longer in your routine.');
+  return step;
+}
+
 function addTo(steps: readonly RoutineStep[], step: RoutineStep): RoutineStep[] {
   if (steps.length >= STEP_LIMIT)
     throw new Refusal(`A routine holds up to ${STEP_LIMIT} steps. Delete one to make room.`);
   return withStepAdded(steps, checked(step));
 }
 
-const changeSteps = (change: (steps: RoutineStep[]) => RoutineStep[]): Promise<void> =>
-  changeRoutine((routine) => withSteps(routine, change(routine.steps)));
+const changeSteps = (
+  change: (steps: RoutineStep[], routine: Routine) => RoutineStep[],
+): Promise<void> => changeRoutine((routine) => withSteps(routine, change(routine.steps, routine)));
 
 export async function addStep(details: StepDetails): Promise<void> {
   const { title, timeOfDay, reminderTime, schedule = EVERY_DAY } = details;
@@ -46,8 +55,7 @@ export async function editStep(
   changes: Partial<Omit<RoutineStep, 'id' | 'order'>>,
 ): Promise<void> {
   await changeSteps((steps) => {
-    const before = steps.find((step) => step.id === id);
-    if (!before) throw new Refusal('It is no longer in your routine.');
+    const before = findStep(steps, id);
     const step = checked({ ...before, ...changes });
     const order = step.timeOfDay === before.timeOfDay ? step.order : nextOrder(steps);
     return withStepsChanged(steps, [{ ...step, order }]);
@@ -56,11 +64,17 @@ export async function editStep(
 }
 
 export const deleteStep = (id: string): Promise<void> =>
-  changeRoutine((routine) => withSteps(routine, withoutStep(routine.steps, id)), { commit: deleteForGood });
+  changeRoutine((routine) => withSteps(routine, withoutStep(routine.steps, id)), {
+    commit: deleteForGood,
+  });
 
 /** Undoes a deletion. The step returns to its place, with its ticks. */
 export const restoreStep = (step: RoutineStep): Promise<void> =>
   changeSteps((steps) => addTo(steps, step));
 
-export const reorderSteps = (ids: readonly string[]): Promise<void> =>
-  changeSteps((steps) => reorder(steps, ids));
+export function moveStep(id: string, position: number): Promise<void> {
+  return changeSteps((steps, routine) => {
+    const card = stepsInCard(agendaOn(routine, routine.today), findStep(steps, id).timeOfDay);
+    return withStepsChanged(steps, reorder(card, id, position));
+  });
+}

@@ -42,7 +42,13 @@ export const routineStepsTable = {
 
 export const routineLogsTable = {
   name: 'routineLogs',
-  columns: { id, stepId: id, date: dateKey, done: v.boolean(), skipped: v.optional(v.boolean(), false) },
+  columns: {
+    id,
+    stepId: id,
+    date: dateKey,
+    done: v.boolean(),
+    skipped: v.optional(v.boolean(), false),
+  },
 } satisfies Table;
 
 export const routineDaysTable = {
