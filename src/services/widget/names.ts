@@ -2,4 +2,3 @@
 export const APP_SCHEME = 'chairnote';
 export const APP_GROUP = 'group.app.chairnote';
 export const WIDGET_NAME = 'Routine';
-export const SNAPSHOT_KEY = 'widgetSnapshot';

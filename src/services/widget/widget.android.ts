@@ -3,8 +3,8 @@ import { requestWidgetUpdate } from 'react-native-android-widget';
 
 import { takeTurns } from '@/engine/takeTurns';
 
-import { drawWidget } from './android/drawWidget';
-import { SNAPSHOT_KEY, WIDGET_NAME } from './names';
+import { drawWidget, SNAPSHOT_KEY } from './android/drawWidget';
+import { WIDGET_NAME } from './names';
 import type { Widget } from './types';
 
 const inTurn = takeTurns();

@@ -37,20 +37,24 @@ function update(change: (saving: Saving) => Partial<Saving>): void {
 export const localNow = (): LocalTime =>
   localTimeAt(services.clock.now().getTime(), readTimeSettings().timeZone);
 
-function circumstancesAt({ at, timeZone, utcOffset }: LocalTime): Circumstances {
+function circumstancesAt({ at, timeZone, utcOffset }: LocalTime, lastSeenPro = NaN): Circumstances {
   if (hasAccess('editRoutine')) return { utcOffset, lapse: null };
-  const endedAt = Date.parse(useSettings.getState().plan?.endsAt ?? '');
-  const since = endedAt <= at ? localTimeAt(endedAt, timeZone).date : null;
-  return { utcOffset, lapse: { since } };
+  const planEnd = Date.parse(useSettings.getState().plan?.endsAt ?? '');
+  const endedAt = [planEnd, lastSeenPro].find((time) => time <= at);
+  return { utcOffset, lapse: { since: endedAt ? localTimeAt(endedAt, timeZone).date : null } };
 }
 
 /** A few indexed reads, however long his history is. */
-async function readRoutine(db: Database, now: LocalTime): Promise<SavedRoutine> {
+async function readRoutine(
+  db: Database,
+  now: LocalTime,
+  { lapse }: Circumstances,
+): Promise<SavedRoutine> {
   const weekStart = weekStartOf(now.date);
   const [steps, marks, days, earlierBest, run] = await Promise.all([
     readSteps(db),
     readMarks(db, weekStart),
-    readDays(db, weekStart),
+    readDays(db, lapse?.since && lapse.since < weekStart ? lapse.since : weekStart),
     readBestStreakBefore(db, weekStart),
     readRun(db),
   ]);
@@ -70,13 +74,14 @@ async function settleRun(
   return { ...routine, run };
 }
 
-export async function loadRoutine(): Promise<void> {
+/** A lapse that the store gives no date for is counted from when he was last seen to have Pro. */
+export async function loadRoutine(lastSeenPro?: number): Promise<void> {
   try {
     const now = localNow();
     // Taken before waiting, in which time the store may say that a lapse is over.
-    const circumstances = circumstancesAt(now);
+    const circumstances = circumstancesAt(now, lastSeenPro);
     const saved = await query(async (db) => {
-      const stored = await readRoutine(db, now);
+      const stored = await readRoutine(db, now, circumstances);
       const routine = { ...stored, ...caughtUp(stored, circumstances) };
       // A full disk must not keep him from reading. The next load tries again.
       if (hasNews(stored, routine))
@@ -109,7 +114,7 @@ export async function changeRoutine(
   try {
     let saved: SavedRoutine;
     await commit(async (db) => {
-      const stored = await readRoutine(db, now);
+      const stored = await readRoutine(db, now, circumstances);
       const before = { ...stored, ...caughtUp(stored, circumstances) };
       const routine = { ...before, ...(await change(before, now, db)) };
       if (routine.steps !== stored.steps) await writeSteps(db, routine.steps);

@@ -23,7 +23,9 @@ export function startRoutine(): () => void {
       const due = Math.min(turn, run ? runEndsAt(run) : Infinity);
       timer = setTimeout(reload, due - services.clock.now().getTime());
     }),
-    useSettings.subscribe((now, before) => now.entitlement !== before.entitlement && reload()),
+    useSettings.subscribe((now, before) => {
+      if (now.entitlement !== before.entitlement) void loadRoutine(before.planConfirmedAt);
+    }),
     services.clock.onResume(reload),
     startReminders(),
   ];

@@ -6,24 +6,12 @@ import { lockedSnapshot, routineSnapshot } from '@/engine/widget/snapshot';
 
 import { uninstall } from '../../support/device';
 import { system } from '../../support/nativeModules';
+import { on, routineOf, step } from '../../support/routines';
 
 const SMALL = { widgetName: 'Routine', widgetId: 1, width: 160, height: 180 };
 const WIDE = { ...SMALL, widgetId: 2, width: 340 };
-const MIDNIGHT = new Date(2027, 0, 8);
-const routine = {
-  today: '2027-01-07',
-  steps: ['Wash face', '<b>Shave</b>'].map((title, order) => ({
-    id: title,
-    title,
-    order,
-    timeOfDay: 'morning',
-    reminderTime: null,
-    active: true,
-  })),
-  doneIds: ['Wash face'],
-  streak: { current: 0 },
-  uses24Hours: true,
-};
+const steps = [step('Wash face'), step('<b>Shave</b>', { schedule: on(4, 6) })];
+const routine = routineOf(steps, ['Wash face']);
 
 // The library's own JavaScript runs. Only its native half, which would draw the tree, is replaced.
 const drawn = new Map();
@@ -42,7 +30,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 7, 7) });
+  jest.useFakeTimers({ now: new Date('2027-01-07T07:00Z') });
   drawn.clear();
   await AsyncStorage.clear();
   await uninstall();
@@ -70,17 +58,23 @@ test('each widget is drawn for its size, light and dark, and opens the routine',
   }
 });
 
-test('with the app closed, alarms redraw it at midnight and when the plan ends', async () => {
-  const planEnd = new Date(2027, 1, 1, 9);
-  await show(routineSnapshot(routine, planEnd.toISOString()));
+test('with the app closed, alarms redraw it at 4:00 for a week, and when the plan ends', async () => {
+  await show(routineSnapshot(routine, new Date('2027-02-01T09:00Z')));
   for (const [moment, text] of [
-    [MIDNIGHT, '0/2'],
-    [planEnd, 'On pause'],
+    ['01-08T04', '0/1'],
+    ['01-09T04', '0/2'],
+    ['01-10T04', '0/1'],
+    ['01-14T04', '0/2'],
+    ['01-15T04', 'Open Chairnote to see what is due.'],
+    ['02-01T09', 'On pause'],
   ]) {
-    expect(system.widgetAlarm).toBe(moment.getTime());
+    expect(system.widgetAlarm).toBe(Date.parse(`2027-${moment}:00Z`));
+    // As after a restart of the phone.
+    system.launcherMayRead = false;
     jest.setSystemTime(system.widgetAlarm);
     await runTask({ ...SMALL, widgetAction: 'WIDGET_UPDATE' });
     expect(textsOn(SMALL)).toContain(text);
+    expect(system.launcherMayRead).toBe(true);
   }
 });
 

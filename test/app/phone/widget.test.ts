@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 
-import { BLANK_CARD, EMPTY_CARD, FREE_CARD, LAPSED_CARD } from '@/engine/widget/cards';
+import {
+  BLANK_CARD,
+  EMPTY_CARD,
+  FREE_CARD,
+  INVITATION_CARD,
+  LAPSED_CARD,
+} from '@/engine/widget/cards';
 import { services } from '@/services/chosen';
 import { toggleStep } from '@/state/routine/marks';
 import { useRoutine } from '@/state/routine/routine';
@@ -18,6 +24,7 @@ import {
   wait,
 } from '../../support/app';
 import { homeScreenCard, system } from '../../support/nativeModules';
+import { on } from '../../support/routines';
 
 const HOUR = 3_600_000;
 const hoursIn = (hours) => jest.setSystemTime(START_TIME.getTime() + hours * HOUR);
@@ -53,14 +60,22 @@ test('the widget follows the plan, the steps and each tick', async () => {
   expect(JSON.stringify(system.widgetSnapshot)).not.toContain('Wash face');
 });
 
-test('with the app closed, the widget starts a new day and lapses with the plan', async () => {
+test('with the app closed, the widget turns at 4:00 for a week, and lapses with the plan', async () => {
   await openRoutine({ done: 2 });
+  await given('givenRoutine', { steps: [{ title: 'Trim', schedule: on(6) }] });
   await given('givenStoreEvent', 'cancel');
   await killApp();
-  hoursIn(16.99);
-  expect(homeScreenCard()).toMatchObject({ done: 2, total: 4, title: 'Style hair' });
-  hoursIn(17);
-  expect(homeScreenCard()).toMatchObject({ done: 0, total: 4, title: 'Wash face' });
+  for (const [hours, card] of [
+    [9.99, { done: 2, total: 4, title: 'Style hair' }],
+    [20.99, { done: 2, total: 4, title: 'Apply beard oil' }],
+    [21, { done: 0, total: 4, title: 'Wash face' }],
+    [21 + 24, { done: 0, total: 5 }],
+    [20.99 + 7 * 24, { done: 0, total: 4 }],
+    [21 + 7 * 24, INVITATION_CARD],
+  ]) {
+    hoursIn(hours);
+    expect(homeScreenCard()).toMatchObject(card);
+  }
   hoursIn(24 * 367);
   expect(homeScreenCard()).toEqual(LAPSED_CARD);
 });

@@ -3,10 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { query } from '@/services/database/connection';
 import { useRoutine } from '@/state/routine/routine';
 
-import { given, restartApp, see, setAppState, tap, wait } from '../../support/app';
+import { calendar } from '../../fakes/expo-localization';
+import { dontSee, given, restartApp, see, setAppState, tap, wait } from '../../support/app';
 import { device } from '../../support/device';
-import { checklist, openRoutine } from '../../support/routine';
-import { setTimeZone } from '../../support/timeZone';
+import { homeScreenCard } from '../../support/nativeModules';
+import { checklist, onStep, openRoutine, writeStep } from '../../support/routine';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -18,9 +19,11 @@ const column = async (sql) =>
 const tickDates = () => column('SELECT date FROM routineLogs WHERE done ORDER BY date');
 const dayCounts = () => column("SELECT done || '/' || total FROM routineDays ORDER BY date");
 
-/** Returns to the app at a moment, which is local unless it ends in Z. */
-async function returnAt(moment, zone) {
-  if (zone) setTimeZone(zone);
+const streak = () => useRoutine.getState().streak;
+
+/** As on Hermes, `Date` never hears of the new time zone. */
+async function returnAt(moment, timeZone = calendar.timeZone) {
+  calendar.timeZone = timeZone;
   jest.setSystemTime(new Date(moment));
   await setAppState('active');
 }
@@ -54,10 +57,14 @@ describe('a tick', () => {
     expect(await dayCounts()).toEqual(['1/2']);
   });
 
-  test('that cannot be saved is not shown as done', async () => {
+  test('shows at once, and is taken back if it cannot be saved', async () => {
     await openRoutine(ONE_STEP);
     device.isDiskFull = true;
-    await tap('Comb');
+    fireEvent.press(screen.getByLabelText('Comb'));
+    expect(checklist()).toEqual(['✓ Comb']);
+    expect(screen.getByText('1-day streak')).toBeOnTheScreen();
+    await wait();
+    expect([streak().current, homeScreenCard().done]).toEqual([0, 0]);
     await see(/could not be saved. This device is out of storage/);
     expect(checklist()).toEqual(['Comb']);
   });
@@ -74,57 +81,111 @@ describe('a tick', () => {
 
 describe('days', () => {
   test.each([
-    ['an ordinary day', '2027-01-08', 24, '2027-01-09'],
-    ['the day clocks go forward', '2027-03-14', 23, '2027-03-15'],
-    ['the day clocks go back', '2027-11-07', 25, '2027-11-08'],
-  ])('with the screen open, %s ends at midnight', async (_, date, hours, nextDate) => {
-    await startRoutineAt(`${date}T00:00`, 'America/New_York');
+    ['forward', '2027-03-13T09:00Z', 23],
+    ['back', '2027-11-06T08:00Z', 25],
+  ])('with the screen open, the day ends at 4:00 when clocks go %s', async (_, start, hours) => {
+    await startRoutineAt(start, 'America/New_York');
     await tap('Comb');
     await wait(hours * HOUR - MINUTE);
     expect(checklist()).toEqual(['✓ Comb']);
     await wait(MINUTE);
     expect(checklist()).toEqual(['Comb']);
-    await see('1-day streak');
     await tap('Comb');
     await see('2-day streak');
-    expect(await tickDates()).toEqual([date, nextDate]);
   });
 
-  test('flying west reopens yesterday, and finishing it joins up the streak', async () => {
-    await startRoutineAt('2027-01-08T03:00Z', 'Asia/Tokyo');
-    await returnAt('2027-01-08T22:00Z');
+  test('a tick at 00:30 finishes the evening, and a new step then waits for tomorrow', async () => {
+    await openRoutine(ONE_STEP);
+    await given('givenTicks', 5);
+    await returnAt('2027-01-08T00:30');
     await tap('Comb');
-    await returnAt('2027-01-09T06:00Z', 'Pacific/Honolulu');
-    await see('Friday, January 8');
-    expect(checklist()).toEqual(['Comb']);
+    await writeStep('Shave');
+    await see('Due tomorrow · Every day');
+    await see('All done for today');
+    await returnAt('2027-01-08T07:00');
+    await see('0/2');
+    expect(streak()).toEqual({ current: 6, best: 6 });
+  });
+
+  test('pausing every step says so everywhere, and like deleting keeps a finished day', async () => {
+    await openRoutine({ ...ONE_STEP, done: 1 });
+    await onStep('Comb', 'Pause this step');
+    await see('1/1');
+    await returnAt('2027-01-12T07:00');
+    expect(homeScreenCard().title).toBe('Paused');
+    for (const tab of ['Home', 'History', 'Settings', 'Routine']) {
+      await tap(tab);
+      await see(/Paused/);
+    }
     await tap('Comb');
-    await wait(4 * HOUR);
-    await see('Saturday, January 9');
-    expect(checklist()).toEqual(['✓ Comb']);
+    await tap('Resume this step');
+    await tap('Comb');
+    await onStep('Comb', 'Delete step');
+    await restartApp();
+    expect(streak()).toEqual({ current: 2, best: 2 });
+  });
+
+  test('a skip finishes today, and the week strip mends a day that he forgot', async () => {
+    await openRoutine({ ...TWO_STEPS, done: 2 });
+    await returnAt('2027-01-09T07:00');
+    await tap('Comb');
+    await onStep('Shave', 'Skip today');
+    expect(checklist()).toEqual(['✓ Comb', 'Shave: skipped']);
+    await see('1-day streak');
+    for (const label of ['Friday, January 8', 'Comb', 'Skip Shave', 'Dismiss']) await tap(label);
+    await restartApp('/routine');
+    await see('3-day streak');
+    expect(useRoutine.getState().completionRate7d).toBe(1);
+  });
+
+  test('the streak goes on from Los Angeles to Sydney and back', async () => {
+    await startRoutineAt('2027-01-09T04:00Z', 'America/Los_Angeles');
+    await tap('Comb');
+    await returnAt('2027-01-09T21:00Z', 'Australia/Sydney');
+    await see('Sunday, January 10');
+    await tap('Comb');
     await see('2-day streak');
-    expect(await tickDates()).toEqual(['2027-01-08', '2027-01-09']);
+    await returnAt('2027-01-10T21:00Z');
+    await tap('Comb');
+    await returnAt('2027-01-11T11:00Z', 'America/Los_Angeles');
+    await see('Sunday, January 10');
+    await wait(HOUR);
+    expect([checklist(), streak().current]).toEqual([['✓ Comb'], 3]);
   });
 
   test('a step deleted after flying west is not due on the day he lives twice', async () => {
     await startRoutineAt('2027-01-08T22:00Z', 'Asia/Tokyo', { ...TWO_STEPS, done: 1 });
     await returnAt('2027-01-09T06:00Z', 'Pacific/Honolulu');
-    await tap('Edit Shave');
-    await tap('Delete step');
+    await onStep('Shave', 'Delete step');
     expect(await dayCounts()).toEqual(['0/1', '1/1']);
   });
 
-  test('flying east starts the next day early, and a missed day ends the streak', async () => {
-    await startRoutineAt('2027-01-08T18:00Z', 'America/Los_Angeles');
-    await tap('Comb');
-    await returnAt('2027-01-09T05:00Z', 'Europe/Berlin');
-    await tap('Comb');
-    await see('2-day streak');
-    await returnAt('2027-01-11T05:00Z');
-    expect(useRoutine.getState()).toMatchObject({
-      streak: { current: 0, best: 2 },
-      completionRate7d: 0.5,
-    });
+  test('a new step ticked with the clock set back takes back no day', async () => {
+    await openRoutine(ONE_STEP);
+    await given('givenTicks', 5);
+    await writeStep('Shave');
+    await returnAt('2027-01-04T07:00');
+    await tap('Shave');
+    await returnAt('2027-01-07T07:05');
+    expect(streak()).toEqual({ current: 5, best: 5 });
   });
+
+  test.each([true, false])(
+    'a lapse ends no streak (the store gives dates: %s)',
+    async (givesDates) => {
+      await openRoutine({ ...ONE_STEP, done: 1 }, 'monthly');
+      await given('givenStore', { givesDates });
+      await given('givenStoreEvent', 'cancel');
+      await returnAt('2027-02-06T07:00');
+      await tap('Comb');
+      await returnAt('2027-03-01T07:00');
+      await wait(5000);
+      await see(/Your routine is kept/);
+      await given('givenPro');
+      await tap('Comb');
+      await see('2-day streak');
+    },
+  );
 
   test('deleting a step mid-streak leaves the past as it was', async () => {
     await openRoutine(TWO_STEPS);
@@ -148,7 +209,7 @@ describe('the guided run', () => {
     await tap('Done');
     await tap('Previous');
     await see('Step 1 of 3');
-    await tap('Skip');
+    await tap('Later');
     await tap('Done');
     await restartApp('/routine');
     await tap('Continue routine');
@@ -194,15 +255,23 @@ describe('the guided run', () => {
     await see('Done for now');
   });
 
-  test('finished after midnight, counts for the day it began', async () => {
-    await startRoutineAt('2027-01-07T23:58', 'Europe/London', TWO_STEPS);
+  test('begun at night, holds the evening steps, and counts for the day it began', async () => {
+    await startRoutineAt('2027-01-08T03:58Z', 'Europe/London', {});
+    await see('Next: Apply beard oil');
     await tap('Start routine');
+    await see('Step 1 of 1');
+    await tap('Done');
+    await tap('Do the rest now');
     await tap('Done');
     await wait(5 * MINUTE);
+    await tap('Skip today');
     await tap('Done');
+    await see('All done');
+    await see('3/3');
+    dontSee('Ready when you are');
     await tap('Back to Routine');
-    expect(await tickDates()).toEqual(['2027-01-07', '2027-01-07']);
-    expect(checklist()).toEqual(['Comb', 'Shave']);
+    expect(await tickDates()).toEqual(Array(3).fill('2027-01-07'));
+    await see('0/4');
     await see('1-day streak');
   });
 });

@@ -5,9 +5,11 @@ import type { WidgetInfo, WidgetRepresentation } from 'react-native-android-widg
 import { cardAt, nextChangeAfter } from '@/engine/widget/snapshot';
 import type { WidgetSnapshot } from '@/types/widget';
 
-import { SNAPSHOT_KEY } from '../names';
 import { RoutineWidget } from './RoutineWidget';
 
+export const SNAPSHOT_KEY = 'widgetSnapshot';
+
+const picture = requireNativeModule<{ allowLauncher(): void }>('ChairnoteWidgetPicture');
 const alarm = requireNativeModule<{ redrawAt(time: number): void }>('ChairnoteWidgetAlarm');
 
 /** Draws the stored snapshot as it stands now, and asks to be run again when it next changes. */
@@ -17,6 +19,8 @@ export async function drawWidget({ width, height }: WidgetInfo): Promise<WidgetR
   const now = new Date();
   const nextChange = nextChangeAfter(snapshot, now);
   if (nextChange) alarm.redrawAt(nextChange);
+  // A restart ends the permission, and he may have changed launcher.
+  picture.allowLauncher();
   const props = { card: cardAt(snapshot, now), width, height };
   return {
     light: <RoutineWidget {...props} scheme="light" />,
