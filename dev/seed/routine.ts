@@ -83,5 +83,5 @@ export function givenTicks(dayCount: number): Promise<void> {
     await writeMarks(db, ticks);
     const marks = await readMarks(db, today);
     return withSteps({ ...routine, marks, days: withDays(routine.days, days) }, routine.steps);
-  }).then(loadRoutine);
+  }).then(() => loadRoutine());
 }

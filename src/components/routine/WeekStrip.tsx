@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/Layout';
 import { Ring } from '@/components/ui/Ring';
@@ -36,12 +36,16 @@ export function WeekStrip(): ReactNode {
           key={day.date}
           label={describeDay(day)}
           onPress={() => setOpened(day.date)}
-          style={[styles.day, day.date === today && { borderColor: colors.brass }]}
+          style={styles.day}
         >
           <DaySign day={day} />
-          <Text variant="tiny" color={day.date === today ? 'text' : 'muted'}>
-            {weekdayName(day.date).slice(0, 2)}
-          </Text>
+          <View
+            style={[styles.letter, day.date === today && { backgroundColor: colors.accentWash }]}
+          >
+            <Text variant="tiny" color={day.date === today ? 'text' : 'muted'} align="center">
+              {weekdayName(day.date).charAt(0)}
+            </Text>
+          </View>
         </Touchable>
       ))}
       {opened !== null && <DaySheet date={opened} onClose={() => setOpened(null)} />}
@@ -50,17 +54,8 @@ export function WeekStrip(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -space.sm, marginVertical: -space.xs },
-  day: {
-    flex: 1,
-    // Seven must fit across the narrowest phone.
-    minWidth: 0,
-    alignItems: 'center',
-    gap: space.xs,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
-    borderWidth: 1,
-    borderColor: 'transparent',
-    borderRadius: radius.control,
-  },
+  strip: { marginHorizontal: -space.sm },
+  // Seven must fit across the narrowest phone.
+  day: { flex: 1, minWidth: 0, alignItems: 'center', gap: space.xs, borderRadius: radius.control },
+  letter: { minWidth: TICK_SIZE, paddingVertical: 2, borderRadius: radius.pill },
 });

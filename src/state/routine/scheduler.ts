@@ -47,6 +47,10 @@ function currentFacts(): ReminderFacts | null {
   };
 }
 
+/** From a screen above the tabs, navigating to one of them would stack a second set. */
+const open = (path: string): void =>
+  router.canDismiss() ? router.dismissTo(path) : router.navigate(path);
+
 /** Keeps what is scheduled equal to the plan: at launch, on foreground and after every change. */
 export function startReminders(): () => void {
   const { reminders, clock } = services;
@@ -83,7 +87,7 @@ export function startReminders(): () => void {
     useSettings.subscribe(applyPlan),
     useSupplied.subscribe(applyPlan),
     clock.onResume(refresh),
-    reminders.onTap((path) => router.navigate(path ?? '/routine')),
+    reminders.onTap((path) => open(path ?? '/routine')),
   ];
   refresh();
   return () => {

@@ -36,10 +36,11 @@ async function close() {
   await killApp();
 }
 
-async function begin(plan) {
+async function begin(plan, givesDates = true) {
   setTimeZone('America/New_York');
   reach(0, 7);
   await reopen();
+  await given('givenStore', { givesDates });
   await given('givenPro', plan);
   await given('givenRoutine', { steps: STEPS });
   await given('givenReminders');
@@ -117,8 +118,7 @@ test.each([
 ])(
   'a canceled, %s Monthly reminds every day to its end, and never after',
   async (_, givesDates) => {
-    await begin('monthly');
-    await given('givenStore', { givesDates });
+    await begin('monthly', givesDates);
     await given('givenStoreEvent', 'cancel');
     const remindedDays = (await leaveClosed()).flatMap(({ length }, day) =>
       length > 0 ? day : [],
