@@ -4,6 +4,7 @@ import { OPEN_THE_APP } from '@/engine/routine/reminderPlan';
 import { launch, stopBackgroundWork } from '@/state/launch';
 import { toggleStep } from '@/state/routine/marks';
 import { useRoutine } from '@/state/routine/routine';
+import { saveSettings } from '@/state/settings';
 
 import { deliverReminders, notifications } from '../../fakes/expo-notifications';
 import { given, killApp, setAppState, wait } from '../../support/app';
@@ -119,6 +120,8 @@ test.each([
   'a canceled, %s Monthly reminds every day to its end, and never after',
   async (_, givesDates) => {
     await begin('monthly', givesDates);
+    // What a purchase on the paywall records.
+    await saveSettings({ planBoughtAt: Date.now() });
     await given('givenStoreEvent', 'cancel');
     const remindedDays = (await leaveClosed()).flatMap(({ length }, day) =>
       length > 0 ? day : [],
