@@ -30,7 +30,7 @@ test('the first timed step asks for permission, and reminders then follow every 
   await openRoutine();
   await writeStep('Comb');
   expect(notifications.timesAsked).toBe(0);
-  await writeStep('Wash face', { time: '0730' });
+  await writeStep('Wash face', { time: '07:30' });
   expect(scheduledReminders()).toMatchObject([
     { content: { title: 'Wash face' }, trigger: { type: 'daily', hour: 7, minute: 30 } },
     { content: { title: 'Today’s routine' }, trigger: { type: 'daily', hour: 8, minute: 0 } },
@@ -51,14 +51,14 @@ test('once he turns them off, a timed step leaves them off', async () => {
   await tap('Settings');
   await tap(/^Reminders/);
   await tap('Routine');
-  await writeStep('Shave', { time: '7am' });
+  await writeStep('Shave', { time: '07:00' });
   expect(scheduledReminders()).toEqual([]);
 });
 
 test('denied permission saves the step, and reverts the toggle with a note', async () => {
   notifications.answer = 'denied';
   await openRoutine();
-  await writeStep('Shave', { time: '7am' });
+  await writeStep('Shave', { time: '07:00' });
   await see(/Saved. To be reminded, allow notifications/);
   await tap('Settings');
   await tap(/^Reminders/);
