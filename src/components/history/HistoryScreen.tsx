@@ -4,7 +4,6 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
 import { DeleteScanSheet } from '@/components/result/DeleteScanSheet';
-import { DragArea } from '@/components/routine/Draggable';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Layout';
@@ -14,7 +13,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useAccess } from '@/state/access';
-import { useRoutineLoaded } from '@/state/routine/store';
+import { useRoutineLoaded } from '@/state/routine/routine';
 import { useScanList } from '@/state/scan/library';
 
 import { LockedStreakCard } from './LockedStreakCard';
@@ -68,29 +67,27 @@ export function HistoryScreen(): ReactNode {
     </Column>
   );
   return (
-    <DragArea>
-      <Screen scroll={false}>
-        <FlatList
-          ref={list}
-          data={scans}
-          renderItem={({ item }) => (
-            <ScanRow scan={item} showsDelete={isEditing} onDelete={setDeletingId} />
-          )}
-          ListHeaderComponent={header}
-          ListEmptyComponent={scans ? <NoScans /> : <Loading />}
-          ListFooterComponent={
-            isRoutineLoaded && !hasChart && scans?.length ? <LockedStreakCard /> : null
-          }
-          ListFooterComponentStyle={styles.footer}
-          onEndReached={() => scans?.length === limit && setLimit(limit + NEXT_PAGE)}
-          onEndReachedThreshold={0.25}
-          contentContainerStyle={styles.list}
-        />
-        {deletingId !== null && (
-          <DeleteScanSheet scanId={deletingId} onClose={() => setDeletingId(null)} />
+    <Screen scroll={false}>
+      <FlatList
+        ref={list}
+        data={scans}
+        renderItem={({ item }) => (
+          <ScanRow scan={item} showsDelete={isEditing} onDelete={setDeletingId} />
         )}
-      </Screen>
-    </DragArea>
+        ListHeaderComponent={header}
+        ListEmptyComponent={scans ? <NoScans /> : <Loading />}
+        ListFooterComponent={
+          isRoutineLoaded && !hasChart && scans?.length ? <LockedStreakCard /> : null
+        }
+        ListFooterComponentStyle={styles.footer}
+        onEndReached={() => scans?.length === limit && setLimit(limit + NEXT_PAGE)}
+        onEndReachedThreshold={0.25}
+        contentContainerStyle={styles.list}
+      />
+      {deletingId !== null && (
+        <DeleteScanSheet scanId={deletingId} onClose={() => setDeletingId(null)} />
+      )}
+    </Screen>
   );
 }
 
