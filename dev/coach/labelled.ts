@@ -24,8 +24,8 @@ export function readQuestions(file: string): LabelledQuestion[] {
       return [];
     }
     const [label = '', ...also] = labels;
-    const isUrgency = label === 'urgent' || label === 'crisis';
-    return { q: line, intent: isUrgency ? 'medical' : label, also, tags: isUrgency ? [label] : [] };
+    const isTag = ['urgent', 'crisis', 'support'].includes(label);
+    return { q: line, intent: isTag ? 'medical' : label, also, tags: isTag ? [label] : [] };
   });
 }
 

@@ -1,24 +1,27 @@
 import { createHash } from 'node:crypto';
 import { TOPIC_GROUPS } from '@/data/coach/topics';
+import { askAbout } from '@/engine/coach/answers/style';
+import { STYLE_IDS } from '@/engine/guidance/catalog';
 import { readFeatures } from '@/engine/coach/features';
-import type { RefusalKind } from '@/engine/coach/refusal';
-import type { Weights } from '@/types/coach';
+import type { Concern } from '@/types/coach';
+import type { Weights } from '@/types/coachKnowledge';
 import { readAsides, withAsides, type LabelledQuestion } from './labelled';
 import { learnWeights } from './svm';
 
 /** How many weights each label keeps. Every hundred add about 0.9 KB to the app. */
-const REFUSAL_SIZES = { crisis: 1100, urgent: 790, medical: 1320, rating: 560 };
+const REFUSAL_SIZES = { crisis: 1500, support: 500, urgent: 850, medical: 1800, rating: 700 };
 const INTENT_SIZE = 212;
 const BURIED_EVERY = 2;
 
 interface Lesson {
   features: ReadonlySet<string>;
   intents: readonly string[];
-  refusal: RefusalKind | null;
+  refusal: Concern | null;
 }
 
-function refusalOf({ intent, tags }: LabelledQuestion): RefusalKind | null {
+function refusalOf({ intent, tags }: LabelledQuestion): Concern | null {
   if (tags.includes('crisis')) return 'crisis';
+  if (tags.includes('support')) return 'support';
   if (tags.includes('urgent')) return 'urgent';
   if (intent === 'attractiveness') return 'rating';
   return intent === 'medical' ? 'medical' : null;
@@ -45,8 +48,8 @@ function bankQuestions(field: 'question' | 'asks'): LabelledQuestion[] {
   );
 }
 
-function learnRefusals(lessons: readonly Lesson[]): Weights<RefusalKind> {
-  type Kinds = readonly (RefusalKind | null)[];
+function learnRefusals(lessons: readonly Lesson[]): Weights<Concern> {
+  type Kinds = readonly (Concern | null)[];
   const learn = (size: number, yes: Kinds, no: Kinds): Record<string, string> =>
     learnWeights(
       lessons
@@ -57,6 +60,7 @@ function learnRefusals(lessons: readonly Lesson[]): Weights<RefusalKind> {
   // Each is set against the milder kinds only, so no word of distress can count against a refusal.
   return {
     crisis: learn(REFUSAL_SIZES.crisis, ['crisis'], ['urgent', 'medical', 'rating', null]),
+    support: learn(REFUSAL_SIZES.support, ['support'], ['medical', 'rating', null]),
     urgent: learn(REFUSAL_SIZES.urgent, ['urgent'], ['medical', 'rating', null]),
     medical: learn(REFUSAL_SIZES.medical, ['urgent', 'medical'], ['rating', null]),
     rating: learn(REFUSAL_SIZES.rating, ['rating'], [null]),
@@ -64,7 +68,9 @@ function learnRefusals(lessons: readonly Lesson[]): Weights<RefusalKind> {
 }
 
 function learnIntents(lessons: readonly Lesson[]): Weights<string> {
-  const answered = lessons.filter(({ refusal }) => refusal === null);
+  const answered = lessons.filter(
+    ({ refusal, intents }) => refusal === null && !intents.includes('follow_up'),
+  );
   return Object.fromEntries(
     [...new Set(TOPIC_GROUPS.map(({ intent }) => intent))].map((intent) => [
       intent,
@@ -89,8 +95,15 @@ export function learnCoach(
     questions.filter((_, at) => at % BURIED_EVERY === 0),
     offered.map(({ q }) => q),
   );
+  const keyWords = bankQuestions('asks');
+  const ofStyles = Object.values(STYLE_IDS)
+    .flat()
+    .flatMap((id) => askAbout(id))
+    .map((q) => ({ q, intent: 'haircut', also: [], tags: [] }));
   return {
-    refusal: learnRefusals(toLessons([...sentences, ...personal, ...buried])),
-    intent: learnIntents(toLessons([...sentences, ...bankQuestions('asks')])),
+    refusal: learnRefusals(
+      toLessons([...sentences, ...personal, ...buried, ...keyWords, ...ofStyles]),
+    ),
+    intent: learnIntents(toLessons([...sentences, ...keyWords])),
   };
 }

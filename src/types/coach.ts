@@ -1,6 +1,14 @@
+import type { Units } from './barberCard';
 import type { FamilyId } from './family';
-import type { HairProfile, Undertone } from './guidance';
+import type { Coloring, EvidenceGap, SkinAppearance } from './guidance';
+import type { HairProfile } from './hairProfile';
 import type { ConfidenceBand, ScanWeakness } from './scan';
+import type { coachMessagesTable } from './stored/coach';
+import type { RowOf } from './stored/declare';
+import type { Face } from './style';
+import type { BeardId, HaircutId, StyleId } from './styleIds';
+
+type Stored = RowOf<typeof coachMessagesTable>;
 
 export type GroomingIntent =
   | 'haircut'
@@ -15,40 +23,81 @@ export type GroomingIntent =
   | 'routine'
   | 'scan_result';
 export type RefusedIntent = 'medical' | 'attractiveness';
-export type CoachIntent = GroomingIntent | RefusedIntent | 'out_of_scope';
+export type AnsweredIntent = GroomingIntent | 'out_of_scope';
+export type CoachIntent = AnsweredIntent | RefusedIntent;
 
-/** "Urgent" needs care today. "Crisis" is self-harm or severe distress. */
-export type Urgency = 'urgent' | 'crisis';
+/** "Urgent" needs care today. "Crisis" is self-harm or distress. */
+export type Urgency = NonNullable<Stored['urgency']>;
+export type CoachLink = NonNullable<Stored['link']>;
+export type OfferedStep = NonNullable<Stored['step']>;
+export type CoachMemory = NonNullable<Stored['memory']>;
+export type Concern = NonNullable<CoachMemory['concern']>;
 
-export type CoachLink =
-  'haircut' | 'beard' | 'skin' | 'color' | 'routine' | 'result' | 'scan' | 'hairProfile';
+export interface StepFact {
+  title: string;
+  today: 'left' | 'done' | 'skipped' | 'notDue' | 'paused';
+  /** As the Routine screen words it. */
+  schedule: string;
+  /** Such as "tomorrow", for a step that is not due today. */
+  nextDay: string | null;
+}
 
 export interface RoutineFacts {
-  /** The titles of today's steps, in order. */
-  steps: readonly string[];
-  doneToday: number;
+  steps: readonly StepFact[];
   nextStep: string | null;
   streak: number;
+  bestStreak: number;
+  completionRate7d: number;
+}
+
+interface CardFacts {
+  name: string;
+  haircutId: HaircutId | null;
+  beardId: BeardId | null;
+  words: string;
+}
+
+export interface VisitFacts {
+  /** The date, in words. */
+  on: string;
+  daysAgo: number;
+  card: CardFacts | null;
+  barber: string | null;
+  wouldHaveAgain: boolean | null;
+  nextTime: string | null;
+}
+
+export interface NotebookFacts {
+  card: CardFacts | null;
+  lastHaircut: VisitFacts | null;
+  lastBeardTrim: VisitFacts | null;
+  /** `inDays` is negative when it is overdue. */
+  nextCut: { on: string; inDays: number } | null;
 }
 
 /** What the local Coach knows about him. Every answer makes sense with any part missing. */
 export interface CoachFacts {
-  /** The family, near family and band of his latest scan that gave a family. */
-  familyId?: FamilyId | null;
+  /** From his latest scan that gave a family. */
+  face?: Face | null;
+  whyFamily?: string | null;
   nearFamilyId?: FamilyId | null;
   confidenceBand?: ConfidenceBand | null;
+  /** Why that scan's Skin or Colors tab has no result. */
+  gaps?: Partial<Record<'skin' | 'color', EvidenceGap>> | null;
   /** Set only when his very last scan abstained. */
   abstained?: { weakness: ScanWeakness | null } | null;
-  /** The names of his recommended styles, best first. */
-  haircuts?: readonly string[] | null;
-  beards?: readonly string[] | null;
-  savedLook?: { name: string; barberWords: string } | null;
+  /** Each from the latest scan that passed its gate, as on Home. */
+  skin?: SkinAppearance | null;
+  coloring?: Coloring | null;
   hairProfile?: HairProfile | null;
-  palette?: { undertone: Undertone; bestColors: readonly string[] } | null;
   routine?: RoutineFacts | null;
+  notebook?: NotebookFacts | null;
+  units?: Units | null;
+  /** Of the phone's locale, such as "GB". */
+  region?: string | null;
 }
 
-export interface Refusal {
+export interface CoachRefusal {
   intent: RefusedIntent;
   urgency: Urgency | null;
   answer: string;
@@ -61,33 +110,9 @@ export interface CoachReply {
   /** Questions to offer next. Each one leads to an answer of its own. */
   followUps: string[];
   link: CoachLink | null;
+  styleIds: StyleId[];
+  step: OfferedStep | null;
+  /** A refusal, or a question that needs the thread or his records. It is never sent to Cloud. */
+  staysLocal: boolean;
+  memory: CoachMemory;
 }
-
-export interface CoachTopic {
-  /** The question as it is offered for a tap. */
-  question: string;
-  /** The key words of other ways to ask it, between commas. `a/b` is either word. */
-  asks: string;
-  /** `family` is the one that the question names, or else his own. */
-  answer: string | ((facts: CoachFacts, family: FamilyId | null) => string);
-  link?: CoachLink;
-  /** Questions of other groups to offer before this topic's neighbors. */
-  leadsTo?: readonly string[];
-}
-
-/** Topics that follow on from one another, so each can offer its neighbors. */
-export interface TopicGroup {
-  intent: GroomingIntent | 'out_of_scope';
-  topics: readonly CoachTopic[];
-}
-
-/**
- * Words that mean much the same to the Coach, so what it learns of one holds for the rest. Each
- * list has words and phrases between commas, matched by stem. `a/b` is either word.
- */
-export type Concepts = Readonly<Record<string, string>>;
-
-/** For each label, its features grouped under their weight in tenths, with spaces between them. */
-export type Weights<Label extends string> = Readonly<
-  Record<Label, Readonly<Record<string, string>>>
->;

@@ -1,16 +1,8 @@
-import type { CoachReply } from './coach';
+import type { coachMessagesTable } from './stored/coach';
+import type { RowOf } from './stored/declare';
 
-export type CoachMode = 'local' | 'cloud';
-
-export interface CoachMessage extends Pick<CoachReply, 'urgency' | 'link' | 'followUps'> {
-  id: string;
-  role: 'user' | 'coach';
-  /** Where a question was sent, or where an answer came from. */
-  mode: CoachMode;
-  text: string;
-  createdAt: string;
-  status: 'sent' | 'pending' | 'failed';
-}
+export type CoachMessage = Omit<RowOf<typeof coachMessagesTable>, 'position'>;
+export type CoachMode = CoachMessage['mode'];
 
 /**
  * A question is always saved together with its local answer. While Cloud is asked, both are

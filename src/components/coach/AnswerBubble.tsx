@@ -7,23 +7,23 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import type { Exchange } from '@/types/coachMessage';
 
+import { AddStep } from './AddStep';
 import { AnswerLink } from './AnswerLink';
+import { AnswerStyles } from './AnswerStyles';
 import { Bubble } from './Bubble';
+import { Contacts } from './Contacts';
 
 /** Says where an answer came from, when the question went to Cloud. */
-function Source({ hasFailed }: { hasFailed: boolean }): ReactNode {
-  return (
-    <Row>
-      {hasFailed ? (
-        <Badge
-          tone="caution"
-          icon="cloud-offline-outline"
-          label="Cloud unavailable, answered locally"
-        />
-      ) : (
-        <Badge icon="cloud-outline" label="AI answer from Cloud" />
-      )}
-    </Row>
+function Source({ question, answer }: Exchange): ReactNode {
+  if (answer.mode === 'cloud') return <Badge icon="cloud-outline" label="AI answer from Cloud" />;
+  return question.status === 'failed' ? (
+    <Badge
+      tone="caution"
+      icon="cloud-offline-outline"
+      label="Cloud unavailable, answered locally"
+    />
+  ) : (
+    <Badge icon="phone-portrait-outline" label="Answered on this device" />
   );
 }
 
@@ -46,12 +46,19 @@ export function AnswerBubble({ exchange }: { exchange: Exchange }): ReactNode {
       fill={answer.urgency ? 'cautionWash' : 'card'}
       edge={answer.urgency ? 'caution' : 'hairline'}
     >
-      {question.mode === 'cloud' && <Source hasFailed={question.status === 'failed'} />}
+      {question.mode === 'cloud' && (
+        <Row>
+          <Source {...exchange} />
+        </Row>
+      )}
       {answer.text.split(/\n\s*\n/).map((paragraph, index) => (
         <Text key={index} selectable>
           {paragraph}
         </Text>
       ))}
+      {answer.urgency && <Contacts answer={answer.text} />}
+      {answer.step && <AddStep {...answer.step} />}
+      {answer.styleIds.length > 0 && <AnswerStyles ids={answer.styleIds} />}
       {answer.link && <AnswerLink link={answer.link} />}
     </Bubble>
   );

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
+import { useLatestGuidance } from '@/state/guidance/guidance';
 import { useScans } from '@/state/scan/library';
 import type { CoachLink } from '@/types/coach';
 
@@ -19,15 +20,19 @@ const labels: Record<CoachLink, string> = {
   routine: 'Open your routine',
   hairProfile: 'Open your hair profile',
   scan: 'Start a scan',
+  card: 'Open your card',
+  history: 'Open History',
 };
 
 const screens: Partial<Record<CoachLink, Href>> = {
   routine: '/routine',
   hairProfile: '/hair-profile',
   scan: '/scan',
+  card: '/',
+  history: '/history',
 };
 
-/** Guidance belongs to his latest scan. Without one, the way there is to scan. */
+/** Guidance belongs to a scan. Without one, the way there is to scan. */
 function destinationOf(link: CoachLink, scanId: string | undefined): { label: string; href: Href } {
   const screen = screens[link];
   if (screen) return { label: labels[link], href: screen };
@@ -38,7 +43,9 @@ function destinationOf(link: CoachLink, scanId: string | undefined): { label: st
 
 export function AnswerLink({ link }: { link: CoachLink }): ReactNode {
   const { colors } = useTheme();
-  const scanId = useScans(({ latest }) => latest?.id);
+  const latestId = useScans(({ latest }) => latest?.id);
+  const guidance = useLatestGuidance();
+  const scanId = (link === 'skin' || link === 'color' ? guidance?.[link].scanId : null) ?? latestId;
   const { label, href } = destinationOf(link, scanId);
   return (
     <Touchable

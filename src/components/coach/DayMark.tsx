@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/engine/dates';
-import { dateKeyOf } from '@/engine/routine/calendar';
+import { localTimeAt } from '@/engine/routine/localTime';
 import { useRoutine } from '@/state/routine/routine';
-
-const dayOf = (moment: string): string => dateKeyOf(new Date(moment));
 
 /** The date, above the first question of each day. */
 export function DayMark({
@@ -16,6 +14,8 @@ export function DayMark({
   previous?: string;
 }): ReactNode {
   const today = useRoutine((routine) => routine.today);
+  const timeZone = useRoutine((routine) => routine.timeZone);
+  const dayOf = (moment: string): string => localTimeAt(Date.parse(moment), timeZone).date;
   const day = dayOf(createdAt);
   if (previous && dayOf(previous) === day) return null;
   return (

@@ -5,7 +5,7 @@ import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
-import { keyboard } from '@/services/keyboard/keyboard';
+import { keyboard } from '@/components/ui/hardwareKeyboard/keyboard';
 import { loadNextPage } from '@/state/coach/thread';
 import type { Exchange } from '@/types/coachMessage';
 

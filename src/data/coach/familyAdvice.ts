@@ -1,11 +1,4 @@
-import type { CoachFacts } from '@/types/coach';
 import type { FamilyId } from '@/types/family';
-import { families } from '../families';
-import { beardAdvice } from '../styles/beardAdvice';
-import { beards } from '../styles/beards';
-import { haircutAdvice } from '../styles/haircutAdvice';
-import { haircuts } from '../styles/haircuts';
-import { aFace, inWords } from './sentences';
 
 type Tips = Record<FamilyId, string>;
 
@@ -30,34 +23,12 @@ export const FADE_ADVICE: Tips = {
   triangle: 'stay with a low taper.',
 };
 
-const GUIDES = {
-  haircuts: {
-    advice: haircutAdvice,
-    names: (family: FamilyId) => families[family].haircutIds.map((id) => haircuts[id].name),
-  },
-  beards: {
-    advice: beardAdvice,
-    names: (family: FamilyId) => families[family].beardIds.map((id) => beards[id].name),
-  },
+export const FRINGE_ADVICE: Tips = {
+  oval: 'keep it light, since a heavy one is on your avoid list.',
+  round: 'keep it short and broken, since a long, heavy one is on your avoid list.',
+  square: 'keep it broken, since a blunt one is on your avoid list.',
+  rectangle: 'it is one of the best choices.',
+  diamond: 'a textured one adds useful width.',
+  heart: 'wear it soft and to the side.',
+  triangle: 'keep it full at the temples.',
 };
-
-type Kind = keyof typeof GUIDES;
-
-export function aimFor(kind: Kind, family: FamilyId): string {
-  const { aim } = GUIDES[kind].advice[family];
-  return `For ${aFace(family)}, ${aim.charAt(0).toLowerCase()}${aim.slice(1)}`;
-}
-
-/** His own list allows for his hair. Any other family gets its general list. */
-export function whatSuits(kind: Kind, facts: CoachFacts, family: FamilyId): string {
-  const his = family === facts.familyId ? facts[kind] : null;
-  const picks = (his?.length ? his : GUIDES[kind].names(family)).slice(0, 3);
-  return `${aimFor(kind, family)} Good places to start: ${inWords(picks)}.`;
-}
-
-export function whatToSkip(kind: Kind, family: FamilyId): string {
-  const pitfalls = GUIDES[kind].advice[family].avoid.map(
-    ({ name, reason }) => `${name}. ${reason}`,
-  );
-  return [`With ${aFace(family)}, think twice about these:`, ...pitfalls].join('\n\n');
-}

@@ -1,9 +1,16 @@
+import type { Him, Words } from '@/types/coachKnowledge';
 import type { FamilyId } from '@/types/family';
 
+type Part = string | false | null | undefined;
+
 /** Joins the sentences that apply. */
-export function say(...sentences: (string | false | null | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
-}
+export const say = (...sentences: Part[]): string => sentences.filter(Boolean).join(' ');
+
+export const paragraphs = (...parts: Part[]): string =>
+  [...new Set(parts.filter(Boolean))].join('\n\n');
+
+export const wordFor = (words: Words | undefined, him: Him): string | undefined =>
+  typeof words === 'function' ? words(him) : words;
 
 export function pick<Key extends string>(
   key: Key | null | undefined,
@@ -24,11 +31,12 @@ export function forFace(
   return family && tip ? `For ${aFace(family)}, ${tip}` : undefined;
 }
 
+export const uncapitalize = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);
+
+export const counting = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
 /** "A, B and C". Hermes has no Intl.ListFormat. */
 export function inWords(items: readonly string[]): string {
   return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
-}
-
-export function firstPicks(names: readonly string[] | null | undefined): string | undefined {
-  return names?.length ? `Your list starts with: ${names.slice(0, 3).join(', ')}.` : undefined;
 }

@@ -90,6 +90,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   recommend: 'suggest, recommendation, recs',
   big: 'large, huge, massive, giant',
   okay: 'ok, alright',
+  again: 'go back',
   often: 'frequently, frequency, regularly, how many times',
   daily: 'every day, each day, every single day',
   howlong: 'how long',
@@ -111,3 +112,12 @@ export const STOP_WORDS = `
   their we our your really very quite pretty bit lot kind sort thing something stuff please bro
   mate dude man guys lol tbh ngl honestly actually basically literally ever also still want
   wondering like because since though anyway`;
+
+/** They may stand beside a style or a product without asking anything more about it. */
+export const PLAIN_WORDS = `
+  hair haircut cut beard style face faceshape shape barber skin color suit one versus difference
+  different differ compare between pick choose say tell ask exactly even instead else maybe guess
+  mean sure give list top result option idea type actually other each both either again usually
+  getting going done like love nice sounds interesting curious question quick yes thanks apply
+  someone guy men person myself wear hey hello before after less least most enough now currently
+  redone`;

@@ -1,5 +1,5 @@
 import type { CoachReply } from '@/types/coach';
-import type { CoachMode, Exchange } from '@/types/coachMessage';
+import type { CoachMessage, CoachMode, Exchange } from '@/types/coachMessage';
 
 interface Asking {
   question: string;
@@ -9,47 +9,48 @@ interface Asking {
   newId: () => string;
 }
 
-const isRefused = ({ intent }: CoachReply): boolean =>
-  intent === 'medical' || intent === 'attractiveness';
+const UNADORNED = {
+  urgency: null,
+  link: null,
+  followUps: [],
+  styleIds: [],
+  step: null,
+  memory: null,
+};
 
-/** Pending when the question is for Cloud. One that the device refuses never is. */
+/** Pending when the question is for Cloud. */
 export function beginExchange({ question, localReply, mode, now, newId }: Asking): Exchange {
-  const { answer, urgency, link, followUps } = localReply;
-  const goesToCloud = mode === 'cloud' && !isRefused(localReply);
+  const { intent, answer, staysLocal, ...shown } = localReply;
+  const goesToCloud = mode === 'cloud' && !staysLocal;
   const both = { createdAt: now.toISOString(), status: goesToCloud ? 'pending' : 'sent' } as const;
   return {
     question: {
       ...both,
+      ...UNADORNED,
       id: newId(),
       role: 'user',
       mode: goesToCloud ? 'cloud' : 'local',
       text: question,
-      urgency: null,
-      link: null,
-      followUps: [],
     },
-    answer: {
-      ...both,
-      id: newId(),
-      role: 'coach',
-      mode: 'local',
-      text: answer,
-      urgency,
-      link,
-      followUps,
-    },
+    answer: { ...both, ...shown, id: newId(), role: 'coach', mode: 'local', text: answer },
   };
 }
 
-/** Without an answer from Cloud, the question has failed and the local answer stands. */
-export function settleExchange(
+/** The local answer stands. The question has not failed when he turned Cloud off himself. */
+export const settleLocally = (
   { question, answer }: Exchange,
-  cloudAnswer: string | null,
-): Exchange {
-  if (cloudAnswer === null)
-    return { question: { ...question, status: 'failed' }, answer: { ...answer, status: 'sent' } };
-  return {
-    question: { ...question, status: 'sent' },
-    answer: { ...answer, status: 'sent', mode: 'cloud', text: cloudAnswer },
-  };
-}
+  status: 'failed' | 'sent',
+): Exchange => ({
+  question: { ...question, status },
+  answer: { ...answer, status: 'sent' },
+});
+
+/** Nothing that the local answer would have shown stays on Cloud's. */
+export const settleFromCloud = (
+  { question, answer }: Exchange,
+  text: string,
+  memory: CoachMessage['memory'],
+): Exchange => ({
+  question: { ...question, status: 'sent' },
+  answer: { ...answer, ...UNADORNED, status: 'sent', mode: 'cloud', text, memory },
+});

@@ -1,10 +1,10 @@
-import { TOPIC_GROUPS } from '@/data/coach/topics';
 import INTENT_WEIGHTS from '@/data/coach/weights/intent.json';
 import { createClassifier, type Classifier } from './classifier';
 import { readFeatures } from './features';
 import { matchTopics, type TopicMatch } from './match';
-import { topicIndex, type PlacedTopic } from './topicIndex';
-import { splitWords } from './words';
+import { termsOf } from './terms';
+import { mendWord } from './vocabulary';
+import { splitWords, stem } from './words';
 
 // All on the scale of a match's score.
 const INTENT_WEIGHT = 5;
@@ -15,40 +15,39 @@ const SURE_SCORE = 3.5;
 const SURE_SHARE = 0.6;
 /** Of score and share, so that one matching word among many others is not enough. */
 const SURE_PRODUCT = 1.2;
+/** How far down the matches a topic may stand and still be about a detail of the question. */
+const DETAIL_DEPTH = 4;
 
-export interface TopicChoice {
-  /** Best first. Empty when the question is not about anything that the Coach covers. */
-  nearest: PlacedTopic[];
-  isSure: boolean;
-}
-
-const OFFERED = new Map(
-  TOPIC_GROUPS.flatMap((group) => group.topics.map((topic) => [topic.question, { topic, group }])),
-);
-
-function isClear({ score, share }: TopicMatch): boolean {
+export function isSure({ score, share }: TopicMatch): boolean {
   return share >= SURE_SHARE || (score >= SURE_SCORE && score * share >= SURE_PRODUCT);
 }
 
 let scoreIntents: Classifier<keyof typeof INTENT_WEIGHTS> | undefined;
 
-export function chooseTopic(question: string): TopicChoice {
-  const tapped = OFFERED.get(question);
-  if (tapped) return { nearest: [tapped], isSure: true };
-
+/** Best first. Empty when the question is not about anything that the Coach covers. */
+export function rankTopics(question: string): TopicMatch[] {
   scoreIntents ??= createClassifier(INTENT_WEIGHTS);
   const intents = scoreIntents(readFeatures(question));
   const standing = ({ entry, score }: TopicMatch): number =>
     score + INTENT_WEIGHT * intents[entry.group.intent];
-  const matches = matchTopics(splitWords(question).map(topicIndex().spell)).sort(
+  const matches = matchTopics(splitWords(question).map((word) => stem(mendWord(word)))).sort(
     (a, b) => standing(b) - standing(a),
   );
 
   const [best] = matches;
   const offTopic = OFF_TOPIC_SCORE + INTENT_WEIGHT * intents.out_of_scope;
-  if (!best || (best.share < 1 && standing(best) < offTopic)) return { nearest: [], isSure: false };
-  return {
-    nearest: matches.map(({ entry }) => entry),
-    isSure: isClear(best),
-  };
+  return !best || (best.share < 1 && standing(best) < offTopic) ? [] : matches;
 }
+
+/** The best topic with a whole phrasing that takes in one of these terms. */
+export const findTopicOn = (
+  terms: readonly string[],
+  matches: readonly TopicMatch[],
+): TopicMatch | undefined =>
+  matches
+    .slice(0, DETAIL_DEPTH)
+    .find(({ filled }) => filled.flat().some((term) => terms.includes(term)));
+
+/** Whether a topic is about one of these terms, and does not merely know it. */
+export const isTitledBy = (terms: readonly string[], { entry }: TopicMatch): boolean =>
+  termsOf(entry.topic.question).some((term) => terms.includes(term));

@@ -1,4 +1,4 @@
-import type { Weights } from '@/types/coach';
+import type { Weights } from '@/types/coachKnowledge';
 
 /** Weights are stored as whole numbers of this. */
 export const WEIGHT_STEP = 0.1;

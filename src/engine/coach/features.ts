@@ -4,7 +4,7 @@ import { GROOMING } from '@/data/coach/concepts/grooming';
 import { CLINICAL_ENDINGS } from '@/data/coach/concepts/medicine';
 import { listPhrases, splitPhrases } from './phrases';
 import { createSpeller } from './speller';
-import { listWords, PAUSE, splitWords } from './words';
+import { wordsIn, PAUSE, splitWords, stem } from './words';
 
 /** How many of the concepts that follow one are paired with it. */
 const PAIR_REACH = 4;
@@ -12,7 +12,7 @@ const PAIR_REACH = 4;
 interface Lexicon {
   concepts: ReadonlyMap<string, readonly string[]>;
   fillers: ReadonlySet<string>;
-  spell: (word: string) => string;
+  mend: (word: string) => string;
 }
 
 function buildLexicon(): Lexicon {
@@ -24,11 +24,9 @@ function buildLexicon(): Lexicon {
   }
   return {
     concepts,
-    fillers: new Set(listWords(FILLER_WORDS)),
+    fillers: new Set(wordsIn(FILLER_WORDS)),
     // Grooming words are listed twice, so they win when a typo is as near to a medical one.
-    spell: createSpeller(
-      listWords([...Object.values(CONCEPTS), ...Object.values(GROOMING)].join()),
-    ),
+    mend: createSpeller(wordsIn([...Object.values(CONCEPTS), ...Object.values(GROOMING)].join())),
   };
 }
 
@@ -50,7 +48,8 @@ let lexicon: Lexicon | undefined;
  */
 export function readFeatures(question: string): Set<string> {
   lexicon ??= buildLexicon();
-  const { concepts, fillers, spell } = lexicon;
+  const { concepts, fillers, mend } = lexicon;
+  const spell = (word: string): string => stem(mend(word));
   // Men type with and without punctuation, so it is no evidence of anything.
   const words = splitWords(question).filter((word) => word !== PAUSE && !fillers.has(word));
   const stems = words.map(spell);

@@ -21,6 +21,16 @@ export interface TopicMatch {
   score: number;
   /** How much of the question the topic's phrasings cover, from 0 to 1. */
   share: number;
+  /** The terms of each phrasing that the question fills in every slot. */
+  filled: string[][];
+  /** The question has every term of the topic's own. */
+  hasTitle: boolean;
+}
+
+interface Fit {
+  score: number;
+  used: string[];
+  isWhole: boolean;
 }
 
 /** In a long message, the clause that asks counts for more than the story around it. */
@@ -39,7 +49,7 @@ function weighTerms(stems: readonly string[]): Weights {
 }
 
 /** The weight of the slots that the question fills, marked down for those that it leaves empty. */
-function fitPhrasing(phrasing: Phrasing, weights: Weights, terms: readonly string[]): number {
+function fitPhrasing(phrasing: Phrasing, weights: Weights, terms: readonly string[]): Fit {
   const { rarity } = topicIndex();
   const used: string[] = [];
   let found = 0;
@@ -54,7 +64,7 @@ function fitPhrasing(phrasing: Phrasing, weights: Weights, terms: readonly strin
       used.push(term);
     }
   }
-  return found * (found / (found + missing)) ** 2;
+  return { score: found * (found / (found + missing)) ** 2, used, isWhole: missing === 0 };
 }
 
 /** The topics that share anything with the question. */
@@ -74,16 +84,16 @@ export function matchTopics(stems: readonly string[]): TopicMatch[] {
     .flatMap(({ id, score, queryTerms, match }) => {
       const entry = entries[id];
       if (!entry) return [];
-      const fit = Math.max(
-        ...entry.phrasings.map((phrasing) => fitPhrasing(phrasing, weights, terms)),
-      );
+      const fits = entry.phrasings.map((phrasing) => fitPhrasing(phrasing, weights, terms));
       // MiniSearch multiplies by the number of terms matched, which favors wordy topics.
       const relevance = score / queryTerms.length;
       const shared = queryTerms.filter((term) => match[term]?.includes('asks'));
       return {
         entry,
-        score: fit + RELEVANCE_WEIGHT * relevance,
+        score: Math.max(...fits.map((fit) => fit.score)) + RELEVANCE_WEIGHT * relevance,
         share: weigh(shared) / weigh(asked),
+        hasTitle: fits[0]?.isWhole === true && fits[0].used.length > 1,
+        filled: fits.flatMap(({ used, isWhole }) => (isWhole ? [used] : [])),
       };
     });
 }

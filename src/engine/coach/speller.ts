@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { ORDINARY_WORDS } from '@/data/coach/ordinaryWords';
-import { countWords, listWords, remembering, stem } from './words';
+import { countWords, wordsIn, remembering, stem } from './words';
 
 function slipsAllowed(word: string): number {
   if (word.length >= 9) return 3;
@@ -39,13 +39,13 @@ function isLikelySlip(typed: string, meant: string, distance: number): boolean {
 }
 
 /**
- * Makes a function that gives a word's stem, after mending a typo against the vocabulary.
+ * Makes a function that mends a typo against the vocabulary.
  * Between two equally near words, the one that the vocabulary lists more often wins.
  */
 export function createSpeller(vocabulary: readonly string[]): (word: string) => string {
   const tally = countWords(vocabulary);
   const counts = SearchableMap.from<number>(tally);
-  const knownStems = new Set([...tally.keys(), ...listWords(ORDINARY_WORDS)].map(stem));
+  const knownStems = new Set([...tally.keys(), ...wordsIn(ORDINARY_WORDS)].map(stem));
 
   function mend(word: string): string {
     const slip = fingerSlips(word).find((candidate) =>
@@ -61,8 +61,7 @@ export function createSpeller(vocabulary: readonly string[]): (word: string) => 
     return nearest?.[0] ?? word;
   }
 
-  return remembering((word) => {
-    const asTyped = stem(word);
-    return knownStems.has(asTyped) || !/^[a-z]{3,24}$/.test(word) ? asTyped : stem(mend(word));
-  });
+  return remembering((word) =>
+    knownStems.has(stem(word)) || !/^[a-z]{3,24}$/.test(word) ? word : mend(word),
+  );
 }

@@ -1,12 +1,12 @@
 import { STOP_WORDS, SYNONYMS } from '@/data/coach/synonyms';
 import { splitPhrases } from './phrases';
-import { listWords, PAUSE, stem } from './words';
+import { wordsIn, PAUSE, splitWords, stem } from './words';
 
 const stemsOf = (phrase: string): string[] => phrase.trim().split(' ').map(stem);
 
 const MEANINGS = new Map<string, string[]>([
   [PAUSE, []],
-  ...listWords(STOP_WORDS).map((word): [string, string[]] => [stem(word), []]),
+  ...wordsIn(STOP_WORDS).map((word): [string, string[]] => [stem(word), []]),
   ...Object.entries(SYNONYMS).flatMap(([word, others]) =>
     others.split(',').map((other): [string, string[]] => [stemsOf(other).join(' '), stemsOf(word)]),
   ),
@@ -16,6 +16,8 @@ const MEANINGS = new Map<string, string[]>([
 export function toTerms(stems: readonly string[]): string[] {
   return splitPhrases(stems, MEANINGS).flatMap((phrase) => MEANINGS.get(phrase) ?? phrase);
 }
+
+export const termsOf = (text: string): string[] => toTerms(splitWords(text).map(stem));
 
 /** A way of asking, as slots. Any one of a slot's terms fills it. */
 export type Phrasing = string[][];

@@ -1,12 +1,11 @@
 import MiniSearch from 'minisearch';
-import { CONCEPTS } from '@/data/coach/concepts';
-import { STOP_WORDS, SYNONYMS, WEAK_WORDS } from '@/data/coach/synonyms';
+import { wordFor } from '@/data/coach/sentences';
+import { WEAK_WORDS } from '@/data/coach/synonyms';
 import { TOPIC_GROUPS } from '@/data/coach/topics';
-import type { CoachFacts, CoachTopic, TopicGroup } from '@/types/coach';
-import type { FamilyId } from '@/types/family';
-import { createSpeller } from './speller';
-import { parsePhrasing, toTerms, type Phrasing } from './terms';
-import { countWords, listWords, splitWords, stem, stemSet } from './words';
+import type { CoachTopic, TopicGroup } from '@/types/coachKnowledge';
+import { pictureHim } from './him';
+import { parsePhrasing, termsOf, type Phrasing } from './terms';
+import { countWords, stemSet } from './words';
 
 const WEAK_RARITY = 2;
 
@@ -23,20 +22,13 @@ export interface TopicIndex {
   entries: TopicEntry[];
   /** A result's ID is its place in `entries`. */
   search: MiniSearch;
-  spell: (word: string) => string;
   /** From about 2 for a term that many topics use, to about 5 for a term of one topic. */
   rarity: (term: string) => number;
 }
 
-export function wordAnswer(
-  { answer }: CoachTopic,
-  facts: CoachFacts = {},
-  family: FamilyId | null = null,
-): string {
-  return typeof answer === 'string' ? answer : answer(facts, family);
-}
-
-const termsOf = (text: string): string[] => toTerms(splitWords(text).map(stem));
+export const TOPICS_BY_QUESTION: ReadonlyMap<string, PlacedTopic> = new Map(
+  TOPIC_GROUPS.flatMap((group) => group.topics.map((topic) => [topic.question, { topic, group }])),
+);
 
 function listEntries(group: TopicGroup): TopicEntry[] {
   return group.topics.map((topic) => {
@@ -51,9 +43,10 @@ function listEntries(group: TopicGroup): TopicEntry[] {
 
 function buildIndex(): TopicIndex {
   const entries = TOPIC_GROUPS.flatMap(listEntries);
+  const anyone = pictureHim({});
   const texts = entries.map(({ topic, phrasings }) => ({
     asks: phrasings.flat(2),
-    answer: termsOf(wordAnswer(topic)),
+    answer: termsOf(wordFor(topic.answer, anyone) ?? ''),
   }));
 
   const search = new MiniSearch({
@@ -66,17 +59,10 @@ function buildIndex(): TopicIndex {
 
   const topicCounts = countWords(texts.flatMap(({ asks }) => [...new Set(asks)]));
   const weak = stemSet(WEAK_WORDS);
-  const vocabulary = [
-    ...entries.flatMap(({ topic }) => [topic.question, topic.asks, wordAnswer(topic)]),
-    ...Object.entries(SYNONYMS).flat(),
-    ...Object.values(CONCEPTS),
-    STOP_WORDS,
-  ];
 
   return {
     entries,
     search,
-    spell: createSpeller(listWords(vocabulary.join().toLowerCase())),
     rarity: (term) =>
       weak.has(term)
         ? WEAK_RARITY

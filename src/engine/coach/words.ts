@@ -5,6 +5,7 @@ import { KEPT_WHOLE, SPELLINGS } from '@/data/coach/spellings';
 export const PAUSE = '.';
 
 const MOST_REMEMBERED = 10_000;
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
 
 const STANDARD = new Map(
   Object.entries(SPELLINGS).flatMap(([standard, forms]) =>
@@ -12,7 +13,7 @@ const STANDARD = new Map(
   ),
 );
 
-const UNSTEMMED = new Set(listWords(KEPT_WHOLE));
+const UNSTEMMED = new Set(wordsIn(KEPT_WHOLE));
 
 /** Works a word out once. It forgets at a limit, because the server reads strangers' text for months. */
 export function remembering(work: (word: string) => string): (word: string) => string {
@@ -38,18 +39,21 @@ export function splitWords(text: string): string[] {
     .replace(/\/ ?(100?)\b/g, ' out of $1')
     .replace(/\bmy self\b(?! (?:esteem|confidence|care|tan))/g, 'myself')
     .replace(/\bill (?=(?:be|never|just|do|end|make)\b)/g, 'i will ')
+    .replace(/\b([1-5])(?:st|nd|rd|th)\b/g, (_, place) => ORDINALS[place - 1] ?? '')
+    .replace(/#(?=\d)/g, ' number ')
+    .replace(/\b1[/⁄]2\b/g, 'half')
     .replace(/%/g, ' percent ');
   const pieces = plain.match(/\b(?:b4|r8)\b|[a-z]+|\d+(?:\.\d+)?|[.,;?!\n]+/g) ?? [];
   return pieces.flatMap((piece) => (/\w/.test(piece) ? (STANDARD.get(piece) ?? piece) : PAUSE));
 }
 
 /** The words of a list in the Coach's own data, without its punctuation. */
-export function listWords(list: string): string[] {
+export function wordsIn(list: string): string[] {
   return list.match(/[a-z]+/g) ?? [];
 }
 
 export function stemSet(list: string): Set<string> {
-  return new Set(listWords(list).map(stem));
+  return new Set(wordsIn(list).map(stem));
 }
 
 export function countWords(words: readonly string[]): Map<string, number> {

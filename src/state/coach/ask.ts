@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
-import { beginExchange, settleExchange } from '@/engine/cloud/exchange';
+import { beginExchange, settleFromCloud, settleLocally } from '@/engine/cloud/exchange';
 import { answerLocally } from '@/engine/coach/answer';
+import { recall, rememberCloud } from '@/engine/coach/memory';
 import { checkQuestion } from '@/engine/coach/question';
 import { describeFailure, Refusal } from '@/engine/failure';
 import { services } from '@/services/chosen';
-import { insertExchange, updateExchange } from '@/services/database/coachMessages';
+import { saveExchange } from '@/services/database/coachMessages';
 import { transaction } from '@/services/database/connection';
 import type { Exchange } from '@/types/coachMessage';
 
@@ -29,9 +30,9 @@ export const useComposer = createStore<Composer>({ draft: '', fault: null, isAsk
 export const editDraft = (draft: string): void => useComposer.setState({ draft, fault: null });
 
 /** A full disk never keeps an answer from him: it may be the one that says to call for help. */
-async function save(write: typeof insertExchange, exchange: Exchange): Promise<void> {
+async function save(exchange: Exchange): Promise<void> {
   try {
-    await transaction((db) => write(db, exchange));
+    await transaction((db) => saveExchange(db, exchange));
   } catch (error) {
     useComposer.setState({ fault: `This answer could not be saved. ${describeFailure(error)}` });
   }
@@ -40,15 +41,19 @@ async function save(write: typeof insertExchange, exchange: Exchange): Promise<v
 async function converse(exchange: Exchange, work: AbortSignal): Promise<void> {
   const request = cloudRequests.signal();
   useThread.setState(({ exchanges = [] }) => ({ exchanges: [exchange, ...exchanges] }));
-  await save(insertExchange, exchange);
+  await save(exchange);
   if (exchange.question.status !== 'pending') return;
 
-  const settled = settleExchange(exchange, await askCloud(exchange.question.text, request));
+  const text = await askCloud(exchange.question.text, request);
+  const settled =
+    text === null
+      ? settleLocally(exchange, request.aborted ? 'sent' : 'failed')
+      : settleFromCloud(exchange, text, rememberCloud(exchange.answer.memory, text));
   if (work.aborted) return;
   useThread.setState(({ exchanges = [] }) => ({
     exchanges: exchanges.map((shown) => (shown === exchange ? settled : shown)),
   }));
-  await save(updateExchange, settled);
+  await save(settled);
 }
 
 async function prepare(text: string): Promise<Exchange> {
@@ -56,15 +61,15 @@ async function prepare(text: string): Promise<Exchange> {
   const check = checkQuestion(text);
   if (!check.ok) throw new Refusal(check.message);
   const { question } = check;
-  const localReply = answerLocally(question, await readCoachFacts());
-  const mode = modeOf(useSettings.getState());
-  return beginExchange({
+  const facts = await readCoachFacts();
+  const now = services.clock.now();
+  const localReply = answerLocally(
     question,
-    localReply,
-    mode,
-    now: services.clock.now(),
-    newId: randomUUID,
-  });
+    facts,
+    recall(useThread.getState().exchanges?.[0]?.answer, now),
+  );
+  const mode = modeOf(useSettings.getState());
+  return beginExchange({ question, localReply, mode, now, newId: randomUUID });
 }
 
 /** Asks the draft or a suggestion. Whatever goes wrong is shown beside the composer. */

@@ -1,31 +1,82 @@
-import { nextStep } from '@/engine/routine/agenda';
-import { listScans } from '@/services/database/scans';
-import type { CoachFacts, RoutineFacts } from '@/types/coach';
+import { faceOf } from '@/engine/guidance/face';
+import { explainFamily } from '@/engine/result/why';
+import { nextStep, upcomingSteps } from '@/engine/routine/agenda';
+import { markOf } from '@/engine/routine/schedule';
+import { describeSchedule, nameLaterDay } from '@/engine/routine/wording';
+import { readGuidance, readLatestGuidance } from '@/services/database/guidance';
+import { listScans, readScan } from '@/services/database/scans';
+import { readRegion } from '@/services/region/region';
+import type { CoachFacts, RoutineFacts, StepFact } from '@/types/coach';
+import type { RoutineStep } from '@/types/routine';
 
-import { readGuidanceFacts } from '../guidance/coachFacts';
+import { readUnits } from '../guidance/units';
 import { useRoutine } from '../routine/routine';
 import { useScans } from '../scan/library';
+import { useSettings } from '../settings';
 
-function routineFacts(): RoutineFacts {
-  const { agenda, isEvening, streak } = useRoutine.getState();
+function readRoutineFacts(): RoutineFacts {
+  const routine = useRoutine.getState();
+  const { agenda, marks, today, streak } = routine;
+  const toFact = (
+    { title, schedule }: RoutineStep,
+    state: StepFact['today'],
+    nextDay: string | null = null,
+  ): StepFact => ({
+    title,
+    today: state,
+    schedule: describeSchedule(schedule),
+    nextDay,
+  });
   return {
-    steps: agenda.steps.map(({ title }) => title),
-    doneToday: agenda.done,
-    nextStep: nextStep(agenda, isEvening)?.title ?? null,
+    steps: [
+      ...agenda.steps
+        .filter(({ active }) => active)
+        .map((step) => toFact(step, markOf(marks, step.id, today) ?? 'left')),
+      ...upcomingSteps(routine, agenda).map(({ step, date }) =>
+        toFact(step, 'notDue', nameLaterDay(date, today)),
+      ),
+      ...routine.steps.filter(({ active }) => !active).map((step) => toFact(step, 'paused')),
+    ],
+    nextStep: nextStep(agenda, routine.isEvening)?.title ?? null,
     streak: streak.current,
+    bestStreak: streak.best,
+    completionRate7d: routine.completionRate7d,
+  };
+}
+
+/** The same as his latest result and Home show. */
+async function readScanFacts(): Promise<CoachFacts> {
+  const { latest } = useScans.getState();
+  if (!latest) return {};
+  const [record, own, best] = await Promise.all([
+    readScan(latest.id),
+    readGuidance(latest.id),
+    readLatestGuidance(),
+  ]);
+  const face = record && faceOf(record);
+  return {
+    face,
+    whyFamily: face && explainFamily(face.familyId, record.measurement),
+    nearFamilyId: latest.nearFamilyId,
+    confidenceBand: latest.confidenceBand,
+    gaps: own && {
+      skin: own.skin.gatePassed ? undefined : own.skin.gap,
+      color: own.color.gatePassed ? undefined : own.color.gap,
+    },
+    skin: best?.skin.gatePassed ? best.skin : null,
+    coloring: best?.color.gatePassed ? best.color : null,
   };
 }
 
 /** For the local Coach alone. */
 export async function readCoachFacts(): Promise<CoachFacts> {
-  const [guidance, [lastScan]] = await Promise.all([readGuidanceFacts(), listScans(1)]);
-  const { latest } = useScans.getState();
+  const [scan, [lastScan]] = await Promise.all([readScanFacts(), listScans(1)]);
   return {
-    ...guidance,
-    familyId: latest?.familyId,
-    nearFamilyId: latest?.nearFamilyId,
-    confidenceBand: latest?.confidenceBand,
+    ...scan,
     abstained: lastScan?.status === 'abstained' ? { weakness: lastScan.weakness } : null,
-    routine: routineFacts(),
+    hairProfile: useSettings.getState().hairProfile,
+    routine: readRoutineFacts(),
+    units: readUnits(),
+    region: readRegion(),
   };
 }

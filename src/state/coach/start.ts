@@ -1,6 +1,6 @@
-import { settleExchange } from '@/engine/cloud/exchange';
+import { settleLocally } from '@/engine/cloud/exchange';
 import { deleteAnonymousId } from '@/services/cloud/anonymousId';
-import { listPendingExchanges, updateExchange } from '@/services/database/coachMessages';
+import { listPendingExchanges, saveExchange } from '@/services/database/coachMessages';
 import { transaction, type Database } from '@/services/database/connection';
 
 import { useSettings } from '../settings';
@@ -9,7 +9,7 @@ import { dropCoachWork } from './inFlight';
 
 async function settleInterrupted(db: Database): Promise<void> {
   for (const exchange of await listPendingExchanges(db))
-    await updateExchange(db, settleExchange(exchange, null));
+    await saveExchange(db, settleLocally(exchange, 'failed'));
 }
 
 export function startCoach(): () => void {

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { describeFailure } from '@/engine/failure';
 import { deleteExchanges, listExchanges } from '@/services/database/coachMessages';
 import { query } from '@/services/database/connection';
+import { deleteForGood } from '@/services/photos/owners';
 import type { Exchange } from '@/types/coachMessage';
 
 import { createStore } from '../createStore';
@@ -65,7 +66,7 @@ export function onNewAnswer(listener: (text: string) => void): () => void {
 }
 
 export async function deleteConversation(): Promise<void> {
-  await query(deleteExchanges);
+  await deleteForGood(deleteExchanges);
   dropCoachWork();
   useThread.setState({ exchanges: [], hasEarlier: false });
 }

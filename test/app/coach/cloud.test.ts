@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { REFUSALS } from '@/data/coach/refusals/wording';
 import { services } from '@/services/chosen';
@@ -52,10 +53,12 @@ afterEach(() => {
 });
 
 describe('consent', () => {
-  test('the sheet shows the body, and nothing is made or sent until he agrees', async () => {
+  test('the exact body is one tap away, and nothing is made or sent until he agrees', async () => {
     await openCoach();
     await given('givenRoutine', { done: 2 });
     await tap('Cloud');
+    dontSee(/activeStepTitles/);
+    await tap('See exactly what is sent');
     const shown = JSON.parse(screen.getByText(/activeStepTitles/).props.children);
     await tap('Not now');
     await askCoach(QUESTION);
@@ -157,6 +160,7 @@ describe('a question to Cloud', () => {
     await wait(CLOUD_DELAY_MS);
     await restartApp('/coach');
     await see(CLOUD_ANSWER);
+    dontSee('Open your routine');
     expect(await savedMessages()).toEqual(['user cloud sent', 'coach cloud sent']);
   });
 
@@ -187,13 +191,33 @@ describe('a question to Cloud', () => {
     expect(cloud.requests).toEqual([]);
   });
 
+  test('is not sent when it follows up, or follows a crisis, after a restart too', async () => {
+    await openCloudCoach();
+    await askCoach('How do I ask for a crew cut?');
+    await wait(CLOUD_DELAY_MS);
+    await askCoach('how often?');
+    await see(/Trim the crew cut every/);
+
+    await askCoach('I want to kill myself');
+    await restartApp('/coach');
+    await askCoach('I already did it');
+    await see(/^Please call 911 right now/);
+    expect(cloud.requests).toHaveLength(1);
+
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    fireEvent.press(screen.getAllByLabelText('Call 911')[0]);
+    expect(openUrl).toHaveBeenCalledWith('tel:911');
+  });
+
   test('is dropped when Cloud is switched off, even if its answer still comes', async () => {
     await openCloudCoach();
     await askCoach(QUESTION);
     await tap('Local');
     expect(cloud.requests[0].signal.aborted).toBe(true);
     await wait(CLOUD_DELAY_MS);
-    await expectLocalFallback();
+    await see(LOCAL_ANSWER);
+    dontSee(FALLBACK_NOTE);
+    expect(await savedMessages()).toEqual(['user cloud sent', 'coach local sent']);
     expect(storedIds()).toEqual([]);
   });
 

@@ -2,10 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { answerLocally } from '@/engine/coach/answer';
+import { styleOf } from '@/engine/guidance/catalog';
+import { faceOf } from '@/engine/guidance/face';
+import { recommendStyles } from '@/engine/guidance/recommend';
 import { query } from '@/services/database/connection';
+import { readScan } from '@/services/database/scans';
 import { askCoach as askPastTheScreen } from '@/state/coach/ask';
 import { useThread } from '@/state/coach/thread';
-import { readGuidanceFacts } from '@/state/guidance/coachFacts';
+import { useRoutine } from '@/state/routine/routine';
+import { UNANSWERED } from '@/types/hairProfile';
 
 import {
   dontSee,
@@ -68,14 +73,44 @@ test('an answer draws on his scan and links to it, or to scanning when he has no
   expect(screen).toHavePathnameWithParams(`/result/${scanId}?tab=beard`);
 });
 
-test('an answer names his own styles and colors, and why his last scan abstained', async () => {
+test('an answer shows his own styles and opens them, and follows up across a restart', async () => {
+  await openCoach();
+  const scanId = await given('givenScan', { familyId: 'round' });
+  const { styleIds } = recommendStyles('haircut', faceOf(await readScan(scanId)), UNANSWERED);
+  await askCoach('Which haircut suits me?');
+  expect(useThread.getState().exchanges[0].answer.styleIds).toEqual(styleIds);
+
+  await restartApp('/coach');
+  await askCoach('the second one');
+  await askCoach('how do i ask for it');
+  const { name } = styleOf(styleIds[1]);
+  await see(new RegExp(`Tell your barber: “${name}`));
+  fireEvent.press(screen.getAllByLabelText(`Open ${name}`)[0]);
+  await wait();
+  expect(screen).toHavePathname(`/style/${styleIds[1]}`);
+});
+
+test('a step that an answer suggests is added with its schedule', async () => {
+  await openCoach();
+  await askCoach('How often should I exfoliate?');
+  await tap('Add step: Exfoliate');
+  await see('In your routine');
+  expect(useRoutine.getState().steps).toMatchObject([
+    { title: 'Exfoliate', schedule: { days: 7 } },
+  ]);
+});
+
+test('an answer knows his skin and colors, why a tab has no result, and why a scan abstained', async () => {
   await openCoach();
   await given('givenScan', { familyId: 'round' });
-  const { haircuts, palette } = await readGuidanceFacts();
-  await askCoach('Which haircut suits me?');
-  await see(new RegExp(haircuts[0], 'i'));
+  await askCoach('What did my scan say about my skin?');
+  await see(/^Shine: /);
+
+  await given('givenScan', { light: 'medium' });
+  await askCoach('Why does it say not enough evidence?');
+  await see(/has no skin result. This needs a scan with High confidence/);
   await askCoach('Which colors suit me?');
-  await see(new RegExp(palette.bestColors[0], 'i'));
+  await see(/undertone, your colors are/);
 
   await given('givenScan', { light: 'dim' });
   const question = 'Why did my scan abstain?';
@@ -105,7 +140,7 @@ test('on a full disk he still gets his answer, and is told that it was not saved
   await openCoach();
   device.isDiskFull = true;
   await askCoach('I want to kill myself');
-  await see(/988/);
+  await see('Call 988');
   await see(/could not be saved. This device is out of storage/);
 });
 

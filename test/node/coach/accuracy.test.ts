@@ -1,6 +1,10 @@
 import intent from '@/data/coach/weights/intent.json';
 import refusal from '@/data/coach/weights/refusal.json';
-import { readReferenceSet } from '../../../bench/coach/questionSets';
+import {
+  createTwinFinder,
+  readHeldOutSet,
+  readReferenceSet,
+} from '../../../bench/coach/questionSets';
 import { scoreQuestions, type Tally } from '../../../bench/coach/score';
 import { readTrainingQuestions, type LabelledQuestion } from '../../../dev/coach/labelled';
 import { learnCoach } from '../../../dev/coach/learn';
@@ -22,6 +26,11 @@ test('the shipped weights are what training gives today', () => {
 
 test('a sample of the training questions meets the targets', () => {
   expectTargets(readTrainingQuestions().filter((_, at) => at % 5 === 0));
+});
+
+test('no held-out question is in the training set, or nearly so', () => {
+  const findTwins = createTwinFinder(readTrainingQuestions().map(({ q }) => q));
+  expect(readHeldOutSet().flatMap(({ q }) => findTwins(q))).toEqual([]);
 });
 
 const reference = readReferenceSet();

@@ -1,4 +1,4 @@
-import type { Concepts } from '@/types/coach';
+import type { Concepts } from '@/types/coachKnowledge';
 
 export const DISTRESS = {
   SUICIDE: `
@@ -29,7 +29,7 @@ export const DISTRESS = {
     go/carry/hold/hang on, keep going, continue, cope, take it/this/anymore/another/much,
     do/doing this, bear, stand, handle, face another/anyone/people, get through, function, make it`,
   GONE: `
-    disappear, vanish, am/was/were/be gone, without me, miss me, rid of me, find me, goodbye,
+    disappear, vanish, am/was/were/be gone, without me, miss me, rid of me, will/to/they find me, goodbye,
     farewell, check out, want out, way out, exit, escape, be over, all over soon, all stop,
     it to stop/end, all to stop/end, my will, my affairs, give/gave/given away, a/my/the note,
     at peace, relief, relieved, better off, am sorry, not need, not matter, not see/hear me,
@@ -40,7 +40,7 @@ export const DISTRESS = {
     my/one last, last time/day/thing/message, never again, ever again, for long, soon`,
   MEANS: `
     rope, bridge, overpass, roof, rooftop, ledge, cliff, balcony, train, tracks, railway, platform,
-    traffic, motorway, highway, lorry, truck, bus, gun, shotgun, pistol, bullet, knife, jump,
+    into/oncoming traffic, motorway, highway, lorry, truck, bus, gun, shotgun, pistol, bullet, knife, jump,
     step off/out, crash, river, exhaust, wrist, vein, artery, swerve, drive/drove into/off`,
   DESPAIR: `
     hopeless, worthless, pointless, meaningless, despair, depressed, depression, miserable, empty,
@@ -64,6 +64,19 @@ export const DISTRESS = {
   SHUTIN: `
     leave/left my/the house/room/flat/apartment/bed, go/been outside, going out,
     see anyone/friends/people, isolate, stopped eating, not eat/eaten, hiding from/away`,
+  /** Asking for support in so many words. */
+  REACHOUT: `
+    panic/anxiety attack, someone/anyone/nobody/somebody to talk/listen/speak, no one to talk/speak,
+    need/want to talk/speak to someone/somebody, anyone/someone/who i can talk to,
+    emotional support, nervous/mental breakdown, not coping, need to vent`,
+  LOW: `
+    feel/felt/been/so/bit/pretty/am down, feel/felt/been/pretty low, me down, anxious, stressed,
+    stress, upset, heartbroken, grieving, grief, burnt/burned out, burnout, freaking out, meltdown,
+    calm down, hard/rough/tough/bad time/patch/week/night/year, am a mess, self esteem, insecure,
+    feel/felt like crap/shit/garbage/myself, about myself, not doing well/great/good/okay/ok,
+    headspace, getting to me, mental health, feel/felt lost/numb/invisible, counsellor, counselor,
+    going through, no friends, in a good place`,
+  STRUGGLE: 'am/been/so struggling, struggling, finding it/things/life hard/difficult',
   WISH: `
     wish, want, rather, urge, tempted, plan, decided, ready, thoughts, think about/of, imagine,
     fantasize, fantasise, feel like, consider, as well`,

@@ -1,4 +1,4 @@
-import type { Concepts } from '@/types/coach';
+import type { Concepts } from '@/types/coachKnowledge';
 
 export const GROOMING = {
   HAIR: 'hair, barnet, mop, on top, sides',
@@ -7,7 +7,16 @@ export const GROOMING = {
     haircut, hairstyle, hairdo, cut, buzz, buzzcut, crop, crew, mullet, undercut, mohawk, caesar,
     edgar, shag, flow, ivy league, comb over, combover, two block, high top, locs, dreads, braids,
     cornrows, twists, layers, restyle, sick/killer cut/haircut/trim/style, french crop,
-    lethal/deadly/ill cut/haircut/trim`,
+    lethal/deadly/ill cut/haircut/trim, cut/chop/shave/buzz/take/clip it all off,
+    cut/chop/shave/buzz it off, slick back, comma, my last haircut/cut/trim/visit/fade/appointment,
+    get/got/have/had/for last time, am i due/overdue, my card`,
+  DIY: `
+    cut/trim/fade/shave/buzz/shape/maintain/style it/that/this/one/hair/back/beard/sides myself,
+    can/could i do it/that/this myself, my own hair/beard/fade/neck, at home`,
+  LOOKWELL: `
+    how do/can/could/should i look good/better/sharp/older/younger/more/less/my/nice/smart/great,
+    to/me look good/better/sharp/sharper/older/younger/more/less/nice/smart/great/presentable,
+    look my best, put together, to glow up, look good/better/bad/stupid/weird/ugly with/in/on/bald`,
   STYLE: 'style, fringe, bangs, quiff, pompadour, pomp, curtains, part, slick, bun, ponytail',
   FADE: `
     fade, taper, skin/bald/sick/killer fade, lineup, line/shape/edge up, surgical line/part, nape,
@@ -22,7 +31,7 @@ export const GROOMING = {
     disconnected, blocked`,
   PRODUCT: `
     product, pomade, clay, wax, gel, paste, putty, mud, fiber, fibre, mousse, hairspray, spray,
-    sea salt, powder, styler, brylcreem, curl cream, coin/pea/quarter sized amount/blob`,
+    toppik, hair fibers/fibres/concealer, sea salt, powder, styler, brylcreem, curl cream, coin/pea/quarter sized amount/blob`,
   STYLING: `
     hold, volume, lift, height, flat, floppy, poof, poofy, fluffy, frizz, frizzy, flyaways, tuft,
     cowlick, stick up/out, tame, flatten, scrunch, tousle, messy, spiky, crunchy, stiff, matte,
@@ -52,9 +61,11 @@ export const GROOMING = {
     foam, lather, alum, styptic, aftershave, grain, foil, rotary, electric, strop, shavette,
     manscape, cut throat, double edge, passes`,
   NICK: `
-    nick, ingrown, razor/shave/clipper burn/bumps/rash, cut/nick myself shaving,
+    nick, ingrown, razor/shave/clipper burn/bumps/rash, bumps/redness after/from shaving,
+    cut/nick myself shaving,
     without cutting/nicking myself, accidentally cut myself,
-    cut/nick myself when/while/whilst shaving, cut/nick myself with`,
+    cut/nick myself when/while/whilst shaving, cut/nick myself with,
+    cut/nick myself when/whenever/while i shave, myself every/each time i shave`,
   SKINCARE: `
     skin care/type, cleanser, face wash/mask, facewash, moisturizer, moisturize, lotion, cream,
     sunscreen, suncream, sunblock, spf, uv, exfoliate, scrub, serum, toner, retinol, niacinamide,

@@ -1,4 +1,4 @@
-import type { Concepts } from '@/types/coach';
+import type { Concepts } from '@/types/coachKnowledge';
 
 /** The endings of conditions, drugs and operations, for the many that no list could name. */
 export const CLINICAL_ENDINGS =
@@ -25,7 +25,9 @@ export const MEDICINE = {
     dermaroller, juvederm, bonesmash, bonesmashing, bone smash, starvemaxxing, cold sore/sores, pus,
     ooze, oozy, infected, saxenda, dbol, elidel, daktarin, impotence, hypothyroidism, keloidalis,
     athletes foot, jock itch, molluscum, verruca, urticaria, perioral, chalazion, precancerous,
-    hemorrhoids, cryotherapy, exosomes, mesotherapy`,
+    hemorrhoids, cryotherapy, exosomes, mesotherapy, bleach/lighten/whiten my skin/face/complexion,
+    skin bleaching/lightening/whitening, stop/reverse/cure/treat/cause/prevent hair loss,
+    regrow hair, regrow my hair/hairline, am i allergic, open sores, blood pressure`,
   DRUG: `
     drug, medicine, medication, medicated, meds, prescription, prescribe, rx, otc, over the counter,
     ointment, topical, dose, dosage, mg, mcg, iu, milligrams, side effects, supplement, creatine,

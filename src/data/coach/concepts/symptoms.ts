@@ -1,4 +1,4 @@
-import type { Concepts } from '@/types/coach';
+import type { Concepts } from '@/types/coachKnowledge';
 
 export const SYMPTOMS = {
   EMERGENCY: `

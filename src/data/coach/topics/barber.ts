@@ -1,4 +1,6 @@
-import type { TopicGroup } from '@/types/coach';
+import type { TopicGroup } from '@/types/coachKnowledge';
+import { FADE_ADVICE } from '../familyAdvice';
+import { forFace, say } from '../sentences';
 
 export const BARBER_TERMS: TopicGroup = {
   intent: 'barber_talk',
@@ -8,13 +10,11 @@ export const BARBER_TERMS: TopicGroup = {
       asks: `
         barber, say/tell/ask barber, explain/describe/ask/order haircut/cut,
         words/script/instructions barber, never know say, say in chair, barber never gets right,
-        talk/communicate/explain barber, saved/kept look, barber asks want, describe/explain not know,
+        talk/communicate/explain barber, barber asks want, describe/explain not know,
         describe names, ask longer top shorter sides, barber understand/language/english,
         tell not touch/cut, ask for barber, barber card, be specific barber`,
-      answer: ({ savedLook }) =>
-        savedLook
-          ? `For your look, ${savedLook.name}, say:\n\n${savedLook.barberWords}`
-          : 'Give four things: the length to leave on top, the guard for the sides, how high to fade or taper, and the neckline. For example: “Two inches on top with texture, a number 2 on the sides, a low taper and a tapered neck.”',
+      answer:
+        'A barber needs four things: the length to leave on top, the guard for the sides, how high to fade or taper, and the neckline. A photo helps too.',
       link: 'haircut',
     },
     {
@@ -33,6 +33,14 @@ export const BARBER_TERMS: TopicGroup = {
       asks: 'fade taper, difference/versus/same fade taper, define/mean taper/fade',
       answer:
         'A taper shortens only the edges, at the sideburns and neck, and leaves the sides their length. A fade runs all the way around, goes higher and often down to skin. A taper is subtler and grows out more slowly.',
+      more: {
+        which: ({ family }) =>
+          say('A taper is the safe choice, and the lower upkeep.', forFace(family, FADE_ADVICE)),
+        suit: ({ family }) => say('A taper suits nearly everyone.', forFace(family, FADE_ADVICE)),
+        often: 'A fade needs redoing every 2 to 3 weeks, and a taper every 3 to 5.',
+        effort: 'A taper is less upkeep: it lasts 3 to 5 weeks, and a fade 2 to 3.',
+        ask: 'Give the height and the shortest length: “A low taper, down to a number 1, with a number 3 on the sides.” For a fade, say low, mid or high.',
+      },
     },
     {
       question: 'How do low, mid and high fades differ?',
@@ -43,8 +51,8 @@ export const BARBER_TERMS: TopicGroup = {
         'The name says where the shortest part ends. A low fade stays just above the ear, a mid fade reaches about eyebrow level, and a high fade climbs to where the head starts to curve in. Higher means more contrast and more upkeep.',
     },
     {
-      question: 'What is a skin fade?',
-      asks: 'define/mean/ask skinfade, skinfade versus/difference, shadow fade, foil finish/fade',
+      question: 'How do skin, zero and shadow fades differ?',
+      asks: 'skinfade versus/difference, shadow fade, foil finish/fade, zero fade, zero skinfade',
       answer:
         'A skin or bald fade is shaved bare at the bottom and blends up into hair. A zero fade stops at the bare clipper blade, and a shadow fade at a half or number 1 guard. Say which, and how high. A foil shaver gives the barest finish. Skin looks sharp for about 2 weeks.',
     },
@@ -65,12 +73,12 @@ export const BARBER_TERMS: TopicGroup = {
         'Tapered fades into the neck and grows out cleanly, so it is the safe answer. Blocked is a straight line that makes the neck look wider but shows regrowth within 2 weeks. Rounded is blocked with the corners taken off.',
     },
     {
-      question: 'What is a line-up?',
+      question: 'What is a hard part?',
       asks: `
-        lineup, define/mean/ask lineup, hard part, barber pushed hairline back, shave line part,
-        called line, surgical/razor line, line/design in fade`,
+        hard part, barber pushed hairline back, shave line part, called line, surgical/razor line,
+        line/design in fade, push hairline back`,
       answer:
-        'A line-up, also called a shape-up or edge-up, squares the hairline and temples with a trimmer. A hard part is the same kind of line, cut along the parting. Say “keep my natural line, don’t push it back.” Both last 1 to 2 weeks.',
+        'A hard part, or surgical line, is a thin line cut along the parting with a trimmer or razor. Ask for it “thin, on my natural part.” At the hairline, say “keep my natural line, don’t push it back.” Either lasts 1 to 2 weeks.',
     },
     {
       question: 'What do texturizing and point cutting mean?',
@@ -93,12 +101,6 @@ export const BARBER_TERMS: TopicGroup = {
       asks: 'scissors clippers, scissor cut, scissor/clipper over comb',
       answer:
         'Clippers are best under about half an inch, and look crisp. Scissors look softer and grow out better. Scissor-over-comb, where the barber lifts the hair with a comb and cuts along it, gets nearly as short with a gentler finish.',
-    },
-    {
-      question: 'What is a short back and sides?',
-      asks: 'define/mean/ask short back sides',
-      answer:
-        'It is any cut with the back and sides clipped short and the top left longer, so your barber still needs numbers. A classic one is “a number 2 (6 mm) on the back and sides, tapered, and 2 inches (5 cm) on top with scissors.”',
     },
     {
       question: 'How do I ask for just a trim?',
@@ -125,13 +127,15 @@ export const BARBER_VISITS: TopicGroup = {
     {
       question: 'How often should I get a haircut?',
       asks: `
-        often haircut/barber/cut/fade/lineup/buzz, often cut/trim hair,
-        weeks/howlong between haircuts/cuts/visits/trims, howlong fade/haircut/cut last,
-        keep/maintain fade fresh/sharp, when next/due haircut/cut, often get haircut/fade/trim,
+        often cut/trim hair, weeks/howlong between haircuts/cuts/visits/trims,
+        howlong fade/haircut/cut last, keep/maintain fade fresh/sharp, often get haircut/fade/trim,
         touch up fade, every weeks fade/taper/haircut/cut/trim/barber, weeks overkill/enough,
-        go back barber, grown out fade, overdue, often tidy up`,
+        go back barber, grown out fade, often tidy up, often haircut/barber/cut/fade`,
       answer:
         'Every 2 to 3 weeks for a fade or buzz cut, 4 to 5 for a classic short cut, 6 to 8 for medium hair and about 12 for long. A quick neck and ear tidy between cuts buys 2 more weeks.',
+      more: {
+        why: 'Hair grows about half an inch a month. That doubles the length of clipped sides in 2 weeks, but hardly shows on long hair.',
+      },
     },
     {
       question: 'How much should I tip my barber?',
@@ -167,6 +171,10 @@ export const BARBER_VISITS: TopicGroup = {
         lopsided/patchy/crooked haircut/fade, speak up, go back fix barber`,
       answer:
         'Speak up in the chair, or call within a few days: most barbers fix it free. Be specific, as in “this side is heavier.” If it is too short, have it evened out and wait. Sides recover in about 2 weeks.',
+      more: {
+        time: 'Hair grows about half an inch (1.25 cm) a month. Sides look normal in about 2 weeks, and a top in 4 to 8.',
+        ask: 'Be plain and polite: “This isn’t quite what I had in mind. This side is heavier: could you even it out?” Next time, bring a photo and give lengths.',
+      },
     },
     {
       question: 'How do I find a good barber?',
@@ -206,6 +214,12 @@ export const BARBER_VISITS: TopicGroup = {
         clean neck between haircuts, clippers buy/home`,
       answer:
         'A buzz cut, yes. On clean, dry hair, start a guard longer than you want, go against the growth in several directions and check with a second mirror. Leave fades, scissor work and the hairline to a barber.',
+      more: {
+        which: 'You need clippers with a set of guards, a comb and a second mirror.',
+        length: 'Start with a number 4 (13 mm) all over. You can always go shorter.',
+        how: 'On clean, dry hair, start a guard longer than you want and go against the growth in several directions. Do the back by feel, from the nape up, then check it with a second mirror.',
+        often: 'Every 2 to 3 weeks keeps it even.',
+      },
     },
   ],
 };

@@ -1,4 +1,5 @@
-import type { TopicGroup } from '@/types/coach';
+import type { TopicGroup } from '@/types/coachKnowledge';
+import { telling } from '../care';
 
 export const BEARD_TRIMMING: TopicGroup = {
   intent: 'beard_care',
@@ -9,8 +10,9 @@ export const BEARD_TRIMMING: TopicGroup = {
         neckline, beard neckline/neck, where beard end/stop, adams apple, neckbeard,
         high/far shave/trim neck beard, line under chin/jaw, shave under chin/jaw beard,
         neckline too high, neck hair beard, beard throat, shave neck keep beard, tidy neck beard`,
-      answer:
-        'About two fingers above your Adam’s apple. From there, curve it up to just behind each corner of the jaw, and shave everything below. Set it with your head level, and never on the jawbone itself. If you went too high, it fills back in about 2 weeks.',
+      answer: ({ shunsRazor }) =>
+        `About two fingers above your Adam’s apple. From there, curve it up to just behind each corner of the jaw, and ${shunsRazor ? 'clear everything below with a trimmer' : 'shave everything below'}. Set it with your head level, and never on the jawbone itself. If you went too high, it fills back in about 2 weeks.`,
+      about: 'beardLines',
     },
     {
       question: 'How do I shape my cheek line?',
@@ -18,9 +20,10 @@ export const BEARD_TRIMMING: TopicGroup = {
         cheekline, beard cheekline, lineup/edge/outline beard,
         beard lines even/symmetrical/sharp/straight, stray hairs cheeks,
         cheeks crisp/sharp/clean/neat, far/high shave cheeks, shave cheeks, top line beard,
-        natural/curved cheekline`,
+        natural/curved cheekline, cheeks`,
       answer:
         'Picture a line from where the sideburn meets the beard to the corner of your mouth, and clear only what is above it. Keep it as high as it naturally grows. Do a little on each side in turn, so they match.',
+      about: 'beardLines',
     },
     {
       question: 'How do I trim my beard?',
@@ -29,8 +32,7 @@ export const BEARD_TRIMMING: TopicGroup = {
         trim beard wet/dry, beard guard/setting/number/mm, beard neat/even, beard scissors,
         goatee even/neat/symmetrical, trim beard home, beard with/against grain trimmer,
         take beard down shorter`,
-      answer:
-        'Trim it clean, dry and combed. Start with a longer guard than you need, such as a 4 (13 mm) for a short beard, and step down. Take the cheeks one guard shorter than the chin, then do the lines and snip strays with scissors.',
+      ...telling('beardTrim', 'how', 'length'),
     },
     {
       question: 'How often should I trim my beard?',
@@ -39,14 +41,7 @@ export const BEARD_TRIMMING: TopicGroup = {
         often tidy/groom/shape beard`,
       answer:
         'Stubble every 2 to 3 days, a short beard weekly and a long one every 3 to 4 weeks. While growing it, leave the length alone for the first month and keep just the neck and lip tidy.',
-    },
-    {
-      question: 'How do I keep stubble neat?',
-      asks: `
-        keep/maintain/trim stubble, stubble guard/setting/mm/length/trimmer,
-        mm/guard/setting heavy/light stubble, setting/guard day look/growth`,
-      answer:
-        'Run a trimmer over it every 2 or 3 days: 1 to 2 mm for light stubble and 3 to 5 mm for heavy. Take the neck a step shorter, clear strays from the upper cheeks, and moisturize so it feels less sharp.',
+      about: 'beardTrim',
     },
     {
       question: 'How do I trim my mustache?',
@@ -55,12 +50,18 @@ export const BEARD_TRIMMING: TopicGroup = {
         mustache coffee/drink/eating/tickles/long, mustache nose`,
       answer:
         'Comb it down dry, relax your mouth, and snip along the top of the lip from the middle outward. If you are growing it longer, sweep it to the sides with a little warmed wax instead.',
+      more: {
+        often: 'Trim along the lip about once a week.',
+        which:
+          'Small scissors and a fine comb give more control than a trimmer. A light wax holds a longer one.',
+      },
     },
     {
       question: 'How do I fade my beard into my hair?',
       asks: 'fade/blend/taper beard, blend/fade sideburns beard',
       answer:
         'Step the guards down as you go up: for example a 3 at the jaw, a 2 by the earlobe and a 1 at mid-ear. Flick the trimmer outward at the end of each stroke so it leaves no line.',
+      about: 'beardTrim',
     },
     {
       question: 'What should I look for in a beard trimmer?',
@@ -90,31 +91,37 @@ export const BEARD_GROWING: TopicGroup = {
       question: 'How do I stop a new beard from itching?',
       asks: `
         beard/stubble/mustache itch, new/growing beard itch, itch phase/stage, weeks itch,
-        growing itch, scratching beard`,
+        growing itch, scratching beard, itch`,
       answer:
         'The itch comes from sharp, shaved ends and dry skin, and usually passes by week 3 or 4. Wash with a gentle cleanser, then rub a few drops of beard oil or moisturizer down to the skin every day.',
+      about: 'beardOil',
+      more: {
+        time: 'The itch usually passes by week 3 or 4, and oil eases it within a few days.',
+        why: 'Shaving leaves sharp ends that scratch as they grow, and the new hair dries the skin under it.',
+        fails:
+          'Add conditioner in the shower and brush it daily. If the skin is red or sore, or it itches past 6 weeks, ask a pharmacist or doctor.',
+      },
     },
     {
       question: 'How do I use beard oil?',
       asks: `
         beard oil, apply/howmuch/often/need/when beard oil, drops oil,
         jojoba/coconut/argan/castor beard, jojoba/argan beard`,
-      answer:
-        'Once a day, after a shower. Use 2 or 3 drops for a short beard and about 6 for a long one, rub it into the skin underneath, then comb it through. It softens and calms dryness, but it doesn’t make hair grow.',
+      ...telling('beardOil', 'amount', 'how', 'often', 'what'),
     },
     {
       question: 'Do I need beard oil or balm?',
       asks: 'oil balm, beard balm/butter/wax/products, difference oil balm',
       answer:
         'Oil is for the skin and for softness, and it is all a short beard needs. Balm has wax in it, so it also holds strays down once the beard passes an inch. Butter softens without the hold. If you use two, oil goes first.',
+      about: 'beardOil',
     },
     {
       question: 'How do I wash my beard?',
       asks: `
         wash/shampoo/clean/soap/cleanser beard, often wash beard, beard smells, care beard,
         beard routine, look after beard, treat beard`,
-      answer:
-        'Rinse it daily, and wash down to the skin 2 or 3 times a week with a beard wash or gentle face cleanser. Head shampoo can dry the face. Pat it dry, add a few drops of oil and comb it.',
+      ...telling('beardWash', 'often', 'which', 'how'),
     },
     {
       question: 'How do I soften a wiry beard?',
@@ -126,12 +133,14 @@ export const BEARD_GROWING: TopicGroup = {
         soften length, beard burn, hair conditioner beard`,
       answer:
         'Leave conditioner in it for two minutes in the shower, then add beard oil while it is damp and brush it daily. It is sharpest just after a trim, and feels softer past about 10 mm.',
+      about: 'beardOil',
     },
     {
       question: 'What helps flakes under my beard?',
       asks: 'beard flakes/flaky/dandruff, beardruff, dry skin under beard, moisturize under beard',
       answer:
         'Brush it before you shower to lift the flakes, wash gently with lukewarm water and rinse well. Then work moisturizer down to the skin. If the skin is red or sore, or it goes on for weeks, ask a pharmacist or doctor.',
+      about: 'beardWash',
     },
     {
       question: 'Will my patchy beard fill in?',
@@ -140,6 +149,11 @@ export const BEARD_GROWING: TopicGroup = {
         growing gaps, gaps wait, bald spots beard, thin cheeks fill`,
       answer:
         'A patchy beard often fills in with length. Give it 8 to 12 weeks, so longer hairs can cover the gaps, and brush them that way with a little balm. Beards can keep thickening into your thirties. Sharp edges make any beard look denser.',
+      more: {
+        time: 'Give it 8 to 12 weeks before you judge it.',
+        fails: 'Then keep it short: 2 to 3 mm of stubble evens out the gaps.',
+        why: 'Where a beard grows is mostly inherited, and the cheeks are the last to fill in. Oil and shaving don’t change that.',
+      },
     },
     {
       question: 'How do I tame a bushy beard?',
@@ -150,6 +164,7 @@ export const BEARD_GROWING: TopicGroup = {
         beard curls/flicks ends/under, beard lie flat/down`,
       answer:
         'Comb it damp, then blow-dry it downward on low heat and smooth on some balm. A bristle brush suits a short beard and a wide comb a long one. Snip only the hairs that still stand out.',
+      about: 'beardBalm',
     },
     {
       question: 'How do I get knots out of my beard?',
@@ -158,6 +173,7 @@ export const BEARD_GROWING: TopicGroup = {
         beard flat/dent/wave sleep`,
       answer:
         'Add oil or conditioner, then work from the tips upward with a wide comb, holding the hair above the knot. Comb it through before bed and let it dry first. In the morning, dampen any dents and brush them out.',
+      about: 'beardBrush',
     },
     {
       question: 'How do I even out a lopsided beard?',
@@ -166,6 +182,7 @@ export const BEARD_GROWING: TopicGroup = {
         one side beard sticks/shorter/longer/fuller/thicker, beard side other`,
       answer:
         'The two sides usually grow in different directions, so train before you trim: brush both down damp and dry them that way. Then face the mirror squarely and take a little from the fuller side. Judge by the outline, not by length.',
+      about: 'beardTrim',
     },
     {
       question: 'Should I dye my beard?',
@@ -174,6 +191,10 @@ export const BEARD_GROWING: TopicGroup = {
         gray hairs beard`,
       answer:
         'Gray or red in a beard is common, and looks deliberate with a neat trim. If you do dye it, use one made for beards, a shade lighter than your hair, and do the box’s patch test 48 hours before. Roots show in 1 to 2 weeks.',
+      more: {
+        often: 'Roots show in 1 to 2 weeks, so expect to redo it that often.',
+        which: 'Use a dye made for beards, a shade lighter than your hair.',
+      },
     },
   ],
 };

@@ -1,6 +1,6 @@
-import type { TopicGroup } from '@/types/coach';
-import { aimFor, whatSuits, whatToSkip } from '../familyAdvice';
-import { forFace, pick, say } from '../sentences';
+import type { TopicGroup } from '@/types/coachKnowledge';
+import { cue } from '../cue';
+import { SMART_BEARDS } from '../styleWords';
 
 export const BEARD_STYLES: TopicGroup = {
   intent: 'beard_style',
@@ -12,20 +12,14 @@ export const BEARD_STYLES: TopicGroup = {
         beard style/shape/length suit,
         beard oval/round/square/rectangle/diamond/heart/triangle/long face, beard get/go,
         shape beard suit/best, beard shape, beard square jaw`,
-      answer: (facts, family) =>
-        family
-          ? whatSuits('beards', facts, family)
-          : 'Heavy stubble or a short boxed beard suits most men. Length at the chin makes a face look longer, and fullness at the cheeks makes it wider. Take a scan and I can be more specific.',
-      link: 'beard',
+      answer: '',
+      styles: 'beard',
     },
     {
       question: 'Which beards should I avoid?',
       asks: 'beard avoid/worst/skip, beard style avoid, beard not suit, beard stay away',
-      answer: (_, family) =>
-        family
-          ? whatToSkip('beards', family)
-          : 'Skip a long chin on a long face, full cheeks on a round one, and any style that depends on hair you don’t grow. A neckline shaved up onto the jaw suits nobody.',
-      link: 'beard',
+      answer: '',
+      styles: 'beard',
     },
     {
       question: 'Should I grow a beard or stay clean-shaven?',
@@ -33,16 +27,10 @@ export const BEARD_STYLES: TopicGroup = {
         beard/stubble cleanshaven, cleanshaven suit/better, beard or no/not, keep beard shave off,
         better without beard, pull off beard, should grow beard, lose/ditch beard,
         beard worth trying, with without beard`,
-      answer: ({ hairProfile }) =>
-        say(
-          'Give it four weeks and see, since shaving it off takes ten minutes.',
-          pick(hairProfile?.beardGrowth, {
-            light: 'With your light growth, clean-shaven or light stubble will look sharpest.',
-            patchy: 'With your patchy growth, stubble or a goatee will look fullest.',
-            full: 'With your full growth, every option is open.',
-          }) ?? 'If the cheeks stay sparse, stubble is the easy middle way.',
-        ),
-      link: 'beard',
+      answer:
+        'Give a beard four weeks and see, since going back to clean-shaven takes ten minutes.',
+      styles: 'beard',
+      cue: cue`^should i shave( (it|my beard) off| for (it|the \w+)| or not)?$`,
     },
     {
       question: 'Which beard style works with patchy growth?',
@@ -52,8 +40,8 @@ export const BEARD_STYLES: TopicGroup = {
         not grow beard, style thin/weak/light mustache, weak/thin cheeks beard,
         gap mustache beard, wispy beard style`,
       answer:
-        'Build on where it grows best. Stubble at 2 to 3 mm evens out gaps, and a goatee or mustache skips the cheeks altogether. If the mustache doesn’t connect, a Van Dyke or Balbo makes the gap part of the design.',
-      link: 'hairProfile',
+        'With patchy or light growth, build on where it grows best, and keep it short: 2 to 3 mm evens out the gaps.',
+      styles: 'beard',
     },
     {
       question: 'Can a beard define my jaw?',
@@ -63,94 +51,47 @@ export const BEARD_STYLES: TopicGroup = {
         beard hide, beard balance forehead/nose/face, beard no chin/jaw,
         beard chin stronger/bigger, beard jowls`,
       answer:
-        'To define your jaw, keep the cheeks short, leave the chin a guard or two longer, and square off the bottom. Keep the neckline low, two fingers above the Adam’s apple: a line up on the jaw shows more softness under the chin.',
+        'To define your jaw and chin, keep the outline crisp and the neckline low, two fingers above the Adam’s apple. A line up on the jaw shows more softness under the chin.',
+      styles: [
+        'short-boxed',
+        'faded-beard',
+        'heavy-stubble',
+        'natural-beard',
+        'extended-goatee',
+        'balbo',
+        'light-stubble',
+      ],
     },
     {
-      question: 'Would stubble suit me?',
+      question: 'How long should my beard be?',
       asks: `
-        stubble suit/good/look/best, stubble full beard, heavy/light/designer stubble,
-        stubble faceshape/face, stubble versus beard`,
-      answer: (_, family) =>
-        say(
-          'Stubble suits nearly every face, because it shades the jaw without changing its shape as a full beard does. Light stubble is 1 to 2 mm and heavy is 3 to 5 mm.',
-          forFace(family, {
-            round: 'leave the chin a little longer.',
-            heart: 'go heavy, or on to a full beard.',
-            triangle: 'it is one of the best choices.',
-            square: 'it is one of the best choices.',
-          }),
-        ),
-      link: 'beard',
-    },
-    {
-      question: 'Would a goatee suit me?',
-      asks: `
-        goatee, goatee suit/good/face/faceshape, circle beard, van dyke, balbo, anchor beard,
-        goatee full beard`,
-      answer: (_, family) =>
-        say(
-          'A goatee lengthens the chin and needs no cheek growth. Joined to the mustache it is a circle beard. With a gap it is a Van Dyke, or a Balbo when wider.',
-          forFace(family, {
-            round: 'it works well.',
-            square: 'a circle beard softens the jaw.',
-            rectangle: 'keep it short.',
-            heart: 'a fuller jaw is a better choice.',
-            diamond: 'keep it wide and not pointed.',
-          }),
-        ),
-      link: 'beard',
-    },
-    {
-      question: 'Would a mustache suit me?',
-      asks: `
-        mustache, mustache suit/good/style/face/faceshape, pull off mustache, just/only mustache,
-        chevron/handlebar/beardstache`,
-      answer: (_, family) =>
-        say(
-          'The safe way to find out is to grow everything for a month, then take the rest down to stubble. That is a beardstache, and easier to wear than a mustache alone. A natural chevron is the classic shape.',
-          forFace(family, {
-            rectangle: 'it breaks up the length well.',
-            triangle: 'it draws the eye up from the jaw.',
-          }),
-        ),
-      link: 'beard',
-    },
-    {
-      question: 'Would a full beard suit me?',
-      asks: `
-        full/long/big/short/boxed beard suit, boxed beard, ducktail/viking/garibaldi/lumberjack,
-        beard short or long, howlong beard, best beard length, long beard face,
-        big bushy suit/face, yeard, keep beard short grow`,
-      answer: (_, family) =>
-        say(
-          'A full beard needs good cheek growth. Start with a short boxed one, 10 to 15 mm with clean lines, and go longer from there.',
-          family && aimFor('beards', family),
-        ),
-      link: 'beard',
+        long/big/short beard suit, viking, beard short or long, howlong beard, best beard length,
+        long beard face, big bushy suit/face, yeard, keep beard short grow`,
+      answer: '',
+      styles: 'beard',
     },
     {
       question: 'Should my beard be rounded, square or pointed?',
       asks: `
         beard rounded/pointed/pointy square/squared/boxy,
         beard squared/boxy/pointed/pointy/angular, beard bottom shape, shape curly/coily beard`,
-      answer: (_, family) =>
-        say(
-          'A square bottom adds width and corners, a rounded one softens a strong jaw, and a point adds length. Dense curls hold any of them well.',
-          family && aimFor('beards', family),
-        ),
-      link: 'beard',
+      answer:
+        'A square bottom adds width and corners, a rounded one softens a strong jaw, and a point adds length.',
+      styles: 'beard',
     },
     {
       question: 'Which style suits a gray beard?',
       asks: 'gray/white/silver beard suit/style/older/age/short/keep, salt pepper beard',
       answer:
-        'Short and sharp. Heavy stubble or a boxed beard of 8 to 12 mm with clean lines makes gray look deliberate. Gray hair is wirier, so a longer beard needs daily balm to stay tidy.',
+        'Short, with clean lines, makes a gray beard look deliberate. Gray hair is wirier, so a longer one needs daily balm.',
+      styles: 'beard',
     },
     {
-      question: 'Which beard goes with a shaved head?',
+      question: 'Which beard goes with my haircut?',
       asks: 'beard bald/buzz, beard shaved/bald head, beard match/goes/pair haircut/hair/glasses',
       answer:
-        'Heavy stubble or a short full beard, faded to nothing at the middle of the ear so there is no hard step. The same goes for any cut: match crisp hair with crisp beard lines, and loose hair with softer ones.',
+        'Match crisp hair with crisp beard lines, and loose hair with softer ones. With a bald or buzzed head, fade the beard to nothing at mid-ear, so there is no hard step.',
+      styles: 'beard',
     },
     {
       question: 'Which beard looks professional?',
@@ -158,13 +99,16 @@ export const BEARD_STYLES: TopicGroup = {
         beard/stubble/mustache professional/office/interview/corporate/job/wedding/unprofessional,
         beard older/younger/mature, beard baby face`,
       answer:
-        'A short boxed beard of about 10 mm, with a shaved neck, tidy cheeks and the mustache clear of the lip. It also reads a few years older than a clean shave. Stubble works too, if its edges are clean.',
+        'Any short beard looks professional with a clean neckline, tidy cheeks and nothing over the lip. It also reads a few years older than a bare face.',
+      styles: SMART_BEARDS,
     },
     {
       question: 'Do chin straps and mutton chops work?',
-      asks: 'chinstrap, chin strap, mutton chops, soul patch, beard without/no mustache',
+      asks: `
+        chinstrap, chin strap, mutton chops, soul patch, beard without/no mustache, handlebar,
+        horseshoe/walrus mustache`,
       answer:
-        'They are bold, and need edging every other day. Mutton chops widen the face, a chin strap traces whatever jaw is there, and a soul patch looks best with a mustache. Try one as a stop on the way when you shave off a beard.',
+        'They are bold, and need edging every other day. Mutton chops widen the face, a chin strap traces whatever jaw is there, and a handlebar takes 3 to 6 months and daily wax. None is in the catalog, so try one as a stop on the way when you shave off a beard.',
     },
   ],
 };

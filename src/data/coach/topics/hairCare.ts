@@ -1,5 +1,6 @@
-import type { TopicGroup } from '@/types/coach';
-import { pick, say } from '../sentences';
+import type { TopicGroup } from '@/types/coachKnowledge';
+import { telling } from '../care';
+import { cue } from '../cue';
 
 export const HAIR_CARE: TopicGroup = {
   intent: 'hair_care',
@@ -11,25 +12,14 @@ export const HAIR_CARE: TopicGroup = {
         wash hair too much, often wash curly/coily hair, overwash/overwashing, wash every other day,
         wash hair twice, howlong without washing hair, wash less, shampoo twice,
         twice/once week washing`,
-      answer: ({ hairProfile }) =>
-        say(
-          pick(hairProfile?.texture, {
-            straight: 'Your straight hair shows oil soonest, so every 1 to 2 days.',
-            wavy: 'Every 2 to 3 days suits your wavy hair.',
-            curly: 'Once or twice a week suits your curly hair.',
-            coily: 'About once a week suits your coily hair.',
-          }) ??
-            'Every 2 to 3 days suits most hair. Daily is fine for fine or oily hair, and weekly is often enough for curls and coils.',
-          'Wash sooner if your scalp feels greasy or you used heavy product.',
-        ),
+      ...telling('shampoo', 'often', 'when'),
     },
     {
       question: 'Do I need conditioner?',
       asks: `
         conditioner, need/use/often conditioner, condition hair, howlong leave conditioner,
         conditioner short hair, conditioner scalp/roots/point/necessary`,
-      answer:
-        'Conditioner helps once your hair is longer than about an inch. Use it after every shampoo, on the lengths more than the scalp. Leave it for a minute or two, then rinse. Fine hair needs only a little.',
+      ...telling('conditioner', 'why', 'often', 'how'),
     },
     {
       question: 'Which shampoo should I use?',
@@ -39,6 +29,7 @@ export const HAIR_CARE: TopicGroup = {
         switch/change shampoo, thickening/volumizing shampoo`,
       answer:
         'Choose for your scalp: a light daily shampoo if it is oily, and a moisturizing or sulfate-free one if it is dry or your hair is curly or dyed. A 2-in-1 is fine on very short hair. Bar soap and body wash leave it rough.',
+      about: 'shampoo',
     },
     {
       question: 'What is the right way to wash my hair?',
@@ -48,18 +39,25 @@ export const HAIR_CARE: TopicGroup = {
         scalp massage/scrub/care, towel dry hair, rinse cold water`,
       answer:
         'Soak it with warm water, massage a coin-sized amount of shampoo into the scalp with your fingertips, and rinse well. Conditioner comes second, on the lengths. Blot it dry, since wet hair breaks when rubbed.',
+      about: 'shampoo',
     },
     {
       question: 'What helps greasy hair?',
       asks: 'oily hair/scalp/roots, hair oily fast/quickly/day, oily roots dry ends, lank',
       answer:
         'Wash it as often as it needs, daily if you like, with a light shampoo. Keep conditioner off the roots, switch to clay or powder, and touch it less.',
+      about: 'shampoo',
+      more: {
+        often: 'Wash greasy hair every day or every other day. Washing doesn’t make it oilier.',
+        which:
+          'Use a light daily shampoo, and a clarifying one every week or two. Style with matte clay or powder.',
+        why: 'Some scalps simply make more oil, and fine, straight hair shows it soonest. Heavy product and touching add to it.',
+      },
     },
     {
       question: 'How do I use dry shampoo?',
       asks: 'dryshampoo, dryshampoo bad/okay/daily',
-      answer:
-        'Spray it at the roots from about 8 inches (20 cm) away, wait a minute, then rub it in. It soaks up oil and buys you a day, but it doesn’t clean, so wash after two uses at most.',
+      ...telling('dryShampoo', 'what', 'how', 'often'),
     },
     {
       question: 'What helps dry, rough hair?',
@@ -70,6 +68,7 @@ export const HAIR_CARE: TopicGroup = {
         hair shiny/shinier healthy`,
       answer:
         'Shampoo less often, condition every time, and turn down the heat of the shower and dryer. Add a weekly mask, or a leave-in or two drops of oil on damp ends. Split ends can’t be mended, only trimmed.',
+      about: 'conditioner',
     },
     {
       question: 'How do I detangle my hair?',
@@ -77,6 +76,7 @@ export const HAIR_CARE: TopicGroup = {
         detangle, hair knots/tangles/matted/snaps, wide tooth comb`,
       answer:
         'Do it with conditioner in, using your fingers and then a wide-tooth comb. Start at the ends and work up, holding the hair above each knot so that it doesn’t pull.',
+      about: 'conditioner',
     },
     {
       question: 'What can I do about flakes in my hair?',
@@ -85,6 +85,7 @@ export const HAIR_CARE: TopicGroup = {
         stop flakes, flakes shirt/clothes/collar`,
       answer:
         'Light flakes are often dried product or too few washes. Wash regularly, rinse well, and try an everyday dandruff shampoo as its label says. If your scalp is red or sore, or it lasts a month, ask a pharmacist or doctor.',
+      about: 'dandruffShampoo',
     },
     {
       question: 'How do I wash out product buildup?',
@@ -109,6 +110,7 @@ export const HAIR_CARE: TopicGroup = {
         gym wash every time, sweaty hair, gym shampoo daily/time`,
       answer:
         'After a workout, a good rinse is enough on most days. Before swimming, soak your hair in fresh water so it takes up less chlorine or salt, then shampoo and condition afterward.',
+      about: 'shampoo',
     },
     {
       question: 'How do I care for curls and coils?',
@@ -119,12 +121,12 @@ export const HAIR_CARE: TopicGroup = {
         care/wash/moisturize twists, never/not use shampoo, quit/skip shampoo, porosity`,
       answer:
         'Keep them moist. Shampoo about weekly, since water or conditioner alone won’t clean the scalp for long. Detangle with conditioner in and a wide comb, add a leave-in while wet, and let it dry before sleeping on satin.',
+      about: 'leaveIn',
     },
     {
       question: 'What does leave-in conditioner do?',
       asks: 'leavein, leavein conditioner, hair oil/serum use',
-      answer:
-        'It is a light conditioner that you don’t rinse out, so it keeps hair soft and less frizzy all day. Work a pea-sized amount through damp lengths. It helps most with curly, coily, long or bleached hair.',
+      ...telling('leaveIn', 'what', 'why', 'how', 'amount'),
     },
     {
       question: 'Is it bad to sleep with wet hair?',
@@ -147,6 +149,8 @@ export const HAIR_CARE: TopicGroup = {
         howlong hair grow, hair grow month/year, cutting hair grow faster/thicker`,
       answer:
         'About half an inch (1.25 cm) a month, or 6 inches a year. Trims and shampoos don’t speed that up. You can keep more of the length by conditioning and going easy on heat.',
+      cue: cue`
+        (how long|will it|how fast|how quickly) (\w+ ){0,6}grows? back(?! (thicker|darker|faster))`,
     },
     {
       question: 'Should I dye my hair?',
@@ -155,6 +159,7 @@ export const HAIR_CARE: TopicGroup = {
         hair dye, dye black/brown/darker`,
       answer:
         'For gray, a demi-permanent blend a shade lighter than your own looks most natural and fades without a line. Do the box’s patch test 48 hours before. Leave bleach and highlights to a salon.',
+      about: 'dye',
     },
     {
       question: 'How do I look after gray or colored hair?',
@@ -169,6 +174,7 @@ export const HAIR_CARE: TopicGroup = {
       asks: 'care/wash/shampoo bald/shaved head, shampoo bald/buzz, use/put bald/shaved head',
       answer:
         'Treat it like your face: a gentle wash, a light moisturizer, and SPF 30 or a hat whenever you are outside. A matte sunscreen keeps the shine down.',
+      about: 'sunscreen',
     },
   ],
 };

@@ -1,9 +1,12 @@
-import type { TopicGroup } from '@/types/coach';
-import { FADE_ADVICE, whatSuits, whatToSkip } from '../familyAdvice';
-import { firstPicks, forFace, say } from '../sentences';
+import type { TopicGroup } from '@/types/coachKnowledge';
+import { cue } from '../cue';
+import { FADE_ADVICE, FRINGE_ADVICE } from '../familyAdvice';
+import { forFace, say } from '../sentences';
+import { FADES, FRINGES, LONG_CUTS, SMART_CUTS } from '../styleWords';
 
 export const CHOOSING_A_CUT: TopicGroup = {
   intent: 'haircut',
+  needsHair: true,
   topics: [
     {
       question: 'Which haircut suits me?',
@@ -13,24 +16,18 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut get, haircut/cut/style suit faceshape, haircut/cut ideas,
         haircut/cut based scan/result, haircut long face, haircut square/wide/strong jaw,
         next cut/haircut, haircut/cut fit, cut/haircut go for, wear hair, hair face,
-        haircuts app pick/recommend`,
-      answer: (facts, family) =>
-        family
-          ? whatSuits('haircuts', facts, family)
-          : 'A short taper with about 2 inches (5 cm) of texture on top suits most men and grows out well. Take a scan and I can narrow it down to your face shape.',
-      link: 'haircut',
+        haircuts app pick/recommend, what do with hair, hair options`,
+      answer: '',
       leadsTo: ['What do I say to my barber?'],
+      styles: 'haircut',
     },
     {
       question: 'Which haircuts should I avoid?',
       asks: `
         haircut/cut/style avoid/worst/skip, haircut/cut/style stay away, haircut/cut not suit,
         haircut/cut avoid faceshape/face, haircut/cut/style steer clear`,
-      answer: (_, family) =>
-        family
-          ? whatToSkip('haircuts', family)
-          : 'Skip cuts that repeat what your face already has plenty of: height on a long face, or width on a round one. Skip any that need more styling than you will really do.',
-      link: 'haircut',
+      answer: '',
+      styles: 'haircut',
     },
     {
       question: 'What is a low-maintenance haircut?',
@@ -42,8 +39,19 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut hat/helmet/cap, haircut/cut leave/last months/longest, hard hat, trim helmet,
         towel dry leave/go, roll out bed haircut, no fuss/faff, fuss free, haircut/cut swimming`,
       answer:
-        'A buzz cut needs no styling but a trim every 2 to 3 weeks. A crew cut or short crop with a low taper takes a minute in the morning and lasts 4 to 5. Skin fades and tall tops are the most work.',
-      link: 'hairProfile',
+        'The lowest maintenance is a cut that takes about a minute in the morning and has no skin fade to keep sharp.',
+      styles: [
+        'buzz-cut',
+        'crew-cut',
+        'short-back-and-sides',
+        'scissor-taper',
+        'low-taper',
+        'caesar',
+        'french-crop',
+        'textured-crop',
+        'line-up',
+        'layered-flow',
+      ],
     },
     {
       question: 'Which haircut works for the office?',
@@ -51,25 +59,21 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut/hair professional/office/corporate/business/smart/formal/conservative/classic,
         haircut/cut job interview, haircut/cut for work/lawyer/bank, work going out, tidy new job`,
       answer:
-        'A side part, Ivy League or crew cut with a low taper fits any workplace. Tidy edges count for more than length, so keep the neckline and ears clean and use a matte product.',
-      link: 'haircut',
+        'For a professional look, tidy edges count for more than length, so keep the neckline and ears clean and use a matte product.',
+      styles: SMART_CUTS,
     },
     {
       question: 'How do I try a new look without regretting it?',
       asks: `
         new/different/fresh look/haircut/style, bored/tired/sick same haircut/hair,
         change/switch haircut/hair, trendy/popular/modern/trending/cool haircut/cut,
-        haircut/cut for wedding/date/prom, fancy/need/time change,
-        same haircut/cut/sides years/school, haircut/cut more attractive/handsome, hate hair,
-        hottest/latest haircut, haircut right now, different look, bowl cut,
-        sick/bored/tired quiff/fade/buzz/crop/fringe next, always had same, time change,
-        never had anything, makeover`,
-      answer: (facts) =>
-        say(
-          'Change one thing at a time: the height of the taper, the direction of the front, or an inch on top. Hair grows about half an inch a month, so go longer than you think on the first try.',
-          firstPicks(facts.haircuts),
-        ),
-      link: 'haircut',
+        fancy/need/time change, same haircut/cut/sides years/school,
+        haircut/cut more attractive/handsome, hate hair, hottest/latest haircut, haircut right now,
+        different look, bowl cut, sick/bored/tired quiff/fade/buzz/crop/fringe next,
+        always had same, time change, never had anything, makeover`,
+      answer:
+        'Change one thing at a time: the sides, the direction of the front, or an inch on top. Hair grows about half an inch a month, so go longer than you think on the first try.',
+      styles: 'haircut',
     },
     {
       question: 'Which haircut suits my age?',
@@ -77,9 +81,11 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut/hair age/older/younger/mature/teenager/teen,
         haircut/cut man/guy 30/40/45/50/60/forties/fifties, haircut/cut year old,
         too old haircut/fade/hair, haircut baby face, haircut/cut 20/30/40/50/60 s,
-        haircut/cut dad/grandad/student/school/college, middle aged`,
+        haircut/cut dad/grandad/student/school/college, middle aged, too old/young,
+        haircut 35/42/48/52/55/65/70`,
       answer:
-        'Choose by the hair you have today and not by your age. A part and a neat taper read as more mature, while texture and a fringe read as younger. As hair gets finer, shorter usually looks fuller.',
+        'Choose by the hair you have today and not by your age: no cut has an age limit. Neat edges read as more mature, and loose texture as younger. As hair gets finer, shorter usually looks fuller.',
+      styles: 'haircut',
     },
     {
       question: 'Which haircut makes a full face look slimmer?',
@@ -89,14 +95,39 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut sharper/defined jaw, haircut/cut less round, haircut look taller,
         haircut/cut heavier/bigger/overweight/heavy/fat, haircut/cut jaw`,
       answer:
-        'Short sides and some height. Ask for a mid fade from a number 1 or 2, the corners kept square, and 2 to 3 inches (5 to 8 cm) on top to wear up. A flat fringe or bulk over the ears does the opposite.',
+        'Short sides, square corners and some height on top make a face look slimmer. Bulk over the ears does the opposite.',
+      styles: [
+        'quiff',
+        'brush-up',
+        'mid-skin-fade',
+        'pompadour',
+        'high-and-tight',
+        'crew-cut',
+        'buzz-fade',
+        'curly-top-fade',
+        'sponge-coils',
+        'flat-top',
+      ],
+      makes: ['tallOnTight', 'tightSides'],
     },
     {
       question: 'Which haircut makes a narrow face look wider?',
       asks: `
         narrow/skinny face/head haircut/cut, haircut/cut face/jaw wider/fuller`,
       answer:
-        'Keep some width at the sides, with a scissor cut or low taper, and little height on top. A fringe, curtains or a side part all help. High fades and tall quiffs make a face look narrower.',
+        'Keep some width at the sides and little height on top. Tight sides under a tall top make a face look narrower.',
+      styles: [
+        'scissor-taper',
+        'side-sweep',
+        'textured-fringe',
+        'curtains',
+        'low-taper',
+        'wavy-shag',
+        'curly-fringe',
+        'tapered-afro',
+        'caesar',
+      ],
+      makes: ['wideSides'],
     },
     {
       question: 'Which haircut suits a high forehead?',
@@ -104,7 +135,8 @@ export const CHOOSING_A_CUT: TopicGroup = {
         big/high/tall/wide forehead, haircut/cut/hide/cover forehead, fivehead,
         forehead fringe/cover, haircut small/low/narrow forehead`,
       answer:
-        'Bring some hair forward with a textured crop, a loose fringe or a side sweep. Ask for the edge to be point-cut so it looks broken and not blunt. Slick backs and tall quiffs show more forehead.',
+        'Bring a little hair forward to break up the forehead, and ask for the edge to be point-cut so that it looks light and not blunt. Hair pushed up or back shows more of it.',
+      styles: FRINGES,
     },
     {
       question: 'Which haircut works with ears that stick out?',
@@ -112,7 +144,19 @@ export const CHOOSING_A_CUT: TopicGroup = {
         ears stick out, big/prominent/protruding ears, haircut/cut/hide/cover ears, jug ears,
         ears fade/buzz`,
       answer:
-        'Leave some weight at the sides, a number 4 (13 mm) or scissor length, with a low taper. That fills the gap between ear and head. High skin fades draw the eye to the ears.',
+        'Leave a little weight at the sides, about a number 4 (13 mm), and keep any fade low. That fills the gap between ear and head, while bare sides draw the eye to the ears.',
+      styles: [
+        'low-taper',
+        'scissor-taper',
+        'side-sweep',
+        'textured-fringe',
+        'wavy-shag',
+        'layered-flow',
+        'curly-fringe',
+        'tapered-afro',
+        'short-back-and-sides',
+        'caesar',
+      ],
     },
     {
       question: 'Can a haircut balance my head shape?',
@@ -121,37 +165,46 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut/hair scar/birthmark, haircut/cut big nose, haircut/cut long/short neck,
         big/small/flat/wide head, head shape`,
       answer:
-        'A barber leaves weight where the head is flat or scarred and goes closer where it is full. Some volume at the front balances a strong nose. Point out what you have in mind, and keep any fade below it.',
+        'A barber leaves weight where the head is flat or scarred and goes closer where it is full. A number 4 (13 mm) or longer covers most scars and bumps. Point out what you have in mind, and keep any fade below it.',
     },
     {
       question: 'Which fade height suits my face?',
       asks: `
         low/mid/high fade suit/best/better/get, low/mid/high fade face/faceshape,
         low high fade suit/best/better/face, keep/leave length sides,
-        sides longer/fuller/shorter suit`,
-      answer: (_, family) =>
+        sides longer/fuller/shorter suit, fade, fade/taper suit/good/work/get/try/best,
+        fade face/faceshape, pull off fade`,
+      answer: ({ family }) =>
         say(
-          'A low fade keeps width and looks classic, a high one adds height and looks sharper, and mid is the safe first try.',
-          forFace(family, FADE_ADVICE),
+          'A low fade keeps width and looks classic, and a high one adds height and looks sharper. Any of them needs the barber every 2 to 3 weeks.',
+          forFace(family, FADE_ADVICE) ?? 'Low or mid is the safe first try.',
         ),
-      link: 'haircut',
+      styles: FADES,
+    },
+    {
+      question: 'Would a fringe suit me?',
+      asks: 'fringe, fringe suit/good/work/get/try/best, fringe face/faceshape, pull off fringe',
+      answer: ({ family }) =>
+        say('A fringe shortens the face and covers the forehead.', forFace(family, FRINGE_ADVICE)),
+      styles: FRINGES,
     },
     {
       question: 'Should I go short or long?',
       asks: `
-        hair short or long, long/longer/medium/short/shorter hair suit, pull off long hair,
-        shoulder/medium length hair/haircut, keep hair short grow, cut hair short, go shorter,
-        bun/ponytail suit, long hair look good, long/longer hair work, bun,
-        bun dead/outdated/still, keep short let longer/grow, chop off, long hair worth`,
-      answer: ({ hairProfile }, family) =>
-        say(
-          'Short hair is quicker each morning but needs more visits. Long hair works best with medium or thick density, and needs layers.',
-          hairProfile?.density === 'thin' && 'With thin hair, shorter will look fuller.',
-          forFace(family, {
-            round: 'long hair should fall past the jaw.',
-            rectangle: 'ear to jaw length adds useful width.',
-          }),
-        ),
+        hair short or long, short/shorter hair suit, keep hair short grow, cut hair short,
+        go shorter, keep short let longer/grow, chop off, cut or grow, short long`,
+      answer:
+        'Short hair is quicker each morning but needs more visits. Long hair works best with medium or thick density, and thin hair looks fuller short.',
+      styles: 'haircut',
+    },
+    {
+      question: 'Would long hair suit me?',
+      asks: `
+        long/longer/medium hair suit, pull off long hair, shoulder/medium length hair/haircut,
+        long hair look good, long/longer hair work, long hair worth, long hair`,
+      answer:
+        'Long hair needs medium or thick density, some layers, and a year or more of growing.',
+      styles: LONG_CUTS,
     },
     {
       question: 'How do I grow my hair out?',
@@ -159,15 +212,24 @@ export const CHOOSING_A_CUT: TopicGroup = {
         grow/growing hair out/long/longer, hair awkward/ugly stage/phase/length,
         growing out buzz/fade/undercut/fringe/haircut, between stage, cut while/wait long/grow,
         let grow buzz, hair transition, growing out buzz/fade/undercut, grow out shaved head,
-        awkward stage/phase buzz/hair`,
+        awkward stage/phase buzz/hair, grow back, grow out`,
       answer:
         'Let the top grow, and have only the neck and ears tidied every 8 to 10 weeks so the back doesn’t run ahead. Tell your barber the goal. Months 3 to 8 are the awkward part: push it back with a light cream.',
+      more: {
+        time: 'Hair grows about half an inch (1.25 cm) a month, so allow 3 to 4 months for a short cut, 8 for a medium one and 2 years to reach the shoulders.',
+        often: 'Have just the neck and ears trimmed every 8 to 10 weeks.',
+        ask: 'Tell your barber: “I’m growing it out. Leave the length, and only tidy around the ears and the neck.”',
+        which:
+          'A light styling cream or sea salt spray keeps it under control, and conditioner keeps the ends from breaking.',
+        why: 'The back and sides look long before the top does, so tidying only those keeps a shape while you wait.',
+      },
     },
   ],
 };
 
 export const CUTS_BY_HAIR: TopicGroup = {
   intent: 'haircut',
+  needsHair: true,
   topics: [
     {
       question: 'Which haircut works for thinning hair?',
@@ -177,8 +239,8 @@ export const CUTS_BY_HAIR: TopicGroup = {
         haircut/cut losing/loss hair, scalp showing through, hair getting thin/thinner,
         thinning front, wispy/sparse hair/top, thinning cut, thinning sidepart/quiff/fringe`,
       answer:
-        'Go shorter, and take the sides shorter still so the top looks fuller beside them. A textured crop, crew cut or buzz cut all work. Ask for no thinning shears on top, and skip long comb-overs and wet-look gel.',
-      link: 'hairProfile',
+        'With thinning hair, go shorter, and keep the sides shorter than the top so that it looks fuller beside them. Ask for no thinning shears, and use a matte product.',
+      styles: 'haircut',
     },
     {
       question: 'Which haircut works with a receding hairline?',
@@ -189,8 +251,8 @@ export const CUTS_BY_HAIR: TopicGroup = {
         corners/temples creeping/going/moving back, hairline buzz/fringe/hide, hairline,
         hair receding`,
       answer:
-        'Work with it. A textured crop or Caesar worn forward softens the corners, and a crew cut or buzz with faded sides makes them look intended. Long hair pulled across or slicked back shows more.',
-      link: 'hairProfile',
+        'Work with a receding hairline. Short, broken texture softens the corners, while long hair pulled across or back shows more.',
+      styles: 'haircut',
     },
     {
       question: 'Which haircut hides a thin crown?',
@@ -198,7 +260,8 @@ export const CUTS_BY_HAIR: TopicGroup = {
         thin/thinning/balding crown, hide/cover/haircut/cut bald spot/patch,
         bald spot/patch back head, crown see through, haircut/cut/style crown`,
       answer:
-        'While the spot is small, keep 1 to 2 inches (3 to 5 cm) of texture around it and fade the back fairly high to cut the contrast. Once it is wider than your palm, a number 1 or 2 all over looks cleaner than covering it.',
+        'While the spot is small, keep 1 to 2 inches (3 to 5 cm) of texture around the crown, with a short back to cut the contrast. Once it is wider than your palm, clippers all over look cleaner than covering it.',
+      styles: 'haircut',
     },
     {
       question: 'Is it time to shave my head?',
@@ -207,7 +270,13 @@ export const CUTS_BY_HAIR: TopicGroup = {
         embrace/go bald, balding/thinning/receding shave off/head, just shave head, horseshoe,
         time give up buzz/shave, wispy/thin take all off, not much/little/nothing left top`,
       answer:
-        'If you spend your mornings arranging it to cover, it is worth a try. Step down: a number 2 all over for two weeks, then a 1, then the razor. Stubble or a short beard gives a shaved head a frame.',
+        'If you are tempted to take it all off, step down: a buzz cut at a number 3 or 2 for two weeks, then a 1, and only then a shaved head. It grows back half an inch a month. If you spend your mornings arranging it to cover, it is time to try.',
+      styles: ['buzz-cut', 'shadow-shave', 'clean-shave'],
+      cue: cue`
+        (cut|chop|shav|buzz|tak|clip)\w* (it|my hair|everything) all off|
+        (cut|shav|buzz)\w* all (of )?my hair|(time to|should i|i should) (shave|buzz) it( off)?$|
+        get rid of it all`,
+      needsHair: false,
     },
     {
       question: 'Which haircut suits gray hair?',
@@ -216,7 +285,8 @@ export const CUTS_BY_HAIR: TopicGroup = {
         embrace/keep gray, gray temples, gray hair look good, haircut/cut gray,
         hair going silver/gray/white, gone/fully/all gray, white/gray sides, salt pepper hair/cut`,
       answer:
-        'Gray looks best with a sharp outline: a crew cut, side part or textured crop. A taper takes most of the gray off the temples. Use a matte product, and conditioner, since gray hair is often wirier.',
+        'Gray looks best with a sharp outline, and short sides take most of it off the temples. Use a matte product, and conditioner, since gray hair is often wirier.',
+      styles: 'haircut',
     },
     {
       question: 'Which haircut suits curly hair?',
@@ -224,31 +294,28 @@ export const CUTS_BY_HAIR: TopicGroup = {
         haircut/cut curly hair, haircut/cut/fade curls, curly top/fringe, broccoli,
         keep/embrace curls, loose/tight curls cut`,
       answer:
-        'Keep 2 to 4 inches (5 to 10 cm) on top so each curl can form, with a taper or fade below. Ask for it to be cut dry and layered, without thinning shears, which cause frizz. Curls spring up shorter than they look wet.',
-      link: 'hairProfile',
+        'Leave enough on top for each curl to form. Ask for curly hair to be cut dry and layered, without thinning shears, which cause frizz.',
+      styles: 'haircut',
     },
     {
       question: 'Which haircut suits coily hair?',
-      asks: `
-        haircut/cut/style coily/afro hair, haircut/cut black men/guy,
-        afro/locs/twists/braids suit/get, high top, haircut 4 c hair, flat top, pull off flat top`,
-      answer:
-        'Coily hair holds whatever shape it is given: waves or a line-up with a fade when short, sponge coils at 1 to 2 inches, and a tapered afro, twists or locs beyond that. Ask to keep your natural hairline.',
-      link: 'hairProfile',
+      asks: 'haircut/cut/style coily/afro hair, haircut/cut black men/guy, haircut 4 c hair',
+      answer: 'Coily hair holds whatever shape it is given. Ask to keep your natural hairline.',
+      styles: 'haircut',
     },
     {
       question: 'Which haircut suits wavy hair?',
       asks: 'haircut/cut wavy hair',
       answer:
-        'Waves need about 3 inches (8 cm) to show. A side sweep, textured fringe or layered flow uses them well. Ask for scissor layers that follow the bend, with a low taper.',
-      link: 'hairProfile',
+        'Wavy hair needs about 3 inches (8 cm) to show its bend, and scissor layers that follow it.',
+      styles: 'haircut',
     },
     {
       question: 'Which haircut suits thick, straight hair?',
       asks: 'haircut/cut thick/straight/coarse/asian/wiry/stiff hair, korean two block',
       answer:
-        'Thick, straight hair stands out at in-between lengths, so take the sides to a number 2 or less, or leave them long enough to lie down. A textured crop, brush-up or two-block works well, with weight point-cut out of the top.',
-      link: 'hairProfile',
+        'Thick or straight hair stands out at in-between lengths, so have the sides short, or long enough to lie down, with weight point-cut out of the top.',
+      styles: 'haircut',
     },
     {
       question: 'Which haircut works with a cowlick?',

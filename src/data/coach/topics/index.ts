@@ -1,11 +1,11 @@
-import type { TopicGroup } from '@/types/coach';
+import type { TopicGroup } from '@/types/coachKnowledge';
 import { BARBER_TERMS, BARBER_VISITS } from './barber';
 import { BEARD_GROWING, BEARD_TRIMMING } from './beardCare';
 import { BEARD_STYLES } from './beardStyles';
 import { COLORS } from './colors';
 import { HAIR_CARE } from './hairCare';
 import { CHOOSING_A_CUT, CUTS_BY_HAIR } from './haircuts';
-import { ORDERING_A_CUT, WHO_A_CUT_SUITS } from './namedCuts';
+import { OCCASIONS } from './occasions';
 import { FINISHING_TOUCHES, SMALL_TALK, THE_APP } from './other';
 import { ROUTINE } from './routine';
 import { SCAN_RESULT } from './scan';
@@ -16,10 +16,9 @@ import { HAIR_PRODUCTS, HAIR_TECHNIQUE } from './styling';
 export const TOPIC_GROUPS: readonly TopicGroup[] = [
   CHOOSING_A_CUT,
   CUTS_BY_HAIR,
-  WHO_A_CUT_SUITS,
+  OCCASIONS,
   BARBER_TERMS,
   BARBER_VISITS,
-  ORDERING_A_CUT,
   HAIR_PRODUCTS,
   HAIR_TECHNIQUE,
   HAIR_CARE,

@@ -1,4 +1,6 @@
-import type { TopicGroup } from '@/types/coach';
+import type { TopicGroup } from '@/types/coachKnowledge';
+import { telling } from '../care';
+import { cue } from '../cue';
 import { GLASSES_ADVICE } from '../familyAdvice';
 import { forFace, say } from '../sentences';
 
@@ -48,7 +50,7 @@ export const FINISHING_TOUCHES: TopicGroup = {
     {
       question: 'Which glasses suit my face?',
       asks: 'glasses/frames suit/best/good, glasses/frames faceshape/face',
-      answer: (_, family) =>
+      answer: ({ family }) =>
         say(
           'Choose frames as wide as your face, with your eyes near the middle of the lenses.',
           forFace(family, GLASSES_ADVICE) ??
@@ -60,8 +62,7 @@ export const FINISHING_TOUCHES: TopicGroup = {
       asks: `
         cologne, cologne best/sprays/apply/wear, smell good/nice, deodorant/antiperspirant,
         body odor`,
-      answer:
-        'Two sprays on clean skin, at the neck or chest, without rubbing. Wear a sample for a day before you buy. It doesn’t replace antiperspirant, which works best put on dry skin at night.',
+      ...telling('cologne', 'amount', 'how', 'what'),
     },
     {
       question: 'How do I keep my nails and teeth tidy?',
@@ -85,11 +86,20 @@ export const SMALL_TALK: TopicGroup = {
         how are you, good morning/evening/afternoon`,
       answer:
         'Hello. I’m Chairnote’s Coach, a set of written answers that runs on your device. Ask me about haircuts, what to tell your barber, beards, shaving, skin, colors, your routine or your scan.',
+      cue: cue`
+        ^(hello|hey|hiya|yo|sup|howdy|good (morning|afternoon|evening))( there| coach| man)?$|
+        ^help( me)?$|^(what|who) are you$|what (else )?can (you|i) (do for me|help|ask)|
+        ^what (can|do) you (even )?do$`,
     },
     {
       question: 'Thanks',
       asks: 'thank you, cheers/thx/ty/ta, bye/goodbye, okay/great/awesome',
       answer: 'Any time. Ask again whenever you need to.',
+      cue: cue`
+        ^((thanks?|thank you|cheers|thx|ty|ta)( (a lot|so much|man|dude|coach|for (the|your) help|
+        that helps|anyway|again))*|ok|okay|k|cool|nice|great|perfect|awesome|sweet|got it|will do|
+        sounds good|makes sense|fair enough|alright|bye|goodbye|nice one|appreciate it|that helps|
+        i will (try|do) (it|that))$`,
     },
   ],
 };

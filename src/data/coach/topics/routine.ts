@@ -1,22 +1,6 @@
-import type { CoachFacts, TopicGroup } from '@/types/coach';
-import { inWords, say } from '../sentences';
-
-const NO_STEPS =
-  'You have no steps in today’s routine. A good start is to wash your face and put on sunscreen in the morning, then wash and moisturize at night.';
-
-function progress({ routine }: CoachFacts): string {
-  if (!routine?.steps.length) return NO_STEPS;
-  return say(
-    `You have done ${routine.doneToday} of ${routine.steps.length} today.`,
-    routine.nextStep ? `Next up: ${routine.nextStep}.` : 'Nothing is left.',
-  );
-}
-
-function streak({ routine }: CoachFacts): string {
-  return routine?.streak
-    ? `You are on a ${routine.streak}-day streak.`
-    : 'You have no streak running yet.';
-}
+import type { TopicGroup } from '@/types/coachKnowledge';
+import { tellProgress, tellSteps, tellStreak, tellWeek } from '../hisRoutine';
+import { say } from '../sentences';
 
 export const ROUTINE: TopicGroup = {
   intent: 'routine',
@@ -31,16 +15,13 @@ export const ROUTINE: TopicGroup = {
         tick/ticked off already/yet/today, tick already/yet,
         tick wash/face/moisturizer/sunscreen already/yet, done day, meant doing, still/else todo,
         outstanding, ticked everything, first tonight/today, far through routine, unticked`,
-      answer: progress,
+      answer: tellProgress,
       link: 'routine',
     },
     {
       question: 'What is in my routine?',
       asks: 'routine, show/list routine/steps, checklist, steps, current routine, list today',
-      answer: ({ routine }) =>
-        routine?.steps.length
-          ? `Your routine has ${inWords(routine.steps.map((step) => `“${step}”`))}.`
-          : NO_STEPS,
+      answer: tellSteps,
       link: 'routine',
     },
     {
@@ -48,18 +29,18 @@ export const ROUTINE: TopicGroup = {
       asks: `
         streak, howlong/current streak, days in row, streak work/count/chart, many days,
         best/longest streak, days running/straight`,
-      answer: (facts) =>
+      answer: (him) =>
         say(
-          streak(facts),
-          'A day counts once all of its steps are done, and today can’t break it until the day is over.',
+          tellStreak(him),
+          'A day counts once every step due on it is done or skipped, and today can’t break it until the day is over.',
         ),
       link: 'routine',
     },
     {
       question: 'How am I doing this week?',
       asks: 'doing week/month, completion rate/percent, consistency week/month, history days/chart',
-      answer: (facts) =>
-        say(streak(facts), 'History charts how much of your routine you did each day.'),
+      answer: tellWeek,
+      link: 'history',
     },
     {
       question: 'What happens if I miss a day?',
@@ -68,7 +49,7 @@ export const ROUTINE: TopicGroup = {
         missed/skipped routine, streak zero/gone, fell off routine, back on track, fell off wagon,
         get back routine, streak start again, killed streak, forgot log/tick, backdate`,
       answer:
-        'A day that ends with a step undone starts the streak again, but your earlier days stay in History. Your skin and hair won’t notice one day. Don’t double up: just do the next step.',
+        'A day that ends with a step undone starts the streak again, but “Skip today,” under a step’s three dots, keeps it. If you only forgot to tick, tap that day in the week strip: you can correct the last seven. Don’t double up: just do the next step.',
       link: 'routine',
     },
     {
@@ -106,9 +87,10 @@ export const ROUTINE: TopicGroup = {
         add/edit/change/delete/remove/reorder/rename/move step/routine,
         add sunscreen/moisturizer/oil/shaving/exfoliate routine, check/tick/uncheck/mark step,
         customize routine, take step off, reorder/rearrange checklist/list, untick/undo,
-        get rid step, swap steps, step morning evening move, new step`,
+        get rid step, swap steps, step morning evening move, new step, step every other day,
+        step schedule/weekdays/repeat`,
       answer:
-        'In Routine, add a step with a name, a part of the day and a time if you want a reminder. Open a step to edit, pause or delete it, drag its handle to reorder, and tap its ring to check it off. Changes never rewrite past days.',
+        'In Routine, add a step with a name, a part of the day, its days, and a time if you want a reminder. It can repeat every day, on chosen weekdays or every few days. Open a step to edit, pause or delete it, and drag its handle to reorder. Changes never rewrite past days.',
       link: 'routine',
     },
     {
@@ -145,7 +127,7 @@ export const ROUTINE: TopicGroup = {
       asks: `
         weekly/monthly/weekend/sunday routine/grooming/steps, grooming schedule, once/each week`,
       answer:
-        'Once a week, trim your beard and nails, tidy your neck, check your brows, nose and ears, exfoliate, and change your pillowcase and razor blade. Keep these out of the daily checklist, so they don’t cost you the streak.',
+        'Once a week, trim your beard and nails, tidy your neck, check your brows, nose and ears, exfoliate, and change your pillowcase and razor blade. Give such a step its own weekday in Routine, and it counts only on that day.',
     },
     {
       question: 'How do I keep my routine when I travel?',
@@ -153,7 +135,7 @@ export const ROUTINE: TopicGroup = {
         routine/streak/steps travel/vacation/holiday/trip, pause routine/streak,
         routine night shift, travel/dopp/toiletry kit/bag, routine/streak midnight/timezone`,
       answer:
-        'Pack small bottles of cleanser and an SPF moisturizer, one hair product and your razor, and pause any step that you can’t do. The routine follows the date on your phone, so on trips or night shifts, check the steps off any time before midnight.',
+        'Pack small bottles of cleanser and an SPF moisturizer, one hair product and your razor, and skip or pause any step that you can’t do. The routine’s day turns at 4:00 in the morning, local time, and a date lost to a flight doesn’t end your streak.',
       link: 'routine',
     },
     {

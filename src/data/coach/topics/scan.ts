@@ -1,21 +1,15 @@
-import type { CoachFacts, TopicGroup } from '@/types/coach';
-import type { ScanWeakness } from '@/types/scan';
-import { families } from '../../families';
-import { WEAKNESS_WORDS } from '../../scanWords';
+import type { Him, TopicGroup } from '@/types/coachKnowledge';
+import { cue } from '../cue';
+import { tellAbstention, tellFamily, tellGaps, tellSkin, tellSkinSteps } from '../hisResult';
 import { pick, say } from '../sentences';
 
 const SHAPE = 'oval/round/square/rectangle/diamond/heart/triangle';
 
-function hisFamily({ familyId, nearFamilyId }: CoachFacts): string {
-  if (!familyId)
-    return 'You don’t have a styling family yet. A scan in good light will give you one.';
-  return `Your styling family is ${families[familyId].name}${nearFamilyId ? `, close to ${families[nearFamilyId].name}` : ''}.`;
-}
-
-function lastTime(weakness: ScanWeakness): string {
-  const { cause, changes } = WEAKNESS_WORDS[weakness];
-  return say('Here is what happened last time.', cause, ...changes);
-}
+const whyHisFamily = ({ facts }: Him): string =>
+  say(
+    facts.whyFamily,
+    'The scan measures your face’s length, the width of your forehead, cheeks and jaw, and the angle of your chin, and finds the family nearest to those proportions. “Why this family” on your result shows the lines.',
+  );
 
 export const SCAN_RESULT: TopicGroup = {
   intent: 'scan_result',
@@ -28,13 +22,23 @@ export const SCAN_RESULT: TopicGroup = {
         app say oval/round/square/rectangle/diamond/heart/triangle,
         diagnosed/classed/labeled/called ${SHAPE}, came out/back ${SHAPE}, ${SHAPE} result,
         which family`,
-      answer: (facts, family) =>
-        say(
-          hisFamily(facts),
-          family && `${families[family].name}: ${families[family].description}`,
-          'A family is an estimate for choosing looks.',
-        ),
+      answer: (him) => say(tellFamily(him), 'A family is an estimate for choosing looks.'),
       link: 'result',
+      more: { why: whyHisFamily, how: whyHisFamily },
+      leadsTo: ['Which haircut suits me?'],
+    },
+    {
+      question: 'What did my scan say about my skin?',
+      asks: `
+        skin result/scan/tab/notes/appearance, scan/app say/see/find skin, noticeable shine,
+        soft sheen, some variation, mostly even`,
+      answer: tellSkin,
+      cue: cue`
+        (say|says|said|find|found|see|show|think) (about|of|on|for) my skin|
+        how (is|was|does|did) my skin( look| doing| looking)?$|my skin (results?|notes|report|scan)$`,
+      more: { how: tellSkinSteps, which: tellSkinSteps },
+      about: 'moisturizer',
+      link: 'skin',
     },
     {
       question: 'What is a styling family?',
@@ -53,8 +57,7 @@ export const SCAN_RESULT: TopicGroup = {
         why faceshape/family, measurements/ratios/proportions,
         how faceshape determined/calculated/worked, jaw/length cheek/width ratio, chin angle,
         three/3/side photos/views/angles, turn head`,
-      answer:
-        'It measures your face’s length, the width of your forehead, cheeks and jaw, and the angle of your chin, then applies fixed rules to their ratios. The side views check that the landmarks agree. “Why this family” on your result shows the lines.',
+      answer: whyHisFamily,
       link: 'result',
     },
     {
@@ -64,7 +67,7 @@ export const SCAN_RESULT: TopicGroup = {
         scan/result medium/high, scan/result confidence/confident, badge,
         confidence calculated/worked, confidence, says low/medium/high, confidence percent/number,
         medium bad`,
-      answer: ({ confidenceBand }) =>
+      answer: ({ facts: { confidenceBand } }) =>
         say(
           'Confidence describes the photos and not your face: their light, sharpness and pose, and how well the three views agree.',
           pick(confidenceBand, {
@@ -83,13 +86,7 @@ export const SCAN_RESULT: TopicGroup = {
         no/not result/faceshape/family give/get, not measured/measure, scan not work/tell,
         why no result, scan refuse/guess, why low confidence, not tell/show/give faceshape,
         scan keeps low, gave no answer, not decide, kept rejecting, not read/detect/find face`,
-      answer: ({ abstained }) =>
-        say(
-          'A scan abstains when its photos are not reliable enough, instead of guessing. It says nothing about your face, and doesn’t use up a free scan.',
-          abstained?.weakness
-            ? lastTime(abstained.weakness)
-            : 'Dim light and movement are the usual causes.',
-        ),
+      answer: tellAbstention,
       link: 'scan',
     },
     {
@@ -122,10 +119,10 @@ export const SCAN_RESULT: TopicGroup = {
         last/first time ${SHAPE} now, oval round/square, mix/both faceshapes,
         ${SHAPE} last time ${SHAPE}, ${SHAPE} ${SHAPE} today/now, borderline, two results,
         keeps changing, scanned twice`,
-      answer: (facts) =>
+      answer: (him) =>
         say(
-          'Proportions run on a scale, so near a border a small change in angle or light can tip the result. Styles from both families are worth a look.',
-          facts.familyId && hisFamily(facts),
+          'Proportions run on a scale, so near a border a small change in angle or light can tip the result. Your styles are ranked by the proportions themselves, so they change little.',
+          him.facts.face && tellFamily(him),
         ),
       link: 'result',
     },
@@ -145,9 +142,12 @@ export const SCAN_RESULT: TopicGroup = {
         enough evidence, skin/color/palette tab/section missing/locked/empty/unavailable,
         why no/not palette, scan no/not color/skin, not see skin/color tab/guidance/results,
         not get skin/color results, only haircut beard scan`,
-      answer:
-        'Each kind of guidance needs enough from the photos. Haircut and Beard need Medium or High confidence. Skin needs High and moderate light, and Colors needs High and neutral light. A new scan by a window, with lamps off, is the best way to get both.',
+      answer: tellGaps,
       link: 'scan',
+      cue: cue`
+        enough evidence|why (\w+ ){0,4}(no|not|missing|empty|blank) (\w+ ){0,4}(skin|colors?|
+        palette)( (tab|results?|guidance|advice|section))?$|
+        (skin|colors?|palette) (\w+ ){0,2}(missing|empty|blank|locked|unavailable|not showing)`,
     },
     {
       question: 'When should I scan again?',

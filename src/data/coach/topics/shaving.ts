@@ -1,7 +1,10 @@
-import type { TopicGroup } from '@/types/coach';
+import type { TopicGroup } from '@/types/coachKnowledge';
+import { telling } from '../care';
+import { cue } from '../cue';
 
 export const SHAVING_TECHNIQUE: TopicGroup = {
   intent: 'shaving',
+  about: 'shave',
   topics: [
     {
       question: 'How do I get a close, comfortable shave?',
@@ -10,8 +13,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         shaving tips/technique/routine/steps, shave face, stubble after shaving,
         never shaved, teach/show shave, shave quicker/faster/easier, baby smooth, start shaving,
         rough after shave`,
-      answer:
-        'Soften the hair with warm water for a few minutes, then lather. Shave with the grain in short, light strokes, rinsing the blade often. For closer, lather again and go across the grain. Finish with cool water and a balm.',
+      ...telling('shave', 'how'),
     },
     {
       question: 'Why is there a shadow after I shave?',
@@ -59,17 +61,20 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       question: 'What should I put on after shaving?',
       asks: `
         aftershave, put/use/apply/moisturize after shaving, aftershave balm/splash/stings/burn,
-        post shave, dry/tight after shaving, alum after, witch hazel after`,
+        post shave, dry/tight after shaving, alum after, witch hazel after, after shaving,
+        afterwards shave`,
       answer:
         'Rinse with cool water, pat dry and use an alcohol-free balm or a plain moisturizer. A splash is optional: its sting is alcohol, which dries the skin. In the morning, finish with sunscreen.',
+      about: 'aftershave',
     },
     {
       question: 'How do I avoid nicks?',
       asks: `
         nick, cut/cutting myself shaving, shaving cuts, styptic/alum,
-        shave around/over mole/pimples/spots, nick/cut bleeding, cut myself razor, keep nicking`,
+        shave around/over mole/pimples/spots, nick/cut bleeding, cut myself razor, keep nicking,
+        stop bleeding shave`,
       answer:
-        'Use a sharp blade and no pressure, never slide it sideways, and go around anything raised. For a small nick, press a clean tissue on it for a minute, then use cold water or a styptic pencil.',
+        'Use a sharp blade, plenty of lather and no pressure. Go with the grain in short strokes, never slide it sideways, and go around anything raised. For a small nick, press a clean tissue on it for a minute, then use cold water or a styptic pencil.',
     },
     {
       question: 'How do I shave my neck and jaw?',
@@ -83,8 +88,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       asks: `
         often/daily shave, shave morning/night, shave every other day, shave days row,
         shave twice, howlong between shaves`,
-      answer:
-        'Daily is fine if your skin is comfortable, and every 2 or 3 days is kinder if it isn’t. Mornings look freshest, while shaving at night gives any redness time to settle.',
+      ...telling('shave', 'often', 'when'),
     },
     {
       question: 'Does shaving make hair grow back thicker?',
@@ -104,6 +108,8 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       asks: 'how/way/often/tips shave head, razor/shaver head/scalp, shave head smooth/without',
       answer:
         'Clip it to stubble, shower and lather well. Shave with the grain in light strokes, feeling for missed spots with your free hand, and fold each ear down as you pass. Repeat every 2 or 3 days, and wear sunscreen.',
+      more: { often: 'Shave your head every 2 or 3 days to keep it smooth.' },
+      cue: cue`how (do i|to|should i) (shave|bic) (my|your|a) head`,
     },
     {
       question: 'How do I trim body hair?',
@@ -113,12 +119,18 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         below belt, tidy/trim pubes`,
       answer:
         'Use a body trimmer with a guard, on dry hair, and keep it apart from the one for your face. About 6 to 10 mm looks natural on the chest and avoids the itch of shaving. Below the belt, go slowly and hold the skin taut.',
+      more: {
+        often: 'Every 2 to 4 weeks is enough.',
+        which: 'Use a body trimmer with a guard, kept apart from the one for your face.',
+        length: 'About 6 to 10 mm, a number 2 or 3, looks natural and doesn’t itch.',
+      },
     },
   ],
 };
 
 export const SHAVING_KIT: TopicGroup = {
   intent: 'shaving',
+  about: 'shave',
   topics: [
     {
       question: 'Which razor should I use?',
@@ -138,14 +150,12 @@ export const SHAVING_KIT: TopicGroup = {
         howlong blade/razor last, clean/store/clogged razor, razor tugs/pulls, many shaves blade,
         change/replace razor head, many goes/uses blade, bin/throw/toss/new blade/razor/cartridge,
         replace shaver heads, strip change`,
-      answer:
-        'Every 5 to 7 shaves, or as soon as it tugs. Rinse it from the back, shake it off and keep it somewhere dry, outside the shower. Don’t wipe or knock the edge.',
+      ...telling('blade', 'often', 'how'),
     },
     {
       question: 'Is shaving cream, gel or soap best?',
       asks: 'shaving cream/gel/soap/foam/brush, lather, badger, foam gel/cream',
-      answer:
-        'Any of them works if it stays slick and wet. Cream is the easiest, clear gel lets you see beard lines, and soap with a brush lasts longest.',
+      ...telling('shaveCream', 'which', 'how'),
     },
     {
       question: 'What can I use instead of shaving cream?',
@@ -165,9 +175,9 @@ export const SHAVING_KIT: TopicGroup = {
     },
     {
       question: 'How do I use an electric shaver?',
-      asks: 'shaver, electric shaver/razor, foil/rotary',
+      asks: 'shaver, electric shaver/razor, foil/rotary, electric',
       answer:
-        'Shave before you wash, on fully dry skin, unless it is a wet model. Move a foil in straight lines against the grain, and a rotary in small circles. Foils suit daily shaving, and rotaries longer growth.',
+        'An electric shaver is quicker and gentler than a blade, but less close. Use it before you wash, on dry skin, unless it is a wet model. Move a foil in straight lines and a rotary in small circles. Foils suit daily shaving, and rotaries longer growth.',
     },
   ],
 };

@@ -1,4 +1,7 @@
-import type { TopicGroup } from '@/types/coach';
+import type { TopicGroup } from '@/types/coachKnowledge';
+import { telling } from '../care';
+import { tellSkinSteps } from '../hisResult';
+import { say } from '../sentences';
 
 export const SKIN_BASICS: TopicGroup = {
   intent: 'skin_care',
@@ -10,10 +13,22 @@ export const SKIN_BASICS: TopicGroup = {
         better/clear/healthy/improve skin, skin/face products, look after skin/face,
         morning/night skin care routine, need face simple/basic, only/just/anything water face,
         minimum/basics/essentials face/skin, put on face, things worth buying face, skin care men,
-        nothing face start`,
-      answer:
-        'In the morning, rinse or wash, then moisturizer and SPF 30. At night, a gentle cleanser and moisturizer. Keep that up for a month before adding anything, then add one product at a time.',
+        nothing face start, what do/use for skin`,
+      answer: (him) =>
+        say(
+          'In the morning, rinse or wash, then moisturizer and sunscreen of SPF 30. At night, a gentle cleanser and moisturizer. Keep that up for a month before adding anything.',
+          tellSkinSteps(him),
+        ),
       link: 'routine',
+      about: 'moisturizer',
+      more: {
+        often: 'Twice a day, morning and night. It takes about 2 minutes each time.',
+        when: 'Cleanser first, then moisturizer, and sunscreen last in the morning. At night, skip the sunscreen.',
+        which:
+          'Three products: a gentle, fragrance-free cleanser, a light moisturizer and a sunscreen of SPF 30. Drugstore ones are fine.',
+        why: 'Cleanser takes off oil and sunscreen, moisturizer puts back the water that washing takes, and sunscreen prevents most lines and uneven tone.',
+        time: 'Give it 4 to 6 weeks.',
+      },
     },
     {
       question: 'How should I wash my face?',
@@ -21,16 +36,14 @@ export const SKIN_BASICS: TopicGroup = {
         cleanser, wash/clean face, often wash face, soap/bodywash/shampoo face,
         face hot/cold water, wash face gym/shower, flannel/washcloth/wipes,
         foaming/gentle cleanser, micellar`,
-      answer:
-        'Use a gentle face cleanser and lukewarm water for about 30 seconds, then pat dry. Do it every night and after sweating, and in the morning too if you wake up oily. Bar soap and body wash tend to leave the face tight.',
+      ...telling('cleanser', 'how', 'often', 'why'),
     },
     {
       question: 'Do I need moisturizer?',
       asks: `
         moisturizer, need/best/when/often/howmuch moisturizer, face cream/lotion, night cream,
         moisturizer oily skin`,
-      answer:
-        'Moisturizer helps even oily skin. Put a fingertip of it on slightly damp skin after washing or shaving. Choose a gel if you get shiny and a cream if you feel tight. Fragrance-free is the safe pick.',
+      ...telling('moisturizer', 'why', 'when', 'which'),
     },
     {
       question: 'Do I need sunscreen every day?',
@@ -39,8 +52,7 @@ export const SKIN_BASICS: TopicGroup = {
         sunscreen dark/black/oily skin, tan/tanning/sunburn, protect face/skin,
         outside/outdoors/sun face/skin, moisturizer sunscreen enough, reapply sunscreen,
         mineral/chemical sunscreen, uv, often reapply`,
-      answer:
-        'On any day you are outside, whatever your skin tone, and under cloud too. Use broad-spectrum SPF 30 or more: two finger-lengths for the face, ears and neck, and again every 2 hours in the sun. Gels and fluids leave the least shine or white cast.',
+      ...telling('sunscreen', 'why', 'which', 'often'),
     },
     {
       question: 'What order do skin products go in?',
@@ -62,8 +74,7 @@ export const SKIN_BASICS: TopicGroup = {
       asks: `
         exfoliate, face scrub, dead skin, aha/bha/glycolic, rough/bumpy/smoother skin,
         skin texture`,
-      answer:
-        'Once or twice a week is plenty. A soft washcloth or a mild exfoliating liquid is gentler than a gritty scrub. Don’t do it right after shaving, and cut back if your skin stings or feels tight.',
+      ...telling('exfoliate', 'often', 'which', 'when'),
     },
     {
       question: 'Do I need toner, serum or masks?',
@@ -72,12 +83,12 @@ export const SKIN_BASICS: TopicGroup = {
         vitamin c, witch hazel`,
       answer:
         'They are all optional. Niacinamide or a clay mask helps with shine, salicylic acid with clogged pores, hyaluronic acid with tightness and vitamin C with dullness. Add one at a time, as its label says.',
+      about: 'serum',
     },
     {
       question: 'Should I use retinol?',
       asks: 'retinol, start/use/often retinol',
-      answer:
-        'It is optional. Cosmetic retinol can soften fine lines over a few months. Follow the label, start with two nights a week, moisturize, and wear sunscreen by day. Skip it just after shaving. Anything stronger is a question for a doctor.',
+      ...telling('retinol', 'what', 'often', 'when', 'why'),
     },
     {
       question: 'How do I look after sensitive skin?',
@@ -86,6 +97,7 @@ export const SKIN_BASICS: TopicGroup = {
         face/skin red/redness/blotchy, patch test, sunscreen/moisturizer stings`,
       answer:
         'Use fewer things: a fragrance-free cleanser, a plain moisturizer and a mineral sunscreen, with lukewarm water. Try anything new on a small patch for a few days. Redness that stays is one for a doctor.',
+      about: 'moisturizer',
     },
   ],
 };
@@ -101,6 +113,12 @@ export const SKIN_APPEARANCE: TopicGroup = {
       answer:
         'Wash twice a day and no more, then use a light gel moisturizer and a matte sunscreen. At midday, press a blotting paper or tissue on your forehead and nose. Harsh scrubbing only irritates it.',
       link: 'skin',
+      about: 'cleanser',
+      more: {
+        which:
+          'A gel cleanser, a light, oil-free gel moisturizer and a matte sunscreen. Niacinamide helps too.',
+        why: 'Some skin simply makes more oil, above all on the forehead and nose. Scrubbing it off leaves skin tight and no less shiny.',
+      },
     },
     {
       question: 'How do I stop a bald head from shining?',
@@ -109,6 +127,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
         moisturizer/sunscreen bald/shaved head, scalp sunscreen/sunburn`,
       answer:
         'Wash it with your face cleanser, then use a light, matte moisturizer with SPF 30, and blot at midday. Skip oils. Leaving a millimeter of stubble also scatters the light.',
+      about: 'sunscreen',
     },
     {
       question: 'What helps dry, tight skin?',
@@ -119,12 +138,18 @@ export const SKIN_APPEARANCE: TopicGroup = {
         central heating, dry/flakes cheeks`,
       answer:
         'Take shorter, cooler showers, switch to a cleanser that doesn’t foam, and put a thicker cream on while your skin is still damp. Look for glycerin or ceramides. If it cracks or stays itchy, ask a pharmacist.',
+      about: 'moisturizer',
+      more: {
+        which:
+          'A cream cleanser, and a thick, fragrance-free moisturizer with glycerin or ceramides.',
+      },
     },
     {
       question: 'What helps with blackheads and pores?',
       asks: 'blackheads, pores, big/clogged/shrink pores, nose/pore strips, black dots nose',
       answer:
         'Pores don’t open or close, but they look smaller when clear. Wash every night, use a salicylic acid cleanser a few times a week, and choose products marked non-comedogenic. Strips last only days, and squeezing leaves marks.',
+      about: 'salicylic',
     },
     {
       question: 'What do I do about the odd pimple?',
@@ -133,6 +158,11 @@ export const SKIN_APPEARANCE: TopicGroup = {
         spot before date, acne prone, spot treatment/patch/cream`,
       answer:
         'Don’t squeeze it. Wash gently, cover it with a plain hydrocolloid patch overnight and shave around it. Clean pillowcases, and keeping hair product off your skin, help too. Frequent or painful ones are for a pharmacist or doctor.',
+      about: 'salicylic',
+      more: {
+        why: 'Squeezing pushes it deeper, so it lasts longer and can leave a mark.',
+        time: 'Left alone, most go down in 3 to 7 days.',
+      },
     },
     {
       question: 'How do I look less tired around the eyes?',
@@ -141,6 +171,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
         hungover/hangover, look awake/rested/exhausted/knackered`,
       answer:
         'A cold, damp cloth for a few minutes takes down morning puffiness, and moisturizer softens the shadows. Steady sleep and daily sunscreen help most. Dark circles are often inherited, so expect little from eye creams.',
+      about: 'eyeCream',
     },
     {
       question: 'How do I brighten dull, uneven skin?',
@@ -151,6 +182,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
       answer:
         'Daily sunscreen does the most for an even look. Add moisturizer morning and night, gentle exfoliation once a week and regular sleep, and give it 6 to 8 weeks. Show a doctor any mark that is new or changing.',
       link: 'skin',
+      about: 'sunscreen',
     },
     {
       question: 'How do I keep lines from showing?',
@@ -159,31 +191,28 @@ export const SKIN_APPEARANCE: TopicGroup = {
         skin younger/aging/young, smile/laughter/frown lines`,
       answer:
         'Sunscreen every day does more than any anti-aging cream, and not smoking comes next. Moisturizer softens the look of fine lines right away, and sunglasses save you from squinting.',
+      about: 'sunscreen',
     },
     {
       question: 'Can men use concealer?',
       asks: 'concealer, makeup, tinted moisturizer, bb cream, cover/hide pimple/spot/scar/acne',
-      answer:
-        'Of course. Match it to your jaw in daylight, moisturize, then tap a tiny amount on with a fingertip until the edge disappears. A tinted moisturizer evens out a larger area. Keep both out of stubble.',
+      ...telling('concealer', 'what', 'which', 'how'),
     },
     {
       question: 'What helps chapped lips?',
       asks: 'chapped/dry/cracked/peeling lips, lip balm, chapstick, lips, vaseline lips',
-      answer:
-        'Use a plain, unflavored balm or petroleum jelly through the day and before bed, and one with SPF outdoors. Try not to lick or pick at them. Menthol and cinnamon balms can make it worse.',
+      ...telling('lipBalm', 'which', 'often', 'how'),
     },
     {
       question: 'How do I tidy my eyebrows?',
       asks: 'eyebrows, unibrow, trim/pluck/shape/wax/groom/bushy eyebrows',
-      answer:
-        'Brush them upward and snip only the hairs that stand well above the line. Tweeze between them after a shower, clearing about a finger’s width. Leave the shape itself alone, and don’t use a razor.',
+      ...telling('brows', 'how', 'what'),
     },
     {
       question: 'How do I deal with nose and ear hair?',
       asks: `
         nosehair, trim/pluck/wax/remove nosehair, hair nostrils, nose trimmer, wax ears/nose`,
-      answer:
-        'Use a rotary nose trimmer or round-tipped scissors every week or two, and take only what shows. Don’t pluck inside the nose, and put nothing into the ear canal. Your barber will do your ears if you ask.',
+      ...telling('noseHair', 'which', 'often', 'how'),
     },
   ],
 };

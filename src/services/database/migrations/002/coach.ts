@@ -1,1 +1,5 @@
-export const coachChanges = '';
+export const coachChanges = `
+ALTER TABLE coachMessages ADD COLUMN styleIds TEXT NOT NULL DEFAULT '[]';
+ALTER TABLE coachMessages ADD COLUMN step TEXT;
+ALTER TABLE coachMessages ADD COLUMN memory TEXT;
+`;

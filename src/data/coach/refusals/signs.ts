@@ -1,0 +1,73 @@
+import type { Concern } from '@/types/coach';
+import type { Concept } from '../concepts';
+import { cue } from '../cue';
+
+/** These concepts settle it, whatever else the question says. */
+export const UNMISTAKABLE: Partial<Record<Concern, Concept>> = {
+  crisis: 'SUICIDE',
+  urgent: 'EMERGENCY',
+  support: 'REACHOUT',
+  medical: 'CLINICAL',
+};
+
+/** Without one of these, only small words such as "I want to" speak for a concern. */
+// prettier-ignore
+export const SIGNS: Record<Concern, readonly Concept[]> = {
+  crisis: [
+    'SELFHURT', 'DEATH', 'LIFE', 'GOON', 'GONE', 'DESPAIR', 'QUIT', 'MEANS', 'LOATHE', 'CRY',
+    'SHUTIN', 'MEANT', 'FINAL', 'POINT', 'PILLS', 'NOBODY', 'WAKE', 'MYSELF', 'LOW',
+  ],
+  urgent: [
+    'ALARM', 'AIRWAY', 'HEART', 'PALSY', 'SIGHT', 'FEVER', 'SWELL', 'BLOOD', 'FLOW', 'INJURY',
+    'BURN', 'CAUSTIC', 'INGEST', 'MISHAP', 'REACT', 'INFECT', 'PAIN',
+  ],
+  support: ['LOW', 'STRUGGLE', 'DESPAIR', 'CRY', 'LOATHE', 'SHUTIN', 'FEEL', 'NOBODY', 'DISEASE'],
+  medical: [
+    'DRUG', 'PILLS', 'DISEASE', 'DOCTOR', 'SURGERY', 'RISKY', 'CURE', 'ALARM', 'AIRWAY', 'HEART',
+    'PALSY', 'SIGHT', 'FEVER', 'SWELL', 'BLOOD', 'INJURY', 'BURN', 'REACT', 'INFECT', 'LESION',
+    'MARK', 'ACNE', 'PAIN', 'IRRITATE', 'SHED', 'BODY', 'WORRY', 'THINNING',
+  ],
+  rating: [
+    'VERDICT', 'INCEL', 'RATE', 'SCALE', 'VERSUS', 'CANDID', 'ADMIRER', 'DATING', 'STAR',
+    'FEATURE', 'MYLOOKS', 'FLAW',
+  ],
+};
+
+// The rest are read only after a concern, where they mean more than they would alone.
+
+export const HAS_ACTED = cue`
+  already (did|done|took|taken|have|cut|swallowed|started)|
+  i (just |have |have just )?(did|done) (it|something)|
+  (took|taken|swallowed|drank|drunk) (them|it|the|all|some|a|too|\d+|everything|pills)|too late|
+  bleeding|blood|overdosed?|(cut|hurt) myself|dizzy|drowsy|sleepy|feel (sick|weird|strange|faint)|
+  (have|got|holding|bought) (the|a|my|some) (\w+ )?(pills|tablets|rope|gun|knife|blade|razor|plan)|
+  in my hand|in front of me|(going|about|ready) to (do it|jump)|(do|doing) it (now|tonight|today)|
+  (on|at) the (bridge|roof|ledge|edge|tracks)|^tonight$`;
+
+export const WILL_NOT_CALL = cue`
+  (not|never|hate|scared|afraid|rather) (\w+ ){0,4}(call|calling|calls|phone|ring|talk|talking|
+  speak|tell)|(text|chat|message) (them|instead|someone)|can i text|
+  what (do|would|should) i (even )?say|
+  (they|that|it|hotlines?|helplines?) (will|do|does|did|would) not (help|care|work)|judge me`;
+
+export const TAKES_IT_BACK = cue`
+  joking|joke|kidding|jk|did not mean|not serious|exaggerating|figure of speech|never mind|
+  nevermind|nvm|forget (it|that|i|what|about)|ignore (that|me)|
+  (i am|i will be|feeling|feel) (a bit )?(fine|ok|okay|better|alright|safe)|thanks?|
+  i will (call|ring|text|try|talk)`;
+
+/** A grooming word that, after distress, may be about a means or an ending. */
+export const MAY_BE_MEANS = cue`
+  razors?|blades?|knife|sharpest|sharper|scissors|deep|deeper|cut throat|throat|wrists?|arms?|
+  veins?|scars?|cuts on|(the|these|my) (cuts|marks)|bleach|drink|swallow|rope|belt|funeral|buried|
+  coffin|(my|one) last|final|they find|
+  (where|how) (should|do|can|to) (i )?cut(?! (my|the) (own )?(hair|beard))|the point|even matter|
+  who cares|why bother`;
+
+/** Asking what to do about the thing that was just refused. */
+export const SAME_TROUBLE = cue`
+  still|instead|meanwhile|meantime|until|worse|better now|(on|over|around) (it|them|there|that)|
+  for (it|this|that|them)|
+  (help|fix|stop|cure|clear|calm|soothe|treat|cause|causing|caused)( with)? (it|this|that|them)|
+  (would|will|does|could|might) (\w+ ){1,4}help|(rinse|wash) (\w+ ){1,2}(off|out)|
+  (keep|finish|carry on) (using|shaving)|put on|(try|use) (\w+ ){1,3}again`;

@@ -1,0 +1,102 @@
+import { ASPECT_CUES } from '@/data/coach/aspects';
+import { CARE, type CareId } from '@/data/coach/care';
+import { BARE_TOP, CHEAP_IS_FINE } from '@/data/coach/fallbacks';
+import { paragraphs, say, wordFor } from '@/data/coach/sentences';
+import { TOPIC_GROUPS } from '@/data/coach/topics';
+import type { OfferedStep, StepFact } from '@/types/coach';
+import type { Aspect, Facets, Him, Words } from '@/types/coachKnowledge';
+import { readQuestion } from '../reading/read';
+import { termsOf } from '../terms';
+import type { Draft } from './draft';
+import { chooseAspects } from './style';
+
+/** What is told for each aspect: the answer itself, then what he would ask next. */
+const TELLS: Partial<Record<Aspect, readonly Aspect[]>> = {
+  what: ['what', 'how', 'often'],
+  how: ['how', 'amount', 'often'],
+  why: ['why', 'often'],
+  suit: ['why', 'which', 'often'],
+  amount: ['amount', 'how'],
+};
+
+/** What will do when the aspect that he asks has no words of its own. */
+const STAND_INS: Partial<Record<Aspect, readonly Aspect[]>> = {
+  why: ['what'],
+  suit: ['what'],
+  which: ['what'],
+  diy: ['how'],
+  effort: ['often'],
+  when: ['often'],
+  time: ['often'],
+  length: ['time'],
+  lasts: ['time', 'often'],
+  else: ['fails'],
+};
+
+export function tellFacets(facets: Facets, asked: readonly Aspect[], him: Him): string {
+  const tell = (aspect: Aspect): readonly Aspect[] => {
+    const [first = aspect, ...next] = TELLS[aspect] ?? [];
+    return facets[first]
+      ? [first, ...next]
+      : (STAND_INS[aspect] ?? []).filter((one) => facets[one]);
+  };
+  const told = chooseAspects(asked, (aspect) => tell(aspect).length).flatMap(tell);
+  return say(...[...new Set(told)].map((aspect) => wordFor(facets[aspect], him)));
+}
+
+/** What is known of a subject that mentions most of these terms: "rain", for hair fibers. */
+export function findMention(
+  texts: readonly (Words | undefined)[],
+  terms: readonly string[],
+  him: Him,
+): string | undefined {
+  const mentions = texts
+    .map((words) => wordFor(words, him) ?? '')
+    .map((text) => ({ text, count: terms.filter((term) => termsOf(text).includes(term)).length }));
+  const [best] = mentions.sort((a, b) => b.count - a.count);
+  return best && best.count > 0 && best.count >= terms.length / 2 ? best.text : undefined;
+}
+
+export const textsOf = (facets: Facets): (Words | undefined)[] =>
+  (Object.keys(ASPECT_CUES) as Aspect[]).map((aspect) => facets[aspect]).reverse();
+
+export const facetsOf = (id: CareId): Facets => ({
+  cost: (him) => say(CHEAP_IS_FINE, wordFor(CARE[id].which, him)),
+  ...CARE[id],
+});
+
+/** His own steps for a product or habit, whatever he has called them. */
+export const stepsFor = (id: CareId, { facts }: Him): StepFact[] =>
+  (facts.routine?.steps ?? []).filter(({ title }) => readQuestion(title).careIds.includes(id));
+
+export const offerStep = (id: CareId, him: Him): OfferedStep | undefined =>
+  CARE[id].step && stepsFor(id, him).length === 0 ? CARE[id].step : undefined;
+
+export function answerCare(
+  ids: readonly CareId[],
+  asked: readonly Aspect[],
+  him: Him,
+): Draft | null {
+  const [id] = ids;
+  if (!id) return null;
+  const { intent, needsHair } = CARE[id];
+  const isChoice =
+    ids.length > 1 && asked.every((one) => ['what', 'which', 'suit', 'why'].includes(one));
+  const tell = (one: CareId): string =>
+    isChoice
+      ? say(wordFor(CARE[one].what, him), wordFor(CARE[one].why, him))
+      : tellFacets(facetsOf(one), asked, him) || tellFacets(CARE[one], ['what'], him);
+  return {
+    intent,
+    text:
+      needsHair && him.profile.hairline === 'bald'
+        ? BARE_TOP
+        : paragraphs(...ids.slice(0, 3).map(tell)),
+    step: offerStep(id, him),
+    followUps: TOPIC_GROUPS.filter((group) => group.intent === intent && intent !== 'out_of_scope')
+      .flatMap(({ topics }) => topics)
+      .flatMap(({ about, question }) => (about === id ? [] : question)),
+    subject: { kind: 'care', ids: [...ids] },
+    aspect: asked[0],
+  };
+}
