@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { cancelRetake, hasAllViews, useSession } from '@/state/scan/session';
+import { abandonScan, cancelRetake, hasAllViews, useSession } from '@/state/scan/session';
 
 /** Cancel or Back ends a retake and nothing more, and asks before it discards all three views. */
 export function LeaveGuard(): ReactNode {
@@ -20,7 +20,10 @@ export function LeaveGuard(): ReactNode {
         message="Your three views will be deleted, and the scan will not count."
         confirmLabel="Discard"
         cancelLabel="Keep my views"
-        onConfirm={() => navigation.dispatch(exit)}
+        onConfirm={() => {
+          abandonScan();
+          navigation.dispatch(exit);
+        }}
         onClose={() => setExit(null)}
       />
     )

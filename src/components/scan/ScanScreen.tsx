@@ -6,7 +6,13 @@ import { paywallHref } from '@/components/billing/paywallLink';
 import { FixedSchemeRoute } from '@/components/ui/FixedSchemeRoute';
 import { useAccess } from '@/state/access';
 import { openCamera, recheckPermission, useCamera } from '@/state/scan/camera';
-import { dropSession, interruptSession, useSession, viewToCapture } from '@/state/scan/session';
+import {
+  interruptSession,
+  isFinishing,
+  leaveSession,
+  useSession,
+  viewToCapture,
+} from '@/state/scan/session';
 
 import { CameraProblem } from './CameraProblem';
 import { LeaveGuard } from './LeaveGuard';
@@ -30,7 +36,7 @@ function ScanSteps(): ReactNode {
     });
     return () => {
       subscription.remove();
-      dropSession();
+      leaveSession();
     };
   }, []);
 
@@ -51,13 +57,14 @@ function ScanSteps(): ReactNode {
 
 export function ScanScreen(): ReactNode {
   const mayStart = useAccess('scan');
-  const stage = useSession((session) => session.stage.name);
+  const hasBegun = useSession(({ stage }) => stage.name !== 'tips');
+  const isGuarded = !useSession(isFinishing);
   // Once he has begun, a plan that ends locks Review and costs him no views.
-  if (!mayStart && stage === 'tips') return <Redirect href={paywallHref('scan', '/scan')} />;
+  if (!mayStart && !hasBegun) return <Redirect href={paywallHref('scan', '/scan')} />;
   return (
     <FixedSchemeRoute scheme="dark">
       <ScanSteps />
-      {stage !== 'processing' && stage !== 'saved' && <LeaveGuard />}
+      {isGuarded && <LeaveGuard />}
     </FixedSchemeRoute>
   );
 }

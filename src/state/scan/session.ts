@@ -49,6 +49,8 @@ interface Session {
   /** Why Front must be retaken, which is known only once all three views are measured. */
   weakFront: ScanWeakness | null;
   measuring: Promise<void>[];
+  /** He has agreed to lose his three views. */
+  isAbandoned: boolean;
   hold: Hold | null;
   stubbornFault: GateFault | null;
   lightHint: LightHint | null;
@@ -61,6 +63,7 @@ const FRESH_SCAN = {
   retaking: null,
   weakFront: null,
   measuring: [],
+  isAbandoned: false,
   lightHint: null,
 };
 
@@ -80,6 +83,9 @@ function allCaptures({ views: { front, left, right } }: Session): Captures | nul
 
 export const hasAllViews = (session: Session): boolean => allCaptures(session) !== null;
 
+export const isFinishing = ({ stage }: Session): boolean =>
+  stage.name === 'processing' || stage.name === 'saved';
+
 export function resumeCapturing(): void {
   useSession.setState({ ...FRESH_VIEW, stage: { name: 'capturing' } });
 }
@@ -96,7 +102,7 @@ export function cancelRetake(): void {
 }
 
 /** Discards every frame and photo of the scan. */
-export function dropSession(wasInterrupted = false): void {
+function dropSession(wasInterrupted: boolean): void {
   const isSaving = useSession.getState().stage.name === 'processing';
   useSession.setState({ ...FRESH_SCAN, stage: { name: 'tips', wasInterrupted } });
   if (!isSaving) void photos.discardCaptures();
@@ -108,6 +114,16 @@ export function interruptSession(): void {
   if (session.stage.name !== 'capturing') return;
   if (hasAllViews(session)) cancelRetake();
   else dropSession(true);
+}
+
+export const abandonScan = (): void => useSession.setState({ isAbandoned: true });
+
+/** A browser's Back button leaves without asking, so a full set waits for his return. */
+export function leaveSession(): void {
+  const session = useSession.getState();
+  const isOver = session.isAbandoned || isFinishing(session);
+  if (hasAllViews(session) && !isOver) cancelRetake();
+  else dropSession(false);
 }
 
 function setView(view: ViewName, taken: TakenView | undefined): void {
@@ -208,7 +224,7 @@ async function saveCaptures(captures: Captures): Promise<Stage | Retake> {
 export async function finishScan(): Promise<void> {
   const session = useSession.getState();
   const captures = allCaptures(session);
-  if (!captures || session.stage.name === 'processing' || session.stage.name === 'saved') return;
+  if (!captures || isFinishing(session)) return;
 
   const processing: Stage = { name: 'processing' };
   const isStillWanted = (): boolean => useSession.getState().stage === processing;
