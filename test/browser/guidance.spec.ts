@@ -11,10 +11,10 @@ test('the barber card is copied as text, and a drag changes the color panel', as
   await app.given('givenPro');
   await app.given('givenScan');
   await app.tap(/^Haircut:/);
-  await app.tap('Barber card: Side part');
+  await app.tap('Barber card: Low taper');
   await app.tap('Share as text');
   await app.see('Copied');
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('Sides: Guard 2–4');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('Sides: Guard 3');
 
   await app.tap('Close');
   await app.tap('Colors');

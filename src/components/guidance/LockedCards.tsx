@@ -26,7 +26,9 @@ function BlurredExample({ kind }: { kind: GuidanceKind }): ReactNode {
   const isFirstFrame = useDeferredValue(false, true);
   return (
     <View aria-hidden style={[styles.example, { backgroundColor: colors.accentWash }]}>
-      {!isFirstFrame && <LockedExample kind={kind} size={EXAMPLE_SIZE} />}
+      <View style={styles.muted}>
+        {!isFirstFrame && <LockedExample kind={kind} size={EXAMPLE_SIZE} />}
+      </View>
       <BlurView intensity={6} tint={scheme} style={[StyleSheet.absoluteFill, styles.blur]} />
       <View style={[styles.lock, { backgroundColor: colors.accent, borderColor: colors.card }]}>
         <Icon name="lock-closed" size={12} color="onAccent" />
@@ -79,6 +81,8 @@ export function LockedCards({ band, onOpen }: LockedCardsProps): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: space.md },
   example: { width: EXAMPLE_SIZE, height: EXAMPLE_SIZE, borderRadius: radius.pill },
+  // The blur strengthens the colors beneath it, which would turn skin orange.
+  muted: { filter: 'saturate(0.55)' },
   blur: { borderRadius: radius.pill, overflow: 'hidden' },
   lock: {
     position: 'absolute',

@@ -15,8 +15,8 @@ const SWATCHES = [
   'butter',
   'camel',
   'coral',
-  'fuchsia',
-  'royalPurple',
+  'burgundy',
+  'plum',
 ] as const;
 
 /** The same for every face, so nothing of his guidance lies under the blur. */

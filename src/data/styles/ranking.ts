@@ -3,7 +3,7 @@ export interface RankingWeights {
   /** Per squared standard deviation between his face and the one that a style does most for. */
   length: number;
   breadth: number;
-  /** Per step of a style's demand. */
+  /** Per step of a haircut's demand. */
   demand: number;
   /** For a classic of the families that he is near. */
   classic: number;

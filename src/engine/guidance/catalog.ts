@@ -1,7 +1,7 @@
 import { beards } from '@/data/styles/beards';
 import { haircuts } from '@/data/styles/haircuts';
 import type { Look, StyleKind } from '@/types/guidance';
-import { TEXTURES, type Answer, type HairProfile } from '@/types/hairProfile';
+import { TEXTURES, type Answer } from '@/types/hairProfile';
 import type { Style } from '@/types/style';
 import {
   BEARD_IDS,
@@ -45,10 +45,4 @@ export function describeFit(id: StyleId): string {
   if (bareTop === 'needed') return 'For a bare top.';
   if (textures.length === TEXTURES.length) return 'For any texture.';
   return `For ${listWords(textures, 'or')} hair.`;
-}
-
-/** For a drawing that is not about the cut: short hair like his, clear of the forehead. */
-export function plainCutFor({ texture, hairline }: HairProfile): HaircutId | undefined {
-  if (hairline === 'bald') return 'clean-shave';
-  return texture === 'curly' || texture === 'coily' ? 'line-up' : undefined;
 }

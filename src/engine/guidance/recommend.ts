@@ -25,6 +25,8 @@ export interface Recommendation extends Advice {
 const FEWEST = 3;
 const MOST = 5;
 
+/** A beard redraws the jaw itself, so his face counts for more than fashion does. */
+const BEARD_DEMAND = 0.35;
 const GOOD_FOR_TRAIT = 0.8;
 const MADE_FOR_TEXTURE = 1.8;
 const PER_MONTH_AWAY = 0.4;
@@ -71,7 +73,10 @@ function scoreForFace(
     return [...haircutIds, ...beardIds].includes(id) ? weights.classic * share : 0;
   });
   return (
-    byFamily.reduce((sum, part) => sum + part, weights.demand * demand) -
+    byFamily.reduce(
+      (sum, part) => sum + part,
+      (isHaircut(id) ? weights.demand : BEARD_DEMAND) * demand,
+    ) -
     weights.length * (length - bestFor[0]) ** 2 -
     weights.breadth * (breadth - bestFor[1]) ** 2
   );

@@ -1,5 +1,6 @@
 import MiniSearch from 'minisearch';
 
+import { FRONT_WORDS } from '@/data/styles/cardWords';
 import { haircuts } from '@/data/styles/haircuts';
 import type { StyleId } from '@/types/styleIds';
 
@@ -27,12 +28,17 @@ function buildIndex(): MiniSearch {
   });
   for (const id of Object.values(STYLE_IDS).flat()) {
     const { name, otherNames, summary } = styleOf(id);
-    const fade = isHaircut(id) && haircuts[id].order.fade;
+    const order = isHaircut(id) ? haircuts[id].order : null;
     built.add({
       id,
       name: withJoined(name),
       otherNames: otherNames.map(withJoined).join(' '),
-      about: [summary, fade ? nameFade(fade) : '', kindOf(id)].join(' '),
+      about: [
+        summary,
+        order?.fade && nameFade(order.fade),
+        order && FRONT_WORDS[order.front].label,
+        kindOf(id),
+      ].join(' '),
     });
   }
   return built;

@@ -16,7 +16,7 @@ type Range = readonly [number, number];
 const GOAL_SHARES: Record<Answer<'goal'>, Range> = {
   shorter: [0.25, 0.8],
   keep: [0.65, 1.25],
-  grow: [1.3, 4],
+  grow: [1.5, 4],
 };
 
 /** The longest part of the beard that each wish asks for, in millimeters. */

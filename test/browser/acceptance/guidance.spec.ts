@@ -11,8 +11,8 @@ test('5. a Medium scan shows Haircut and Beard, and not enough evidence for the 
   await app.tap('View result');
   const refusal = app.text('Not enough evidence in this scan.');
   for (const [tab, style] of [
-    ['Haircut', /^Side part/],
-    ['Beard', /stubble/i],
+    ['Haircut', /^Low taper:/],
+    ['Beard', /^Short boxed beard:/],
   ]) {
     await app.tap(tab);
     await expect(app.control(style)).toBeVisible();

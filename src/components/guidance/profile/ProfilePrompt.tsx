@@ -62,12 +62,14 @@ export function ProfilePrompt({ kind }: { kind: StyleKind }): ReactNode {
             onPress={() => openHairProfile(kind)}
           />
         )}
-        <Button
-          label={done > 0 ? 'Skip the rest' : 'Skip all'}
-          variant="quiet"
-          compact
-          onPress={() => skipQuestions(open)}
-        />
+        {open.length > 1 && (
+          <Button
+            label={done > 0 ? 'Skip the rest' : 'Skip all'}
+            variant="quiet"
+            compact
+            onPress={() => skipQuestions(open)}
+          />
+        )}
       </Row>
     </Card>
   );

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
 import { listCard } from '@/engine/guidance/card/rows';
-import { sayCard } from '@/engine/guidance/card/sentence';
+import { sayParts } from '@/engine/guidance/card/sentence';
 import { readUnits } from '@/state/guidance/units';
 import type { BarberCard, CardRow } from '@/types/barberCard';
 
@@ -40,7 +40,11 @@ export function CardView({ card }: { card: BarberCard }): ReactNode {
   return (
     <Column gap="lg">
       <View style={[styles.quote, { borderColor: colors.brass }]}>
-        <Text variant="quote">“{sayCard(card, units)}”</Text>
+        {sayParts(card, units).map((part) => (
+          <Text key={part} variant="quote">
+            “{part}”
+          </Text>
+        ))}
       </View>
       {listCard(card, units).map(({ title, rows }, place) => (
         <Column key={title} gap="sm">
@@ -61,7 +65,7 @@ export function CardView({ card }: { card: BarberCard }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  quote: { borderLeftWidth: 2, paddingLeft: space.lg },
+  quote: { gap: space.md, borderLeftWidth: 2, paddingLeft: space.lg },
   order: { columnGap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   // With large text the place outgrows its share, and the words drop below it.
   place: { minWidth: '24%' },

@@ -27,7 +27,7 @@ function describeFade(fade: Fade, units: Units): CardRow {
     place: kind === 'taper' || kind === 'temple' ? 'Taper' : 'Fade',
     measures: measureLength([shortest], units),
     how: toSentences(
-      `${nameFade(fade)}, ${FADE_PATHS[kind]}`,
+      `${nameFade(fade)}${shortest === 'shaved' ? '' : ' down to this'}, ${FADE_PATHS[kind]}`,
       (kind === 'fade' || kind === 'drop') && `its shortest part ends ${FADE_ENDS[height]}`,
     ),
   };

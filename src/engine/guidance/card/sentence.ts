@@ -2,7 +2,7 @@ import { FRONT_WORDS, NECKLINE_WORDS, SIDEBURN_WORDS } from '@/data/styles/cardW
 import type { BarberCard, BeardOrder, Fade, HairOrder, Length, Units } from '@/types/barberCard';
 import type { Haircut, Style } from '@/types/style';
 
-import { guardOf, isSameLength, sayLength, type Span } from '../lengths';
+import { guardOf, sayLength, type Span } from '../lengths';
 import { listWords, toSentences } from '../phrases';
 import { shunsRazor } from '../traits';
 import { BEARD_PLACES, beardOn, haircutOn, nameFade } from './orders';
@@ -32,7 +32,7 @@ function sayFade(fade: Fade, units: Units): string {
 
 function sayHaircut(order: HairOrder, style: Haircut | null, units: Units): string[] {
   const { top, crown, front, sides, back, fade } = order;
-  const isOneLength = !crown && !back && isSameLength(top, sides);
+  const isOneLength = !crown && !back && sayLength([top], units) === sayLength([sides], units);
   const ask = (span: Span): string => {
     if (span[0] === 'shaved') return 'down to skin';
     return `${isKeptWhole(style, span[0]) ? 'keep at least ' : ''}${sayLength(span, units)}`;
@@ -70,22 +70,27 @@ function sayBeard(order: BeardOrder, units: Units): string {
   return `${lengths.join(', ')}, with ${edges.filter(Boolean).join(' and ')}`;
 }
 
-/** What he says in the chair. It is empty for a card with neither a cut nor a beard. */
-export function sayCard(unsettled: BarberCard, units: Units): string {
+/** What he says in the chair: the words for the cut, then those for the beard. */
+export function sayParts(unsettled: BarberCard, units: Units): string[] {
   const card = settleCard(unsettled);
   const { haircut, beard, sideburns, traits } = card;
-  if (!haircut && !beard) return '';
   // What a fade or a shave has already decided goes without saying.
   const onSideburns =
     (sideburnChoices(card).length > 1 || sideburns === 'fadedIntoBeard') &&
     SIDEBURN_WORDS[sideburns].say;
   const onNeckline =
     haircut && necklineChoices(haircut).length > 1 && NECKLINE_WORDS[haircut.neckline].say;
-  return toSentences(
-    ...(haircut ? sayHaircut(haircut, haircutOn(card), units) : []),
-    [onNeckline, !beard && onSideburns].filter(Boolean).join(' and '),
-    beard && named(beardOn(card), sayBeard(beard, units)),
-    beard && onSideburns,
-    shunsRazor(traits) && 'no razor, please',
-  );
+  const closing = [beard && onSideburns, shunsRazor(traits) && 'no razor, please'];
+  const parts = [
+    haircut &&
+      toSentences(
+        ...sayHaircut(haircut, haircutOn(card), units),
+        [onNeckline, !beard && onSideburns].filter(Boolean).join(' and '),
+        ...(beard ? [] : closing),
+      ),
+    beard && toSentences(named(beardOn(card), sayBeard(beard, units)), ...closing),
+  ];
+  return parts.filter((part) => part !== null);
 }
+
+export const sayCard = (card: BarberCard, units: Units): string => sayParts(card, units).join(' ');
