@@ -3,6 +3,7 @@ import type { Answer, HairProfile } from '@/types/hairProfile';
 import type { Style } from '@/types/style';
 import type { StyleId } from '@/types/styleIds';
 
+import { orderHaircut } from './card/orders';
 import { isHaircut, styleOf } from './catalog';
 import { isShorter } from './lengths';
 import { shunsRazor, traitsOf } from './traits';
@@ -32,8 +33,8 @@ const COIL_CARE: Care = {
 function findOwnCare(id: StyleId, profile: HairProfile): Care | null {
   if (isAllShaved(id)) return shunsRazor(traitsOf(profile)) ? TRIMMER_CARE : null;
   if (!isHaircut(id) || profile.texture !== 'coily') return null;
-  const { textures, order, isStretched } = haircuts[id];
-  const isCombed = !isStretched && isShorter({ guard: 3 }, order.top);
+  const { textures, isStretched } = haircuts[id];
+  const isCombed = !isStretched && isShorter({ guard: 3 }, orderHaircut(id, traitsOf(profile)).top);
   return isCombed && textures.includes('straight') ? COIL_CARE : null;
 }
 

@@ -97,6 +97,7 @@ function findConflicts(card) {
       /^Skin.*(all the way|behind the ears|nape)/.test(row('Fade', 'Taper')) &&
       !/Faded/.test(row('Neckline')),
     'sideburns and cheeks do not meet': hasCheeks !== /beard/.test(row('Sideburns')),
+    'a length is measured two ways': /stretched/.test(row('Top')) && /Lengths are as/.test(words),
     'a shaved top is styled': /^Skin/.test(row('Top')) && /fringe|part|lined/.test(sentence),
     'a razor is both asked for and refused':
       /No razor/.test(sentence) &&

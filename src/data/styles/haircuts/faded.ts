@@ -25,7 +25,7 @@ export const fadedCuts = {
       fade: { kind: 'taper', height: 'low', shortest: 'shaved' },
       neckline: 'tapered',
     },
-    cutting: 'loosely layered',
+    cutting: 'kept soft and natural',
     sideburns: 'fadedOut',
     changes: {
       coily: { top: { mm: 40 }, crown: null, front: 'linedUp' },
@@ -60,7 +60,7 @@ export const fadedCuts = {
       fade: { kind: 'fade', height: 'mid', shortest: 'shaved' },
       neckline: 'tapered',
     },
-    cutting: 'point-cut for texture',
+    cutting: 'with some texture',
     sideburns: 'fadedOut',
     changes: {
       coily: { top: { mm: 25 }, crown: null, front: 'linedUp' },

@@ -84,7 +84,11 @@ function listBeard(card: BarberCard, units: Units): CardRow[] {
 /** What a barber would want to know about his hair. The general tips are about scissor work. */
 function listTips(card: BarberCard): CardRow[] {
   const { haircut, traits } = card;
-  const isScissored = haircut !== null && haircut.top !== 'shaved' && 'mm' in haircut.top;
+  const isScissored =
+    haircut !== null &&
+    haircut.top !== 'shaved' &&
+    'mm' in haircut.top &&
+    !haircutOn(card)?.isStretched;
   const own = { ...haircutOn(card)?.tips, ...beardOn(card)?.tips };
   const tipFor = (trait: HairTrait): CardRow | false => {
     const how = own[trait] ?? (isScissored && TRAIT_WORDS[trait].tip);
