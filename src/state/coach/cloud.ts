@@ -6,7 +6,7 @@ import type { CoachMode } from '@/types/coachMessage';
 import type { Settings } from '@/types/settings';
 
 import { requireAccess } from '../access';
-import { useRoutine } from '../routine/store';
+import { useRoutine } from '../routine/routine';
 import { saveSettings, useSettings } from '../settings';
 import { cloudRequests } from './inFlight';
 
