@@ -3,7 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
-import { PRIVACY_MANIFEST, UNUSED_PERMISSIONS } from './plugins/privacy';
+import { PERMISSION_TEXTS, PRIVACY_MANIFEST, UNUSED_PERMISSIONS } from './plugins/privacy';
 import { schemes, serif } from './src/constants/theme';
 import { APP_GROUP, APP_SCHEME, WIDGET_NAME } from './src/services/widget/names';
 
@@ -25,6 +25,13 @@ const androidWidget: WithAndroidWidgetsParams = {
   ],
 };
 
+// Android's date and time dialogs would be the system theme's teal.
+const accent = { light: schemes.light.accent };
+const androidPickers = {
+  datePicker: { colorAccent: accent },
+  timePicker: { headerBackground: accent, numbersSelectorColor: accent },
+};
+
 const config: ExpoConfig = {
   name: 'Chairnote',
   slug: 'chairnote',
@@ -41,8 +48,6 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
     infoPlist: {
-      NSCameraUsageDescription:
-        'Chairnote takes three photos to measure your face shape. They stay on this phone.',
       NSSupportsLiveActivities: true,
     },
     privacyManifests: PRIVACY_MANIFEST,
@@ -69,6 +74,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: schemes.dark.page },
     ],
+    ['expo-image-picker', PERMISSION_TEXTS],
+    ['@react-native-community/datetimepicker', { android: androidPickers }],
     // The face detector needs Android 8.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     '@bacons/apple-targets',

@@ -2,10 +2,12 @@ import type { ExpoConfig } from 'expo/config';
 
 /** Permissions that the template or a library would merge into the Android manifest. */
 export const UNUSED_PERMISSIONS = [
-  // Expo's template and expo-file-system
+  // Expo's template, expo-file-system and expo-image-picker
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  // LiteRT's GPU library names no SDK level, so the manifest merger takes it for a very old one.
+  'android.permission.READ_PHONE_STATE',
   // expo-secure-store's biometric library
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
@@ -31,6 +33,19 @@ export const UNUSED_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_READ',
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
+
+/** The options of expo-image-picker's plugin, which writes them for the whole app. */
+export const PERMISSION_TEXTS = {
+  cameraPermission:
+    'Chairnote uses the camera to measure your face shape, and for photos of your haircuts. They stay on this phone.',
+  // Never shown: the system's picker needs no permission. Apple refuses an upload without this
+  // text, because the library links the call that would ask.
+  photosPermission:
+    'Chairnote sees only the haircut photos that you pick. They stay on this phone.',
+  // Vision Camera reaches the microphone only through the camera's own calls, which the text
+  // above covers. Apple asks for this one when a library links the audio recording calls.
+  microphonePermission: false,
+};
 
 // Apple's reason codes: the app's own files, its own and its widget's settings, timing events
 // inside the app, and checking for room before a write.

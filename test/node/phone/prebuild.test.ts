@@ -1,5 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
@@ -10,6 +18,15 @@ import eas from '../../../eas.json';
 
 const SOURCES = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins', 'src', 'targets'];
 const ANDROID = 'android/app/src/main';
+
+/** Apple's upload check asks for a usage text when one of these is linked, used or not. */
+const GUARDED_CALLS = {
+  Camera: /AVCaptureDevice\.requestAccess|requestAccessForMediaType/,
+  LocationWhenInUse: /requestWhenInUseAuthorization/,
+  Microphone: /requestRecordPermission|AVAudioRecorder/,
+  Motion: /CMMotionActivityManager|CMPedometer/,
+  PhotoLibrary: /PHPhotoLibrary[. ]requestAuthorization/,
+};
 
 let project;
 const read = (file) => readFileSync(resolve(project, file), 'utf8');
@@ -29,6 +46,18 @@ const run = (tool, ...args) =>
   });
 const autolink = (command, platform) =>
   JSON.parse(run('autolinking', command, '-p', platform, '--json'));
+
+const communityLibraries = (platform) =>
+  Object.values(autolink('react-native-config', platform).dependencies);
+const iosLibraries = () =>
+  [
+    ...autolink('resolve', 'apple').modules.flatMap(({ pods }) =>
+      pods.map((pod) => pod.podspecDir),
+    ),
+    ...communityLibraries('ios').map(({ root }) => root),
+  ]
+    .map((folder) => (folder.endsWith('ios') ? folder : join(folder, 'ios')))
+    .filter(existsSync);
 
 beforeAll(() => {
   project = mkdtempSync(join(tmpdir(), 'chairnote-prebuild-'));
@@ -76,11 +105,21 @@ describe('the iOS project', () => {
       expect(read(`targets/widget/Assets.xcassets/${asset}/Contents.json`)).toContain('universal');
   });
 
-  test('asks for the camera alone, once the development launcher is stripped', () => {
-    expect(findAll(read('ios/Chairnote/Info.plist'), /NS(\w+)UsageDescription/g)).toEqual([
-      'Camera',
-      'LocalNetwork',
-    ]);
+  test('has a text of its own for each guarded call that a library links, and no other', () => {
+    const linked = iosLibraries()
+      .flatMap((folder) =>
+        readdirSync(folder, { recursive: true }).map((name) => join(folder, name)),
+      )
+      .filter((file) => /\.(swift|mm?)$/.test(file))
+      .map(read)
+      .join('');
+    const needed = Object.keys(GUARDED_CALLS).filter((name) => GUARDED_CALLS[name].test(linked));
+    expect(needed).toEqual(['Camera', 'PhotoLibrary']);
+
+    const plist = read('ios/Chairnote/Info.plist');
+    expect(findAll(plist, /NS(\w+)UsageDescription<\/key>\s*<string>Chairnote /g)).toEqual(needed);
+    // The development launcher's, which a release strips.
+    expect(findAll(plist, /NS(\w+)UsageDescription/g)).toEqual([...needed, 'LocalNetwork'].sort());
     expect(read('ios/Chairnote.xcodeproj/project.pbxproj')).toContain(
       'Strip Local Network Keys for Release',
     );
@@ -92,6 +131,12 @@ describe('the iOS project', () => {
       expect(manifest).toMatch(/NSPrivacyTracking<\/key>\s*<false/);
       expect(manifest).toContain('1C8F.1');
     }
+  });
+
+  test("builds Worklets from source, since Vision Camera's pod includes its headers", () => {
+    expect(autolink('resolve', 'apple').configuration.buildFromSource).toContain(
+      'react-native-worklets',
+    );
   });
 
   test('links the local modules, and no second camera library', () => {
@@ -133,9 +178,7 @@ describe('the Android project', () => {
     expect(JSON.stringify(modules)).toMatch(/LensModule.*WidgetAlarmModule/);
     const libraries = [
       ...modules.flatMap(({ projects = [] }) => projects),
-      ...Object.values(autolink('react-native-config', 'android').dependencies).map(
-        ({ platforms }) => platforms.android,
-      ),
+      ...communityLibraries('android').map(({ platforms }) => platforms.android),
     ];
     const merged = libraries
       .map(({ sourceDir }) => join(sourceDir, 'src/main/AndroidManifest.xml'))
