@@ -11,6 +11,13 @@ for (const file of readdirSync(fakes)) {
   jest.doMock(parse(file).name, () => jest.requireActual(join(fakes, file)));
 }
 
+// The router's testing library swaps Reanimated for this entry.
+jest.mock('react-native-reanimated/mock', () =>
+  jest.requireActual('../fakes/react-native-reanimated'),
+);
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('../fakes/react-native-gesture-handler'),
+);
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
