@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/components/settings/AboutScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('AboutScreen');

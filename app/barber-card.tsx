@@ -1,1 +1,3 @@
-export { BarberCardScreen as default } from '@/components/guidance/styles/BarberCardScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('BarberCardScreen');

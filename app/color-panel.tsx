@@ -1,1 +1,3 @@
-export { ColorPanelScreen as default } from '@/components/guidance/colors/ColorPanelScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('ColorPanelScreen');

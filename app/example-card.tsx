@@ -1,1 +1,3 @@
-export { ExampleCardScreen as default } from '@/components/guidance/ExampleCardScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('ExampleCardScreen');

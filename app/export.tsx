@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/components/transfer/ExportScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('ExportScreen');

@@ -1,1 +1,3 @@
-export { GuidedRunScreen as default } from '@/components/routine/GuidedRunScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('GuidedRunScreen');

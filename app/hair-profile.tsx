@@ -1,1 +1,3 @@
-export { HairProfileScreen as default } from '@/components/guidance/profile/HairProfileScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('HairProfileScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/components/transfer/ImportScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { PaywallScreen as default } from '@/components/billing/PaywallScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('PaywallScreen');

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/components/legal/PrivacyScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('PrivacyScreen');

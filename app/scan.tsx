@@ -1,1 +1,3 @@
-export { ScanScreen as default } from '@/components/scan/ScanScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('ScanScreen');

@@ -1,1 +1,3 @@
-export { BrowseScreen as default } from '@/components/guidance/browse/BrowseScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('BrowseScreen');

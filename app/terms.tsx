@@ -1,1 +1,3 @@
-export { TermsScreen as default } from '@/components/legal/TermsScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('TermsScreen');

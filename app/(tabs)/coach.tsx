@@ -1,1 +1,3 @@
-export { CoachScreen as default } from '@/components/coach/CoachScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('CoachScreen');

@@ -1,1 +1,3 @@
-export { RoutineScreen as default } from '@/components/routine/RoutineScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('RoutineScreen');

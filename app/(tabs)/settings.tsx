@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('SettingsScreen');

@@ -1,1 +1,3 @@
-export { ResultScreen as default } from '@/components/result/ResultScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('ResultScreen');

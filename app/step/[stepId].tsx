@@ -1,1 +1,3 @@
-export { StepEditorScreen as default } from '@/components/routine/StepEditorScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('StepEditorScreen');

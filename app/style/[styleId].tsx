@@ -1,1 +1,3 @@
-export { StyleScreen as default } from '@/components/guidance/styles/StyleScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('StyleScreen');

@@ -11,6 +11,7 @@ import { launch, stopBackgroundWork, useLaunch } from '@/state/launch';
 import { retryLaunch, ServicesOverlay } from '@/state/shell';
 
 import { ErrorScreen } from './ErrorScreen';
+import { fetchAheadOnFirstTouch } from './later/laterScreen';
 import { SheetOpener } from './SheetRoute';
 import { useSplashUntil } from './useSplashUntil';
 import { WhenReady } from './WhenReady';
@@ -32,6 +33,7 @@ export function RootStack(): ReactNode {
 
   useEffect(() => {
     void launch();
+    fetchAheadOnFirstTouch();
     return stopBackgroundWork;
   }, []);
   useSplashUntil(phase === 'opening' ? !onboardingDone : phase !== 'starting');

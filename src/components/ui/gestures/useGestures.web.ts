@@ -1,10 +1,6 @@
-import { useLoaded } from '@/state/useLoaded';
+import { deferredCode } from '../deferredCode';
 
-import type * as Library from './library';
+/** Reanimated and the gesture libraries stay out of a browser's first download. */
+export const gestureCode = deferredCode(() => import('./library'));
 
-let library: typeof Library | undefined;
-
-const load = async (): Promise<typeof Library> => (library ??= await import('./library'));
-
-/** A browser downloads Reanimated and the gesture libraries only once a screen needs them. */
-export const useGestures = (): typeof Library | undefined => useLoaded(load, null) ?? library;
+export const useGestures = gestureCode.useCode;
