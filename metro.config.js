@@ -3,6 +3,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const { unpackFaceModels } = require('./scripts/faceModels');
+const { writeUsedIcons } = require('./scripts/usedIcons');
 
 const config = getDefaultConfig(__dirname);
 
@@ -17,16 +18,15 @@ config.resolver.blockList.push(
   ),
 );
 
+const isExport = process.env.NODE_ENV === 'production';
 const standIns = process.env.CHAIRNOTE_SERVICES;
-config.resolver.resolveRequest = (context, name, platform) => {
-  // Stand-ins are chosen here, at build time, so a release bundle holds none of their code.
-  const isSwapped = standIns && name === '@/services/chosen';
-  return context.resolveRequest(
-    context,
-    isSwapped ? path.resolve(__dirname, standIns) : name,
-    platform,
-  );
-};
+const aliases = new Map();
+// Stand-ins are chosen here, at build time, so a release bundle holds none of their code.
+if (standIns) aliases.set('@/services/chosen', path.resolve(__dirname, standIns));
+// The development server keeps the whole set, so a new icon shows at once.
+if (isExport) aliases.set('@expo/vector-icons/Ionicons', writeUsedIcons(['app', 'src', 'dev']));
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, aliases.get(name) ?? name, platform);
 
 config.transformer.babelTransformerPath = require.resolve('./scripts/trimValibot');
 
@@ -37,8 +37,6 @@ config.transformer.getTransformOptions = async (_, { platform }) => ({
 });
 
 // An export inlines this address, and Metro's cache would otherwise keep an earlier one.
-if (process.env.NODE_ENV === 'production') {
-  config.cacheVersion += process.env.EXPO_PUBLIC_COACH_URL ?? '';
-}
+if (isExport) config.cacheVersion += process.env.EXPO_PUBLIC_COACH_URL ?? '';
 
 module.exports = config;

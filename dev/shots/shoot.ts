@@ -46,6 +46,13 @@ async function largestTextStyle(page: Page): Promise<string> {
     .join('');
 }
 
+/** Gives rows that are measured and then placed the time to move. What it returns undoes it. */
+async function enlargeText(page: Page): Promise<() => Promise<void>> {
+  const tag = await page.addStyleTag({ content: await largestTextStyle(page) });
+  await page.waitForTimeout(2 * motion.entrance);
+  return () => tag.evaluate((style: Element) => style.remove());
+}
+
 async function findAccessFaults(page: Page): Promise<string[]> {
   await page.evaluate(`if (!globalThis.axe) { ${axeSource} }`);
   const { violations } = await page.evaluate(() => axe.run());
@@ -67,9 +74,12 @@ export async function shoot(page: Page, name: string): Promise<string[]> {
     await page.emulateMedia({ colorScheme: look.colorScheme });
     await page.evaluate(() => document.fonts.ready);
     await page.waitForTimeout(motion.entrance);
-    const isEnlarged = look.name === 'largest-text';
-    const style = WITHOUT_PRACTICE_HANDLE + (isEnlarged ? await largestTextStyle(page) : '');
-    const input = await page.screenshot({ path: `shots/single/${name}-${look.name}.png`, style });
+    const restoreText = look.name === 'largest-text' ? await enlargeText(page) : undefined;
+    const input = await page.screenshot({
+      path: `shots/single/${name}-${look.name}.png`,
+      style: WITHOUT_PRACTICE_HANDLE,
+    });
+    await restoreText?.();
     pictures.push({ input, left: Math.round(left * scale), top: 0 });
     left += look.size.width + GAP;
     if (look.name === 'large-light' || look.name === 'small-dark') {

@@ -11,12 +11,17 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
 
 export const TABS = [
-  { name: 'index', title: 'Home', icon: 'home' },
-  { name: 'routine', title: 'Routine', icon: 'checkmark-circle' },
-  { name: 'history', title: 'History', icon: 'time' },
-  { name: 'coach', title: 'Coach', icon: 'chatbubble' },
-  { name: 'settings', title: 'Settings', icon: 'settings' },
-] as const satisfies readonly { name: string; title: string; icon: IconName }[];
+  { name: 'index', title: 'Home', icon: 'home-outline', filled: 'home' },
+  {
+    name: 'routine',
+    title: 'Routine',
+    icon: 'checkmark-circle-outline',
+    filled: 'checkmark-circle',
+  },
+  { name: 'history', title: 'History', icon: 'time-outline', filled: 'time' },
+  { name: 'coach', title: 'Coach', icon: 'chatbubble-outline', filled: 'chatbubble' },
+  { name: 'settings', title: 'Settings', icon: 'settings-outline', filled: 'settings' },
+] as const satisfies readonly { name: string; title: string; icon: IconName; filled: IconName }[];
 
 /** A tab's screen, which stays mounted behind the one in view. */
 export function TabPage({ children }: { children: ReactNode }): ReactNode {
@@ -40,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         { backgroundColor: colors.bar, borderColor: colors.hairline, paddingBottom: insets.bottom },
       ]}
     >
-      {TABS.map(({ name, title, icon }) => {
+      {TABS.map(({ name, title, icon, filled }) => {
         const isActive = current?.name === name;
         const color = isActive ? 'accent' : 'muted';
         return (
@@ -63,7 +68,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             <View
               style={[styles.pill, { backgroundColor: isActive ? colors.accentWash : colors.bar }]}
             >
-              <Icon name={isActive ? icon : `${icon}-outline`} size={21} color={color} />
+              <Icon name={isActive ? filled : icon} size={21} color={color} />
             </View>
             {/* Five labels share the width, so they grow less than other text, as the system's do. */}
             <Text variant="tiny" color={color} maxFontSizeMultiplier={1.3}>
