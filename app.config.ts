@@ -82,6 +82,7 @@ const config: ExpoConfig = {
     ['react-native-android-widget', androidWidget],
     './plugins/withoutBackups.ts',
     './plugins/withoutUsageLogging.ts',
+    './plugins/withPrivateWidgetPicture.ts',
   ],
 };
 

@@ -1,3 +1,1 @@
-import { laterScreen } from '@/components/shell/later/laterScreen';
-
-export default laterScreen('BarberCardScreen');
+export { BarberCardScreen as default } from '@/components/guidance/styles/BarberCardScreen';

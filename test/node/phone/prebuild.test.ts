@@ -173,6 +173,12 @@ describe('the Android project', () => {
     expect(manifest()).toMatch(/TransportBackendDiscovery" tools:node="remove"/);
   });
 
+  test("keeps the widget's picture from other apps", () => {
+    const [provider] = manifest().match(/<provider[^>]*RNWidgetImageProvider[^>]*>/);
+    expect(provider).toContain('android:exported="false"');
+    expect(provider).toContain('android:grantUriPermissions="true"');
+  });
+
   test("keeps only the permissions that the app uses, its libraries' included", () => {
     const { modules } = autolink('resolve', 'android');
     expect(JSON.stringify(modules)).toMatch(/LensModule.*WidgetAlarmModule/);

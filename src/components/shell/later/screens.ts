@@ -6,7 +6,6 @@ export { ExampleCardScreen } from '@/components/guidance/ExampleCardScreen';
 export { BrowseScreen } from '@/components/guidance/browse/BrowseScreen';
 export { ColorPanelScreen } from '@/components/guidance/colors/ColorPanelScreen';
 export { HairProfileScreen } from '@/components/guidance/profile/HairProfileScreen';
-export { BarberCardScreen } from '@/components/guidance/styles/BarberCardScreen';
 export { StyleScreen } from '@/components/guidance/styles/StyleScreen';
 export { HistoryScreen } from '@/components/history/HistoryScreen';
 export { PrivacyScreen } from '@/components/legal/PrivacyScreen';
