@@ -1,4 +1,5 @@
 // Plain JavaScript, because Metro's configuration runs it, on EAS as well as here.
+const { Buffer } = require('node:buffer');
 const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 const { runInNewContext } = require('node:vm');

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 // Reanimated's own mock loads the whole library, which takes seconds in every test file.
@@ -10,7 +10,7 @@ export const Easing = {};
 export const ReduceMotion = {};
 export const useAnimatedProps = (compute) => compute();
 export const useAnimatedStyle = () => ({});
-export const useAnimatedRef = () => useRef(() => {}).current;
+export const useAnimatedRef = () => () => {};
 export const useSharedValue = (value) => useState({ get: () => value, set() {} })[0];
 export const withDelay = (_delay, target) => target;
 export const withSpring = (target) => target;

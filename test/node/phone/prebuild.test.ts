@@ -125,11 +125,12 @@ describe('the iOS project', () => {
     );
   });
 
-  test('declares that it does not track', () => {
+  test('declares that it does not track, and why it reads the app group', () => {
     for (const folder of ['ios/Chairnote', 'targets/widget']) {
       const manifest = read(`${folder}/PrivacyInfo.xcprivacy`);
       expect(manifest).toMatch(/NSPrivacyTracking<\/key>\s*<false/);
     }
+    expect(read('ios/Chairnote/PrivacyInfo.xcprivacy')).toContain('1C8F.1');
   });
 
   test("builds Worklets from source, since Vision Camera's pod includes its headers", () => {
