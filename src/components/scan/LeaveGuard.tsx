@@ -3,21 +3,22 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { abandonScan, cancelRetake, hasAllViews, useSession } from '@/state/scan/session';
+import { abandonScan, cancelRetake, useSession } from '@/state/scan/session';
 
-/** Cancel or Back ends a retake and nothing more, and asks before it discards all three views. */
+/** Cancel or Back ends a retake and nothing more, and asks before it discards a finished set. */
 export function LeaveGuard(): ReactNode {
   const navigation = useNavigation();
   const [exit, setExit] = useState<NavigationAction | null>(null);
   const isRetaking = useSession(({ retaking }) => retaking !== null);
-  usePreventRemove(useSession(hasAllViews) || isRetaking, ({ data }) =>
+  const reachedReview = useSession((session) => session.reachedReview);
+  usePreventRemove(reachedReview || isRetaking, ({ data }) =>
     isRetaking ? cancelRetake() : setExit(data.action),
   );
   return (
     exit && (
       <ConfirmSheet
         title="Discard this scan?"
-        message="Your three views will be deleted, and the scan will not count."
+        message="Your photos will be deleted, and the scan will not count."
         confirmLabel="Discard"
         cancelLabel="Keep my views"
         onConfirm={() => {

@@ -11,7 +11,7 @@ import { VIEW_TITLES } from '@/data/scanWords';
 import { FRAME_ASPECT } from '@/engine/scan/framing';
 import { GUIDE_FACE_RATIO } from '@/engine/scan/gates';
 import { reportCameraFault, useCamera } from '@/state/scan/camera';
-import { observe } from '@/state/scan/session';
+import { observe } from '@/state/scan/capturing';
 import type { CameraHandle } from '@/types/camera';
 import type { Observation } from '@/types/observation';
 import { VIEW_NAMES, type ViewName } from '@/types/scan';

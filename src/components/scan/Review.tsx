@@ -11,7 +11,8 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { VIEW_TITLES, WEAKNESS_WORDS } from '@/data/scanWords';
 import { useAccess } from '@/state/access';
-import { finishScan, retake, useSession } from '@/state/scan/session';
+import { finishScan } from '@/state/scan/capturing';
+import { retake, useSession } from '@/state/scan/session';
 import { VIEW_NAMES, type ScanWeakness } from '@/types/scan';
 
 import { ViewSlots } from './ViewSlots';

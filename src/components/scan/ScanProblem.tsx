@@ -8,7 +8,8 @@ import { TopBar } from '@/components/ui/TopBar';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { COVER_WORDS } from '@/data/scanWords';
 import { wordRetake } from '@/engine/result/faultWords';
-import { finishScan, resumeCapturing } from '@/state/scan/session';
+import { finishScan } from '@/state/scan/capturing';
+import { resumeCapturing } from '@/state/scan/session';
 import type { Retake } from '@/types/scan';
 
 interface ScanProblemProps {

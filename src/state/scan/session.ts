@@ -1,17 +1,5 @@
-import { describeFailure } from '@/engine/failure';
-import {
-  advanceHold,
-  advanceLightHint,
-  findStubbornFault,
-  isHeld,
-  type Hold,
-  type LightHint,
-} from '@/engine/scan/capture';
-import { services } from '@/services/chosen';
-import { haptics } from '@/services/haptics/haptics';
+import type { Hold, LightHint } from '@/engine/scan/capture';
 import { photos } from '@/services/photos/photos';
-import type { CameraHandle } from '@/types/camera';
-import type { Observation } from '@/types/observation';
 import {
   VIEW_NAMES,
   type AcceptedView,
@@ -21,13 +9,10 @@ import {
   type ViewName,
 } from '@/types/scan';
 
-import { requireAccess } from '../access';
 import { createStore } from '../createStore';
-import { reportCameraFault } from './camera';
-import { checkView, findRetake, type Capture, type Captures } from './measuring';
-import { measureAndSave } from './save';
+import type { Capture, Captures } from './measuring';
 
-type Stage =
+export type Stage =
   | { name: 'tips'; wasInterrupted: boolean }
   | { name: 'capturing' }
   | { name: 'processing' }
@@ -35,7 +20,7 @@ type Stage =
   | { name: 'unsaved'; message: string }
   | { name: 'saved'; scanId: string };
 
-interface TakenView {
+export interface TakenView {
   capture: Capture;
   /** Null while it is being measured. */
   measured: AcceptedView | null;
@@ -49,20 +34,23 @@ interface Session {
   /** Why Front must be retaken, which is known only once all three views are measured. */
   weakFront: ScanWeakness | null;
   measuring: Promise<void>[];
-  /** He has agreed to lose his three views. */
+  /** Once all three views have been in, none is discarded without asking. */
+  reachedReview: boolean;
+  /** He has agreed to lose them. */
   isAbandoned: boolean;
   hold: Hold | null;
   stubbornFault: GateFault | null;
   lightHint: LightHint | null;
 }
 
-const FRESH_VIEW = { hold: null, stubbornFault: null };
+export const FRESH_VIEW = { hold: null, stubbornFault: null };
 const FRESH_SCAN = {
   ...FRESH_VIEW,
   views: {},
   retaking: null,
   weakFront: null,
   measuring: [],
+  reachedReview: false,
   isAbandoned: false,
   lightHint: null,
 };
@@ -76,12 +64,10 @@ export const useSession = createStore<Session>({
 export const viewToCapture = ({ views, retaking }: Session): ViewName | undefined =>
   retaking ?? VIEW_NAMES.find((view) => !views[view]);
 
-function allCaptures({ views: { front, left, right } }: Session): Captures | null {
+export function allCaptures({ views: { front, left, right } }: Session): Captures | null {
   if (!front || !left || !right) return null;
   return { front: front.capture, left: left.capture, right: right.capture };
 }
-
-export const hasAllViews = (session: Session): boolean => allCaptures(session) !== null;
 
 export const isFinishing = ({ stage }: Session): boolean =>
   stage.name === 'processing' || stage.name === 'saved';
@@ -108,11 +94,11 @@ function dropSession(wasInterrupted: boolean): void {
   if (!isSaving) void photos.discardCaptures();
 }
 
-/** Views taken before and after he left the app would not be one sitting. A full set is kept. */
+/** Views taken before and after he left the app would not be one sitting. */
 export function interruptSession(): void {
   const session = useSession.getState();
   if (session.stage.name !== 'capturing') return;
-  if (hasAllViews(session)) cancelRetake();
+  if (session.reachedReview) cancelRetake();
   else dropSession(true);
 }
 
@@ -122,119 +108,6 @@ export const abandonScan = (): void => useSession.setState({ isAbandoned: true }
 export function leaveSession(): void {
   const session = useSession.getState();
   const isOver = session.isAbandoned || isFinishing(session);
-  if (hasAllViews(session) && !isOver) cancelRetake();
+  if (allCaptures(session) && !isOver) cancelRetake();
   else dropSession(false);
-}
-
-function setView(view: ViewName, taken: TakenView | undefined): void {
-  useSession.setState(({ views }) => ({ views: { ...views, [view]: taken }, weakFront: null }));
-}
-
-/** Gives up a photo that cannot be measured. One that it was to replace is his again. */
-function takeBack(view: ViewName, earlier: TakenView | undefined, next: Stage): void {
-  setView(view, earlier);
-  useSession.setState(({ stage }) => ({
-    ...FRESH_VIEW,
-    retaking: earlier ? view : null,
-    // Of several refusals in a row, he reads the first.
-    stage: stage.name === 'refused' ? stage : next,
-  }));
-}
-
-function askFor(needed: Retake, earlier?: TakenView): void {
-  if (needed.fault === 'weakFront')
-    useSession.setState(({ stage }) => ({
-      weakFront: needed.weakness,
-      stage: stage.name === 'processing' ? { name: 'capturing' } : stage,
-    }));
-  else takeBack(needed.view, earlier, { name: 'refused', retake: needed });
-}
-
-async function judgeTogether(): Promise<void> {
-  const session = useSession.getState();
-  const captures = allCaptures(session);
-  if (!captures || VIEW_NAMES.some((view) => !session.views[view]?.measured)) return;
-  const needed = await findRetake(captures);
-  if (needed && useSession.getState().views === session.views) askFor(needed);
-}
-
-/** Runs while he turns to the next view. */
-async function keepAndMeasure(view: ViewName, capture: Capture): Promise<void> {
-  const replaced = useSession.getState().views[view];
-  const earlier = replaced?.measured ? replaced : undefined;
-  const isKept = (): boolean => useSession.getState().views[view]?.capture === capture;
-  setView(view, { capture, measured: null });
-  useSession.setState({ ...FRESH_VIEW, retaking: null });
-
-  try {
-    const check = await checkView(view, capture);
-    if (!isKept()) return;
-    if (check.status === 'measured') setView(view, { capture, measured: check });
-    else askFor(check, earlier);
-    await judgeTogether();
-  } catch {
-    if (!isKept()) return;
-    takeBack(view, earlier, { name: 'capturing' });
-    reportCameraFault('detectorFailed');
-  }
-}
-
-async function takeStill(camera: CameraHandle, view: ViewName, hold: Hold): Promise<void> {
-  const still = await camera.capture().catch(() => null);
-  const session = useSession.getState();
-  if (session.hold !== hold) {
-    // He cancelled while the photo was being written.
-    if (session.stage.name === 'tips') await photos.discardCaptures();
-  } else if (still) {
-    haptics.success();
-    const measuring = keepAndMeasure(view, { frames: hold.frames, still });
-    useSession.setState({ measuring: [...session.measuring, measuring] });
-  } else {
-    useSession.setState(FRESH_VIEW);
-    reportCameraFault('photoFailed');
-  }
-}
-
-export function observe(observation: Observation, camera: CameraHandle): void {
-  const session = useSession.getState();
-  const view = viewToCapture(session);
-  if (session.stage.name !== 'capturing' || !view || session.stubbornFault || isHeld(session.hold))
-    return;
-
-  const now = performance.now();
-  const hold = advanceHold(session.hold, observation, view, now);
-  useSession.setState({
-    hold,
-    stubbornFault: findStubbornFault(hold),
-    lightHint: advanceLightHint(session.lightHint, observation, view, now),
-  });
-  if (isHeld(hold)) void takeStill(camera, view, hold);
-}
-
-async function saveCaptures(captures: Captures): Promise<Stage | Retake> {
-  try {
-    requireAccess('scan');
-    const outcome = await measureAndSave(captures, services.clock.now());
-    return 'scan' in outcome ? { name: 'saved', scanId: outcome.scan.id } : outcome;
-  } catch (error) {
-    return { name: 'unsaved', message: describeFailure(error) };
-  }
-}
-
-export async function finishScan(): Promise<void> {
-  const session = useSession.getState();
-  const captures = allCaptures(session);
-  if (!captures || isFinishing(session)) return;
-
-  const processing: Stage = { name: 'processing' };
-  const isStillWanted = (): boolean => useSession.getState().stage === processing;
-  useSession.setState({ stage: processing });
-  // The pause lets Processing be drawn before the measuring takes the thread.
-  await Promise.all([...session.measuring, new Promise((resolve) => setTimeout(resolve))]);
-
-  const outcome = isStillWanted() ? await saveCaptures(captures) : null;
-  if (useSession.getState().stage.name === 'tips') await photos.discardCaptures();
-  if (!outcome || !isStillWanted()) return;
-  if ('fault' in outcome) askFor(outcome);
-  else useSession.setState({ stage: outcome });
 }

@@ -226,6 +226,9 @@ test('a photo with no face cannot be measured, and Retry mends it', async () => 
   expect(useFlags.getState().freeScanUsed).toBe(false);
   await given('givenSitter', { trouble: null });
   await tap('Retry');
+  await setAppState('background');
+  await setAppState('active');
+  expect(screen.getAllByText('Retake')).toHaveLength(2);
   await runCameraUntil('See my result');
   await tap('See my result');
   await see('Why this family');
