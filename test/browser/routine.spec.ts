@@ -63,3 +63,25 @@ for (const [pointer, drag] of Object.entries(drags)) {
     await expect(page).toHaveURL(/\/result\//);
   });
 }
+
+test('a half-typed time is refused, and Undo stays in reach of the longest title', async ({
+  app,
+  page,
+}) => {
+  const title = 'W'.repeat(60);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open();
+  await app.given('givenOnboarded');
+  await app.given('givenPro');
+  for (const label of ['Routine', 'Add step', 'Evening']) await app.tap(label);
+  await app.control('Title').fill(title);
+  await app.control('Time').pressSequentially('1230');
+  await app.tap('Save step');
+  await expect(app.text(/The time is not complete/)).toBeInViewport();
+  await app.control('Time').fill('00:30');
+  await app.tap('Save step');
+  await app.see('12:30 AM');
+
+  for (const label of [`Edit ${title}`, 'Delete step']) await app.tap(label);
+  await expect(app.control('Undo')).toBeInViewport({ ratio: 1 });
+});

@@ -31,7 +31,7 @@ export const scene: Scene = async (app, shoot) => {
   });
   await app.given('givenTicks', 20);
   await shoot('today');
-  await app.tap(/: 2 of \d done$/);
+  await app.tap(/: 3 of 6 done$/);
   await shoot('correct-day');
   await app.tap('Dismiss');
   await app.tap('Start routine');

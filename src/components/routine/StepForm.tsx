@@ -79,12 +79,14 @@ export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
   const change = (changes: Partial<StepDraft>): void => {
     const changed = { ...draft, ...changes };
     setDraft(changed);
+    setFailure(null);
     keepDraft(stepId, changed);
   };
 
   const save = async (): Promise<void> => {
     if (isBusy) return;
-    setFailure(null);
+    // On a small screen the time is below the fold.
+    setFailure(timeFault && !titleFault ? `This step was not saved. ${timeFault}` : null);
     if (titleFault) titleField.current?.focus();
     if (titleFault || timeFault) return setPhase('refused');
     setPhase('saving');

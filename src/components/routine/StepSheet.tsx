@@ -4,17 +4,17 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { toggleStep, useMark } from '@/state/routine/marks';
 import { useRoutine } from '@/state/routine/routine';
-import { deleteStep, editStep, restoreStep } from '@/state/routine/steps';
+import { deleteStep, editStep } from '@/state/routine/steps';
 import { reportFailure, showToast } from '@/state/toast';
 import type { RoutineStep } from '@/types/routine';
 
 import { openStepEditor } from './links';
 
 async function deleteWithUndo(step: RoutineStep): Promise<void> {
-  await deleteStep(step.id);
+  const undo = await deleteStep(step);
   showToast(`Deleted “${step.title}”`, {
     label: 'Undo',
-    onPress: () => reportFailure(restoreStep(step), 'The step could not be restored.'),
+    onPress: () => reportFailure(undo(), 'The step could not be restored.'),
   });
 }
 

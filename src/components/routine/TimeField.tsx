@@ -12,7 +12,7 @@ import type { TimeOfDay } from '@/types/routine';
 
 import { timeOfDayLooks } from './timesOfDay';
 
-export const UNFINISHED_TIME = 'That time is not complete. Fill in every part of it.';
+export const UNFINISHED_TIME = 'The time is not complete. Fill in every part of it.';
 const NO_TIME = 'No set time';
 
 interface TimeFieldProps extends Omit<PickerFieldProps, 'mode' | 'label' | 'shown' | 'startsAt'> {

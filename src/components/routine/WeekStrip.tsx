@@ -8,7 +8,7 @@ import { useTheme } from '@/components/ui/theme';
 import { Tick, TICK_SIZE } from '@/components/ui/Tick';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
-import { isComplete } from '@/engine/routine/days';
+import { isComplete, wasOutOfReach } from '@/engine/routine/days';
 import { describeDay, weekdayName } from '@/engine/routine/wording';
 import { useRoutine } from '@/state/routine/routine';
 import type { DateKey, RoutineDay } from '@/types/routine';
@@ -18,9 +18,9 @@ import { RestMark } from './RestMark';
 
 function DaySign({ day }: { day: RoutineDay }): ReactNode {
   if (isComplete(day)) return <Tick isDone />;
-  if (day.excuse === 'travel') return <RestMark icon="airplane" />;
-  if (day.excuse === 'lapse') return <RestMark icon="pause" />;
   if (day.total === 0) return <RestMark />;
+  if (day.done === 0 && wasOutOfReach(day))
+    return <RestMark icon={day.excuse === 'travel' ? 'airplane' : 'pause'} />;
   return <Ring share={day.done / day.total} size={TICK_SIZE} />;
 }
 

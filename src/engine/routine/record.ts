@@ -15,6 +15,10 @@ const changeDays = (routine: Routine, changed: RoutineDay[]): Routine => ({
   days: withDays(routine.days, changed),
 });
 
+function dayWithDue({ days, marks }: Routine, date: DateKey, dueIds: string[]): RoutineDay {
+  return { ...dayOn(days, date), dueIds, ...countOf(dueIds, date, marks) };
+}
+
 /** The days between two dates, on which he changed nothing, as the schedules had them. */
 export function daysAway(
   routine: Omit<Routine, 'today'>,
@@ -100,7 +104,7 @@ function releaseLaterDays(before: Routine, routine: Routine, after: DateKey): Ro
       (id) => is.includes(id) || !was.includes(id) || markOf(routine.marks, id, date),
     );
     if (dueIds.length === day.dueIds.length) return [];
-    return { ...day, dueIds, ...countOf(dueIds, date, routine.marks) };
+    return dayWithDue(routine, date, dueIds);
   });
   return changeDays(routine, released);
 }
@@ -113,7 +117,13 @@ export function withSteps(routine: Routine, steps: RoutineStep[]): Routine {
 export function withMark(routine: Routine, { stepId, date, mark }: StepMark): Routine {
   const marks = { ...routine.marks, [stepId]: { ...routine.marks[stepId], [date]: mark } };
   const { dueIds } = agendaOn(routine, date);
-  const day = { ...dayOn(routine.days, date), dueIds, ...countOf(dueIds, date, marks) };
-  const marked = changeDays({ ...routine, marks }, dueIds.length > 0 ? [day] : []);
-  return replanToday(releaseLaterDays(routine, marked, date));
+  const marked = { ...routine, marks };
+  const counted = changeDays(marked, dueIds.length > 0 ? [dayWithDue(marked, date, dueIds)] : []);
+  return replanToday(releaseLaterDays(routine, counted, date));
+}
+
+/** For Undo alone: a day that was finished only by deleting a step is open again. */
+export function withDueAgain(routine: Routine, stepId: string, date: DateKey): Routine {
+  const dueIds = new Set([...agendaOn(routine, date).dueIds, stepId]);
+  return changeDays(routine, [dayWithDue(routine, date, [...dueIds])]);
 }

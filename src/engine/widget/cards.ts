@@ -45,7 +45,7 @@ function restCard(routine: Routine, agenda: Agenda): WidgetCard {
   if (routine.steps.length === 0) return EMPTY_CARD;
   if (isAllPaused(routine.steps)) return PAUSED_CARD;
   const [next] = upcomingSteps(routine, { ...agenda, dueIds: [] });
-  const detail = next && `${next.step.title} is due ${nameLaterDay(next.date, agenda.date)}.`;
+  const detail = next && `Due ${nameLaterDay(next.date, agenda.date)}: ${next.step.title}`;
   return messageCard(describeSettled(agenda), detail ?? '');
 }
 

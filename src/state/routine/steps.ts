@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { Refusal } from '@/engine/failure';
 import { agendaOn } from '@/engine/routine/agenda';
-import { withSteps } from '@/engine/routine/record';
+import { withDueAgain, withSteps } from '@/engine/routine/record';
 import { EVERY_DAY, findScheduleFault } from '@/engine/routine/schedule';
 import {
   findTitleFault,
@@ -19,7 +19,8 @@ import { deleteForGood } from '@/services/photos/owners';
 import type { Routine, RoutineStep, StepDetails } from '@/types/routine';
 
 import { offerReminders } from './reminders';
-import { changeRoutine } from './saving';
+import { useRoutine } from './routine';
+import { changeRoutine, loadRoutine } from './saving';
 
 function checked(step: RoutineStep): RoutineStep {
   const fault = findTitleFault(step.title) ?? findScheduleFault(step.schedule);
@@ -63,14 +64,21 @@ export async function editStep(
   if (changes.reminderTime) offerReminders();
 }
 
-export const deleteStep = (id: string): Promise<void> =>
-  changeRoutine((routine) => withSteps(routine, withoutStep(routine.steps, id)), {
+/** Gives its Undo, which returns the step to its place, with its ticks. */
+export async function deleteStep(step: RoutineStep): Promise<() => Promise<void>> {
+  const { date, dueIds } = useRoutine.getState().agenda;
+  await changeRoutine((routine) => withSteps(routine, withoutStep(routine.steps, step.id)), {
     commit: deleteForGood,
   });
-
-/** Undoes a deletion. The step returns to its place, with its ticks. */
-export const restoreStep = (step: RoutineStep): Promise<void> =>
-  changeSteps((steps) => addTo(steps, step));
+  return async () => {
+    await changeRoutine((routine) => {
+      const restored = withSteps(routine, addTo(routine.steps, step));
+      return dueIds.includes(step.id) ? withDueAgain(restored, step.id, date) : restored;
+    });
+    // An old tick, from which an interval counts, is read only for a step that exists.
+    await loadRoutine();
+  };
+}
 
 export function moveStep(id: string, position: number): Promise<void> {
   return changeSteps((steps, routine) => {

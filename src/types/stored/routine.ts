@@ -14,6 +14,8 @@ export const LONGEST_INTERVAL = 90;
 
 const weekday = v.pipe(wholeNumber, v.maxValue(6));
 
+const stepCount = v.pipe(wholeNumber, v.maxValue(10_000));
+
 const schedule = v.variant('kind', [
   v.object({ kind: v.literal('daily') }),
   /** Sunday is 0. */
@@ -57,9 +59,9 @@ export const routineDaysTable = {
   orderBy: 'date',
   columns: {
     date: dateKey,
-    done: wholeNumber,
+    done: stepCount,
     /** The steps due, less the skipped ones. */
-    total: wholeNumber,
+    total: stepCount,
     /** The streak if nothing more is done on this day. */
     streak: wholeNumber,
     /** Null for a day from format 1, which kept only the count. */

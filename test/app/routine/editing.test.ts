@@ -130,6 +130,12 @@ test('Undo brings a deleted step back, in its place and with its tick', async ()
   expect(checklist()).toEqual(['✓ Wash face', 'Style hair', 'Apply beard oil']);
   await tap('Undo');
   expect(checklist()).toEqual(before);
+
+  await tap('Style hair');
+  await onStep('Apply beard oil', 'Delete step');
+  await see('3/3');
+  await tap('Undo');
+  await see('3/4');
 });
 
 test('steps move without dragging, by a screen reader’s action or a tap', async () => {

@@ -17,7 +17,7 @@ test('a free user sees the empty state, then his scan above a locked chart', asy
   const scanId = await given('givenScan', { familyId: 'square' });
   await see('Your streak');
   dontSee('Current streak');
-  await tap('Square, Jan 7, 2027, high confidence');
+  await tap('Square, Jan 7, 2027, 7:00 AM, high confidence');
   expect(screen).toHavePathname(`/result/${scanId}`);
 });
 
@@ -28,17 +28,17 @@ test('a lapsed user deletes scans without swiping, photos included, after a ques
   await given('givenLapsed');
   await tap('History');
   expect(scanLabels()).toEqual([
-    'Abstained, Jan 7, 2027, low confidence',
-    'Square, Jan 4, 2027, high confidence',
+    'Abstained, Jan 7, 2027, 7:00 AM, low confidence',
+    'Square, Jan 4, 2027, 7:00 AM, high confidence',
   ]);
 
   fireEvent(scanRows()[0], 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
   await tap('Keep it');
   expect(files.size).toBe(6);
   await tap('Edit');
-  await tap('Delete Abstained, Jan 7, 2027');
+  await tap(/^Delete Abstained, Jan 7/);
   await tap('Delete scan');
-  expect(scanLabels()).toEqual(['Square, Jan 4, 2027, high confidence']);
+  expect(scanLabels()).toEqual(['Square, Jan 4, 2027, 7:00 AM, high confidence']);
   expect(files.size).toBe(3);
 });
 

@@ -1,6 +1,7 @@
 import { AndroidImportance } from 'expo-notifications';
 
 import { OPEN_THE_APP } from '@/engine/routine/reminderPlan';
+import { currentTier } from '@/state/access';
 import { launch, stopBackgroundWork } from '@/state/launch';
 import { toggleStep } from '@/state/routine/marks';
 import { useRoutine } from '@/state/routine/routine';
@@ -19,6 +20,7 @@ const STEPS = [
   { title: 'Trim', reminderTime: '18:00', timeOfDay: 'any', schedule: on(0, 3) },
   { title: 'Oil', reminderTime: '00:30', timeOfDay: 'evening' },
 ];
+const TITLES = STEPS.map(({ title }) => title);
 const DAYS = Array.from({ length: 60 }, (_, day) => day);
 const DAILY = '08:00 Today’s routine';
 
@@ -83,7 +85,7 @@ test('a man who grooms by the schedule is reminded only of what is due and not d
     ];
     expect([day, ...deliverReminders().map(lineOf)]).toEqual([day, ...expected.filter(Boolean)]);
     await setAppState('active');
-    await mark(['Wash', 'Shave', 'Trim', 'Oil']);
+    await mark(TITLES);
   }
   expect(useRoutine.getState().streak).toEqual({ current: 60, best: 60 });
   expect(Object.values(notifications.channels)).toMatchObject([
@@ -138,3 +140,23 @@ test.each(['lifetime', 'yearly'])('opening a %s app loses no overdue reminder', 
   await mark(['Wash']);
   expect(deliverReminders().map(lineOf)).toEqual(['07:45 Shave', DAILY]);
 });
+
+test.each([true, false])(
+  'a lapse ends no streak (the store gives dates: %s)',
+  async (givesDates) => {
+    await begin('monthly', givesDates);
+    await given('givenStoreEvent', 'cancel');
+    reach(27, 7);
+    await reopen();
+    await mark(TITLES);
+    for (const day of [45, 59]) {
+      reach(day, 7);
+      await reopen();
+      await wait(5000);
+      expect(currentTier()).toBe('lapsed');
+    }
+    await given('givenPro');
+    await mark(TITLES);
+    expect(useRoutine.getState().streak.current).toBe(2);
+  },
+);

@@ -45,8 +45,8 @@ test('a finished day leaves out what he skipped, and shows the streak', () => {
 test('a day off names what comes next', () => {
   const routine = routineOf([step('Shave', { schedule: every(3) })], ['Shave']);
   expect([0, 24, 48].map((hours) => cardOf(routine, TURN + hours * HOUR).summary)).toEqual([
-    'Nothing due. Shave is due Sunday.',
-    'Nothing due. Shave is due tomorrow.',
+    'Nothing due. Due Sunday: Shave',
+    'Nothing due. Due tomorrow: Shave',
     'Routine, 0 of 1 done. Shave. Up next.',
   ]);
 });
