@@ -6,6 +6,7 @@ import { ListGroup } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 import { activeSteps, agendaOn } from '@/engine/routine/agenda';
 import { dayOn } from '@/engine/routine/days';
 import { dayName, describeOutcome } from '@/engine/routine/wording';
@@ -30,6 +31,7 @@ function DueRow({ id, date }: { id: string; date: DateKey }): ReactNode {
         <Button
           compact
           variant="quiet"
+          style={{ marginRight: space.xs }}
           label={label}
           aria-label={`${label} ${title}`}
           onPress={() =>

@@ -18,7 +18,7 @@ export function DiscardGuard({ hasChanges, onDiscard }: DiscardGuardProps): Reac
     wayOut && (
       <ConfirmSheet
         title="Discard your changes?"
-        message="This step has changes that are not saved."
+        message="What you changed here is not saved yet."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         onConfirm={() => {

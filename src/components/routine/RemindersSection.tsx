@@ -48,7 +48,7 @@ function ReminderControls(): ReactNode {
     <>
       <ListGroup>
         <SwitchRow
-          {...reminderRow('Once a day, and at each step’s own time')}
+          {...reminderRow('Daily, at each step’s time, and for your next cut')}
           value={remindersEnabled}
           disabled={!hasScheduler()}
           onChange={setReminders}
@@ -86,7 +86,9 @@ export function RemindersSection(): ReactNode {
       ) : (
         <ListGroup>
           <ListRow
-            {...reminderRow(wereOn ? 'Stopped until you renew' : 'For your routine and its steps')}
+            {...reminderRow(
+              wereOn ? 'Stopped until you renew' : 'For your routine and your next cut',
+            )}
             locked
             onPress={() => openPaywall('reminders')}
           />

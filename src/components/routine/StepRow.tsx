@@ -2,6 +2,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { space } from '@/constants/theme';
 import { useAccess } from '@/state/access';
 import type { RoutineStep } from '@/types/routine';
 
@@ -27,6 +28,7 @@ export function StepRow({ handle, ...check }: StepRowProps): ReactNode {
             label={`Edit ${check.step.title}`}
             accessibilityHint="Skip, change, pause or delete it"
             onPress={() => setIsOpen(true)}
+            style={!handle && { marginRight: space.xs }}
           />
           {handle}
           {isOpen && <StepSheet step={check.step} onClose={() => setIsOpen(false)} />}

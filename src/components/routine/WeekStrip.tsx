@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { Ring } from '@/components/ui/Ring';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { Tick, TICK_SIZE } from '@/components/ui/Tick';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, space } from '@/constants/theme';
+import { radius, space, TOUCH_TARGET } from '@/constants/theme';
 import { isComplete, wasOutOfReach } from '@/engine/routine/days';
 import { describeDay, weekdayName } from '@/engine/routine/wording';
 import { useRoutine } from '@/state/routine/routine';
@@ -32,21 +32,23 @@ export function WeekStrip(): ReactNode {
   return (
     <Row style={styles.strip}>
       {week.map((day) => (
-        <Touchable
-          key={day.date}
-          label={describeDay(day)}
-          onPress={() => setOpened(day.date)}
-          style={styles.day}
-        >
-          <DaySign day={day} />
+        <Column key={day.date} fill>
+          <Touchable
+            label={describeDay(day)}
+            onPress={() => setOpened(day.date)}
+            style={styles.day}
+          >
+            <DaySign day={day} />
+          </Touchable>
           <View
+            aria-hidden
             style={[styles.letter, day.date === today && { backgroundColor: colors.accentWash }]}
           >
             <Text variant="tiny" color={day.date === today ? 'text' : 'muted'} align="center">
               {weekdayName(day.date).charAt(0)}
             </Text>
           </View>
-        </Touchable>
+        </Column>
       ))}
       {opened !== null && <DaySheet date={opened} onClose={() => setOpened(null)} />}
     </Row>
@@ -56,6 +58,14 @@ export function WeekStrip(): ReactNode {
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.sm },
   // Seven must fit across the narrowest phone.
-  day: { flex: 1, minWidth: 0, alignItems: 'center', gap: space.xs, borderRadius: radius.control },
-  letter: { minWidth: TICK_SIZE, paddingVertical: 2, borderRadius: radius.pill },
+  day: { minWidth: 0, alignItems: 'center', borderRadius: radius.control },
+  // It lies over the lower part of its day's target.
+  letter: {
+    alignSelf: 'center',
+    minWidth: TICK_SIZE,
+    marginTop: TICK_SIZE + space.xs - TOUCH_TARGET,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    pointerEvents: 'none',
+  },
 });

@@ -39,7 +39,7 @@ export function PickerInput(props: PickerInputProps): ReactNode {
           padding: 0,
           border: 0,
           outlineOffset: 6,
-          fontFamily: 'system-ui, sans-serif',
+          fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
           background: 'none',
           color: value === null ? colors.muted : colors.text,
           colorScheme: scheme,
