@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
@@ -20,6 +20,9 @@ const ZONE_NAMES: Record<SkinZone, string> = {
   nose: 'Nose',
   cheeks: 'Cheeks',
 };
+
+/** With less room than this beside the map, the caption drops below it. */
+const CAPTION_WIDTH = 120;
 
 interface FindingProps {
   topic: string;
@@ -51,16 +54,21 @@ export function SkinTab({
   skin: SkinAppearance;
   familyId: FamilyId;
 }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const shine = shineWords[skin.shine];
   const evenness = evennessWords[skin.evenness];
   return (
     <>
       <ListGroup>
-        <Row gap="lg" style={styles.row}>
+        <Row wrap gap="lg" justify="center" style={styles.row}>
           <Column style={styles.map}>
             <SkinMap familyId={familyId} shineZones={skin.shineZones} />
           </Column>
-          <Text variant="caption" color="secondary" fill>
+          <Text
+            variant="caption"
+            color="secondary"
+            style={{ flexGrow: 1, flexBasis: CAPTION_WIDTH * fontScale }}
+          >
             Read from your forehead, nose and upper cheeks, and compared only with your own skin.
             Hair and beard are left out.
           </Text>

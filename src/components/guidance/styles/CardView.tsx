@@ -32,8 +32,14 @@ function OrderRow({ place, measures, how }: CardRow): ReactNode {
   );
 }
 
-/** The sentence to say, over the rows that a barber works from. */
-export function CardView({ card }: { card: BarberCard }): ReactNode {
+/** The sentence to say, over the rows that a barber works from. Children go between them. */
+export function CardView({
+  card,
+  children,
+}: {
+  card: BarberCard;
+  children?: ReactNode;
+}): ReactNode {
   const { colors } = useTheme();
   const units = readUnits();
   const isPair = card.haircut !== null && card.beard !== null;
@@ -46,6 +52,7 @@ export function CardView({ card }: { card: BarberCard }): ReactNode {
           </Text>
         ))}
       </View>
+      {children}
       {listCard(card, units).map(({ title, rows }, place) => (
         <Column key={title} gap="sm">
           {(isPair || place > 0) && (
