@@ -6,10 +6,13 @@ import { SceneDrawing } from '@/components/drawings/SceneDrawing';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { TopBar } from '@/components/ui/TopBar';
 import type { Tally } from '@/engine/transfer/tally';
 import { currentTier } from '@/state/access';
 
 import { TallyCard } from './TallyCard';
+
+const goHome = (): void => router.dismissTo('/');
 
 export function ImportDone({ added }: { added: Tally }): ReactNode {
   // Read once, so that the button outlives a restore and can tell him how it went.
@@ -21,16 +24,16 @@ export function ImportDone({ added }: { added: Tally }): ReactNode {
           title: 'Import complete',
           message: isPro
             ? 'It is all here, beside what you already had.'
-            : 'It is all here to read. Pro does not travel in an export: if you have it, restore it.',
+            : 'It is all here to read. If you have Pro, restore your purchase to use it on this device.',
         };
   const footer = (
     <>
-      <Button label="Done" onPress={() => router.dismissTo('/')} />
+      <Button label="Done" onPress={goHome} />
       {!isPro && <RestoreButton />}
     </>
   );
   return (
-    <Screen footer={footer}>
+    <Screen header={<TopBar leave="Close" onLeave={goHome} />} footer={footer}>
       <EmptyState drawing={<SceneDrawing scene="notebook" size={140} />} {...words}>
         {added.length > 0 && <TallyCard title="Added" tally={added} />}
       </EmptyState>

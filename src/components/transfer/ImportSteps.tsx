@@ -1,4 +1,5 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
 import { Button } from '@/components/ui/Button';
@@ -84,6 +85,8 @@ export function ImportSteps({ onLeave }: { onLeave?: () => void }): ReactNode {
   const [isReading, setReading] = useState(false);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const { start, progress } = useJob('Import');
+  const page = useRef<ScrollView>(null);
+  useEffect(() => void page.current?.scrollTo({ y: 0 }), [outcome, chosen]);
 
   const choose = async (): Promise<void> => {
     setOutcome(null);
@@ -116,16 +119,11 @@ export function ImportSteps({ onLeave }: { onLeave?: () => void }): ReactNode {
   ) : (
     <Button label="Choose a file" icon="folder-open-outline" busy={isReading} onPress={choose} />
   );
-  const footer = (
-    <Column gap="sm">
-      {outcome && <Notice {...outcome} />}
-      {progress ?? buttons}
-    </Column>
-  );
   return (
-    <Screen header={<TopBar onLeave={onLeave} />} footer={footer}>
+    <Screen header={<TopBar onLeave={onLeave} />} footer={progress ?? buttons} scrollRef={page}>
       <Column gap="lg">
         <ScreenTitle eyebrow="Your data" title="Import" />
+        {outcome && <Notice {...outcome} />}
         {chosen ? <Preview {...chosen} /> : <Introduction />}
       </Column>
     </Screen>

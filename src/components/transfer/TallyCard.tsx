@@ -1,23 +1,31 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
+import { ListGroup } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 import type { Tally } from '@/engine/transfer/tally';
 
 export function TallyCard({ title, tally }: { title: string; tally: Tally }): ReactNode {
   return (
-    <Card>
-      <Text role="heading" variant="eyebrow" color="muted">
-        {title}
-      </Text>
-      <Column gap="xs">
+    <Section minor title={title}>
+      <ListGroup>
         {tally.map(({ count, noun }) => (
-          <Text key={noun} color="secondary">
-            <Text variant="heading">{count.toLocaleString('en-US')}</Text> {noun}
-          </Text>
+          <Row key={noun} accessible align="baseline" gap="md" style={styles.row}>
+            <Text variant="heading" color="accent" align="right" style={styles.count}>
+              {count.toLocaleString('en-US')}
+            </Text>
+            <Text fill>{noun}</Text>
+          </Row>
         ))}
-      </Column>
-    </Card>
+      </ListGroup>
+    </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  count: { minWidth: space.xxl },
+});

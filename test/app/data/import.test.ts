@@ -46,8 +46,8 @@ test('a new phone imports from Onboarding, and he can read it all without Pro', 
   await see(/cut off/);
   picker.file = RELEASED_ZIP;
   await tap('Choose a file');
-  for (const line of ['3 scans', '4 routine steps', '6 Coach messages', '9 photos'])
-    await see(line);
+  await see('It holds');
+  expect(screen.root).toHaveTextContent(/3scans.*4routine steps.*6Coach messages.*9photos/);
   await tap('Import');
   await see('Import complete');
   await tap('Done');
