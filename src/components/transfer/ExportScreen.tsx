@@ -100,6 +100,7 @@ export function ExportScreen(): ReactNode {
       <FlatList
         data={scans}
         extraData={unticked}
+        windowSize={3}
         ListHeaderComponent={introduction}
         renderItem={({ item }) => (
           <ScanChoice

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
@@ -6,8 +7,12 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { Job } from '@/engine/transfer/job';
 
-// Drawing more often than this would only slow the work.
-const SHOWN_EVERY_MS = 100;
+interface Running {
+  name: 'Export' | 'Import';
+  controller: AbortController;
+  /** A store, so that progress draws the bar again and not the whole screen. */
+  percent: StoreApi<number>;
+}
 
 interface JobControl {
   start<Result>(work: (job: Job) => Promise<Result>): Promise<Result | 'cancelled'>;
@@ -15,22 +20,29 @@ interface JobControl {
   progress: ReactNode;
 }
 
+function Progress({ name, controller, percent }: Running): ReactNode {
+  const done = useStore(percent);
+  return (
+    <Row gap="lg">
+      <Column gap="sm" fill>
+        <Text variant="strong">{`${name}ing… ${done}%`}</Text>
+        <ProgressBar label={`${name} progress`} share={done / 100} />
+      </Column>
+      <Button label="Cancel" variant="secondary" compact onPress={() => controller.abort()} />
+    </Row>
+  );
+}
+
 /** Runs an export or import. Leaving the screen cancels it. */
-export function useJob(name: 'Export' | 'Import'): JobControl {
-  const [running, setRunning] = useState<AbortController | null>(null);
-  const [share, setShare] = useState(0);
-  useEffect(() => () => running?.abort(), [running]);
+export function useJob(name: Running['name']): JobControl {
+  const [running, setRunning] = useState<Running | null>(null);
+  useEffect(() => () => running?.controller.abort(), [running]);
 
   const start: JobControl['start'] = async (work) => {
     const controller = new AbortController();
-    let shownAt = Date.now();
-    const onProgress = (next: number): void => {
-      if (Date.now() - shownAt < SHOWN_EVERY_MS) return;
-      shownAt = Date.now();
-      setShare(next);
-    };
-    setRunning(controller);
-    setShare(0);
+    const percent = createStore(() => 0);
+    const onProgress = (share: number): void => percent.setState(Math.round(share * 100));
+    setRunning({ name, controller, percent });
     try {
       return await work({ signal: controller.signal, onProgress });
     } catch (error) {
@@ -40,15 +52,5 @@ export function useJob(name: 'Export' | 'Import'): JobControl {
       setRunning(null);
     }
   };
-
-  const progress = running && (
-    <Row gap="lg">
-      <Column gap="sm" fill>
-        <Text variant="strong">{`${name}ing… ${Math.round(share * 100)}%`}</Text>
-        <ProgressBar label={`${name} progress`} share={share} />
-      </Column>
-      <Button label="Cancel" variant="secondary" compact onPress={() => running.abort()} />
-    </Row>
-  );
-  return { start, progress };
+  return { start, progress: running && <Progress {...running} /> };
 }

@@ -2,11 +2,13 @@ import { fillSettings } from '@/engine/transfer/fillSettings';
 import type { IncomingExport } from '@/engine/transfer/format';
 import { damagedData } from '@/engine/transfer/refusals';
 import { counted, SETTINGS, tallyOf, type Tally } from '@/engine/transfer/tally';
+import { storedCoach } from '@/types/stored/coach';
 import type { IncomingRows, StoredFeature, Table } from '@/types/stored/declare';
 import { storedFeatures, storedTables } from '@/types/stored/registry';
 import { storedRoutine } from '@/types/stored/routine';
 import { storedScans } from '@/types/stored/scans';
 
+import { mergeCoach } from './coachMessages';
 import type { Database } from './connection';
 import { mergeRoutine } from './routineImport';
 import { insertNewRows, selectRows } from './rows';
@@ -19,6 +21,7 @@ type Merge = (db: Database, rowsOf: IncomingRows, exportedAt: string) => Promise
 const MERGES = new Map<StoredFeature, Merge>([
   [storedScans, mergeScans],
   [storedRoutine, mergeRoutine],
+  [storedCoach, mergeCoach],
 ]);
 
 /** Every declared row, by table. */

@@ -65,6 +65,11 @@ function trackingPhotos(write: Write, newPaths: readonly string[]): Write {
   };
 }
 
+export async function photosNotHere(paths: readonly string[]): Promise<string[]> {
+  const here = new Set(await photos.list());
+  return paths.filter((path) => !here.has(path));
+}
+
 /** Whether there are photos that the database knows nothing of. */
 export function hasStrayPhotos(): Promise<boolean> {
   return inTurn(async () => {
@@ -78,17 +83,20 @@ export function hasStrayPhotos(): Promise<boolean> {
 /** Deletes what an interrupted save, import or deletion left. */
 export const sweepPhotos = (): Promise<void> => inTurn(removeLoosePhotos);
 
-/** Stores new files, then writes the rows that name them. All of it happens, or none. */
+/** Stores the files that are not here yet, then writes their rows. All of it happens, or none. */
 export function addPhotos(
   paths: readonly string[],
-  storeFiles: () => Promise<void>,
+  storeFiles: (newPaths: string[]) => Promise<void>,
   write: Write,
 ): Promise<void> {
   return inTurn(async () => {
+    // Half a file from an earlier try must not pass for a photo that is here.
+    await removeLoosePhotos();
+    const newPaths = await photosNotHere(paths);
     try {
-      await query((db) => markLoose(db, paths));
-      await storeFiles();
-      await transaction(trackingPhotos(write, paths));
+      await query((db) => markLoose(db, newPaths));
+      await storeFiles(newPaths);
+      await transaction(trackingPhotos(write, newPaths));
     } finally {
       await tidy();
     }
@@ -100,8 +108,8 @@ export function saveWithPhotos(
   stills: readonly { uri: string; path: string }[],
   write: Write,
 ): Promise<void> {
-  const keepStills = async (): Promise<void> => {
-    for (const { uri, path } of stills) await photos.keep(uri, path);
+  const keepStills = async (newPaths: string[]): Promise<void> => {
+    for (const { uri, path } of stills) if (newPaths.includes(path)) await photos.keep(uri, path);
   };
   return addPhotos(
     stills.map(({ path }) => path),

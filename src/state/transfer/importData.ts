@@ -10,8 +10,7 @@ import { services } from '@/services/chosen';
 import { destroyDatabase } from '@/services/database/connection';
 import { clearStamp, setStamp } from '@/services/database/stamps';
 import { mergeExport, photosOf } from '@/services/database/transfer';
-import { addPhotos, sweepPhotos } from '@/services/photos/owners';
-import { photos } from '@/services/photos/photos';
+import { addPhotos, photosNotHere } from '@/services/photos/owners';
 import { archive } from '@/services/transfer/archive';
 import type { OpenedArchive } from '@/services/transfer/types';
 import { storedFeatures, storedTables } from '@/types/stored/registry';
@@ -35,28 +34,20 @@ export interface ChosenExport {
 /** What the last import added. It is kept here because the app relaunches around its screen. */
 export const useImported = createStore<{ added: Tally | null }>({ added: null });
 
-async function photosNotHere({ rowsOf }: IncomingExport): Promise<string[]> {
-  const onDevice = new Set(await photos.list());
-  return photosOf(rowsOf).filter((path) => !onDevice.has(path));
-}
-
 async function store(incoming: IncomingExport, zip: OpenedArchive, job: Job): Promise<Tally> {
-  // What an interrupted import left must not pass for photos that he has.
-  await sweepPhotos();
-  const paths = (await photosNotHere(incoming)).filter(zip.hasPhoto);
-  const added = counted(paths.length, PHOTOS);
-  await addPhotos(
-    paths,
-    () => zip.keepPhotos(paths, partOf(job, 0, 0.85)),
-    async (db) => {
-      added.unshift(...(await mergeExport(db, incoming, services.clock.now())));
-      await clearStamp(db, 'isNew');
-      await setStamp(db, 'onboardingDone');
-      if (incoming.freeScanUsed) await setStamp(db, 'freeScanUsed');
-      if (added.length > 0) await setStamp(db, 'hasImported');
-      advance(job, 1);
-    },
-  );
+  const added: Tally = [];
+  const keepPhotos = (paths: string[]): Promise<void> => {
+    added.push(...counted(paths.length, PHOTOS));
+    return zip.keepPhotos(paths, partOf(job, 0, 0.85));
+  };
+  await addPhotos(photosOf(incoming.rowsOf).filter(zip.hasPhoto), keepPhotos, async (db) => {
+    added.unshift(...(await mergeExport(db, incoming, services.clock.now())));
+    await clearStamp(db, 'isNew');
+    await setStamp(db, 'onboardingDone');
+    if (incoming.freeScanUsed) await setStamp(db, 'freeScanUsed');
+    if (added.length > 0) await setStamp(db, 'hasImported');
+    advance(job, 1);
+  });
   return added;
 }
 
@@ -82,15 +73,16 @@ export async function chooseExport(): Promise<ChosenExport | null> {
   if ((picked.size ?? 0) > LIMITS.whole) throw refusal('tooLarge');
   const zip = await archive.open(picked);
   const incoming = readExport(zip.json, storedFeatures);
+  const named = photosOf(incoming.rowsOf);
   return {
     fileName: picked.name,
     exportedAt: incoming.exportedAt,
     holds: [
       ...tallyOf(storedTables, (table) => incoming.rowsOf(table).length),
       ...counted(Object.keys(fillSettings({}, incoming.settings)).length, SETTINGS),
-      ...counted(photosOf(incoming.rowsOf).filter(zip.hasPhoto).length, PHOTOS),
+      ...counted(named.filter(zip.hasPhoto).length, PHOTOS),
     ],
-    absentPhotos: (await photosNotHere(incoming)).filter((path) => !zip.hasPhoto(path)).length,
+    absentPhotos: (await photosNotHere(named)).filter((path) => !zip.hasPhoto(path)).length,
     merge: (job) => merge(incoming, zip, job),
   };
 }

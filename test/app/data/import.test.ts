@@ -78,6 +78,8 @@ describe('an import', () => {
     await importZip(RELEASED_ZIP);
     const { version, exportedAt, settings, ...released } = releasedData();
     const now = await everything();
+    // Without Pro, launch marks today as a day that ends no streak.
+    delete released.routineDays.at(-1).streak;
     expect(now).toMatchObject(released);
     expect(now.files).toEqual(RELEASED_PHOTOS);
     const { hairProfile, look, remindersEnabled } = settings;
@@ -212,13 +214,14 @@ describe('export, Delete all, import and export again', () => {
 
   test('gives the same data', async () => {
     const anySettings = arbitraryOf(v.object(settingsThatAre('importedSettings')));
+    await restartUnseen();
+    await given('givenPro');
+    for (const seed of SEEDS) await given(...seed);
+    const seeded = Object.entries(await transaction(selectTables));
+    expect(seeded.filter(([, rows]) => rows.length === 0)).toEqual([]);
+
+    // Each trip starts from what the last one imported.
     const roundTrip = async (changes, settings) => {
-      await uninstallApp();
-      await restartUnseen();
-      await given('givenPro');
-      for (const seed of SEEDS) await given(...seed);
-      const seeded = Object.entries(await transaction(selectTables));
-      expect(seeded.filter(([, rows]) => rows.length === 0)).toEqual([]);
       for (const cell of changes) await change(cell);
       await saveSettings(settings);
       await restartUnseen();
