@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
@@ -20,9 +20,6 @@ const ZONE_NAMES: Record<SkinZone, string> = {
   nose: 'Nose',
   cheeks: 'Cheeks',
 };
-
-/** With less room than this beside the map, the caption drops below it. */
-const CAPTION_WIDTH = 120;
 
 interface FindingProps {
   topic: string;
@@ -54,25 +51,18 @@ export function SkinTab({
   skin: SkinAppearance;
   familyId: FamilyId;
 }): ReactNode {
-  const { fontScale } = useWindowDimensions();
   const shine = shineWords[skin.shine];
   const evenness = evennessWords[skin.evenness];
   return (
     <>
       <ListGroup>
-        <Row wrap gap="lg" justify="center" style={styles.row}>
-          <Column style={styles.map}>
-            <SkinMap familyId={familyId} shineZones={skin.shineZones} />
-          </Column>
-          <Text
-            variant="caption"
-            color="secondary"
-            style={{ flexGrow: 1, flexBasis: CAPTION_WIDTH * fontScale }}
-          >
+        <Column gap="md" align="center" style={styles.row}>
+          <SkinMap familyId={familyId} shineZones={skin.shineZones} size={148} />
+          <Text variant="caption" color="secondary" align="center">
             Read from your forehead, nose and upper cheeks, and compared only with your own skin.
             Hair and beard are left out.
           </Text>
-        </Row>
+        </Column>
         <Finding topic="Shine" words={shine} zones={skin.shineZones} />
         <Finding topic="Evenness" words={evenness} />
       </ListGroup>
@@ -89,4 +79,4 @@ export function SkinTab({
 
 export const SkinFooter = (): ReactNode => <Notice message={SKIN_FOOTER} />;
 
-const styles = StyleSheet.create({ row: { padding: space.lg }, map: { width: '44%' } });
+const styles = StyleSheet.create({ row: { padding: space.lg } });
