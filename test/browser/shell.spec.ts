@@ -1,7 +1,14 @@
 import { expect, test } from '../support/browser';
 
-test('before Onboarding, each way out leads to it, and a double tap turns one page', async ({ app, page }) => {
-  for (const [path, wayOut] of [['/privacy', 'Back'], ['/step/new', 'Close'], ['/nowhere', 'Go to Home']]) {
+test('before Onboarding, each way out leads to it, and a double tap turns one page', async ({
+  app,
+  page,
+}) => {
+  for (const [path, wayOut] of [
+    ['/privacy', 'Back'],
+    ['/step/new', 'Close'],
+    ['/nowhere', 'Go to Home'],
+  ]) {
     await app.open(path);
     await app.tap(wayOut);
     await expect(app.control('Page 1 of 3')).toBeVisible();
@@ -11,7 +18,10 @@ test('before Onboarding, each way out leads to it, and a double tap turns one pa
   await expect(page).toHaveURL(/onboarding$/);
 });
 
-test("the browser's Back closes a sheet, and a closed sheet leaves no step behind", async ({ app, page }) => {
+test("the browser's Back closes a sheet, and a closed sheet leaves no step behind", async ({
+  app,
+  page,
+}) => {
   const sheet = page.getByRole('dialog');
   await app.open();
   await app.given('givenOnboarded');
@@ -30,14 +40,19 @@ test("the browser's Back closes a sheet, and a closed sheet leaves no step behin
   await expect(app.control('Settings')).toHaveAttribute('aria-selected', 'true');
 });
 
-test('a drag scrolls a long routine, and a long title leaves Undo in view', async ({ app, page }) => {
+test('a drag scrolls a long routine, and a long title leaves Undo in view', async ({
+  app,
+  page,
+}) => {
   const longTitle = 'W'.repeat(60);
   const titles = [...Array.from({ length: 15 }, (_, index) => `Habit ${index + 1}`), longTitle];
   const rows = page.getByRole('checkbox');
   await app.open();
   await app.given('givenOnboarded');
   await app.given('givenPro');
-  await app.given('givenRoutine', { steps: titles.map((title) => ({ title, timeOfDay: 'morning' })) });
+  await app.given('givenRoutine', {
+    steps: titles.map((title) => ({ title, timeOfDay: 'morning' })),
+  });
   await app.tap('Routine');
 
   await app.control('Reorder Habit 1').hover();
@@ -46,7 +61,13 @@ test('a drag scrolls a long routine, and a long title leaves Undo in view', asyn
   const { width, height } = page.viewportSize();
   await page.mouse.move(width - 40, height - 20, { steps: 12 });
   await expect(app.control(longTitle)).toBeInViewport({ ratio: 1 });
-  await expect.poll(async () => (await app.control('Habit 1').boundingBox()).y - (await app.control(longTitle).boundingBox()).y).toBeGreaterThan(50);
+  await expect
+    .poll(
+      async () =>
+        (await app.control('Habit 1').boundingBox()).y -
+        (await app.control(longTitle).boundingBox()).y,
+    )
+    .toBeGreaterThan(50);
   await page.mouse.up();
   await expect(rows.last()).toContainText('Habit 1');
 
