@@ -17,20 +17,21 @@ export function ScanCard({ scan }: { scan: ScanSummary }): ReactNode {
   return (
     <Card style={styles.card}>
       <ScanPhoto imagePath={scan.frontImagePath} style={styles.photo} />
-      <Column fill gap="xs">
-        <Row wrap gap="xs" justify="space-between">
+      <Row fill wrap gap="xs" justify="space-between">
+        <Column style={styles.words}>
           <Text variant="heading">{scanTitle(scan)}</Text>
-          <ConfidenceBadge band={scan.confidenceBand} short />
-        </Row>
-        <Text variant="caption" color="muted">
-          {scanMoment(scan)}
-        </Text>
-      </Column>
+          <Text variant="caption" color="muted">
+            {scanMoment(scan)}
+          </Text>
+        </Column>
+        <ConfidenceBadge band={scan.confidenceBand} short />
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingRight: space.md },
+  words: { maxWidth: '100%' },
   photo: { width: 51, borderRadius: radius.card - space.sm },
 });
