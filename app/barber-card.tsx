@@ -1,1 +1,1 @@
-export { BarberCardScreen as default } from '@/components/guidance/styles/BarberCardScreen';
+export { StyleCardScreen as default } from '@/components/notebook/card/StyleCardScreen';

@@ -3,6 +3,7 @@ import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
+import { RecentHaircuts } from '@/components/notebook/visits/RecentHaircuts';
 import { DeleteScanSheet } from '@/components/result/DeleteScanSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -38,6 +39,7 @@ function NoScans(): ReactNode {
 
 export function HistoryScreen(): ReactNode {
   const hasChart = useAccess('readHistory');
+  const hasNotebook = useAccess('readNotebook');
   const isRoutineLoaded = useRoutineLoaded();
   const [limit, setLimit] = useState(FIRST_PAGE);
   const scans = useScanList(limit);
@@ -51,6 +53,7 @@ export function HistoryScreen(): ReactNode {
     <Column gap="xl">
       <ScreenTitle eyebrow="Your record" title="History" />
       {isRoutineLoaded && hasChart && <StreakCard />}
+      {hasNotebook && <RecentHaircuts />}
       {!!scans?.length && (
         <Row style={styles.heading}>
           <Text role="heading" variant="heading" fill>

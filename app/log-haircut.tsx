@@ -1,0 +1,1 @@
+export { VisitFormScreen as default } from '@/components/notebook/visits/VisitFormScreen';

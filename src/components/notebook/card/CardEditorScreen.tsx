@@ -1,0 +1,110 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { CardPortraits } from '@/components/guidance/styles/StylePortrait';
+import { ListGroup } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useTheme } from '@/components/ui/theme';
+import { TopBar } from '@/components/ui/TopBar';
+import { useSize } from '@/components/ui/useSize';
+import { space } from '@/constants/theme';
+import { makeCard, PLAIN_HAIRCUT } from '@/engine/guidance/card/make';
+import { sayCard } from '@/engine/guidance/card/sentence';
+import { listFields } from '@/engine/notebook/cardFields';
+import { findTextFault } from '@/engine/notebook/typing';
+import { useHairProfile } from '@/state/guidance/hairProfile';
+import { readUnits } from '@/state/guidance/units';
+import { readOwnCard, saveCard, useOwnFamily } from '@/state/notebook/card';
+import { useCardDraft } from '@/state/notebook/drafts';
+import type { OwnCard } from '@/types/notebook';
+
+import { FormLock } from '../FormLock';
+import { NotebookRoute } from '../NotebookRoute';
+import { SaveFooter } from '../SaveFooter';
+import { FieldRow } from './FieldRow';
+
+/** The most of the screen that the sentence takes before it scrolls. */
+const SENTENCE_SHARE = 0.23;
+
+function Sentence({ text, maxHeight }: { text: string; maxHeight: number }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ScrollView tabIndex={0} style={[styles.sentence, { maxHeight, borderColor: colors.brass }]}>
+      <Text aria-live="polite" color={text ? 'text' : 'muted'}>
+        {text ? `“${text}”` : 'Choose a haircut, a beard or both.'}
+      </Text>
+    </ScrollView>
+  );
+}
+
+function CardEditor(): ReactNode {
+  const wearer = { profile: useHairProfile(), familyId: useOwnFamily(), units: readUnits() };
+  const [{ height }, onLayout] = useSize();
+  const [isTyping, setTyping] = useState(false);
+  const [original] = useState<OwnCard>(
+    () =>
+      readOwnCard() ?? {
+        order: { ...makeCard([], wearer.profile, null), haircut: PLAIN_HAIRCUT },
+        ownLine: '',
+      },
+  );
+  const card = useCardDraft(({ draft }) => draft) ?? original;
+  const change = (changes: Partial<OwnCard>): void =>
+    useCardDraft.setState({ draft: { ...card, ...changes } });
+  const sentence = sayCard(card.order, wearer.units);
+
+  const header = (
+    <>
+      <TopBar title="Edit your card" leave="Cancel" />
+      {/* A small phone has no room for both this and the keyboard. */}
+      {!isTyping && <Sentence text={sentence} maxHeight={height * SENTENCE_SHARE} />}
+    </>
+  );
+  const footer = (
+    <SaveFooter
+      label="Save card"
+      hasChanges={JSON.stringify(card) !== JSON.stringify(original)}
+      onSave={() => saveCard(card)}
+      onFinish={() => useCardDraft.setState({ draft: null })}
+    />
+  );
+  return (
+    <View style={styles.screen} onLayout={onLayout}>
+      <Screen header={header} footer={footer}>
+        <FormLock />
+        {!!sentence && <CardPortraits card={card.order} familyId={wearer.familyId} />}
+        {listFields(card.order, wearer).map((fields, group) => (
+          <ListGroup key={group}>
+            {fields.map((field) => (
+              <FieldRow key={field.place} field={field} onChange={(order) => change({ order })} />
+            ))}
+          </ListGroup>
+        ))}
+        <TextField
+          label="In my words"
+          placeholder="Mind the cowlick at the crown."
+          hint="Optional. It appears on your card as you write it."
+          multiline
+          value={card.ownLine}
+          error={findTextFault('ownLine', card.ownLine)}
+          onChangeText={(ownLine) => change({ ownLine })}
+          onFocus={() => setTyping(true)}
+          onBlur={() => setTyping(false)}
+        />
+      </Screen>
+    </View>
+  );
+}
+
+export const CardEditorScreen = (): ReactNode => (
+  <NotebookRoute>
+    <CardEditor />
+  </NotebookRoute>
+);
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  sentence: { flexGrow: 0, marginBottom: space.md, paddingLeft: space.md, borderLeftWidth: 2 },
+});

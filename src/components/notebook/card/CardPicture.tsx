@@ -1,0 +1,70 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardPortraits } from '@/components/guidance/styles/StylePortrait';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/theme';
+import { space } from '@/constants/theme';
+import { listCard } from '@/engine/guidance/card/rows';
+import { nameCard, sayCard } from '@/engine/guidance/card/sentence';
+import type { CardNote } from '@/engine/notebook/ownCard';
+import { readUnits } from '@/state/guidance/units';
+import type { BarberCard } from '@/types/barberCard';
+import type { FamilyId } from '@/types/family';
+
+import { PhotoStrip } from '../visits/VisitPhoto';
+import { CardNotes } from './CardNotes';
+
+export interface CardContent {
+  order: BarberCard;
+  familyId: FamilyId | null;
+  notes: CardNote[];
+  photos: string[];
+}
+
+/** The card, short enough to be read whole in a chat. */
+export function CardPicture({
+  order,
+  familyId,
+  notes,
+  photos,
+  ref,
+}: CardContent & { ref: Ref<View> }): ReactNode {
+  const { colors } = useTheme();
+  const units = readUnits();
+  const rows = listCard(order, units).flatMap((section) => section.rows);
+  return (
+    <View ref={ref} collapsable={false} style={[styles.picture, { backgroundColor: colors.card }]}>
+      <Column>
+        <Text variant="eyebrow" color="accent">
+          Chairnote
+        </Text>
+        <Text variant="title">{nameCard(order)}</Text>
+      </Column>
+      <CardPortraits card={order} familyId={familyId} />
+      <Text>“{sayCard(order, units)}”</Text>
+      <CardNotes notes={notes} small />
+      <PhotoStrip paths={photos} />
+      <Row wrap align="flex-start" style={[styles.lengths, { borderColor: colors.brass }]}>
+        {rows.map(
+          ({ place, measures }) =>
+            measures && (
+              <Column key={place} style={styles.length}>
+                <Text variant="tiny" color="accent">
+                  {place}
+                </Text>
+                <Text variant="heading">{measures[0]}</Text>
+              </Column>
+            ),
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { gap: space.md, padding: space.lg },
+  lengths: { rowGap: space.sm, paddingTop: space.md, borderTopWidth: 1 },
+  length: { minWidth: '33%', paddingRight: space.xs },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CardPortrait } from '@/components/guidance/styles/StylePortrait';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { ListGroup } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/theme';
+import { summarizeCard } from '@/engine/guidance/card/rows';
+import { nameCard } from '@/engine/guidance/card/sentence';
+import { useAccess } from '@/state/access';
+import { readUnits } from '@/state/guidance/units';
+import { useGrowth, useOwnCard, useOwnFamily } from '@/state/notebook/card';
+import { useNextCut } from '@/state/notebook/notebook';
+import type { BarberCard } from '@/types/barberCard';
+
+import { GrowthBar } from '../card/GrowthBar';
+import { openOwnCard } from '../links';
+import { LogButton } from '../LogButton';
+import { CardInvitation } from './CardInvitation';
+import { NextCutRow } from './NextCutRow';
+
+function CardRow({ order }: { order: BarberCard }): ReactNode {
+  return (
+    <Touchable label={`Your card: ${nameCard(order)}`} onPress={openOwnCard} style={styles.card}>
+      <Column style={styles.portrait}>
+        <CardPortrait card={order} familyId={useOwnFamily()} />
+      </Column>
+      <Column fill>
+        <Text variant="eyebrow" color="accent">
+          Your card
+        </Text>
+        <Text variant="heading">{nameCard(order)}</Text>
+        <Text variant="caption" color="muted">
+          {summarizeCard(order, readUnits()).join(' · ')}
+        </Text>
+      </Column>
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Touchable>
+  );
+}
+
+/** His card, when the next cut is due, and the way to log one. */
+export function NotebookSummary(): ReactNode {
+  const canEdit = useAccess('editNotebook');
+  const card = useOwnCard();
+  const nextCut = useNextCut();
+  const growth = useGrowth();
+  return (
+    <ListGroup>
+      {card ? <CardRow order={card.order} /> : <CardInvitation />}
+      {growth && (
+        <Column style={styles.growth}>
+          <GrowthBar growth={growth} />
+        </Column>
+      )}
+      {nextCut && <NextCutRow nextCut={nextCut} />}
+      {(canEdit || card || nextCut) && <LogButton variant="quiet" />}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingRight: space.lg,
+  },
+  portrait: { width: '27%' },
+  growth: { padding: space.lg, paddingTop: space.md },
+});

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+
+import { remindOfCut } from '@/engine/notebook/nextCut';
+import { services } from '@/services/chosen';
+import { photoTray } from '@/services/photoPicker/photoTray';
+
+import { supplyReminders } from '../routine/scheduler';
+import { useSettings } from '../settings';
+import { reportFailure } from '../toast';
+import { recoverDraft } from './drafts';
+import { loadNotebook, nextCutOf, useNotebook } from './notebook';
+
+function reload(): void {
+  const loading = loadNotebook();
+  reportFailure(loading, 'Your haircuts could not be read.');
+  // The routine's reminders must not wait for ever.
+  loading.catch(() => useNotebook.setState({ hasFailed: true }));
+}
+
+async function resumeForm(): Promise<void> {
+  const parked = await photoTray.readParked();
+  if (!parked) return photoTray.discard();
+  router.navigate(`/log-haircut?visitId=${await recoverDraft(parked)}`);
+}
+
+/** Loads his latest visits, and keeps the next cut's reminder in the routine's planner. */
+export function startNotebook(): () => void {
+  const stops = [
+    supplyReminders('notebook', useNotebook, (notebook) => {
+      if (notebook.revision === 0 && !notebook.hasFailed) return null;
+      const nextCut = nextCutOf(notebook, useSettings.getState().daysBetweenCuts);
+      return nextCut ? [remindOfCut(nextCut)] : [];
+    }),
+    useSettings.subscribe(
+      (now, before) => now.daysBetweenCuts !== before.daysBetweenCuts && reload(),
+    ),
+    services.clock.onResume(reload),
+  ];
+  reload();
+  reportFailure(resumeForm(), 'An unfinished haircut could not be put back.');
+  return () => stops.forEach((stop) => stop());
+}
