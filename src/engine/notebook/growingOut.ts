@@ -24,8 +24,9 @@ export function growthToward(
 ): Growth | null {
   const byAnswer = cut && monthsToGrow(cut, profile);
   if (!byAnswer || !start) return null;
-  const whole = Math.max(byAnswer, monthsToGrow(cut, { ...profile, length: start.length }) ?? 0);
-  const left = Math.min(byAnswer, whole - daysBetween(start.date, today) / MONTH);
+  const atStart = monthsToGrow(cut, { ...profile, length: start.length }) ?? byAnswer;
+  if (byAnswer > atStart) return { share: 0, monthsLeft: byAnswer };
+  const left = Math.min(byAnswer, atStart - daysBetween(start.date, today) / MONTH);
   if (left <= -1) return null;
-  return { share: Math.min(1, 1 - left / whole), monthsLeft: Math.max(0, Math.ceil(left)) };
+  return { share: Math.min(1, 1 - left / atStart), monthsLeft: Math.max(0, Math.ceil(left)) };
 }

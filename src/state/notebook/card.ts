@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/shallow';
 
+import { TOP_TODAY } from '@/data/styles/hairQuestions';
 import { Refusal } from '@/engine/failure';
 import { makeCard, withStyle } from '@/engine/guidance/card/make';
 import { beardOn, haircutOn } from '@/engine/guidance/card/orders';
@@ -13,6 +14,7 @@ import { findTextFault, tidyNote } from '@/engine/notebook/typing';
 import { replaceSettings } from '@/services/database/settings';
 import { deleteForGood } from '@/services/photos/owners';
 import type { FamilyId } from '@/types/family';
+import type { HairProfile } from '@/types/hairProfile';
 import type { OwnCard, Visit } from '@/types/notebook';
 import { defaultSettings } from '@/types/settings';
 import type { StyleId } from '@/types/styleIds';
@@ -98,6 +100,16 @@ export function putOnCard(ids: readonly StyleId[], familyId: FamilyId | null): P
 
 export async function makeCardAgain({ card, kind }: Visit): Promise<void> {
   if (card) await replaceCard(cardAgain(card, kind, readOwnCard()), 'This is your card again.');
+}
+
+/** A first answer about his length, or a shorter one, starts the count again. */
+export async function followLength(before: HairProfile['length']): Promise<void> {
+  const {
+    card,
+    hairProfile: { length },
+  } = useSettings.getState();
+  const isNewStart = length && (!before || TOP_TODAY[length] < TOP_TODAY[before]);
+  if (card && isNewStart) await saveSettings({ growthStart: { date: dateToday(), length } });
 }
 
 export async function deleteCard(): Promise<void> {

@@ -7,6 +7,7 @@ import { photoTray } from '@/services/photoPicker/photoTray';
 import { supplyReminders } from '../routine/scheduler';
 import { useSettings } from '../settings';
 import { reportFailure } from '../toast';
+import { followLength } from './card';
 import { recoverDraft } from './drafts';
 import { loadNotebook, nextCutOf, useNotebook } from './notebook';
 
@@ -31,9 +32,12 @@ export function startNotebook(): () => void {
       const nextCut = nextCutOf(notebook, useSettings.getState().daysBetweenCuts);
       return nextCut ? [remindOfCut(nextCut)] : [];
     }),
-    useSettings.subscribe(
-      (now, before) => now.daysBetweenCuts !== before.daysBetweenCuts && reload(),
-    ),
+    useSettings.subscribe((now, before) => {
+      if (now.daysBetweenCuts !== before.daysBetweenCuts) reload();
+      const { length } = before.hairProfile;
+      if (now.hairProfile.length !== length)
+        reportFailure(followLength(length), 'Your answer could not be saved.');
+    }),
     services.clock.onResume(reload),
   ];
   reload();

@@ -2,6 +2,7 @@ import { storedBilling } from './billing';
 import { storedCoach } from './coach';
 import type { StoredFeature, Table } from './declare';
 import { storedGuidance } from './guidance';
+import { storedNotebook } from './notebook';
 import { storedRoutine } from './routine';
 import { storedScans } from './scans';
 import type { ObjectEntries } from './valibot';
@@ -11,6 +12,7 @@ export const storedFeatures: readonly StoredFeature[] = [
   storedBilling,
   storedScans,
   storedGuidance,
+  storedNotebook,
   storedRoutine,
   storedCoach,
 ];

@@ -28,6 +28,7 @@ import { ChipGroup } from '../ChipGroup';
 import { FormLock } from '../FormLock';
 import { NotebookRoute } from '../NotebookRoute';
 import { SaveFooter } from '../SaveFooter';
+import { PhotoField } from './PhotoField';
 import { WithVisit } from './WithVisit';
 
 const KIND_LABELS: Record<VisitKind, string> = {
