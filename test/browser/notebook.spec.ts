@@ -54,8 +54,7 @@ test('he edits a card, logs a cut, is reminded, shows it, and takes it to a new 
   await app.given('givenPro', 'lifetime');
   await app.open('/barber-card?styles=quiff');
   for (const label of ['Make it my card', 'Open my card', 'Edit card']) await app.tap(label);
-  for (const label of ['Sides', 'Guard 4', /^Fade: /, /^Fade$/, 'Fade height', 'High'])
-    await app.tap(label);
+  for (const label of ['Sides', 'Guard 4', 'Fade height', 'High']) await app.tap(label);
   await app.see(/a number 4 with a high fade/);
   await app.control('In my words').fill(OWN_LINE);
   await app.tap('Save card');

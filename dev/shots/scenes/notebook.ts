@@ -45,7 +45,7 @@ export const scene: Scene = async (app, shoot) => {
   await shoot('history');
   await app.tap('See all haircuts');
   await shoot('timeline');
-  await app.tap(/Would have again$/);
+  await app.tap(/Would have again/);
   await shoot('visit');
   await app.tap('Edit');
   await app.control('Date').fill('2099-01-01');

@@ -52,6 +52,11 @@ const labelIn =
   (key: Key): string =>
     words[key].label;
 
+function labelFade(kind: Fade['kind'] | null): string {
+  if (!kind) return 'None';
+  return kind === 'fade' ? 'Classic fade' : capitalize(FADE_NAMES[kind]);
+}
+
 function styleField(card: BarberCard, part: StyleKind, { profile, familyId }: Wearer): CardField {
   const isStill = part === 'haircut' ? haircutOn(card) : beardOn(card);
   const byName = [...STYLE_IDS[part]].sort((a, b) => (styleOf(a).name < styleOf(b).name ? -1 : 1));
@@ -87,12 +92,8 @@ function haircutFields(card: BarberCard, cut: HairOrder, units: Units): Fields {
       ),
     lengthField('Sides', sides, units, (length) => set({ sides: length })),
     sides !== 'shaved' &&
-      choiceField(
-        'Fade',
-        fade?.kind ?? null,
-        [null, ...FADE_KINDS],
-        (kind) => (kind ? capitalize(FADE_NAMES[kind]) : 'None'),
-        (kind) => set({ fade: kind && { ...(fade ?? FIRST_FADE), kind } }),
+      choiceField('Fade', fade?.kind ?? null, [null, ...FADE_KINDS], labelFade, (kind) =>
+        set({ fade: kind && { ...(fade ?? FIRST_FADE), kind } }),
       ),
     fade &&
       choiceField('Fade height', fade.height, heightChoices(fade), capitalize, (height) =>
@@ -165,7 +166,7 @@ export function listFields(unsettled: BarberCard, wearer: Wearer): CardField[][]
     ],
     [styleField(card, 'beard', wearer), ...(beard ? beardFields(card, beard, wearer.units) : [])],
   ];
-  groups[haircut ? 0 : 1]?.push(
+  groups[beard ? 1 : 0]?.push(
     (haircut ?? beard) &&
       choiceField(
         'Sideburns',

@@ -20,7 +20,7 @@ export interface CardField {
 
 // These read cleanly in both millimeters and inches.
 const MILLIMETERS = [
-  1, 2, 3, 5, 10, 13, 15, 20, 25, 30, 40, 50, 65, 75, 90, 100, 125, 150, 200, 250, 300,
+  1, 2, 3, 5, 7, 10, 13, 20, 25, 30, 40, 50, 65, 75, 90, 100, 125, 150, 200, 250, 300,
 ];
 const SHORTEST_SCISSORED = 10;
 const LONGEST_BEARD = 100;

@@ -112,7 +112,7 @@ test('the card shows the cut he liked in its own style, and an old cut can be hi
   await tap('Your card');
   dontSee(/A cut I liked|An earlier cut|^Old$/);
 
-  await tapAll('Close', 'History', /^Buzz cut.*Would have again$/, 'Make it my card', 'Edit');
+  await tapAll('Close', 'History', /^Buzz cut, Would have again/, 'Make it my card', 'Edit');
   await type('Barber', '  Corner   Cuts ');
   await tapAll('Cancel', 'Keep editing', 'Save');
   await goTo('/card');

@@ -59,7 +59,7 @@ test('the sentence follows a change, and drops what the change rules out', () =>
   ].reduce(choose, makeCard([], hair(), null));
   expect(sayCard(blocked, 'us')).toMatch(/a number 2\. Block the neckline/);
   const faded = [
-    ['Fade', 'Fade'],
+    ['Fade', 'Classic fade'],
     ['Fade height', 'High'],
     ['Down to', 'Skin'],
   ].reduce(choose, blocked);

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CardPortraits } from '@/components/guidance/styles/StylePortrait';
@@ -28,10 +28,20 @@ import { FieldRow } from './FieldRow';
 /** The most of the screen that the sentence takes before it scrolls. */
 const SENTENCE_SHARE = 0.23;
 
-function Sentence({ text, maxHeight }: { text: string; maxHeight: number }): ReactNode {
+interface SentenceProps {
+  text: string;
+  maxHeight: number;
+  ref: Ref<ScrollView>;
+}
+
+function Sentence({ text, maxHeight, ref }: SentenceProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <ScrollView tabIndex={0} style={[styles.sentence, { maxHeight, borderColor: colors.brass }]}>
+    <ScrollView
+      ref={ref}
+      tabIndex={0}
+      style={[styles.sentence, { maxHeight, borderColor: colors.brass }]}
+    >
       <Text aria-live="polite" color={text ? 'text' : 'muted'}>
         {text ? `“${text}”` : 'Choose a haircut, a beard or both.'}
       </Text>
@@ -54,12 +64,21 @@ function CardEditor(): ReactNode {
   const change = (changes: Partial<OwnCard>): void =>
     useCardDraft.setState({ draft: { ...card, ...changes } });
   const sentence = sayCard(card.order, wearer.units);
+  const sentenceView = useRef<ScrollView>(null);
+  // Where the sentence does not fit, the part that he changed comes into view. The beard's is last.
+  const changeOrder = (order: OwnCard['order'], group: number): void => {
+    change({ order });
+    if (group === 0) sentenceView.current?.scrollTo({ y: 0 });
+    else sentenceView.current?.scrollToEnd();
+  };
 
   const header = (
     <>
       <TopBar title="Edit your card" leave="Cancel" />
       {/* A small phone has no room for both this and the keyboard. */}
-      {!isTyping && <Sentence text={sentence} maxHeight={height * SENTENCE_SHARE} />}
+      {!isTyping && (
+        <Sentence ref={sentenceView} text={sentence} maxHeight={height * SENTENCE_SHARE} />
+      )}
     </>
   );
   const footer = (
@@ -78,7 +97,11 @@ function CardEditor(): ReactNode {
         {listFields(card.order, wearer).map((fields, group) => (
           <ListGroup key={group}>
             {fields.map((field) => (
-              <FieldRow key={field.place} field={field} onChange={(order) => change({ order })} />
+              <FieldRow
+                key={field.place}
+                field={field}
+                onChange={(order) => changeOrder(order, group)}
+              />
             ))}
           </ListGroup>
         ))}

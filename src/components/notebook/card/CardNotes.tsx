@@ -8,20 +8,28 @@ import { radius, space } from '@/constants/theme';
 import type { CardNote } from '@/engine/notebook/ownCard';
 
 /** What he wrote himself, set apart from the card's own words. */
-export function CardNotes({ notes, small }: { notes: CardNote[]; small?: boolean }): ReactNode {
+export function CardNotes({
+  notes,
+  inPicture,
+}: {
+  notes: CardNote[];
+  inPicture?: boolean;
+}): ReactNode {
   const { colors } = useTheme();
   if (notes.length === 0) return null;
   return (
     <Column
-      gap={small ? 'sm' : 'md'}
-      style={[styles.notes, small && styles.small, { backgroundColor: colors.accentWash }]}
+      gap={inPicture ? 'sm' : 'md'}
+      style={[styles.notes, inPicture && styles.inPicture, { backgroundColor: colors.accentWash }]}
     >
       {notes.map(({ title, text }) => (
         <Column key={title}>
-          <Text variant={small ? 'tiny' : 'label'} color="accent">
+          <Text allowFontScaling={!inPicture} variant={inPicture ? 'tiny' : 'label'} color="accent">
             {title}
           </Text>
-          <Text variant={small ? 'body' : 'heading'}>{text}</Text>
+          <Text allowFontScaling={!inPicture} variant={inPicture ? 'body' : 'heading'}>
+            {text}
+          </Text>
         </Column>
       ))}
     </Column>
@@ -30,5 +38,5 @@ export function CardNotes({ notes, small }: { notes: CardNote[]; small?: boolean
 
 const styles = StyleSheet.create({
   notes: { padding: space.lg, borderRadius: radius.row },
-  small: { padding: space.md, borderRadius: radius.control },
+  inPicture: { padding: space.md, borderRadius: radius.control },
 });

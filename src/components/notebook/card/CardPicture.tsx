@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ComponentProps, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardPortraits } from '@/components/guidance/styles/StylePortrait';
@@ -23,6 +23,11 @@ export interface CardContent {
   photos: string[];
 }
 
+// Someone else reads the picture, so it does not follow this phone's text size.
+const PictureText = (text: ComponentProps<typeof Text>): ReactNode => (
+  <Text allowFontScaling={false} {...text} />
+);
+
 /** The card, short enough to be read whole in a chat. */
 export function CardPicture({
   order,
@@ -37,24 +42,24 @@ export function CardPicture({
   return (
     <View ref={ref} collapsable={false} style={[styles.picture, { backgroundColor: colors.card }]}>
       <Column>
-        <Text variant="eyebrow" color="accent">
+        <PictureText variant="eyebrow" color="accent">
           Chairnote
-        </Text>
-        <Text variant="title">{nameCard(order)}</Text>
+        </PictureText>
+        <PictureText variant="title">{nameCard(order)}</PictureText>
       </Column>
       <CardPortraits card={order} familyId={familyId} />
-      <Text>“{sayCard(order, units)}”</Text>
-      <CardNotes notes={notes} small />
+      <PictureText>“{sayCard(order, units)}”</PictureText>
+      <CardNotes notes={notes} inPicture />
       <PhotoStrip paths={photos} />
       <Row wrap align="flex-start" style={[styles.lengths, { borderColor: colors.brass }]}>
         {rows.map(
           ({ place, measures }) =>
             measures && (
               <Column key={place} style={styles.length}>
-                <Text variant="tiny" color="accent">
+                <PictureText variant="tiny" color="accent">
                   {place}
-                </Text>
-                <Text variant="heading">{measures[0]}</Text>
+                </PictureText>
+                <PictureText variant="heading">{measures[0]}</PictureText>
               </Column>
             ),
         )}

@@ -23,8 +23,14 @@ import { CardInvitation } from './CardInvitation';
 import { NextCutRow } from './NextCutRow';
 
 function CardRow({ order }: { order: BarberCard }): ReactNode {
+  const name = nameCard(order);
+  const lengths = summarizeCard(order, readUnits());
   return (
-    <Touchable label={`Your card: ${nameCard(order)}`} onPress={openOwnCard} style={styles.card}>
+    <Touchable
+      label={`Your card: ${[name, ...lengths].join(', ')}`}
+      onPress={openOwnCard}
+      style={styles.card}
+    >
       <Column style={styles.portrait}>
         <CardPortrait card={order} familyId={useOwnFamily()} />
       </Column>
@@ -32,9 +38,9 @@ function CardRow({ order }: { order: BarberCard }): ReactNode {
         <Text variant="eyebrow" color="accent">
           Your card
         </Text>
-        <Text variant="heading">{nameCard(order)}</Text>
+        <Text variant="heading">{name}</Text>
         <Text variant="caption" color="muted">
-          {summarizeCard(order, readUnits()).join(' · ')}
+          {lengths.map((length) => length.replaceAll(' ', '\u00A0')).join(' · ')}
         </Text>
       </Column>
       <Icon name="chevron-forward" size={18} color="muted" />

@@ -21,6 +21,7 @@ export const TimelineRow = memo(function TimelineRow({ visit }: { visit: Visit }
   const { colors } = useTheme();
   const [isDeleting, setDeleting] = useState(false);
   const [name, occasion] = [nameVisit(visit), describeOccasion(visit)];
+  const note = visit.nextTime && `Next time: ${visit.nextTime}`;
   return (
     <Row gap="md" align="stretch">
       <Column align="center" gap="xs">
@@ -32,7 +33,7 @@ export const TimelineRow = memo(function TimelineRow({ visit }: { visit: Visit }
           {occasion}
         </Text>
         <SwipeRow
-          label={[name, occasion, describeAgain(visit)].filter(Boolean).join(', ')}
+          label={[name, describeAgain(visit), note, occasion].filter(Boolean).join(', ')}
           onPress={() => openVisit(visit.id)}
           onDelete={() => setDeleting(true)}
         >
@@ -45,9 +46,9 @@ export const TimelineRow = memo(function TimelineRow({ visit }: { visit: Visit }
               <Icon name="chevron-forward" size={18} color="muted" />
             </Row>
             <PhotoStrip paths={visit.photos} />
-            {!!visit.nextTime && (
+            {!!note && (
               <Text variant="caption" color="muted" numberOfLines={2}>
-                Next time: {visit.nextTime}
+                {note}
               </Text>
             )}
           </Card>
