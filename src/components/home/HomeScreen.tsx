@@ -5,6 +5,7 @@ import type { ScrollView } from 'react-native';
 import { openPaywall } from '@/components/billing/paywallLink';
 import { PlanNotice } from '@/components/billing/PlanNotice';
 import { HomeGuidance } from '@/components/guidance/HomeGuidance';
+import { HomeNotebook } from '@/components/notebook/home/HomeNotebook';
 import { ScanHeadline } from '@/components/result/ScanHeadline';
 import { TodayCard } from '@/components/routine/TodayCard';
 import { Button } from '@/components/ui/Button';
@@ -68,6 +69,7 @@ export function HomeScreen(): ReactNode {
       }
     >
       <PlanNotice />
+      <HomeNotebook />
       {!latest && <FamilyGallery />}
       <TodayCard />
       {latest && <HomeGuidance scan={latest} />}
