@@ -12,10 +12,12 @@ test('the barber card is copied as text, and a drag changes the color panel', as
   await app.given('givenScan');
   await app.tap(/^Haircut:/);
   await app.tap('Barber card: Low taper');
+  await app.tap('Share');
   await app.tap('Share as text');
   await app.see('Copied');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('Sides: Guard 3');
 
+  await app.tap('Dismiss');
   await app.tap('Close');
   await app.tap('Colors');
   await app.tap(/navy:/i);

@@ -26,7 +26,6 @@ import { PaletteDisc } from './colors/PaletteDisc';
 import { KINDS } from './kinds';
 import { tabHref } from './links';
 import { SkinMap } from './skin/SkinMap';
-import { LookCard } from './styles/LookCard';
 import { CardPortrait } from './styles/StylePortrait';
 
 const PICTURE = 96;
@@ -105,7 +104,6 @@ export function HomeCards({ scanId }: { scanId: string }): ReactNode {
   if (!guidance || !face) return null;
   return (
     <Section title="Your guidance">
-      <LookCard familyId={face.familyId} />
       <Row wrap gap="md" align="stretch">
         {GUIDANCE_KINDS.map((kind) => (
           <HomeCard

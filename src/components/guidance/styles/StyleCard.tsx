@@ -13,8 +13,8 @@ import { summarizeCard } from '@/engine/guidance/card/rows';
 import { styleOf } from '@/engine/guidance/catalog';
 import { describeWait } from '@/engine/guidance/growth';
 import { explainStyle } from '@/engine/guidance/reason';
-import { useIsKept } from '@/state/guidance/look';
 import { readUnits } from '@/state/guidance/units';
+import { useIsOnCard } from '@/state/notebook/card';
 import type { Face } from '@/types/style';
 import type { StyleId } from '@/types/styleIds';
 
@@ -35,7 +35,7 @@ export function StyleCard({ id, face, scanId }: StyleCardProps): ReactNode {
   const { name } = styleOf(id);
   const { card, wait, needs } = useStyleAdvice(id, face.familyId);
   const why = explainStyle(id, face).line;
-  const isKept = useIsKept(id);
+  const isKept = useIsOnCard(id);
   const label = [`${name}:`, why, needs, wait && describeWait(wait.months), isKept && KEPT];
   return (
     <ListGroup>

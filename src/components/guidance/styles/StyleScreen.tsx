@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { MakeCardButton } from '@/components/notebook/card/MakeCardButton';
 import { NotFound } from '@/components/shell/NotFound';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -29,7 +30,6 @@ import { openBarberCard } from '../links';
 import { ProRoute } from '../ProRoute';
 import { BeardLines } from './BeardLines';
 import { CardView } from './CardView';
-import { KeepButton } from './KeepButton';
 import { CardPortraits } from './StylePortrait';
 import { useStyleAdvice } from './useStyleAdvice';
 import { FIT_MARKS } from './VerdictBadges';
@@ -85,13 +85,13 @@ function StyleDetail({ id, face }: { id: StyleId; face: Face | null }): ReactNod
   );
   const footer = (
     <Row wrap gap="sm">
-      <KeepButton brief id={id} />
       <Button
         label="Barber card"
-        icon="reader-outline"
+        variant="secondary"
         style={{ flexGrow: 1 }}
         onPress={() => openBarberCard([id], familyId)}
       />
+      <MakeCardButton styleIds={[id]} familyId={familyId} />
     </Row>
   );
   const { label, ...mark } = FIT_MARKS[fit];
