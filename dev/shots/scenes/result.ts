@@ -26,6 +26,11 @@ export const scene: Scene = async (app, shoot) => {
   await app.tap('Delete');
   await shoot('delete');
 
+  await app.tap('Keep it');
+  await app.given('givenPro');
+  await app.see('Your card');
+  await shoot('pro');
+
   await app.open('/result/gone');
   await app.see('This scan is not here');
   await shoot('missing');

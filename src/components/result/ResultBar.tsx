@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import { OwnCardButton } from '@/components/notebook/OwnCardButton';
 import { IconButton } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
 import { TopBar } from '@/components/ui/TopBar';
 import { formatDate } from '@/engine/dates';
 import type { Scan } from '@/types/scan';
@@ -20,12 +22,15 @@ export function ResultBar({
       <TopBar
         title={formatDate(scan.createdAt)}
         action={
-          <IconButton
-            icon="trash-outline"
-            label="Delete"
-            color="secondary"
-            onPress={() => setConfirming(true)}
-          />
+          <Row>
+            <OwnCardButton />
+            <IconButton
+              icon="trash-outline"
+              label="Delete"
+              color="secondary"
+              onPress={() => setConfirming(true)}
+            />
+          </Row>
         }
       />
       {isConfirming && (
