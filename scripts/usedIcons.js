@@ -8,7 +8,7 @@ const { buildSync } = require('esbuild');
 const { createFont } = require('fonteditor-core');
 
 const ROOT = join(__dirname, '..');
-const FOLDER = join(ROOT, 'assets/icons');
+const FOLDER = join(ROOT, 'assets/icon-font');
 
 const ICON_SET = `import createIconSet from '@expo/vector-icons/createIconSet';
 export default createIconSet(require('./glyphs.json'), 'ionicons', require('./icons.ttf'));
@@ -53,13 +53,14 @@ function usedIcons(folders) {
 }
 
 /**
- * Writes them into assets/icons as an icon set, and gives the path of its module.
+ * Writes them into assets/icon-font as an icon set, and gives the path of its module.
  * @param {string[]} folders
  */
 function writeUsedIcons(folders) {
   const { glyphs, font } = usedIcons(folders);
   mkdirSync(FOLDER, { recursive: true });
-  writeFileSync(join(FOLDER, 'glyphs.json'), JSON.stringify(glyphs));
+  writeFileSync(join(FOLDER, '.gitignore'), '*');
+  writeFileSync(join(FOLDER, 'glyphs.json'), `${JSON.stringify(glyphs, null, 2)}\n`);
   writeFileSync(join(FOLDER, 'icons.ttf'), font);
   writeFileSync(join(FOLDER, 'index.js'), ICON_SET);
   return join(FOLDER, 'index.js');
