@@ -86,7 +86,6 @@ test('he edits a card, logs a cut, is reminded, shows it, and takes it to a new 
 
   for (const label of ['Share', 'Add my photos']) await app.tap(label);
   const picture = await download(app, 'Share as a picture');
-  await test.info().attach('picture', { body: picture, contentType: 'image/png' });
   const { format, width, height } = await sharp(picture).metadata();
   expect([format, Math.round(width / 10), height < 2 * width]).toEqual(['png', 108, true]);
 

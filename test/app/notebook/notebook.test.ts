@@ -149,7 +149,7 @@ test('a released kept look is his card, until he deletes it', async () => {
   await restartUnseen();
   await importZip(RELEASED_ZIP);
   await restartApp('/card');
-  await see(/^“Side part: /);
+  await see('Buzz fade + Heavy stubble');
   await tapAll('Delete this card', 'Delete card');
   await restartApp('/card');
   await see('No card yet');
