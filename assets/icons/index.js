@@ -1,2 +1,0 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
-export default createIconSet(require('./glyphs.json'), 'ionicons', require('./icons.ttf'));
