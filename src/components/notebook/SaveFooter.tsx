@@ -11,25 +11,32 @@ import { useAccess } from '@/state/access';
 
 interface SaveFooterProps {
   label: string;
-  hasChanges: boolean;
+  draft: object;
+  original: object;
   onSave: () => Promise<void>;
   /** Drops the changes, once they are saved or he has given them up. */
   onFinish: () => void;
 }
 
 /** Saves a form and leaves it. Whatever goes wrong, what he typed stays. */
-export function SaveFooter({ label, hasChanges, onSave, onFinish }: SaveFooterProps): ReactNode {
+export function SaveFooter({
+  label,
+  draft,
+  original,
+  onSave,
+  onFinish,
+}: SaveFooterProps): ReactNode {
   const canEdit = useAccess('editNotebook');
   const [phase, setPhase] = useState<'editing' | 'saving' | 'saved'>('editing');
-  const [failure, setFailure] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ typed: string; message: string } | null>(null);
+  const typed = JSON.stringify(draft);
+  const hasChanges = phase !== 'saved' && typed !== JSON.stringify(original);
 
-  const leave = useEffectEvent(() => {
-    goBack();
-    onFinish();
-  });
+  const onGone = useEffectEvent(() => hasChanges || onFinish());
+  useEffect(() => () => void onGone(), []);
   // After a render, by when the guard has stood down.
   useEffect(() => {
-    if (phase === 'saved') leave();
+    if (phase === 'saved') goBack();
   }, [phase]);
 
   const save = (): void => {
@@ -39,20 +46,20 @@ export function SaveFooter({ label, hasChanges, onSave, onFinish }: SaveFooterPr
       () => setPhase('saved'),
       (error: unknown) => {
         setPhase('editing');
-        setFailure(`Not saved yet. ${describeFailure(error)}`);
+        setFailure({ typed, message: `Not saved yet. ${describeFailure(error)}` });
       },
     );
   };
   return (
     <Column gap="sm">
-      {failure !== null && <Notice tone="bad" message={failure} />}
+      {failure?.typed === typed && <Notice tone="bad" message={failure.message} />}
       <Button
         label={label}
         icon={canEdit ? undefined : 'lock-closed-outline'}
         busy={phase !== 'editing'}
         onPress={canEdit ? save : () => openPaywall('notebook')}
       />
-      <DiscardGuard hasChanges={hasChanges && phase !== 'saved'} onDiscard={onFinish} />
+      <DiscardGuard hasChanges={hasChanges} onDiscard={onFinish} />
     </Column>
   );
 }

@@ -20,12 +20,18 @@ import { defaultSettings } from '@/types/settings';
 import type { StyleId } from '@/types/styleIds';
 
 import { requireAccess, useAccess } from '../access';
+import { createStore } from '../createStore';
 import { useHairProfile } from '../guidance/hairProfile';
 import { readUnits } from '../guidance/units';
 import { useScans } from '../scan/library';
 import { saveSettings, useSettings } from '../settings';
 import { reportFailure, showToast } from '../toast';
 import { dateToday, useNotebook } from './notebook';
+
+/** Unsaved changes. They outlive the editor, but not the card that they were made to. */
+export const useCardDraft = createStore<{ draft: OwnCard | null }>({ draft: null });
+
+export const forgetCardDraft = (): void => useCardDraft.setState({ draft: null });
 
 export const readOwnCard = (): OwnCard | null => ownCardOf(useSettings.getState());
 
@@ -78,6 +84,7 @@ export async function saveCard({ order, ownLine }: OwnCard): Promise<void> {
     card: { order: settleCard(order), ownLine: tidyNote(ownLine) },
     growthStart: isGrowing ? growthStart : { date, length: hairProfile.length },
   });
+  forgetCardDraft();
 }
 
 /** One tap replaces lengths that he may have set by hand, so it can be undone. */
@@ -116,4 +123,5 @@ export async function deleteCard(): Promise<void> {
   const cleared = { card: null, growthStart: null, look: defaultSettings.look };
   await deleteForGood((db) => replaceSettings(db, cleared));
   useSettings.setState(cleared);
+  forgetCardDraft();
 }

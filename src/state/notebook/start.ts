@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 
 import { remindOfCut } from '@/engine/notebook/nextCut';
 import { services } from '@/services/chosen';
-import { photoTray } from '@/services/photoPicker/photoTray';
 
 import { supplyReminders } from '../routine/scheduler';
 import { useSettings } from '../settings';
 import { reportFailure } from '../toast';
 import { followLength } from './card';
-import { recoverDraft } from './drafts';
+import { recoverForm } from './drafts';
 import { loadNotebook, nextCutOf, useNotebook } from './notebook';
 
 function reload(): void {
@@ -19,9 +18,8 @@ function reload(): void {
 }
 
 async function resumeForm(): Promise<void> {
-  const parked = await photoTray.readParked();
-  if (!parked) return photoTray.discard();
-  router.navigate(`/log-haircut?visitId=${await recoverDraft(parked)}`);
+  const visitId = await recoverForm();
+  if (visitId) router.navigate(`/log-haircut?visitId=${visitId}`);
 }
 
 /** Loads his latest visits, and keeps the next cut's reminder in the routine's planner. */

@@ -16,8 +16,13 @@ import { listFields } from '@/engine/notebook/cardFields';
 import { findTextFault } from '@/engine/notebook/typing';
 import { useHairProfile } from '@/state/guidance/hairProfile';
 import { readUnits } from '@/state/guidance/units';
-import { readOwnCard, saveCard, useOwnFamily } from '@/state/notebook/card';
-import { useCardDraft } from '@/state/notebook/drafts';
+import {
+  forgetCardDraft,
+  saveCard,
+  useCardDraft,
+  useOwnCard,
+  useOwnFamily,
+} from '@/state/notebook/card';
 import type { OwnCard } from '@/types/notebook';
 
 import { FormLock } from '../FormLock';
@@ -53,13 +58,10 @@ function CardEditor(): ReactNode {
   const wearer = { profile: useHairProfile(), familyId: useOwnFamily(), units: readUnits() };
   const [{ height }, onLayout] = useSize();
   const [isTyping, setTyping] = useState(false);
-  const [original] = useState<OwnCard>(
-    () =>
-      readOwnCard() ?? {
-        order: { ...makeCard([], wearer.profile, null), haircut: PLAIN_HAIRCUT },
-        ownLine: '',
-      },
-  );
+  const original = useOwnCard() ?? {
+    order: { ...makeCard([], wearer.profile, null), haircut: PLAIN_HAIRCUT },
+    ownLine: '',
+  };
   const card = useCardDraft(({ draft }) => draft) ?? original;
   const change = (changes: Partial<OwnCard>): void =>
     useCardDraft.setState({ draft: { ...card, ...changes } });
@@ -84,9 +86,10 @@ function CardEditor(): ReactNode {
   const footer = (
     <SaveFooter
       label="Save card"
-      hasChanges={JSON.stringify(card) !== JSON.stringify(original)}
+      draft={card}
+      original={original}
       onSave={() => saveCard(card)}
-      onFinish={() => useCardDraft.setState({ draft: null })}
+      onFinish={forgetCardDraft}
     />
   );
   return (

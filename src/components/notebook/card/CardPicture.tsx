@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardPortraits } from '@/components/guidance/styles/StylePortrait';
+import { CardPortrait, CardPortraits } from '@/components/guidance/styles/StylePortrait';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
@@ -13,7 +13,7 @@ import { readUnits } from '@/state/guidance/units';
 import type { BarberCard } from '@/types/barberCard';
 import type { FamilyId } from '@/types/family';
 
-import { PhotoStrip } from '../visits/VisitPhoto';
+import { VisitPhoto } from '../visits/VisitPhoto';
 import { CardNotes } from './CardNotes';
 
 export interface CardContent {
@@ -27,6 +27,25 @@ export interface CardContent {
 const PictureText = (text: ComponentProps<typeof Text>): ReactNode => (
   <Text allowFontScaling={false} {...text} />
 );
+
+/** His photos take the drawings' place. */
+function Likeness({ order, familyId, photos }: Omit<CardContent, 'notes'>): ReactNode {
+  if (photos.length === 0) return <CardPortraits card={order} familyId={familyId} />;
+  return (
+    <Row gap="sm">
+      {photos.map((path) => (
+        <Column key={path} fill>
+          <VisitPhoto path={path} />
+        </Column>
+      ))}
+      {photos.length < 3 && (
+        <Column fill>
+          <CardPortrait card={order} familyId={familyId} />
+        </Column>
+      )}
+    </Row>
+  );
+}
 
 /** The card, short enough to be read whole in a chat. */
 export function CardPicture({
@@ -47,10 +66,9 @@ export function CardPicture({
         </PictureText>
         <PictureText variant="title">{nameCard(order)}</PictureText>
       </Column>
-      <CardPortraits card={order} familyId={familyId} />
+      <Likeness order={order} familyId={familyId} photos={photos} />
       <PictureText>“{sayCard(order, units)}”</PictureText>
       <CardNotes notes={notes} inPicture />
-      <PhotoStrip paths={photos} />
       <Row wrap align="flex-start" style={[styles.lengths, { borderColor: colors.brass }]}>
         {rows.map(
           ({ place, measures }) =>

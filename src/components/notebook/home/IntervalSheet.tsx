@@ -17,7 +17,7 @@ import { ChipGroup } from '../ChipGroup';
 const OFFERED_DAYS = [7, 10, 14, 21, 28, 35, 42, 56, 84];
 
 export const BASIS_WORDS: Record<NextCut['basis'], string> = {
-  style: 'usual for this cut',
+  style: 'the usual upkeep',
   rhythm: 'your own rhythm',
   chosen: 'as you set',
 };

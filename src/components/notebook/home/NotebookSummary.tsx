@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CardPortrait } from '@/components/guidance/styles/StylePortrait';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
-import { ListGroup } from '@/components/ui/List';
+import { ListGroup, ListRow } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
@@ -17,7 +17,7 @@ import { useNextCut } from '@/state/notebook/notebook';
 import type { BarberCard } from '@/types/barberCard';
 
 import { GrowthBar } from '../card/GrowthBar';
-import { openOwnCard } from '../links';
+import { openNewVisit, openOwnCard } from '../links';
 import { LogButton } from '../LogButton';
 import { CardInvitation } from './CardInvitation';
 import { NextCutRow } from './NextCutRow';
@@ -63,7 +63,15 @@ export function NotebookSummary(): ReactNode {
         </Column>
       )}
       {nextCut && <NextCutRow nextCut={nextCut} />}
-      {(canEdit || card || nextCut) && <LogButton variant="quiet" />}
+      {nextCut && <LogButton variant="quiet" />}
+      {!nextCut && canEdit && (
+        <ListRow
+          icon="cut-outline"
+          title="Log a haircut"
+          detail="Then see when your next cut is due"
+          onPress={openNewVisit}
+        />
+      )}
     </ListGroup>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -10,13 +10,13 @@ import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
 import { PHOTO_LIMIT } from '@/engine/notebook/typing';
+import { changeVisit, useShrinking } from '@/state/notebook/drafts';
 import {
   CAN_TAKE_PHOTOS,
-  changeVisit,
   pickVisitPhotos,
-  useShrinking,
+  recoverVisitPhotos,
   type PickOutcome,
-} from '@/state/notebook/drafts';
+} from '@/state/notebook/picking';
 import type { PhotoSource, VisitDraft } from '@/types/notebook';
 
 import { PhotoPlaces, VisitPhoto } from './VisitPhoto';
@@ -31,6 +31,9 @@ export function PhotoField({ visitId, draft }: { visitId: string; draft: VisitDr
   const { photos } = draft;
   const { isShrinking } = useShrinking();
   const [outcome, setOutcome] = useState<PickOutcome | null>(null);
+  const recover = useEffectEvent(() => recoverVisitPhotos(visitId, draft));
+  useEffect(() => void recover().then(setOutcome), []);
+
   const sources: PhotoSource[] = CAN_TAKE_PHOTOS ? ['camera', 'library'] : ['library'];
   const hint = outcome?.wasCancelled
     ? 'No photo was added.'

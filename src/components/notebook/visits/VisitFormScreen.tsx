@@ -47,7 +47,8 @@ function VisitForm({ visit }: { visit?: Visit }): ReactNode {
   const footer = (
     <SaveFooter
       label="Save"
-      hasChanges={JSON.stringify(draft) !== JSON.stringify(original)}
+      draft={draft}
+      original={original}
       onSave={() => (visit ? saveVisit(draft) : logVisit(draft))}
       onFinish={() => forgetVisitChanges(visitId)}
     />
