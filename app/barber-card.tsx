@@ -1,1 +1,3 @@
-export { StyleCardScreen as default } from '@/components/notebook/card/StyleCardScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('StyleCardScreen');

@@ -1,1 +1,3 @@
-export { VisitFormScreen as default } from '@/components/notebook/visits/VisitFormScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('VisitFormScreen');

@@ -1,1 +1,3 @@
-export { CardEditorScreen as default } from '@/components/notebook/card/CardEditorScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('CardEditorScreen');

@@ -1,1 +1,3 @@
-export { OwnCardScreen as default } from '@/components/notebook/card/OwnCardScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('OwnCardScreen');

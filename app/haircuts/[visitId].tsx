@@ -1,1 +1,3 @@
-export { VisitScreen as default } from '@/components/notebook/visits/VisitScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('VisitScreen');

@@ -1,1 +1,3 @@
-export { TimelineScreen as default } from '@/components/notebook/visits/TimelineScreen';
+import { laterScreen } from '@/components/shell/later/laterScreen';
+
+export default laterScreen('TimelineScreen');

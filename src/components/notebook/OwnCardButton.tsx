@@ -9,13 +9,7 @@ import { openOwnCard } from './links';
 export function OwnCardButton(): ReactNode {
   return (
     useAccess('readNotebook') && (
-      <Button
-        label="Your card"
-        icon="bookmark-outline"
-        variant="quiet"
-        compact
-        onPress={openOwnCard}
-      />
+      <Button label="Your card" variant="quiet" compact onPress={openOwnCard} />
     )
   );
 }
