@@ -21,13 +21,15 @@ export const blankDay = (date: DateKey): RoutineDay => ({
   utcOffset: null,
 });
 
+/** Of years without Pro or with nothing due, only the last is stored. Any other gap was missed. */
+const isTimeOff = ({ utcOffset, dueIds, excuse }: RoutineDay): boolean =>
+  utcOffset === null && (dueIds?.length === 0 || excuse === 'lapse');
+
 /** Gives each day its streak, counting on from the day before the first. Days are oldest first. */
 export function chainStreaks(before: RoutineDay | null, days: readonly RoutineDay[]): RoutineDay[] {
   let last = before;
   return days.map((day) => {
-    // Dates with no record were missed, unless they lead up to a day of rest or a lapsed one.
-    const followsOn =
-      last?.date === shiftDate(day.date, -1) || day.total === 0 || day.excuse === 'lapse';
+    const followsOn = last?.date === shiftDate(day.date, -1) || isTimeOff(day);
     const carried = last && followsOn && !endsStreak(day) ? last.streak : 0;
     const streak = carried + (isComplete(day) ? 1 : 0);
     last = streak === day.streak ? day : { ...day, streak };

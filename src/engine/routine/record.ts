@@ -48,44 +48,46 @@ export interface Circumstances {
   lapse: { since: DateKey | null } | null;
 }
 
-function excusedDays(
-  { days, today }: Routine,
-  last: RoutineDay | undefined,
-  { utcOffset, lapse }: Circumstances,
-): RoutineDay[] {
-  const lastDate = last?.date ?? today;
-  const missedSince = (first: DateKey): RoutineDay[] =>
-    days.filter((day) => day.date >= first && day.date <= today && endsStreak(day));
-  const flewEast = utcOffset - (last?.utcOffset ?? utcOffset) >= LONG_HAUL;
-  const inTheAir = flewEast ? missedSince(lastDate).filter(({ date }) => date < today) : [];
-  const lost = inTheAir.find(({ date }) => date > lastDate) ?? inTheAir[0];
-  const lapsed = lapse ? missedSince(lapse.since ?? lastDate) : [];
-  return [
-    ...(lost ? [{ ...lost, excuse: 'travel' as const }] : []),
-    ...lapsed.map((day) => ({ ...day, excuse: 'lapse' as const })),
-  ];
+const missedBetween = ({ days }: Routine, first: DateKey, last: DateKey): RoutineDay[] =>
+  days.filter((day) => day.date >= first && day.date <= last && endsStreak(day));
+
+/** The last day, up to a date, whose time zone is known. */
+const lastPlaced = ({ days }: Routine, upTo: DateKey): RoutineDay | undefined =>
+  days.findLast(({ date, utcOffset }) => date <= upTo && utcOffset !== null);
+
+/** The first day that he missed after he was last seen, or else the one that he left on. */
+function dayInTheAir(routine: Routine, utcOffset: number): RoutineDay[] {
+  const yesterday = shiftDate(routine.today, -1);
+  const left = lastPlaced(routine, yesterday);
+  if (!left || utcOffset - (left.utcOffset ?? 0) < LONG_HAUL) return [];
+  if (routine.days.some(({ date, excuse }) => date >= left.date && excuse === 'travel')) return [];
+  const missed = missedBetween(routine, left.date, yesterday);
+  const lost = missed.find(({ date }) => date > left.date) ?? missed[0];
+  return lost ? [{ ...lost, excuse: 'travel' }] : [];
 }
 
 /** Adds the days that have begun since the last stored one, today included. */
-export function caughtUp(stored: Routine, circumstances: Circumstances): Routine {
+export function caughtUp(stored: Routine, { utcOffset, lapse }: Circumstances): Routine {
   const { days, today } = stored;
   const last = days.findLast(({ date }) => date <= today);
   const week = last ? fillDays(days, weekStartOf(today), last.date) : [];
   const unrecorded = week.filter((day) => day.dueIds === null);
   const away = last ? daysAway(stored, last.date, today) : [];
   const routine = replanToday(changeDays(stored, [...unrecorded, ...away]));
-  const excused = changeDays(routine, excusedDays(routine, last, circumstances));
+  const lapsed = lapse ? missedBetween(routine, lapse.since ?? last?.date ?? today, today) : [];
+  const excused = changeDays(routine, [
+    ...dayInTheAir(routine, utcOffset),
+    ...lapsed.map((day) => ({ ...day, excuse: 'lapse' as const })),
+  ]);
   const day = dayOn(excused.days, today);
-  const { utcOffset } = circumstances;
   return day.utcOffset === utcOffset ? excused : changeDays(excused, [{ ...day, utcOffset }]);
 }
 
 /** Whether catching up found a lapse or a flight, of which a later launch would find no trace. */
 export function hasNews(stored: Routine, routine: Routine): boolean {
   const excuses = ({ days }: Routine): number => days.filter((day) => day.excuse).length;
-  const offset = ({ days, today }: Routine): number | null =>
-    days.findLast(({ date }) => date <= today)?.utcOffset ?? null;
-  const hasFlown = offset(stored) !== null && offset(stored) !== offset(routine);
+  const [before, now] = [stored, routine].map((one) => lastPlaced(one, one.today)?.utcOffset);
+  const hasFlown = before !== undefined && before !== now;
   return hasFlown || excuses(routine) > excuses(stored);
 }
 

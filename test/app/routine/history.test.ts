@@ -8,7 +8,8 @@ import { dontSee, given, openHome, see, setAppState, tap, wait } from '../../sup
 import { openRoutine } from '../../support/routine';
 
 const scanRows = () => screen.queryAllByLabelText(/, \w+ confidence$/);
-const scanLabels = () => scanRows().map(({ props }) => props.accessibilityLabel);
+const scanLabels = () =>
+  scanRows().map(({ props }) => props.accessibilityLabel.replace(/\s/g, ' '));
 
 test('a free user sees the empty state, then his scan above a locked chart', async () => {
   await openHome();
