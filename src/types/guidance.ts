@@ -9,8 +9,6 @@ export const GUIDANCE_KINDS = ['haircut', 'beard', 'skin', 'color'] as const;
 export type GuidanceKind = (typeof GUIDANCE_KINDS)[number];
 export type StyleKind = 'haircut' | 'beard';
 
-export type { HairProfile, Texture } from './hairProfile';
-
 export type StyleSettings = SettingsOf<typeof storedGuidance>;
 export type Look = StyleSettings['look'];
 

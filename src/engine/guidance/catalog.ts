@@ -1,6 +1,6 @@
 import { beards } from '@/data/styles/beards';
 import { haircuts } from '@/data/styles/haircuts';
-import type { Look, StyleKind } from '@/types/guidance';
+import type { StyleKind } from '@/types/guidance';
 import { TEXTURES, type Answer } from '@/types/hairProfile';
 import type { Style } from '@/types/style';
 import {
@@ -25,12 +25,6 @@ export const isStyle = (id: unknown): id is StyleId => isHaircut(id) || isBeard(
 
 export const styleOf = (id: StyleId): Style => (isHaircut(id) ? haircuts[id] : beards[id]);
 export const kindOf = (id: StyleId): StyleKind => (isHaircut(id) ? 'haircut' : 'beard');
-
-export const stylesIn = ({ haircut, beard }: Look): StyleId[] =>
-  [haircut, beard].filter((id) => id !== null);
-
-export const nameStyles = (ids: readonly StyleId[]): string =>
-  ids.map((id) => styleOf(id).name).join(' + ');
 
 const GROWTH_FITS: Record<Answer<'beardGrowth'>, string> = {
   light: 'For any growth.',

@@ -7,7 +7,7 @@ import type { StyleId } from '@/types/styleIds';
 import { styleOf } from './catalog';
 import { sideOf, type Side } from './standing';
 
-export interface Reason {
+interface Reason {
   line: string;
   /** What in his scan the line rests on. */
   evidence: string;

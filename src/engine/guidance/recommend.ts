@@ -17,7 +17,7 @@ import { traitsOf } from './traits';
 import { ruleOut } from './verdict';
 import { missWishes } from './wishes';
 
-export interface Recommendation extends Advice {
+interface Recommendation extends Advice {
   /** Three to five, best first. */
   styleIds: StyleId[];
 }

@@ -58,6 +58,7 @@ export const storedGuidance = {
     hairProfile: hairProfileSchema,
     /** Profile questions that he has passed over, which Result does not ask again. */
     skippedQuestions: v.array(v.picklist(Object.keys(UNANSWERED))),
+    /** A cut and beard kept in the first release. It is read as his card until he has one. */
     look: v.object({
       haircut: v.nullable(v.picklist(HAIRCUT_IDS)),
       beard: v.nullable(v.picklist(BEARD_IDS)),

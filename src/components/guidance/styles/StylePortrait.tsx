@@ -13,7 +13,7 @@ import type { BarberCard } from '@/types/barberCard';
 import type { FamilyId } from '@/types/family';
 import type { StyleId } from '@/types/styleIds';
 
-export interface Sitting {
+interface Sitting {
   /** A cut, a beard or one of each. */
   styleIds: readonly StyleId[];
   familyId: FamilyId;

@@ -7,7 +7,7 @@ import type { BarberCard } from '@/types/barberCard';
 import type { FamilyId } from '@/types/family';
 import type { StyleId } from '@/types/styleIds';
 
-export interface StyleAdvice extends Verdict {
+interface StyleAdvice extends Verdict {
   card: BarberCard;
   /** The hair that it takes, while he has not said what his is like. */
   needs: string | null;
