@@ -32,8 +32,8 @@ export function AboutScreen(): ReactNode {
           />
           <IconLine
             icon="repeat-outline"
-            title="A rescan keeps your family"
-            text="It changes only when the new measurement is clearly different."
+            title="A rescan is measured afresh"
+            text="An earlier scan settles only a close call, and your result says when it did."
           />
           <IconLine
             icon="glasses-outline"
@@ -52,9 +52,9 @@ export function AboutScreen(): ReactNode {
         </Card>
       </Section>
       <Text variant="caption" color="muted">
-        Faces are found on the device by Google’s ML Kit, or in a browser by MediaPipe Face Mesh
-        (Apache License 2.0). Titles are set in Newsreader (SIL Open Font License), and the icons
-        are Ionicons (MIT License).
+        Faces are measured on the device by MediaPipe’s face models, run by LiteRT (both Apache
+        License 2.0). On a phone, Google’s ML Kit guides the camera. Titles are set in Newsreader
+        (SIL Open Font License), and the icons are Ionicons (MIT License).
       </Text>
     </Screen>
   );
