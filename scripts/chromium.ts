@@ -28,7 +28,6 @@ function installChromium(): string | undefined {
 export function chromiumOptions(args: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium() ?? installChromium(),
-    // The face detector needs WebGL, which a machine with no GPU has only in software.
-    args: ['--enable-unsafe-swiftshader', '--disable-quic', ...args],
+    args: ['--disable-quic', ...args],
   };
 }

@@ -1,7 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync } from 'node:fs';
-import { dirname } from 'node:path';
+
+import { unpackFaceModels } from './faceModels';
 
 type Environment = Record<string, string>;
 export const PLATFORMS = ['web', 'ios', 'android'] as const;
@@ -12,16 +13,16 @@ export const PRACTICE_BUILD = '.cache/practice';
 export const releaseBuild = (platform: Platform): string => `dist/${platform}`;
 
 /**
- * The page and the face detector's files. They are gathered outside public/, because Expo would
+ * The page and the face models with their runtime. They are gathered outside public/, because Expo would
  * copy that folder into phone builds too.
  */
 export function gatherWebFiles(): Environment {
   const folder = '.cache/public';
   cpSync('web', folder, { recursive: true });
-  cpSync(dirname(require.resolve('@mediapipe/face_mesh')), `${folder}/face-mesh`, {
-    recursive: true,
-    filter: (path) => !/\.(md|ts|json)$/.test(path),
-  });
+  unpackFaceModels();
+  cpSync('assets/models', `${folder}/face-model`, { recursive: true });
+  for (const file of ['js', 'wasm'].map((ending) => `litert_wasm_compat_internal.${ending}`))
+    cpSync(require.resolve(`@litertjs/core/wasm/${file}`), `${folder}/face-model/${file}`);
   return { EXPO_PUBLIC_FOLDER: folder };
 }
 
@@ -56,6 +57,8 @@ async function exportApp(
 export function exportRelease(platform: Platform): Promise<void> {
   // Hermes ships no compiler for Linux on Arm.
   const args = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  // As in a store build, a source map takes the debugging tables (1 MB) out of the bytecode.
+  if (platform !== 'web') args.push('--source-maps');
   return exportApp(platform, releaseBuild(platform), { CHAIRNOTE_SERVICES: '' }, args);
 }
 

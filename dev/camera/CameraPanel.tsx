@@ -21,10 +21,16 @@ const PROPORTIONS = [
   ['Forehead', 'forehead'],
   ['Chin', 'chin'],
 ] as const;
+const WEARS = [
+  ['Nothing', null],
+  ['Full beard', 'fullBeard'],
+  ['Sunglasses', 'sunglasses'],
+] as const;
 const TROUBLES = [
   ['None', null],
   ['Access denied', 'denied'],
   ['Camera busy', 'busy'],
+  ['The model does not load', 'modelFails'],
   ['He does not turn', 'staysFacingFront'],
   ['No face in the last photo', 'leavesThePhoto'],
 ] as const;
@@ -59,22 +65,40 @@ function Stepper({ title, value, range: { min, max, step }, onChange }: StepperP
   return <ListRow title={title} accessory={controls} />;
 }
 
+interface ChoicesProps<Value> {
+  label: string;
+  options: readonly (readonly [label: string, value: Value])[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+function Choices<Value>({ label, options, value, onChange }: ChoicesProps<Value>): ReactNode {
+  return (
+    <Row wrap gap="sm" role="radiogroup" aria-label={label}>
+      {options.map(([name, option]) => (
+        <Chip
+          key={name}
+          label={name}
+          selected={value === option}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </Row>
+  );
+}
+
 export function CameraPanel(): ReactNode {
-  const { shape, light, trouble } = useSitter();
+  const { shape, light, wears, trouble } = useSitter();
   const set = useSitter.setState;
   return (
     <>
       <Section minor title="Light">
-        <Row wrap gap="sm" role="radiogroup" aria-label="Light preset">
-          {LIGHTS.map(([label, level]) => (
-            <Chip
-              key={label}
-              label={label}
-              selected={light === level}
-              onPress={() => set({ light: level })}
-            />
-          ))}
-        </Row>
+        <Choices
+          label="Light preset"
+          options={LIGHTS}
+          value={light}
+          onChange={(level) => set({ light: level })}
+        />
         <ListGroup>
           <Stepper
             title="Level"
@@ -102,17 +126,21 @@ export function CameraPanel(): ReactNode {
           ))}
         </ListGroup>
       </Section>
+      <Section minor title="On his face">
+        <Choices
+          label="On his face"
+          options={WEARS}
+          value={wears}
+          onChange={(worn) => set({ wears: worn })}
+        />
+      </Section>
       <Section minor title="Trouble">
-        <Row wrap gap="sm" role="radiogroup" aria-label="Trouble">
-          {TROUBLES.map(([label, kind]) => (
-            <Chip
-              key={label}
-              label={label}
-              selected={trouble === kind}
-              onPress={() => set({ trouble: kind })}
-            />
-          ))}
-        </Row>
+        <Choices
+          label="Trouble"
+          options={TROUBLES}
+          value={trouble}
+          onChange={(kind) => set({ trouble: kind })}
+        />
       </Section>
     </>
   );

@@ -1,10 +1,9 @@
-import { toRadians } from '@/engine/geometry';
+import { rotate, toRadians } from '@/engine/geometry';
 import { ramp } from '@/engine/scan/statistics';
-import type { FaceLandmarks } from '@/types/observation';
-import type { Point } from '@/types/scan';
+import type { FaceMesh, MeshPoint } from '@/types/observation';
+import type { Proportions } from '@/types/scan';
 
-/** Steps from an average man, each about one standard deviation. */
-export type HeadShape = Record<'length' | 'jaw' | 'forehead' | 'chin', number>;
+export type HeadShape = Proportions;
 
 /** In eye distances from between the eyes: to the picture's right, down, and away. */
 export type Vertex = readonly [x: number, y: number, z: number];
@@ -56,19 +55,27 @@ export function shapeOval({ length, jaw, forehead, chin }: HeadShape): Vertex[] 
   return [...half, ...half.slice(1, -1).reverse().map(mirror)];
 }
 
-/** Turns the head about its neck, as a distant camera sees it. */
-export function project(vertices: readonly Vertex[], yaw: number): Point[] {
-  const angle = toRadians(yaw);
-  return vertices.map(([x, y, z]) => ({
-    x: FRAME.width / 2 + EYE_DISTANCE * (x * Math.cos(angle) - (z - NECK_DEPTH) * Math.sin(angle)),
+/** Where a distant camera sees the head's points while he faces it. */
+export const project = (vertices: readonly Vertex[]): MeshPoint[] =>
+  vertices.map(([x, y, z]) => ({
+    x: FRAME.width / 2 + EYE_DISTANCE * x,
     y: EYE_LEVEL + EYE_DISTANCE * y,
+    z: EYE_DISTANCE * (z - NECK_DEPTH),
   }));
+
+/** Turns the head about its neck. */
+export function turnMesh(mesh: FaceMesh, yaw: number): FaceMesh {
+  const turn = ({ x, y, z }: MeshPoint): MeshPoint => {
+    const fromAbove = rotate({ x: x - FRAME.width / 2, y: z }, toRadians(yaw));
+    return { x: FRAME.width / 2 + fromAbove.x, y, z: fromAbove.y };
+  };
+  const contours = Object.entries(mesh).map(([name, points]) => [name, points.map(turn)]);
+  return Object.fromEntries(contours);
 }
 
-export function findLandmarks(shape: HeadShape, yaw: number): FaceLandmarks {
-  const seen = (...vertices: Vertex[]): Point[] => project(vertices, yaw);
-  return {
-    detector: 'faceMesh',
+export function findLandmarks(shape: HeadShape, yaw: number): FaceMesh {
+  const seen = (...vertices: Vertex[]): MeshPoint[] => project(vertices);
+  const facingFront = {
     oval: seen(...shapeOval(shape)),
     leftEye: seen(...ellipse([-0.5, 0, 0], 0.21, 0.07, 16)),
     rightEye: seen(...ellipse([0.5, 0, 0], 0.21, 0.07, 16)),
@@ -81,4 +88,5 @@ export function findLandmarks(shape: HeadShape, yaw: number): FaceLandmarks {
     lowerLipTop: seen(...lip(9, -0.31, 1.07)),
     lowerLipBottom: seen(...lip(9, -0.36, 1.21)),
   };
+  return turnMesh(facingFront, yaw);
 }

@@ -75,3 +75,19 @@ export const HAIRCUT: readonly Part[] = [
     4,
   ],
 ];
+
+const BRISTLES = Array.from({ length: 50 }, (_, index) => {
+  const x = 4 * index - 98;
+  return `${x},${Math.min(126, 150 - Math.abs(x))} ${x},${178 - (x * x) / 150}`;
+});
+
+export const WORN = {
+  sunglasses: [[[14, 14, 18], '= 0,-14! 20,-22 92,-22! 90,14 70,32 34,32 14,10 8,-6! 0,-8!']],
+  fullBeard: [
+    [HAIR, '= 0,126! 30,122 48,100! 84,66 110,44! 108,90 90,136 56,170 0,186'],
+    [GLOSS, BRISTLES.join(';'), 3],
+    [HAIR, '= 0,80! 30,84 50,104! 24,98 0,96!'],
+  ],
+} as const satisfies Record<string, readonly Part[]>;
+
+export type Worn = keyof typeof WORN;

@@ -17,8 +17,10 @@ import {
   SKIN,
   STUBBLE,
   WALL,
+  WORN,
   type Part,
   type Rgb,
+  type Worn,
 } from './likeness';
 
 export interface Patch {
@@ -78,7 +80,7 @@ function skullOf(shape: HeadShape): { jaw: Point[]; temple: number; ear: number;
 const AVERAGE = skullOf(AVERAGE_SHAPE);
 
 /** `turn` runs from -1 to 1. */
-function drawHead(shape: HeadShape, turn: number): Piece[] {
+function drawHead(shape: HeadShape, turn: number, wears: Worn | null): Piece[] {
   const { jaw, temple, ear, top } = skullOf(shape);
   const toward = Math.sign(turn);
   const ears = [-1, 1]
@@ -96,6 +98,7 @@ function drawHead(shape: HeadShape, turn: number): Piece[] {
     ...PIECES.eyes,
     ...moved(PIECES.lips, proud(12, 60)),
     ...moved(PIECES.nose, proud(22, 44)),
+    ...(wears ? cut(WORN[wears]) : []),
     ...moved(PIECES.hair, ({ x, y }) => ({
       x: (x * temple) / AVERAGE.temple,
       y: y + top - AVERAGE.top,
@@ -120,14 +123,16 @@ const BACKDROP: Piece = {
 };
 
 /** The practice head as flat patches, back to front. A `light` of 1 is a bright room. */
-export function paintPortrait(shape: HeadShape, yaw: number, light: number): Patch[] {
-  const pieces = [BACKDROP, ...PIECES.shoulders, ...drawHead(shape, yaw / FULL_TURN)];
+export function paintPortrait(
+  shape: HeadShape,
+  yaw: number,
+  light: number,
+  wears: Worn | null = null,
+): Patch[] {
+  const pieces = [BACKDROP, ...PIECES.shoulders, ...drawHead(shape, yaw / FULL_TURN, wears)];
   return pieces.map(({ color: [red, green, blue], spots }) => ({
     color: [red * light, green * light, blue * light],
-    outline: project(
-      spots.map(({ x, y }) => [x / 100, y / 100, 0]),
-      0,
-    ),
+    outline: project(spots.map(({ x, y }) => [x / 100, y / 100, 0])),
   }));
 }
 

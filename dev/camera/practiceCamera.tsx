@@ -7,19 +7,22 @@ import type { CameraFault } from '@/types/camera';
 
 import { FRAME } from './head';
 import { patchColor, patchPath } from './portrait';
-import { exposeFrame, takeStill, VIEW_YAWS } from './sensor';
+import { exposeFrame, VIEW_YAWS } from './sensor';
 import { useSitter } from './sitter';
+import { takeStill } from './still';
 
 const FRAME_MS = 100;
 const DEGREES_PER_FRAME = 5;
 
+const failToLoad = (): Promise<never> => Promise.reject(new Error('The face model did not load.'));
+
 /** A drawn man who turns as the scan asks. */
 function Preview({ ref, onObservation }: CameraPreviewProps): ReactNode {
-  const { shape, light, trouble } = useSitter();
+  const { shape, light, wears, trouble } = useSitter();
   const view = useSession(viewToCapture) ?? 'front';
   const wantedYaw = trouble === 'staysFacingFront' ? 0 : VIEW_YAWS[view];
   const [yaw, setYaw] = useState(0);
-  const frame = useMemo(() => exposeFrame(shape, yaw, light), [shape, yaw, light]);
+  const frame = useMemo(() => exposeFrame(shape, yaw, light, wears), [shape, yaw, light, wears]);
 
   useEffect(() => {
     const timer = setInterval(() => {
@@ -32,8 +35,9 @@ function Preview({ ref, onObservation }: CameraPreviewProps): ReactNode {
   useImperativeHandle(ref, () => ({
     async capture() {
       const still = takeStill(frame);
+      if (trouble === 'modelFails') return { ...still, trace: failToLoad };
       return trouble === 'leavesThePhoto' && view === 'right'
-        ? { ...still, landmarks: null }
+        ? { ...still, trace: async () => null }
         : still;
     },
   }));
@@ -58,7 +62,9 @@ const camera: ScanCamera = {
   requestAccess: async () => accessFault(),
   isAllowed: async () => accessFault() !== 'denied',
   openSettings: null,
-  warmUp: async () => undefined,
+  async warmUp() {
+    if (useSitter.getState().trouble === 'modelFails') await failToLoad();
+  },
   Preview,
 };
 

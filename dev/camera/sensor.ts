@@ -1,10 +1,11 @@
 import { boundsOf } from '@/engine/geometry';
-import { observeFrame } from '@/engine/scan/observe';
-import type { Observation, RgbaImage, Still } from '@/types/observation';
+import { observePicture } from '@/engine/scan/observePicture';
+import type { FaceMesh, Observation, RgbaImage } from '@/types/observation';
 import type { Point, ViewName } from '@/types/scan';
 
-import { findLandmarks, FRAME, type HeadShape } from './head';
-import { saveJpeg } from './jpeg';
+import { FRAME, type HeadShape } from './head';
+import type { Worn } from './likeness';
+import { traceSitter } from './mesh';
 import { paintPortrait, type Patch } from './portrait';
 
 export const VIEW_YAWS: Record<ViewName, number> = { front: 0, left: 30, right: -30 };
@@ -12,6 +13,7 @@ export const VIEW_YAWS: Record<ViewName, number> = { front: 0, left: 30, right: 
 export interface PracticeFrame {
   patches: Patch[];
   pixels: RgbaImage;
+  mesh: FaceMesh;
   observation: Observation;
 }
 
@@ -39,22 +41,17 @@ function rasterize(patches: Patch[]): RgbaImage {
 }
 
 /** Draws the head, and reads its light and sharpness from the pixels as a real camera's are. */
-export function exposeFrame(shape: HeadShape, yaw: number, light: number): PracticeFrame {
-  const patches = paintPortrait(shape, yaw, light);
+export function exposeFrame(
+  shape: HeadShape,
+  yaw: number,
+  light: number,
+  wears: Worn | null = null,
+): PracticeFrame {
+  const patches = paintPortrait(shape, yaw, light, wears);
   const pixels = rasterize(patches);
-  const face = { landmarks: findLandmarks(shape, yaw), pose: { yaw, pitch: 0, roll: 0 } };
-  const green = (x: number, y: number): number => pixels.data[(y * FRAME.width + x) * 4 + 1] ?? 0;
-  return {
-    patches,
-    pixels,
-    observation: observeFrame({ ...FRAME, fieldOfView: null, faceCount: 1, face }, green),
-  };
+  const mesh = traceSitter(shape, yaw);
+  const observation = observePicture(pixels, mesh, { fieldOfView: null, faceCount: 1 });
+  return { patches, pixels, mesh, observation };
 }
 
-export function takeStill({ patches, pixels, observation }: PracticeFrame): Still {
-  return {
-    uri: saveJpeg({ patches, pixels }),
-    pixels,
-    landmarks: observation.face?.landmarks ?? null,
-  };
-}
+export { takeStill } from './still';

@@ -1,9 +1,9 @@
-import { chooseFamily } from '@/engine/scan/family';
-import { measureFace } from '@/engine/scan/measure';
+import { FAMILY_CENTERS } from '@/data/scan/calibration';
 import { createStore } from '@/state/createStore';
 import type { FamilyId } from '@/types/family';
 
-import { AVERAGE_SHAPE, findLandmarks, FRAME, type HeadShape } from './head';
+import { AVERAGE_SHAPE, type HeadShape } from './head';
+import type { Worn } from './likeness';
 
 export const LIGHT_PRESETS = { good: 1, medium: 0.57, dim: 0.47 };
 export type LightPreset = keyof typeof LIGHT_PRESETS;
@@ -11,32 +11,26 @@ export type LightPreset = keyof typeof LIGHT_PRESETS;
 interface Sitter {
   shape: HeadShape;
   light: number;
+  wears: Worn | null;
   /** Something to go wrong, so that its screen can be tried. */
-  trouble: 'denied' | 'busy' | 'staysFacingFront' | 'leavesThePhoto' | null;
+  trouble: 'denied' | 'busy' | 'modelFails' | 'staysFacingFront' | 'leavesThePhoto' | null;
 }
 
 export const useSitter = createStore<Sitter>({
   shape: AVERAGE_SHAPE,
   light: LIGHT_PRESETS.good,
+  wears: null,
   trouble: null,
 });
 
-const STEPS = [0, -1, 1, -2, 2];
-const size = (shape: HeadShape): number => Math.hypot(...Object.values(shape));
-
-/** The plainest head that the real rules place clearly in a family. */
+/** The family's typical man, in the panel's half steps. */
 export function findShape(familyId: FamilyId): HeadShape {
-  const found = STEPS.flatMap((length) =>
-    STEPS.flatMap((jaw) =>
-      STEPS.flatMap((forehead) => STEPS.map((chin) => ({ length, jaw, forehead, chin }))),
-    ),
-  )
-    .sort((a, b) => size(a) - size(b))
-    .find((shape) => {
-      const face = { landmarks: findLandmarks(shape, 0), pose: { yaw: 0, pitch: 0, roll: 0 } };
-      const choice = chooseFamily(measureFace([{ ...FRAME, fieldOfView: null, face }]), null);
-      return choice.familyId === familyId && !choice.nearFamilyId;
-    });
-  if (!found) throw new Error(`No practice head measures as ${familyId}.`);
-  return found;
+  const step = (name: keyof HeadShape): number =>
+    Math.round(FAMILY_CENTERS[familyId][name] * 2) / 2;
+  return {
+    length: step('length'),
+    jaw: step('jaw'),
+    forehead: step('forehead'),
+    chin: step('chin'),
+  };
 }

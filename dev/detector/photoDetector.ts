@@ -1,84 +1,64 @@
-import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { centerOf } from '@/engine/geometry';
+import { findFaces } from '@/engine/face/finder';
+import { traceFace } from '@/engine/face/trace';
 import {
   cropFieldOfView,
   findFrameWindow,
   FRAME_ASPECT,
-  LARGEST_FRAME_WIDTH,
+  MEASURED_WIDTH,
 } from '@/engine/scan/framing';
-import type { Observation, RgbaImage, Still } from '@/types/observation';
+import type { TracedView } from '@/engine/scan/judgeView';
+import { observePicture } from '@/engine/scan/observePicture';
+import type { FaceModels, Observation } from '@/types/observation';
 
-import { chromiumOptions } from '../../scripts/chromium';
-import { openDetectorPage } from './detectorPage';
 import { decode, toSharp } from './pixels';
 
-export interface InspectedPhoto {
-  observation: Observation;
-  still: Still;
+/** A photo stands for a hold of one frame. */
+export interface InspectedPhoto extends TracedView {
+  frames: [Observation];
 }
 
-export interface PhotoDetector {
-  /**
-   * Reads a file or an encoded image, one at a time. `fieldOfView` is in degrees across the
-   * upright photo's width; without it the camera is taken to be far away.
-   */
-  inspect(photo: string | Buffer, fieldOfView?: number | null): Promise<InspectedPhoto>;
-  close(): Promise<void>;
-}
+const FRAME = { width: MEASURED_WIDTH, height: MEASURED_WIDTH / FRAME_ASPECT };
 
-const LARGEST_FRAME = { width: LARGEST_FRAME_WIDTH, height: LARGEST_FRAME_WIDTH / FRAME_ASPECT };
-
-async function inspectPixels(
-  page: Page,
-  pixels: RgbaImage,
-  fieldOfView: number | null,
-): Promise<InspectedPhoto> {
-  const [png, jpeg] = await Promise.all([
-    toSharp(pixels).removeAlpha().png({ compressionLevel: 1 }).toBuffer(),
-    toSharp(pixels).jpeg().toBuffer(),
-  ]);
-  const observation = await page.evaluate((request) => window.observePicture(request), {
-    dataUrl: `data:image/png;base64,${png.toString('base64')}`,
-    fieldOfView,
-  });
-  const uri = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
-  return { observation, still: { uri, pixels, landmarks: observation.face?.landmarks ?? null } };
-}
-
-async function inspectPhoto(
-  page: Page,
+/**
+ * Looks at a photo as the app looks at a still. `fieldOfView` is in degrees across the upright
+ * photo's width; without it the camera is taken to be far away.
+ */
+export async function inspectPhoto(
+  models: FaceModels,
   photo: string | Buffer,
-  fieldOfView: number | null,
+  fieldOfView: number | null = null,
 ): Promise<InspectedPhoto> {
-  const pixels = await decode(
+  const whole = await decode(
     sharp(photo, { autoOrient: true, failOn: 'truncated' }).resize({
-      ...LARGEST_FRAME,
+      ...FRAME,
       fit: 'outside',
       withoutEnlargement: true,
+      fastShrinkOnLoad: false,
     }),
   );
-  const whole = await inspectPixels(page, pixels, fieldOfView);
-  const { face, faceCount, width, height } = whole.observation;
-  if (!face || faceCount > 1) return whole;
+  const faces = await findFaces(models, whole);
+  const [face, faceCount] = [faces[0], faces.length];
+  if (!face || faceCount > 1)
+    return {
+      pixels: whole,
+      traced: null,
+      frames: [observePicture(whole, null, { fieldOfView, faceCount })],
+    };
 
   // The gates judge a 3:4 frame, so a photo of another shape is cut down to one around his face.
-  const frame = findFrameWindow(width, height, centerOf(face.landmarks.oval));
-  if (frame.width === width && frame.height === height) return whole;
-  return inspectPixels(
-    page,
-    await decode(toSharp(pixels).extract(frame)),
-    fieldOfView && cropFieldOfView(fieldOfView, frame.width / width),
-  );
-}
-
-/** Runs the app's browser detector in Chromium, for command-line tools and benchmarks. */
-export async function openPhotoDetector(): Promise<PhotoDetector> {
-  const browser = await chromium.launch(chromiumOptions());
-  const page = await openDetectorPage(browser);
+  const frame = findFrameWindow(whole.width, whole.height, face);
+  const pixels = await decode(toSharp(whole).extract(frame));
+  const traced = await traceFace(models.landmarks, pixels, {
+    ...face,
+    x: face.x - frame.left,
+    y: face.y - frame.top,
+  });
+  const lens = fieldOfView && cropFieldOfView(fieldOfView, frame.width / whole.width);
   return {
-    inspect: (photo, fieldOfView = null) => inspectPhoto(page, photo, fieldOfView),
-    close: () => browser.close(),
+    pixels,
+    traced,
+    frames: [observePicture(pixels, traced?.mesh ?? null, { fieldOfView: lens, faceCount })],
   };
 }

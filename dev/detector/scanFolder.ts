@@ -1,13 +1,9 @@
-import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
-import { mapViews } from '@/engine/scan/views';
 import { FAMILY_IDS, type FamilyId } from '@/types/family';
-import type { Observation } from '@/types/observation';
+import type { FaceModels } from '@/types/observation';
 import type { ViewName } from '@/types/scan';
 
-import type { InspectedPhoto, PhotoDetector } from './photoDetector';
+import { inspectPhoto, type InspectedPhoto } from './photoDetector';
+import { findFiles, findPhoto, readNamed } from './photoFiles';
 
 interface FolderSettings {
   fieldOfView: number | null;
@@ -37,42 +33,24 @@ function parseSettings(text: string): FolderSettings {
   return { fieldOfView, earlierFamilyId: earlierFamilyId ?? null };
 }
 
-/** Puts the file's name in front of whatever goes wrong with it. */
-async function readNamed<T>(
-  folder: string,
-  name: string,
-  read: (path: string) => Promise<T>,
-): Promise<T> {
-  const path = join(folder, name);
-  if (!existsSync(path)) throw new Error(`${name} is missing.`);
-  return read(path).catch((error: Error) => {
-    throw new Error(`${name} could not be read. ${error.message.split('\n')[0]}`);
-  });
-}
-
 export async function readSettings(folder: string): Promise<FolderSettings> {
-  if (!existsSync(join(folder, 'scan.json'))) return { fieldOfView: null, earlierFamilyId: null };
-  return readNamed(folder, 'scan.json', async (path) =>
-    parseSettings(await readFile(path, 'utf8')),
-  );
+  const [name] = await findFiles(folder, 'scan\\.json');
+  if (!name) return { fieldOfView: null, earlierFamilyId: null };
+  return readNamed(folder, name, (bytes) => parseSettings(bytes.toString()));
 }
 
 export async function readPhotos(
-  detector: PhotoDetector,
+  models: FaceModels,
   folder: string,
   fieldOfView: number | null,
 ): Promise<ScanPhotos> {
-  if (!existsSync(folder)) throw new Error('There is no such folder.');
-  const inspect = (view: ViewName): Promise<InspectedPhoto> =>
-    readNamed(folder, `${view}.jpg`, (path) => detector.inspect(path, fieldOfView));
+  const inspect = async (view: ViewName): Promise<InspectedPhoto> =>
+    readNamed(folder, await findPhoto(folder, view), (bytes) =>
+      inspectPhoto(models, bytes, fieldOfView),
+    );
   return {
     front: await inspect('front'),
     left: await inspect('left'),
     right: await inspect('right'),
   };
-}
-
-/** Each photo stands for a hold of one frame. */
-export function toHeldFrames(photos: ScanPhotos): Record<ViewName, Observation[]> {
-  return mapViews((view) => [photos[view].observation]);
 }

@@ -5,12 +5,14 @@ import { services } from '@/services/chosen';
 import { photos } from '@/services/photos/photos';
 import { raiseFlag } from '@/state/flags';
 import { useScans } from '@/state/scan/library';
-import { measureAndSave, type Capture } from '@/state/scan/save';
+import type { Capture } from '@/state/scan/measuring';
+import { measureAndSave } from '@/state/scan/save';
 import type { FamilyId } from '@/types/family';
 import type { ViewName } from '@/types/scan';
 
-import { exposeFrame, takeStill, VIEW_YAWS } from '../camera/sensor';
+import { exposeFrame, VIEW_YAWS } from '../camera/sensor';
 import { findShape, LIGHT_PRESETS, useSitter, type LightPreset } from '../camera/sitter';
+import { takeStill } from '../camera/still';
 import { copyToEarlierDays } from './scanCopies';
 
 export const givenOnboarded = (): Promise<void> => raiseFlag('onboardingDone');
@@ -21,6 +23,7 @@ export const givenSitter = (sitter: Partial<ReturnType<typeof useSitter.getState
 interface GivenScan {
   familyId?: FamilyId;
   light?: LightPreset;
+  wears?: 'fullBeard';
   daysAgo?: number;
   /** Saves the same views this many times, a day apart. */
   count?: number;
@@ -30,12 +33,13 @@ interface GivenScan {
 export async function givenScan({
   familyId = 'oval',
   light = 'good',
+  wears,
   daysAgo = 0,
   count = 1,
 }: GivenScan = {}): Promise<string> {
   const shape = findShape(familyId);
   const capture = (view: ViewName): Capture => {
-    const frame = exposeFrame(shape, VIEW_YAWS[view], LIGHT_PRESETS[light]);
+    const frame = exposeFrame(shape, VIEW_YAWS[view], LIGHT_PRESETS[light], wears);
     return { frames: [frame.observation], still: takeStill(frame) };
   };
   const captures = mapViews(capture);

@@ -59,3 +59,9 @@ export function angleAt(from: Point, corner: Point, to: Point): number {
   const b = { x: to.x - corner.x, y: to.y - corner.y };
   return toDegrees(Math.abs(Math.atan2(a.x * b.y - a.y * b.x, a.x * b.x + a.y * b.y)));
 }
+
+/** About the origin, by radians. With y pointing down, that is clockwise. */
+export function rotate({ x, y }: Point, angle: number): Point {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return { x: x * cos - y * sin, y: x * sin + y * cos };
+}

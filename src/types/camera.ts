@@ -1,6 +1,8 @@
 import type { Still } from './observation';
 
-export type CameraFault = 'denied' | 'missing' | 'busy' | 'detectorFailed' | 'photoFailed';
+/** `dismissed` is a permission prompt that was closed unanswered, so asking again can work. */
+export type CameraFault =
+  'denied' | 'dismissed' | 'missing' | 'busy' | 'detectorFailed' | 'photoFailed';
 
 export interface CameraHandle {
   capture(): Promise<Still>;

@@ -4,7 +4,7 @@ import { join, resolve } from 'node:path';
 
 import which from 'which';
 
-import { FACES } from '../../bench/faces/data';
+import { FACES } from '../../bench/faces/folder';
 import { chromiumOptions } from '../../scripts/chromium';
 import { expect, RELEASE_BUILD, test } from '../support/browser';
 
@@ -23,8 +23,7 @@ test.use({
 });
 
 test.beforeAll(() => {
-  // At a third of its speed, each pose lasts for a hold even when a frame takes seconds to detect.
-  if (hasFilm) execFileSync('ffmpeg', ['-v', 'error', '-y', '-r', '10/3', '-i', FILM, FEED]);
+  if (hasFilm) execFileSync('ffmpeg', ['-v', 'error', '-y', '-i', FILM, FEED]);
 });
 test.afterAll(() => rmSync(FEED, { force: true }));
 
@@ -52,23 +51,23 @@ async function readOnboarding(app) {
   await app.tap('Continue');
 }
 
-test('the real detector leads from Onboarding to a saved Result (needs turning.mp4 and ffmpeg)', async ({
+test('the real model leads from Onboarding to a saved Result (needs turning.mp4 and ffmpeg)', async ({
   app,
   page,
   foreignRequests,
 }) => {
   test.skip(!hasFilm);
-  test.setTimeout(480_000);
+  test.slow();
   // The film turns when it likes, so the app may ask whether he wants to go on.
   await page.addLocatorHandler(app.control('Keep trying'), (button) => button.click());
-  const detectorFiles = [];
-  page.on('request', (request) => /face.mesh/.test(request.url()) && detectorFiles.push(request));
+  const modelFiles = [];
+  page.on('request', (request) => /face-model/.test(request.url()) && modelFiles.push(request));
 
   await readOnboarding(app);
-  expect(detectorFiles).toEqual([]);
+  expect(modelFiles).toEqual([]);
   await app.tap('Start scan');
-  await app.control('Begin').click({ timeout: 120_000 });
-  await expect(app.control('See my result')).toBeVisible({ timeout: 300_000 });
+  await app.tap('Begin');
+  await expect(app.control('See my result')).toBeVisible({ timeout: 90_000 });
   expect(await isCameraOn(page)).toBe(false);
   await app.tap('See my result');
 
@@ -93,16 +92,15 @@ test('a missing, a busy and a denied camera are told apart', async ({ app, page 
   await expect(app.control('Open settings')).toBeVisible();
 });
 
-test('a detector that did not load is named, and tried again', async ({ app, page }) => {
-  await page.route('**/face-mesh/*', (route) => route.abort());
+test('a model that did not load is named, and tried again', async ({ app, page }) => {
+  await page.route('**/face-model/*', (route) => route.abort());
   await readOnboarding(app);
   await app.tap('Start scan');
-  await app.tap('Begin');
   await app.see('The scan could not start');
   await expect.poll(() => isCameraOn(page)).toBe(false);
 
   await page.unrouteAll();
-  const model = page.waitForResponse('**/face-mesh/*.data');
+  const model = page.waitForResponse('**/face-model/*.tflite');
   await app.tap('Try again');
   expect((await model).ok()).toBe(true);
 });

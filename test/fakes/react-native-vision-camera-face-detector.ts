@@ -1,5 +1,4 @@
 import { phoneCamera } from '../support/phoneCamera';
-import { files } from './expo-file-system';
 
 /** As ML Kit documents: contours are for one face, and alone they come without angles. */
 function detect({ faces }, { runContours, runLandmarks }) {
@@ -22,10 +21,3 @@ class FaceDetector {
 }
 
 export const createFaceDetector = (options) => new FaceDetector(options);
-
-export const createImageFaceDetector = (options) => ({
-  detectFaces(uri) {
-    if (!files.has(uri)) throw new Error('Failed to load image from file');
-    return detect(phoneCamera.lastEncoded, options);
-  },
-});

@@ -38,13 +38,17 @@ export const VisionCamera = {
     return phoneCamera.permission;
   },
   async requestCameraPermission() {
+    if (!phoneCamera.wasPromptClosed && phoneCamera.permission !== 'not-determined') return false;
     phoneCamera.timesAsked++;
-    phoneCamera.permission = phoneCamera.answer;
+    // On Android the library records a closed prompt as a refusal, though the system would ask again.
+    phoneCamera.wasPromptClosed = phoneCamera.answer === 'closed';
+    phoneCamera.permission = phoneCamera.wasPromptClosed ? 'denied' : phoneCamera.answer;
     return phoneCamera.permission === 'authorized';
   },
   createDeviceFactory: async () => ({
     cameraDevices: phoneCamera.hasFrontCamera ? [back, front] : [back],
   }),
+  createFrameOutput: (options) => ({ name: 'frames', thread: {}, options }),
   createCameraSession: async () => createSession(),
 };
 
@@ -55,15 +59,9 @@ async function capturePhoto() {
   return makePhoto(phoneCamera.scene);
 }
 
-function attach(frameOptions) {
-  phoneCamera.frameOptions = frameOptions;
-  return { name: 'frames' };
-}
-
 export const CommonResolutions = { FHD_4_3: { width: 1440, height: 1920 } };
 export const NativePreviewView = () => null;
 export const useCameraDevice = () => (phoneCamera.hasFrontCamera ? front : undefined);
 export const useOrientation = () => 'up';
 export const usePreviewOutput = () => useOutput({ name: 'preview' });
 export const usePhotoOutput = () => useOutput({ name: 'photos', capturePhoto });
-export const useFrameOutput = (options) => useOutput(attach(options));

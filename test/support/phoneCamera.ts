@@ -4,6 +4,7 @@ const fresh = () => ({
   permission: 'not-determined',
   /** What he answers when the system asks. */
   answer: 'authorized',
+  wasPromptClosed: false,
   timesAsked: 0,
   hasFrontCamera: true,
   isHeldByAnotherApp: false,
@@ -11,10 +12,14 @@ const fresh = () => ({
   /** What the lens sees, upright and unmirrored: `{width, height, colorAt(x, y), faces}`. */
   scene: null,
   sessions: [],
-  frameOptions: null,
+  onFrame: null,
+  /** How a photo's pixels lie in memory. These are an iPhone's. */
+  photo: { pixelFormat: 'BGRA', quarterTurns: 1 },
+  isModelBroken: false,
+  /** Runs the landmark model, for tests that measure. */
+  runModel: null,
   /** Frames, photos and images that have not been disposed. */
   held: new Set(),
-  lastEncoded: null,
 });
 
 /** The pretend phone's camera, behind the fakes of Vision Camera and its face detector. */
@@ -66,9 +71,23 @@ const JPEG = [
   ...segment(0xda, 'picture'),
 ];
 
-/** An image as iOS has it: BGRA, and with its pixels sideways until it is drawn. */
+function turnScene(scene, quarterTurns) {
+  if (quarterTurns === 0) return scene;
+  const { width, height, colorAt } = scene;
+  const turned = {
+    width: height,
+    height: width,
+    colorAt: (x, y) => colorAt(y, height - 1 - x),
+    faces: [],
+  };
+  return turnScene(turned, quarterTurns - 1);
+}
+
+/** An image whose pixels lie as the sensor took them, until a resize draws them upright. */
 function makeImage(scene, isDrawn) {
   const { width, height } = scene;
+  const { pixelFormat, quarterTurns } = phoneCamera.photo;
+  const stored = turnScene(scene, isDrawn ? 0 : quarterTurns);
   return held({
     width,
     height,
@@ -78,21 +97,18 @@ function makeImage(scene, isDrawn) {
         true,
       ),
     async cropAsync(left, top, right, bottom) {
-      if (!isDrawn) throw new Error('This would crop sideways pixels.');
       const window = { width: right - left, height: bottom - top, left: -left, top: -top };
-      return makeImage(placeScene(scene, window), true);
+      return makeImage(placeScene(stored, window), true);
     },
     async toRawPixelDataAsync() {
-      const words = Uint32Array.from({ length: width * height }, (_, at) => {
-        const color = scene.colorAt(at % width, Math.floor(at / width));
-        return 0xff000000 + (color[0] << 16) + (color[1] << 8) + color[2];
+      const [red, blue] = pixelFormat === 'BGRA' ? [16, 0] : [0, 16];
+      const words = new Uint32Array(width * height).map((_, at) => {
+        const color = stored.colorAt(at % stored.width, Math.floor(at / stored.width));
+        return 0xff000000 + (color[0] << red) + (color[1] << 8) + (color[2] << blue);
       });
-      return { buffer: words.buffer, width, height, pixelFormat: 'BGRA' };
+      return { buffer: words.buffer, width: stored.width, height: stored.height, pixelFormat };
     },
-    async toEncodedImageDataAsync() {
-      phoneCamera.lastEncoded = scene;
-      return { buffer: Uint8Array.from(JPEG).buffer };
-    },
+    toEncodedImageDataAsync: async () => ({ buffer: Uint8Array.from(JPEG).buffer }),
   });
 }
 

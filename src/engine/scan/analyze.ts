@@ -1,45 +1,37 @@
-import type { FamilyId } from '@/types/family';
-import type { Observation } from '@/types/observation';
-import { VIEW_NAMES, type ScanAnalysis, type ViewName, type ViewReading } from '@/types/scan';
+import { hasFullBeard } from '@/engine/face/covers';
+import type { Retake, ScanAnalysis, ViewName } from '@/types/scan';
 
-import { judgeConfidence } from './confidence';
-import { chooseFamily } from './family';
-import { faceBoxRatio, findGateFault, type ObservedFrame } from './gates';
+import { findWeakFront, judgeConfidence } from './confidence';
+import { scoreConsistency } from './consistency';
+import { chooseFamily, type EarlierScan } from './family';
+import type { SoundView } from './judgeView';
 import { measureFace } from './measure';
-import { median } from './statistics';
 import { mapViews } from './views';
 
-function readView(frames: ObservedFrame[]): ViewReading {
-  return {
-    yaw: median(frames.map(({ face }) => face.pose.yaw)),
-    brightness: median(frames.map(({ brightness }) => brightness)),
-    sharpness: median(frames.map(({ face }) => face.sharpness)),
-    faceBoxRatio: median(frames.map(faceBoxRatio)),
-  };
-}
+export type JudgedViews = Record<ViewName, SoundView | Retake>;
 
-/** Turns the frames held for each view into a family, an abstention or a failure. */
+/** Turns three judged views into a family, an abstention, or the first view to take again. */
 export function analyzeScan(
-  frames: Record<ViewName, Observation[]>,
-  earlierFamilyId: FamilyId | null,
+  { front, left, right }: JudgedViews,
+  earlier: EarlierScan | null,
 ): ScanAnalysis {
-  const held = mapViews((view) =>
-    frames[view].filter((frame): frame is ObservedFrame => findGateFault(frame, view) === null),
-  );
-  const missed = VIEW_NAMES.find((view) => held[view].length === 0);
-  if (missed) {
-    const [fault] = frames[missed].map((frame) => findGateFault(frame, missed));
-    return { status: 'failed', view: missed, fault: fault ?? 'noFace' };
-  }
+  if (front.status === 'failed') return front;
+  if (left.status === 'failed') return left;
+  if (right.status === 'failed') return right;
+
+  const views = { front, left, right };
+  const qualities = mapViews((view) => views[view].quality);
+  const consistency = scoreConsistency(mapViews((view) => views[view].head));
+  const weakness = findWeakFront(qualities, consistency);
+  if (weakness) return { status: 'failed', view: 'front', fault: 'weakFront', weakness };
 
   const scan = {
-    ...judgeConfidence(held),
-    keptEarlierFamily: false,
-    hasFullBeard: false,
-    measurement: measureFace(held.front),
-    readings: mapViews((view) => readView(held[view])),
+    ...judgeConfidence(qualities, consistency),
+    measurement: measureFace(front.head),
+    readings: mapViews((view) => views[view].reading),
+    hasFullBeard: hasFullBeard(front.photo),
   };
   return scan.confidenceBand === 'low'
-    ? { ...scan, status: 'abstained', familyId: null, nearFamilyId: null }
-    : { ...scan, status: 'complete', ...chooseFamily(scan.measurement, earlierFamilyId) };
+    ? { ...scan, status: 'abstained', familyId: null, nearFamilyId: null, keptEarlierFamily: false }
+    : { ...scan, status: 'complete', ...chooseFamily(scan, earlier) };
 }

@@ -1,6 +1,6 @@
-import { FAMILY_CENTERS, POPULATION } from '@/data/scan/calibration';
+import { FAMILY_CENTERS, MEASURING_ERROR } from '@/data/scan/calibration';
 import { FAMILY_IDS, type FamilyId } from '@/types/family';
-import type { Measurement, Proportions } from '@/types/scan';
+import type { Measurement, Proportions, Scan } from '@/types/scan';
 
 import { placeProportions } from './proportions';
 
@@ -10,8 +10,17 @@ export interface FamilyChoice {
   keptEarlierFamily: boolean;
 }
 
-/** Two scans of one man differ by about this many standard deviations. */
-const MEASURING_ERROR = 0.5;
+export interface JudgedScan extends Pick<Scan, 'confidence' | 'confidenceBand'> {
+  measurement: Measurement;
+}
+
+/** The command line knows only an earlier scan's family. */
+export interface EarlierScan extends Partial<JudgedScan> {
+  familyId: FamilyId | null;
+}
+
+/** Confidences this close are two equally good scans. */
+const SAME_CONFIDENCE = 0.05;
 /** Nearer a border than this, he is told that he sits between two families. */
 const CLOSE_TO_BORDER = 0.2;
 /** A chin with a narrower angle is pointed. */
@@ -38,24 +47,32 @@ function distanceOutside(his: Proportions, familyId: FamilyId): number {
   return Math.max(...pastBorders);
 }
 
-/** The family whose typical man he is nearest, or his earlier one while it is within error. */
-export function chooseFamily(
-  measurement: Measurement,
-  earlierFamilyId: FamilyId | null,
-  population = POPULATION,
-): FamilyChoice {
-  const his = placeProportions(measurement, population);
+function hasSay(earlier: EarlierScan, now: JudgedScan): boolean {
+  const { measurement, confidence, confidenceBand } = { ...now, ...earlier };
+  const slack = confidenceBand === now.confidenceBand ? SAME_CONFIDENCE : 0;
+  return (
+    measurement.ruler === now.measurement.ruler &&
+    confidence + slack >= now.confidence &&
+    gap(placeProportions(measurement), placeProportions(now.measurement)) <= MEASURING_ERROR.overall
+  );
+}
+
+/**
+ * The family whose typical man he is nearest. An earlier scan can only tip him into the runner-up,
+ * and only when it was as good a scan and both it and that border are within measuring error.
+ */
+export function chooseFamily(now: JudgedScan, earlier: EarlierScan | null): FamilyChoice {
+  const his = placeProportions(now.measurement);
   const outside = (id: FamilyId): number => distanceOutside(his, id);
   const nearest = (ids: readonly FamilyId[]): FamilyId =>
     ids.reduce((best, id) => (outside(id) < outside(best) ? id : best));
 
-  const keepsEarlier = earlierFamilyId !== null && outside(earlierFamilyId) <= MEASURING_ERROR;
-  const familyId =
-    findUnmistakable(measurement) ?? (keepsEarlier ? earlierFamilyId : nearest(FAMILY_IDS));
-  const runnerUp = nearest(FAMILY_IDS.filter((id) => id !== familyId));
-  return {
-    familyId,
-    nearFamilyId: outside(runnerUp) <= CLOSE_TO_BORDER ? runnerUp : null,
-    keptEarlierFamily: !findUnmistakable(measurement) && familyId !== nearest(FAMILY_IDS),
-  };
+  const unmistakable = findUnmistakable(now.measurement);
+  const own = unmistakable ?? nearest(FAMILY_IDS);
+  const runnerUp = nearest(FAMILY_IDS.filter((id) => id !== own));
+  const isCloseCall = !unmistakable && outside(runnerUp) <= MEASURING_ERROR.perScale;
+  if (isCloseCall && earlier?.familyId === runnerUp && hasSay(earlier, now))
+    return { familyId: runnerUp, nearFamilyId: own, keptEarlierFamily: true };
+  const nearFamilyId = outside(runnerUp) <= CLOSE_TO_BORDER ? runnerUp : null;
+  return { familyId: own, nearFamilyId, keptEarlierFamily: false };
 }

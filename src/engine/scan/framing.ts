@@ -2,8 +2,8 @@ import { toDegrees, toRadians, type Box } from '@/engine/geometry';
 import type { Point } from '@/types/scan';
 
 export const FRAME_ASPECT = 3 / 4;
-/** Frames and stills are scaled down to this width, the one that the rules were calibrated at. */
-export const LARGEST_FRAME_WIDTH = 720;
+/** Every device measures a photo at this width, the one that the ruler was fitted at. */
+export const MEASURED_WIDTH = 480;
 const USUAL_LONG_SIDE_DEGREES = 70;
 
 /** The largest upright 3:4 window of a picture, in whole pixels: the middle one, or around `center`. */

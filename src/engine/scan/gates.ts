@@ -1,5 +1,6 @@
+import { RULER } from '@/data/scan/ruler';
 import { boundsOf } from '@/engine/geometry';
-import type { Observation, ObservedFace } from '@/types/observation';
+import type { HeadPose, Observation, ObservedFace } from '@/types/observation';
 import type { GateFault, ViewName } from '@/types/scan';
 
 import { estimateDistanceCm, mouthGap } from './conditions';
@@ -21,8 +22,27 @@ export const GATES = {
   // In a studio the darkest skin's highlights reach about half of a white wall's level.
   minHighlightsToBackdrop: 0.41,
   maxMouthGap: 0.3,
-  minSharpness: 42,
 };
+
+/** A phone's live detector reads angles its own way, and its photo is taken a moment after the hold. */
+const STILL_SLACK = { degrees: 5, sharpness: 0.85 };
+
+/** A fault, and whether it is absent. A reading that is not a number passes no comparison. */
+type Gate = [GateFault, boolean];
+
+const firstFault = (gates: Gate[]): GateFault | null =>
+  gates.find(([, passes]) => !passes)?.[0] ?? null;
+
+function poseGates({ yaw, pitch, roll }: HeadPose, view: ViewName, slack = 0): Gate[] {
+  const maxLean = GATES.maxLean[view] + slack;
+  return [
+    ['turnLeft', yaw >= GATES.yaw[view].min - slack],
+    ['turnRight', yaw <= GATES.yaw[view].max + slack],
+    ['chinTooHigh', pitch <= maxLean],
+    ['chinTooLow', pitch >= -maxLean],
+    ['tilted', Math.abs(roll) <= maxLean],
+  ];
+}
 
 export function faceBoxRatio({ face, width }: ObservedFrame): number {
   return boundsOf(face.landmarks.oval).width / width;
@@ -40,23 +60,27 @@ export function findGateFault(observation: Observation, view: ViewName): GateFau
   if (!face) return 'noFace';
 
   const frame = { ...observation, face };
-  const { yaw, pitch, roll } = face.pose;
   const size = faceBoxRatio(frame);
-  // Each line says what passes, so a reading that is not a number fails.
-  const gates: [GateFault, boolean][] = [
+  return firstFault([
     ['tooClose', size <= GATES.faceBoxRatio.max],
     ['cutOff', isWhollyInside(frame)],
     ['tooFar', size >= GATES.faceBoxRatio.min],
-    ['tooClose', estimateDistanceCm(frame) >= GATES.minDistanceCm],
+    ['tooClose', estimateDistanceCm(face.landmarks, frame) >= GATES.minDistanceCm],
     ['tooBright', brightness <= GATES.brightness.max],
     ['backlit', face.highlights >= face.backdrop * GATES.minHighlightsToBackdrop],
-    ['turnLeft', yaw >= GATES.yaw[view].min],
-    ['turnRight', yaw <= GATES.yaw[view].max],
-    ['chinTooHigh', pitch <= GATES.maxLean[view]],
-    ['chinTooLow', pitch >= -GATES.maxLean[view]],
-    ['tilted', Math.abs(roll) <= GATES.maxLean[view]],
+    ...poseGates(face.pose, view),
     ['mouthOpen', view !== 'front' || mouthGap(face.landmarks) <= GATES.maxMouthGap],
-    ['blurry', face.sharpness >= GATES.minSharpness],
-  ];
-  return gates.find(([, passes]) => !passes)?.[0] ?? null;
+    ['blurry', face.sharpness >= RULER.sharpness.gate],
+  ]);
+}
+
+/** Whether he moved between the hold and its photo, which is what gets measured. */
+export function findStillFault(still: Observation, view: ViewName): GateFault | null {
+  const { face } = still;
+  if (!face) return 'noFace';
+  return firstFault([
+    ['cutOff', isWhollyInside({ ...still, face })],
+    ...poseGates(face.pose, view, STILL_SLACK.degrees),
+    ['blurry', face.sharpness >= RULER.sharpness.gate * STILL_SLACK.sharpness],
+  ]);
 }

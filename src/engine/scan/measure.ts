@@ -1,82 +1,45 @@
-import { DETECTORS, type ConditionName, type Drift } from '@/data/scan/calibration';
-import { angleAt, distance, pointAt } from '@/engine/geometry';
-import type { FaceLandmarks } from '@/types/observation';
-import type { FaceOverlay, Measurement, Point, SizeName } from '@/types/scan';
+import { RULER, type FigureName } from '@/data/scan/ruler';
+import { poseOf } from '@/engine/face/mesh';
+import { readShape } from '@/engine/face/shape';
+import type { FaceMesh } from '@/types/observation';
+import type { Measurement } from '@/types/scan';
 
-import { readConditions, type FaceFrame } from './conditions';
-import { eyeDistance } from './landmarks';
-import { median } from './statistics';
+import { estimateDistanceCm, REFERENCE_CM, type Lens } from './conditions';
+import { dot } from './statistics';
 
-export function findMeasuredLines(
-  oval: Point[],
-  detector: FaceLandmarks['detector'],
-): Omit<FaceOverlay, 'aspectRatio' | 'outline'> {
-  const { points, hairline } = DETECTORS[detector];
-  const across = (index: number): [Point, Point] => [
-    pointAt(oval, oval.length - index),
-    pointAt(oval, index),
-  ];
-  const top = pointAt(oval, 0);
-  const chin = pointAt(oval, oval.length / 2);
-  const [chinLeft, chinRight] = across(points.chin);
+/** All that the ruler reads of one view. */
+export interface Head {
+  shape: number[];
+  yaw: number;
+  /** 0 from a studio's distance, and about 1.8 at a forearm's length. */
+  nearness: number;
+}
+
+export function readHead(mesh: FaceMesh, lens: Lens): Head {
   return {
-    length: [
-      { x: chin.x + (top.x - chin.x) * hairline, y: chin.y + (top.y - chin.y) * hairline },
-      chin,
-    ],
-    forehead: across(points.forehead),
-    cheek: across(points.cheek),
-    jaw: across(points.jaw),
-    chin: [chinLeft, chin, chinRight],
+    shape: readShape(mesh),
+    yaw: poseOf(mesh).yaw,
+    // Close up, the model follows perspective less than geometry would. A logarithm fits that.
+    nearness: Math.log(REFERENCE_CM / estimateDistanceCm(mesh, lens)),
   };
 }
 
-/** The sizes as this picture shows them, before any correction. */
-export function readSizes(landmarks: FaceLandmarks): Record<SizeName, number> {
-  const lines = findMeasuredLines(landmarks.oval, landmarks.detector);
-  const unit = eyeDistance(landmarks);
+/** Each figure is read from the whole head, which is steadier than from the points at its ends. */
+export function measureFace({ shape, nearness }: Head, weights = RULER.figures): Measurement {
+  const read = (name: FigureName): number => Math.exp(dot(weights[name], [...shape, nearness, 1]));
+  const cheekWidth = read('cheekWidth');
+  const lengthToWidth = read('lengthToWidth');
+  const jawToCheek = read('jawToCheek');
+  const foreheadToJaw = read('foreheadToJaw');
   return {
-    faceLength: distance(...lines.length) / unit,
-    cheekWidth: distance(...lines.cheek) / unit,
-    jawWidth: distance(...lines.jaw) / unit,
-    foreheadWidth: distance(...lines.forehead) / unit,
-    chinAngle: angleAt(...lines.chin),
-  };
-}
-
-function correctSizes(
-  frame: FaceFrame,
-  drift = DETECTORS[frame.face.landmarks.detector].drift,
-): (name: SizeName) => number {
-  const sizes = readSizes(frame.face.landmarks);
-  const conditions = Object.entries(readConditions(frame)) as [ConditionName, number][];
-  return (name) =>
-    conditions.reduce(
-      (size, [cause, amount]) => size / Math.exp(drift[name][cause] * amount),
-      sizes[name],
-    );
-}
-
-/**
- * The median over the held front frames, each corrected for distance, pose and expression.
- * Cross-validation passes a `drift` fitted without this man.
- */
-export function measureFace(frames: FaceFrame[], drift?: Drift): Measurement {
-  const corrected = frames.map((frame) => correctSizes(frame, drift));
-  const size = (name: SizeName): number => median(corrected.map((sizeOf) => sizeOf(name)));
-  const faceLength = size('faceLength');
-  const cheekWidth = size('cheekWidth');
-  const jawWidth = size('jawWidth');
-  const foreheadWidth = size('foreheadWidth');
-  return {
-    ruler: 1,
-    faceLength,
+    faceLength: cheekWidth * lengthToWidth,
     cheekWidth,
-    jawWidth,
-    foreheadWidth,
-    chinAngle: size('chinAngle'),
-    lengthToWidth: faceLength / cheekWidth,
-    jawToCheek: jawWidth / cheekWidth,
-    foreheadToJaw: foreheadWidth / jawWidth,
+    jawWidth: cheekWidth * jawToCheek,
+    foreheadWidth: cheekWidth * jawToCheek * foreheadToJaw,
+    chinAngle: read('chinAngle'),
+    lengthToWidth,
+    jawToCheek,
+    foreheadToJaw,
+    ruler: 2,
   };
 }

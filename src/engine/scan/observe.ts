@@ -1,15 +1,11 @@
 import { boundsOf, type Box } from '@/engine/geometry';
-import type { Detection, FaceLandmarks, Observation } from '@/types/observation';
+import type { Detection, FaceLandmarks, LumaSampler, Observation } from '@/types/observation';
 
-// Everything here runs in the phone's frame worklet, with no JIT, on about 3,000 pixels a frame.
+import { measureSharpness } from './sharpness';
 
-/** The luma, 0 to 255, of an upright frame. It is only asked for whole pixels inside the frame. */
-export type LumaSampler = (x: number, y: number) => number;
+// Everything here runs in the phone's frame worklet, with no JIT, on about 17,000 pixels a frame.
 
 const GRID_SIZE = 20;
-const EDGE_LINES = 12;
-const STEPS_DOWN = 48;
-const MOST_STEPS_ACROSS = 72;
 /** A wall brighter than this says that it is white, not that there is too much light. */
 const BRIGHTEST_WALL = 180;
 
@@ -48,44 +44,20 @@ function findFeatures(landmarks: FaceLandmarks, width: number, height: number): 
   );
 }
 
-/**
- * Along rows of the box, the second difference over one step as a percentage of that over two. Blur
- * takes fine detail first, while skin tone and exposure scale both alike and cancel out.
- */
-function rowSharpness(box: Box, step: number, luma: LumaSampler): number {
+/** Compares the cheeks, between the eyes and the mouth, where neither hair nor a beard is thick. */
+function measureEvenness(features: Box, luma: LumaSampler): number {
   'worklet';
-  let fine = 0;
-  let coarse = 0;
-  for (let line = 0; line < EDGE_LINES; line++) {
-    const y = Math.floor(box.top + (box.height * (line + 0.5)) / EDGE_LINES);
-    let [first, second, middle, fourth] = [0, 0, 0, 0];
-    for (let index = 0; index * step <= box.width; index++) {
-      const x = box.left + index * step;
-      const pixel = Math.floor(x);
-      const before = luma(pixel, y);
-      const last = before + (luma(pixel + 1, y) - before) * (x - pixel);
-      if (index >= 4) {
-        fine += (second - 2 * middle + fourth) ** 2;
-        coarse += (first - 2 * middle + last) ** 2;
-      }
-      first = second;
-      second = middle;
-      middle = fourth;
-      fourth = last;
-    }
-  }
-  return coarse > 0 ? 100 * Math.sqrt(fine / coarse) : 0;
-}
-
-/** The worse of the two directions, because a moving head blurs in only one. */
-function measureSharpness(box: Box, luma: LumaSampler): number {
-  'worklet';
-  const step = Math.max(1, box.height / STEPS_DOWN, box.width / MOST_STEPS_ACROSS);
-  const transposed = { left: box.top, top: box.left, width: box.height, height: box.width };
-  return Math.min(
-    rowSharpness(box, step, luma),
-    rowSharpness(transposed, step, (y, x) => luma(x, y)),
-  );
+  const { left, top, width, height } = features;
+  const [first = 0, second = 0] = [0.04, 0.68].map((start) => {
+    const cheek = {
+      left: left + width * start,
+      top: top + height * 0.38,
+      width: width * 0.28,
+      height: height * 0.3,
+    };
+    return percentile(sampleLevels(cheek, luma), 50);
+  });
+  return (Math.min(first, second) + 1) / (Math.max(first, second) + 1);
 }
 
 /** Adds light and sharpness to what the detector found. */
@@ -104,6 +76,7 @@ export function observeFrame(detection: Detection, luma: LumaSampler): Observati
       ...face,
       highlights: percentile(skin, 98),
       backdrop: percentile(frame, 85),
+      evenness: measureEvenness(features, luma),
       sharpness: measureSharpness(features, luma),
     },
   };

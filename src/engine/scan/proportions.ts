@@ -1,4 +1,4 @@
-import { POPULATIONS, type Population } from '@/data/scan/calibration';
+import { POPULATIONS } from '@/data/scan/calibration';
 import type { Measurement, Proportions } from '@/types/scan';
 
 export type ProportionName = keyof Proportions;
@@ -11,10 +11,8 @@ export const PROPORTION_FIGURES = {
 } as const satisfies Record<ProportionName, keyof Measurement>;
 
 /** His standing among the men whom the same ruler measured. */
-export function placeProportions(
-  measurement: Measurement,
-  population: Population = POPULATIONS[measurement.ruler],
-): Proportions {
+export function placeProportions(measurement: Measurement): Proportions {
+  const population = POPULATIONS[measurement.ruler];
   const place = (name: ProportionName): number =>
     (measurement[PROPORTION_FIGURES[name]] - population[name].mean) / population[name].spread;
   return {

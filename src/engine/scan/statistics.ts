@@ -3,10 +3,20 @@ export function mean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-export function median(values: readonly number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  return mean(sorted.slice(Math.floor(middle), Math.ceil(middle) + 1));
+/** The value that this share of the values lies below. */
+export function quantile(values: readonly number[], share: number): number {
+  const sorted = Float64Array.from(values).sort();
+  const place = (sorted.length - 1) * share;
+  const below = sorted[Math.floor(place)] ?? NaN;
+  return below + ((sorted[Math.ceil(place)] ?? NaN) - below) * (place % 1);
+}
+
+export const median = (values: readonly number[]): number => quantile(values, 0.5);
+
+/** The standard deviation. */
+export function spread(values: readonly number[]): number {
+  const average = mean(values);
+  return Math.sqrt(mean(values.map((value) => (value - average) ** 2)));
 }
 
 /** 0 at `from`, 1 at `to`, a straight line between them and flat beyond. */
@@ -15,16 +25,7 @@ export function ramp(value: number, from: number, to: number): number {
 }
 
 export function dot(a: readonly number[], b: readonly number[]): number {
-  return a.reduce((sum, value, index) => sum + value * (b[index] ?? 0), 0);
-}
-
-/** What is left of `values` after the least-squares mix of `trends` is taken away. */
-export function removeTrends(values: number[], [trend, ...others]: number[][]): number[] {
-  if (!trend) return values;
-  const size = dot(trend, trend);
-  const remove = (from: number[]): number[] => {
-    const weight = size > Number.EPSILON ? dot(from, trend) / size : 0;
-    return from.map((value, index) => value - weight * (trend[index] ?? 0));
-  };
-  return removeTrends(remove(values), others.map(remove));
+  let sum = 0;
+  for (let index = 0; index < a.length; index++) sum += (a[index] ?? 0) * (b[index] ?? 0);
+  return sum;
 }

@@ -1,4 +1,5 @@
-import { warmDetector } from './browser/watch';
+import { loadBrowserModels } from '@/services/faceModel/browserModels';
+
 import { isWebcamAllowed, tryWebcam } from './browser/webcam';
 import { WebcamPreview } from './browser/WebcamPreview';
 import type { ScanCamera } from './types';
@@ -7,6 +8,6 @@ export const camera: ScanCamera = {
   requestAccess: tryWebcam,
   isAllowed: isWebcamAllowed,
   openSettings: null,
-  warmUp: async () => void (await warmDetector()),
+  warmUp: async () => void (await loadBrowserModels()),
   Preview: WebcamPreview,
 };

@@ -3,8 +3,6 @@ import type { ComponentType, Ref } from 'react';
 import type { CameraFault, CameraHandle } from '@/types/camera';
 import type { Observation } from '@/types/observation';
 
-export type { CameraFault, CameraHandle };
-
 export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
   /** Called for each frame that the detector has looked at. Both callbacks keep their identity. */

@@ -1,7 +1,8 @@
-import { findLightHint } from '@/engine/scan/confidence';
-import { traceOverlay } from '@/engine/scan/overlay';
+import { cropOf } from '@/engine/face/trace';
+import { analyzeScan, type JudgedViews } from '@/engine/scan/analyze';
+import { judgeView, type SoundView } from '@/engine/scan/judgeView';
 import type { Observation, Still } from '@/types/observation';
-import { VIEW_NAMES, type AcceptedView, type Retake, type ViewName } from '@/types/scan';
+import type { Retake, ViewName } from '@/types/scan';
 
 export interface Capture {
   frames: Observation[];
@@ -10,16 +11,34 @@ export interface Capture {
 
 export type Captures = Record<ViewName, Capture>;
 
-export async function checkView(
+const checks = new WeakMap<Capture, Promise<SoundView | Retake>>();
+
+async function traceAndJudge(
   view: ViewName,
-  { frames: [frame], still: { landmarks, pixels } }: Capture,
-): Promise<AcceptedView | Retake> {
-  if (!landmarks || !frame) return { status: 'failed', view, fault: 'noFace' };
-  const { outline } = traceOverlay(landmarks, pixels.width, pixels.height);
-  return { status: 'measured', weakness: findLightHint(frame, view), outline };
+  { frames, still: { pixels, trace } }: Capture,
+): Promise<SoundView | Retake> {
+  const last = frames.at(-1);
+  if (!last?.face) return judgeView(view, { frames, pixels, traced: null });
+  const { x, y, size, angle } = cropOf(last.face.landmarks);
+  const scale = pixels.width / last.width;
+  const traced = await trace({ x: x * scale, y: y * scale, size: size * scale, angle });
+  return judgeView(view, { frames, pixels, traced });
 }
 
+/** Measures a captured view, once however often it is asked. It rejects if the model cannot run. */
+export function checkView(view: ViewName, capture: Capture): Promise<SoundView | Retake> {
+  const check = checks.get(capture) ?? traceAndJudge(view, capture);
+  checks.set(capture, check);
+  return check;
+}
+
+export const checkViews = async ({ front, left, right }: Captures): Promise<JudgedViews> => ({
+  front: await checkView('front', front),
+  left: await checkView('left', left),
+  right: await checkView('right', right),
+});
+
 export async function findRetake(captures: Captures): Promise<Retake | null> {
-  const checks = await Promise.all(VIEW_NAMES.map((view) => checkView(view, captures[view])));
-  return checks.find((check) => check.status === 'failed') ?? null;
+  const analysis = analyzeScan(await checkViews(captures), null);
+  return analysis.status === 'failed' ? analysis : null;
 }

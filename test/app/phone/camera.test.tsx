@@ -1,20 +1,53 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { TextDecoder } from 'node:util';
+
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
+import { cropOf } from '@/engine/face/trace';
+import { distance } from '@/engine/geometry';
+import { analyzeScan } from '@/engine/scan/analyze';
+import { findGateFault } from '@/engine/scan/gates';
+import { judgeView } from '@/engine/scan/judgeView';
+import { placeProportions } from '@/engine/scan/proportions';
+import { mapViews } from '@/engine/scan/views';
 import { camera } from '@/services/camera/camera';
 import { captureFolder } from '@/services/photos/folders';
+import { useScans } from '@/state/scan/library';
+import { checkView } from '@/state/scan/measuring';
+import { VIEW_NAMES } from '@/types/scan';
 
+import { FACES } from '../../../bench/faces/folder';
+import { loadNodeModels } from '../../../dev/detector/nodeModels';
+import { readPhotos } from '../../../dev/detector/scanFolder';
 import { files } from '../../fakes/expo-file-system';
+import { runtimes } from '../../fakes/react-native-vision-camera-worklets';
 import { openHome, see, setAppState, tap, wait } from '../../support/app';
 import { device } from '../../support/device';
 import { system } from '../../support/nativeModules';
 import { phoneCamera, placeScene, runningSession } from '../../support/phoneCamera';
-import { showFrame, sitFor } from './cameraThread';
+import { sceneOf, showFrame, sitFor } from './cameraThread';
 
 const front = sitFor(0);
+let models;
+beforeAll(async () => {
+  // Expo's decoder lacks an encoding that the model's runtime for Node asks for.
+  Object.assign(globalThis, { TextDecoder });
+  models = await loadNodeModels();
+});
+
+/** The furthest that a point lies from its namesake. */
+const disagreement = (one, other) =>
+  Math.max(
+    ...Object.keys(other).flatMap((name) =>
+      other[name].map((point, index) => distance(point, one[name][index])),
+    ),
+  );
 
 async function mountPreview() {
+  phoneCamera.runModel = models.landmarks;
   const props = { ref: createRef(), onObservation: jest.fn(), onFault: jest.fn() };
   const { unmount } = render(<camera.Preview {...props} />);
   await wait();
@@ -26,20 +59,15 @@ async function mountPreview() {
 }
 
 describe('through the screens', () => {
-  test('a scan is completed, and the camera and all its pictures are let go', async () => {
+  // This comes first, since a model that has loaded stays loaded.
+  test('a model that cannot load stops the scan, and is tried again', async () => {
+    phoneCamera.isModelBroken = true;
     await openHome();
-    expect(phoneCamera.timesAsked).toBe(0);
     await tap('Start scan');
-    await tap('Begin');
-    for (const [taken, yaw] of [0, 30, -30].entries()) {
-      const scene = sitFor(yaw);
-      for (let frame = 0; frame < 40 && files.size === taken; frame++) await showFrame(scene);
-    }
-    await tap('See my result');
-    await see('Why this family');
-    expect(phoneCamera.sessions).toHaveLength(1);
-    expect(runningSession()).toBeUndefined();
-    expect(phoneCamera.held.size).toBe(0);
+    await see('The scan could not start');
+    phoneCamera.isModelBroken = false;
+    await tap('Try again');
+    expect(await screen.findByLabelText('Begin')).toBeOnTheScreen();
   });
 
   test('a refusal offers the settings, and is checked again on return', async () => {
@@ -57,6 +85,67 @@ describe('through the screens', () => {
   });
 });
 
+(existsSync(FACES) ? describe : describe.skip)('a real man (needs the face photographs)', () => {
+  const FAR_AWAY = { cameraIntrinsicMatrix: [100_000] };
+  let photos, views, commandLine;
+  beforeAll(async () => {
+    photos = await readPhotos(models, join(FACES, 'scans/london/119/neutral'), null);
+    views = mapViews((view) => judgeView(view, photos[view]));
+    commandLine = analyzeScan(views, null);
+    // A man on a border could tip either way.
+    expect(commandLine).toMatchObject({ status: 'complete', nearFamilyId: null });
+  });
+  const pose = (view, misplace) =>
+    sceneOf(photos[view].pixels, photos[view].frames[0].face, misplace);
+
+  test('gets the command line’s family through the screens, and every picture is let go', async () => {
+    await openHome();
+    phoneCamera.runModel = models.landmarks;
+    expect(phoneCamera.timesAsked).toBe(0);
+    await tap('Start scan');
+    await tap('Begin');
+    for (const [taken, view] of VIEW_NAMES.entries()) {
+      const scene = pose(view);
+      for (let frame = 0; frame < 40 && files.size === taken; frame++)
+        await showFrame(scene, FAR_AWAY);
+    }
+    await tap('See my result');
+    await see('Why this family');
+    expect(useScans.getState().latest.familyId).toBe(commandLine.familyId);
+    expect(phoneCamera.sessions).toHaveLength(1);
+    expect(runningSession()).toBeUndefined();
+    expect(phoneCamera.held.size).toBe(0);
+  });
+
+  test.each(['RGBA', 'BGRA'].flatMap((format) => [0, 1, 2, 3].map((turns) => [format, turns])))(
+    'measures as on the command line from %s pixels turned %d times, with the box well off',
+    async (pixelFormat, quarterTurns) => {
+      const { ref, observe } = await mountPreview();
+      phoneCamera.photo = { pixelFormat, quarterTurns };
+      const scale = pixelFormat === 'RGBA' ? 1.15 : 0.85;
+      const [right, down] = [quarterTurns % 2 ? 0.05 : -0.05, quarterTurns < 2 ? 0.05 : -0.05];
+      const scene = pose('front', ({ left, top, width, height }) => ({
+        left: left + width * (right + (1 - scale) / 2),
+        top: top + height * (down + (1 - scale) / 2),
+        width: width * scale,
+        height: height * scale,
+      }));
+      const frames = [
+        await observe(placeScene(scene, { width: 960, height: 1280, scale: 2 }), FAR_AWAY),
+      ];
+      const still = await act(() => ref.current.capture());
+      const scan = analyzeScan(
+        { ...views, front: await checkView('front', { frames, still }) },
+        null,
+      );
+
+      expect(scan).toMatchObject({ status: 'complete', familyId: commandLine.familyId });
+      for (const [name, standing] of Object.entries(placeProportions(commandLine.measurement)))
+        expect(Math.abs(placeProportions(scan.measurement)[name] - standing)).toBeLessThan(0.1);
+    },
+  );
+});
+
 test.each([
   [{ permission: 'restricted' }, 'denied'],
   [{ hasFrontCamera: false }, 'missing'],
@@ -66,13 +155,31 @@ test.each([
   expect(await camera.requestAccess()).toBe(fault);
 });
 
+test('Android’s first prompt is shown again after he closes it, but not after he refuses', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const answers = [];
+  for (const answer of ['closed', 'denied', 'authorized']) {
+    phoneCamera.answer = answer;
+    answers.push(await camera.requestAccess());
+  }
+  platform.restore();
+  expect(answers).toEqual(['dismissed', 'denied', 'denied']);
+  expect(phoneCamera.timesAsked).toBe(2);
+});
+
 describe('frames', () => {
   test('are turned upright by the camera, and only the preview is mirrored', async () => {
     await mountPreview();
-    expect(phoneCamera.frameOptions.enablePhysicalBufferRotation).toBe(true);
     expect(runningSession().connections[0].outputs).toMatchObject([
       { output: { name: 'preview' }, mirrorMode: 'auto' },
-      { output: { name: 'frames', outputOrientation: 'up' }, mirrorMode: 'off' },
+      {
+        output: {
+          name: 'frames',
+          outputOrientation: 'up',
+          options: { enablePhysicalBufferRotation: true },
+        },
+        mirrorMode: 'off',
+      },
       { output: { name: 'photos', outputOrientation: 'up' }, mirrorMode: 'off' },
     ]);
   });
@@ -83,12 +190,14 @@ describe('frames', () => {
     ['wide', { width: 640, height: 480, left: 140 }],
   ])('of a %s picture give the observation of its 3:4 middle', async (_shape, place) => {
     const { observe } = await mountPreview();
-    const { face, fieldOfView, ...frame } = front.observation;
-    const { pose, landmarks, ...light } = face;
-    expect(await observe(placeScene(front, place))).toMatchObject({
-      ...frame,
-      face: { ...light, landmarks: { ...landmarks, detector: 'mlKit' } },
+    const observation = await observe(placeScene(front, place));
+    expect(observation).toMatchObject({
+      width: 360,
+      height: 480,
+      face: (await observe(front)).face,
     });
+    expect(disagreement(observation.face.landmarks, front.landmarks)).toBeLessThan(8);
+    expect(findGateFault(observation, 'front')).toBeNull();
   });
 
   test.each([
@@ -143,7 +252,10 @@ describe('frames', () => {
 
   test('that arrive after the preview is gone are dropped', async () => {
     const { onObservation, unmount } = await mountPreview();
+    const { onFrame } = phoneCamera;
     unmount();
+    expect(phoneCamera.onFrame).toBeUndefined();
+    phoneCamera.onFrame = onFrame;
     await showFrame(front);
     expect(onObservation).not.toHaveBeenCalled();
   });
@@ -174,31 +286,28 @@ describe('the session', () => {
     expect(onFault).toHaveBeenCalledWith('busy');
   });
 
-  test('that closes does not take the next one down with it', async () => {
+  test('that closes does not take the next one down with it, and both share one runtime', async () => {
     (await mountPreview()).unmount();
     await mountPreview();
     expect(phoneCamera.sessions.map(({ isRunning }) => isRunning)).toEqual([false, true]);
+    expect(runtimes).toHaveLength(1);
   });
 });
 
 describe('a still', () => {
-  test('is the 3:4 middle, without EXIF, and its landmarks lie on its RGBA pixels', async () => {
+  test('is the 3:4 middle, without EXIF, and the model finds his face on its RGBA pixels', async () => {
     const { ref } = await mountPreview();
     phoneCamera.scene = placeScene(front, { width: 1440, height: 2560, scale: 4, top: 320 });
-    const { uri, pixels, landmarks } = await act(() => ref.current.capture());
+    const { uri, pixels, trace } = await act(() => ref.current.capture());
 
     expect(uri.startsWith(captureFolder().uri)).toBe(true);
     expect(files.get(uri).toString('latin1')).toMatch(/JFIF.{4}picture$/s);
     expect(pixels).toMatchObject({ width: 480, height: 640 });
-    const [seen] = landmarks.noseBridge;
-    const [real] = front.observation.face.landmarks.noseBridge;
-    expect(seen).toEqual({
-      x: expect.closeTo((real.x * 4) / 3, 0),
-      y: expect.closeTo((real.y * 4) / 3, 0),
-    });
-    const at = (Math.floor(seen.y) * pixels.width + Math.floor(seen.x)) * 4;
-    const skin = front.colorAt(Math.floor(real.x), Math.floor(real.y));
-    expect([...pixels.data.slice(at, at + 4)]).toEqual([...skin, 255]);
+    const drawn = placeScene({ faces: [{ contours: front.landmarks }] }, { scale: 4 / 3 }).faces[0]
+      .contours;
+    expect(disagreement((await trace(cropOf(drawn))).mesh, drawn)).toBeLessThan(20);
+    const at = (360 * pixels.width + 180) * 4;
+    expect([...pixels.data.slice(at, at + 4)]).toEqual([...front.colorAt(135, 270), 255]);
   });
 
   test('that meets a full disk rejects, and leaves nothing behind', async () => {

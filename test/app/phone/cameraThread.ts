@@ -3,13 +3,14 @@ import { createContext, runInContext } from 'node:vm';
 import { act } from '@testing-library/react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { observeFrame } from '@/engine/scan/observe';
+import { boundsOf } from '@/engine/geometry';
 
 import { AVERAGE_SHAPE } from '../../../dev/camera/head';
 import { exposeFrame } from '../../../dev/camera/sensor';
 import { LIGHT_PRESETS } from '../../../dev/camera/sitter';
 import { wait } from '../../support/app';
 import { makeFrame, phoneCamera } from '../../support/phoneCamera';
+import { mlKitFace } from './mlKitFace';
 
 const runtime = createContext();
 
@@ -35,7 +36,7 @@ function copyToCameraThread(value, name = 'onFrame') {
 /** Points the lens at a scene, and runs one frame of it through the app's worklet. */
 export async function showFrame(scene, extra) {
   phoneCamera.scene = scene;
-  const onFrame = copyToCameraThread(phoneCamera.frameOptions.onFrame);
+  const onFrame = copyToCameraThread(phoneCamera.onFrame);
   await act(async () => {
     try {
       onFrame(makeFrame(scene, extra));
@@ -46,39 +47,21 @@ export async function showFrame(scene, extra) {
   await wait(100);
 }
 
-/** The practice head, turned `yaw` degrees to his left, in whole pixels as ML Kit reports it. */
-export function sitFor(yaw, angles = {}) {
-  const { pixels, observation } = exposeFrame(AVERAGE_SHAPE, yaw, LIGHT_PRESETS.good);
-  const { width, height, data } = pixels;
-  const { pose, landmarks: exact } = observation.face;
-  const landmarks = JSON.parse(JSON.stringify(exact), (_name, value) =>
-    typeof value === 'number' ? Math.round(value) : value,
-  );
-  const contours = {
-    FACE: landmarks.oval,
-    LEFT_EYE: landmarks.leftEye,
-    RIGHT_EYE: landmarks.rightEye,
-    LEFT_EYEBROW_TOP: landmarks.leftBrow,
-    RIGHT_EYEBROW_TOP: landmarks.rightBrow,
-    NOSE_BRIDGE: landmarks.noseBridge,
-    NOSE_BOTTOM: landmarks.noseBottom,
-    UPPER_LIP_TOP: landmarks.upperLipTop,
-    UPPER_LIP_BOTTOM: landmarks.upperLipBottom,
-    LOWER_LIP_TOP: landmarks.lowerLipTop,
-    LOWER_LIP_BOTTOM: landmarks.lowerLipBottom,
-  };
+/** A picture before the lens, in which ML Kit finds a face where `seen` has it, moved by `misplace`. */
+export function sceneOf({ width, height, data }, seen, misplace = (box) => box) {
   const colorAt = (x, y) => {
     if (x < 0 || x >= width || y < 0 || y >= height) return [0, 0, 0];
     const at = (y * width + x) * 4;
     return [data[at], data[at + 1], data[at + 2]];
   };
-  const face = { contours, yawAngle: yaw, pitchAngle: 0, rollAngle: 0, ...angles };
-  const detection = { width, height, fieldOfView: null, faceCount: 1, face: { landmarks, pose } };
-  return {
-    width,
-    height,
-    colorAt,
-    faces: [face],
-    observation: observeFrame(detection, (x, y) => colorAt(x, y)[1]),
-  };
+  const face = mlKitFace(misplace(boundsOf(seen.landmarks.oval)), seen.pose.yaw);
+  return { width, height, colorAt, faces: [face], landmarks: seen.landmarks };
+}
+
+/** The practice head, turned `yaw` degrees to his left. */
+export function sitFor(yaw, angles = {}) {
+  const { pixels, observation } = exposeFrame(AVERAGE_SHAPE, yaw, LIGHT_PRESETS.good);
+  const scene = sceneOf(pixels, observation.face);
+  Object.assign(scene.faces[0], angles);
+  return scene;
 }

@@ -20,13 +20,9 @@ function placeLandmarks(): FaceLandmarks {
   const origin = centerOf([...landmarks.leftEye, ...landmarks.rightEye]);
   const scale = EYE_DISTANCE / eyeDistance(landmarks);
   const place = ({ x, y }) => ({ x: 90 + (x - origin.x) * scale, y: 80 + (y - origin.y) * scale });
-  const { detector, ...contours } = landmarks;
-  return {
-    ...landmarks,
-    ...Object.fromEntries(
-      Object.entries(contours).map(([name, points]) => [name, points.map(place)]),
-    ),
-  };
+  return Object.fromEntries(
+    Object.entries(landmarks).map(([name, points]) => [name, points.map(place)]),
+  );
 }
 
 /** A face of one flat color, with natural eyes, in a white shirt before a gray wall. */

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 
+import { judgeView } from '@/engine/scan/judgeView';
 import { mapViews } from '@/engine/scan/views';
 
 import { AVERAGE_SHAPE, findLandmarks, FRAME } from '../../../dev/camera/head';
+import { exposeFrame } from '../../../dev/camera/sensor';
 
 const YAWS = { front: 0, left: 30, right: -30 };
 
@@ -12,12 +14,12 @@ export const check = (property, numRuns = 100) => fc.assert(property, { seed: 11
 const step = between(-2, 2);
 export const anyShape = fc.record({ length: step, jaw: step, forehead: step, chin: step });
 
-function movePoints({ detector, ...contours }, move) {
+export function movePoints(contours, move) {
   const moved = Object.entries(contours).map(([name, points]) => [
     name,
-    points.map((point) => move(point, name)),
+    points.map((point) => ({ ...point, ...move(point, name) })),
   ]);
-  return { detector, ...Object.fromEntries(moved) };
+  return Object.fromEntries(moved);
 }
 
 /** A frame of the practice head that passes every gate, but for the changes asked for. */
@@ -29,16 +31,34 @@ export function frameOf(view, changes = {}) {
     roll = 0,
     highlights = 180,
     backdrop = 160,
-    sharpness = 60,
+    sharpness = 40,
+    evenness = 1,
     move = (point) => point,
     ...frame
   } = changes;
   const landmarks = movePoints(findLandmarks(shape, yaw), move);
-  const face = { landmarks, pose: { yaw, pitch, roll }, highlights, backdrop, sharpness };
+  const face = { landmarks, pose: { yaw, pitch, roll }, highlights, backdrop, sharpness, evenness };
   return { ...FRAME, fieldOfView: null, brightness: 140, faceCount: 1, face, ...frame };
 }
 
-export const scanOf = (changes) => mapViews((view) => [frameOf(view, changes)]);
+/** The practice head's photo for a view, as the landmark model would trace it. */
+export function stillOf(
+  view,
+  { shape = AVERAGE_SHAPE, yaw = YAWS[view], wears = null, light = 1 } = {},
+) {
+  const { pixels, mesh } = exposeFrame(shape, yaw, light, wears);
+  return { pixels, traced: { mesh, presence: 28 } };
+}
+
+let usualStills;
+
+/** Three judged views. `changes` may differ by view, and alter only the held frames. */
+export function scanOf(changes = {}) {
+  usualStills ??= mapViews((view) => stillOf(view));
+  return mapViews((view) =>
+    judgeView(view, { ...usualStills[view], frames: [frameOf(view, changes[view] ?? changes)] }),
+  );
+}
 
 export const zoom =
   (factor) =>

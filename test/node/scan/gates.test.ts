@@ -30,7 +30,7 @@ test.each([
   ['chinTooLow', { pitch: -10.5 }],
   ['tilted', { roll: -10.5 }],
   ['mouthOpen', { move: lower(/lowerLip/, 30) }],
-  ['blurry', { sharpness: 35 }],
+  ['blurry', { sharpness: 18 }],
 ])('the front view gives %s for %j', (fault, changes) => {
   expect(findGateFault(frameOf('front', changes), 'front')).toBe(fault);
 });

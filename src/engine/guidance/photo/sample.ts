@@ -8,7 +8,7 @@ export interface FacePhoto {
   landmarks: FaceLandmarks;
 }
 
-const within = (value: number, size: number): number =>
+export const within = (value: number, size: number): number =>
   Math.min(size - 1, Math.max(0, Math.floor(value)));
 
 /** The mean of four pixels `reach` from a point, which calms sensor noise and single pores. */

@@ -1,8 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, type CSSProperties, type ReactNode } from 'react';
 
 import type { CameraPreviewProps } from '../types';
-import { toJpegUrl } from './canvas';
-import type { SeenFrame } from './faceDetector';
+import { takeStill } from './still';
 import { watchWebcam } from './watch';
 
 const MIRROR: CSSProperties = {
@@ -14,28 +13,18 @@ const MIRROR: CSSProperties = {
 
 export function WebcamPreview({ ref, onObservation, onFault }: CameraPreviewProps): ReactNode {
   const video = useRef<HTMLVideoElement>(null);
-  const lastSeen = useRef<SeenFrame>(null);
 
   useImperativeHandle(ref, () => ({
-    // The still is the very frame that passed the gates, so its landmarks are already known.
     async capture() {
-      if (!lastSeen.current) throw new Error('The camera has not shown a picture yet.');
-      const { pixels, observation } = lastSeen.current;
-      return { uri: toJpegUrl(pixels), pixels, landmarks: observation.face?.landmarks ?? null };
+      if (!video.current) throw new Error('The camera has closed.');
+      return takeStill(video.current);
     },
   }));
 
   useEffect(() => {
     if (!video.current) return;
     const watching = new AbortController();
-    void watchWebcam(video.current, {
-      signal: watching.signal,
-      onFault,
-      onFrame(frame) {
-        lastSeen.current = frame;
-        onObservation(frame.observation);
-      },
-    });
+    void watchWebcam(video.current, { signal: watching.signal, onFault, onObservation });
     return () => watching.abort();
   }, [onFault, onObservation]);
 

@@ -1,39 +1,18 @@
-import {
-  assumeFieldOfView,
-  findFrameWindow,
-  FRAME_ASPECT,
-  LARGEST_FRAME_WIDTH,
-} from '@/engine/scan/framing';
+import { followFace } from '@/engine/face/follow';
+import { assumeFieldOfView, MEASURED_WIDTH } from '@/engine/scan/framing';
+import { loadBrowserModels } from '@/services/faceModel/browserModels';
 import type { CameraFault } from '@/types/camera';
 
-import { createCanvas } from './canvas';
-import { loadFaceDetector, type FaceDetector, type SeenFrame } from './faceDetector';
+import type { CameraPreviewProps } from '../types';
+import { copyFrame, createCanvas } from './canvas';
 import { closeWebcam, openWebcam, toCameraFault, tryWebcam } from './webcam';
 
-interface Watcher {
+interface Watcher extends Omit<CameraPreviewProps, 'ref'> {
   signal: AbortSignal;
-  onFrame: (frame: SeenFrame) => void;
-  onFault: (fault: CameraFault) => void;
 }
 
-/** The detector holds the page's only thread, so it leaves the screen a turn between frames. */
+/** The models hold the page's only thread, so they leave the screen a turn between frames. */
 const REST_MS = 40;
-/** The library waits forever for a model file whose download broke. */
-const LONGEST_LOAD_MS = 120_000;
-
-let loading: Promise<FaceDetector> | null = null;
-
-/** Loads the detector once. A load that failed is tried again by the next caller. */
-export function warmDetector(): Promise<FaceDetector> {
-  if (!loading) {
-    loading = new Promise((resolve, reject) => {
-      loadFaceDetector().then(resolve, reject);
-      setTimeout(reject, LONGEST_LOAD_MS);
-    });
-    loading.catch(() => (loading = null));
-  }
-  return loading;
-}
 
 function nextPicture(video: HTMLVideoElement): Promise<unknown> {
   return new Promise((resolve) =>
@@ -41,23 +20,20 @@ function nextPicture(video: HTMLVideoElement): Promise<unknown> {
   );
 }
 
-/** Copies the unmirrored 3:4 middle of the picture, which changes size when a device is rotated. */
-function copyFrame(video: HTMLVideoElement, frame: CanvasRenderingContext2D): void {
-  const { left, top, width, height } = findFrameWindow(video.videoWidth, video.videoHeight);
-  const { canvas } = frame;
-  canvas.width = Math.min(width, LARGEST_FRAME_WIDTH);
-  canvas.height = Math.round(canvas.width / FRAME_ASPECT);
-  frame.drawImage(video, left, top, width, height, 0, 0, canvas.width, canvas.height);
-}
-
-async function detectFrames(video: HTMLVideoElement, { signal, onFrame }: Watcher): Promise<void> {
-  const frame = createCanvas(0, 0);
-  const [detect] = await Promise.all([warmDetector(), nextPicture(video)]);
+async function detectFrames(
+  video: HTMLVideoElement,
+  { signal, onObservation }: Watcher,
+): Promise<void> {
+  const context = createCanvas();
+  const [models] = await Promise.all([loadBrowserModels(), nextPicture(video)]);
+  const observe = followFace(models);
   while (!signal.aborted) {
-    copyFrame(video, frame);
-    const seen = await detect(frame, assumeFieldOfView(video.videoWidth, video.videoHeight));
+    const observation = await observe(
+      copyFrame(video, context, MEASURED_WIDTH),
+      assumeFieldOfView(video.videoWidth, video.videoHeight),
+    );
     if (signal.aborted) return;
-    onFrame(seen);
+    onObservation(observation);
     await nextPicture(video);
   }
 }

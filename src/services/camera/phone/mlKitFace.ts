@@ -34,7 +34,7 @@ export function readLandmarks(
     if (points?.length !== count) return null;
     traced[name] = points.map(place);
   }
-  return { detector: 'mlKit', ...traced };
+  return traced;
 }
 
 /** The signs of ML Kit's angles differ between platforms, so directions come from the landmarks. */

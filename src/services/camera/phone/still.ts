@@ -2,18 +2,16 @@ import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import type { CameraPhotoOutput } from 'react-native-vision-camera';
 
-import { findFrameWindow } from '@/engine/scan/framing';
+import { traceFace } from '@/engine/face/trace';
+import { findFrameWindow, FRAME_ASPECT, MEASURED_WIDTH } from '@/engine/scan/framing';
+import { loadPhoneModel } from '@/services/faceModel/phoneModel';
 import { captureFolder } from '@/services/photos/folders';
 import type { Still } from '@/types/observation';
 
-import { photoTracer } from './detectors';
 import { toRgba, withoutExif } from './imageBytes';
-import { readLandmarks } from './mlKitFace';
 
 const PHOTO_WIDTH = 960;
 const JPEG_QUALITY = 88;
-/** The pixels that skin and colors are read from, as a share of the photo's size. */
-const PIXELS_SCALE = 0.5;
 
 interface NativePicture {
   dispose(): void;
@@ -39,19 +37,17 @@ export async function takeStill(output: CameraPhotoOutput): Promise<Still> {
     );
     const { left, top, width, height } = findFrameWindow(upright.width, upright.height);
     const photo = hold(await upright.cropAsync(left, top, left + width, top + height));
-    const small = hold(
-      await photo.resizeAsync(Math.round(width * PIXELS_SCALE), Math.round(height * PIXELS_SCALE)),
-    );
+    const small = hold(await photo.resizeAsync(MEASURED_WIDTH, MEASURED_WIDTH / FRAME_ASPECT));
     const pixels = toRgba(await small.toRawPixelDataAsync());
     const jpeg = await photo.toEncodedImageDataAsync('jpg', JPEG_QUALITY);
 
     const file = new File(captureFolder(), `${randomUUID()}.jpg`);
     file.write(withoutExif(jpeg.buffer));
-    const landmarks = readLandmarks(photoTracer.detectFaces(file.uri)[0], ({ x, y }) => ({
-      x: x * PIXELS_SCALE,
-      y: y * PIXELS_SCALE,
-    }));
-    return { uri: file.uri, pixels, landmarks };
+    return {
+      uri: file.uri,
+      pixels,
+      trace: async (start) => traceFace(await loadPhoneModel(), pixels, start),
+    };
   } finally {
     pictures.forEach((picture) => picture.dispose());
   }

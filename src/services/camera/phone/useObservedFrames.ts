@@ -1,23 +1,17 @@
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import {
-  useFrameOutput,
-  type CameraDevice,
-  type CameraFrameOutput,
-  type Frame,
-} from 'react-native-vision-camera';
+import type { CameraDevice, CameraFrameOutput, Frame } from 'react-native-vision-camera';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Observation } from '@/types/observation';
 
 import type { CameraPreviewProps } from '../types';
+import { frameOutput, setFrameWorklet } from './frameOutput';
 import { longSideDegreesOf } from './lens';
 import { readFrame } from './readFrame';
 
-// ML Kit rounds its points to whole pixels, so a face needs several hundred of them.
-const FRAME_SIZE = { width: 960, height: 1280 };
 const FAILED_FRAMES_LIMIT = 10;
 
-/** A frame output that observes each frame on the camera's own thread. */
+/** The frame output, which observes each frame on the camera's own thread. */
 export function useObservedFrames(
   device: CameraDevice,
   { onObservation, onFault }: Omit<CameraPreviewProps, 'ref'>,
@@ -56,15 +50,9 @@ export function useObservedFrames(
     [deliver, longSideDegrees],
   );
 
-  return useFrameOutput({
-    targetResolution: FRAME_SIZE,
-    pixelFormat: 'yuv',
-    // On a sideways frame ML Kit answers in the buffer's axes on iOS and upright on Android.
-    // Turning the pixels themselves gives both platforms, and the luma plane, the same axes.
-    enablePhysicalBufferRotation: true,
-    enableCameraMatrixDelivery: true,
-    onFrame,
-    // The detector is slower than the camera. Without this, each dropped frame logs a warning.
-    onFrameDropped() {},
-  });
+  useEffect(() => {
+    setFrameWorklet(onFrame);
+    return () => setFrameWorklet(undefined);
+  }, [onFrame]);
+  return frameOutput;
 }
