@@ -4,12 +4,13 @@ import { keepOnDevice } from '@/services/backups/backups';
 import { loadFonts } from '@/services/fonts/fonts';
 import { sweepPhotos } from '@/services/photos/owners';
 import { photos } from '@/services/photos/photos';
-import { archive } from '@/services/transfer/archive';
+import { discardLeftovers } from '@/services/transfer/leftovers';
 
 import { startBilling } from './billing/start';
 import { startCoach } from './coach/start';
 import { createStore, resetStores } from './createStore';
 import { loadFlags, useFlags } from './flags';
+import { startNotebook } from './notebook/start';
 import { acceptRestoredCopy, followStamps, startSafeguards } from './recovery';
 import { startRoutine } from './routine/start';
 import { loadScans } from './scan/library';
@@ -50,13 +51,14 @@ async function open(): Promise<void> {
   stops = [
     startSafeguards(() => void relaunch()),
     startBilling(),
+    startNotebook(),
     startRoutine(),
     startWidget(),
     startCoach(),
   ];
   useLaunch.setState({ phase: 'ready', error: null });
   reportFailure(
-    Promise.all([sweepPhotos(), photos.discardCaptures(), archive.discard()]),
+    Promise.all([sweepPhotos(), photos.discardCaptures(), discardLeftovers()]),
     'Files from an unfinished scan, export or import could not be removed.',
   );
 }

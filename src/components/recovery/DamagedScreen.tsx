@@ -14,7 +14,6 @@ export function DamagedScreen(): ReactNode {
   const drawing = <SceneDrawing scene="damaged" size={150} />;
 
   if (step === 'importing') return <ImportScreen onLeave={back} />;
-  // "Go back" lies where "Start fresh" was, so a double tap deletes nothing.
   return step === 'confirming' ? (
     <Screen
       footer={

@@ -64,20 +64,21 @@ export function ExportScreen(): ReactNode {
       </Text>
       <Card>
         <IconLine icon="scan-outline" text="Scans, measurements and guidance" />
+        <IconLine icon="cut-outline" text="Your card and haircut log" />
         <IconLine icon="checkmark-circle-outline" text="Routine steps and every tick" />
         <IconLine icon="chatbubble-outline" text="Your Coach thread" />
         <IconLine icon="options-outline" text="Hair profile and settings" />
       </Card>
       <TickCard
         title="Include photos"
-        detail="Anyone with the file will see your face."
+        detail="Of scans and haircuts. Anyone with the file will see your face."
         isTicked={withPhotos}
         onPress={() => setWithPhotos(!withPhotos)}
       />
       {scans.length > 0 && (
         <Row>
           <Text role="heading" variant="eyebrow" color="muted" fill>
-            Photos from
+            Scan photos from
           </Text>
           <Button
             label={unticked.size > 0 ? 'Select all' : 'Select none'}

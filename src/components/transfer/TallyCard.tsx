@@ -26,6 +26,6 @@ export function TallyCard({ title, tally }: { title: string; tally: Tally }): Re
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  count: { minWidth: space.xxl },
+  row: { paddingHorizontal: space.sm, paddingVertical: space.sm },
+  count: { minWidth: space.hero },
 });

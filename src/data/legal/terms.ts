@@ -16,7 +16,7 @@ export const terms: LegalDocument = {
       heading: 'Free and Pro',
       paragraphs: [
         'One completed scan and its styling family are free. A scan that fails or abstains does not use it up.',
-        'Pro adds more scans, haircut and beard guidance, skin notes, colors, the routine, reminders, the widget, History and the Coach. Skin notes and colors appear only when a scan gives enough evidence for them, which takes good, neutral light.',
+        'Pro adds more scans, haircut and beard guidance, skin notes, colors, your barber card and haircut log, the routine, reminders, the widget, History and the Coach. Skin notes and colors appear only when a scan gives enough evidence for them, which takes good, neutral light.',
       ],
     },
     {
@@ -42,7 +42,7 @@ export const terms: LegalDocument = {
     {
       heading: 'When Pro ends',
       paragraphs: [
-        'Nothing is deleted. Your scans, routine and Coach thread stay readable, and you can still export them. Guidance, new Coach questions and routine edits lock, and reminders stop.',
+        'Nothing is deleted. Your scans, card, haircuts, routine and Coach thread stay readable, and you can still export and import them. Guidance, new Coach questions and edits lock, and reminders stop.',
         'Pro works offline. A subscription needs a connection around each renewal, so that the store can confirm it.',
       ],
     },

@@ -5,7 +5,7 @@ type Values = Record<string, unknown>;
 const isObject = (value: unknown): value is Values =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-/** Null is an answer that he has not given, unless the whole object is optional and he made it. */
+/** Null is an answer not given. An object that he made from nothing, such as a card, stays whole. */
 function fill(own: unknown, incoming: unknown, initial: unknown): unknown {
   if (own === undefined || own === null) return incoming;
   if (!isObject(own) || !isObject(incoming) || !isObject(initial)) return own;

@@ -6,7 +6,9 @@ import { query, transaction, type Database } from './connection';
 
 /** A setting that its schema refuses is left out, so that its default holds. */
 export async function selectSettings(db: Database): Promise<Partial<Settings>> {
-  const rows = await db.getAllAsync<{ name: string; value: string }>('SELECT * FROM settings');
+  const rows = await db.getAllAsync<{ name: string; value: string }>(
+    'SELECT * FROM settings WHERE json_valid(value)',
+  );
   const entries = rows.flatMap(({ name, value }) => {
     const read = v.safeParse(storedSettings[name] ?? v.unknown(), JSON.parse(value));
     return read.success ? [[name, read.output]] : [];

@@ -15,12 +15,8 @@ import {
 import { refusal, unreadableZip } from '@/engine/transfer/refusals';
 
 import { folder, photoFolder } from '../photos/folders';
+import { discardLeftovers, EXPORT_FOLDER, IMPORT_FOLDER } from './leftovers';
 import type { Archive, ArchiveContents } from './types';
-
-const EXPORT_FOLDER = 'export';
-const IMPORT_FOLDER = 'import';
-// Where expo-document-picker puts its copy of the chosen file.
-const PICKER_FOLDER = 'DocumentPicker';
 
 // The library takes paths, and does not decode a URI's escapes.
 const pathOf = ({ uri }: { uri: string }): string => decodeURIComponent(uri).replace(/\/$/, '');
@@ -104,13 +100,13 @@ async function keepPhotos(file: File, wanted: [string, ZipEntry][], job: Job): P
 
 export const archive: Archive = {
   async share(contents, job) {
-    await archive.discard();
+    await discardLeftovers();
     try {
       const { uri } = await build(contents, job);
       // On Android the receiving app may read after the sheet closes, so the ZIP stays until launch.
       await shareAsync(uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
     } catch (error) {
-      await archive.discard();
+      await discardLeftovers();
       throw error;
     }
   },
@@ -125,12 +121,5 @@ export const archive: Archive = {
       hasPhoto: (path) => photos.has(path),
       keepPhotos: (paths, job) => keepPhotos(file, entriesOf(photos, paths), job),
     };
-  },
-
-  async discard() {
-    for (const name of [EXPORT_FOLDER, IMPORT_FOLDER, PICKER_FOLDER]) {
-      const directory = new Directory(Paths.cache, name);
-      if (directory.exists) directory.delete();
-    }
   },
 };

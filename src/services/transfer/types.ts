@@ -20,6 +20,4 @@ export interface Archive {
   share(contents: ArchiveContents, job: Job): Promise<void>;
   /** Refuses, with the cause, a file that holds no export. */
   open(picked: DocumentPickerAsset): Promise<OpenedArchive>;
-  /** Deletes any file that an export or import left. */
-  discard(): Promise<void>;
 }

@@ -12,6 +12,7 @@ import { clearStamp, setStamp } from '@/services/database/stamps';
 import { mergeExport, photosOf } from '@/services/database/transfer';
 import { addPhotos, photosNotHere } from '@/services/photos/owners';
 import { archive } from '@/services/transfer/archive';
+import { discardLeftovers } from '@/services/transfer/leftovers';
 import type { OpenedArchive } from '@/services/transfer/types';
 import { storedFeatures, storedTables } from '@/types/stored/registry';
 
@@ -92,5 +93,5 @@ export function leaveImport(): void {
   if (useLaunch.getState().phase === 'opening') return;
   useImported.setState({ added: null });
   // The next launch tries again.
-  archive.discard().catch(() => undefined);
+  discardLeftovers().catch(() => undefined);
 }

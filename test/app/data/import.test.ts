@@ -185,6 +185,8 @@ describe('export, Delete all, import and export again', () => {
     ['givenTicks', 9],
     ['givenRun'],
     ['givenMessages', 4],
+    ['givenCard', ['quiff', 'short-boxed'], 'Leave the “crown” 💈'],
+    ['givenVisits', { count: 2, photoCount: 2 }],
   ];
 
   const cellChanges = storedTables.flatMap(({ name, columns }) =>

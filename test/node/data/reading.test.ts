@@ -6,7 +6,7 @@ import { Refusal } from '@/engine/failure';
 import { fillSettings } from '@/engine/transfer/fillSettings';
 import { readExport } from '@/engine/transfer/format';
 import { findExport } from '@/engine/transfer/layout';
-import { listEntries, readEntry } from '@/services/transfer/browser/readZip';
+import { listEntries, openBytes, readEntry } from '@/services/transfer/readZip';
 import { defaultSettings } from '@/types/settings';
 import { storedFeatures } from '@/types/stored/registry';
 import { scansTable } from '@/types/stored/scans';
@@ -18,7 +18,7 @@ const bytesOf = (text) => new Uint8Array(strToU8(text));
 
 /** As the browser does it. */
 async function read(bytes) {
-  const file = new Blob([bytes]);
+  const file = openBytes(new Blob([bytes]));
   const { data, photos } = findExport(await listEntries(file));
   const { rowsOf } = readExport(
     Buffer.from(await readEntry(file, data)).toString(),
@@ -147,6 +147,13 @@ test.each([
   ]),
 ])('%s is refused with its cause', async (_, cause, zip) => {
   await expect(read(zip())).rejects.toThrow(cause);
+});
+
+test('Zip64 records are followed', async () => {
+  // From `zip -fz`. It holds an export of version 99.
+  const zip =
+    'UEsDBC0AAAAAAM5kKV5J6s7J//////////8OABQAY2hhaXJub3RlLmpzb24BABAAKwAAAAAAAAArAAAAAAAAAHsiZm9ybWF0IjoiY2hhaXJub3RlLWV4cG9ydCIsInZlcnNpb24iOjk5fQpQSwECHgMtAAAAAADOZCleSerOySsAAAD/////DgAMAAAAAAABAAAApIEAAAAAY2hhaXJub3RlLmpzb24BAAgAKwAAAAAAAABQSwYGLAAAAAAAAAAeAy0AAAAAAAAAAAABAAAAAAAAAAEAAAAAAAAASAAAAAAAAABrAAAAAAAAAFBLBgcAAAAAswAAAAAAAAABAAAAUEsFBgAAAAABAAEASAAAAP////8AAA==';
+  await expect(read(Buffer.from(zip, 'base64'))).rejects.toThrow(/newer Chairnote/);
 });
 
 test('a ZIP with any one byte changed reads the same, lacks that photo, or is refused', async () => {

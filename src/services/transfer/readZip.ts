@@ -7,6 +7,13 @@ import { LIMITS, refusal, unreadableZip } from '@/engine/transfer/refusals';
 // fflate's own readers take the whole file into memory or never see its directory, and neither
 // checks a CRC. So the directory is read here, at the offsets of the ZIP specification.
 
+type Bytes = Uint8Array<ArrayBuffer>;
+
+interface Source {
+  size: number;
+  read(start: number, size: number): Promise<Bytes>;
+}
+
 interface PackedEntry extends ZipEntry {
   method: number;
   crc: number;
@@ -19,21 +26,36 @@ const ZIP64_LOCATOR = { signature: 0x07064b50, size: 20 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, size: 46 };
 const LOCAL_HEADER_SIZE = 30;
 const LONGEST_COMMENT = 0xffff;
-const USUAL_HEADER_ROOM = 512;
+const READ_AHEAD = 2_000_000;
 const SEE_ZIP64 = 0xffffffff;
 const [STORED, DEFLATED] = [0, 8];
 // Deflate expands a thousandfold at most, so a false size is caught within 16 MB.
 const INFLATE_STEP = 16_000;
 
-const bytesAt = async (file: Blob, start: number, size: number): Promise<Uint8Array<ArrayBuffer>> =>
-  new Uint8Array(await file.slice(start, start + size).arrayBuffer());
-const viewAt = async (file: Blob, start: number, size: number): Promise<DataView> =>
-  new DataView((await bytesAt(file, start, size)).buffer);
+/** Reads ahead, since each read of a file costs a trip to another process. */
+export function openBytes(file: Blob): Source {
+  let held = { start: 0, bytes: new Uint8Array() };
+  return {
+    size: file.size,
+    async read(start, size) {
+      if (start < held.start || start + size > held.start + held.bytes.length) {
+        const slice = file.slice(start, start + Math.max(size, READ_AHEAD));
+        held = { start, bytes: new Uint8Array(await slice.arrayBuffer()) };
+      }
+      return held.bytes.subarray(start - held.start, start - held.start + size);
+    },
+  };
+}
+
+const viewAt = async (file: Source, start: number, size: number): Promise<DataView> =>
+  new DataView((await file.read(start, size)).slice().buffer);
 const read16 = (view: DataView, at: number): number => view.getUint16(at, true);
 const read32 = (view: DataView, at: number): number => view.getUint32(at, true);
 const read64 = (view: DataView, at: number): number => Number(view.getBigUint64(at, true));
 
-async function findDirectory(file: Blob): Promise<{ count: number; size: number; start: number }> {
+async function findDirectory(
+  file: Source,
+): Promise<{ count: number; size: number; start: number }> {
   const tailSize = Math.min(file.size, ZIP64_LOCATOR.size + END_RECORD.size + LONGEST_COMMENT);
   const tail = await viewAt(file, file.size - tailSize, tailSize);
   let end = tailSize - END_RECORD.size;
@@ -59,7 +81,7 @@ function widen(view: DataView, extras: number, figures: number[]): number[] {
   return figures.map((figure) => (figure === SEE_ZIP64 ? read64(view, (at += 8)) : figure));
 }
 
-async function readDirectory(file: Blob): Promise<PackedEntry[]> {
+async function readDirectory(file: Source): Promise<PackedEntry[]> {
   const directory = await findDirectory(file);
   if (directory.count > LIMITS.files) throw refusal('tooMany');
   const view = await viewAt(file, directory.start, directory.size);
@@ -85,29 +107,22 @@ async function readDirectory(file: Blob): Promise<PackedEntry[]> {
   });
 }
 
-export async function listEntries(file: Blob): Promise<PackedEntry[]> {
+export async function listEntries(file: Source): Promise<PackedEntry[]> {
   try {
     return await readDirectory(file);
   } catch (error) {
     // Reading past either end of a view is how a missing or broken record shows.
-    throw error instanceof Refusal ? error : unreadableZip(await bytesAt(file, 0, 2));
+    throw error instanceof Refusal ? error : unreadableZip(await file.read(0, 2));
   }
 }
 
-async function readPacked(
-  file: Blob,
-  { start, packedSize }: PackedEntry,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const bytes = await bytesAt(file, start, USUAL_HEADER_ROOM + packedSize);
-  const header = new DataView(bytes.buffer);
-  const headerSize = LOCAL_HEADER_SIZE + read16(header, 26) + read16(header, 28);
-  return headerSize <= USUAL_HEADER_ROOM
-    ? bytes.subarray(headerSize, headerSize + packedSize)
-    : bytesAt(file, start + headerSize, packedSize);
+async function readPacked(file: Source, { start, packedSize }: PackedEntry): Promise<Bytes> {
+  const header = await viewAt(file, start, LOCAL_HEADER_SIZE);
+  return file.read(start + LOCAL_HEADER_SIZE + read16(header, 26) + read16(header, 28), packedSize);
 }
 
 /** Throws as soon as there is more than the stated size. */
-function inflate(packed: Uint8Array, size: number): Uint8Array<ArrayBuffer> {
+function inflate(packed: Uint8Array, size: number): Bytes {
   const bytes = new Uint8Array(size);
   let filled = 0;
   const stream = new Inflate((chunk) => {
@@ -126,7 +141,7 @@ function crcOf(bytes: Uint8Array): number {
   return entry.crc;
 }
 
-export async function readEntry(file: Blob, entry: PackedEntry): Promise<Uint8Array<ArrayBuffer>> {
+export async function readEntry(file: Source, entry: PackedEntry): Promise<Bytes> {
   if (entry.method !== STORED && entry.method !== DEFLATED) throw refusal('compression');
   const bytes = await readPacked(file, entry)
     .then((packed) => (entry.method === STORED ? packed : inflate(packed, entry.size)))
