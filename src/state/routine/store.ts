@@ -1,1 +1,0 @@
-export { useRoutine, useRoutineLoaded } from './routine';
