@@ -12,8 +12,9 @@ import type { Visit } from '@/types/notebook';
 import { VIEW_NAMES } from '@/types/scan';
 import type { StyleId } from '@/types/styleIds';
 
-import { exposeFrame, takeStill, VIEW_YAWS } from '../camera/sensor';
+import { exposeFrame, VIEW_YAWS } from '../camera/sensor';
 import { findShape, LIGHT_PRESETS } from '../camera/sitter';
+import { takeStill } from '../camera/still';
 
 export async function givenCard(
   styleIds: StyleId[] = ['quiff', 'short-boxed'],

@@ -9,6 +9,7 @@ import { writeCard } from '../guidance/card/rows';
 import { nameCard } from '../guidance/card/sentence';
 import { settleCard } from '../guidance/card/settle';
 import { styleOf } from '../guidance/catalog';
+import { lengthGap, millimetersOf } from '../guidance/lengths';
 import { traitsOf } from '../guidance/traits';
 import { momentOf } from '../routine/calendar';
 
@@ -58,6 +59,12 @@ export function cardAgain(then: OwnCard, kind: VisitKind, now: OwnCard | null): 
 export function upkeepDaysOf(card: OwnCard | null): number {
   const haircutId = card && nearestStyles(card.order).haircutId;
   return haircutId ? styleOf(haircutId).upkeep.days[1] : USUAL_UPKEEP_DAYS;
+}
+
+/** A cut keeps its style's ID however far he changes it, so the lengths are compared too. */
+export function isOtherCut({ card }: Visit, order: BarberCard | undefined): boolean {
+  const [then, now] = [card?.order.haircut?.top, order?.haircut?.top];
+  return !!then && !!now && lengthGap(millimetersOf(then), millimetersOf(now)) > Math.LN2;
 }
 
 export interface CardNote {

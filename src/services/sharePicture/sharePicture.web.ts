@@ -10,6 +10,7 @@ function sharpenPhotos(_page: Document, copy: HTMLElement): void {
     const scale = Math.max(width / naturalWidth, height / naturalHeight);
     Object.assign(style, {
       opacity: 1,
+      zIndex: 0,
       width: `${naturalWidth * scale}px`,
       height: `${naturalHeight * scale}px`,
       left: `${(width - naturalWidth * scale) / 2}px`,

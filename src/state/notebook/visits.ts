@@ -1,4 +1,5 @@
 import { Refusal } from '@/engine/failure';
+import { isOtherCut } from '@/engine/notebook/ownCard';
 import { findVisitFaults, visitOfDraft } from '@/engine/notebook/typing';
 import {
   deleteVisitRows,
@@ -8,6 +9,7 @@ import {
   replaceVisit,
 } from '@/services/database/notebook';
 import { deleteForGood, saveWithPhotos } from '@/services/photos/owners';
+import { photos } from '@/services/photos/photos';
 import type { BarberCard } from '@/types/barberCard';
 import type { Visit, VisitDraft } from '@/types/notebook';
 
@@ -28,6 +30,12 @@ export const useVisit = (id: string): Loaded<Visit | null> =>
 export const useVisitList = (limit: number): Loaded<Visit[]> =>
   useLoaded(listVisits, limit, useRevision());
 
+/** An import may have come without them. */
+async function withPresentPhotos(visit: Visit): Promise<Visit> {
+  const found = await Promise.all(visit.photos.map(photos.locate));
+  return { ...visit, photos: visit.photos.filter((_, index) => found[index]) };
+}
+
 async function readReferences(order: BarberCard | undefined): Promise<Visit[]> {
   const [cut, trim] = await Promise.all([
     readReference('haircut', order?.haircut?.styleId ?? null),
@@ -35,7 +43,10 @@ async function readReferences(order: BarberCard | undefined): Promise<Visit[]> {
   ]);
   // Photos of both would show a haircut too, which may not be the one on the card.
   const showsBeard = trim?.kind === 'beard' || (!order?.haircut && !cut);
-  return [cut, showsBeard ? trim : null].filter((visit) => visit !== null);
+  const fitting = [cut && !isOtherCut(cut, order) && cut, showsBeard && trim].flatMap(
+    (visit) => visit || [],
+  );
+  return (await Promise.all(fitting.map(withPresentPhotos))).filter((visit) => visit.photos.length);
 }
 
 /** The visits whose photos belong on this card: at most a haircut and a trim. */

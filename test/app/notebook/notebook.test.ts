@@ -119,6 +119,9 @@ test('the card shows the cut he liked in its own style, and an old cut can be hi
   await see(/^“Buzz cut: /);
   await see('A cut I liked');
   await see('Nov 8, 2026 · Corner Cuts');
+  await tapAll('Edit card', 'Top', /^(6 in|15 cm)$/, 'Save card');
+  await see('My haircut');
+  dontSee('A cut I liked');
 });
 
 test('after a lapse he reads, shares and deletes what he made, and changes none of it', async () => {

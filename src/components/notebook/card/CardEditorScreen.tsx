@@ -32,6 +32,8 @@ import { FieldRow } from './FieldRow';
 
 /** The most of the screen that the sentence takes before it scrolls. */
 const SENTENCE_SHARE = 0.23;
+/** No room for both the sentence and the keyboard. */
+const SMALL_PHONE_HEIGHT = 700;
 
 interface SentenceProps {
   text: string;
@@ -77,8 +79,7 @@ function CardEditor(): ReactNode {
   const header = (
     <>
       <TopBar title="Edit your card" leave="Cancel" />
-      {/* A small phone has no room for both this and the keyboard. */}
-      {!isTyping && (
+      {(!isTyping || height > SMALL_PHONE_HEIGHT) && (
         <Sentence ref={sentenceView} text={sentence} maxHeight={height * SENTENCE_SHARE} />
       )}
     </>
