@@ -7,6 +7,10 @@ const STORAGE_FULL =
 
 export const isStorageFull = (error: unknown): boolean => STORAGE_FULL.test(String(error));
 
+/** A browser lets one tab hold the database. */
+export const isHeldByAnotherTab = (error: unknown): boolean =>
+  /NoModificationAllowedError|Access Handle|Invalid VFS state/i.test(String(error));
+
 /** The cause and the next step, to follow a sentence that says what failed. */
 export function describeFailure(error: unknown): string {
   if (error instanceof Refusal) return error.message;

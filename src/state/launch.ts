@@ -4,6 +4,7 @@ import { keepOnDevice } from '@/services/backups/backups';
 import { loadFonts } from '@/services/fonts/fonts';
 import { sweepPhotos } from '@/services/photos/owners';
 import { photos } from '@/services/photos/photos';
+import { outwaitLastPage } from '@/services/relaunch/lastPage';
 import { discardLeftovers } from '@/services/transfer/leftovers';
 
 import { startBilling } from './billing/start';
@@ -47,7 +48,7 @@ async function open(): Promise<void> {
   reading.catch(() => undefined);
   await loadFonts();
   useLaunch.setState({ phase: 'opening', mustErase: false });
-  await reading;
+  await outwaitLastPage(reading);
   stops = [
     startSafeguards(() => void relaunch()),
     startBilling(),

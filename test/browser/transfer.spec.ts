@@ -65,3 +65,23 @@ test('a damaged database gives way to its copy', async ({ app }) => {
     await app.see('Square');
   }
 });
+
+test('a scan can be deleted when storage is full, and nothing else is harmed', async ({
+  app,
+  context,
+  page,
+}) => {
+  await importFromOnboarding(app, RELEASED_ZIP);
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: app.origin, quotaSize: 1 });
+  await app.open();
+  await app.tap('View result');
+  await expect(app.given('givenMessages', 2)).rejects.toThrow(/quota/i);
+  await app.tap(/^Delete/);
+  await app.see('Delete this scan?');
+  await app.tap(/^Delete/);
+  await app.see('View result');
+  await app.open('/history');
+  await app.see('Oval');
+  await expect(app.text('Square')).toBeHidden();
+});

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
-import { DamagedScreen } from '@/components/recovery/DamagedScreen';
 import { RestoredScreen } from '@/components/recovery/RestoredScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { describeFailure, isStorageFull } from '@/engine/failure';
+import { describeFailure, isHeldByAnotherTab, isStorageFull } from '@/engine/failure';
 import { BeyondRepair, RestoredFromCopy } from '@/engine/recovery/damage';
 
-// A browser lets one tab hold the database.
-const HELD_BY_ANOTHER_TAB = /NoModificationAllowedError|Access Handle|Invalid VFS state/i;
+import { laterScreen } from './later/laterScreen';
+
+const DamagedScreen = laterScreen('DamagedScreen');
 
 function wordsFor(error: unknown): { title: string; message: string } {
   if (isStorageFull(error)) return { title: 'There is no room', message: describeFailure(error) };
-  if (!HELD_BY_ANOTHER_TAB.test(String(error)))
+  if (!isHeldByAnotherTab(error))
     return { title: 'Something went wrong', message: describeFailure(error) };
   return {
     title: 'Chairnote is open in another tab',

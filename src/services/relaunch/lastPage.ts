@@ -1,0 +1,1 @@
+export const outwaitLastPage = (opening: Promise<unknown>): Promise<unknown> => opening;
