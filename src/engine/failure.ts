@@ -1,9 +1,9 @@
 /** A refusal whose message is written for the user. */
 export class Refusal extends Error {}
 
-// As SQLite, Android, iOS and browsers each word it.
+// As SQLite, Android, iOS and browsers each word it. To SQLite, a write cut short is an I/O error.
 const STORAGE_FULL =
-  /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of (space|storage)|quota/i;
+  /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of (space|storage)|quota|disk I\/O error/i;
 
 export const isStorageFull = (error: unknown): boolean => STORAGE_FULL.test(String(error));
 

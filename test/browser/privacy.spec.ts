@@ -40,7 +40,7 @@ test('a whole journey with Cloud off stays on the origin, exports whole, and del
   await buy(app, 'Yearly');
   await app.tap('Continue');
   await app.tap('Back');
-  await addStep(app, STEP, '7:30 pm');
+  await addStep(app, STEP, '19:30');
   await app.tap(STEP);
   await askCoach(app, 'How often should I wash my hair?');
 

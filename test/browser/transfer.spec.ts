@@ -66,7 +66,7 @@ test('a damaged database gives way to its copy', async ({ app }) => {
   }
 });
 
-test('a scan can be deleted when storage is full, and nothing else is harmed', async ({
+test('when storage is full, he can delete one scan and then everything', async ({
   app,
   context,
   page,
@@ -84,4 +84,9 @@ test('a scan can be deleted when storage is full, and nothing else is harmed', a
   await app.open('/history');
   await app.see('Oval');
   await expect(app.text('Square')).toBeHidden();
+
+  for (const label of ['Settings', 'Delete all data']) await app.tap(label);
+  await app.control('Type DELETE to confirm').fill('DELETE');
+  await app.tap('Delete everything');
+  await app.see(/All your data was deleted.* out of storage/);
 });

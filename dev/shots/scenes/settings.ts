@@ -6,6 +6,7 @@ export const scene: Scene = async (app, shoot) => {
   await shoot('free');
   await app.given('givenPro');
   await app.given('givenScan', { count: 3 });
+  await app.given('givenVisits', { count: 1, photoCount: 1 });
   await shoot('pro');
   await app.scrollTo('Your data');
   await shoot('end');

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { space } from '@/constants/theme';
 import { describeFailure } from '@/engine/failure';
+import { useVisitList } from '@/state/notebook/visits';
 import { useScanList } from '@/state/scan/library';
 import { exportData } from '@/state/transfer/exportData';
 
@@ -22,6 +23,8 @@ type Outcome = ComponentProps<typeof Notice>;
 
 // To SQLite, a negative limit is none.
 const EVERY_SCAN = -1;
+// Each scan has a tick, under its ID. The haircuts share this one.
+const HAIRCUTS = 'all haircuts';
 
 function describeExport(missingPhotos: number | 'cancelled'): Outcome {
   if (missingPhotos === 'cancelled') return { message: 'The export was canceled.' };
@@ -39,6 +42,10 @@ export function ExportScreen(): ReactNode {
   const { start, progress } = useJob('Export');
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const scans = useScanList(withPhotos ? EVERY_SCAN : 0) ?? [];
+  const hasHaircuts = !!useVisitList(withPhotos ? 1 : 0)?.length;
+  const ticks = new Set([...scans.map(({ id }) => id), ...(hasHaircuts ? [HAIRCUTS] : [])]);
+  const wantsPhotosOf = (owner: string): boolean =>
+    withPhotos && !unticked.has(ticks.has(owner) ? owner : HAIRCUTS);
 
   const toggle = (id: string): void => {
     const next = new Set(unticked);
@@ -47,7 +54,7 @@ export function ExportScreen(): ReactNode {
   };
   const run = (): void => {
     setOutcome(null);
-    void start((job) => exportData((owner) => withPhotos && !unticked.has(owner), job))
+    void start((job) => exportData(wantsPhotosOf, job))
       .then(describeExport, (error: unknown): Outcome => ({
         tone: 'bad',
         message: `The export could not be created. ${describeFailure(error)}`,
@@ -75,18 +82,26 @@ export function ExportScreen(): ReactNode {
         isTicked={withPhotos}
         onPress={() => setWithPhotos(!withPhotos)}
       />
-      {scans.length > 0 && (
+      {ticks.size > 0 && (
         <Row>
           <Text role="heading" variant="eyebrow" color="muted" fill>
-            Scan photos from
+            Photos from
           </Text>
           <Button
             label={unticked.size > 0 ? 'Select all' : 'Select none'}
             variant="quiet"
             compact
-            onPress={() => setUnticked(new Set(unticked.size > 0 ? [] : scans.map(({ id }) => id)))}
+            onPress={() => setUnticked(new Set(unticked.size > 0 ? [] : ticks))}
           />
         </Row>
+      )}
+      {hasHaircuts && (
+        <TickCard
+          title="Haircuts"
+          detail="Every photo in your log"
+          isTicked={!unticked.has(HAIRCUTS)}
+          onPress={() => toggle(HAIRCUTS)}
+        />
       )}
     </Column>
   );

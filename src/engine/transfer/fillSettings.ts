@@ -1,9 +1,12 @@
 import { defaultSettings, type Settings } from '@/types/settings';
+import { storedFeatures } from '@/types/stored/registry';
 
 type Values = Record<string, unknown>;
 
 const isObject = (value: unknown): value is Values =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 /** Null is an answer not given. An object that he made from nothing, such as a card, stays whole. */
 function fill(own: unknown, incoming: unknown, initial: unknown): unknown {
@@ -17,10 +20,14 @@ function fill(own: unknown, incoming: unknown, initial: unknown): unknown {
 /** The settings that an import changes: those, and the parts of those, that he has not set. */
 export function fillSettings(saved: Values, incoming: Values): Partial<Settings> {
   const defaults: Values = { ...defaultSettings };
-  const changes = Object.entries(incoming).flatMap(([name, value]) => {
-    const filled = fill(saved[name], value, defaults[name]);
-    const isSame = JSON.stringify(filled) === JSON.stringify(saved[name] ?? defaults[name]);
-    return isSame ? [] : [[name, filled]];
-  });
+  const isOwn = (name: string): boolean => !isSame(saved[name] ?? defaults[name], defaults[name]);
+  const closed = storedFeatures.flatMap(({ linkedSettings = [] }) =>
+    linkedSettings.some(isOwn) ? linkedSettings : [],
+  );
+  const changes = Object.entries(incoming)
+    .map(([name, value]) => [name, fill(saved[name], value, defaults[name])] as const)
+    .filter(
+      ([name, filled]) => !closed.includes(name) && !isSame(filled, saved[name] ?? defaults[name]),
+    );
   return Object.fromEntries(changes);
 }

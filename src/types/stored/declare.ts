@@ -32,6 +32,8 @@ export interface StoredFeature {
   tables?: readonly Table[];
   /** An import fills in whatever the user has not set here. */
   importedSettings?: v.ObjectEntries;
+  /** Settings that make one thing together. If he has set any, an import brings none. */
+  linkedSettings?: readonly string[];
   /** These are exported, and never imported. */
   deviceSettings?: v.ObjectEntries;
   /** What an export's rows must satisfy together, beyond the database's own constraints. */

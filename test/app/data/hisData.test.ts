@@ -106,8 +106,9 @@ describe('Export', () => {
   });
 
   test('holds the photos of the chosen scans alone, for a lapsed user too', async () => {
+    await given('givenVisits', { count: 1, photoCount: 1 });
     await given('givenLapsed');
-    const { zip, data, names } = await createExport('Include photos', /^Jan 6, 2027/);
+    const { zip, data, names } = await createExport('Include photos', /^Jan 6, 2027/, 'Haircuts');
     const wanted = data.scanViews
       .filter(({ scanId }) => scanId === data.scans[1].id)
       .map(({ imagePath }) => `photos/${imagePath}`);
