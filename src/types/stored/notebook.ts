@@ -54,4 +54,5 @@ export const storedNotebook = {
       v.pipe(wholeNumber, v.minValue(1), v.maxValue(LONGEST_CUT_INTERVAL)),
     ),
   },
+  linkedSettings: ['card', 'look', 'growthStart'],
 } satisfies StoredFeature;
