@@ -10,7 +10,6 @@ export type GuidanceKind = (typeof GUIDANCE_KINDS)[number];
 export type StyleKind = 'haircut' | 'beard';
 
 export type StyleSettings = SettingsOf<typeof storedGuidance>;
-export type Look = StyleSettings['look'];
 
 export const defaultStyleSettings: StyleSettings = {
   hairProfile: UNANSWERED,

@@ -69,6 +69,7 @@ type HairLengths = Omit<HairOrder, 'styleId'>;
 type BeardLengths = Omit<BeardOrder, 'styleId'>;
 
 export interface Haircut extends Style {
+  /** The one that it was made for comes first. */
   textures: readonly Texture[];
   notFor?: readonly ('thin' | 'receding' | 'crown')[];
   /** Without it, the cut needs hair on top. */

@@ -110,6 +110,11 @@ export const haircutAdvice: Record<FamilyId, Advice> = {
         reason: 'It adds width where you already have the most.',
         silhouette: 'jawBulk',
       },
+      {
+        name: 'Hair pulled flat to the head',
+        reason: 'It takes away the volume that balances your jaw.',
+        silhouette: 'sweptFlat',
+      },
     ],
   },
 };

@@ -16,6 +16,6 @@ export const RANKING_WEIGHTS: RankingWeights = {
   length: 0.3,
   breadth: 0.6,
   demand: 1,
-  classic: 0.8,
+  classic: 1.2,
   avoided: 1,
 };

@@ -84,8 +84,8 @@ function scoreForFace(
 
 function scoreTexture(id: HaircutId, { texture }: HairProfile): number {
   const { textures } = haircuts[id];
-  if (texture) return textures.includes('straight') ? 0 : MADE_FOR_TEXTURE;
-  return textures.reduce((odds, worn) => odds + TEXTURE_ODDS[worn], 0);
+  if (!texture) return textures.reduce((odds, worn) => odds + TEXTURE_ODDS[worn], 0);
+  return texture === textures[0] && texture !== 'straight' ? MADE_FOR_TEXTURE : 0;
 }
 
 function scoreForHair(id: StyleId, profile: HairProfile, traits: HairTrait[]): number {

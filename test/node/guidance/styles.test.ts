@@ -36,7 +36,7 @@ const AVOIDED_WORDS = {
   rectangle: /straight back|Quiff|Pompadour|High and tight|^Goatee|Ducktail|full beard/,
   diamond: /(mid|high) (\w+ )?fade|straight back|Shaved head|Ducktail|Van Dyke/,
   heart: /straight back|Quiff|Pompadour|Undercut|^(Stubble g|G)oatee|Circle|Ducktail/,
-  triangle: /high (\w+ )?fade|flow|mullet|shag|full beard|Ducktail/,
+  triangle: /high (\w+ )?fade|straight back|flow|mullet|shag|full beard|Ducktail/,
 };
 
 test('any man gets three to five styles that his hair can wear and his avoid list allows', () => {

@@ -11,7 +11,7 @@ export const clippedCuts = {
     bareTop: 'allowed',
     effort: 'low',
     demand: 2,
-    bestFor: [0.4, 1.1],
+    bestFor: [-0.3, 1.1],
     why: {
       any: 'It follows the head exactly, so your own outline does the work.',
       balanced: 'It shows the whole outline, which your even proportions suit.',

@@ -7,6 +7,7 @@ export const curlyCuts = {
     summary: 'A crown of curls over a high skin fade.',
     textures: ['curly', 'coily'],
     notFor: ['thin', 'receding', 'crown'],
+    goodFor: ['coily'],
     effort: 'medium',
     demand: 1,
     bestFor: [-1, 0.3],

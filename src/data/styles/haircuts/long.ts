@@ -112,7 +112,6 @@ export const longCuts = {
     summary: 'Choppy layers over the ears, with a broken fringe.',
     textures: ['wavy', 'curly'],
     notFor: ['thin', 'crown'],
-    goodFor: ['wavy'],
     effort: 'low',
     demand: 1,
     bestFor: [1.2, -1.1],
