@@ -13,9 +13,9 @@ export interface RankingWeights {
 
 // `npm run bench:styles -- --fit` prints these.
 export const RANKING_WEIGHTS: RankingWeights = {
-  length: 0.3,
-  breadth: 0.6,
-  demand: 1,
+  length: 0.5,
+  breadth: 0.3,
+  demand: 1.4,
   classic: 1.2,
-  avoided: 1,
+  avoided: 2,
 };
