@@ -1,13 +1,19 @@
+import 'react-native-gesture-handler/jestSetup';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
 import { FadeIn } from '@/components/ui/FadeIn';
 import { useReducedMotion } from '@/components/ui/motion';
+import { PullDown } from '@/components/ui/moving/PullDown';
 import { Stroke } from '@/components/ui/moving/Stroke';
 import { Touchable } from '@/components/ui/Touchable';
 
+jest.mock('react-native-gesture-handler', () => jest.requireActual('react-native-gesture-handler'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated'));
 
 const wait = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -61,6 +67,24 @@ test('a stroke draws itself at a steady pace', async () => {
   await wait(600);
   expect(undrawn()).toBe(0);
 });
+
+test.each([
+  [40, 0, 0],
+  [40, 900, 1],
+  [150, 0, 1],
+  [150, -900, 0],
+])(
+  'a sheet pulled by %d at a speed of %d closes %d times',
+  async (translationY, velocityY, times) => {
+    const onClose = jest.fn();
+    render(<PullDown onClose={onClose} />);
+    fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture, [
+      { translationY, velocityY },
+    ]);
+    await wait(100);
+    expect(onClose).toHaveBeenCalledTimes(times);
+  },
+);
 
 describe('quick taps', () => {
   let now = 0;

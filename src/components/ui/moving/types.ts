@@ -44,3 +44,10 @@ export interface KeyboardPageProps extends ScrollViewProps {
   /** The padding that keeps the page clear of the home bar, which the keyboard covers. */
   homeBar: number;
 }
+
+export interface PullDownProps {
+  header: ReactNode;
+  onClose: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}

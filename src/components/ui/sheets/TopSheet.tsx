@@ -9,6 +9,7 @@ import { IconButton } from '../Button';
 import { FadeIn } from '../FadeIn';
 import { Column, Row } from '../Layout';
 import { AboveKeyboard } from '../moving/keyboardViews';
+import { PullDown } from '../moving/PullDown';
 import { isStrayTap } from '../strayTap';
 import { Text } from '../Text';
 import { ForcedScheme, useTheme } from '../theme';
@@ -19,8 +20,16 @@ function SheetCard({ title, onClose, footer, children }: SheetProps): ReactNode 
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
-    <FadeIn
-      entrance="sheet"
+    <PullDown
+      header={
+        <Row gap="sm" style={styles.header}>
+          <Text role="heading" variant="title" fill>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Dismiss" fill="inset" onPress={onClose} />
+        </Row>
+      }
+      onClose={onClose}
       style={[
         styles.sheet,
         {
@@ -30,12 +39,6 @@ function SheetCard({ title, onClose, footer, children }: SheetProps): ReactNode 
         },
       ]}
     >
-      <Row gap="sm" style={styles.header}>
-        <Text role="heading" variant="title" fill>
-          {title}
-        </Text>
-        <IconButton icon="close" label="Dismiss" fill="inset" onPress={onClose} />
-      </Row>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
@@ -48,7 +51,7 @@ function SheetCard({ title, onClose, footer, children }: SheetProps): ReactNode 
           {footer}
         </Column>
       )}
-    </FadeIn>
+    </PullDown>
   );
 }
 
@@ -71,7 +74,9 @@ export function TopSheet(): ReactNode {
       />
       <AboveKeyboard style={[styles.dock, { paddingTop: top + space.xl }]}>
         <ForcedScheme scheme={scheme}>
-          <SheetCard key={id} {...sheet} />
+          <FadeIn key={id} entrance="sheet" style={styles.column}>
+            <SheetCard {...sheet} />
+          </FadeIn>
         </ForcedScheme>
       </AboveKeyboard>
     </Dialog>
@@ -80,10 +85,9 @@ export function TopSheet(): ReactNode {
 
 const styles = StyleSheet.create({
   dock: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
+  column: { flexShrink: 1, width: '100%', maxWidth: COLUMN_WIDTH },
   sheet: {
     flexShrink: 1,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
     borderTopWidth: 1,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
