@@ -11,8 +11,8 @@ import { launch, stopBackgroundWork, useLaunch } from '@/state/launch';
 import { retryLaunch, ServicesOverlay } from '@/state/shell';
 
 import { ErrorScreen } from './ErrorScreen';
-import { fetchAheadOnFirstTouch } from './later/laterScreen';
 import { SheetOpener } from './SheetRoute';
+import { withFirstScreen } from './startUp';
 import { useSplashUntil } from './useSplashUntil';
 import { WhenReady } from './WhenReady';
 
@@ -32,8 +32,7 @@ export function RootStack(): ReactNode {
   const isStill = useReducedMotion();
 
   useEffect(() => {
-    void launch();
-    fetchAheadOnFirstTouch();
+    withFirstScreen();
     return stopBackgroundWork;
   }, []);
   useSplashUntil(phase === 'opening' ? !onboardingDone : phase !== 'starting');
@@ -80,7 +79,7 @@ export function RootStack(): ReactNode {
       </Stack>
       <Toast />
       {ServicesOverlay && <ServicesOverlay />}
-      <NewsSheet />
+      {phase === 'ready' && <NewsSheet />}
       <SheetOpener />
     </>
   );

@@ -1,10 +1,12 @@
-import { FontDisplay, loadAsync } from 'expo-font';
-
 import { faces } from './faces';
 
 /** A browser swaps a font in when it arrives, so launch neither waits for one nor fails with it. */
 export async function loadFonts(): Promise<void> {
-  void Promise.allSettled(
-    Object.entries(faces).map(([name, uri]) => loadAsync(name, { uri, display: FontDisplay.SWAP })),
-  );
+  const known = [...document.fonts].map(({ family }) => family);
+  for (const [family, uri] of Object.entries(faces)) {
+    if (known.includes(family)) continue;
+    const face = new FontFace(family, `url("${uri}")`, { display: 'swap' });
+    document.fonts.add(face);
+    face.load().catch(() => undefined);
+  }
 }
