@@ -31,7 +31,7 @@ export const COVER_WORDS: Record<CoverFault, FaultWords> = {
   },
 };
 
-export const GATE_WORDS: Record<GateFault, FaultWords> = {
+const GATE_WORDS: Record<GateFault, FaultWords> = {
   noFace: {
     hint: 'Fit your face in the oval',
     problem: 'No face in view',

@@ -30,6 +30,11 @@ export const scene: Scene = async (app, shoot) => {
   await app.given('givenPro');
   await app.see('Your card');
   await shoot('pro');
+  await app.open(
+    `/result/${await app.given('givenScan', { familyId: 'rectangle', wears: 'fullBeard' })}`,
+  );
+  await app.see('your outline with the beard');
+  await shoot('full-beard');
 
   await app.open('/result/gone');
   await app.see('This scan is not here');

@@ -14,44 +14,43 @@ import { OtherCameras } from './OtherCameras';
 import { ScanProblem } from './ScanProblem';
 
 /** `still` is for when he has tried again and nothing has changed. */
-const WORDS: Record<CameraFault | 'dismissed', { title: string; message: string; still: string }> =
-  {
-    denied: {
-      title: 'The scan needs your camera',
-      message:
-        'Camera access is off for Chairnote. Your photos are measured on this device and never uploaded.',
-      still: 'Camera access is still off.',
-    },
-    dismissed: {
-      title: 'The scan needs your camera',
-      message:
-        'The request was closed without an answer. Your photos are measured on this device and never uploaded.',
-      still: 'The camera is still not allowed.',
-    },
-    missing: {
-      title: 'No camera found',
-      message:
-        'The scan needs a camera that faces you. Connect one, or open Chairnote on a device that has one.',
-      still: 'There is still no camera.',
-    },
-    busy: {
-      title: 'The camera is busy',
-      message: 'Another app may be using it. End any video call, then try again.',
-      still: 'The camera is still busy.',
-    },
-    detectorFailed: {
-      title: 'The scan could not start',
-      message:
-        'The part that measures your face did not load, so this scan has not counted. Close other apps or tabs, then try again.',
-      still: 'It still did not load. Close Chairnote and open it again.',
-    },
-    photoFailed: {
-      title: 'The photo could not be taken',
-      message:
-        'This device may be out of storage. Free some space, then try again. The scan has not counted.',
-      still: 'The photo failed again.',
-    },
-  };
+const WORDS: Record<CameraFault, { title: string; message: string; still: string }> = {
+  denied: {
+    title: 'The scan needs your camera',
+    message:
+      'Camera access is off for Chairnote. Your photos are measured on this device and never uploaded.',
+    still: 'Camera access is still off.',
+  },
+  dismissed: {
+    title: 'The scan needs your camera',
+    message:
+      'The request was closed without an answer. Your photos are measured on this device and never uploaded.',
+    still: 'The camera is still not allowed.',
+  },
+  missing: {
+    title: 'No camera found',
+    message:
+      'The scan needs a camera that faces you. Connect one, or open Chairnote on a device that has one.',
+    still: 'There is still no camera.',
+  },
+  busy: {
+    title: 'The camera is busy',
+    message: 'Another app may be using it. End any video call, then try again.',
+    still: 'The camera is still busy.',
+  },
+  detectorFailed: {
+    title: 'The scan could not start',
+    message:
+      'The part that measures your face did not load, so this scan has not counted. Close other apps or tabs, then try again.',
+    still: 'It still did not load. Close Chairnote and open it again.',
+  },
+  photoFailed: {
+    title: 'The photo could not be taken',
+    message:
+      'This device may be out of storage. Free some space, then try again. The scan has not counted.',
+    still: 'The photo failed again.',
+  },
+};
 
 function StillFailing(): ReactNode {
   const { fault, retriedFault, isOpening } = useCamera();
@@ -100,7 +99,7 @@ export function CameraProblem({ fault }: { fault: CameraFault }): ReactNode {
       ) : (
         <Column gap="md">
           <StillFailing />
-          <RetryButton label="Try again" />
+          <RetryButton label={fault === 'dismissed' ? 'Ask again' : 'Try again'} />
         </Column>
       )}
       <OtherCameras />

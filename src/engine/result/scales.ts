@@ -65,7 +65,7 @@ export function readScale(name: ProportionName, measurement: Measurement): Scale
     verdict: capitalize(side === 0 ? word : `${word} than most`),
     figure: `${amount(measurement[PROPORTION_FIGURES[name]])} ${unit}`,
     average: amount(POPULATIONS[measurement.ruler][name].mean),
-    claim: `your ${subject} is ${word}`,
+    claim: side === 0 ? `you are ${word} in ${name}` : `your ${subject} is ${word}`,
   };
 }
 

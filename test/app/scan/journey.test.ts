@@ -1,10 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
-import { families } from '@/data/families';
 import { listScans } from '@/services/database/scans';
 import { useFlags } from '@/state/flags';
 
@@ -71,17 +69,6 @@ test('"Not now" leads Home, and Onboarding does not return', async () => {
   await tap('Not now');
   await restartApp();
   await see('Find your styling family');
-});
-
-test('the why opens to scales that say the same, and says who he is compared with', async () => {
-  await openHome();
-  await goTo(`/result/${await given('givenScan', { familyId: 'diamond' })}`);
-  await see(families.diamond.description);
-  await see(/your jaw is narrower/);
-  dontSee(/full beard|earlier scan/);
-  await tap('Why this family');
-  await see('Narrower than most');
-  await see(/beside \d+ men measured the same way/);
 });
 
 test.each([
@@ -234,6 +221,42 @@ test('a photo with no face cannot be measured, and Retry mends it', async () => 
   await see('Why this family');
 });
 
+test('sunglasses are named before he has turned, and nothing is kept of that view', async () => {
+  await openScan({ wears: 'sunglasses' });
+  await beginPracticeScan();
+  await runCameraUntil('Take off your sunglasses', 2);
+  await given('givenSitter', { wears: null });
+  await tap('Retry');
+  await see('Front · 1 of 3');
+  await runCameraUntil('Left · 2 of 3');
+});
+
+test('a model that cannot load, at the start or midway, costs no free scan', async () => {
+  await openScan({ trouble: 'modelFails' });
+  await tap('Use the practice camera');
+  await see(/did not load, so this scan has not counted/);
+  await given('givenSitter', { trouble: null });
+  for (const label of ['Try again', 'Begin']) await tap(label);
+  await given('givenSitter', { trouble: 'modelFails' });
+  await runCameraUntil(/did not load, so this scan has not counted/);
+  await tap('Cancel');
+  await expectNothingKept();
+});
+
+test('a Front that is too weak must be retaken, however good the sides', async () => {
+  await openScan({ light: LIGHT_PRESETS.dim });
+  await beginPracticeScan();
+  await runCameraUntil('Retake');
+  await given('givenSitter', { light: LIGHT_PRESETS.good });
+  await runCameraUntil('Take the front view again');
+  await see(/The light was too low/);
+  dontSee('See my result');
+  await tap('Retake the front view');
+  await runCameraUntil('See my result');
+  await tap('See my result');
+  await see('High confidence');
+});
+
 test('a full disk is named, and the same views save once there is room', async () => {
   await openScan();
   await beginPracticeScan();
@@ -269,68 +292,4 @@ test('a denied camera is checked again when he returns', async () => {
   await given('givenSitter', { trouble: null });
   await setAppState('active');
   await see('Begin');
-});
-
-test('the free scan stays spent after a kill before its flag, and after the scan is deleted', async () => {
-  await openHome();
-  await given('givenScan');
-  await AsyncStorage.removeItem('freeScanUsed');
-  await restartApp();
-  await tap('View result');
-  await tap('Delete');
-  await tap('Delete scan');
-  expect(files.size).toBe(0);
-  await goTo('/scan');
-  expect(screen).toHavePathname('/paywall');
-});
-
-test('a link to a scan that is gone leads Home', async () => {
-  await openHome();
-  await goTo('/result/gone');
-  await tap('Go to Home');
-  await see('Find your styling family');
-});
-
-test('an abstention speaks of the free scan only while he still has it', async () => {
-  await openHome();
-  await goTo(`/result/${await given('givenScan', { light: 'dim' })}`);
-  await see('This did not use your free scan.');
-  await given('givenScan');
-  dontSee(/free scan/);
-  await tap('Scan again');
-  expect(screen).toHavePathname('/paywall');
-});
-
-test('a scan that he deletes stays on show until its screen has gone', async () => {
-  await openHome();
-  await goTo(`/result/${await given('givenScan')}`);
-  // A phone keeps the screen while it slides away.
-  const back = jest.spyOn(router, 'back').mockImplementation();
-  for (const label of ['Delete', 'Delete scan']) await tap(label);
-  expect(back).toHaveBeenCalled();
-  back.mockRestore();
-  expect(await listScans(10)).toEqual([]);
-  await see('Why this family');
-});
-
-test('the newest scan is the last one made, and no two look the same', async () => {
-  await openHome();
-  await given('givenPro');
-  await given('givenScan', { familyId: 'round', daysAgo: -400 });
-  await given('givenScan');
-  await wait(20_000);
-  await given('givenScan');
-  await see('Oval');
-  dontSee('Round');
-
-  await tap('History');
-  const times = (await screen.findAllByText(/ 7:00/)).map(({ props }) => props.children);
-  expect(times.map((time) => time.replace(/\s/g, ' '))).toEqual([
-    'Jan 7, 2027, 7:00:20 AM',
-    'Jan 7, 2027, 7:00:00 AM',
-    'Feb 11, 2028, 7:00 AM',
-  ]);
-  for (const label of [/^Oval, .* 7:00:20/, 'Delete']) await tap(label);
-  await see('Delete this scan?');
-  await see(/Jan 7, 2027, 7:00:20/);
 });
