@@ -11,7 +11,6 @@ import { files } from '../../fakes/expo-file-system';
 import {
   dontSee,
   given,
-  goTo,
   killApp,
   openApp,
   openHome,
