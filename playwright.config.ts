@@ -6,8 +6,7 @@ export default defineConfig({
   testDir: 'test/browser',
   outputDir: '.cache/playwright',
   reporter: [['list'], ['json', { outputFile: '.cache/reports/playwright.json' }]],
-  // The face detector takes every core that it can get.
-  workers: 1,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {

@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 
 import { chromiumOptions } from './chromium';
@@ -24,23 +25,26 @@ const SKIPPED = ['pending', 'skipped'];
 
 const outcomes: Outcome[] = [];
 
-const succeeds = (command: string): boolean =>
-  spawnSync(command, { shell: true, stdio: 'inherit' }).status === 0;
+async function succeeds(command: string): Promise<boolean> {
+  const [code] = await once(spawn(command, { shell: true, stdio: 'inherit' }), 'exit');
+  return code === 0;
+}
+
 const hasFailed = ({ status }: Outcome): boolean => ![...PASSED, ...SKIPPED].includes(status);
 
-async function check(name: string, run: () => boolean | Promise<void>): Promise<void> {
+async function check(name: string, run: () => Promise<boolean | void>): Promise<void> {
   console.log(`\n▸ ${name}`);
-  const result = await Promise.resolve(run()).catch(() => false);
+  const result = await run().catch(() => false);
   outcomes.push({ name, status: result === false ? 'failed' : 'passed' });
 }
 
-function runSuite<Report>(
+async function runSuite<Report>(
   name: string,
   command: string,
   read: (report: Report) => Outcome[],
-): void {
+): Promise<void> {
   console.log(`\n▸ ${name}`);
-  const succeeded = succeeds(command);
+  const succeeded = await succeeds(command);
   const file = `${REPORTS}/${name}.json`;
   const results = existsSync(file) ? read(JSON.parse(readFileSync(file, 'utf8'))) : [];
   outcomes.push(...results);
@@ -58,20 +62,28 @@ const readPlaywright = ({ suites = [], specs = [] }: PlaywrightSuite): Outcome[]
   ...suites.flatMap(readPlaywright),
 ];
 
+async function checkSource(): Promise<void> {
+  await check('formatting', () => succeeds('prettier --check .'));
+  await check('lint', () => succeeds('npm run -s lint'));
+  await check('types', () => succeeds('npm run -s typecheck'));
+}
+
+async function checkExports(): Promise<void> {
+  for (const platform of PLATFORMS)
+    await check(`${platform} export`, () => exportRelease(platform));
+  await check('practice export', exportPractice);
+}
+
 async function main(): Promise<void> {
   rmSync(REPORTS, { recursive: true, force: true });
   mkdirSync(REPORTS, { recursive: true });
   // Installs the browser now, rather than in several test workers at once.
   chromiumOptions();
 
-  await check('formatting', () => succeeds('prettier --check .'));
-  await check('lint', () => succeeds('npm run -s lint'));
-  await check('types', () => succeeds('npm run -s typecheck'));
-  for (const platform of PLATFORMS)
-    await check(`${platform} export`, () => exportRelease(platform));
-  await check('practice export', exportPractice);
-  runSuite('jest', `jest --json --outputFile ${REPORTS}/jest.json`, readJest);
-  runSuite('playwright', 'playwright test', readPlaywright);
+  // Each source check uses one core, so they run beside the exports.
+  await Promise.all([checkSource(), checkExports()]);
+  await runSuite('jest', `jest --json --outputFile ${REPORTS}/jest.json`, readJest);
+  await runSuite('playwright', 'playwright test', readPlaywright);
 
   const failed = outcomes.filter(hasFailed);
   const skipped = outcomes.filter(({ status }) => SKIPPED.includes(status));
