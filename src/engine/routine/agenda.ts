@@ -77,7 +77,7 @@ export function stepsForNow({ left }: Agenda, isEvening: boolean): RoutineStep[]
 export const nextStep = (agenda: Agenda, isEvening: boolean): RoutineStep | null =>
   stepsForNow(agenda, isEvening)[0] ?? null;
 
-export interface UpcomingStep {
+interface UpcomingStep {
   step: RoutineStep;
   date: DateKey;
 }

@@ -26,7 +26,7 @@ const isTimeOff = ({ utcOffset, dueIds, excuse }: RoutineDay): boolean =>
   utcOffset === null && (dueIds?.length === 0 || excuse === 'lapse');
 
 /** Gives each day its streak, counting on from the day before the first. Days are oldest first. */
-export function chainStreaks(before: RoutineDay | null, days: readonly RoutineDay[]): RoutineDay[] {
+function chainStreaks(before: RoutineDay | null, days: readonly RoutineDay[]): RoutineDay[] {
   let last = before;
   return days.map((day) => {
     const followsOn = last?.date === shiftDate(day.date, -1) || isTimeOff(day);

@@ -13,10 +13,10 @@ export interface Slot {
   isDaily: boolean;
 }
 
-export type ReminderWords = Pick<PlannedReminder, 'title' | 'body'>;
+type ReminderWords = Pick<PlannedReminder, 'title' | 'body'>;
 
 /** Grows through a routine day, so 00:30 comes after 23:00. */
-export function minutesOf(time: ClockTime): number {
+function minutesOf(time: ClockTime): number {
   const { hour, minute } = splitTime(time);
   return (time < DAY_START ? hour + 24 : hour) * 60 + minute;
 }

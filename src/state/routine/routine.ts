@@ -6,6 +6,8 @@ import { createStore } from '../createStore';
 
 /** The routine as one turn at the database left it. */
 export interface SavedRoutine extends Routine {
+  /** Rises with each turn. */
+  turn: number;
   /** Null once it is finished, ended or out of time. */
   run: GuidedRun | null;
   /** The best streak before this week. */
@@ -34,6 +36,7 @@ export const useRoutine = createStore<RoutineState>({
   loaded: false,
   loadError: null,
   isSaving: false,
+  turn: 0,
   today: '',
   steps: [],
   marks: {},

@@ -27,9 +27,14 @@ interface Saving {
 
 const useSaving = createStore<Saving>({ saved: null, unsaved: [] });
 
-function update(change: (saving: Saving) => Partial<Saving>): void {
-  useSaving.setState(change);
-  const { saved, unsaved } = useSaving.getState();
+let turnsTaken = 0;
+
+/** A deletion reports late, once the spare copy is renewed, by when a later tick may be saved. */
+function update(changes: Partial<Saving>): void {
+  const before = useSaving.getState();
+  const isStale = (changes.saved?.turn ?? 0) < (before.saved?.turn ?? 0);
+  const { saved, unsaved } = { ...before, ...changes, ...(isStale && { saved: before.saved }) };
+  useSaving.setState({ saved, unsaved });
   if (saved)
     showRoutine({ ...saved, ...unsaved.reduce<Routine>(withMark, saved) }, unsaved.length > 0);
 }
@@ -59,7 +64,7 @@ async function readRoutine(
     readRun(db),
   ]);
   const time = { today: now.date, isEvening: isEveningAt(now.time), ...readTimeSettings() };
-  return { ...time, steps, marks, days, earlierBest, run };
+  return { ...time, steps, marks, days, earlierBest, run, turn: ++turnsTaken };
 }
 
 /** A run that is over is deleted, or else unticking one of its steps would reopen it. */
@@ -88,7 +93,7 @@ export async function loadRoutine(lastSeenPro?: number): Promise<void> {
         await writeDays(db, changedDays(stored.days, routine.days)).catch(() => undefined);
       return settleRun(db, stored, routine, now);
     });
-    update(() => ({ saved }));
+    update({ saved });
   } catch (loadError) {
     useRoutine.setState({ loadError });
   }
@@ -108,11 +113,11 @@ export async function changeRoutine(
   requireAccess('editRoutine');
   const now = localNow();
   const circumstances = circumstancesAt(now);
-  const others = ({ unsaved }: Saving): StepMark[] =>
-    unsaved.filter((mark) => mark !== shownAtOnce);
-  if (shownAtOnce) update(({ unsaved }) => ({ unsaved: [...unsaved, shownAtOnce] }));
+  const others = (): StepMark[] =>
+    useSaving.getState().unsaved.filter((mark) => mark !== shownAtOnce);
+  if (shownAtOnce) update({ unsaved: [...others(), shownAtOnce] });
   try {
-    let saved: SavedRoutine;
+    let saved: SavedRoutine | null = null;
     await commit(async (db) => {
       const stored = await readRoutine(db, now, circumstances);
       const before = { ...stored, ...caughtUp(stored, circumstances) };
@@ -121,9 +126,9 @@ export async function changeRoutine(
       await writeDays(db, changedDays(stored.days, routine.days));
       saved = await settleRun(db, stored, routine, now);
     });
-    update((saving) => ({ saved, unsaved: others(saving) }));
+    update({ saved, unsaved: others() });
   } catch (error) {
-    update((saving) => ({ unsaved: others(saving) }));
+    update({ unsaved: others() });
     throw error;
   }
 }

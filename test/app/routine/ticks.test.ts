@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { query } from '@/services/database/connection';
+import { toggleStep } from '@/state/routine/marks';
 import { useRoutine } from '@/state/routine/routine';
+import { deleteStep } from '@/state/routine/steps';
 
 import { calendar } from '../../fakes/expo-localization';
 import { dontSee, given, restartApp, see, setAppState, tap, wait } from '../../support/app';
@@ -67,6 +69,14 @@ describe('a tick', () => {
     expect([streak().current, homeScreenCard().done]).toEqual([0, 0]);
     await see(/could not be saved. This device is out of storage/);
     expect(checklist()).toEqual(['Comb']);
+  });
+
+  test('made while a step is being deleted stays on screen', async () => {
+    await openRoutine(TWO_STEPS);
+    const [comb, shave] = useRoutine.getState().steps;
+    const deleting = deleteStep(shave);
+    await act(() => query(async () => {}).then(() => Promise.all([toggleStep(comb.id), deleting])));
+    expect(checklist()).toEqual(['✓ Comb']);
   });
 
   test('taken back takes its day out of both streaks', async () => {
