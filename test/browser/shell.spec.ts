@@ -50,9 +50,11 @@ test('a drag scrolls a long routine, and a long title leaves Undo in view', asyn
   await app.open();
   await app.given('givenOnboarded');
   await app.given('givenPro');
-  await app.given('givenRoutine', {
-    steps: titles.map((title) => ({ title, timeOfDay: 'morning' })),
-  });
+  const steps = titles.map((title) => ({ title, timeOfDay: 'morning' }));
+  await app.given('givenRoutine', { steps: steps.slice(0, 2) });
+  for (const label of ['Routine', 'Reorder Habit 2', 'Dismiss', 'Home']) await app.tap(label);
+  // Steps are added from another screen.
+  await app.given('givenRoutine', { steps: steps.slice(2) });
   await app.tap('Routine');
 
   await app.control('Reorder Habit 1').hover();

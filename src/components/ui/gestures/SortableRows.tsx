@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { use, useCallback, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedStyle } from 'react-native-reanimated';
@@ -34,6 +35,7 @@ export function SortableRows<Item extends Titled>({
   const page = use(ScrollingPage);
   const pageRef = useAnimatedRef<ScrollView>();
   useLayoutEffect(() => void (page && pageRef(page)), [page, pageRef]);
+  const isInView = useIsFocused();
   const guard = useDragGuard();
 
   // The grid keeps the order that it was dragged into, so after a failed save it starts afresh.
@@ -66,12 +68,16 @@ export function SortableRows<Item extends Titled>({
     [count, guard, move, renderRow],
   );
 
+  // The page is known one render after it is mounted, which is still before it is painted.
+  if (!page) return null;
   return (
     <Sortable.Grid
       key={failures}
       data={items}
       renderItem={renderItem}
       scrollableRef={pageRef}
+      // The scroller wakes on every frame, even with no drag, and a tab stays mounted.
+      autoScrollEnabled={isInView}
       customHandle
       dragActivationDelay={0}
       dragActivationFailOffset={Infinity}
