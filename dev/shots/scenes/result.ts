@@ -30,9 +30,7 @@ export const scene: Scene = async (app, shoot) => {
   await app.given('givenPro');
   await app.see('Your card');
   await shoot('pro');
-  await app.open(
-    `/result/${await app.given('givenScan', { familyId: 'rectangle', wears: 'fullBeard' })}`,
-  );
+  await app.open(`/result/${await app.given('givenScan', { wears: 'fullBeard' })}`);
   await app.see('your outline with the beard');
   await shoot('full-beard');
 
