@@ -19,6 +19,7 @@ export const scene: Scene = async (app, shoot) => {
   await app.given('givenRoutine', {
     steps: [{ title: LONG_TITLE, reminderTime: '10:45' }, { title: 'Apply beard oil' }],
   });
+  await app.given('givenMorning');
   await app.given('givenRun');
   await app.see(/^Then: /);
   await shoot('running');
