@@ -1,9 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 import { expect, test } from '@playwright/test';
+import { createFont } from 'fonteditor-core';
 
 import { PLATFORMS, PRACTICE_BUILD } from '../../scripts/expo';
+import { usedIcons } from '../../scripts/usedIcons';
 
 const MARKERS = [
   'practiceLedger',
@@ -42,8 +45,30 @@ for (const platform of PLATFORMS) {
   });
 }
 
+test("a browser's first JavaScript is at most 670 KB gzipped, without Reanimated", () => {
+  const page = readFileSync('dist/web/index.html', 'utf8');
+  const first = filesIn('dist/web/_expo', /\.js$/).filter(
+    (file) => page.includes(basename(file)) || basename(file).startsWith('worker-'),
+  );
+  expect(gzipSync(readAll(first)).length).toBeLessThanOrEqual(670_000);
+  expect(readAll(first).includes('[Reanimated]')).toBe(false);
+  expect(bundleIn('dist/web').includes('[Reanimated]')).toBe(true);
+});
+
 test('the same search does find dev/ in the practice build', () => {
   const found = tracesIn(bundleIn(PRACTICE_BUILD));
   expect(found).toEqual(expect.arrayContaining(MARKERS));
   expect(found.length).toBeGreaterThan(MARKERS.length + 10);
+});
+
+test('the shipped icon font draws every name in use, and little else', () => {
+  const { glyphs, font } = usedIcons(['src']);
+  expect(Object.keys(glyphs)).toEqual(expect.arrayContaining(['home', 'home-outline', 'close']));
+  expect(glyphs).not.toHaveProperty('logo-android');
+
+  const drawn = createFont(font, { type: 'ttf' })
+    .get()
+    .glyf.filter(({ contours }) => contours?.length)
+    .flatMap(({ unicode = [] }) => unicode);
+  expect(new Set(drawn)).toEqual(new Set(Object.values(glyphs)));
 });

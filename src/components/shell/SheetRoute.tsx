@@ -8,13 +8,16 @@ import {
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { tabOrOnboarding } from '@/components/ui/navigation';
-import { closeSheets, closeTopSheet, useOpenSheets } from '@/components/ui/sheets/openSheets';
+import {
+  closeSheets,
+  closeTopSheet,
+  hasSheet,
+  useOpenSheets,
+} from '@/components/ui/sheets/openSheets';
 import { TopSheet } from '@/components/ui/sheets/TopSheet';
 
 /** Anyone can write a URL, so the screen that it names must be one of ours. */
 const IN_APP_PATH = /^(\/[\w-]+)+$/;
-
-const hasSheet = (): boolean => useOpenSheets.getState().sheets.length > 0;
 
 /** Opens the sheet route whenever a first sheet is mounted. */
 export function SheetOpener(): null {

@@ -7,15 +7,20 @@ import { dismissToast, useToast } from '@/state/toast';
 
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
+import { hasSheet, useOpenSheets } from './sheets/openSheets';
 import { Text } from './Text';
 import { ForcedScheme, useTheme } from './theme';
 
 const SHOWN_MS = { least: 2500, perLetter: 50, withAction: 7000 };
 const CLEAR_OF_BARS = 84;
 
-export function Toast(): ReactNode {
-  const { toast } = useToast();
-  const { bottom } = useSafeAreaInsets();
+export function Toast({ overSheet = false }: { overSheet?: boolean }): ReactNode {
+  // A sheet would hide the news of a failed save. An Undo stays beneath, clear of the sheet's buttons.
+  const isCovered = useOpenSheets(hasSheet);
+  const toast = useToast(({ toast }) =>
+    (isCovered && !toast?.action) === overSheet ? toast : null,
+  );
+  const { top, bottom } = useSafeAreaInsets();
   // In the other scheme, it never passes for a row of the page beneath.
   const scheme = useTheme().scheme === 'dark' ? 'light' : 'dark';
   useEffect(() => {
@@ -34,7 +39,13 @@ export function Toast(): ReactNode {
     toast?.action?.onPress();
   };
   return (
-    <View role="status" style={[styles.dock, { bottom: bottom + CLEAR_OF_BARS }]}>
+    <View
+      role="status"
+      style={[
+        styles.dock,
+        overSheet ? { top: top + space.sm } : { bottom: bottom + CLEAR_OF_BARS },
+      ]}
+    >
       {toast && (
         <ForcedScheme scheme={scheme}>
           <FadeIn

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { DATABASE_NAME, destroyDatabase, query } from '@/services/database/connection';
+import { showToast } from '@/state/toast';
 
 import { files, Paths } from '../../fakes/expo-file-system';
 import { databaseFiles } from '../../fakes/expo-sqlite';
@@ -99,6 +100,14 @@ describe('sheets', () => {
     expect(screen).toHavePathname('/settings');
     await tap(/^Delete all/);
     await see('Delete all data?');
+  });
+
+  test('show a message above themselves', async () => {
+    await openDeleteAll();
+    await act(async () => showToast('That could not be saved.'));
+    expect(
+      within(screen.UNSAFE_getByProps({ 'aria-modal': true })).getByText(/be saved/),
+    ).toBeTruthy();
   });
 
   test("speak a field's error, and close on VoiceOver's escape", async () => {

@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ import { PullDown } from '../moving/PullDown';
 import { isStrayTap } from '../strayTap';
 import { Text } from '../Text';
 import { ForcedScheme, useTheme } from '../theme';
+import { Toast } from '../Toast';
 import { Dialog } from './Dialog';
 import { useOpenSheets, type SheetProps } from './openSheets';
 
@@ -66,6 +68,7 @@ export function TopSheet(): ReactNode {
   const { id, scheme, title, onClose } = sheet;
   return (
     <Dialog title={title} onClose={onClose}>
+      <StatusBar style="light" />
       <BlurView intensity={16} tint="dark" style={StyleSheet.absoluteFill} />
       <View
         onStartShouldSetResponder={() => true}
@@ -79,6 +82,7 @@ export function TopSheet(): ReactNode {
           </FadeIn>
         </ForcedScheme>
       </AboveKeyboard>
+      <Toast overSheet />
     </Dialog>
   );
 }

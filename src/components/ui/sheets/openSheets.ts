@@ -21,6 +21,8 @@ export interface OpenSheet extends SheetProps {
 /** The mounted sheets, oldest first. The router's sheet route shows the last. */
 export const useOpenSheets = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
 
+export const hasSheet = (): boolean => useOpenSheets.getState().sheets.length > 0;
+
 export function putSheet(sheet: OpenSheet): void {
   useOpenSheets.setState(({ sheets }) => ({
     sheets: sheets.some(({ id }) => id === sheet.id)
