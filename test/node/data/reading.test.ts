@@ -182,3 +182,12 @@ test('an import fills in only the settings that he has not set', () => {
     hairProfile: { ...hairProfile, effort: 'low' },
   });
 });
+
+test('his card is not mixed with an imported one', () => {
+  const incoming = {
+    look: { haircut: 'quiff', beard: 'goatee' },
+    growthStart: { date: '2026-01-01', length: null },
+  };
+  expect(fillSettings({}, incoming)).toEqual(incoming);
+  expect(fillSettings({ look: { haircut: 'caesar', beard: null } }, incoming)).toEqual({});
+});
