@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { space } from '@/constants/theme';
 import { beards } from '@/data/styles/beards';
 import { isBeard, isStyle, kindOf, styleOf } from '@/engine/guidance/catalog';
 import { describeWait } from '@/engine/guidance/growth';
@@ -84,11 +85,12 @@ function StyleDetail({ id, face }: { id: StyleId; face: Face | null }): ReactNod
     </Hero>
   );
   const footer = (
-    <Row wrap gap="sm">
+    <Row wrap gap="xs" align="stretch">
       <Button
         label="Barber card"
         variant="secondary"
-        style={{ flexGrow: 1 }}
+        compact
+        style={{ flexGrow: 1, paddingHorizontal: space.xs }}
         onPress={() => openBarberCard([id], familyId)}
       />
       <MakeCardButton styleIds={[id]} familyId={familyId} />
