@@ -85,7 +85,12 @@ export function ColorPanel({
           />
           <Card style={styles.caption}>
             <Row>
-              <IconButton icon="chevron-back" label="Previous color" onPress={() => step(-1)} />
+              <IconButton
+                icon="chevron-back"
+                label="Previous color"
+                repeats
+                onPress={() => step(-1)}
+              />
               <Column fill accessible aria-live="polite">
                 <Text
                   variant="label"
@@ -102,7 +107,12 @@ export function ColorPanel({
                   {swatch?.wearAs}
                 </Text>
               </Column>
-              <IconButton icon="chevron-forward" label="Next color" onPress={() => step(1)} />
+              <IconButton
+                icon="chevron-forward"
+                label="Next color"
+                repeats
+                onPress={() => step(1)}
+              />
             </Row>
             <Text variant="caption" color="muted" align="center">
               Swipe to compare. Tap for color alone.
