@@ -42,6 +42,7 @@ export function StreakCard(): ReactNode {
       <StreakBars days={days} />
       <Row style={styles.pager}>
         <IconButton
+          repeats
           icon="chevron-back"
           label="Earlier days"
           disabled={!hasEarlier}
@@ -56,6 +57,7 @@ export function StreakCard(): ReactNode {
           </Text>
         </Column>
         <IconButton
+          repeats
           icon="chevron-forward"
           label="Later days"
           disabled={pagesBack === 0}

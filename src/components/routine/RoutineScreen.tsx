@@ -1,5 +1,5 @@
-import { useFocusEffect, useScrollToTop } from 'expo-router';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { ReadOnlyNotice } from '@/components/billing/ReadOnlyNotice';
@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useOnLeave } from '@/components/ui/useOnLeave';
 import { dayName } from '@/engine/routine/wording';
 import { useAccess } from '@/state/access';
 import { useRoutine, useRoutineLoaded } from '@/state/routine/routine';
@@ -41,7 +42,7 @@ function Checklist(): ReactNode {
   const stepCount = useRoutine(({ steps }) => steps.length);
   // The starters stay while he is picking from them, or he would never reach the evening ones.
   const [isPicking, setIsPicking] = useState(false);
-  useFocusEffect(useCallback(() => () => setIsPicking(false), []));
+  useOnLeave(() => setIsPicking(false));
   if (!canRead || (!canEdit && stepCount === 0)) return <RoutineLocked />;
   return (
     <>
