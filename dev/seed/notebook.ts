@@ -3,7 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { visitOfDraft } from '@/engine/notebook/typing';
 import { shiftDate } from '@/engine/routine/calendar';
 import { replaceVisit } from '@/services/database/notebook';
-import { saveWithPhotos } from '@/services/photos/owners';
+import { addPhotos } from '@/services/photos/owners';
+import { photos } from '@/services/photos/photos';
 import { putOnCard, readOwnCard, saveCard } from '@/state/notebook/card';
 import { startDraft } from '@/state/notebook/drafts';
 import { dateToday, loadNotebook } from '@/state/notebook/notebook';
@@ -54,11 +55,11 @@ export async function givenVisits({
     date: shiftDate(dateToday(), -daysAgo - index * daysApart),
     photos: uris.map((uri) => ({ uri, path: `${randomUUID()}.jpg` })),
   }));
-  await saveWithPhotos(
-    drafts.flatMap(({ photos }) => photos),
-    async (db) => {
-      for (const draft of drafts) await replaceVisit(db, visitOfDraft(draft));
-    },
+  const added = drafts.flatMap((draft) => draft.photos);
+  await addPhotos(
+    added.map(({ path }) => path),
+    async () => void (await Promise.all(added.map(({ uri, path }) => photos.keep(uri, path)))),
+    (db) => Promise.all(drafts.map((draft) => replaceVisit(db, visitOfDraft(draft)))),
   );
   await loadNotebook();
 }

@@ -36,7 +36,7 @@ import { isShorter } from '../guidance/lengths';
 import { capitalize } from '../guidance/phrases';
 import { choiceField, lengthField, type CardField } from './field';
 
-export interface Wearer {
+interface Wearer {
   profile: HairProfile;
   familyId: FamilyId | null;
   units: Units;
