@@ -1,5 +1,5 @@
-import { router, useFocusEffect, useScrollToTop } from 'expo-router';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SceneDrawing } from '@/components/drawings/SceneDrawing';
@@ -12,6 +12,7 @@ import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
+import { useOnLeave } from '@/components/ui/useOnLeave';
 import { space } from '@/constants/theme';
 import { useAccess } from '@/state/access';
 import { useRoutineLoaded } from '@/state/routine/routine';
@@ -47,7 +48,7 @@ export function HistoryScreen(): ReactNode {
   const [deletingId, setDeletingId] = useState<string | null>(null);
   const list = useRef<FlatList>(null);
   useScrollToTop(list);
-  useFocusEffect(useCallback(() => () => setIsEditing(false), []));
+  useOnLeave(() => setIsEditing(false));
 
   const header = (
     <Column gap="xl">
