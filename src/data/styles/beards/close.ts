@@ -34,9 +34,9 @@ export const closeBeards = {
   'light-stubble': {
     name: 'Light stubble',
     otherNames: ['Stubble', 'Five o’clock shadow', 'Three-day beard', 'Designer stubble'],
-    summary: 'An even shadow of two or three days.',
+    summary: 'An even shadow of a few days’ growth.',
     needs: 'light',
-    growIn: '2 to 4 days',
+    growIn: '3 to 5 days',
     goodFor: ['bumps', 'patchy'],
     effort: 'low',
     demand: 2,
@@ -65,7 +65,7 @@ export const closeBeards = {
     name: 'Heavy stubble',
     otherNames: ['Ten-day beard', 'Scruff'],
     summary: 'Ten days’ growth, with a tidy neck.',
-    needs: 'full',
+    needs: 'patchy',
     growIn: 'About 10 days',
     goodFor: ['bumps', 'bald', 'gray'],
     effort: 'low',
@@ -83,6 +83,7 @@ export const closeBeards = {
     order: { cheeks: { mm: 5 }, chin: { mm: 5 }, mustache: { mm: 5 }, neckline: 'faded' },
     shaping: { mustache: 'clear of the lip' },
     sideburns: 'intoBeard',
+    changes: { patchy: { cheeks: { mm: 4 }, chin: { mm: 4 }, mustache: { mm: 4 } } },
     upkeep: {
       days: [3, 4],
       daily: 'Wash down to the skin, then moisturize. The itch passes in the second week.',
@@ -113,7 +114,7 @@ export const closeBeards = {
     sideburns: 'midEar',
     upkeep: {
       days: [3, 4],
-      daily: 'Keep the cheeks clear every other day, so that it looks meant.',
+      daily: 'Keep the cheeks clear every other day, so that it looks deliberate.',
       product: 'An adjustable trimmer and face moisturizer.',
     },
   },

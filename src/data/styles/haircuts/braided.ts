@@ -25,7 +25,7 @@ export const braidedCuts = {
       fade: { kind: 'taper', height: 'low', shortest: { guard: 1 } },
       neckline: 'tapered',
     },
-    cutting: 'in finger-width twists, not tight at the roots',
+    cutting: 'in finger-width twists that do not pull',
     sideburns: 'fadedOut',
     upkeep: {
       days: [21, 28],
@@ -54,7 +54,7 @@ export const braidedCuts = {
       long: 'Their width at the sides balances your longer face.',
     },
     order: { top: { mm: 200 }, front: 'natural', sides: { mm: 200 }, neckline: 'natural' },
-    cutting: 'retwisted at the roots, not too tight, with no loc cut',
+    cutting: 'gently retwisted at the roots, with nothing cut off',
     sideburns: 'natural',
     upkeep: {
       days: [28, 56],
@@ -63,7 +63,8 @@ export const braidedCuts = {
       product: 'Residue-free shampoo and a light oil.',
     },
     tips: {
-      coily: 'Starting them is a job for a loctician. They take a year or more to mature.',
+      coily:
+        'A loctician can start them from a finger’s length. They take a year or more to mature.',
       curly: 'Looser curls lock more slowly. Ask a loctician about interlocking.',
       thick: 'Keep the sections even, so no root carries too much.',
     },
@@ -86,7 +87,7 @@ export const braidedCuts = {
       broadJaw: 'With no volume above it, your broad jaw is the main line.',
     },
     order: { top: { mm: 125 }, front: 'slicked', sides: { mm: 125 }, neckline: 'natural' },
-    cutting: 'in six to eight rows, firm but never painful',
+    cutting: 'braided in six to eight rows that do not pull',
     sideburns: 'short',
     upkeep: {
       days: [14, 28],

@@ -92,7 +92,7 @@ export const clippedCuts = {
       fade: { kind: 'taper', height: 'low', shortest: { guard: 1 } },
       neckline: 'tapered',
     },
-    cutting: 'with the corners left square',
+    cutting: 'with a square outline',
     sideburns: 'midEar',
     changes: { coily: { top: { mm: 20 }, front: 'linedUp' }, receding: { top: { mm: 20 } } },
     upkeep: {

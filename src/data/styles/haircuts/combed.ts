@@ -34,7 +34,7 @@ export const combedCuts = {
     upkeep: {
       days: [21, 35],
       daily: 'Comb it back while damp, see where it splits, and comb across from there.',
-      product: 'Medium-hold, water-based pomade.',
+      product: 'Water-based pomade, or a matte paste on thin hair.',
     },
     tips: {
       receding: 'Run the part into the deeper corner, and never lower than that.',
@@ -132,12 +132,12 @@ export const combedCuts = {
       fade: { kind: 'taper', height: 'low', shortest: { guard: 2 } },
       neckline: 'tapered',
     },
-    cutting: 'layered to lie flat',
+    cutting: 'in long layers that follow the head',
     sideburns: 'midEar',
     upkeep: {
       days: [35, 42],
-      daily: 'Comb pomade through damp hair from front to back, then leave it alone.',
-      product: 'Medium-shine pomade.',
+      daily: 'Comb product through damp hair from front to back, then leave it alone.',
+      product: 'Pomade, or a matte cream on a receding hairline.',
     },
     tips: {
       receding: 'It shows the hairline on purpose. Finish it loose and matte, not wet.',

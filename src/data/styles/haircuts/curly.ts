@@ -97,7 +97,7 @@ export const curlyCuts = {
       sides: { mm: 100 },
       neckline: 'natural',
     },
-    cutting: 'in round layers, so that it does not go triangular',
+    cutting: 'layered so that it does not go triangular',
     sideburns: 'natural',
     upkeep: {
       days: [56, 84],

@@ -5,7 +5,7 @@ export const fadedCuts = {
   'low-taper': {
     name: 'Low taper',
     otherNames: ['Low taper fade', 'Taper fade', 'Blowout taper'],
-    summary: 'A loose top and dark sides, cleaned out at the sideburns and nape.',
+    summary: 'A loose top and short sides, cleaned out at the sideburns and nape.',
     textures: TEXTURES,
     effort: 'low',
     demand: 2,
@@ -127,7 +127,7 @@ export const fadedCuts = {
       fade: { kind: 'fade', height: 'high', shortest: 'shaved' },
       neckline: 'tapered',
     },
-    cutting: 'with weight left at the corners',
+    cutting: 'even, with a square outline',
     sideburns: 'fadedOut',
     changes: {
       thin: { top: { guard: 2 }, sides: { guard: 1 } },

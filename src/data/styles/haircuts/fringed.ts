@@ -57,7 +57,6 @@ export const fringedCuts = {
     },
     order: {
       top: { mm: 125 },
-      crown: { mm: 100 },
       front: 'longFringe',
       sides: { guard: 3 },
       neckline: 'tapered',
@@ -79,7 +78,7 @@ export const fringedCuts = {
     otherNames: ['Comma', 'Comma fringe', 'Korean comma'],
     summary: 'An off-center part, with the fringe curling in toward one brow.',
     textures: ['straight', 'wavy'],
-    notFor: ['thin', 'receding'],
+    notFor: ['thin', 'receding', 'crown'],
     effort: 'high',
     demand: 1,
     bestFor: [0.2, -0.9],

@@ -7,7 +7,7 @@ export const longCuts = {
     otherNames: ['Side-swept fringe', 'Side-swept hair'],
     summary: 'Medium layers swept across the forehead.',
     textures: ['straight', 'wavy'],
-    notFor: ['thin', 'receding'],
+    notFor: ['thin', 'receding', 'crown'],
     effort: 'medium',
     demand: 1,
     bestFor: [0.7, -0.5],
@@ -122,8 +122,7 @@ export const longCuts = {
       narrowJaw: 'The lowest layers kick out beside your narrower jaw.',
     },
     order: {
-      top: { mm: 150 },
-      crown: { mm: 125 },
+      top: { mm: 100 },
       front: 'longFringe',
       sides: { mm: 100 },
       back: { mm: 150 },
@@ -140,7 +139,7 @@ export const longCuts = {
   'tied-back': {
     name: 'Tied-back long hair',
     otherNames: ['Man bun', 'Bun', 'Ponytail', 'Top knot', 'Tied back'],
-    summary: 'Long all over, gathered into a knot.',
+    summary: 'Long all over, gathered into a knot. For a top knot, the sides are clipped.',
     textures: TEXTURES,
     notFor: ['thin', 'receding', 'crown'],
     effort: 'low',
@@ -160,7 +159,7 @@ export const longCuts = {
       sides: { mm: 250 },
       neckline: 'natural',
     },
-    cutting: 'with only the ends trimmed, so that it all ties back',
+    cutting: 'trimmed at the ends only',
     sideburns: 'natural',
     upkeep: {
       days: [70, 84],
