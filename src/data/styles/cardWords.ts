@@ -15,9 +15,9 @@ export const FRONT_WORDS: Record<Front, Words & { group: string }> = {
   bluntFringe: { group: 'fringe', label: 'Blunt fringe',     say: 'with a short, blunt fringe' },
   lightFringe: { group: 'fringe', label: 'Light fringe',     say: 'with a light, broken fringe well above the brows' },
   longFringe:  { group: 'fringe', label: 'Long fringe',      say: 'with a fringe to just above the brows' },
-  lifted:      { group: 'up',     label: 'Worn up',          say: 'worn up at the front' },
+  lifted:      { group: 'up',     label: 'Worn up',          say: 'styled up' },
   aside:       { group: 'part',   label: 'Pushed aside',     say: 'pushed to one side with no set part' },
-  sidePart:    { group: 'part',   label: 'Side part',        say: 'worn on my natural side part' },
+  sidePart:    { group: 'part',   label: 'Side part',        say: 'swept across from my natural part' },
   offCenter:   { group: 'part',   label: 'Off-center part',  say: 'parted off center' },
   middlePart:  { group: 'part',   label: 'Middle part',      say: 'parted in the middle' },
   pushedBack:  { group: 'back',   label: 'Pushed back',      say: 'pushed loosely back' },
@@ -70,16 +70,23 @@ export const CHEEK_LINE_WORDS: Record<BeardOrder['cheekLine'], Words> = {
   crisp: { label: 'Crisp', say: 'crisp, from the ear toward the corner of the mouth' },
 };
 
-export const BEARD_NECKLINE_WORDS: Record<BeardOrder['neckline'], Words> = {
+/** `brief` is what the sentence says of the neck. */
+export const BEARD_NECKLINE_WORDS: Record<BeardOrder['neckline'], Words & { brief: string }> = {
   defined: {
     label: 'Defined',
+    brief: 'cleared to two fingers above the Adam’s apple',
     say: 'two fingers above the Adam’s apple, curving up behind the jaw',
   },
-  faded: { label: 'Faded', say: 'faded out toward the Adam’s apple, with no hard line' },
-  natural: { label: 'Natural', say: 'left as it grows' },
+  faded: {
+    label: 'Faded',
+    brief: 'faded out',
+    say: 'faded out toward the Adam’s apple, with no hard line',
+  },
+  natural: { label: 'Natural', brief: 'left alone', say: 'left as it grows' },
 };
 
-export const NO_RAZOR = 'Trimmer only, with the grain. No razor, above all on the neck.';
+export const NO_RAZOR =
+  'Trimmer only, with the grain. No razor or foil shaver, above all on the neck.';
 
 interface TraitWords {
   label: string;
@@ -113,17 +120,17 @@ export const TRAIT_WORDS: Record<HairTrait, TraitWords> = {
   },
   receding: {
     label: 'Receding',
-    tip: 'Keep the hairline where it is, with soft corners.',
+    tip: 'Follow the hairline as it is, and do not cut it back at the temples.',
     because: 'A shorter front keeps the corners from standing out.',
   },
   crown: {
     label: 'Crown',
-    tip: 'It is thinning, so take no weight out there, and blend below it.',
+    tip: 'It is thinning, so no thinning shears there. Blend below it.',
     because: 'A thinning crown shows less when the hair around it is short.',
   },
   bald: { label: 'Bare top', because: 'One close length leaves no ledge beside a bare top.' },
-  gray: { label: 'Gray', tip: 'Wiry grays stand out from the rest, so check for them dry.' },
+  gray: { label: 'Gray', tip: 'Gray hairs are wiry and spring up, so check the cut dry.' },
   patchy: { label: 'Patchy', because: 'Gaps read as shadow when it is shorter.' },
   light: { label: 'Light growth', because: 'Fine growth looks even when it is short.' },
-  bumps: { label: 'Bumps' },
+  bumps: { label: 'Bumps', because: 'A nape taken to skin invites bumps.' },
 };

@@ -59,6 +59,9 @@ function ruleOutBeard({ needs }: Beard, { beardGrowth }: HairProfile): string | 
 export const ruleOut = (id: StyleId, profile: HairProfile): string | null =>
   isBeard(id) ? ruleOutBeard(beards[id], profile) : ruleOutHaircut(haircuts[id], profile);
 
+const sparesNape = (usual: HairOrder, his: HairOrder): boolean =>
+  usual.fade?.shortest === 'shaved' && his.fade?.shortest !== 'shaved';
+
 function compareHaircuts(usual: HairOrder, his: HairOrder, units: Units): (string | false)[] {
   const isOneLength = isSameLength(his.top, his.sides);
   return [
@@ -69,6 +72,7 @@ function compareHaircuts(usual: HairOrder, his: HairOrder, units: Units): (strin
       !isOneLength &&
       `${sayLength([his.sides], units)} on the sides`,
     his.fade !== null && usual.fade?.height !== his.fade.height && `with a ${nameFade(his.fade)}`,
+    sparesNape(usual, his) && 'with the back and sides stopping short of skin',
   ];
 }
 
@@ -96,7 +100,8 @@ function describeChange(
     ? compareBeards(orderBeard(id), orderBeard(id, traits), units)
     : compareHaircuts(orderHaircut(id), steered ?? orderHaircut(id, traits), units);
   const { changes } = isBeard(id) ? beards[id] : haircuts[id];
-  const cause = traits.findLast((trait) => changes?.[trait]);
+  const isForBumps = isHaircut(id) && sparesNape(orderHaircut(id), orderHaircut(id, traits));
+  const cause = isForBumps ? 'bumps' : traits.findLast((trait) => changes?.[trait]);
   return [toSentences(differences.filter(Boolean).join(', ')), cause && TRAIT_WORDS[cause].because]
     .filter(Boolean)
     .join(' ');

@@ -5,7 +5,7 @@ import type { BeardId, HaircutId, StyleId } from '@/types/styleIds';
 
 import { BEARD_PLACES, orderHaircut } from './card/orders';
 import { isHaircut, styleOf } from './catalog';
-import { topAsItSits } from './growth';
+import { lengthAsItSits } from './growth';
 import { lengthGap, millimetersOf, STUBBLE_MM } from './lengths';
 import { traitsOf } from './traits';
 import { MINUTES_A_DAY } from './upkeep';
@@ -37,8 +37,8 @@ function missGoal(id: HaircutId, profile: HairProfile): number {
   if (!goal || hairline === 'bald' || (!length && goal === 'keep')) return 0;
   const today = Math.max(TOP_TODAY[length ?? 'short'], goal === 'grow' ? LEAST_TO_GROW_MM : 0);
   const [least, most] = GOAL_SHARES[goal];
-  const top = topAsItSits(orderHaircut(id, traitsOf(profile)), profile);
-  return outside(Math.round(top), [least * today, most * today]);
+  const needed = lengthAsItSits(orderHaircut(id, traitsOf(profile)), profile);
+  return outside(Math.round(needed), [least * today, most * today]);
 }
 
 function missBeardWish(id: BeardId, { beardWish }: HairProfile): number {

@@ -167,6 +167,25 @@ test('his hair changes the lengths themselves, in the sentence and the rows', ()
   expect(text).not.toContain('3 on top');
 });
 
+test('a second reason to go shorter never lengthens the top', () => {
+  const topFor = (id, answers) =>
+    millimetersOf(makeCard([id], hair({ texture: 'coily', ...answers }), null).haircut.top);
+  for (const answers of [{ density: 'thin' }, { hairline: 'receding' }, { crown: 'thinning' }])
+    expect(HAIRCUT_IDS.filter((id) => topFor(id, answers) > topFor(id, {}))).toEqual([]);
+});
+
+test('the sentence says which end of a range is the front, and what to do with the neck', () => {
+  const say = (id) => sayCard(makeCard([id], hair(), null), 'us');
+  expect(say('quiff')).toContain('2½ to 4 inches on top, longest at the front');
+  expect(BEARD_IDS.filter((id) => !say(id).includes('neck'))).toEqual(['clean-shaven']);
+});
+
+test('a neck that gets bumps is faded to skin only by a cut that is named for it', () => {
+  const write = (id) => writeCard(makeCard([id], hair({ neck: 'bumps' }), null), 'us');
+  const bareNape = /(Fade|Taper): Skin.*(all the way|nape)/;
+  expect(HAIRCUT_IDS.filter((id) => bareNape.test(write(id)))).toEqual(['mid-skin-fade']);
+});
+
 test('a fade is named by where its shortest part ends', () => {
   const write = (id) => writeCard(makeCard([id], hair(), null), 'metric');
   expect(write('buzz-fade')).toMatch(/High skin fade.*near the corner of the crown/);
@@ -179,7 +198,7 @@ test.each([{ texture: 'coily' }, { neck: 'bumps' }] as const)(
   (answers) => {
     for (const id of [...HAIRCUT_IDS, ...BEARD_IDS])
       expect(writeCard(makeCard([id], hair(answers), null), 'us')).toMatch(
-        /No razor, please.*Trimmer only, with the grain/s,
+        /No razor or foil shaver, please.*Trimmer only, with the grain/s,
       );
   },
 );
@@ -191,7 +210,7 @@ test('a card changed past its style loses the name, and is drawn as what it has 
   expect(nameCard(withTop({ guard: 3 }))).toBe('My haircut + Balbo');
   expect(nearestStyles(withTop({ guard: 3 }))).toEqual({ haircutId: 'buzz-cut', beardId: 'balbo' });
   expect(sayCard({ ...card, haircut: PLAIN_HAIRCUT, beard: PLAIN_BEARD }, 'uk')).toBe(
-    '2 inches on top. On the back and sides, a grade 3. Taper the neckline. A grade 3 on the whole beard, with a natural cheek line. Blend the sideburns into the beard.',
+    '2 inches on top. On the back and sides, a grade 3. Taper the neckline. A grade 3 on the whole beard, with a natural cheek line and the neck cleared to two fingers above the Adam’s apple. Blend the sideburns into the beard.',
   );
 });
 

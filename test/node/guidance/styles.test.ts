@@ -184,6 +184,8 @@ test('a cut that needs more hair says how long, and what to ask for meanwhile', 
     meanwhile: expect.stringMatching(/growing out the top.*a number 3 on the sides/),
   });
   expect(judge('rounded-afro', { ...buzzed, texture: 'coily' }).wait.months).toBe(14);
+  expect(judge('modern-mullet', { length: 'short' }).wait.months).toBe(6);
+  expect(judge('slick-back', buzzed).wait.meanwhile).toContain('Keep ¾ inch on the sides');
   expect(judge('buzz-cut', buzzed).wait).toBeNull();
   expect(judge('quiff', {}).wait).toBeNull();
 });

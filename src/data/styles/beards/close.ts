@@ -83,7 +83,7 @@ export const closeBeards = {
     order: { cheeks: { mm: 5 }, chin: { mm: 5 }, mustache: { mm: 5 }, neckline: 'faded' },
     shaping: { mustache: 'clear of the lip' },
     sideburns: 'intoBeard',
-    changes: { patchy: { cheeks: { mm: 4 }, chin: { mm: 4 }, mustache: { mm: 4 } } },
+    changes: { patchy: { cheeks: { mm: 3 }, chin: { mm: 3 }, mustache: { mm: 3 } } },
     upkeep: {
       days: [3, 4],
       daily: 'Wash down to the skin, then moisturize. The itch passes in the second week.',

@@ -7,17 +7,30 @@ import type { Beard, Haircut } from '@/types/style';
 import type { BeardId, HaircutId } from '@/types/styleIds';
 
 import { millimetersOf } from '../lengths';
-import { settleHaircut } from './settle';
+import { reachesNape, settleHaircut } from './settle';
 
 export const BEARD_PLACES = ['cheeks', 'chin', 'mustache'] as const;
 
 /** A length may be this many times a style's own, or that share of it, and still be that style. */
 const LEEWAY = 2.1;
 
+/** The fade stops short of skin, unless skin is in the cut's name. */
+function spareNape(style: Haircut, order: HairOrder): HairOrder {
+  if (!reachesNape(order.fade) || order.fade.shortest !== 'shaved') return order;
+  const fade: Fade = { ...order.fade, shortest: { guard: 0 } };
+  return hasFadeOf(style, fade) ? { ...order, fade } : order;
+}
+
 export function orderHaircut(styleId: HaircutId, traits: readonly HairTrait[] = []): HairOrder {
   const { order, changes } = haircuts[styleId];
   const usual: HairOrder = { styleId, crown: null, back: null, fade: null, ...order };
-  return settleHaircut(traits.reduce((his, trait) => ({ ...his, ...changes?.[trait] }), usual));
+  const topOf = ({ top = order.top }: Partial<HairOrder>): number => millimetersOf(top);
+  // Where two traits both change the top, the shorter wins.
+  const his = traits
+    .flatMap((trait) => changes?.[trait] ?? [])
+    .sort((a, b) => topOf(b) - topOf(a))
+    .reduce<HairOrder>((before, change) => ({ ...before, ...change }), usual);
+  return settleHaircut(traits.includes('bumps') ? spareNape(haircuts[styleId], his) : his);
 }
 
 export function orderBeard(styleId: BeardId, traits: readonly HairTrait[] = []): BeardOrder {

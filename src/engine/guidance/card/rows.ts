@@ -37,6 +37,7 @@ function listHaircut(card: BarberCard, units: Units): CardRow[] {
   if (!card.haircut) return [];
   const { top, crown, front, sides, back, fade, neckline } = card.haircut;
   const style = haircutOn(card);
+  const hasFront = front !== 'natural' || (top !== 'shaved' && !card.traits.includes('bald'));
   const atLeast = (length: Length): string | false =>
     isKeptWhole(style, length) && 'at least this, measured stretched';
   return present([
@@ -45,7 +46,7 @@ function listHaircut(card: BarberCard, units: Units): CardRow[] {
       measures: measureLength(spanTop(card.haircut), units),
       how: toSentences(atLeast(top), style?.cutting, crown && 'longest at the front'),
     },
-    top !== 'shaved' && { place: 'Front', how: toSentences(FRONT_WORDS[front].say) },
+    hasFront && { place: 'Front', how: toSentences(FRONT_WORDS[front].say) },
     {
       place: 'Sides',
       measures: measureLength([sides], units),

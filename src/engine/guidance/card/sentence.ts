@@ -1,4 +1,9 @@
-import { FRONT_WORDS, NECKLINE_WORDS, SIDEBURN_WORDS } from '@/data/styles/cardWords';
+import {
+  BEARD_NECKLINE_WORDS,
+  FRONT_WORDS,
+  NECKLINE_WORDS,
+  SIDEBURN_WORDS,
+} from '@/data/styles/cardWords';
 import type { BarberCard, BeardOrder, Fade, HairOrder, Length, Units } from '@/types/barberCard';
 import type { Haircut, Style } from '@/types/style';
 
@@ -37,20 +42,31 @@ function sayHaircut(order: HairOrder, style: Haircut | null, units: Units): stri
     if (span[0] === 'shaved') return 'down to skin';
     return `${isKeptWhole(style, span[0]) ? 'keep at least ' : ''}${sayLength(span, units)}`;
   };
+  // A bare range would let him cut it all to the short end. A fringe sets the front itself.
+  const atFront = [
+    crown && FRONT_WORDS[front].group !== 'fringe' && 'longest at the front',
+    front !== 'natural' && FRONT_WORDS[front].say,
+  ];
   const onTop = [
     `${ask(spanTop(order))} ${isOneLength ? 'all over' : 'on top'}`,
-    front !== 'natural' && FRONT_WORDS[front].say,
     style?.isStretched && style.cutting,
+    atFront.filter(Boolean).join(' and '),
   ];
   const onSides = [
     `on the ${back ? 'sides' : 'back and sides'}`,
     ask([sides]) + (fade ? ` with a ${sayFade(fade, units)}` : ''),
     style?.isDisconnected && 'not blended into the top',
-    back && `and ${ask([back])} at the back`,
   ];
   const below = isOneLength ? [fade && `then a ${sayFade(fade, units)}`] : onSides;
-  return [named(style, onTop.filter(Boolean).join(', ')), below.filter(Boolean).join(', ')];
+  return [
+    named(style, onTop.filter(Boolean).join(', ')),
+    below.filter(Boolean).join(', '),
+    back ? `at the back, ${ask([back])}` : '',
+  ];
 }
+
+const sayBare = (places: string[]): string =>
+  `the ${listWords(places, 'and').replace('mustache', 'upper lip')} bare`;
 
 /** Places of one length are said together. */
 function sayBeard(order: BeardOrder, units: Units): string {
@@ -58,16 +74,20 @@ function sayBeard(order: BeardOrder, units: Units): string {
     sayLength([order[place]], units);
   const bare = BEARD_PLACES.filter((place) => order[place] === 'shaved');
   const grown = BEARD_PLACES.filter((place) => order[place] !== 'shaved');
-  if (grown.length === 0) return 'all of it off, with the grain';
+  if (grown.length === 0) return 'the beard and mustache off, with the grain';
   const lengths = [...new Set(grown.map(lengthAt))].map((length) => {
     const places = grown.filter((place) => lengthAt(place) === length);
     return `${length} on the ${places.length === 3 ? 'whole beard' : listWords(places, 'and')}`;
   });
-  const edges = [
-    order.cheeks !== 'shaved' && `a ${order.cheekLine} cheek line`,
-    bare.length > 0 && `the ${listWords(bare, 'and').replace('mustache', 'upper lip')} bare`,
+  const lines = [
+    `a ${order.cheekLine} cheek line`,
+    `the neck ${BEARD_NECKLINE_WORDS[order.neckline].brief}`,
   ];
-  return `${lengths.join(', ')}, with ${edges.filter(Boolean).join(' and ')}`;
+  const edges =
+    order.cheeks === 'shaved'
+      ? [sayBare([...bare, 'neck'])]
+      : [...lines, ...(bare.length > 0 ? [sayBare(bare)] : [])];
+  return `${lengths.join(', ')}, with ${listWords(edges, 'and')}`;
 }
 
 /** What he says in the chair: the words for the cut, then those for the beard. */
@@ -80,7 +100,7 @@ export function sayParts(unsettled: BarberCard, units: Units): string[] {
     SIDEBURN_WORDS[sideburns].say;
   const onNeckline =
     haircut && necklineChoices(haircut).length > 1 && NECKLINE_WORDS[haircut.neckline].say;
-  const closing = [beard && onSideburns, shunsRazor(traits) && 'no razor, please'];
+  const closing = [beard && onSideburns, shunsRazor(traits) && 'no razor or foil shaver, please'];
   const parts = [
     haircut &&
       toSentences(
