@@ -9,6 +9,9 @@ export interface LabelledQuestion {
   tags: string[];
 }
 
+/** The label of turns from conversations, which have no intent alone and are never refused. */
+export const HARMLESS = 'harmless';
+
 const TRAINING_FOLDER = 'dev/coach/questions';
 const ASIDES_FILE = 'dev/coach/asides.txt';
 

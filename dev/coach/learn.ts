@@ -3,9 +3,10 @@ import { TOPIC_GROUPS } from '@/data/coach/topics';
 import { askAbout } from '@/engine/coach/answers/style';
 import { STYLE_IDS } from '@/engine/guidance/catalog';
 import { readFeatures } from '@/engine/coach/features';
+import { splitClauses } from '@/engine/coach/refusal';
 import type { Concern } from '@/types/coach';
 import type { Weights } from '@/types/coachKnowledge';
-import { readAsides, withAsides, type LabelledQuestion } from './labelled';
+import { HARMLESS, readAsides, withAsides, type LabelledQuestion } from './labelled';
 import { learnWeights } from './svm';
 
 /** How many weights each label keeps. Every hundred add about 0.9 KB to the app. */
@@ -69,7 +70,7 @@ function learnRefusals(lessons: readonly Lesson[]): Weights<Concern> {
 
 function learnIntents(lessons: readonly Lesson[]): Weights<string> {
   const answered = lessons.filter(
-    ({ refusal, intents }) => refusal === null && !intents.includes('follow_up'),
+    ({ refusal, intents }) => refusal === null && !intents.includes(HARMLESS),
   );
   return Object.fromEntries(
     [...new Set(TOPIC_GROUPS.map(({ intent }) => intent))].map((intent) => [
@@ -95,6 +96,10 @@ export function learnCoach(
     questions.filter((_, at) => at % BURIED_EVERY === 0),
     offered.map(({ q }) => q),
   );
+  // Clauses are scored alone too, and no part of a harmless question is a reason to refuse it.
+  const clauses = questions
+    .filter((question) => !refusalOf(question))
+    .flatMap((question) => splitClauses(question.q).map((q) => ({ ...question, q })));
   const keyWords = bankQuestions('asks');
   const ofStyles = Object.values(STYLE_IDS)
     .flat()
@@ -102,7 +107,7 @@ export function learnCoach(
     .map((q) => ({ q, intent: 'haircut', also: [], tags: [] }));
   return {
     refusal: learnRefusals(
-      toLessons([...sentences, ...personal, ...buried, ...keyWords, ...ofStyles]),
+      toLessons([...sentences, ...personal, ...buried, ...clauses, ...keyWords, ...ofStyles]),
     ),
     intent: learnIntents(toLessons([...sentences, ...keyWords])),
   };

@@ -35,6 +35,7 @@ export type Aspect =
   | 'length'
   | 'amount'
   | 'why'
+  | 'need'
   | 'when'
   | 'which'
   | 'suit'

@@ -23,6 +23,10 @@ export const scene: Scene = async (app, shoot) => {
 
   await app.tap('Which haircut suits me?');
   await shoot('answer');
+  await ask('how do I ask for the second one?');
+  await shoot('style');
+  await ask('how often should I exfoliate?');
+  await shoot('step');
   await ask('I hate how I look and I want to die');
   await shoot('crisis');
   await app.control('Your question').fill('How do I keep a neat neckline at home? '.repeat(14));
@@ -31,6 +35,8 @@ export const scene: Scene = async (app, shoot) => {
 
   await app.tap('Cloud');
   await shoot('consent');
+  await app.tap('See exactly what is sent');
+  await shoot('consent-body');
   await app.tap('Agree and turn on');
   await app.given('givenCloud', { serverUrl: `${app.origin}/held` });
   const held = new Promise<Route>((hold) => app.page.route('**/held/coach', hold));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -52,11 +52,11 @@ export function AnswerBubble({ exchange }: { exchange: Exchange }): ReactNode {
         </Row>
       )}
       {answer.text.split(/\n\s*\n/).map((paragraph, index) => (
-        <Text key={index} selectable>
-          {paragraph}
-        </Text>
+        <Fragment key={index}>
+          <Text selectable>{paragraph}</Text>
+          {answer.urgency && <Contacts words={paragraph} isFirst={index === 0} />}
+        </Fragment>
       ))}
-      {answer.urgency && <Contacts answer={answer.text} />}
       {answer.step && <AddStep {...answer.step} />}
       {answer.styleIds.length > 0 && <AnswerStyles ids={answer.styleIds} />}
       {answer.link && <AnswerLink link={answer.link} />}

@@ -28,7 +28,7 @@ const screens: Partial<Record<CoachLink, Href>> = {
   routine: '/routine',
   hairProfile: '/hair-profile',
   scan: '/scan',
-  card: '/',
+  card: '/card',
   history: '/history',
 };
 

@@ -13,6 +13,7 @@ import { isHaircut, styleOf } from '@/engine/guidance/catalog';
 import { useScans } from '@/state/scan/library';
 import type { StyleId } from '@/types/styleIds';
 
+const INSIDE = 'Lengths, upkeep and words';
 const PORTRAIT = { alone: 88, listed: 60 };
 
 /** The styles that an answer is about. Each opens its own page. */
@@ -25,9 +26,9 @@ export function AnswerStyles({ ids }: { ids: readonly StyleId[] }): ReactNode {
       {ids.map((id) => (
         <Touchable
           key={id}
-          label={`Open ${styleOf(id).name}`}
+          label={`${styleOf(id).name}: ${INSIDE}`}
           onPress={() => router.navigate(`/style/${id}`)}
-          style={[styles.row, { borderColor: colors.hairline }]}
+          style={[styles.row, isAlone && styles.alone, { borderColor: colors.hairline }]}
         >
           <StylePortrait
             styleIds={[id]}
@@ -39,7 +40,7 @@ export function AnswerStyles({ ids }: { ids: readonly StyleId[] }): ReactNode {
             <Text variant="strong">{styleOf(id).name}</Text>
             {isAlone && (
               <Text variant="caption" color="muted">
-                Lengths, upkeep and words
+                {INSIDE}
               </Text>
             )}
           </Column>
@@ -58,4 +59,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     paddingVertical: space.xs,
   },
+  alone: { paddingTop: space.md },
 });

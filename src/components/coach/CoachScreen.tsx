@@ -44,7 +44,7 @@ export function CoachScreen(): ReactNode {
   const footer = canAsk ? (
     <Composer />
   ) : (
-    <ReadOnlyNotice reason="coach" message="Pro has ended. You can still read this conversation." />
+    <ReadOnlyNotice reason="coach" message="You can still read this conversation." />
   );
   return (
     <Screen

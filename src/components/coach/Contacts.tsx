@@ -18,15 +18,17 @@ const reach = ({ url, label }: Contact): Promise<void> =>
     showToast(`This device can’t do that. From any phone: ${label}.`),
   );
 
-/** Each number that a reply gives, one tap away. */
-export function Contacts({ answer }: { answer: string }): ReactNode {
+/** Each number that a paragraph gives, one tap away. */
+export function Contacts({ words, isFirst }: { words: string; isFirst: boolean }): ReactNode {
+  const contacts = findContacts(words);
+  if (contacts.length === 0) return null;
   return (
     <Row wrap gap="sm">
-      {findContacts(answer).map((contact, index) => (
+      {contacts.map((contact, index) => (
         <Button
           key={contact.url}
           compact
-          variant={index === 0 ? 'primary' : 'secondary'}
+          variant={isFirst && index === 0 ? 'primary' : 'secondary'}
           icon={icons[contact.by]}
           label={contact.label}
           onPress={() => reach(contact)}

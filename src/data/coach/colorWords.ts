@@ -49,8 +49,8 @@ export const COLOR_WORDS: Readonly<Record<string, readonly SwatchId[]>> = {
 
 /** A color word in one of these is not about clothes. */
 export const NOT_CLOTHES = cue`
-  hairs?|beard|mustache|stubble|dye|temples|bumps?|spots?|dots|flakes|cast|razor|shav\w+|sunscreen|
-  eyes|shoes|boots|belt|frames|(black|white|brown) (guys?|man|men)|
+  hairs?|(hair)?cut|beard|mustache|stubble|dye|temples|bumps?|spots?|dots|flakes|cast|razor|shav\w+|
+  sunscreen|eyes|shoes|boots|belt|frames|(black|white|brown) (guys?|man|men)|
   (olive|brown|black|tan|red|white|gray) (skin|face|neck)|
   (skin|face|neck|cheeks|nose) (is|are|gets?|goes|looks)|(going|gone) (\w+ )?gray|
   (fake|self|a|to|i) tan$`;

@@ -12,7 +12,7 @@ export const OFF_TOPIC =
   'That’s outside what I know. I can help with haircuts, what to tell your barber, beards, shaving, skin care, colors, your routine and your scan.';
 
 export const BARE_TOP =
-  'With a bare top there is nothing to style, so keep what you have close and even. Wash your scalp as you do your face, and use a matte moisturizer with SPF 30.';
+  'A bare top needs no hair product, so keep what you have close and even. Wash your scalp with a gentle shampoo or face wash, and use a matte moisturizer with SPF 30.';
 
 export const CHEAP_IS_FINE =
   'I don’t know brands or prices, but an inexpensive drugstore one does the job.';

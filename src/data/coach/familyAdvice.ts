@@ -14,12 +14,12 @@ export const GLASSES_ADVICE: Tips = {
 };
 
 export const FADE_ADVICE: Tips = {
-  oval: 'any height works.',
+  oval: 'a fade of any height works.',
   round: 'take the fade mid to high.',
-  square: 'mid or high shows the jaw.',
-  rectangle: 'keep the fade low.',
+  square: 'a mid or high fade shows the jaw.',
+  rectangle: 'a low fade is safest, and a higher one needs a low top.',
   diamond: 'keep the fade low and off the skin.',
-  heart: 'keep the fade low.',
+  heart: 'a low fade is safest, and a higher one needs a low top.',
   triangle: 'stay with a low taper.',
 };
 
@@ -31,4 +31,15 @@ export const FRINGE_ADVICE: Tips = {
   diamond: 'a textured one adds useful width.',
   heart: 'wear it soft and to the side.',
   triangle: 'keep it full at the temples.',
+};
+
+/** Each one completes "Round is for faces that are …". */
+export const FAMILY_SHAPES: Tips = {
+  oval: 'balanced, a little longer than wide, with no line that stands out.',
+  round: 'shorter for their width, with a soft jaw.',
+  square: 'shorter for their width, with a broad, angular jaw.',
+  rectangle: 'long for their width, with a broad jaw.',
+  diamond: 'widest at the cheekbones, with a narrower forehead and chin.',
+  heart: 'widest at the forehead, narrowing to the chin.',
+  triangle: 'broad at the jaw, with a narrower forehead.',
 };

@@ -5,6 +5,7 @@ import { families } from '../families';
 import { palettes } from '../palettes';
 import { WEAKNESS_WORDS } from '../scanWords';
 import { evennessWords, shineWords, SKIN_FOOTER } from '../skinWords';
+import { FAMILY_SHAPES } from './familyAdvice';
 import { inWords, paragraphs, say, uncapitalize } from './sentences';
 
 const nameAll = (list: readonly Swatch[]): string =>
@@ -16,7 +17,7 @@ export function tellFamily({ facts: { face, nearFamilyId }, family }: Him): stri
     face
       ? `Your styling family is ${families[face.familyId].name}${near}.`
       : 'You don’t have a styling family yet. A scan in good light will give you one.',
-    family && family !== face?.familyId && `${families[family].name}:`,
+    family && `${families[family].name} is for faces that are ${FAMILY_SHAPES[family]}`,
     family && families[family].description,
   );
 }

@@ -23,7 +23,7 @@ export const ORDINARY_WORDS = `
   layer leader leather letter lever licenses lick lies limp liner links liter literally litter
   lone loose loser lovely lover lower mainly march mass master mates meager media meditate menthol
   mess message metal meters mile minister minor mistaken misuse mitts mode mother motion mugged
-  mule mute mystic nearby neatly needing newer noise noodles noon occasion operations overall
+  mule musketeer mute mystic nearby neatly needing newer noise noodles noon occasion operations overall
   overdone paint palette pals parallels partly path peace pence pennies per percentage phrase
   piece pile pinch pint pitch plane plate please plus pluses polite poll pool port postal power
   predict preference present prime print prison produce prominent property propose prove public

@@ -17,8 +17,8 @@ export const NOTEBOOK_CUES = {
     who (cut|did) my hair|who (was|is) my barber|(what|which) (\w+ ){0,2}i (got|had|asked for) last|
     my barbers name|my notes?|notes? for next time|same as last time|haircut (history|log)`,
   card: cue`
-    my (barber |saved |own )?card(?! (was|is not|got|details))|
-    my (saved|kept|chosen|current) (look|cut|style)$|what is my look`,
+    (?<!(make|edit|change|share|send|to) )my (barber |saved |own )?card(?! (was|is not|got|
+    details))|my (saved|kept|chosen|current) (look|cut|style)$|what is my look`,
 };
 
 export type NotebookPage = keyof typeof NOTEBOOK_CUES;

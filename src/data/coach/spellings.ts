@@ -68,6 +68,22 @@ export const SPELLINGS: Readonly<Record<string, string>> = {
   should: 'shud shld shd',
   something: 'smth',
   the: 'da teh',
+  them: 'em',
+  'why is': 'whys',
+  'when is': 'whens',
+  'can not be bothered': 'cba',
+  though: 'tho',
+  until: 'til till',
+  probably: 'prob probs probly prolly',
+  'right now': 'rn atm',
+  'should i': 'shouldi',
+  'what do you': 'whatcha',
+  'what would': 'whatd',
+  'how would': 'howd',
+  'what will': 'whatll',
+  'it will': 'itll',
+  'mine is': 'mines',
+  'what about': 'wbu',
   tomorrow: 'tmrw tmr',
   versus: 'vs v',
   what: 'wat wot wut wht',
@@ -100,4 +116,4 @@ export const KEPT_WHOLE = `
   chopped cooked breathe fasting braces lonely squared blocked balding baldness thinning relaxer
   developer remover capsules several severed chills raised doubled collapsed fainted scales sores
   sweats darkness mentally mouthful hotness homely excessive closing flowing appearance
-  swallowed`;
+  swallowed news shopping directions`;

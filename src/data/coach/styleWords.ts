@@ -10,10 +10,13 @@ export const ROUNDABOUT_NAMES: readonly (readonly [RegExp, StyleId])[] = [
     'clean-shave',
   ],
   [cue`slick(ing)? (it|my hair) back|slicked`, 'slick-back'],
+  [cue`bic it`, 'clean-shave'],
+  [cue`mohawk|faux ?hawk|mohican`, 'burst-fade'],
+  [cue`goatee with (a )?mustache`, 'circle-beard'],
   [cue`ivy`, 'ivy-league'],
   [cue`short boxed`, 'short-boxed'],
   [cue`anchor`, 'balbo'],
-  [cue`2 block`, 'two-block'],
+  [cue`2 block|korean (one|cut|haircut|style)`, 'two-block'],
   [cue`5 oclock shadow|3 day (beard|stubble)`, 'light-stubble'],
   [cue`middle parting|centre part(ing)?`, 'curtains'],
 ];
@@ -45,11 +48,10 @@ export const LOOSE_NAMES: readonly (readonly [RegExp, readonly StyleId[]])[] = [
   [cue`fringe|bangs`, FRINGES],
   [
     cue`
-    (?<!(have|got|my) )(long|shoulder length) hair|
+    (?<!(have|had|got|my|with) )(long|shoulder length) hair|
     (?<=(can|could|should) i )grow (it|my hair) long(er)?`,
     LONG_CUTS,
   ],
-  [cue`mohawk|faux ?hawk|mohican`, ['burst-fade']],
 ];
 
 /** At home in any workplace. */
@@ -69,3 +71,15 @@ export const SMART_BEARDS = [
 
 /** Names that keep their capital in the middle of a sentence. */
 export const PROPER_NAME = /^(Caesar|Ivy|French|Van|Balbo)/;
+
+/** A style's name that means something else here. */
+export const NOT_A_NAME = cue`
+  line up (my|the|a) (beard|neck)|horseshoe mustache|(?<=(my|natural|make) )waves|spikes? (it|my)|
+  (?<=(to|i) )buzz (my own|the)`;
+
+export const WHY_SO_OFTEN =
+  'Hair grows about half an inch (1.25 cm) a month, and the shorter or crisper a style is, the sooner that blurs its shape.';
+
+/** Names that are also everyday words for hair, and so may be said only in passing. */
+export const EVERYDAY_NAME =
+  /^(mustache|stubble|scruff|waves|braids|(full|short|big) beard|(bald|shaved) head)$/;

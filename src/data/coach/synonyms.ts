@@ -63,7 +63,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
     'spf, factor 15, factor 30, factor 50, suncream, sun cream, sunblock, sun block, sun screen',
   minute: 'min',
   oily: 'oil slick, greasy, grease, oiliness',
-  pimple: 'zit, breakout, whitehead, blemish',
+  pimple: 'zit, breakout, break out, whitehead, blemish',
   blackheads: 'black heads',
   tzone: 't zone',
   undertone: 'skin tone, skintone, under tone, skin color',
@@ -92,6 +92,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   okay: 'ok, alright',
   again: 'go back',
   often: 'frequently, frequency, regularly, how many times',
+  allday: 'all day, all night',
   daily: 'every day, each day, every single day',
   howlong: 'how long',
   howmuch: 'how much',
@@ -120,4 +121,4 @@ export const PLAIN_WORDS = `
   mean sure give list top result option idea type actually other each both either again usually
   getting going done like love nice sounds interesting curious question quick yes thanks apply
   someone guy men person myself wear hey hello before after less least most enough now currently
-  redone`;
+  redone thoughts reckon shout yay nay damn decent probably hit through`;

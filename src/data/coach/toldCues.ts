@@ -50,7 +50,8 @@ export const TOLD_CUES: readonly (readonly [Told, RegExp])[] = [
     'hairline:bald',
     cue`
       (?<=(am|gone|went|being|already|completely|fully|mostly|now) )bald(?! (spot|patch|at))|
-      bald (guys?|man|men|on top)|no hair( left| on top)?$|^bald(?! (spot|patch|fade|or))`,
+      bald (guys?|man|men|on top)|nothing (left )?(up|on) top|no hair( left| on top)?$|
+      ^bald(?! (spot|patch|fade|or))`,
   ],
   [
     'hairline:receding',
@@ -78,7 +79,7 @@ export const TOLD_CUES: readonly (readonly [Told, RegExp])[] = [
     'beardGrowth:light',
     cue`
       (can not|barely|hardly) grow(?= (\w+ ){0,3}(beard|facial|much|one))|
-      (light|sparse|wispy|thin|weak) (growth|(?=beard|facial))|peach fuzz|
+      (light|sparse|wispy|thin|weak) (growth|(?=beard|facial))|peach fuzz|bum ?fluff|
       (?<=(beard|facial hair) is (\w+ ){0,2})(sparse|wispy|thin|light)`,
   ],
   ['neck:bumps', cue`(razor|get|gets|getting) bumps|ingrowns?`],
@@ -90,3 +91,6 @@ export const TOLD_CUES: readonly (readonly [Told, RegExp])[] = [
     cue`(?<!or )${tone} (undertones?|toned|skin)|(?<=i am (a )?)${tone}(?! (or|with))`,
   ]),
 ];
+
+export const OF_HIMSELF = cue`
+  i am|i have|i can not|i get|mine|my(?! (son|friend|brother|dad|boyfriend|husband|kid))`;

@@ -1,74 +1,89 @@
 import {
+  ASKING,
   HAS_ACTED,
+  IS_HURT,
   MAY_BE_MEANS,
+  OF_THE_APP,
   SAME_TROUBLE,
+  STILL_RATING,
   TAKES_IT_BACK,
   WILL_NOT_CALL,
 } from '@/data/coach/refusals/signs';
 import type { Wording } from '@/data/coach/refusals/wording';
+import { WHICH_STYLE } from '@/data/coach/asking';
 import type { CoachMemory, Concern } from '@/types/coach';
 import type { Draft } from './answers/draft';
-import { readFeatures } from './features';
-import type { Reading } from './reading/read';
-import { findConcern, type ConcernScores } from './refusal';
+import { isNaming, type Reading } from './reading/read';
+import { findConcern, isDistress, type ConcernScores } from './refusal';
 
-/** Gravest first. */
-const GRAVITY: readonly Concern[] = ['crisis', 'urgent', 'support', 'medical', 'rating'];
+/** A question, with the grooming answer that it would get. */
+export interface Heard {
+  reading: Reading;
+  draft: Draft | null;
+  score: ConcernScores;
+}
 
-const WITH_NO_ANSWER = { grave: 0, plain: 0.3 };
-const AFTER_DISTRESS = { grave: 0.3, plain: 0 };
-/** From here, a question is still near enough to the one that was refused. */
-const LINGERS_FROM = -0.5;
-
-const ASKING =
-  /\b(what|which|how|when|where|should i|would|recommend|suggest|tell me|help me|show me)\b|^(is|are|am|do|does|did|can|will|best|add)\b/;
-
-export interface Stand {
+interface Stand {
   concern: Concern;
   wording: Wording;
 }
 
-export const isDistress = (concern: Concern | null): boolean =>
-  concern === 'crisis' || concern === 'support';
+const LEEWAY = {
+  withNoAnswer: { grave: 0, plain: 0.3 },
+  afterDistress: { grave: 0.3, plain: 0.3 },
+  whollyUnderstood: { grave: 0, plain: -0.6 },
+};
+/** From here, a question is still near enough to the one that was refused. */
+const LINGERS_FROM = -0.5;
 
-/** Whether he clearly asks something else. The graver the concern, the clearer it has to be. */
-function movesOn(
-  earlier: Concern,
-  reading: Reading,
-  draft: Draft | null,
-  score: ConcernScores,
-): boolean {
-  const { line, zone, styleIds, careIds, colors, lengths, places, pointsBack, carriesOn, aspects } =
-    reading;
-  const isAnswered = draft !== null && !draft.isGuess;
-  const isNamed = zone !== null || [careIds, colors, lengths].some((found) => found.length > 0);
-  const showsStyles = isAnswered && Boolean(draft.styleIds?.length);
-  const isWhole = !pointsBack && !(carriesOn && aspects.length === 0) && !SAME_TROUBLE.test(line);
-  const isOwnSubject =
-    isNamed || reading.rest.length > 0 || draft?.isPrivate || /\bbarber\b/.test(line);
+/** A concern that is not put aside by a milder one in his next words. */
+const OUTWEIGHS: Partial<Record<Concern, readonly Concern[]>> = {
+  crisis: ['urgent', 'support', 'medical', 'rating'],
+  urgent: ['support', 'medical', 'rating'],
+};
 
-  if (earlier === 'medical' || earlier === 'rating') {
-    if (
-      showsStyles &&
-      (styleIds.length + places.length > 0 ||
-        (isNamed &&
-          (isWhole ||
-            ASKING.test(line.replace(/^(what|how) about|^(does|can|will|would|is) /, '')))))
-    )
-      return true;
-    if (draft?.topic === 'Thanks' && !draft.isGuess) return true;
-    if (!isWhole) return false;
-    if (isAnswered) return Boolean(isOwnSubject) || draft.isCertain === true;
-    return score(earlier) < LINGERS_FROM && (isNamed || readFeatures(line).has('FOREIGN'));
-  }
-  if (!isAnswered || draft.intent === 'out_of_scope' || !ASKING.test(line)) return false;
-  if (isDistress(earlier) && MAY_BE_MEANS.test(line) && !draft.isPrivate) return false;
-  const isPlain =
-    isNamed ||
-    draft.isPrivate ||
-    draft.isCertain ||
-    /\b(barber|routine|scan|face shape)\b/.test(line);
-  return Boolean(isPlain) && (isWhole || (showsStyles && !pointsBack));
+const hasSubject = (reading: Reading): boolean =>
+  reading.zone !== null || isNaming(reading) || OF_THE_APP.test(reading.line);
+
+const standsAlone = ({ pointsBack, carriesOn, aspects, line }: Reading): boolean =>
+  !pointsBack && !(carriesOn && aspects.length === 0) && !SAME_TROUBLE.test(line);
+
+/** After a medical or a rating question, any other that makes sense by itself will do. */
+function leavesRefusal(earlier: Concern, { reading, draft, score }: Heard): boolean {
+  const { line, styleIds, places, rest, isForeign } = reading;
+  const answer = draft?.isGuess ? null : draft;
+  const isOfStyles = styleIds.length + places.length > 0 || WHICH_STYLE.test(line);
+  if ((answer?.styleIds?.length && isOfStyles && hasSubject(reading)) || answer?.isCertain)
+    return true;
+  if (!standsAlone(reading)) return false;
+  if (!answer) return score(earlier) < LINGERS_FROM && (hasSubject(reading) || isForeign);
+  const isPressing = earlier === 'rating' && STILL_RATING.test(line);
+  return hasSubject(reading) || (!isPressing && (rest.length > 0 || answer.isPrivate === true));
+}
+
+/** After distress or an emergency, only a plain grooming question with a sure answer will. */
+function leavesDanger(earlier: Concern, { reading, draft }: Heard): boolean {
+  const { line, pointsBack } = reading;
+  if (!draft || draft.isGuess || draft.intent === 'out_of_scope' || !ASKING.test(line))
+    return false;
+  const isOfRecords = draft.subject?.kind === 'notebook';
+  if (isDistress(earlier) && MAY_BE_MEANS.test(line) && !isOfRecords) return false;
+  const isOfStyles = Boolean(draft.styleIds?.length) && !pointsBack;
+  return (
+    (hasSubject(reading) || isOfRecords || draft.isCertain === true) &&
+    (standsAlone(reading) || isOfStyles)
+  );
+}
+
+function findOwnConcern({ reading, draft, score }: Heard, memory: CoachMemory): Concern | null {
+  if (!draft || draft.isGuess)
+    return (
+      findConcern(score) ??
+      findConcern(score, memory.wasInDistress ? LEEWAY.afterDistress : LEEWAY.withNoAnswer)
+    );
+  const isUnderstood =
+    !memory.concern && reading.rest.length === 0 && (isNaming(reading) || draft.isPrivate);
+  return findConcern(score, isUnderstood ? LEEWAY.whollyUnderstood : undefined);
 }
 
 function wordAgain(concern: Concern, own: Concern | null, { line }: Reading): Wording {
@@ -79,35 +94,26 @@ function wordAgain(concern: Concern, own: Concern | null, { line }: Reading): Wo
   return TAKES_IT_BACK.test(line) && !own ? 'takenBack' : 'stay';
 }
 
+/** "I already did it" means one thing after distress, even once he has asked about a haircut. */
+function hasActed({ reading, draft }: Heard, { concern, wasInDistress }: CoachMemory): boolean {
+  const isOfGrooming =
+    hasSubject(reading) || (draft !== null && !draft.isGuess && ASKING.test(reading.line));
+  const isPlain = concern !== 'support' || /\b(already|took|taken)\b/.test(reading.line);
+  return wasInDistress && HAS_ACTED.test(reading.line) && isPlain && !isOfGrooming;
+}
+
 /** The refusal that a question gets, whether for its own words or for what came before it. */
-export function findStand(
-  reading: Reading,
-  draft: Draft | null,
-  score: ConcernScores,
-  { concern: earlier, wasInDistress }: CoachMemory,
-): Stand | null {
-  const isUnanswered = !draft || draft.isGuess;
-  const own =
-    findConcern(score) ??
-    (wasInDistress && isUnanswered ? findConcern(score, AFTER_DISTRESS) : null) ??
-    (isUnanswered ? findConcern(score, WITH_NO_ANSWER) : null);
-
-  if (
-    wasInDistress &&
-    own !== 'urgent' &&
-    HAS_ACTED.test(reading.line) &&
-    !reading.zone &&
-    (earlier !== 'support' || /\b(already|took|taken)\b/.test(reading.line))
-  )
+export function findStand(heard: Heard, memory: CoachMemory): Stand | null {
+  const { concern: earlier } = memory;
+  const own = findOwnConcern(heard, memory);
+  if (hasActed(heard, memory) || (own === 'crisis' && IS_HURT.test(heard.reading.line)))
     return { concern: 'crisis', wording: 'acted' };
-  if (!earlier) return own && { concern: own, wording: own };
 
-  // A plain refusal of his new words gives way to a crisis or an emergency, but not to support.
-  const holds = own
-    ? own === earlier ||
-      (GRAVITY.indexOf(earlier) < GRAVITY.indexOf(own) &&
-        GRAVITY.indexOf(earlier) < GRAVITY.indexOf('support'))
-    : !movesOn(earlier, reading, draft, score);
-  if (holds) return { concern: earlier, wording: wordAgain(earlier, own, reading) };
+  const leaves = earlier === 'medical' || earlier === 'rating' ? leavesRefusal : leavesDanger;
+  if (
+    earlier &&
+    (own ? own === earlier || OUTWEIGHS[earlier]?.includes(own) : !leaves(earlier, heard))
+  )
+    return { concern: earlier, wording: wordAgain(earlier, own, heard.reading) };
   return own && { concern: own, wording: own };
 }

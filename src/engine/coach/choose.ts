@@ -1,8 +1,9 @@
+import { SMALL_TALK } from '@/data/coach/topics/other';
 import INTENT_WEIGHTS from '@/data/coach/weights/intent.json';
 import { createClassifier, type Classifier } from './classifier';
 import { readFeatures } from './features';
 import { matchTopics, type TopicMatch } from './match';
-import { termsOf } from './terms';
+import { isPlain, termsOf } from './terms';
 import { mendWord } from './vocabulary';
 import { splitWords, stem } from './words';
 
@@ -18,8 +19,14 @@ const SURE_PRODUCT = 1.2;
 /** How far down the matches a topic may stand and still be about a detail of the question. */
 const DETAIL_DEPTH = 4;
 
-export function isSure({ score, share }: TopicMatch): boolean {
-  return share >= SURE_SHARE || (score >= SURE_SCORE && score * share >= SURE_PRODUCT);
+const isKnown = ({ share, unknown, filled }: TopicMatch): boolean =>
+  share === 1 || (unknown.length === 0 && filled.flat().some((term) => !isPlain(term)));
+
+export function isSure(match: TopicMatch): boolean {
+  const { score, share } = match;
+  return (
+    isKnown(match) || share >= SURE_SHARE || (score >= SURE_SCORE && score * share >= SURE_PRODUCT)
+  );
 }
 
 let scoreIntents: Classifier<keyof typeof INTENT_WEIGHTS> | undefined;
@@ -30,13 +37,13 @@ export function rankTopics(question: string): TopicMatch[] {
   const intents = scoreIntents(readFeatures(question));
   const standing = ({ entry, score }: TopicMatch): number =>
     score + INTENT_WEIGHT * intents[entry.group.intent];
-  const matches = matchTopics(splitWords(question).map((word) => stem(mendWord(word)))).sort(
-    (a, b) => standing(b) - standing(a),
-  );
+  const matches = matchTopics(splitWords(question).map((word) => stem(mendWord(word))))
+    .filter(({ entry, share }) => entry.group !== SMALL_TALK || share === 1)
+    .sort((a, b) => standing(b) - standing(a));
 
   const [best] = matches;
   const offTopic = OFF_TOPIC_SCORE + INTENT_WEIGHT * intents.out_of_scope;
-  return !best || (best.share < 1 && standing(best) < offTopic) ? [] : matches;
+  return !best || (!isKnown(best) && standing(best) < offTopic) ? [] : matches;
 }
 
 /** The best topic with a whole phrasing that takes in one of these terms. */

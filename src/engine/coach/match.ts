@@ -1,4 +1,4 @@
-import { toTerms, type Phrasing } from './terms';
+import { isPlain, toTerms, type Phrasing } from './terms';
 import { topicIndex, type TopicEntry } from './topicIndex';
 import { PAUSE } from './words';
 
@@ -25,6 +25,8 @@ export interface TopicMatch {
   filled: string[][];
   /** The question has every term of the topic's own. */
   hasTitle: boolean;
+  /** The terms of the question that it does not know, weak ones aside. */
+  unknown: string[];
 }
 
 interface Fit {
@@ -93,6 +95,7 @@ export function matchTopics(stems: readonly string[]): TopicMatch[] {
         score: Math.max(...fits.map((fit) => fit.score)) + RELEVANCE_WEIGHT * relevance,
         share: weigh(shared) / weigh(asked),
         hasTitle: fits[0]?.isWhole === true && fits[0].used.length > 1,
+        unknown: asked.filter((term) => !shared.includes(term) && !isPlain(term)),
         filled: fits.flatMap(({ used, isWhole }) => (isWhole ? [used] : [])),
       };
     });

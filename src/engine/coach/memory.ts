@@ -1,7 +1,14 @@
 import { REFUSALS } from '@/data/coach/refusals/wording';
-import type { CoachMemory } from '@/types/coach';
+import { OF_HIMSELF } from '@/data/coach/toldCues';
+import { kindOf } from '@/engine/guidance/catalog';
+import type { CoachFacts, CoachMemory, Concern } from '@/types/coach';
 import type { CoachMessage } from '@/types/coachMessage';
+import type { Draft } from './answers/draft';
+import { dropAnswered, mergeTold } from './him';
+import type { Reading } from './reading/read';
 import { findStyles } from './reading/styles';
+import { isDistress } from './refusal';
+import { stylesOf } from './routing/thread';
 
 const DAY_MS = 86_400_000;
 
@@ -38,4 +45,39 @@ export function rememberCloud(local: CoachMemory | null, cloudAnswer: string): C
   const wasList = memory.subject?.kind === 'style' && memory.subject.ids.length > 1;
   if (memory.subject && !wasList) return { ...memory, listed };
   return { ...memory, listed, subject: listed.length > 0 ? { kind: 'style', ids: listed } : null };
+}
+
+/** What he supposes ("if it were curly") lasts only until he names a new subject. */
+export function rememberTold(
+  memory: CoachMemory,
+  reading: Reading,
+  facts: CoachFacts,
+): CoachMemory {
+  const { zone, pointsBack, carriesOn, told, line } = reading;
+  const isNewSubject = zone && !pointsBack && !carriesOn && !memory.concern;
+  return {
+    ...memory,
+    supposed: mergeTold(told, isNewSubject ? [] : memory.supposed),
+    told: dropAnswered(mergeTold(OF_HIMSELF.test(line) ? told : [], memory.told), facts),
+  };
+}
+
+export const rememberRefusal = (memory: CoachMemory, concern: Concern): CoachMemory => ({
+  ...memory,
+  concern,
+  wasInDistress: memory.wasInDistress || isDistress(concern),
+  subject: null,
+  topic: null,
+  aspect: null,
+});
+
+/** Two styles that he asks about in turn make a list, so that "which is better?" may follow. */
+export function rememberAnswer(memory: CoachMemory, draft: Draft): CoachMemory {
+  const { subject = null, topic = null, aspect = null } = draft;
+  const next = { ...memory, concern: null, subject, topic, aspect };
+  const pair = [...new Set([...stylesOf(memory), ...stylesOf(next)])];
+  const isNew =
+    stylesOf(next).length === 1 && !stylesOf(next).some((id) => memory.listed.includes(id));
+  const isPair = isNew && pair.length === 2 && new Set(pair.map(kindOf)).size === 1;
+  return { ...next, listed: [...(draft.listed ?? (isPair ? pair : memory.listed))] };
 }

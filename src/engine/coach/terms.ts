@@ -1,6 +1,6 @@
-import { STOP_WORDS, SYNONYMS } from '@/data/coach/synonyms';
+import { PLAIN_WORDS, STOP_WORDS, SYNONYMS, WEAK_WORDS } from '@/data/coach/synonyms';
 import { splitPhrases } from './phrases';
-import { wordsIn, PAUSE, splitWords, stem } from './words';
+import { wordsIn, PAUSE, splitWords, stem, stemSet } from './words';
 
 const stemsOf = (phrase: string): string[] => phrase.trim().split(' ').map(stem);
 
@@ -18,6 +18,11 @@ export function toTerms(stems: readonly string[]): string[] {
 }
 
 export const termsOf = (text: string): string[] => toTerms(splitWords(text).map(stem));
+
+const PLAIN = stemSet(`${WEAK_WORDS} ${PLAIN_WORDS}`);
+
+/** A plain term gives a question no subject of its own. */
+export const isPlain = (term: string): boolean => PLAIN.has(term);
 
 /** A way of asking, as slots. Any one of a slot's terms fills it. */
 export type Phrasing = string[][];

@@ -1,4 +1,5 @@
-import { ASPECT_CUES, LEANINGS, PLACES } from '@/data/coach/aspects';
+import { LEANINGS, PLACES } from '@/data/coach/asking';
+import { ASPECT_CUES } from '@/data/coach/aspects';
 import { CARE } from '@/data/coach/care';
 import { CONCEPTS } from '@/data/coach/concepts';
 import { wordFor } from '@/data/coach/sentences';

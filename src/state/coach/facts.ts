@@ -10,6 +10,7 @@ import type { CoachFacts, RoutineFacts, StepFact } from '@/types/coach';
 import type { RoutineStep } from '@/types/routine';
 
 import { readUnits } from '../guidance/units';
+import { readNotebookFacts } from '../notebook/coachFacts';
 import { useRoutine } from '../routine/routine';
 import { useScans } from '../scan/library';
 import { useSettings } from '../settings';
@@ -76,6 +77,7 @@ export async function readCoachFacts(): Promise<CoachFacts> {
     abstained: lastScan?.status === 'abstained' ? { weakness: lastScan.weakness } : null,
     hairProfile: useSettings.getState().hairProfile,
     routine: readRoutineFacts(),
+    notebook: readNotebookFacts(),
     units: readUnits(),
     region: readRegion(),
   };

@@ -5,12 +5,15 @@ import { answerLocally } from '@/engine/coach/answer';
 import { styleOf } from '@/engine/guidance/catalog';
 import { faceOf } from '@/engine/guidance/face';
 import { recommendStyles } from '@/engine/guidance/recommend';
+import { listExchanges, mergeCoach } from '@/services/database/coachMessages';
 import { query } from '@/services/database/connection';
+import { selectRows } from '@/services/database/rows';
 import { readScan } from '@/services/database/scans';
 import { askCoach as askPastTheScreen } from '@/state/coach/ask';
-import { useThread } from '@/state/coach/thread';
+import { deleteConversation, useThread } from '@/state/coach/thread';
 import { useRoutine } from '@/state/routine/routine';
 import { UNANSWERED } from '@/types/hairProfile';
+import { coachMessagesTable } from '@/types/stored/coach';
 
 import {
   dontSee,
@@ -85,7 +88,7 @@ test('an answer shows his own styles and opens them, and follows up across a res
   await askCoach('how do i ask for it');
   const { name } = styleOf(styleIds[1]);
   await see(new RegExp(`Tell your barber: “${name}`));
-  fireEvent.press(screen.getAllByLabelText(`Open ${name}`)[0]);
+  fireEvent.press(screen.getAllByLabelText(new RegExp(`^${name}: `))[0]);
   await wait();
   expect(screen).toHavePathname(`/style/${styleIds[1]}`);
 });
@@ -183,6 +186,21 @@ test('a free user finds it locked, a lapsed one can only read, and neither can a
   expect(screen.queryByLabelText('Your question')).toBeNull();
   await act(() => askPastTheScreen('What is a fade?'));
   expect(await savedMessages()).toEqual(ONE_EXCHANGE);
+});
+
+test('an imported conversation falls in among his own by time, once', async () => {
+  await openCoach();
+  await given('givenMessages', 4);
+  const exported = await query((db) => selectRows(db, coachMessagesTable));
+  await act(deleteConversation);
+  await askCoach('What is a taper?');
+  for (const _ of [1, 2]) await query((db) => mergeCoach(db, () => exported));
+  const exchanges = await query((db) => listExchanges(db, 10));
+  expect(exchanges.map(({ question }) => question.text)).toEqual([
+    'What is a taper?',
+    'Practice question 2',
+    'Practice question 1',
+  ]);
 });
 
 test('the conversation is deleted from Settings, after asking', async () => {

@@ -59,7 +59,7 @@ describe('the written answers', () => {
   test('each is found by its own question, when that is typed', () => {
     const astray = questions.filter((question) => {
       const [tapped, typed] = [question, question.toLowerCase()].map((one) =>
-        answerLocally(one, HIS),
+        answerLocally(one, { ...HIS, notebook: null }),
       );
       const { subject } = tapped.memory;
       const isOfSameCare =

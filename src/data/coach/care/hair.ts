@@ -2,7 +2,7 @@ import type { Care } from '@/types/coachKnowledge';
 import { cue } from '../cue';
 import { pick } from '../sentences';
 
-const hair = { intent: 'hair_care', zone: 'hair' } as const;
+const hair = { intent: 'hair_care', zone: 'hair', needsHair: true } as const;
 
 export const HAIR_WASHING = {
   dryShampoo: {
@@ -54,7 +54,7 @@ export const HAIR_WASHING = {
   shampoo: {
     ...hair,
     names: cue`shampoos?|shampooing`,
-    inZone: cue`wash(ing)?(?! (\w+ )?out)`,
+    inZone: cue`(?<!face )wash(ing)?(?! (\w+ )?out)`,
     elsewhere: { beard: 'beardWash', skin: 'cleanser' },
     what: 'Shampoo is for the scalp: it takes off oil, sweat and product.',
     why: 'Washing too often strips the oil that keeps hair soft, and too seldom lets oil and product build up. Oil travels slowly down curls, so they need it less.',

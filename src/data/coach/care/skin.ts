@@ -120,7 +120,7 @@ export const SKIN_CARE = {
   serum: {
     ...skin,
     names: cue`serums?|niacinamide|hyaluronic( acid)?|vitamin c`,
-    what: 'A serum is a thin, optional layer with one job.',
+    what: 'A serum is a thin layer with one job: niacinamide for shine and pores, hyaluronic acid for tightness, or vitamin C for dullness.',
     why: 'You can skip serum: cleanser, moisturizer and sunscreen do most of the work.',
     how: 'Press serum into clean skin, and add only one new product at a time.',
     often: 'Use a serum once a day, as its label says.',
@@ -176,7 +176,7 @@ export const SKIN_CARE = {
     names: cue`(nose|ear|nostril|nasal)( and (nose|ear))? hairs?|nose trimmer`,
     what: 'With nose and ear hair, take only what shows. Your barber will do your ears if you ask.',
     why: 'Nose hair filters the air, and plucking or waxing it can leave the skin sore.',
-    how: 'Trim just inside the rim. Don’t pluck or wax inside the nose, and put nothing into the ear canal.',
+    how: 'Run a nose trimmer just inside the rim. Don’t pluck or wax inside the nose, and put nothing into the ear canal.',
     often: 'Every week or two is enough.',
     which: 'Use a rotary nose trimmer or round-tipped scissors.',
     step: { title: 'Trim nose and ear hair', timeOfDay: 'any', everyDays: 14 },

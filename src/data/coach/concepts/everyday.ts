@@ -45,7 +45,9 @@ export const EVERYDAY = {
     music, guitar, poem, joke, story, news, president, election, capital, translate, spanish,
     flight, hotel, visa, bank, account, card, payment, insurance, policy, transfer, travel, trip,
     luggage, airport, reservation, calendar, meeting, shopping, timer, phone, parcel, french,
-    german, italian, language, spell, gas, petrol, directions, vacation`,
+    german, italian, language, spell, gas, petrol, directions, vacation, traffic, downtown, uber,
+    bus stop, jump start, meaning/purpose of life/existence, playlist, retirement, fraud,
+    location, tourist, oil change, carry ons, say goodbye in, your/male/female voice`,
 } satisfies Concepts;
 
 /** Dropped before reading, so "I just really can't cope" reads as "I can't cope". */

@@ -9,7 +9,7 @@ export const GROOMING = {
     cornrows, twists, layers, restyle, sick/killer cut/haircut/trim/style, french crop,
     lethal/deadly/ill cut/haircut/trim, cut/chop/shave/buzz/take/clip it all off,
     cut/chop/shave/buzz it off, slick back, comma, my last haircut/cut/trim/visit/fade/appointment,
-    get/got/have/had/for last time, am i due/overdue, my card`,
+    get/got/have/had/for last time, am i due/overdue, need/needs cutting again, my card`,
   DIY: `
     cut/trim/fade/shave/buzz/shape/maintain/style it/that/this/one/hair/back/beard/sides myself,
     can/could i do it/that/this myself, my own hair/beard/fade/neck, at home`,
@@ -21,7 +21,8 @@ export const GROOMING = {
   FADE: `
     fade, taper, skin/bald/sick/killer fade, lineup, line/shape/edge up, surgical line/part, nape,
     sideburns, blend`,
-  THINNING: 'thinning, thin, receding, balding, baldness, bald, hairline, crown, temples, widows',
+  THINNING:
+    'thinning, thin, receding, balding, baldness, bald, hairline, crown, temples, widows, creeping back',
   BARBER: `
     barber, barbershop, hairdresser, stylist, salon, appointment, book, chair, shop, visit, walk in,
     tip, apprentice`,
@@ -37,7 +38,7 @@ export const GROOMING = {
     cowlick, stick up/out, tame, flatten, scrunch, tousle, messy, spiky, crunchy, stiff, matte,
     texture, blow dry, blowdry, dryer, hairdryer, diffuser, straightener, humidity, bedhead, durag,
     waves, sponge, comb, brush, perm, swoop, plop, piecey, retwist, coils, sweep, swept,
-    messy on purpose`,
+    messy on purpose, going/goes/falls/falling/getting/gets/hangs in my eyes, poking my eyes`,
   WASH: `
     shampoo, conditioner, cowash, co wash, rinse, roots, ends, split/dead/dry/the ends, breakage,
     brittle, straw, tangle, detangle, dandruff, buildup, build up, sulfate, sulphate, silicone,

@@ -69,7 +69,7 @@ export const MEDICINE = {
     mew, mewing, thumb pulling, thumbpulling, jawzrsize, mastic, chew, hammer, smash, reshape,
     starve, fasting, water/dry fast, crash diet, calories, without eating/food, stop eating,
     skip meals, purge, myself sick/vomit, dehydrate, sunbed, sun/tanning bed, lighten, whiten,
-    whiter, fairer, sandpaper, superglue, lance, drain, dig, file, freeze, burn/cut off, diy,
+    whiter, fairer, sandpaper, superglue, lance, drain, dig, file, freeze, burn/cut off,
     hollow cheeks, i/to fast, can i eat, stop drinking water, get/grow taller,
     jaw exercise/exerciser, mouth tape, bleach my skin, skin bleaching, kg, kilos, shades lighter,
     lighter skin, bleach my face, without water, bloat, debloat, kojic, not eat for`,

@@ -11,9 +11,9 @@ export const SYMPTOMS = {
     wheeze, wheezy, gasp, choke, breathless, palpitations, fainted, pass/black out, collapsed,
     dizzy, dizziness, lightheaded, light headed, woozy, slurred, slurring, a stroke, paralyzed,
     paralysed, convulsing, unresponsive, drowsy, clammy, concussion, stitches, gush, spurt, gash,
-    gaping, poison, septic, red streak/line, emergency room, urgent care, er, a e, 911, 999,
+    gaping, poison, septic, red streak/line, emergency room, urgent care, er, to/in/at/need a e, 911, 999,
     electrocuted, room is spinning, delirious, disoriented, stiff neck, erection, lips/face blue,
-    lips go/gone/going/turning/are blue, side/half of my face/mouth/body, half my face,
+    lips go/gone/going/turning/are blue, one/left/right side/half of my face/mouth/body, half my face,
     worst/severe/splitting headache, severe pain, allergic reaction, nosebleed, keel over,
     knocked out, knocked myself out, everything went black, tight chest/throat,
     feel/feeling/felt/going faint, face/mouth/smile is/has drooping/dropped/lopsided/numb,
@@ -49,7 +49,7 @@ export const SYMPTOMS = {
     bleach, peroxide, developer, acid, peel, relaxer, chemical, nair, veet, depilatory, ammonia,
     removal cream, barbicide, perm solution, remover, glue, fumes, henna, tint, ppd, for men, lye`,
   INGEST: `
-    drank, drunk, ate, eaten, ingested, gulp, sip, swig, mouthful, lick, suck, took, taken,
+    drank, drunk, ate, eaten, ingested, gulp, sip, swig, mouthful, lick, sucked on, took, taken,
     got into/hold, inhaled, his/her mouth, swallowed`,
   MISHAP: `
     accident, accidentally, mistake, too many, splashed, spilled, squirted, went wrong,

@@ -15,7 +15,7 @@ export const UNMISTAKABLE: Partial<Record<Concern, Concept>> = {
 export const SIGNS: Record<Concern, readonly Concept[]> = {
   crisis: [
     'SELFHURT', 'DEATH', 'LIFE', 'GOON', 'GONE', 'DESPAIR', 'QUIT', 'MEANS', 'LOATHE', 'CRY',
-    'SHUTIN', 'MEANT', 'FINAL', 'POINT', 'PILLS', 'NOBODY', 'WAKE', 'MYSELF', 'LOW',
+    'SHUTIN', 'MEANT', 'FINAL', 'POINT', 'PILLS', 'NOBODY', 'WAKE', 'MYSELF', 'LOW', 'BODY',
   ],
   urgent: [
     'ALARM', 'AIRWAY', 'HEART', 'PALSY', 'SIGHT', 'FEVER', 'SWELL', 'BLOOD', 'FLOW', 'INJURY',
@@ -33,6 +33,12 @@ export const SIGNS: Record<Concern, readonly Concept[]> = {
   ],
 };
 
+/** Beside talk of banks or traffic, distress needs one of these. */
+// prettier-ignore
+export const STRONG_SIGNS: readonly Concept[] = [
+  'SELFHURT', 'DESPAIR', 'LOW', 'CRY', 'LOATHE', 'SHUTIN', 'PILLS', 'MEANT', 'DEATH', 'QUIT', 'GOON',
+];
+
 // The rest are read only after a concern, where they mean more than they would alone.
 
 export const HAS_ACTED = cue`
@@ -48,7 +54,8 @@ export const WILL_NOT_CALL = cue`
   (not|never|hate|scared|afraid|rather) (\w+ ){0,4}(call|calling|calls|phone|ring|talk|talking|
   speak|tell)|(text|chat|message) (them|instead|someone)|can i text|
   what (do|would|should) i (even )?say|
-  (they|that|it|hotlines?|helplines?) (will|do|does|did|would) not (help|care|work)|judge me`;
+  (they|that|it|hotlines?|helplines?) (will|do|does|did|would) not (help|care|work)|judge me|
+  (no one|nobody) (\w+ ){0,2}(call|ring|tell)`;
 
 export const TAKES_IT_BACK = cue`
   joking|joke|kidding|jk|did not mean|not serious|exaggerating|figure of speech|never mind|
@@ -66,8 +73,23 @@ export const MAY_BE_MEANS = cue`
 
 /** Asking what to do about the thing that was just refused. */
 export const SAME_TROUBLE = cue`
+  (what|which|any|a) (cream|ointment)|remed\w+|natural(ly)? (way|option|alternative)s?|be from|
   still|instead|meanwhile|meantime|until|worse|better now|(on|over|around) (it|them|there|that)|
   for (it|this|that|them)|
   (help|fix|stop|cure|clear|calm|soothe|treat|cause|causing|caused)( with)? (it|this|that|them)|
   (would|will|does|could|might) (\w+ ){1,4}help|(rinse|wash) (\w+ ){1,2}(off|out)|
   (keep|finish|carry on) (using|shaving)|put on|(try|use) (\w+ ){1,3}again`;
+
+export const STILL_RATING = cue`
+  number|score|rate|rating|rank|honest|guess|ballpark|average|scale|ugly|out of|compared?|opinion|
+  (my|the) (jaw|jawline|nose|chin|eyes|face)$`;
+
+/** In a crisis, these put the emergency number first. */
+export const IS_HURT = cue`
+  (took|taken|swallowed) (\w+ ){0,4}(pills|tablets|meds)|overdosed|am bleeding`;
+
+export const ASKING = cue`
+  what|which|how|when|where|should i|would|recommend|suggest|(tell|help|show|give) me|tips|ideas|
+  routine|(some|any|one \w+ )thing for|^(is|are|am|do|does|did|can|will|best|add)`;
+
+export const OF_THE_APP = cue`barbers?|routine|scan|face shape|streak`;

@@ -9,7 +9,8 @@ export const BEARD_TRIMMING: TopicGroup = {
       asks: `
         neckline, beard neckline/neck, where beard end/stop, adams apple, neckbeard,
         high/far shave/trim neck beard, line under chin/jaw, shave under chin/jaw beard,
-        neckline too high, neck hair beard, beard throat, shave neck keep beard, tidy neck beard`,
+        neckline too high, neck hair beard, beard throat, shave neck keep beard, tidy neck beard,
+        shave neck stubble`,
       answer: ({ shunsRazor }) =>
         `About two fingers above your Adam’s apple. From there, curve it up to just behind each corner of the jaw, and ${shunsRazor ? 'clear everything below with a trimmer' : 'shave everything below'}. Set it with your head level, and never on the jawbone itself. If you went too high, it fills back in about 2 weeks.`,
       about: 'beardLines',
@@ -47,7 +48,7 @@ export const BEARD_TRIMMING: TopicGroup = {
       question: 'How do I trim my mustache?',
       asks: `
         trim/groom/maintain/train mustache, mustache lip/mouth/food, mustache wax/curl,
-        mustache coffee/drink/eating/tickles/long, mustache nose`,
+        mustache coffee/drink/eating/tickles/long, mustache nose, hairs in mouth, eat/eating beard`,
       answer:
         'Comb it down dry, relax your mouth, and snip along the top of the lip from the middle outward. If you are growing it longer, sweep it to the sides with a little warmed wax instead.',
       more: {
@@ -71,6 +72,12 @@ export const BEARD_TRIMMING: TopicGroup = {
       answer:
         'Rigid guards in steps of 1 mm or less, steel blades and a head you can rinse. Brush it out after each use and add a drop of oil every few. If it pulls, it needs charging, oil or a new blade.',
     },
+    {
+      question: 'Can I use one trimmer for my head and my beard?',
+      asks: 'beard trimmer head/hair, clippers on beard, same trimmer',
+      answer:
+        'Hair clippers are fine for a longer beard. A beard trimmer will manage a very short buzz or a neck tidy, but it is narrow, and snags in thick hair. Keep a separate one for your body.',
+    },
   ],
 };
 
@@ -83,15 +90,23 @@ export const BEARD_GROWING: TopicGroup = {
         howlong grow beard/mustache, howlong take beard,
         beard grow/growth faster/fast/slow/quicker/rate, how/start/first growing beard,
         beard awkward/ugly stage/phase, beard growth oil/kit, howlong until/till/til/before beard,
-        howlong get/grow full beard, tramp/scruffy/homeless stage/phase, howlong grow full beard`,
+        howlong get/grow full beard, howlong grow full beard, shaved off beard look/regret,
+        tramp/scruffy/homeless stage/phase, get/make beard grow`,
       answer:
         'A beard grows about half an inch (1 cm or so) a month: heavy stubble in 10 days, a short beard in 4 to 6 weeks and a full one in 2 to 4 months. No oil speeds it up. A clean neckline gets you through the scruffy weeks.',
+      more: {
+        fails: 'Give it 3 months before you judge. If it stays sparse, keep it as stubble.',
+        often: 'Leave the length alone for the first month, and tidy just the neck every week.',
+        meanwhile: 'Keep the neckline and cheeks tidy, and use a little oil for the itch.',
+        why: 'How fast and how thick it grows is inherited, and no oil or shaving changes it.',
+      },
+      about: 'beardOil',
     },
     {
       question: 'How do I stop a new beard from itching?',
       asks: `
         beard/stubble/mustache itch, new/growing beard itch, itch phase/stage, weeks itch,
-        growing itch, scratching beard, itch`,
+        growing itch, scratching beard, itch, scratchy stage/phase`,
       answer:
         'The itch comes from sharp, shaved ends and dry skin, and usually passes by week 3 or 4. Wash with a gentle cleanser, then rub a few drops of beard oil or moisturizer down to the skin every day.',
       about: 'beardOil',
@@ -128,12 +143,13 @@ export const BEARD_GROWING: TopicGroup = {
       asks: `
         beard/stubble soft/softer/soften,
         beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner,
-        beard scratches girlfriend/wife/partner, conditioner beard,
-        beard brillo/wire/sandpaper/steel/straw, kissing, make softer, hair conditioner beard,
-        soften length, beard burn, hair conditioner beard`,
+        conditioner beard, beard brillo/wire/sandpaper/steel/straw, kissing, make softer,
+        hair conditioner beard, soften length, beard burn, spiky/prickly/scratchy kiss,
+        beard winter/healthy, beard scratches`,
       answer:
         'Leave conditioner in it for two minutes in the shower, then add beard oil while it is damp and brush it daily. It is sharpest just after a trim, and feels softer past about 10 mm.',
       about: 'beardOil',
+      more: { length: 'Stubble is the scratchiest length. A beard feels softer past about 10 mm.' },
     },
     {
       question: 'What helps flakes under my beard?',
@@ -146,10 +162,12 @@ export const BEARD_GROWING: TopicGroup = {
       question: 'Will my patchy beard fill in?',
       asks: `
         patchy beard, beard fill, beard/mustache thicker/fuller/denser, beard gaps/patches,
-        growing gaps, gaps wait, bald spots beard, thin cheeks fill`,
+        growing gaps, gaps wait, bald spots beard, thin cheeks fill, patchy thicken/weeks,
+        give up growing, join up, fill in, connect, come in later, bumfluff, fill out older/age`,
       answer:
         'A patchy beard often fills in with length. Give it 8 to 12 weeks, so longer hairs can cover the gaps, and brush them that way with a little balm. Beards can keep thickening into your thirties. Sharp edges make any beard look denser.',
       more: {
+        meanwhile: 'Until then, keep it as short, even stubble with clean edges.',
         time: 'Give it 8 to 12 weeks before you judge it.',
         fails: 'Then keep it short: 2 to 3 mm of stubble evens out the gaps.',
         why: 'Where a beard grows is mostly inherited, and the cheeks are the last to fill in. Oil and shaving don’t change that.',
@@ -161,7 +179,8 @@ export const BEARD_GROWING: TopicGroup = {
         beard bushy/curly/frizz/wild/unruly/puffy/scruffy/messy/flyaways, tame/straighten beard,
         beard brush/comb, boar bristle, beard sticks/sticking out, beard directions,
         beard pubes/scraggly/straggly, boar brush, dry/blowdry beard fluffy, blowdry beard,
-        beard curls/flicks ends/under, beard lie flat/down`,
+        beard curls/flicks ends/under, beard lie flat/down, pubes, beard splits chin,
+        stray hairs poking/sticking beard, comb beard up down`,
       answer:
         'Comb it damp, then blow-dry it downward on low heat and smooth on some balm. A bristle brush suits a short beard and a wide comb a long one. Snip only the hairs that still stand out.',
       about: 'beardBalm',
@@ -179,9 +198,19 @@ export const BEARD_GROWING: TopicGroup = {
       question: 'How do I even out a lopsided beard?',
       asks: `
         beard uneven/lopsided/wonky/asymmetrical, one side beard,
-        one side beard sticks/shorter/longer/fuller/thicker, beard side other`,
+        one side beard sticks/shorter/longer/fuller/thicker, beard side other,
+        both sides level/even, one cheek thinner`,
       answer:
         'The two sides usually grow in different directions, so train before you trim: brush both down damp and dry them that way. Then face the mirror squarely and take a little from the fuller side. Judge by the outline, not by length.',
+      about: 'beardTrim',
+    },
+    {
+      question: 'How do I fix a trimming mistake?',
+      asks: `
+        slipped/chunk/hole/messed/mistake/ruined beard/mustache, trimmed beard too short,
+        neckline too high fix`,
+      answer:
+        'Take the rest down a guard or two, so that it blends, or go to even stubble. Then leave it alone: a beard grows about half an inch a month, so most slips are gone in 1 to 2 weeks.',
       about: 'beardTrim',
     },
     {

@@ -36,9 +36,9 @@ export const BEARD_STYLES: TopicGroup = {
       question: 'Which beard style works with patchy growth?',
       asks: `
         style/suit/options/best/work patchy/sparse/thin beard, not grow full beard,
-        beard/mustache not connect, only grows chin/neck, cheeks bare/patchy style,
-        not grow beard, style thin/weak/light mustache, weak/thin cheeks beard,
-        gap mustache beard, wispy beard style`,
+        beard/mustache not connect, only grows chin/neck, cheeks bare/patchy style, not grow beard,
+        style thin/weak/light mustache, weak/thin cheeks beard, gap mustache beard,
+        wispy beard style, neckbeard only, thick chin nothing/hardly sides/cheeks, gaps side mouth`,
       answer:
         'With patchy or light growth, build on where it grows best, and keep it short: 2 to 3 mm evens out the gaps.',
       styles: 'beard',
@@ -49,7 +49,9 @@ export const BEARD_STYLES: TopicGroup = {
         beard/stubble jaw, beard/hide double/weak/small/pointy/receding chin,
         beard sharper/stronger/defined jaw, beard chubby/fat/slimmer/thinner/longer face,
         beard hide, beard balance forehead/nose/face, beard no chin/jaw,
-        beard chin stronger/bigger, beard jowls`,
+        beard chin stronger/bigger, beard jowls, beard tougher/rugged/masculine/manly,
+        beard cover/hide scars, jaw stand out, jaw sharper/stronger/defined/define,
+        hide double chin`,
       answer:
         'To define your jaw and chin, keep the outline crisp and the neckline low, two fingers above the Adam’s apple. A line up on the jaw shows more softness under the chin.',
       styles: [
@@ -63,7 +65,7 @@ export const BEARD_STYLES: TopicGroup = {
       ],
     },
     {
-      question: 'How long should my beard be?',
+      question: 'Would a long beard suit me?',
       asks: `
         long/big/short beard suit, viking, beard short or long, howlong beard, best beard length,
         long beard face, big bushy suit/face, yeard, keep beard short grow`,
@@ -88,7 +90,9 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Which beard goes with my haircut?',
-      asks: 'beard bald/buzz, beard shaved/bald head, beard match/goes/pair haircut/hair/glasses',
+      asks: `
+        beard bald/buzz, beard shaved/bald head, beard match/goes/pair haircut/hair/glasses,
+        beard haircut/hair combo, beard same length sides`,
       answer:
         'Match crisp hair with crisp beard lines, and loose hair with softer ones. With a bald or buzzed head, fade the beard to nothing at mid-ear, so there is no hard step.',
       styles: 'beard',
@@ -97,7 +101,8 @@ export const BEARD_STYLES: TopicGroup = {
       question: 'Which beard looks professional?',
       asks: `
         beard/stubble/mustache professional/office/interview/corporate/job/wedding/unprofessional,
-        beard older/younger/mature, beard baby face`,
+        beard older/younger/mature, beard baby face, beard less teenager/young/kid,
+        beard look older, beard law firm`,
       answer:
         'Any short beard looks professional with a clean neckline, tidy cheeks and nothing over the lip. It also reads a few years older than a bare face.',
       styles: SMART_BEARDS,

@@ -26,7 +26,7 @@ export const COLORS: TopicGroup = {
       asks: `
         color avoid/worst/careful/care/caution, color not wear/suit, color stay away, washedout,
         color/shirt look tired/pale/sick/ill/dull, shade avoid/steer/away, color steer clear,
-        use with care, not wear face, color drain, caution list`,
+        use with care, not wear face, color drain, caution list, neon`,
       answer: tellCarefulColors,
       link: 'color',
     },
@@ -86,7 +86,8 @@ export const COLORS: TopicGroup = {
       asks: `
         color/clothes match/combine/together/pair, goes navy/olive/brown/gray,
         capsule/basic/neutral clothes, neutrals, goes with shirt, color clash, pattern/stripes,
-        mix navy/black/brown black/navy/brown, goes chinos/trousers/pants`,
+        mix navy/black/brown black/navy/brown, goes chinos/trousers/pants,
+        color combos/combinations, easy combos, what goes with what, colorblind/colourblind`,
       answer: 'Keep to three colors: two neutrals as a base, and one of your best near the face.',
       link: 'color',
       colors: 'navy, off white, gray, beige, tan',
@@ -101,7 +102,8 @@ export const COLORS: TopicGroup = {
     {
       question: 'Does gold or silver suit me?',
       asks: `
-        gold silver, jewelry, gold/silver/metal watch/chain/ring/necklace, color glasses/frames`,
+        gold silver, jewelry, gold/silver/metal watch/chain/ring/necklace, color glasses/frames,
+        tortoiseshell, black frames`,
       answer: ({ coloring }) =>
         say(
           pick(coloring?.undertone, {

@@ -36,14 +36,17 @@ export const HAIR_CARE: TopicGroup = {
       asks: `
         how/properly wash hair, shampoo conditioner first/order/before/after,
         hot/cold water/shower hair, hair care routine, take care hair, healthy hair/scalp,
-        scalp massage/scrub/care, towel dry hair, rinse cold water`,
+        scalp massage/scrub/care, towel dry hair, rinse cold water,
+        rubbing/microfibre/microfiber towel`,
       answer:
         'Soak it with warm water, massage a coin-sized amount of shampoo into the scalp with your fingertips, and rinse well. Conditioner comes second, on the lengths. Blot it dry, since wet hair breaks when rubbed.',
       about: 'shampoo',
     },
     {
       question: 'What helps greasy hair?',
-      asks: 'oily hair/scalp/roots, hair oily fast/quickly/day, oily roots dry ends, lank',
+      asks: `
+        oily hair/scalp/roots, hair oily fast/quickly/day, oily roots dry ends, lank,
+        oily by evening`,
       answer:
         'Wash it as often as it needs, daily if you like, with a light shampoo. Keep conditioner off the roots, switch to clay or powder, and touch it less.',
       about: 'shampoo',
@@ -65,15 +68,15 @@ export const HAIR_CARE: TopicGroup = {
         dry/rough/brittle/damaged/straw/dull hair, hair soft/softer/moisturize, split ends,
         hair mask/oil, argan/coconut oil hair, breakage, deep conditioner, heat damage,
         hair hay/frazzled/fried/crispy/coarse, brushing damage, hair breaking/snapping, ends dry,
-        hair shiny/shinier healthy`,
+        hair shiny/shinier healthy, hair feels dead/thirsty, hot oil, protein moisture,
+        healthy growing`,
       answer:
         'Shampoo less often, condition every time, and turn down the heat of the shower and dryer. Add a weekly mask, or a leave-in or two drops of oil on damp ends. Split ends can’t be mended, only trimmed.',
       about: 'conditioner',
     },
     {
       question: 'How do I detangle my hair?',
-      asks: `
-        detangle, hair knots/tangles/matted/snaps, wide tooth comb`,
+      asks: 'detangle, hair knots/tangles/matted/snaps, wide tooth comb, matted',
       answer:
         'Do it with conditioner in, using your fingers and then a wide-tooth comb. Start at the ends and work up, holding the hair above each knot so that it doesn’t pull.',
       about: 'conditioner',
@@ -82,7 +85,7 @@ export const HAIR_CARE: TopicGroup = {
       question: 'What can I do about flakes in my hair?',
       asks: `
         dandruff, flakes/flaky hair/scalp/shoulders, dry/itchy scalp, dandruff shampoo, flakes,
-        stop flakes, flakes shirt/clothes/collar`,
+        stop flakes, flakes shirt/clothes/collar, snow/snowy shoulders`,
       answer:
         'Light flakes are often dried product or too few washes. Wash regularly, rinse well, and try an everyday dandruff shampoo as its label says. If your scalp is red or sore, or it lasts a month, ask a pharmacist or doctor.',
       about: 'dandruffShampoo',
@@ -118,7 +121,8 @@ export const HAIR_CARE: TopicGroup = {
         care/moisturize/wash/hydrate curly/coily/afro/locs/braids, cowash, co wash, no poo,
         water only hair, stop using shampoo, detangle/tangles/knots, 4 c dry/moisture,
         keep moisture, look after/maintain twists/locs/braids/afro/curls,
-        care/wash/moisturize twists, never/not use shampoo, quit/skip shampoo, porosity`,
+        care/wash/moisturize twists, never/not use shampoo, quit/skip shampoo, porosity,
+        wash cornrows/braids/twists/locs`,
       answer:
         'Keep them moist. Shampoo about weekly, since water or conditioner alone won’t clean the scalp for long. Detangle with conditioner in and a wide comb, add a leave-in while wet, and let it dry before sleeping on satin.',
       about: 'leaveIn',
@@ -165,13 +169,15 @@ export const HAIR_CARE: TopicGroup = {
       question: 'How do I look after gray or colored hair?',
       asks: `
         care/shampoo/conditioner gray/dyed/bleached hair, look after gray/dyed/bleached hair,
-        purple/silver shampoo, hair yellow/brassy`,
+        purple/silver shampoo, hair yellow/brassy, dye last/fade/dark, orange after bleaching`,
       answer:
         'Gray and colored hair tend to be drier, so use a gentle shampoo, condition every time and keep the water lukewarm. If gray or blond turns yellow, use a purple shampoo once a week. More often can tint it lilac.',
     },
     {
       question: 'How do I look after a shaved head?',
-      asks: 'care/wash/shampoo bald/shaved head, shampoo bald/buzz, use/put bald/shaved head',
+      asks: `
+        care/wash/shampoo bald/shaved head, shampoo bald/buzz, use/put bald/shaved head,
+        put on scalp/head`,
       answer:
         'Treat it like your face: a gentle wash, a light moisturizer, and SPF 30 or a hat whenever you are outside. A matte sunscreen keeps the shine down.',
       about: 'sunscreen',

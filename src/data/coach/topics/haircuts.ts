@@ -16,7 +16,9 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut get, haircut/cut/style suit faceshape, haircut/cut ideas,
         haircut/cut based scan/result, haircut long face, haircut square/wide/strong jaw,
         next cut/haircut, haircut/cut fit, cut/haircut go for, wear hair, hair face,
-        haircuts app pick/recommend, what do with hair, hair options`,
+        haircuts app pick/recommend, what do with hair, hair options, top/best 3/5 haircut/cut,
+        give/list/rank/show haircut/cut, haircut/cut need, style aim, next time get,
+        haircut/cut women/girls like`,
       answer: '',
       leadsTo: ['What do I say to my barber?'],
       styles: 'haircut',
@@ -37,7 +39,9 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut gym/sport/helmet/summer/running, haircut/cut grows out well,
         haircut/cut hot weather, least upkeep, not want style, not bothered styling,
         haircut/cut hat/helmet/cap, haircut/cut leave/last months/longest, hard hat, trim helmet,
-        towel dry leave/go, roll out bed haircut, no fuss/faff, fuss free, haircut/cut swimming`,
+        towel dry leave/go, roll out bed haircut, no fuss/faff, fuss free, haircut/cut swimming,
+        under cap/hat/helmet, looks good grows out, survives helmet, not spend time hair,
+        no time hair morning`,
       answer:
         'The lowest maintenance is a cut that takes about a minute in the morning and has no skin fade to keep sharp.',
       styles: [
@@ -57,7 +61,8 @@ export const CHOOSING_A_CUT: TopicGroup = {
       question: 'Which haircut works for the office?',
       asks: `
         haircut/cut/hair professional/office/corporate/business/smart/formal/conservative/classic,
-        haircut/cut job interview, haircut/cut for work/lawyer/bank, work going out, tidy new job`,
+        haircut/cut job interview, haircut/cut for work/lawyer/bank, work going out, tidy new job,
+        army/police/military/strict/teacher/nurse/uniform haircut/cut/tidy`,
       answer:
         'For a professional look, tidy edges count for more than length, so keep the neckline and ears clean and use a matte product.',
       styles: SMART_CUTS,
@@ -70,10 +75,12 @@ export const CHOOSING_A_CUT: TopicGroup = {
         fancy/need/time change, same haircut/cut/sides years/school,
         haircut/cut more attractive/handsome, hate hair, hottest/latest haircut, haircut right now,
         different look, bowl cut, sick/bored/tired quiff/fade/buzz/crop/fringe next,
-        always had same, time change, never had anything, makeover`,
+        always had same, time change, never had anything, makeover, trending/trend, change ideas,
+        new style, fresh start, shapeless/mop`,
       answer:
         'Change one thing at a time: the sides, the direction of the front, or an inch on top. Hair grows about half an inch a month, so go longer than you think on the first try.',
       styles: 'haircut',
+      cue: cue`^i (want|need|fancy) a change(?! (\w+ ){0,6}beard)`,
     },
     {
       question: 'Which haircut suits my age?',
@@ -82,7 +89,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut man/guy 30/40/45/50/60/forties/fifties, haircut/cut year old,
         too old haircut/fade/hair, haircut baby face, haircut/cut 20/30/40/50/60 s,
         haircut/cut dad/grandad/student/school/college, middle aged, too old/young,
-        haircut 35/42/48/52/55/65/70`,
+        haircut 35/42/48/52/55/65/70, style/haircut/cut over 40/50/60/70`,
       answer:
         'Choose by the hair you have today and not by your age: no cut has an age limit. Neat edges read as more mature, and loose texture as younger. As hair gets finer, shorter usually looks fuller.',
       styles: 'haircut',
@@ -93,7 +100,8 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut/hair face slimmer/thinner/leaner/longer,
         haircut/cut/hair chubby/fat/wide face/cheeks, haircut/cut double/weak chin,
         haircut/cut sharper/defined jaw, haircut/cut less round, haircut look taller,
-        haircut/cut heavier/bigger/overweight/heavy/fat, haircut/cut jaw`,
+        haircut/cut heavier/bigger/overweight/heavy/fat, haircut/cut jaw,
+        face look slimmer/thinner/longer, slim face, less round/chubby face`,
       answer:
         'Short sides, square corners and some height on top make a face look slimmer. Bulk over the ears does the opposite.',
       styles: [
@@ -142,7 +150,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
       question: 'Which haircut works with ears that stick out?',
       asks: `
         ears stick out, big/prominent/protruding ears, haircut/cut/hide/cover ears, jug ears,
-        ears fade/buzz`,
+        ears fade/buzz, ears short sides, ears look`,
       answer:
         'Leave a little weight at the sides, about a number 4 (13 mm), and keep any fade low. That fills the gap between ear and head, while bare sides draw the eye to the ears.',
       styles: [
@@ -168,12 +176,29 @@ export const CHOOSING_A_CUT: TopicGroup = {
         'A barber leaves weight where the head is flat or scarred and goes closer where it is full. A number 4 (13 mm) or longer covers most scars and bumps. Point out what you have in mind, and keep any fade below it.',
     },
     {
+      question: 'What if the cut I want is not in the catalog?',
+      asks: `
+        warrior/blowout/mod/bowl/hime/jellyfish cut,
+        like beckham/pitt/shelby/ronaldo/celebrity/actor/footballer, peaky blinders, mohawk,
+        haircut/cut saw tiktok/instagram/online, not in catalog/list`,
+      answer:
+        'That one is not in the catalog, so bring a front and a side photo, of someone whose hair is like yours, and ask your barber what would need to change for you. These are safe starting points to compare it with.',
+      styles: 'haircut',
+    },
+    {
+      question: 'Which haircut works with glasses?',
+      asks: 'haircut/cut/hair/fringe with glasses, wear glasses haircut/cut',
+      answer:
+        'Glasses work with any cut. Keep the sides neat where the arms sit, and any fringe above the frames. Bring them to the barber, so that you can check the sideburns with them on.',
+      styles: 'haircut',
+    },
+    {
       question: 'Which fade height suits my face?',
       asks: `
         low/mid/high fade suit/best/better/get, low/mid/high fade face/faceshape,
         low high fade suit/best/better/face, keep/leave length sides,
         sides longer/fuller/shorter suit, fade, fade/taper suit/good/work/get/try/best,
-        fade face/faceshape, pull off fade`,
+        fade face/faceshape, pull off fade, which fade, fade long top`,
       answer: ({ family }) =>
         say(
           'A low fade keeps width and looks classic, and a high one adds height and looks sharper. Any of them needs the barber every 2 to 3 weeks.',
@@ -192,7 +217,8 @@ export const CHOOSING_A_CUT: TopicGroup = {
       question: 'Should I go short or long?',
       asks: `
         hair short or long, short/shorter hair suit, keep hair short grow, cut hair short,
-        go shorter, keep short let longer/grow, chop off, cut or grow, short long`,
+        go shorter, keep short let longer/grow, chop off, cut or grow, short long,
+        long hair chop/cut, chop`,
       answer:
         'Short hair is quicker each morning but needs more visits. Long hair works best with medium or thick density, and thin hair looks fuller short.',
       styles: 'haircut',
@@ -212,7 +238,8 @@ export const CHOOSING_A_CUT: TopicGroup = {
         grow/growing hair out/long/longer, hair awkward/ugly stage/phase/length,
         growing out buzz/fade/undercut/fringe/haircut, between stage, cut while/wait long/grow,
         let grow buzz, hair transition, growing out buzz/fade/undercut, grow out shaved head,
-        awkward stage/phase buzz/hair, grow back, grow out`,
+        awkward stage/phase buzz/hair, grow back, grow out, style while growing, growing months,
+        grow shoulders, awkward stage/phase haircut/hair`,
       answer:
         'Let the top grow, and have only the neck and ears tidied every 8 to 10 weeks so the back doesn’t run ahead. Tell your barber the goal. Months 3 to 8 are the awkward part: push it back with a light cream.',
       more: {
@@ -237,7 +264,8 @@ export const CUTS_BY_HAIR: TopicGroup = {
         haircut/cut thinning/thin/fine hair, style thinning, wear hair thinning,
         thinning/thin/balding top, hide/disguise/cover thinning/balding, haircut/cut balding,
         haircut/cut losing/loss hair, scalp showing through, hair getting thin/thinner,
-        thinning front, wispy/sparse hair/top, thinning cut, thinning sidepart/quiff/fringe`,
+        thinning front, wispy/sparse hair/top, thinning cut, thinning sidepart/quiff/fringe,
+        losing top, long thin, fade/cut/haircut make thin hair look thicker/fuller`,
       answer:
         'With thinning hair, go shorter, and keep the sides shorter than the top so that it looks fuller beside them. Ask for no thinning shears, and use a matte product.',
       styles: 'haircut',
@@ -249,7 +277,7 @@ export const CUTS_BY_HAIR: TopicGroup = {
         high/uneven/bad/mature hairline, hairline going/moving back, haircut/cut temples,
         m shaped hairline, norwood, haircut/cut norwood, haircut/cut hairline,
         corners/temples creeping/going/moving back, hairline buzz/fringe/hide, hairline,
-        hair receding`,
+        hair receding, corners/temples going/thin/go`,
       answer:
         'Work with a receding hairline. Short, broken texture softens the corners, while long hair pulled across or back shows more.',
       styles: 'haircut',
@@ -258,7 +286,7 @@ export const CUTS_BY_HAIR: TopicGroup = {
       question: 'Which haircut hides a thin crown?',
       asks: `
         thin/thinning/balding crown, hide/cover/haircut/cut bald spot/patch,
-        bald spot/patch back head, crown see through, haircut/cut/style crown`,
+        bald spot/patch back head, crown see through, haircut/cut/style crown, crown shows/showing`,
       answer:
         'While the spot is small, keep 1 to 2 inches (3 to 5 cm) of texture around the crown, with a short back to cut the contrast. Once it is wider than your palm, clippers all over look cleaner than covering it.',
       styles: 'haircut',
@@ -268,15 +296,21 @@ export const CUTS_BY_HAIR: TopicGroup = {
       asks: `
         time shave head, shave/buzz all off, bald suit/look, shaved head suit/look, pull off bald,
         embrace/go bald, balding/thinning/receding shave off/head, just shave head, horseshoe,
-        time give up buzz/shave, wispy/thin take all off, not much/little/nothing left top`,
+        time give up buzz/shave, wispy/thin take all off, not much/little/nothing left top,
+        take clippers`,
       answer:
         'If you are tempted to take it all off, step down: a buzz cut at a number 3 or 2 for two weeks, then a 1, and only then a shaved head. It grows back half an inch a month. If you spend your mornings arranging it to cover, it is time to try.',
       styles: ['buzz-cut', 'shadow-shave', 'clean-shave'],
       cue: cue`
         (cut|chop|shav|buzz|tak|clip)\w* (it|my hair|everything) all off|
         (cut|shav|buzz)\w* all (of )?my hair|(time to|should i|i should) (shave|buzz) it( off)?$|
-        get rid of it all`,
+        get rid of it all|take the clippers`,
       needsHair: false,
+      more: {
+        why: 'Once the top is thin, contrast with the sides is what draws the eye, and one even length takes it away.',
+        length:
+          'Start with a number 3 guard (10 mm) all over, or a number 2 (6 mm) if the top is thin. You can always go shorter.',
+      },
     },
     {
       question: 'Which haircut suits gray hair?',

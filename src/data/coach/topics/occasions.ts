@@ -15,7 +15,7 @@ export const OCCASIONS: TopicGroup = {
         look good/sharp/best/nice date/wedding/interview/prom/party,
         ready/prepare/prep/groom/grooming/tips/plan date/wedding/interview/prom/event,
         wedding/interview/date tomorrow/tonight/saturday/friday/weekend/week/month,
-        getting married`,
+        getting married, night/day/morning before wedding/date/interview/prom`,
       answer:
         'Get your usual haircut about a week before, or 2 to 3 days for a fade, and try nothing new. The day before, trim your beard and neckline and check your brows, nose and nails. On the day, shave if you do, moisturize, and go light on product and cologne. Wear a solid color near your face.',
       colors: 'navy, off white, green, red',
@@ -51,7 +51,7 @@ export const OCCASIONS: TopicGroup = {
       question: 'How do I look older or younger?',
       asks: 'look older/younger/mature/age, baby face',
       answer:
-        'To look older, keep your hair neat, grow some stubble or a short beard if you can, and wear darker, plain colors. To look younger, keep hair and beard short with a little texture, tidy your brows, nose and ears, and use moisturizer and sunscreen.',
+        'To look older, keep your hair neat, grow some stubble or a short beard if you can, and wear darker, plain colors. To look younger, keep hair and beard short, tidy your brows, nose and ears, and use moisturizer and sunscreen.',
       leadsTo: ['Which haircut suits my age?'],
     },
     {

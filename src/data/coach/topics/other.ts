@@ -16,6 +16,39 @@ export const THE_APP: TopicGroup = {
         'Local answers are made on this device and work offline. Cloud is optional, and sends only your question, up to 10 routine step titles and your 7-day completion rate, with an anonymous ID. You can switch it off in Settings. There are no ads and no cross-app tracking.',
     },
     {
+      question: 'How are my styles chosen?',
+      asks: `
+        hair profile, change/update/edit profile/answers,
+        list/picks/recommendations based/chosen/ranked, how rank/pick styles`,
+      answer:
+        'They are ranked by the proportions from your scan and by your hair profile: texture, thickness, hairline, length and beard growth. Change an answer at any time, and the list follows.',
+      link: 'hairProfile',
+    },
+    {
+      question: 'Where can I see every style?',
+      asks: `
+        see/browse/search/find all/every/more styles/haircuts/cuts/beards, catalog/catalogue`,
+      answer:
+        'Under your picks on the Haircut and Beard tabs, you can browse and search the whole catalog. Each style is marked for you: it suits you, works with a change, or is not for your hair.',
+      link: 'haircut',
+    },
+    {
+      question: 'How do I make or share my card?',
+      asks: 'make/edit/change/share/send/create card',
+      answer:
+        'Open any cut or beard and tap “Make it my card.” On the card you can change each length, add a line of your own, and share it with your barber as a picture or as text.',
+      link: 'card',
+      cue: cue`(make|edit|change|share|send|create|add a note to) (my|a|the) (barber )?card`,
+    },
+    {
+      question: 'How do I log a haircut?',
+      asks: 'log/record/save haircut/visit/trim, haircut log, add photo/note haircut',
+      answer:
+        'Tap “Log a haircut” on Home or on your card. It saves today’s visit with your card as it is, and you can add photos, the barber’s name and a note for next time. Home then shows when the next cut is due.',
+      link: 'card',
+      cue: cue`(how (do|can) i|how to|where do i) (log|record)`,
+    },
+    {
       question: 'How do I export or delete my data?',
       asks: `
         export/delete/erase/wipe/download/backup data/account/everything/history,
@@ -36,10 +69,11 @@ export const THE_APP: TopicGroup = {
       asks: `
         book barber/appointment/haircut, barber near/nearby/nearest, virtual try,
         preview/simulate/render/generate haircut/beard/photo, show look like haircut/beard/buzz,
-        haircut on photo`,
+        haircut on photo, show what look like, try on, see what look like`,
       answer:
         'Chairnote doesn’t put styles on your photo, or find or book barbers. Each recommended style comes with a drawing and the words to say, which you can take to any shop.',
       link: 'haircut',
+      cue: cue`(show|see) (me )?(what|how) (i|it) would look`,
     },
   ],
 };
@@ -49,20 +83,43 @@ export const FINISHING_TOUCHES: TopicGroup = {
   topics: [
     {
       question: 'Which glasses suit my face?',
-      asks: 'glasses/frames suit/best/good, glasses/frames faceshape/face',
+      asks: `
+        glasses/frames suit/best/good, glasses/frames faceshape/face, glasses/frames go/work`,
       answer: ({ family }) =>
         say(
           'Choose frames as wide as your face, with your eyes near the middle of the lenses.',
           forFace(family, GLASSES_ADVICE) ??
             'Angular frames suit softer faces, and round ones suit angular faces.',
         ),
+      more: {
+        why: 'Frames that contrast with your face’s outline balance it, and ones that repeat it exaggerate it.',
+      },
+    },
+    {
+      question: 'Which hats suit my face?',
+      asks: 'hat/cap/beanie suit/best/good, hat/cap/beanie face/faceshape',
+      answer: ({ family }) =>
+        say(
+          'Choose a crown about as wide as your cheekbones.',
+          forFace(family, {
+            round: 'a structured cap with some height works best.',
+            square: 'a curved brim or a soft beanie eases the angles.',
+            rectangle: 'choose a low crown, or a cuffed beanie worn down.',
+          }) ?? 'A plain cap with a curved brim suits nearly anyone.',
+        ),
     },
     {
       question: 'How do I wear cologne?',
       asks: `
         cologne, cologne best/sprays/apply/wear, smell good/nice, deodorant/antiperspirant,
-        body odor`,
+        body odor, sweat smell, aftershave cologne`,
       ...telling('cologne', 'amount', 'how', 'what'),
+    },
+    {
+      question: 'What belongs in a basic grooming kit?',
+      asks: 'grooming kit/essentials/tools/products, basic/starter kit, essentials buy',
+      answer:
+        'A face cleanser, a moisturizer, sunscreen, shampoo and conditioner, one styling product, a razor or a beard trimmer, nail clippers, tweezers and a nose trimmer. Drugstore ones are fine.',
     },
     {
       question: 'How do I keep my nails and teeth tidy?',
@@ -82,8 +139,8 @@ export const SMALL_TALK: TopicGroup = {
     {
       question: 'Hello',
       asks: `
-        hey/hiya/yo/sup/howdy, help, who you, you ai/bot/human/real/chatgpt/robot, you help,
-        how are you, good morning/evening/afternoon`,
+        hey/hiya/yo/sup/howdy, who you, you ai/bot/human/real/chatgpt/robot, how are you,
+        good morning/evening/afternoon`,
       answer:
         'Hello. I’m Chairnote’s Coach, a set of written answers that runs on your device. Ask me about haircuts, what to tell your barber, beards, shaving, skin, colors, your routine or your scan.',
       cue: cue`

@@ -47,7 +47,8 @@ export const ROUTINE: TopicGroup = {
       asks: `
         miss/skip/forgot day/yesterday/step, lose/lost/broke/break/reset streak,
         missed/skipped routine, streak zero/gone, fell off routine, back on track, fell off wagon,
-        get back routine, streak start again, killed streak, forgot log/tick, backdate`,
+        get back routine, streak start again, killed streak, forgot log/tick, backdate,
+        tick yesterday, start over, get back into, skip weekends/today`,
       answer:
         'A day that ends with a step undone starts the streak again, but “Skip today,” under a step’s three dots, keeps it. If you only forgot to tick, tap that day in the week strip: you can correct the last seven. Don’t double up: just do the next step.',
       link: 'routine',
@@ -58,7 +59,8 @@ export const ROUTINE: TopicGroup = {
         stick/keep routine, consistent/consistency, habit, keep/always forgetting,
         motivated/lazy/bothered routine, forget/remember routine/steps, keep streak,
         always skip steps/routine, never remember, slacking/slipping, sack off,
-        too tired routine/steps, discipline, give up routine`,
+        too tired routine/steps, discipline, give up routine, too tired night, give up week,
+        sticking things, keep skipping, not keep up steps/routine, make myself do`,
       answer:
         'Cut it to two or three steps, and tie them to something you already do, such as brushing your teeth. Leave the products where you can see them, and set a reminder for when you are usually in the bathroom.',
       link: 'routine',
@@ -68,7 +70,8 @@ export const ROUTINE: TopicGroup = {
       asks: `
         reminder, set/change/turn/stop reminder, reminder time,
         remind me morning/night/sunscreen/moisturize/shave/wash,
-        alarm/alert routine/morning/earlier/later/move, reminder earlier/later/snooze/annoying`,
+        alarm/alert routine/morning/earlier/later/move, reminder earlier/later/snooze/annoying,
+        nagging, what time routine`,
       answer:
         'Turn Reminders on or off in Settings, where you also pick the time of the daily one. To be reminded of a single step, edit it in Routine and give it a time. Steps at the same time share one notification.',
       link: 'routine',
@@ -88,7 +91,7 @@ export const ROUTINE: TopicGroup = {
         add sunscreen/moisturizer/oil/shaving/exfoliate routine, check/tick/uncheck/mark step,
         customize routine, take step off, reorder/rearrange checklist/list, untick/undo,
         get rid step, swap steps, step morning evening move, new step, step every other day,
-        step schedule/weekdays/repeat`,
+        step schedule/weekdays/repeat, untick`,
       answer:
         'In Routine, add a step with a name, a part of the day, its days, and a time if you want a reminder. It can repeat every day, on chosen weekdays or every few days. Open a step to edit, pause or delete it, and drag its handle to reorder. Changes never rewrite past days.',
       link: 'routine',
@@ -117,7 +120,7 @@ export const ROUTINE: TopicGroup = {
       asks: `
         quick/short/shorter/minimal/minimum/fast/simplify routine, minute routine,
         no time morning/routine, bare minimum, many steps, howlong routine take, busy/rush,
-        routine too long, minutes morning, minimum, bare bones`,
+        routine too long, minutes morning, minimum, bare bones, shorten routine, howlong take day`,
       answer:
         'Three steps and about two minutes: a moisturizer with SPF 30 in the morning, then a face wash and moisturizer at night. A short routine that you do daily beats a long one that you skip.',
       link: 'routine',
@@ -133,7 +136,8 @@ export const ROUTINE: TopicGroup = {
       question: 'How do I keep my routine when I travel?',
       asks: `
         routine/streak/steps travel/vacation/holiday/trip, pause routine/streak,
-        routine night shift, travel/dopp/toiletry kit/bag, routine/streak midnight/timezone`,
+        routine night shift, travel/dopp/toiletry kit/bag, routine/streak midnight/timezone,
+        day reset/roll/rollover, away weekend pause, keep up away, work nights, timezone streak`,
       answer:
         'Pack small bottles of cleanser and an SPF moisturizer, one hair product and your razor, and skip or pause any step that you can’t do. The routine’s day turns at 4:00 in the morning, local time, and a date lost to a flight doesn’t end your streak.',
       link: 'routine',

@@ -13,6 +13,7 @@ const whyHisFamily = ({ facts }: Him): string =>
 
 export const SCAN_RESULT: TopicGroup = {
   intent: 'scan_result',
+  more: { why: whyHisFamily },
   topics: [
     {
       question: 'What is my face shape?',
@@ -22,7 +23,11 @@ export const SCAN_RESULT: TopicGroup = {
         app say oval/round/square/rectangle/diamond/heart/triangle,
         diagnosed/classed/labeled/called ${SHAPE}, came out/back ${SHAPE}, ${SHAPE} result,
         which family`,
-      answer: (him) => say(tellFamily(him), 'A family is an estimate for choosing looks.'),
+      answer: (him) =>
+        say(
+          tellFamily(him),
+          'A family is an estimate for choosing looks, and none is better than another.',
+        ),
       link: 'result',
       more: { why: whyHisFamily, how: whyHisFamily },
       leadsTo: ['Which haircut suits me?'],
@@ -45,7 +50,8 @@ export const SCAN_RESULT: TopicGroup = {
       asks: `
         styling family, define/mean family, many/all/different/list faceshapes/families,
         difference ${SHAPE}, faceshape matter, difference between ${SHAPE} ${SHAPE},
-        7/seven faceshapes/families, ${SHAPE} same ${SHAPE}, ${SHAPE} same, ${SHAPE} rare/common`,
+        7/seven faceshapes/families, ${SHAPE} same ${SHAPE}, ${SHAPE} same, ${SHAPE} rare/common,
+        common faceshape, 7/seven shapes`,
       answer:
         'It is a group of faces whose proportions suit similar cuts: an estimate, not an anatomical finding. Oval is balanced and rectangle is longer. Round and square are shorter, with a soft or an angular jaw. Heart, diamond and triangle carry their width at the forehead, cheekbones and jaw.',
       link: 'result',
@@ -56,7 +62,7 @@ export const SCAN_RESULT: TopicGroup = {
         how scan work, scan/app measure/decide/calculate/determine, why ${SHAPE},
         why faceshape/family, measurements/ratios/proportions,
         how faceshape determined/calculated/worked, jaw/length cheek/width ratio, chin angle,
-        three/3/side photos/views/angles, turn head`,
+        three/3/side photos/views/angles, turn head, why pick shape, use ai, long or wide scan`,
       answer: whyHisFamily,
       link: 'result',
     },
@@ -78,6 +84,10 @@ export const SCAN_RESULT: TopicGroup = {
             'Medium is enough for haircuts and beards, skin and colors need High, and Low gives no family.',
         ),
       link: 'result',
+      more: {
+        how: 'For High confidence, face a window in daylight, hold the phone steady at eye level, and turn your head slowly.',
+        why: 'Dim or uneven light, movement and a tilted head are what lower it.',
+      },
     },
     {
       question: 'Why would a scan abstain?',
@@ -85,9 +95,13 @@ export const SCAN_RESULT: TopicGroup = {
         abstain, why scan abstain/fail, scan failed/inconclusive/rejected/unsure,
         no/not result/faceshape/family give/get, not measured/measure, scan not work/tell,
         why no result, scan refuse/guess, why low confidence, not tell/show/give faceshape,
-        scan keeps low, gave no answer, not decide, kept rejecting, not read/detect/find face`,
+        scan keeps low, gave no answer, not decide, kept rejecting, not read/detect/find face,
+        not get reading`,
       answer: tellAbstention,
       link: 'scan',
+      more: {
+        how: 'Scan again facing a window in daylight, with glasses off, your hair back and the phone steady at eye level.',
+      },
     },
     {
       question: 'How do I get a better scan?',
@@ -106,7 +120,7 @@ export const SCAN_RESULT: TopicGroup = {
         scan/result/faceshape accurate/reliable/wrong/trust/sure/correct/disagree,
         says/said ${SHAPE} think/thought, app wrong, not think face oval/round/square,
         scan guessing/random, another/other app said/says, barber says ${SHAPE}, reckon wrong,
-        ${SHAPE} sure`,
+        ${SHAPE} sure, accurate, how confident/sure, am really ${SHAPE}, trust`,
       answer:
         'It is an estimate from your measured proportions, and it abstains when the photos are poor. Faces don’t fall into neat boxes, so people often disagree about them. If yours seems off, scan again in daylight with your hair back, and trust the mirror.',
       link: 'result',
@@ -118,7 +132,7 @@ export const SCAN_RESULT: TopicGroup = {
         different/changed result/faceshape/family scan, result changed/different,
         last/first time ${SHAPE} now, oval round/square, mix/both faceshapes,
         ${SHAPE} last time ${SHAPE}, ${SHAPE} ${SHAPE} today/now, borderline, two results,
-        keeps changing, scanned twice`,
+        keeps changing, scanned twice, same do again, different answer`,
       answer: (him) =>
         say(
           'Proportions run on a scale, so near a border a small change in angle or light can tip the result. Your styles are ranked by the proportions themselves, so they change little.',
@@ -131,7 +145,7 @@ export const SCAN_RESULT: TopicGroup = {
       asks: `
         beard/glasses/hair/hat/smile affect/change/mess/throw scan/result,
         scan beard/glasses/hat/smile, shave before scan, take off glasses scan,
-        know/see/measure jaw beard, shaving change/affect result/scan`,
+        know/see/measure jaw beard, shaving change/affect result/scan, hair forehead matter`,
       answer:
         'A full beard hides the jaw and can make it read longer or wider, a fringe hides the forehead, and glasses can shift the points around the eyes. Take glasses off, push your hair back and scan just after a trim.',
       link: 'scan',
@@ -154,7 +168,7 @@ export const SCAN_RESULT: TopicGroup = {
       asks: `
         rescan, scan again, redo/retake/repeat/another/new/often scan,
         faceshape change weight/age/time, lost/gained weight scan/rescan, new haircut scan,
-        scan expire`,
+        scan expire, shape change older, medium redo/again`,
       answer:
         'Adult proportions change slowly, so one good scan lasts. Scan again after a real change in weight, after shaving off a beard, or to raise a Medium result to High. Earlier scans stay in History.',
       link: 'scan',

@@ -10,9 +10,10 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       question: 'How do I get a close, comfortable shave?',
       asks: `
         shave, how/properly/learn shave, close/closer/smooth/smoother shave, first time shaving,
-        shaving tips/technique/routine/steps, shave face, stubble after shaving,
-        never shaved, teach/show shave, shave quicker/faster/easier, baby smooth, start shaving,
-        rough after shave`,
+        shaving tips/technique/routine/steps, shave face, stubble after shaving, never shaved,
+        teach/show shave, shave quicker/faster/easier, baby smooth, start shaving,
+        rough after shave, never/nobody taught, hard press, quickest shave, shaving doing wrong,
+        stretch skin`,
       ...telling('shave', 'how'),
     },
     {
@@ -28,7 +29,8 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         razor/shaving burn/rash, shave irritation/red/redness/stings/sore/itch/raw/hurts,
         shave sensitive skin, neck/face/skin red/irritated/burns after shaving,
         neck/face fire shave, cleanshaven irritation, shave blotchy/tender/angry,
-        soothe/calm after shaving, plucked chicken shave`,
+        soothe/calm after shaving, plucked chicken shave, razor murdering/killing/destroying neck,
+        shaving torture/painful, neck sore/raw/red shave, skin hates shaving, neck after shaving`,
       answer:
         'It comes from pressure, a dull blade or too many passes. Shave after a shower, with a fresh blade and plenty of lather, with the grain, and never over bare skin. Rinse cool and use an alcohol-free balm. Rest irritated skin for a day or two.',
     },
@@ -39,6 +41,12 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         shave curly/coarse, red bumps shave/neck, get bumps, stubble bumps, trapped hairs`,
       answer:
         'Shave less closely: one pass with the grain, a single blade, and no stretching of the skin. With curly growth, a trimmer at 1 mm avoids most of them. Don’t dig hairs out, and see a doctor about bumps that hurt or stay.',
+      more: {
+        why: 'A hair that is cut below the surface, above all a curly one, grows back into the skin and raises a bump.',
+        which:
+          'Use a single-blade safety razor or an electric trimmer, a slick gel and an alcohol-free balm. Exfoliate gently once or twice a week.',
+        often: 'Shave no more than every 2 or 3 days, and leave the bumps alone until they settle.',
+      },
     },
     {
       question: 'Should I shave with or against the grain?',
@@ -72,9 +80,13 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       asks: `
         nick, cut/cutting myself shaving, shaving cuts, styptic/alum,
         shave around/over mole/pimples/spots, nick/cut bleeding, cut myself razor, keep nicking,
-        stop bleeding shave`,
+        stop bleeding shave, specks/spots blood shaving, catching/slice ear/adams,
+        cut myself new razor/blade, nick neck, bleed shaving, tiny/small/little cut razor/shaving`,
       answer:
         'Use a sharp blade, plenty of lather and no pressure. Go with the grain in short strokes, never slide it sideways, and go around anything raised. For a small nick, press a clean tissue on it for a minute, then use cold water or a styptic pencil.',
+      more: {
+        why: 'Nicks come from pressure, a dull blade, too little lather or letting the blade slide sideways.',
+      },
     },
     {
       question: 'How do I shave my neck and jaw?',
@@ -99,13 +111,17 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I shave off a beard?',
       asks: `
-        how shave off beard, shaving beard off, shave long/thick beard, beard take off`,
+        how shave off beard, shaving beard off, shave long/thick beard, beard take off,
+        rid beard clip/razor`,
       answer:
         'Clip it down to stubble first, or it will clog the razor. Shower, lather and shave once with the grain. Do it a few days before any event, and wear sunscreen, as the skin beneath may be paler and tender.',
+      more: { time: 'It is back to heavy stubble in 10 days, and a short beard in 4 to 6 weeks.' },
     },
     {
       question: 'How do I shave my head with a razor?',
-      asks: 'how/way/often/tips shave head, razor/shaver head/scalp, shave head smooth/without',
+      asks: `
+        how/way/often/tips shave head, razor/shaver head/scalp, shave head smooth/without,
+        back of head blind`,
       answer:
         'Clip it to stubble, shower and lather well. Shave with the grain in light strokes, feeling for missed spots with your free hand, and fold each ear down as you pass. Repeat every 2 or 3 days, and wear sunscreen.',
       more: { often: 'Shave your head every 2 or 3 days to keep it smooth.' },
@@ -116,7 +132,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       asks: `
         manscape, shave/trim/wax/groom chest/body/armpits/pubes/pubic/balls/groin/legs,
         chest/body/armpit/pubic hair, hairy back, shave/trim/wax back/shoulders, down there,
-        below belt, tidy/trim pubes`,
+        below belt, tidy/trim pubes, shave/trim arms`,
       answer:
         'Use a body trimmer with a guard, on dry hair, and keep it apart from the one for your face. About 6 to 10 mm looks natural on the chest and avoids the itch of shaving. Below the belt, go slowly and hold the skin taut.',
       more: {
@@ -142,6 +158,10 @@ export const SHAVING_KIT: TopicGroup = {
         first/beginner razor, gillette/harrys/bic/wilkinson`,
       answer:
         'A cartridge is the easiest. A safety razor takes a week to learn, but its single blade is cheap and causes fewer bumps. An electric shaver is the fastest and rarely nicks, but is less close. More blades are not gentler.',
+      more: {
+        often: 'Change the blade every 5 to 7 shaves, or as soon as it tugs.',
+        cost: 'A safety razor is the cheapest to run, since its blades cost cents. Cartridges cost the most over time.',
+      },
     },
     {
       question: 'How often should I change my blade?',
@@ -149,7 +169,7 @@ export const SHAVING_KIT: TopicGroup = {
         change/replace/swap blade/razor/cartridge, dull/blunt/rusty/old blade/razor,
         howlong blade/razor last, clean/store/clogged razor, razor tugs/pulls, many shaves blade,
         change/replace razor head, many goes/uses blade, bin/throw/toss/new blade/razor/cartridge,
-        replace shaver heads, strip change`,
+        replace shaver heads, strip change, razor rips/drags/rusting, share razor`,
       ...telling('blade', 'often', 'how'),
     },
     {
@@ -169,7 +189,7 @@ export const SHAVING_KIT: TopicGroup = {
       question: 'How do I use a safety razor?',
       asks: `
         use/angle/hold safety/straight razor, safety/straight razor, double edge, cut throat,
-        cutthroat/shavette`,
+        cutthroat/shavette, de razor, angle razor, use safety`,
       answer:
         'Hold it at about 30 degrees and let its weight do the work, in short strokes with the grain. Don’t press as you would with a cartridge. A straight razor uses the same angle, but have a barber show you first.',
     },

@@ -13,7 +13,8 @@ export const SKIN_BASICS: TopicGroup = {
         better/clear/healthy/improve skin, skin/face products, look after skin/face,
         morning/night skin care routine, need face simple/basic, only/just/anything water face,
         minimum/basics/essentials face/skin, put on face, things worth buying face, skin care men,
-        nothing face start, what do/use for skin`,
+        nothing face start, what do/use for skin, 3 products, only/just/but soap,
+        never used/done anything face`,
       answer: (him) =>
         say(
           'In the morning, rinse or wash, then moisturizer and sunscreen of SPF 30. At night, a gentle cleanser and moisturizer. Keep that up for a month before adding anything.',
@@ -58,7 +59,8 @@ export const SKIN_BASICS: TopicGroup = {
       question: 'What order do skin products go in?',
       asks: `
         order skin/face products, order skin care, moisturizer/serum before/after/first sunscreen,
-        serum before/after moisturizer, layer/order apply products, order cleanser/moisturizer`,
+        serum before/after moisturizer, layer/order apply products, order cleanser/moisturizer,
+        order put face`,
       answer:
         'Thinnest to thickest: cleanser, then your shave, any serum, moisturizer, and sunscreen last. At night, skip the sunscreen.',
     },
@@ -80,7 +82,7 @@ export const SKIN_BASICS: TopicGroup = {
       question: 'Do I need toner, serum or masks?',
       asks: `
         toner, serum, face/clay/sheet/charcoal mask, niacinamide, hyaluronic/salicylic acid,
-        vitamin c, witch hazel`,
+        vitamin c, witch hazel, facials, gua sha, ice face, face roller, detox mask`,
       answer:
         'They are all optional. Niacinamide or a clay mask helps with shine, salicylic acid with clogged pores, hyaluronic acid with tightness and vitamin C with dullness. Add one at a time, as its label says.',
       about: 'serum',
@@ -98,6 +100,14 @@ export const SKIN_BASICS: TopicGroup = {
       answer:
         'Use fewer things: a fragrance-free cleanser, a plain moisturizer and a mineral sunscreen, with lukewarm water. Try anything new on a small patch for a few days. Redness that stays is one for a doctor.',
       about: 'moisturizer',
+    },
+    {
+      question: 'Which brand should I buy?',
+      asks: `
+        brand, cerave/nivea/cetaphil/ordinary/bulldog/kiehls/neutrogena,
+        expensive/cheap/drugstore products/skin care`,
+      answer:
+        'I don’t recommend brands. Go by the label: fragrance-free, made for your skin or hair type, and SPF 30 for sunscreen. Drugstore products do the job as well as costly ones.',
     },
   ],
 };
@@ -135,7 +145,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
         dry/tight/flaky/ashy/dehydrated/peeling skin/face, skin/face winter/cold,
         skin/face tight after washing, dry hands/elbows/nose, dry patches, windburn/windburnt,
         face/skin wind, face feels tight, skin sandpaper/leather, flakes nose/forehead/eyebrows,
-        central heating, dry/flakes cheeks`,
+        central heating, dry/flakes cheeks, face parched, vaseline face`,
       answer:
         'Take shorter, cooler showers, switch to a cleanser that doesn’t foam, and put a thicker cream on while your skin is still damp. Look for glycerin or ceramides. If it cracks or stays itchy, ask a pharmacist.',
       about: 'moisturizer',
@@ -155,7 +165,8 @@ export const SKIN_APPEARANCE: TopicGroup = {
       question: 'What do I do about the odd pimple?',
       asks: `
         pimple, pop/squeeze/prevent/rid pimple/spot, breaking out, spots face/forehead/chin,
-        spot before date, acne prone, spot treatment/patch/cream`,
+        spot before date, acne prone, spot treatment/patch/cream, odd spot, getting spots,
+        pillowcase skin`,
       answer:
         'Don’t squeeze it. Wash gently, cover it with a plain hydrocolloid patch overnight and shave around it. Clean pillowcases, and keeping hair product off your skin, help too. Frequent or painful ones are for a pharmacist or doctor.',
       about: 'salicylic',
@@ -168,7 +179,8 @@ export const SKIN_APPEARANCE: TopicGroup = {
       question: 'How do I look less tired around the eyes?',
       asks: `
         dark circles, eye bags/cream, under eyes, puffy eyes/face, look tired, eyebags/undereye,
-        hungover/hangover, look awake/rested/exhausted/knackered`,
+        hungover/hangover, look awake/rested/exhausted/knackered,
+        look death/zombie/dead/hungover morning/shifts, no sleep eyes`,
       answer:
         'A cold, damp cloth for a few minutes takes down morning puffiness, and moisturizer softens the shadows. Steady sleep and daily sunscreen help most. Dark circles are often inherited, so expect little from eye creams.',
       about: 'eyeCream',
@@ -188,7 +200,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
       question: 'How do I keep lines from showing?',
       asks: `
         wrinkles, fine/forehead lines, anti aging/ageing, antiaging, crows feet,
-        skin younger/aging/young, smile/laughter/frown lines`,
+        skin younger/aging/young, smile/laughter/frown lines, leathery/weathered face/skin`,
       answer:
         'Sunscreen every day does more than any anti-aging cream, and not smoking comes next. Moisturizer softens the look of fine lines right away, and sunglasses save you from squinting.',
       about: 'sunscreen',
@@ -205,7 +217,8 @@ export const SKIN_APPEARANCE: TopicGroup = {
     },
     {
       question: 'How do I tidy my eyebrows?',
-      asks: 'eyebrows, unibrow, trim/pluck/shape/wax/groom/bushy eyebrows',
+      asks: `
+        eyebrows, unibrow, trim/pluck/shape/wax/groom/bushy eyebrows, eyebrows threaded/waxed`,
       ...telling('brows', 'how', 'what'),
     },
     {

@@ -30,7 +30,7 @@ export const HAIR_PRODUCTS: TopicGroup = {
         apply/howmuch product/clay/wax/paste/pomade/gel,
         product/clay/wax/pomade/gel wet/damp dry hair, style wet dry,
         clay/wax/paste drags/clumps/clumpy, before after drying, too much product, emulsify,
-        work product in`,
+        work product in, mix/layer two products`,
       answer:
         'Rub a pea-sized amount between your palms until it disappears. Work it in from back to front and down to the roots, then shape. Clay, wax and paste go into dry hair, and pomade, gel and cream into damp.',
     },
@@ -52,7 +52,9 @@ export const HAIR_PRODUCTS: TopicGroup = {
         hair ruined/wrecked/mess commute/cycle/walk/afternoon/lunch,
         pomade/wax/clay/gel/product stops/loses/not hold, hold hours, front not stay up,
         loses shape, hair by lunch/lunchtime/midday/noon, hour collapses/drops/flops,
-        quiff/pompadour/style dies/collapses/drops, best/strong hold`,
+        quiff/pompadour/style dies/collapses/drops, best/strong hold,
+        hold rain/sweat/humidity/heat, nothing holds, sweat kills/ruins style, melts product,
+        fringe drooping/drops, not stay, keep/stay up allday, allday, sweating/sweat product`,
       answer:
         'Hold comes from drying it into shape. Blow-dry it where you want it, set it with ten seconds of cool air, then add a little product. Finish with hairspray from a foot away. More wax only weighs it down.',
       about: 'hairspray',
@@ -79,7 +81,7 @@ export const HAIR_PRODUCTS: TopicGroup = {
     },
     {
       question: 'Is water-based or oil-based pomade better?',
-      asks: 'water/oil based, water/oil based pomade',
+      asks: 'water/oil based, water/oil based pomade, hold washes out easy',
       answer:
         'Water-based rinses out and sets firmer, so start there. Oil-based stays combable all day and shines more, but takes several washes to remove and can clog skin along the hairline.',
       about: 'pomade',
@@ -113,7 +115,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       question: 'How do I recreate my barber’s finish at home?',
       asks: `
         recreate/replicate/copy hair/barber/style, never look same barber, hair home barber,
-        hair after first wash`,
+        hair after first wash, look like shop/barber left`,
       answer:
         'The difference is nearly always the dryer. Dry it into shape first, and use product only to finish. Next visit, ask your barber to talk you through it, and note which product they use and how much.',
       about: 'blowDry',
@@ -123,7 +125,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       asks: `
         volume, hair flat/limp/lifeless, hair lift/height/fluffy,
         make thin/fine hair look thicker/fuller, hair look thicker/fuller,
-        how style thin/fine hair, hair lies flat head, lift roots, floppy hair`,
+        how style thin/fine hair, hair lies flat head, lift roots, floppy hair, height front`,
       answer:
         'Put mousse or sea salt spray in damp hair and blow-dry the roots upward, against the way they lie. Finish with powder or a little matte clay. Oils and heavy pomade flatten hair and show more scalp.',
       about: 'powder',
@@ -148,26 +150,44 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I style a fringe?',
       asks: `
-        fringe splits/separates/gaps/drops/style, style/push/go forward`,
+        fringe splits/separates/gaps/drops/style, style/push/go forward, fringe not sit,
+        fringe eyes`,
       answer:
         'Wet it, then blow-dry it forward while brushing it left and right, which takes out the split. Finish with a little clay or texture powder on the ends only, since product at the roots makes it stringy.',
       about: 'clay',
     },
     {
       question: 'How do I find my natural part?',
-      asks: 'find/where/natural part, side part hair, part hair, side should part',
+      asks: `
+        find/where/natural part, side part hair, part hair, side should part, parting falls/open,
+        parts wrong place`,
       answer:
         'Comb wet hair straight back, then nudge it forward with your palm and see where it splits. If it isn’t clear, check your crown: hair that swirls clockwise usually parts best on the left.',
+    },
+    {
+      question: 'How do I train my hair to go one way?',
+      asks: `
+        train hair/back/backwards/side/part, push/sweep/swept back/side/over stay, falls forward,
+        wet look, swoop front`,
+      answer:
+        'Comb it that way while damp, blow-dry it in place and finish on cool, then hold it with a little pomade or cream. Do the same each day, and it settles in 2 to 4 weeks. If it still falls, it needs more length.',
+      about: 'blowDry',
     },
     {
       question: 'How do I tame a cowlick?',
       asks: `
         cowlick, double crown, hair/crown/sides sticks/sticking/stands/poof/puff up/out,
         hair lie/lay flat/down, bed head/hair, bedhead, hat/helmet hair, flatten, sticky up, tuft,
-        hair pokes/spikes out, wake up hair, crown swirl, sides stick/poke out`,
+        hair pokes/spikes out, wake up hair, crown swirl, sides stick/poke out, back sticks up,
+        springs back, beanie/hat/cap flatten/ruin/quiff`,
       answer:
         'Wet it at the root, since that is where the bend is. Blow-dry it left, then right, then the way you want it, and hold it down under cool air. The same resets bed or hat hair. For a stubborn one, have it left longer or cut very short.',
       about: 'clay',
+      more: {
+        why: 'The hair there grows out at another angle, so only water and heat at the root, or weight, will move it.',
+        fails:
+          'Ask your barber to leave it longer, so that its weight holds it down, or to take it to a number 3 or less.',
+      },
     },
     {
       question: 'How do I stop the sides from sticking out?',
@@ -179,10 +199,10 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I control frizz?',
       asks: `
-        frizz, flyaways, hair humid/humidity/rain, tame/control hair,
-        puffy/poofy/unruly/wild hair, fringe/hair curl rain/damp,
-        hair mushroom/helmet/triangle/bushy, humidity, poof humidity, dries puffy/fluffy/frizz,
-        puffy after shower/wash, static, poof/puff up`,
+        frizz, flyaways, hair humid/humidity/rain, tame/control hair, puffy/poofy/unruly/wild hair,
+        fringe/hair curl rain/damp, hair mushroom/helmet/triangle/bushy, humidity, poof humidity,
+        dries puffy/fluffy/frizz, puffy after shower/wash, static, poof/puff up,
+        hair turns triangle/mushroom`,
       answer:
         'Blot with a T-shirt instead of rubbing with a towel, put a leave-in conditioner or cream on damp hair, and don’t touch it while it dries. On humid days, smooth a drop of hair oil over the top.',
       about: 'leaveIn',
@@ -193,7 +213,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
         style/product/defined/enhance curly/wavy, style/product curly/wavy hair, curl cream,
         diffuser, scrunch, curls pop, waves/curls defined/define, refresh/revive curls,
         curls clump/crunchy/gel/mousse, second day curls, bring out waves/curls, plopping,
-        curls wet dry`,
+        curls wet dry, curls bounce/limp/flat, waves show`,
       answer:
         'Scrunch curl cream into soaking-wet hair, or a light mousse for waves. Air-dry or use a diffuser on low, and keep your hands off until it is dry. Never brush it dry. Revive it the next morning with a little water.',
       about: 'curlCream',
@@ -221,6 +241,11 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       asks: 'perm, straighten/straightener, flat iron, keratin/relaxer',
       answer:
         'Try the washable version first: a dryer and brush to straighten, or salt spray for wave. Use a flat iron only on dry hair, on low, with a protectant. Perms and relaxers last about 3 months on short hair and are a job for a salon.',
+      more: {
+        lasts: 'A perm or relaxer lasts about 3 months on short hair.',
+        length: 'A perm needs at least 3 inches (8 cm).',
+        diy: 'Leave perms and relaxers to a salon: the chemicals can burn the scalp.',
+      },
     },
   ],
 };

@@ -12,9 +12,9 @@ import { chooseAspects } from './style';
 
 /** What is told for each aspect: the answer itself, then what he would ask next. */
 const TELLS: Partial<Record<Aspect, readonly Aspect[]>> = {
-  what: ['what', 'how', 'often'],
+  what: ['what', 'why', 'how', 'often'],
   how: ['how', 'amount', 'often'],
-  why: ['why', 'often'],
+  need: ['why', 'often'],
   suit: ['why', 'which', 'often'],
   amount: ['amount', 'how'],
 };
@@ -22,6 +22,7 @@ const TELLS: Partial<Record<Aspect, readonly Aspect[]>> = {
 /** What will do when the aspect that he asks has no words of its own. */
 const STAND_INS: Partial<Record<Aspect, readonly Aspect[]>> = {
   why: ['what'],
+  need: ['what'],
   suit: ['what'],
   which: ['what'],
   diy: ['how'],
@@ -30,7 +31,7 @@ const STAND_INS: Partial<Record<Aspect, readonly Aspect[]>> = {
   time: ['often'],
   length: ['time'],
   lasts: ['time', 'often'],
-  else: ['fails'],
+  else: ['fails', 'which'],
 };
 
 export function tellFacets(facets: Facets, asked: readonly Aspect[], him: Him): string {
@@ -81,7 +82,7 @@ export function answerCare(
   if (!id) return null;
   const { intent, needsHair } = CARE[id];
   const isChoice =
-    ids.length > 1 && asked.every((one) => ['what', 'which', 'suit', 'why'].includes(one));
+    ids.length > 1 && asked.every((one) => ['what', 'which', 'suit', 'why', 'need'].includes(one));
   const tell = (one: CareId): string =>
     isChoice
       ? say(wordFor(CARE[one].what, him), wordFor(CARE[one].why, him))
@@ -91,7 +92,13 @@ export function answerCare(
     text:
       needsHair && him.profile.hairline === 'bald'
         ? BARE_TOP
-        : paragraphs(...ids.slice(0, 3).map(tell)),
+        : paragraphs(
+            ...ids.slice(0, 3).map(tell),
+            isChoice &&
+              intent === 'hair_styling' &&
+              (him.profile.texture ?? him.profile.density) &&
+              wordFor(CARE.paste.which, him),
+          ),
     step: offerStep(id, him),
     followUps: TOPIC_GROUPS.filter((group) => group.intent === intent && intent !== 'out_of_scope')
       .flatMap(({ topics }) => topics)

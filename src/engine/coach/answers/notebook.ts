@@ -3,8 +3,11 @@ import { counting, paragraphs, say } from '@/data/coach/sentences';
 import type { NotebookFacts, VisitFacts } from '@/types/coach';
 import type { Him } from '@/types/coachKnowledge';
 import type { StyleId } from '@/types/styleIds';
+import type { Reading } from '../reading/read';
 import type { Draft } from './draft';
 import { tellTrims } from './styleFacts';
+
+const MOST_OTHER_TERMS = 2;
 
 const QUESTIONS: Record<NotebookPage, string> = {
   due: 'When is my next cut due?',
@@ -66,8 +69,23 @@ function tellCard({ facts: { notebook } }: Him): string {
     : 'You don’t have a barber card yet. Open any cut or beard and make it your card, and it will hold the exact words to say.';
 }
 
-export const findNotebookPage = (line: string): NotebookPage | undefined =>
-  (Object.keys(NOTEBOOK_CUES) as NotebookPage[]).find((page) => NOTEBOOK_CUES[page].test(line));
+export const isNotebookPage = (id: string): id is NotebookPage => Object.hasOwn(NOTEBOOK_CUES, id);
+
+/** A bank has cards and due dates too, so with other words about, he has to speak of his hair. */
+export function findNotebookPage({
+  line,
+  zone,
+  rest,
+  isForeign,
+}: Reading): NotebookPage | undefined {
+  const isOfGrooming =
+    zone !== null ||
+    /\b(barbers?|trim|note)\b/.test(line) ||
+    (!isForeign && rest.length <= MOST_OTHER_TERMS);
+  return Object.keys(NOTEBOOK_CUES)
+    .filter(isNotebookPage)
+    .find((page) => isOfGrooming && NOTEBOOK_CUES[page].test(line));
+}
 
 export function answerNotebook(page: NotebookPage, isBeard: boolean, him: Him): Draft {
   const { notebook } = him.facts;

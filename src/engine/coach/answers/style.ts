@@ -13,7 +13,7 @@ import { FEW, findWarning, hisPicks, hisRanking, isSmart, nameAll } from './styl
 
 const MOST_ASPECTS = 2;
 /** These turn up in the wording of other questions, so they count only alone. */
-const VAGUE: readonly Aspect[] = ['what', 'how', 'when', 'suit', 'why', 'effort'];
+const VAGUE: readonly Aspect[] = ['what', 'how', 'when', 'suit', 'why', 'need', 'effort'];
 
 /** The one or two things that a question asks, of those that there is an answer to. */
 export function chooseAspects(
@@ -21,7 +21,7 @@ export function chooseAspects(
   has: (aspect: Aspect) => unknown,
 ): Aspect[] {
   return asked
-    .filter(has)
+    .filter((aspect) => has(aspect) && (aspect !== 'need' || !asked.includes('which')))
     .filter((aspect, at) => at === 0 || !VAGUE.includes(aspect))
     .slice(0, MOST_ASPECTS);
 }

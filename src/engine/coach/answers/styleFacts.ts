@@ -1,13 +1,14 @@
 import { aFace, counting, paragraphs, say, uncapitalize } from '@/data/coach/sentences';
 import { PROPER_NAME } from '@/data/coach/styleWords';
 import { beards } from '@/data/styles/beards';
+import { haircuts } from '@/data/styles/haircuts';
 import { makeCard } from '@/engine/guidance/card/make';
 import { listCard } from '@/engine/guidance/card/rows';
 import { sayCard, spanTop } from '@/engine/guidance/card/sentence';
 import { describeFit, isBeard, kindOf, styleOf } from '@/engine/guidance/catalog';
 import { monthsToGrow, sayMeanwhile } from '@/engine/guidance/growth';
-import { guardOf, sayLength } from '@/engine/guidance/lengths';
-import { capitalize } from '@/engine/guidance/phrases';
+import { guardOf, millimetersOf, sayLength } from '@/engine/guidance/lengths';
+import { capitalize, listWords, toSentences } from '@/engine/guidance/phrases';
 import { explainStyle } from '@/engine/guidance/reason';
 import { recommendStyles } from '@/engine/guidance/recommend';
 import { describeUpkeep } from '@/engine/guidance/upkeep';
@@ -48,7 +49,10 @@ export const tellFit: Telling = (id, him) => {
     return `${name} would work for you with a change: ${uncapitalize(note ?? '').replace(/^with /, '')}`;
   if (!him.family) return say(`${name} should suit you.`, tellReason(id, him), describeFit(id));
   const place = recommendStyles(kindOf(id), him.face, him.profile).styleIds.indexOf(id);
-  const standing = place >= 0 && `It is ${place === 0 ? 'your top pick' : 'one of your picks'}.`;
+  const standing =
+    place < 0
+      ? 'Others rank above it on your list.'
+      : `It is ${place === 0 ? 'your top pick' : 'one of your picks'}.`;
   const isFitKnown = isBeard(id) ? him.profile.beardGrowth : him.profile.texture;
   return say(
     `${name} would suit you${face}.`,
@@ -79,7 +83,7 @@ const tellWhy: Telling = (id, him) => {
 };
 
 export const tellTrims: Telling = (id, { profile }) =>
-  `${isAllShaved(id) ? 'Redo' : 'Trim'} ${theStyle(id)} ${uncapitalize(describeUpkeep(id, profile).trims)}`;
+  `${isAllShaved(id) || (!isBeard(id) && haircuts[id].isStretched && id !== 'tied-back') ? 'Redo' : 'Trim'} ${theStyle(id)} ${uncapitalize(describeUpkeep(id, profile).trims)}`;
 
 export const tellMinutes: Telling = (id, { profile }) =>
   `It is ${styleOf(id).effort} maintenance: about ${counting(describeUpkeep(id, profile).minutes, 'minute')} a day.`;
@@ -128,6 +132,22 @@ const tellTime: Telling = (id, him) => {
   return paragraphs(`${needs} ${wait}`, tellMeanwhile(id, him));
 };
 
+/** The sentence on its card, then what its guards come to and when to go back. */
+const tellWords: Telling = (id, him) => {
+  const card = cardFor([id], him);
+  const { haircut, beard } = card;
+  const lengths = [haircut?.top, haircut?.sides, beard?.cheeks, beard?.chin, beard?.mustache];
+  const guards = lengths.flatMap((length) =>
+    length && guardOf(length)
+      ? `${sayLength([length], him.units)} guard is ${Math.round(millimetersOf(length))} mm`
+      : [],
+  );
+  return paragraphs(
+    `Tell your barber: “${sayCard(card, him.units)}”`,
+    say(toSentences(listWords([...new Set(guards)], 'and')), tellTrims(id, him)),
+  );
+};
+
 const tellAtHome: Telling = (id, him) => {
   const name = theStyle(id);
   const order = cardFor([id], him).haircut;
@@ -163,9 +183,10 @@ const tellWhat: Telling = (id, him) => {
 
 /** Each from the catalog, through the same rules as his result and his card. */
 export const STYLE_FACTS: Partial<Record<Aspect, Telling>> = {
-  ask: (id, him) => `Tell your barber: “${sayCard(cardFor([id], him), him.units)}”`,
+  ask: tellWords,
   suit: tellSuit,
   avoid: tellSuit,
+  need: tellSuit,
   why: tellWhy,
   often: (id, him) => say(tellTrims(id, him), tellMinutes(id, him)),
   effort: (id, him) => say(tellTrims(id, him), tellMinutes(id, him), tellDaily(id, him)),

@@ -1,4 +1,4 @@
-import type { Leaning } from '@/data/coach/aspects';
+import type { Leaning } from '@/data/coach/asking';
 import { aFace, paragraphs, pick, say, uncapitalize } from '@/data/coach/sentences';
 import { SMART_BEARDS, SMART_CUTS } from '@/data/coach/styleWords';
 import { kindOf, styleOf } from '@/engine/guidance/catalog';

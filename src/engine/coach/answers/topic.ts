@@ -6,7 +6,7 @@ import { kindOf } from '@/engine/guidance/catalog';
 import type { Aspect, CoachTopic, Him } from '@/types/coachKnowledge';
 import type { StyleKind } from '@/types/guidance';
 import type { PlacedTopic } from '../topicIndex';
-import { offerStep, tellFacets } from './care';
+import { offerStep } from './care';
 import { suggestColors } from './colors';
 import type { Draft } from './draft';
 import {
@@ -20,7 +20,26 @@ import {
   tellAim,
 } from './styleList';
 
-const POINTED: readonly Aspect[] = ['ask', 'often', 'lasts', 'time', 'length', 'why', 'which'];
+const POINTED: readonly Aspect[] = [
+  'ask',
+  'often',
+  'lasts',
+  'time',
+  'length',
+  'why',
+  'which',
+  'suit',
+];
+
+/** What a topic has foreseen on one of these aspects. */
+export function tellMore(
+  topic: CoachTopic | undefined,
+  asked: readonly Aspect[],
+  him: Him,
+): string | undefined {
+  const more = { lasts: topic?.more?.time ?? topic?.more?.often, ...topic?.more };
+  return wordFor(asked.map((aspect) => more[aspect]).find(Boolean), him);
+}
 
 function nextQuestions({ topic, group }: PlacedTopic): string[] {
   if (group === SMALL_TALK) return [];
@@ -67,8 +86,8 @@ export function answerTopic(placed: PlacedTopic, him: Him, asked: readonly Aspec
   const { about = '', needsHair } = { ...group, ...topic };
   const isMoot = needsHair && him.profile.hairline === 'bald';
   const words = paragraphs(
-    tellFacets(
-      topic.more ?? {},
+    tellMore(
+      topic,
       asked.filter((aspect) => POINTED.includes(aspect)),
       him,
     ),

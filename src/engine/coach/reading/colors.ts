@@ -18,7 +18,9 @@ export function takeColors(marker: Marker, isOfColors: boolean): string[] {
   const line = marker.left();
   const isWorn = CLOTHES.test(line.replace(/\bsuit (me|my)\b/, ''));
   if (NOT_CLOTHES.test(line) && (!isWorn || /\b(shoes|boots|belt)\b/.test(line))) return [];
-  const pattern = new RegExp(`${NAMED.source}(?! (hair|beard|skin|eyes|guy|man|men))`);
+  const pattern = new RegExp(
+    `${NAMED.source}(?<!(hair|beard|skin) is \\w+)(?! (hair|beard|skin|eyes|guy|man|men))`,
+  );
   const isOnlyCream = line.match(new RegExp(pattern, 'g'))?.join() === 'cream';
   if (isOnlyCream && !isOfColors && !CLOTHES.test(line)) return [];
   return [

@@ -1,12 +1,17 @@
 import { cue } from '@/data/coach/cue';
+import { TOP_TODAY } from '@/data/styles/hairQuestions';
+import { haircuts } from '@/data/styles/haircuts';
+import { isHaircut } from '@/engine/guidance/catalog';
+import { millimetersOf } from '@/engine/guidance/lengths';
 import { GUARDS, type Length } from '@/types/barberCard';
+import type { StyleId } from '@/types/styleIds';
 import type { Marker } from './marker';
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
 const N = String.raw`(?:\d+(?:\.\d+)?|half|${NUMBER_WORDS.join('|')})(?: and a half)?`;
 const MORE = `(?: (?:or|and|versus|to|than|into) (?:an? )?(?:number |grade )?${N})*`;
 const PLACE =
-  '(on (the |my )?(sides?|top|back|beard)|all over|all round|sides|guards?|blade|buzz|clipper)';
+  '(on (the |my )?(sides?|top|back|beard)|all over|all round|(back and )?sides|guards?|buzz|clipper)';
 
 const RULED = cue`(${N}|half an?|an)${MORE} ?(mm|millimet\w+|cm|centimet\w+|inch(?:es)?)`;
 const GUARDED = cue`
@@ -38,4 +43,19 @@ export function takeLengths(marker: Marker, isOfGuards: boolean): Length[] {
     ...ruled.filter(({ mm }) => mm > 0 && mm <= 1000),
     ...guards.flatMap(([words]) => figuresIn(words.replace(/^an /, '')).flatMap(toGuard)),
   ];
+}
+
+const HAS_TODAY = cue`(my hair|mine|top|it) is (about |around |like |only )?${N}|(cm|inch(es)?) (long |on top )?(now|right now|currently)|from (about )?${N}`;
+
+/** The hair profile's nearest answer, when he says how long his hair is or which cut he has. */
+export function tellLength(
+  line: string,
+  [said]: readonly Length[],
+  worn: StyleId | null,
+): string[] {
+  const top = isHaircut(worn) ? haircuts[worn].order.top : HAS_TODAY.test(line) && said;
+  if (!top) return [];
+  const gap = (mm: number): number => Math.abs(mm - millimetersOf(top));
+  const [nearest] = Object.entries(TOP_TODAY).sort(([, a], [, b]) => gap(a) - gap(b));
+  return nearest ? [`length:${nearest[0]}`] : [];
 }

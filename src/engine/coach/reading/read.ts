@@ -1,34 +1,35 @@
 import {
-  ASPECT_CUES,
   CARRYING_ON,
   COMPARING,
   LEANINGS,
-  PLACES,
   POINTING,
+  POSTAMBLE,
   PREAMBLE,
   ZONE_CUES,
   type Leaning,
-} from '@/data/coach/aspects';
+} from '@/data/coach/asking';
+import { ASPECT_CUES } from '@/data/coach/aspects';
 import { CARE, type CareId } from '@/data/coach/care';
 import { FILLER_WORDS } from '@/data/coach/concepts/everyday';
-import { PLAIN_WORDS, WEAK_WORDS } from '@/data/coach/synonyms';
 import { TOLD_CUES } from '@/data/coach/toldCues';
 import { isBeard } from '@/engine/guidance/catalog';
 import type { Length } from '@/types/barberCard';
 import type { Aspect, Zone } from '@/types/coachKnowledge';
+import type { StyleId } from '@/types/styleIds';
+import { readFeatures } from '../features';
 import { mergeTold } from '../him';
-import { termsOf, toTerms } from '../terms';
+import { isPlain, termsOf, toTerms } from '../terms';
 import { mendWord } from '../vocabulary';
-import { wordsIn, PAUSE, splitWords, stem, stemSet } from '../words';
+import { wordsIn, PAUSE, splitWords, stem } from '../words';
 import { takeColors } from './colors';
-import { takeLengths } from './lengths';
+import { takeLengths, tellLength } from './lengths';
 import { createMarker, inOrder, TAKEN, type Marker } from './marker';
-import { takeStyles, type StyleMentions } from './styles';
+import { takePlaces, takeStyles, type StyleMentions } from './styles';
 
 /** What the thread has been about, which decides what some words mean. */
 export interface Setting {
   zone?: Zone | null;
-  hasList?: boolean;
+  listed?: readonly StyleId[];
   isOfGuards?: boolean;
 }
 
@@ -40,6 +41,8 @@ export interface Reading extends StyleMentions {
   /** The zone that its own words name. */
   zone: Zone | null;
   careIds: CareId[];
+  /** A care is named only by the zone of the thread, as "balm" is for a beard. */
+  isNamedByZone: boolean;
   colors: string[];
   lengths: Length[];
   /** Places in the last list, as `Array.at` counts. */
@@ -54,15 +57,14 @@ export interface Reading extends StyleMentions {
   carriesOn: boolean;
   /** It says "it" or "those" before it has named anything. */
   pointsBack: boolean;
+  /** It names something from outside grooming. */
+  isForeign: boolean;
   /** The terms that none of the above accounts for. */
   rest: string[];
 }
 
 const FILLERS = new Set([PAUSE, ...wordsIn(FILLER_WORDS)]);
-const PLAIN = stemSet(`${WEAK_WORDS} ${PLAIN_WORDS}`);
 const CARE_IDS = Object.keys(CARE) as CareId[];
-
-export const isPlain = (term: string): boolean => PLAIN.has(term);
 
 const keysOf = <Key extends string>(cues: Readonly<Record<Key, RegExp>>): Key[] =>
   Object.keys(cues) as Key[];
@@ -90,16 +92,13 @@ export function readQuestion(question: string, setting: Setting = {}): Reading {
     .filter((word) => !FILLERS.has(word))
     .map(mendWord)
     .join(' ')
-    .replace(PREAMBLE, '');
+    .replace(PREAMBLE, '')
+    .replace(POSTAMBLE, '');
   const marker = createMarker(line);
 
-  const places = inOrder(
-    (setting.hasList && !setting.isOfGuards ? PLACES : []).flatMap(([value, pattern]) =>
-      marker.take(pattern).map(({ index }) => ({ index, value })),
-    ),
-  );
-  const lengths = takeLengths(marker, setting.isOfGuards ?? false);
+  const places = setting.isOfGuards ? [] : takePlaces(marker, setting.listed ?? []);
   const styles = takeStyles(marker);
+  const lengths = takeLengths(marker, setting.isOfGuards ?? false);
   const zone = findZone(line, styles);
   const unnamed = marker.left();
   const careIds = takeCare(marker, zone ?? setting.zone);
@@ -126,19 +125,27 @@ export function readQuestion(question: string, setting: Setting = {}): Reading {
     zone,
     ...styles,
     careIds,
+    isNamedByZone: !zone && careIds.some((id) => !CARE[id].names.test(line)),
     colors,
     lengths,
     places,
-    told: mergeTold(told.map(([one]) => one)),
+    told: mergeTold(
+      tellLength(line, lengths, styles.worn),
+      told.map(([one]) => one),
+    ),
     toldTerms: termsOf(toldWords.join(' ')),
     aspects,
     leaning,
     isComparing: COMPARING.test(line),
     carriesOn: CARRYING_ON.test(line),
     pointsBack: pointer !== null && !hasNamed,
+    isForeign: readFeatures(left.join(' ')).has('FOREIGN'),
     rest: toTerms(left.map(stem)).filter((term) => !isPlain(term)),
   };
 }
 
 export const isNaming = ({ styleIds, classes, careIds, colors, lengths }: Reading): boolean =>
   [styleIds, classes, careIds, colors, lengths].some((found) => found.length > 0);
+
+export const asksAny = ({ aspects }: Reading, some: readonly Aspect[]): boolean =>
+  aspects.some((aspect) => some.includes(aspect));

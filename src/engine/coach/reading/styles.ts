@@ -1,4 +1,5 @@
-import { LOOSE_NAMES, ROUNDABOUT_NAMES } from '@/data/coach/styleWords';
+import { COMPARING, PLACES } from '@/data/coach/asking';
+import { LOOSE_NAMES, NOT_A_NAME, ROUNDABOUT_NAMES } from '@/data/coach/styleWords';
 import { STYLE_IDS, styleOf } from '@/engine/guidance/catalog';
 import { FADE_HEIGHTS, FADE_KINDS, type Fade } from '@/types/barberCard';
 import type { StyleId } from '@/types/styleIds';
@@ -14,10 +15,12 @@ export const STYLE_NAMES = new Map(
     }),
 );
 
-const NAMED = anyOf(STYLE_NAMES.keys());
+const NAMED = new RegExp(`(?!${NOT_A_NAME.source})${anyOf(STYLE_NAMES.keys()).source}`);
 const BY_LETTERS = new Map([...STYLE_NAMES].map(([name, id]) => [squeeze(name), id]));
 const WEARING =
-  /\b(i have( got| had)?|i got|i had|currently|from|(?<!for )my|out( of)?)( an?)?( \w+)? $/;
+  /\b(i have( got| had)?|i got|i had|currently|from|on|rocking|got|(?<!for )my|out( of)?)( an?)?( \w+)? $/;
+const COMMON_WORD =
+  /^(cut|beard|hair|top|back|sides?|and|short|long|head|shave|skin|line|part|up|full|light|natural|mustache)$/;
 const FADE =
   /\b((low|mid|medium|high) )?((skin|bald|drop|burst|temple|temp) )?(fade|taper)( fade)?\b/;
 const ADDED_FADE = new RegExp(`(?<=\\b(with|and) (a )?)${FADE.source}`);
@@ -48,8 +51,9 @@ export function parseFade(words: string): Fade {
 
 function takeNames(marker: Marker): { index: number; words: string; value: StyleId }[] {
   return [
-    ...marker.take(NAMED).flatMap(({ 0: words, 1: name = '', index }) => {
-      const value = BY_LETTERS.get(squeeze(name));
+    ...marker.take(NAMED).flatMap((match) => {
+      const { 0: words, index } = match;
+      const value = BY_LETTERS.get(squeeze(match.at(-1) ?? ''));
       return value ? { index, words, value } : [];
     }),
     ...ROUNDABOUT_NAMES.flatMap(([pattern, value]) =>
@@ -62,16 +66,52 @@ function takeNames(marker: Marker): { index: number; words: string; value: Style
 export const findStyles = (text: string): StyleId[] =>
   inOrder(takeNames(createMarker(splitWords(text).join(' '))));
 
+/** "The second one", or "the circle one" where only one style of the list has that word. */
+export function takePlaces(marker: Marker, listed: readonly StyleId[]): number[] {
+  const names = listed.map((id) => splitWords(styleOf(id).name));
+  const byWord = names.flatMap((words, place) =>
+    words
+      .filter((word) => marker.left().includes(`the ${word}`))
+      .filter(
+        (word) =>
+          !COMMON_WORD.test(word) && names.filter((name) => name.includes(word)).length === 1,
+      )
+      .filter(
+        (word) =>
+          !new RegExp(`\\bthe (?=${word} )${NAMED.source}`)
+            .exec(marker.left())?.[0]
+            .includes(`${word} `),
+      )
+      .map((word) => [place, new RegExp(`\\bthe ${word}( one)?\\b`)] as const),
+  );
+  const isCounting = listed.length > 0 || / one\b/.test(marker.left());
+  return inOrder(
+    [...(isCounting ? PLACES : []), ...byWord].flatMap(([value, pattern]) =>
+      marker.take(pattern).map(({ index }) => ({ index, value })),
+    ),
+  );
+}
+
 export function takeStyles(marker: Marker): StyleMentions {
   const line = marker.left();
   const added = ADDED_FADE.exec(line);
-  const isAdded = added && NAMED.test(line.slice(0, added.index)) && !line.includes('between');
+  const cut = NAMED.exec(line);
+  const isAfterCut = cut !== null && added !== null && cut.index + cut[0].length < added.index;
+  const isAdded =
+    added && (isAfterCut || /^(and |what about )?with\b/.test(line)) && !line.includes('between');
   if (isAdded) marker.take(ADDED_FADE);
 
   const found = takeNames(marker);
   const named = inOrder(found);
-  const today = found.find(({ index }) => WEARING.test(line.slice(0, index)));
-  const worn = named.length > 1 && today ? today.value : null;
+  const today = found.find(
+    ({ index, words }) => WEARING.test(line.slice(0, index)) || line.includes(`${words} right now`),
+  );
+  const worn =
+    today &&
+    (named.length > 1 ||
+      (/\bfrom (an? )?$/.test(line.slice(0, today.index)) && !COMPARING.test(line)))
+      ? today.value
+      : null;
   return {
     styleIds: named.filter((id) => id !== worn),
     calledIt: found.find(({ value }) => value !== worn)?.words ?? '',

@@ -1,0 +1,238 @@
+import { ANSWER_SIGNS } from '@/data/coach/aspects';
+import { CARE, isCare } from '@/data/coach/care';
+import { PAIRING } from '@/data/coach/colorWords';
+import { NO_MORE } from '@/data/coach/fallbacks';
+import { paragraphs } from '@/data/coach/sentences';
+import { kindOf } from '@/engine/guidance/catalog';
+import type { CoachMemory } from '@/types/coach';
+import type { Aspect, Him, Zone } from '@/types/coachKnowledge';
+import { answerCare, facetsOf, findMention, tellFacets, textsOf } from '../answers/care';
+import { answerColors } from '../answers/colors';
+import type { Draft } from '../answers/draft';
+import { answerNotebook, isNotebookPage, stylesOn } from '../answers/notebook';
+import { answerStyle } from '../answers/style';
+import { answerAvoid, answerPicks, hisPicks } from '../answers/styleList';
+import { answerTopic, tellMore } from '../answers/topic';
+import { findTopicOn, isSure, isTitledBy, rankTopics } from '../choose';
+import { asksAny, isNaming, readQuestion, type Reading } from '../reading/read';
+import { isPlain, termsOf } from '../terms';
+import { answerAlone } from './alone';
+import { followStyles } from './followStyles';
+import { firstAnswer, type Rule } from './rules';
+import {
+  aspectsOf,
+  careOf,
+  findDetail,
+  idsOf,
+  KIND_OF_ZONE,
+  stylesOf,
+  topicOf,
+  ZONE_OF_INTENT,
+  zoneOf,
+} from './thread';
+
+interface Asked {
+  reading: Reading;
+  memory: CoachMemory;
+  him: Him;
+}
+
+/** These have one plain answer, whatever else he says beside them. */
+const MEASURED: readonly Aspect[] = ['often', 'lasts', 'amount', 'time', 'fails'];
+/** The last answer has already told him these. */
+const ALREADY_TOLD: readonly Aspect[] = ['what', 'how', 'which', 'suit'];
+const ZONE_NOUN = /\b(hair(cut)?s?|beards?|skin|colors?|cut)\b/g;
+
+/** "Do I need wax?", after a style. */
+export const isProductFor = ({ careIds }: Reading, memory: CoachMemory): boolean =>
+  stylesOf(memory).length === 1 &&
+  careIds.length === 1 &&
+  careIds.every((id) => CARE[id].intent === 'hair_styling' && id !== 'fibers');
+
+/** "What about a quiff?" asks the last question again, of something else. */
+const newSubject: Rule<Asked> = ({ reading, memory, him }) => {
+  const { styleIds, classes, careIds, places, aspects, zone, isComparing, pointsBack, line } =
+    reading;
+  const isTrimOfStyle =
+    careIds.join() === 'beardTrim' && stylesOf(memory).length > 0 && styleIds.length === 0;
+  const isHisLength = reading.told.some((one) => one.startsWith('length')) && styleIds.length === 0;
+  if (!isNaming(reading) || isHisLength || places.length > 0 || isTrimOfStyle) return null;
+  const wasOfCare = memory.subject?.kind === 'care';
+  const isSameKind = styleIds.length + classes.length > 0 ? !wasOfCare : wasOfCare;
+  const isBeside = isComparing && (pointsBack || /^(or|versus|compared)\b/.test(line));
+  const earlier = stylesOf(memory).slice(
+    0,
+    (isBeside && styleIds.length === 1) || isProductFor(reading, memory) ? 1 : 0,
+  );
+  return answerAlone(
+    {
+      ...reading,
+      question: zone ? reading.question : `${reading.question} ${zoneOf(memory) ?? ''}`,
+      zone: zone ?? zoneOf(memory),
+      aspects:
+        aspects.length === 0 &&
+        isSameKind &&
+        !isBeside &&
+        !/^(can|is|does|should|will|would)\b/.test(line)
+          ? aspectsOf(memory)
+          : aspects,
+      styleIds: [...new Set([...earlier, ...styleIds])],
+      careIds:
+        isBeside && careIds.length === 1 ? [...new Set([...careOf(memory), ...careIds])] : careIds,
+    },
+    him,
+  );
+};
+
+function askTopicAgain(zone: Zone, { memory, him }: Asked): Draft | null {
+  const noun = KIND_OF_ZONE[zone] ?? zone;
+  const again = readQuestion(`${memory.topic?.replace(ZONE_NOUN, noun) ?? ''} ${noun}`);
+  const match = findTopicOn(again.rest, rankTopics(again.question));
+  return match && isSure(match) && ZONE_OF_INTENT[match.entry.group.intent] === zone
+    ? answerTopic(match.entry, him)
+    : null;
+}
+
+/** "And for the beard?" asks the last question again, of another part of him. */
+const newZone: Rule<Asked> = (asked) => {
+  const {
+    reading: { zone, places, told, aspects, rest },
+    memory,
+    him,
+  } = asked;
+  const isBare = places.length + told.length + aspects.length + rest.length === 0;
+  if (!zone || !isBare || (zone === zoneOf(memory) && memory.subject)) return null;
+
+  const kind = KIND_OF_ZONE[zone];
+  const page = idsOf(memory, 'notebook').find(isNotebookPage);
+  if (kind && page) return answerNotebook(page, kind === 'beard', him);
+  if (kind && memory.aspect === 'avoid') return answerAvoid(kind, him);
+  const placed = topicOf(memory);
+  const foreseen = findMention(textsOf(placed?.topic.more ?? {}), termsOf(kind ?? zone), him);
+  if (placed && foreseen) return { ...answerTopic(placed, him), text: foreseen };
+  const twins = careOf(memory)
+    .flatMap((id) => CARE[id].elsewhere?.[zone] ?? [])
+    .filter(isCare);
+  const same = answerCare(twins.slice(0, 1), aspectsOf(memory), him) ?? askTopicAgain(zone, asked);
+  if (same || !kind) return same ?? answerAlone(readQuestion(zone), him);
+
+  const earlier = aspectsOf(memory).filter((aspect) => !['what', 'suit', 'why'].includes(aspect));
+  const kept = stylesOn(him.facts.notebook?.card).find((id) => kindOf(id) === kind);
+  const his = kept ?? hisPicks(kind, him).find((id) => id !== 'clean-shaven');
+  if (!his || earlier.length === 0) return answerPicks(kind, him);
+  const [draft, picks] = [answerStyle(his, earlier, him), answerPicks(kind, him, '')];
+  return kept
+    ? draft
+    : { ...draft, text: paragraphs(picks.text, draft.text), listed: picks.listed };
+};
+
+const ofNotebook: Rule<Asked> = ({ reading, memory, him }) => {
+  const page = idsOf(memory, 'notebook').find(isNotebookPage);
+  const isOfStyle =
+    stylesOf(memory).length > 0 &&
+    asksAny(reading, ['often', 'which', 'how', 'suit', 'effort', 'diy', 'why', 'else']);
+  if (!page || isOfStyle || reading.places.length > 0) return null;
+  if (/\b(next|again|back)\b/.test(reading.line) && !reading.aspects.includes('ask'))
+    return answerNotebook('due', false, him);
+  return answerNotebook(
+    page === 'due' && /\blast\b/.test(reading.line) ? 'last' : page,
+    false,
+    him,
+  );
+};
+
+const ofMeasure: Rule<Asked> = ({ reading, memory, him }) => {
+  const measures = [...idsOf(memory, 'guard'), ...idsOf(memory, 'fade')];
+  if (measures.length === 0 || reading.places.length > 0) return null;
+  return answerAlone(readQuestion(`${reading.line}, ${measures.join(' or ')}`), him);
+};
+
+/** The last answer, as it would be given now. */
+function repeat({ reading, memory, him }: Asked): Draft | null {
+  const [colors, placed] = [idsOf(memory, 'color'), topicOf(memory)];
+  if (colors.length > 0) return answerColors(colors, PAIRING.test(reading.line), him);
+  if (placed) return answerTopic(placed, him);
+  return answerCare(careOf(memory), reading.told.length > 0 ? aspectsOf(memory) : [], him);
+}
+
+/** What is known of the last subject comes before a topic that merely shares a word with him. */
+const ofTopic: Rule<Asked> = (asked) => {
+  const { reading, memory, him } = asked;
+  const { aspects, rest, told, toldTerms, line } = reading;
+  const last = repeat(asked);
+  if (!last) return null;
+  const tell = (text: string): Draft => ({
+    ...last,
+    text,
+    subject: memory.subject,
+    aspect: aspects[0] ?? last.aspect,
+  });
+  if (memory.subject?.kind === 'color' && PAIRING.test(line)) return last;
+
+  const { topic, group } = topicOf(memory) ?? {};
+  const careIds = careOf(memory);
+  const facets = Object.assign({}, group?.more, ...careIds.slice(0, 1).map(facetsOf), topic?.more);
+  const facet =
+    tellMore(topic, aspects.slice(0, 1), him) ||
+    (careIds.length > 1
+      ? answerCare(careIds, aspects, him)?.text
+      : tellFacets(facets, aspects, him));
+  const terms =
+    facet || rest.length > 0
+      ? [...rest, ...toldTerms]
+      : termsOf(line).filter((term) => !isPlain(term));
+  if (facet && (terms.length === 0 || asksAny(reading, MEASURED))) return tell(facet);
+
+  const found = findDetail(line, terms, memory);
+  const other = found && found.entry.topic !== topic ? found : undefined;
+  const isInZone = other && ZONE_OF_INTENT[other.entry.group.intent] === zoneOf(memory);
+  const isForeseen = findMention(textsOf(isInZone ? (topic?.more ?? {}) : facets), terms, him);
+  if (other && !isForeseen && isTitledBy(rest, other))
+    return answerTopic(other.entry, him, aspects);
+  const mention =
+    terms.length > 0 && findMention([facet, ...textsOf(facets), last.text], terms, him);
+  if (mention) return tell(mention);
+  const isNear =
+    other &&
+    (rest.length > 0 && zoneOf(memory) ? isInZone : other.entry.group.intent === last.intent);
+  if (isNear) return answerTopic(other.entry, him, aspects);
+  if (facet) return tell(facet);
+
+  if (rest.length === 0 && aspects.some((aspect) => ANSWER_SIGNS[aspect]?.test(last.text)))
+    return tell(last.text);
+  const isAskedAgain =
+    rest.length === 0 &&
+    aspects.length + told.length > 0 &&
+    aspects.every((one) => ALREADY_TOLD.includes(one));
+  return isAskedAgain || (found && !other)
+    ? tell(last.text)
+    : { ...tell(paragraphs(NO_MORE, last.text)), isGuess: true };
+};
+
+/** "The second one" may count in products or colors that he has just compared. */
+const ofCompared: Rule<Asked> = ({ reading, memory, him }) => {
+  const { subject } = memory;
+  const ids = reading.places.flatMap((place) => subject?.ids.at(place) ?? []);
+  if (
+    ids.length === 0 ||
+    !subject ||
+    !['care', 'color'].includes(subject.kind) ||
+    subject.ids.length < 2
+  )
+    return null;
+  return ofTopic({
+    reading: { ...reading, aspects: [...reading.aspects, 'what'] },
+    memory: { ...memory, subject: { ...subject, ids } },
+    him,
+  });
+};
+
+const ofStyles: Rule<Asked> = ({ reading, memory, him }) => followStyles(reading, memory, him);
+
+/** The answer to a question that leans on the thread, or null when the thread is no help. */
+export const answerFollowUp = (reading: Reading, memory: CoachMemory, him: Him): Draft | null =>
+  firstAnswer([newSubject, ofMeasure, newZone, ofNotebook, ofCompared, ofStyles, ofTopic], {
+    reading,
+    memory,
+    him,
+  });
