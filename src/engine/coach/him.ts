@@ -2,11 +2,12 @@ import * as v from '@/types/stored/valibot';
 import type { CoachFacts } from '@/types/coach';
 import type { Him } from '@/types/coachKnowledge';
 import { FAMILY_IDS } from '@/types/family';
-import { hairProfileSchema, UNANSWERED } from '@/types/hairProfile';
+import { hairProfileSchema, TEXTURES, UNANSWERED } from '@/types/hairProfile';
 import { typicalFace } from '../guidance/face';
 import { shunsRazor, traitsOf } from '../guidance/traits';
 
 const UNDERTONES = ['warm', 'cool', 'neutral'] as const;
+const LIMITS: readonly unknown[] = [...TEXTURES, 'thin', 'bald', 'light'];
 
 const topicOf = (told: string): string => told.split(':')[0] ?? '';
 
@@ -26,12 +27,16 @@ export function dropAnswered(told: readonly string[], facts: CoachFacts): string
   return told.filter((one) => !known[topicOf(one)]);
 }
 
-/** What he says overrules his profile, except that no word gives a bare top its hair back. */
+/** What he says may narrow what his hair can wear, but never opens what his profile rules out. */
 export function pictureHim(facts: CoachFacts, told: readonly string[] = []): Him {
   const said = Object.fromEntries(told.map((one) => one.split(':')));
   const stored = facts.hairProfile ?? UNANSWERED;
-  const bare = stored.hairline === 'bald' && { hairline: 'bald' };
-  const profile = v.parse(v.fallback(hairProfileSchema, stored), { ...stored, ...said, ...bare });
+  const kept = Object.entries(stored).filter(([, answer]) => LIMITS.includes(answer));
+  const profile = v.parse(v.fallback(hairProfileSchema, stored), {
+    ...stored,
+    ...said,
+    ...Object.fromEntries(kept),
+  });
   const family = FAMILY_IDS.find((id) => id === said.family) ?? facts.face?.familyId ?? null;
   const undertone = UNDERTONES.find((tone) => tone === said.undertone);
   return {

@@ -194,7 +194,9 @@ test('an imported conversation falls in among his own by time, once', async () =
   const exported = await query((db) => selectRows(db, coachMessagesTable));
   await act(deleteConversation);
   await askCoach('What is a taper?');
-  for (const _ of [1, 2]) await query((db) => mergeCoach(db, () => exported));
+  const bringIn = () => query((db) => mergeCoach(db, () => exported));
+  await bringIn();
+  await bringIn();
   const exchanges = await query((db) => listExchanges(db, 10));
   expect(exchanges.map(({ question }) => question.text)).toEqual([
     'What is a taper?',
