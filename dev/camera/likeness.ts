@@ -78,7 +78,7 @@ export const HAIRCUT: readonly Part[] = [
 
 const BRISTLES = Array.from({ length: 50 }, (_, index) => {
   const x = 4 * index - 98;
-  return `${x},${Math.min(126, 150 - Math.abs(x))} ${x},${178 - (x * x) / 150}`;
+  return `${x},${Math.min(126, 150 - Math.abs(x))} ${x},${184 - (x * x) / 160}`;
 });
 
 export const WORN = {

@@ -98,7 +98,7 @@ function drawHead(shape: HeadShape, turn: number, wears: Worn | null): Piece[] {
     ...PIECES.eyes,
     ...moved(PIECES.lips, proud(12, 60)),
     ...moved(PIECES.nose, proud(22, 44)),
-    ...(wears ? cut(WORN[wears]) : []),
+    ...moved(wears ? cut(WORN[wears]) : [], ({ x, y }) => ({ x, y: (y * top) / AVERAGE.top })),
     ...moved(PIECES.hair, ({ x, y }) => ({
       x: (x * temple) / AVERAGE.temple,
       y: y + top - AVERAGE.top,

@@ -53,5 +53,3 @@ export function exposeFrame(
   const observation = observePicture(pixels, mesh, { fieldOfView: null, faceCount: 1 });
   return { patches, pixels, mesh, observation };
 }
-
-export { takeStill } from './still';

@@ -49,7 +49,6 @@ export function centerOf(points: readonly Point[]): Point {
 }
 
 export function between(from: Point, to: Point, share: number): Point {
-  'worklet';
   return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
 }
 

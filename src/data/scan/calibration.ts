@@ -23,8 +23,5 @@ export const POPULATIONS: Record<Ruler, Population> = {
 /** The typical man of each family, in standard deviations from the average man. */
 export const FAMILY_CENTERS: Record<FamilyId, Proportions> = men.centers;
 
-/**
- * How far two scans of one man differ, in standard deviations: typically on one scale, and at most
- * on all four together.
- */
+/** How far two scans of one man may differ, in standard deviations: on one scale, and on all four. */
 export const MEASURING_ERROR: Record<'perScale' | 'overall', number> = men.measuringError;

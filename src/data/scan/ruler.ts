@@ -17,8 +17,8 @@ export interface RulerFit {
   mismatch: Limits;
   sharpness: Limits;
   evenness: Limits;
-  /** The reading under which each sign of a cover counts. */
-  signs: Record<Finding, number[]>;
+  /** What each sign reads on a face without that finding: typically, and at the low edge. */
+  signs: Record<Finding, Record<'typical' | 'edge', number>[]>;
 }
 
 /** `npm run bench:faces -- --fit` writes the fitted files. */

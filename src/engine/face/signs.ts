@@ -12,12 +12,17 @@ const SIDES = [-1, 1];
 const SPOT = [-0.04, 0.04] as const;
 const CHIN = 18;
 
+const hueGap = (a: Tone, b: Tone): number => Math.hypot(a.red - b.red, a.yellow - b.yellow);
+
 /** A change of hue shows more than the same change of light, which shading also makes. */
-const toneGap = (a: Tone, b: Tone): number =>
-  Math.hypot(a.light - b.light, 3 * (a.red - b.red), 3 * (a.yellow - b.yellow));
+const toneGap = (a: Tone, b: Tone): number => Math.hypot(a.light - b.light, 3 * hueGap(a, b));
 
 const eyeOn = ({ landmarks }: FacePhoto, side: number): Point =>
   centerOf(side < 0 ? landmarks.leftEye : landmarks.rightEye);
+
+/** Between the brows, where neither a mask nor a lens reaches. */
+const browOf = (photo: FacePhoto): Point[] =>
+  readTones(photo).area(pointAt(photo.landmarks.noseBridge, 0), [-0.1, 0.1], [-0.3, -0.1]);
 
 /** Below any glasses, and above any beard. */
 const cheekOn = (photo: FacePhoto, side: number): Point[] =>
@@ -27,10 +32,13 @@ const cheekOn = (photo: FacePhoto, side: number): Point[] =>
 const alongJaw = ({ landmarks }: FacePhoto, side: number, step: number, inward = 0): Point =>
   between(pointAt(landmarks.oval, CHIN - side * step), pointAt(landmarks.noseBottom, 1), inward);
 
-/** Lips are about as red as skin and pinker than the chin, and their line ends at their corners. */
+/**
+ * Lips are about as red as skin and pinker than the chin, and their line ends at their corners.
+ * Unlike a print, a jaw has the same hues on both sides.
+ */
 export function readMouthSigns(photo: FacePhoto): number[] {
-  const { area, toneOf } = readTones(photo);
-  const { upperLipBottom, lowerLipTop, lowerLipBottom, noseBridge } = photo.landmarks;
+  const { area, move, toneOf } = readTones(photo);
+  const { upperLipBottom, lowerLipTop, lowerLipBottom } = photo.landmarks;
   const lip = toneOf(
     [2, 3, 4, 5, 6].flatMap((index) =>
       steps(0.2, 0.8, 5).map((share) =>
@@ -39,7 +47,7 @@ export function readMouthSigns(photo: FacePhoto): number[] {
     ),
     mean,
   );
-  const brow = toneOf(area(pointAt(noseBridge, 0), [-0.1, 0.1], [-0.3, -0.1]));
+  const brow = toneOf(browOf(photo));
   const chin = toneOf(area(pointAt(lowerLipBottom, 4), [-0.3, 0.3], [0.1, 0.3], 6), mean);
   const pinkness = ({ red, yellow }: Tone): number => red - yellow;
 
@@ -53,34 +61,46 @@ export function readMouthSigns(photo: FacePhoto): number[] {
   const ownLines = SIDES.map((side) =>
     spread(column(side * 0.5, side * 0.7).map((light, row) => light - (middle[row] ?? 0))),
   );
+  // Two lamps of different colors tint whole columns, so only changes down a column count.
+  const lopsided = steps(0.1, 0.6, 5).map((x) => {
+    const pairs = steps(-0.15, 0.5, 6).map((y) => {
+      const toneAt = (across: number): Tone =>
+        toneOf(area(move(mouth, across, y), SPOT, SPOT, 4), mean);
+      return { left: toneAt(-x), right: toneAt(x) };
+    });
+    const change = (hue: keyof Tone): number =>
+      spread(pairs.map(({ left, right }) => left[hue] - right[hue]));
+    return Math.hypot(change('red'), change('yellow'));
+  });
   return [
     -Math.abs(lip.red - brow.red - 0.2),
-    pinkness(lip) - pinkness(chin),
-    Math.min(...ownLines) / (spread(middle) + 0.1),
+    Math.log(Math.max(0, pinkness(lip) - pinkness(chin)) + 0.01),
+    Math.log(Math.min(...ownLines) / (spread(middle) + 0.05) + 0.01),
+    -mean(lopsided) / (Math.abs(brow.red) + 0.3),
   ];
 }
 
-/** Bare eyes have contrast, and the skin just under them is as light and warm as the rest. */
+/** Bare eyes have contrast, and the skin around them is about as light and warm as the rest. */
 export function readEyeSigns(photo: FacePhoto): number[] {
   const { area, toneOf } = readTones(photo);
   const nose = toneOf(area(pointAt(photo.landmarks.noseBridge, 1), [-0.12, 0.12], [-0.12, 0.08]));
-  const eyes = SIDES.map((side) => {
+  const brow = toneOf(browOf(photo));
+  const [left = [], right = []] = SIDES.map((side) => {
     const eye = eyeOn(photo, side);
-    const lid = toneOf(area(eye, [-0.18, 0.18], [0.1, 0.22]));
-    const cheek = toneOf(area(eye, [-0.15, 0.15], [0.55, 0.7]));
-    const levels = area(eye, [-0.22, 0.22], [-0.08, 0.2], 14).map((point) =>
-      Math.exp(toneOf([point], mean).light - nose.light),
-    );
-    return {
-      contrast: quantile(levels, 0.9) - quantile(levels, 0.03),
-      light: lid.light - Math.min(cheek.light, nose.light),
-      warmth: -Math.abs(lid.red + lid.yellow - nose.red - nose.yellow),
-    };
+    const skins = [brow, nose, toneOf(area(eye, [-0.15, 0.15], [0.55, 0.7]))];
+    const light = median(skins.map((skin) => skin.light));
+    const socket = area(eye, [-0.25, 0.25], [-0.15, 0.2], 16);
+    const levels = socket.map((point) => Math.exp(toneOf([point], mean).light - light));
+    const [around, lid] = [toneOf(socket), toneOf(area(eye, [-0.18, 0.18], [0.1, 0.22]))];
+    return [
+      Math.log(quantile(levels, 0.75) - quantile(levels, 0.03) + 0.01),
+      lid.light - light,
+      around.light - light,
+      -Math.min(...skins.map((skin) => hueGap(around, skin))),
+    ];
   });
   // A glint or a shadow can take one eye. Sunglasses take both.
-  return (['contrast', 'light', 'warmth'] as const).map((sign) =>
-    Math.max(...eyes.map((eye) => eye[sign])),
-  );
+  return left.map((sign, index) => Math.max(sign, right[index] ?? sign));
 }
 
 /** A hand puts skin beside the jaw but not beside the temple, and hides that side's edge alone. */

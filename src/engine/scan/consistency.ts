@@ -4,6 +4,10 @@ import type { ViewName } from '@/types/scan';
 import type { Head } from './measure';
 import { dot, ramp } from './statistics';
 
+const USUAL_TURN = 30;
+/** Two turned views are traced less surely than a front and the mean of both. */
+const SIDES_WEIGHT = 0.75;
+
 /** How the front's shape differs from the sides', then what makes one man's views differ. */
 export function compareViews({
   front,
@@ -14,15 +18,21 @@ export function compareViews({
     gap: front.shape.map(
       (value, index) => value - ((left.shape[index] ?? 0) + (right.shape[index] ?? 0)) / 2,
     ),
-    causes: [(left.yaw - right.yaw) / 60, front.nearness, 1],
+    causes: [(left.yaw - right.yaw) / 2 / USUAL_TURN, front.nearness, 1],
   };
 }
 
 /** About 1 for the views of one unchanged head, and 3 when the front is another man's. */
 export function measureMismatch(heads: Record<ViewName, Head>, axes = RULER.identityAxes): number {
   const { gap, causes } = compareViews(heads);
-  const inputs = [...gap, ...causes];
-  return Math.hypot(...axes.map((axis) => dot(axis, inputs))) / Math.sqrt(axes.length);
+  const { left, right } = heads;
+  const betweenSides = left.shape.map((value, index) => value - (right.shape[index] ?? 0));
+  const sizeOf = (inputs: number[]): number =>
+    Math.hypot(...axes.map((axis) => dot(inputs, axis))) / Math.sqrt(axes.length);
+  return Math.max(
+    sizeOf([...gap, ...causes]),
+    SIDES_WEIGHT * sizeOf([...betweenSides, -(left.yaw + right.yaw) / USUAL_TURN]),
+  );
 }
 
 /** 1 when the three views show one unchanged head, falling to 0 when they cannot. */

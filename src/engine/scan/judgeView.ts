@@ -9,7 +9,7 @@ import type {
   ViewReading,
 } from '@/types/scan';
 
-import { findWeakness, scoreParts, type Quality } from './confidence';
+import { findLightHint, findWeakness, scoreParts, type Quality } from './confidence';
 import { faceBoxRatio, findGateFault, findStillFault, type ObservedFrame } from './gates';
 import { readHead, type Head } from './measure';
 import { observePicture } from './observePicture';
@@ -30,7 +30,7 @@ export interface SoundView extends AcceptedView {
   reading: ViewReading;
 }
 
-/** The model guesses at a mouth and chin that it cannot see, and these are how its guesses fail. */
+/** The model guesses at a mouth and chin that a cover or poor light hides, and then fails these gates. */
 const FAULTS_OF_A_GUESS: GateFault[] = ['mouthOpen', 'chinTooHigh', 'chinTooLow'];
 
 function readFrames(frames: ObservedFrame[]): ViewReading {
@@ -52,8 +52,13 @@ export function judgeView(
   const cover = traced && view === 'front' ? findCover(pixels, traced) : null;
   const [frame] = held;
   if (!frame) {
-    const fault = (frames[0] && findGateFault(frames[0], view)) ?? 'noFace';
-    return refuse(cover && FAULTS_OF_A_GUESS.includes(fault) ? cover : fault);
+    const [first] = frames;
+    const fault = (first && findGateFault(first, view)) ?? 'noFace';
+    if (!first || view !== 'front' || !FAULTS_OF_A_GUESS.includes(fault)) return refuse(fault);
+    const weakness = cover ? null : findLightHint(first, view);
+    return weakness
+      ? { status: 'failed', view, fault: 'weakFront', weakness }
+      : refuse(cover ?? fault);
   }
   if (!traced) return refuse('noFace');
   const { mesh } = traced;

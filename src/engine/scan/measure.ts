@@ -11,7 +11,7 @@ import { dot } from './statistics';
 export interface Head {
   shape: number[];
   yaw: number;
-  /** 0 from a studio's distance, and about 1.8 at a forearm's length. */
+  /** 0 from a studio's distance, and about 1.4 at a forearm's length. */
   nearness: number;
 }
 
@@ -19,8 +19,8 @@ export function readHead(mesh: FaceMesh, lens: Lens): Head {
   return {
     shape: readShape(mesh),
     yaw: poseOf(mesh).yaw,
-    // Close up, the model follows perspective less than geometry would. A logarithm fits that.
-    nearness: Math.log(REFERENCE_CM / estimateDistanceCm(mesh, lens)),
+    // Close up, the model follows perspective less than geometry would. A square root fits that.
+    nearness: Math.sqrt(REFERENCE_CM / estimateDistanceCm(mesh, lens)) - 1,
   };
 }
 

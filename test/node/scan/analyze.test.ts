@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 
+import { FAMILY_CENTERS } from '@/data/scan/calibration';
 import { RULER } from '@/data/scan/ruler';
 import { analyzeScan } from '@/engine/scan/analyze';
 import { bandOf, findLightHint } from '@/engine/scan/confidence';
 import { GATES } from '@/engine/scan/gates';
 import { judgeView } from '@/engine/scan/judgeView';
 import { mapViews } from '@/engine/scan/views';
+import { FAMILY_IDS } from '@/types/family';
 
 import { anyShape, between, check, frameOf, lower, movePoints, scanOf, stillOf } from './frames';
 
@@ -108,6 +110,11 @@ test('a Front in poor light is never High however good the sides, and the light 
   );
 });
 
+test('poor light is named before a chin that it may have misplaced', () => {
+  const { front } = scanOf({ front: { evenness: 0.5, pitch: -11 } });
+  expect(front).toMatchObject({ fault: 'weakFront', weakness: 'sideLight' });
+});
+
 test('a Front that would abstain alone is retaken, and one dim side is only marked', () => {
   expect(analyzeScan(scanOf({ front: { brightness: 70 } }), null)).toEqual({
     status: 'failed',
@@ -118,6 +125,17 @@ test('a Front that would abstain alone is retaken, and one dim side is only mark
   const views = scanOf({ left: { brightness: 70 } });
   expect([views.left.weakness, analyzeScan(views, null).confidence]).toEqual(['dim', 0.8]);
 });
+
+test.each(FAMILY_IDS)(
+  'only with a full beard is a %s face told that it was measured with one',
+  (id) => {
+    const isTold = (wears) => {
+      const front = viewOf('front', stillOf('front', { shape: FAMILY_CENTERS[id], wears }));
+      return analyzeScan({ ...scanOf(), front }, null).hasFullBeard;
+    };
+    expect([isTold('fullBeard'), isTold(null)]).toEqual([true, false]);
+  },
+);
 
 test('readings are the median of the frames that passed the gates', () => {
   const frames = [22, 5, 39, 25].map((yaw) => frameOf('left', { yaw }));
