@@ -89,7 +89,7 @@ describe('through the screens', () => {
   const FAR_AWAY = { cameraIntrinsicMatrix: [100_000] };
   let photos, views, commandLine;
   beforeAll(async () => {
-    photos = await readPhotos(models, join(FACES, 'scans/london/119/neutral'), null);
+    photos = await readPhotos(models, join(FACES, 'scans/london/123/neutral'), null);
     views = mapViews((view) => judgeView(view, photos[view]));
     commandLine = analyzeScan(views, null);
     // A man on a border could tip either way.
