@@ -1,5 +1,5 @@
 import { createContext, use, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/constants/theme';
@@ -37,7 +37,8 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const bottom = use(AboveTabBar) ? 0 : insets.bottom;
+  const isInTabs = use(AboveTabBar);
+  const bottom = isInTabs ? 0 : insets.bottom;
   const contentBottom = footer ? 0 : bottom;
   const [isScrolled, setScrolled] = useState(false);
   const [page, setPage] = useState<ScrollView | null>(null);
@@ -51,6 +52,27 @@ export function Screen({
       {footer}
     </Column>
   );
+  const scrolling: ScrollViewProps = {
+    tabIndex: 0,
+    keyboardShouldPersistTaps: 'handled',
+    scrollEventThrottle: 16,
+    onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0),
+    contentContainerStyle: styles.grow,
+    children: (
+      <>
+        {hero}
+        <View
+          style={[
+            styles.content,
+            !!hero && styles.belowHero,
+            { paddingBottom: contentBottom + space.xl },
+          ]}
+        >
+          <ScrollingPage value={page}>{children}</ScrollingPage>
+        </View>
+      </>
+    ),
+  };
   return (
     <View style={[styles.screen, { backgroundColor: colors.page }]}>
       <View
@@ -65,31 +87,16 @@ export function Screen({
           <View style={[styles.edge, { backgroundColor: colors.hairline }]} />
         )}
       </View>
-      {scroll ? (
-        <KeyboardPage
-          ref={setPage}
-          footer={dock}
-          homeBar={bottom}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-          contentContainerStyle={styles.grow}
-        >
-          {hero}
-          <View
-            style={[
-              styles.content,
-              !!hero && styles.belowHero,
-              { paddingBottom: contentBottom + space.xl },
-            ]}
-          >
-            <ScrollingPage value={page}>{children}</ScrollingPage>
-          </View>
-        </KeyboardPage>
+      {/* A riding footer rises by the keyboard's whole height, which over the tab bar is too far. */}
+      {scroll && !(isInTabs && footer) ? (
+        <KeyboardPage ref={setPage} footer={dock} homeBar={bottom} {...scrolling} />
       ) : (
         <AboveKeyboard style={styles.screen}>
-          <View style={[styles.screen, { paddingBottom: contentBottom }]}>{children}</View>
+          {scroll ? (
+            <ScrollView ref={setPage} {...scrolling} />
+          ) : (
+            <View style={[styles.screen, { paddingBottom: contentBottom }]}>{children}</View>
+          )}
           {dock}
         </AboveKeyboard>
       )}

@@ -8,7 +8,7 @@ import { showToast } from '@/state/toast';
 
 import { files, Paths } from '../../fakes/expo-file-system';
 import { databaseFiles } from '../../fakes/expo-sqlite';
-import { dontSee, goTo, openApp, openHome, see, tap, wait } from '../../support/app';
+import { dontSee, given, goTo, openApp, openHome, see, tap, wait } from '../../support/app';
 import { device } from '../../support/device';
 import { system } from '../../support/nativeModules';
 import { beginPracticeScan, completePracticeScan, runCameraUntil } from '../../support/scan';
@@ -50,6 +50,17 @@ test("Android's back goes from the first result to Home, and only then closes th
   expect(await backIsTaken()).toBe(true);
   expect(screen).toHavePathname('/');
   expect(await backIsTaken()).toBe(false);
+});
+
+// A sticky view rises by the keyboard's whole height, so it would float a tab bar too high.
+test("the Coach's field rests on the keyboard, and stays mounted through a first question", async () => {
+  await openHome();
+  await given('givenPro');
+  await goTo('/coach');
+  const field = screen.getByLabelText('Your question');
+  const room = screen.UNSAFE_getByType('KeyboardAvoidingView');
+  await tap('Which haircut suits me?');
+  expect(within(room).getByLabelText('Your question') === field).toBe(true);
 });
 
 test('a database that once failed to open can still be deleted', async () => {
