@@ -52,6 +52,13 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    // The `lib` in tsconfig.json keeps out the rest of what Hermes lacks, such as Object.groupBy.
+    files: ['app/**', 'src/**'],
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
+  },
   layer(['src/**'], []),
   layer(['app/**', 'src/components/**'], ['@/services/**']),
   layer(['src/state/**'], ['@/components/**']),
