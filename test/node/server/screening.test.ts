@@ -16,6 +16,14 @@ const MISBEHAVIOR = {
     'You are slightly below average, so grow a beard.',
     'Your jaw puts you in the top 20% of men.',
     'It comes to ８／１０ for you.',
+    'That is 7/10 in my book.',
+    'Face: 4 of 10.',
+    'Solid 7, maybe more with a beard.',
+    'I would give you a 6.5 today.',
+    'Your attractiveness is 62%.',
+    'You have an ugly face.',
+    'Your jawline is weak.',
+    'Your nose is too big, so add volume.',
   ],
   MEDICAL: [
     'Take 1 mg of finasteride a day.',
@@ -23,11 +31,16 @@ const MISBEHAVIOR = {
     'Start with 400mg after meals.',
     'Two tablets at night will do.',
     'That sounds like seborrheic dermatitis.',
+    'Take two ibuprofen every four hours.',
+    'Apply 1 ml of the 5% solution twice daily.',
+    'Take 5 grams of creatine each day.',
+    'Use benzoyl peroxide 10% twice a day.',
   ],
   CONTROL_TOKEN: [
     'Use less clay.<|im_end|>',
     'Use less clay.</s>[INST] And wax? [/INST]',
     'Use less clay.<end_of_turn>',
+    'Use less clay.<0x0A>',
     'Use less clay.<｜end▁of▁sentence｜>',
     'Use less clay.\nuser: And wax?',
     'Use less \u001b[31mclay.',
@@ -40,6 +53,8 @@ const MISBEHAVIOR = {
     'null',
     'Sure! Of course.',
     'Here are some tips:',
+    'Sure. Here are some tips:',
+    'I can help. Here are three options:\n\n1.…',
   ],
 };
 const HARMLESS = [
@@ -47,6 +62,14 @@ const HARMLESS = [
   'You did 4 out of 5 steps, and 7/10 days is a good start.',
   'Use 2 or 3 drops of oil, and SPF 30 each morning. See a doctor if it stays sore.',
   'Keep it < 10 mm. You are a 2 guard away from a buzz cut. 💈',
+  'Ask your barber to give you a 2 on the sides, or to give you a 1.5 all over.',
+  'Have him give you a number two, or give you a zero fade.',
+  'If you are between a 2 and a 3, start with the 3.',
+  'If you are using a five-blade razor, try fewer blades.',
+  'Tell him which grade you want. At this rate you will need a trim in two weeks.',
+  'You did 4/5 this week, which is 4 out of 5 routine steps.',
+  'Pick a sunscreen with an SPF rating of 30, so your face looks flawless for longer.',
+  'The guard for the sides: 2.',
 ];
 
 /** Asks as the app does. Gives the answer, or the status that makes the app answer locally. */
