@@ -53,6 +53,7 @@ function pendingNews(before: BillingSettings, after: BillingSettings): BillingNe
 function isStillTrue(news: BillingNews, before: BillingSettings, after: BillingSettings): boolean {
   switch (news.about) {
     case 'plan':
+      if (news.outcome === 'paid' && after.plan?.state !== 'active') return false;
       return after.entitlement === 'pro';
     case 'purchase':
       return !isDelivered(before, after, news.productId);

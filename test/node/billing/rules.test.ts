@@ -188,3 +188,13 @@ describe('a pending purchase that the store stops listing', () => {
     expect(newsAfter(waiting, withAnswer(waiting, word, day(days)))).toMatchObject([{ outcome }]);
   });
 });
+
+test('a payment that he has not heard of is no news once the next one has failed', () => {
+  const hear = (record, state, time) => {
+    const after = withAnswer(record, answer('monthly', { state }), time);
+    return { ...after, billingNews: newsAfter(record, after) };
+  };
+  const paid = hear(confirmed('monthly', { state: 'grace' }), 'active', day(1));
+  expect(paid.billingNews).toEqual([{ about: 'plan', outcome: 'paid' }]);
+  expect(hear(paid, 'grace', day(32)).billingNews).toEqual([]);
+});
