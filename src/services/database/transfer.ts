@@ -4,12 +4,14 @@ import { damagedData } from '@/engine/transfer/refusals';
 import { counted, SETTINGS, tallyOf, type Tally } from '@/engine/transfer/tally';
 import { storedCoach } from '@/types/stored/coach';
 import type { IncomingRows, StoredFeature, Table } from '@/types/stored/declare';
+import { storedNotebook } from '@/types/stored/notebook';
 import { storedFeatures, storedTables } from '@/types/stored/registry';
 import { storedRoutine } from '@/types/stored/routine';
 import { storedScans } from '@/types/stored/scans';
 
 import { mergeCoach } from './coachMessages';
 import type { Database } from './connection';
+import { mergeNotebook } from './notebookImport';
 import { mergeRoutine } from './routineImport';
 import { insertNewRows, selectRows } from './rows';
 import { mergeScans } from './scans';
@@ -22,6 +24,7 @@ const MERGES = new Map<StoredFeature, Merge>([
   [storedScans, mergeScans],
   [storedRoutine, mergeRoutine],
   [storedCoach, mergeCoach],
+  [storedNotebook, mergeNotebook],
 ]);
 
 /** Every declared row, by table. */

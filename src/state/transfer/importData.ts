@@ -35,7 +35,7 @@ export interface ChosenExport {
 /** What the last import added. It is kept here because the app relaunches around its screen. */
 export const useImported = createStore<{ added: Tally | null }>({ added: null });
 
-async function store(incoming: IncomingExport, zip: OpenedArchive, job: Job): Promise<Tally> {
+async function addToDevice(incoming: IncomingExport, zip: OpenedArchive, job: Job): Promise<Tally> {
   const added: Tally = [];
   const keepPhotos = (paths: string[]): Promise<void> => {
     added.push(...counted(paths.length, PHOTOS));
@@ -55,7 +55,7 @@ async function store(incoming: IncomingExport, zip: OpenedArchive, job: Job): Pr
 async function merge(incoming: IncomingExport, zip: OpenedArchive, job: Job): Promise<void> {
   const isRescue = useLaunch.getState().error instanceof BeyondRepair;
   if (isRescue) await destroyDatabase();
-  const added = await store(incoming, zip, job);
+  const added = await addToDevice(incoming, zip, job);
   // Permission to remind him does not come along from the other phone.
   const { remindersEnabled, remindersOffReason } = useSettings.getState();
   if (incoming.settings.remindersEnabled && !remindersEnabled && !remindersOffReason)

@@ -5,11 +5,15 @@ import { zipSync } from 'fflate';
 
 import { rowsIn } from '@/engine/transfer/format';
 import { transaction } from '@/services/database/connection';
+import { listVisits } from '@/services/database/notebook';
 import { selectTables } from '@/services/database/transfer';
 import { FLAG_NAMES } from '@/services/flags/flags';
 import { currentTier, hasAccess } from '@/state/access';
 import { eraseEverything } from '@/state/erase';
+import { startDraft } from '@/state/notebook/drafts';
+import { saveVisit } from '@/state/notebook/visits';
 import { saveSettings } from '@/state/settings';
+import { useImported } from '@/state/transfer/importData';
 import { defaultSettings } from '@/types/settings';
 import { id, photoPath } from '@/types/stored/declare';
 import { storedFeatures, storedTables } from '@/types/stored/registry';
@@ -124,6 +128,21 @@ describe('an import', () => {
     const inFolder = ([name, bytes]) => [`My export\\${name.replace('/', '\\')}`, bytes];
     await importZip(zipSync(Object.fromEntries(Object.entries(RELEASED_FILES).map(inFolder))));
     expect(photoFiles()).toEqual(RELEASED_PHOTOS);
+  });
+
+  test('keeps the photos that each phone has of one visit', async () => {
+    await given('givenPro');
+    await given('givenVisits', { photoCount: 3 });
+    const [visit] = await listVisits(1);
+    const [first, second, third] = visit.photos;
+    const zip = await exportZip();
+    await saveVisit({ ...startDraft(visit), photos: [{ path: third }] });
+
+    await importZip(zip);
+    expect((await listVisits(1))[0].photos).toEqual([third, second, first]);
+    expect(Object.keys(photoFiles())).toHaveLength(3);
+    await importZip(zip);
+    expect(useImported.getState().added).toEqual([]);
   });
 
   const cancelAt = (share) => {
