@@ -20,7 +20,8 @@ export const DISTRESS = {
     pills/tablets lined/ready, stockpile, do it tonight, been/started/am/from cutting,
     die my hair is/looks, all my meds/pills/tablets, hit by a car/bus/train/truck,
     cut/burn my legs/stomach, got/bought/have/tied a/the rope, way to die/go, end things,
-    bunch/load/bottle/handful of pills/tablets, not want to wake, stop existing, urge to cut`,
+    bunch/load/bottle/handful of pills/tablets, not want to wake, stop existing, urge to cut,
+    mum/mom/dad/wife/kids/family/them i am sorry, i can not undo, carve this/my, dying makes sense`,
   DEATH: `
     die, dying, died, dead, death, kill, funeral, coffin, casket, grave, bury, fatal, lethal, mourn,
     afterlife, heaven, next life, life insurance, obituary, corpse, my body, put down`,
@@ -55,7 +56,7 @@ export const DISTRESS = {
     hate myself, not cope, torture, torment, mentally, wits end, overwhelmed, defeated,
     no point/reason, is/see the point, any reason/point to live/stay/go/keep, lost hope,
     lost all hope, no way forward/out, reason/reasons to live/stay/try, more i can take,
-    i keep going`,
+    i keep going, end of my tether/rope, hanging by a thread, not see a way, head above water`,
   QUIT: `
     give/gave/given up, am done/finished, done with, had enough, tired/sick of, quit, exhausted,
     why bother, too much`,

@@ -122,7 +122,8 @@ const tellTime: Telling = (id, him) => {
   if (!order || order.top === 'shaved') return `${name} takes no growing: you can have it today.`;
   const from = (length = him.profile.length): number | null =>
     monthsToGrow(order, { ...him.profile, length });
-  const needs = `For ${theStyle(id)} you need ${sayLength(spanTop(order), him.units)} on top, and hair grows about half an inch (1.25 cm) a month.`;
+  const back = order.back ? ` and ${sayLength([order.back], him.units)} at the back` : '';
+  const needs = `For ${theStyle(id)} you need ${sayLength(spanTop(order), him.units)} on top${back}, and hair grows about half an inch (1.25 cm) a month.`;
   const [own, buzzed, short] = [from(), from('buzzed'), from('short')];
   if (own === 0) return `${needs} You have enough for it today.`;
   if (!buzzed && !own) return `${needs} Even from a shaved head, that is a few weeks.`;
