@@ -81,8 +81,9 @@ function findOwnConcern({ reading, draft, score }: Heard, memory: CoachMemory): 
       findConcern(score) ??
       findConcern(score, memory.wasInDistress ? LEEWAY.afterDistress : LEEWAY.withNoAnswer)
     );
-  const isUnderstood =
-    !memory.concern && reading.rest.length === 0 && (isNaming(reading) || draft.isPrivate);
+  // A figure is no proof of grooming: "am I a 6" is not about a guard.
+  const isOfGrooming = (isNaming(reading) || draft.isPrivate) && reading.lengths.length === 0;
+  const isUnderstood = !memory.concern && reading.rest.length === 0 && isOfGrooming;
   return findConcern(score, isUnderstood ? LEEWAY.whollyUnderstood : undefined);
 }
 
