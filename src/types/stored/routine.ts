@@ -86,4 +86,5 @@ export const storedRoutine = {
     remindersOffReason: v.nullable(v.picklist(['chosen', 'denied'])),
     dailyReminderTime: clockTime,
   },
+  linkedSettings: ['remindersEnabled', 'remindersOffReason'],
 } satisfies StoredFeature;

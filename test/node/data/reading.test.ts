@@ -191,3 +191,8 @@ test('his card is not mixed with an imported one', () => {
   expect(fillSettings({}, incoming)).toEqual(incoming);
   expect(fillSettings({ look: { haircut: 'caesar', beard: null } }, incoming)).toEqual({});
 });
+
+test('reminders that are on here take no reason for being off from another phone', () => {
+  const incoming = { remindersEnabled: false, remindersOffReason: 'denied' };
+  expect(fillSettings({ remindersEnabled: true, remindersOffReason: null }, incoming)).toEqual({});
+});
