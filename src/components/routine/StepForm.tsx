@@ -12,7 +12,8 @@ import { TopBar } from '@/components/ui/TopBar';
 import { describeFailure } from '@/engine/failure';
 import { DAY_START, EVENING_START } from '@/engine/routine/localTime';
 import { EVERY_DAY } from '@/engine/routine/schedule';
-import { findTitleFault, TITLE_LIMIT, titleLength } from '@/engine/routine/steps';
+import { findTitleFault, TITLE_LIMIT } from '@/engine/routine/steps';
+import { tidyLength } from '@/engine/typedText';
 import { useAccess } from '@/state/access';
 import { forgetDraft, keepDraft, useDrafts, type StepDraft } from '@/state/routine/drafts';
 import { useWillRemind } from '@/state/routine/reminders';
@@ -124,7 +125,7 @@ export function StepForm({ step }: { step?: RoutineStep }): ReactNode {
         returnKeyType="done"
         readOnly={!canEdit}
         value={draft.title}
-        error={showsFaults || titleLength(draft.title) > TITLE_LIMIT ? titleFault : null}
+        error={showsFaults || tidyLength(draft.title) > TITLE_LIMIT ? titleFault : null}
         onChangeText={(title) => change({ title })}
         onSubmitEditing={save}
       />

@@ -4,7 +4,7 @@ import { dateKey } from '@/types/stored/declare';
 import { PHOTO_POSITIONS } from '@/types/stored/notebook';
 import * as v from '@/types/stored/valibot';
 
-import { tidyTitle, titleLength } from '../routine/steps';
+import { tidyLength, tidyLine } from '../typedText';
 
 export const PHOTO_LIMIT = PHOTO_POSITIONS.length;
 export const EARLIEST_DATE: DateKey = '2000-01-01';
@@ -14,12 +14,12 @@ const TEXT_LIMITS = { barber: 60, ownLine: 200, nextTime: 500 };
 export const tidyNote = (typed: string): string =>
   typed
     .split(/\r\n?|\n/)
-    .map(tidyTitle)
+    .map(tidyLine)
     .filter(Boolean)
     .join('\n');
 
 export function findTextFault(field: keyof typeof TEXT_LIMITS, typed: string): string | null {
-  const length = titleLength(typed);
+  const length = tidyLength(typed);
   return length > TEXT_LIMITS[field]
     ? `That has ${length} characters. Shorten it to ${TEXT_LIMITS[field]} or fewer.`
     : null;
@@ -62,6 +62,6 @@ export const visitOfDraft = ({ followedCard, ...draft }: VisitDraft): Visit => (
   ...draft,
   card: followedCard ? draft.card : null,
   photos: draft.photos.map(({ path }) => path),
-  barber: tidyTitle(draft.barber),
+  barber: tidyLine(draft.barber),
   nextTime: tidyNote(draft.nextTime),
 });

@@ -1,32 +1,24 @@
 import { starterSteps } from '@/data/starterSteps';
 import type { Agenda, RoutineStep, TimeOfDay } from '@/types/routine';
 
+import { tidyLength, tidyLine } from '../typedText';
+
 export const TITLE_LIMIT = 60;
 export const STEP_LIMIT = 100;
 
 // Joiners and variation selectors stay in a title, since emoji and some scripts need them.
 const SHOWS_NOTHING = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
 
-/** A title as it is saved: on one line, with single spaces. */
-export const tidyTitle = (typed: string): string =>
-  typed
-    .normalize('NFC')
-    .replace(/[\s\p{Cc}\u200B]+/gu, ' ')
-    .trim();
-
-/** Counts code points, as SQLite does, so an emoji is not two characters. */
-export const titleLength = (typed: string): number => Array.from(tidyTitle(typed)).length;
-
 export function findTitleFault(typed: string): string | null {
-  if (SHOWS_NOTHING.test(tidyTitle(typed))) return 'Give this step a title, such as “Wash face”.';
-  const length = titleLength(typed);
+  if (SHOWS_NOTHING.test(tidyLine(typed))) return 'Give this step a title, such as “Wash face”.';
+  const length = tidyLength(typed);
   return length > TITLE_LIMIT
     ? `That title has ${length} characters. Shorten it to ${TITLE_LIMIT} or fewer.`
     : null;
 }
 
 export function hasStepTitled(steps: readonly RoutineStep[], title: string): boolean {
-  const wanted = tidyTitle(title).toLowerCase();
+  const wanted = tidyLine(title).toLowerCase();
   return steps.some((step) => step.title.toLowerCase() === wanted);
 }
 

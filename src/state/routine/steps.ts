@@ -10,11 +10,11 @@ import {
   reorder,
   STEP_LIMIT,
   stepsInCard,
-  tidyTitle,
   withoutStep,
   withStepAdded,
   withStepsChanged,
 } from '@/engine/routine/steps';
+import { tidyLine } from '@/engine/typedText';
 import { deleteForGood } from '@/services/photos/owners';
 import type { Routine, RoutineStep, StepDetails } from '@/types/routine';
 
@@ -25,7 +25,7 @@ import { changeRoutine, loadRoutine } from './saving';
 function checked(step: RoutineStep): RoutineStep {
   const fault = findTitleFault(step.title) ?? findScheduleFault(step.schedule);
   if (fault) throw new Refusal(fault);
-  return { ...step, title: tidyTitle(step.title) };
+  return { ...step, title: tidyLine(step.title) };
 }
 
 function findStep(steps: readonly RoutineStep[], id: string): RoutineStep {

@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import { buildCloudQuestion } from '@/engine/cloud/contract';
 import { isSafeServerUrl } from '@/engine/cloud/serverUrl';
 import { checkQuestion } from '@/engine/coach/question';
-import { findTitleFault, tidyTitle } from '@/engine/routine/steps';
+import { findTitleFault } from '@/engine/routine/steps';
+import { tidyLine } from '@/engine/typedText';
 import { cloudCoachAt } from '@/services/cloud/cloudCoach';
 
 import { BODY, ID, startModel, startServer } from '../server/harness';
@@ -44,7 +45,7 @@ test('the server accepts whatever the app accepts', async () => {
     .filter(({ ok }) => ok);
   const title = text(60)
     .filter((typed) => !findTitleFault(typed))
-    .map(tidyTitle);
+    .map(tidyLine);
   await fc.assert(
     fc.asyncProperty(
       questions,

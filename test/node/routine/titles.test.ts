@@ -1,4 +1,5 @@
-import { findTitleFault, tidyTitle } from '@/engine/routine/steps';
+import { findTitleFault } from '@/engine/routine/steps';
+import { tidyLine } from '@/engine/typedText';
 
 test.each([
   ['  Wash   face ', 'Wash face'],
@@ -9,7 +10,7 @@ test.each([
   ['🧔‍♂️ “Dad’s” oil', '🧔‍♂️ “Dad’s” oil'],
 ])('the title %j is saved as %j', (typed, saved) => {
   expect(findTitleFault(typed)).toBeNull();
-  expect(tidyTitle(typed)).toBe(saved);
+  expect(tidyLine(typed)).toBe(saved);
 });
 
 test.each(['', '   ', '\n', '\u200B\u200D', '\u3164'])('the title %j is blank', (typed) => {
