@@ -1,5 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
+import { clamp } from '@/engine/clamp';
+
 const GAP_MS = 2;
 const LONGEST_WAIT_MS = 5000;
 
@@ -11,7 +13,7 @@ export function paceShedding(): () => Promise<void> {
   let nextAt = 0;
   return async () => {
     const now = performance.now();
-    const wait = Math.min(Math.max(nextAt - now, 0), LONGEST_WAIT_MS);
+    const wait = clamp(nextAt - now, 0, LONGEST_WAIT_MS);
     nextAt = now + wait + GAP_MS;
     if (wait > 0) await pause(wait);
   };

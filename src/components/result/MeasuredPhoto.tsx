@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { schemes } from '@/constants/theme';
+import { clamp } from '@/engine/clamp';
 import { boundsOf } from '@/engine/geometry';
 import { usePhotoUri } from '@/state/scan/library';
 import type { FaceOverlay, Point } from '@/types/scan';
@@ -26,7 +27,7 @@ export function MeasuredPhoto({
   const height = Math.max((SIZE * FACE_SHARE) / face.height, SIZE, SIZE / overlay.aspectRatio);
   const width = height * overlay.aspectRatio;
   const centered = (middle: number, extent: number): number =>
-    Math.min(0, Math.max(SIZE - extent, SIZE / 2 - middle * extent));
+    clamp(SIZE / 2 - middle * extent, SIZE - extent, 0);
   const left = centered(face.left + face.width / 2, width);
   const top = centered(face.top + face.height / 2, height);
 

@@ -3,6 +3,7 @@ import { millisecondsInDay as DAY } from 'date-fns/constants';
 
 import type { BillingSettings, ProductId, SubscriptionId } from '@/types/billing';
 
+import { clamp } from '../clamp';
 import { isOngoing, planInForce } from './entitlement';
 import { noteTime, steadyTime } from './steadyClock';
 
@@ -19,7 +20,7 @@ function trustedUntil({ entitlementSource, plan, planConfirmedAt }: BillingSetti
   const onePeriodOn = planConfirmedAt + LONGEST_PERIOD[entitlementSource];
   if (!plan?.endsAt) return onePeriodOn;
   // The plan was in force when confirmed, which bounds its end however wrong the clock was.
-  const end = Math.min(Math.max(Date.parse(plan.endsAt), planConfirmedAt), onePeriodOn);
+  const end = clamp(Date.parse(plan.endsAt), planConfirmedAt, onePeriodOn);
   return plan.renews ? end + RENEWAL_LEEWAY : end;
 }
 

@@ -1,6 +1,8 @@
 import { between, distance } from '@/engine/geometry';
 import type { Point } from '@/types/scan';
 
+import { clamp } from '../clamp';
+
 /** A start point, then two handles and an end point for each cubic Bézier segment. */
 export type Curve = readonly Point[];
 
@@ -30,7 +32,7 @@ export const chord = (curve: Curve): number =>
 
 /** Rises gently from 0 to 1 as `share` does, and holds beyond them. */
 export function eased(share: number): number {
-  const held = Math.max(0, Math.min(1, share));
+  const held = clamp(share, 0, 1);
   return held * held * (3 - 2 * held);
 }
 

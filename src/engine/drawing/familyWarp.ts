@@ -4,6 +4,7 @@ import { between, distance } from '@/engine/geometry';
 import type { FamilyId } from '@/types/family';
 import type { Point } from '@/types/scan';
 
+import { clamp } from '../clamp';
 import { eased, flatten, heading, placeIn, plus, pointAlong } from './curve';
 import { readFigures } from './figures';
 import type { Warp } from './marks';
@@ -55,7 +56,7 @@ function sideWarp(familyId: FamilyId): Warp {
     const near = (spot: Point): number => Math.exp(-((distance(spot, point) / 20) ** 2));
     const { x, y } = plus(plus(point, jaw, near(SIDE_JAW)), chin, near(SIDE_CHIN));
     // Only the skull and the jaw stretch: from brow to nose he stays as drawn.
-    const held = Math.max(BROW_LEVEL, Math.min(NOSE_LEVEL, y));
+    const held = clamp(y, BROW_LEVEL, NOSE_LEVEL);
     return { x, y: held + (y - held) * stretch };
   };
 }

@@ -4,6 +4,7 @@ import { between } from '@/engine/geometry';
 import { isShorter } from '@/engine/guidance/lengths';
 import type { HairOrder } from '@/types/barberCard';
 
+import { clamp } from '../clamp';
 import { SKULL_DEPTH } from './clipping';
 import { eased, flipped } from './curve';
 import { bent, isMass } from './hair';
@@ -30,8 +31,8 @@ function clearOf(fade: FadeHeight, view: HeadView): Warp {
     const start = from + slope * depth + 12 - GRADING;
     if (y <= start) return { x, y };
     const level = start + GRADING * Math.tanh((y - start) / GRADING);
-    const skull = radius * Math.sqrt(1 - Math.min(1, Math.max(0, 78 - level) / 52) ** 2);
-    const laid = Math.max(middle - skull, Math.min(middle + skull, x));
+    const skull = radius * Math.sqrt(1 - clamp((78 - level) / 52, 0, 1) ** 2);
+    const laid = clamp(x, middle - skull, middle + skull);
     const ends = x + (laid - x) * eased((y - start) / GRADING);
     const behindFace = { front: (Math.abs(x) - 30) / 7, side: (28 - x) / 14, back: 1 }[view];
     // A burst fade leaves the back of the head as it is.

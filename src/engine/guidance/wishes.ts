@@ -3,6 +3,7 @@ import { TOP_TODAY } from '@/data/styles/hairQuestions';
 import type { Answer, HairProfile } from '@/types/hairProfile';
 import type { BeardId, HaircutId, StyleId } from '@/types/styleIds';
 
+import { clamp } from '../clamp';
 import { BEARD_PLACES, orderHaircut } from './card/orders';
 import { isHaircut, styleOf } from './catalog';
 import { lengthAsItSits } from './growth';
@@ -29,8 +30,7 @@ const BEARD_WISHES: Record<Answer<'beardWish'>, Range> = {
 /** Growing from nothing starts as growing from a buzz cut does. */
 const LEAST_TO_GROW_MM = TOP_TODAY.buzzed;
 
-const outside = (mm: number, [least, most]: Range): number =>
-  lengthGap(mm, Math.min(most, Math.max(least, mm)));
+const outside = (mm: number, [least, most]: Range): number => lengthGap(mm, clamp(mm, least, most));
 
 function missGoal(id: HaircutId, profile: HairProfile): number {
   const { goal, length, hairline } = profile;

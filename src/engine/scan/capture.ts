@@ -1,6 +1,7 @@
 import type { Observation } from '@/types/observation';
 import type { GateFault, LightWeakness, ViewName } from '@/types/scan';
 
+import { clamp } from '../clamp';
 import { findLightHint } from './confidence';
 import { findGateFault } from './gates';
 
@@ -37,7 +38,7 @@ export function advanceHold(
   if (!hold)
     return { frames, heldMs: 0, hint: fault, hintSeenAt: now, lastFrameAt: now, blockedMs: {} };
 
-  const elapsed = Math.min(Math.max(now - hold.lastFrameAt, 0), LONGEST_FRAME_MS);
+  const elapsed = clamp(now - hold.lastFrameAt, 0, LONGEST_FRAME_MS);
   const heldMs = frames.length > 1 ? hold.heldMs + elapsed : 0;
   const takesHint = fault
     ? fault === hold.hint || now - hold.hintSeenAt >= HINT_LINGER_MS

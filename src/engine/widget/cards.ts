@@ -1,6 +1,7 @@
 import type { Agenda, Routine, RoutineStep } from '@/types/routine';
 import type { WidgetCard } from '@/types/widget';
 
+import { clamp } from '../clamp';
 import { isAllPaused, nextStep, upcomingSteps } from '../routine/agenda';
 import { formatTime } from '../routine/clockTime';
 import { dayOn } from '../routine/days';
@@ -55,7 +56,7 @@ export function routineCard(source: CardSource, agenda: Agenda, isEvening: boole
   const next = nextStep(agenda, isEvening);
   const listed = agenda.steps.filter(({ id }) => markOf(source.marks, id, date) !== 'skipped');
   const stepBeforeNext = next ? listed.indexOf(next) - 1 : total;
-  const first = Math.max(0, Math.min(stepBeforeNext, listed.length - LISTED_STEPS));
+  const first = clamp(stepBeforeNext, 0, listed.length - LISTED_STEPS);
   const { title, detail } = headlineOf(source, agenda, next);
   return {
     done,

@@ -9,6 +9,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
+import { clamp } from '@/engine/clamp';
 import { describeDue, describeInterval, type NextCut } from '@/engine/notebook/nextCut';
 import { daysBetween } from '@/engine/routine/calendar';
 import { monthAndDay } from '@/engine/routine/wording';
@@ -46,10 +47,7 @@ export function NextCutRow({ nextCut }: { nextCut: NextCut }): ReactNode {
             color="muted"
           />
         </Row>
-        <ProgressBar
-          label="Time since your last cut"
-          share={Math.max(0, Math.min(1, 1 - inDays / days))}
-        />
+        <ProgressBar label="Time since your last cut" share={clamp(1 - inDays / days, 0, 1)} />
       </Touchable>
       {isChoosing && <IntervalSheet nextCut={nextCut} onClose={() => setChoosing(false)} />}
     </>
