@@ -30,9 +30,12 @@ export const useComposer = createStore<Composer>({ draft: '', fault: null, isAsk
 export const editDraft = (draft: string): void => useComposer.setState({ draft, fault: null });
 
 /** A full disk never keeps an answer from him: it may be the one that says to call for help. */
-async function save(exchange: Exchange): Promise<void> {
+async function save(exchange: Exchange, work: AbortSignal): Promise<void> {
   try {
-    await transaction((db) => saveExchange(db, exchange));
+    await transaction(async (db) => {
+      // He may have deleted the conversation while this waited for its turn.
+      if (!work.aborted) await saveExchange(db, exchange);
+    });
   } catch (error) {
     useComposer.setState({ fault: `This answer could not be saved. ${describeFailure(error)}` });
   }
@@ -41,7 +44,7 @@ async function save(exchange: Exchange): Promise<void> {
 async function converse(exchange: Exchange, work: AbortSignal): Promise<void> {
   const request = cloudRequests.signal();
   useThread.setState(({ exchanges = [] }) => ({ exchanges: [exchange, ...exchanges] }));
-  await save(exchange);
+  await save(exchange, work);
   if (exchange.question.status !== 'pending') return;
 
   const text = await askCloud(exchange.question.text, request);
@@ -53,7 +56,7 @@ async function converse(exchange: Exchange, work: AbortSignal): Promise<void> {
   useThread.setState(({ exchanges = [] }) => ({
     exchanges: exchanges.map((shown) => (shown === exchange ? settled : shown)),
   }));
-  await save(settled);
+  await save(settled, work);
 }
 
 async function prepare(text: string): Promise<Exchange> {

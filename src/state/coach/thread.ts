@@ -66,7 +66,9 @@ export function onNewAnswer(listener: (text: string) => void): () => void {
 }
 
 export async function deleteConversation(): Promise<void> {
-  await deleteForGood(deleteExchanges);
-  dropCoachWork();
+  await deleteForGood(async (db) => {
+    await deleteExchanges(db);
+    dropCoachWork();
+  });
   useThread.setState({ exchanges: [], hasEarlier: false });
 }

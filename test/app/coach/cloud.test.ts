@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { REFUSALS } from '@/data/coach/refusals/wording';
 import { services } from '@/services/chosen';
 import { consentToCloud, turnCloudOn } from '@/state/coach/cloud';
+import { deleteConversation } from '@/state/coach/thread';
 import { eraseEverything } from '@/state/erase';
 import { useSettings } from '@/state/settings';
 
@@ -242,6 +243,20 @@ describe('a question to Cloud', () => {
       'user cloud failed',
       'coach local sent',
     ]);
+  });
+
+  test('does not bring back a conversation that he deletes as it is answered', async () => {
+    await openCloudCoach();
+    let answer;
+    cloud.respond = () => new Promise((resolve) => (answer = resolve));
+    await askCoach(QUESTION);
+    await act(() => {
+      const deleting = deleteConversation();
+      answer(CLOUD_ANSWER);
+      return deleting;
+    });
+    await wait();
+    expect(await savedMessages()).toEqual([]);
   });
 
   test('leaves nothing behind when Delete all overtakes it', async () => {
