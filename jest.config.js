@@ -3,6 +3,9 @@ const moduleNameMapper = {
   '^@/services/chosen$': '<rootDir>/test/support/chosen',
   '^@/(.*)$': '<rootDir>/src/$1',
 };
+const transform = {
+  '(^(?!.*node_modules)|/expo-router/build/).*\\.[jt]sx?$': '<rootDir>/test/support/transformer.js',
+};
 const untranspiled = [
   '.*react-native',
   '.*expo',
@@ -27,6 +30,7 @@ module.exports = {
     {
       displayName: 'node',
       roots: ['<rootDir>/test/node'],
+      transform: { ...transform, '\\.[jt]sx?$': 'babel-jest' },
       moduleNameMapper,
       transformIgnorePatterns,
       sandboxInjectedGlobals,
@@ -36,6 +40,7 @@ module.exports = {
       preset: 'jest-expo',
       roots: ['<rootDir>/test/app'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpFakes.ts'],
+      transform,
       moduleNameMapper,
       transformIgnorePatterns,
       sandboxInjectedGlobals,
