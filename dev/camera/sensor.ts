@@ -1,3 +1,4 @@
+import { clamp } from '@/engine/clamp';
 import { boundsOf } from '@/engine/geometry';
 import { observePicture } from '@/engine/scan/observePicture';
 import type { FaceMesh, Observation, RgbaImage } from '@/types/observation';
@@ -24,7 +25,7 @@ function crossings(outline: Point[], y: number): number[] {
     if (from.y <= y !== to.y <= y)
       xs.push(from.x + ((y - from.y) / (to.y - from.y)) * (to.x - from.x));
   });
-  return xs.map((x) => Math.round(Math.min(FRAME.width, Math.max(0, x)))).sort((a, b) => a - b);
+  return xs.map((x) => Math.round(clamp(x, 0, FRAME.width))).sort((a, b) => a - b);
 }
 
 function rasterize(patches: Patch[]): RgbaImage {

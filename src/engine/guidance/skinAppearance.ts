@@ -2,6 +2,7 @@ import { distance } from '@/engine/geometry';
 import { mean, median } from '@/engine/scan/statistics';
 import type { Evenness, Shine, SkinAppearance, SkinZone } from '@/types/guidance';
 
+import { clamp } from '../clamp';
 import { blend, luminance, toLab, type Rgb } from './photo/color';
 import type { SkinPatch } from './photo/patches';
 import { topShare } from './photo/sample';
@@ -20,7 +21,7 @@ const meanOfHighest = (values: number[], share: number): number =>
 function measureShine(color: Rgb, own: Rgb): number {
   const ownRatio = Math.min(own.b / own.r, 0.9);
   const whiter = (color.b - color.r * ownRatio) / (1 - ownRatio);
-  const added = Math.max(0, Math.min(whiter, luminance(color) - luminance(own)));
+  const added = clamp(luminance(color) - luminance(own), 0, whiter);
   return toLab({ r: own.r + added, g: own.g + added, b: own.b + added }).l - toLab(own).l;
 }
 

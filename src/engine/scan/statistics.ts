@@ -1,3 +1,5 @@
+import { clamp } from '../clamp';
+
 export function mean(values: readonly number[]): number {
   'worklet';
   return values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -21,7 +23,7 @@ export function spread(values: readonly number[]): number {
 
 /** 0 at `from`, 1 at `to`, a straight line between them and flat beyond. */
 export function ramp(value: number, from: number, to: number): number {
-  return Math.min(1, Math.max(0, (value - from) / (to - from)));
+  return clamp((value - from) / (to - from), 0, 1);
 }
 
 export function dot(a: readonly number[], b: readonly number[]): number {
