@@ -6,11 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
+import { counting } from '@/data/phrases';
 import { formatDate } from '@/engine/dates';
 import { isAllPaused } from '@/engine/routine/agenda';
 import { momentOf } from '@/engine/routine/calendar';
 import { isComplete } from '@/engine/routine/days';
-import { countDays, describeCount, monthAndDay } from '@/engine/routine/wording';
+import { describeCount, monthAndDay } from '@/engine/routine/wording';
 import { useChartPage } from '@/state/routine/chart';
 import { useRoutine } from '@/state/routine/routine';
 
@@ -18,11 +19,11 @@ import { StreakBars } from './StreakBars';
 
 function Figure({ label, days }: { label: string; days: number }): ReactNode {
   return (
-    <Column fill accessible role="group" aria-label={`${label}: ${countDays(days)}`}>
+    <Column fill accessible role="group" aria-label={`${label}: ${counting(days, 'day')}`}>
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <Text variant="title">{countDays(days)}</Text>
+      <Text variant="title">{counting(days, 'day')}</Text>
     </Column>
   );
 }
@@ -53,7 +54,9 @@ export function StreakCard(): ReactNode {
             {monthAndDay(first)} – {formatDate(momentOf(last))}
           </Text>
           <Text variant="caption" color="muted" align="center">
-            {pagesBack > 0 ? `${countDays(days.filter(isComplete).length)} complete` : todayLine}
+            {pagesBack > 0
+              ? `${counting(days.filter(isComplete).length, 'day')} complete`
+              : todayLine}
           </Text>
         </Column>
         <IconButton

@@ -6,14 +6,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
+import { counting } from '@/data/phrases';
 import { agendaOn, isAllPaused, nextStep } from '@/engine/routine/agenda';
 import { runProgress } from '@/engine/routine/run';
-import {
-  countDays,
-  describeSettled,
-  describeSettledToday,
-  weekdayName,
-} from '@/engine/routine/wording';
+import { describeSettled, describeSettledToday, weekdayName } from '@/engine/routine/wording';
 import { useAccess } from '@/state/access';
 import { startRun } from '@/state/routine/run';
 import { useRoutine, useRoutineLoaded } from '@/state/routine/routine';
@@ -44,7 +40,7 @@ function useSummaryWords(agenda: Agenda): { title: string; message: string } {
   const title = describeSettledToday(agenda);
   if (steps.length === 0) return { title, message: 'Add a step first.' };
   if (agenda.total === 0) return { title, message: 'A day off leaves your streak as it is.' };
-  return { title, message: `That makes a streak of ${countDays(streak.current)}.` };
+  return { title, message: `That makes a streak of ${counting(streak.current, 'day')}.` };
 }
 
 /** Where a day stands, once its run is over or when none is open. */

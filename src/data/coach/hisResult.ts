@@ -3,13 +3,17 @@ import type { Swatch } from '@/types/guidance';
 import { GAP_WORDS } from '../evidenceWords';
 import { families } from '../families';
 import { palettes } from '../palettes';
+import { listWords, uncapitalize } from '../phrases';
 import { WEAKNESS_WORDS } from '../scanWords';
 import { evennessWords, shineWords, SKIN_FOOTER } from '../skinWords';
 import { FAMILY_SHAPES } from './familyAdvice';
-import { inWords, paragraphs, say, uncapitalize } from './sentences';
+import { paragraphs, say } from './sentences';
 
 const nameAll = (list: readonly Swatch[]): string =>
-  inWords(list.map(({ name }) => name.toLowerCase()));
+  listWords(
+    list.map(({ name }) => name.toLowerCase()),
+    'and',
+  );
 
 export function tellFamily({ facts: { face, nearFamilyId }, family }: Him): string {
   const near = nearFamilyId ? `, close to ${families[nearFamilyId].name}` : '';
@@ -49,7 +53,8 @@ export function tellSkinSteps({ facts: { skin } }: Him): string | undefined {
   const suggestions = [shineWords[skin.shine], evennessWords[skin.evenness]].flatMap(
     (words) => words.suggestions,
   );
-  return `Your skin result suggests these steps: ${inWords(suggestions.map(({ title }) => uncapitalize(title)))}.`;
+  const steps = suggestions.map(({ title }) => uncapitalize(title));
+  return `Your skin result suggests these steps: ${listWords(steps, 'and')}.`;
 }
 
 export function tellSkin(him: Him): string {
@@ -60,7 +65,7 @@ export function tellSkin(him: Him): string {
       'You have no skin result yet. It takes a scan with High confidence, in soft, even light.'
     );
   const [shine, evenness] = [shineWords[skin.shine], evennessWords[skin.evenness]];
-  const where = skin.shineZones.length > 0 ? ` on your ${inWords(skin.shineZones)}` : '';
+  const where = skin.shineZones.length > 0 ? ` on your ${listWords(skin.shineZones, 'and')}` : '';
   return paragraphs(
     `Shine: ${uncapitalize(shine.name)}${where}. ${shine.meaning} Tone: ${uncapitalize(evenness.name)}. ${evenness.meaning}`,
     tellSkinSteps(him),

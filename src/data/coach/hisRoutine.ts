@@ -1,6 +1,7 @@
 import type { StepFact } from '@/types/coach';
 import type { Him } from '@/types/coachKnowledge';
-import { counting, inWords, say } from './sentences';
+import { counting, listWords } from '../phrases';
+import { say } from './sentences';
 
 const MOST_NAMED = 12;
 const NO_STEPS =
@@ -8,8 +9,9 @@ const NO_STEPS =
 
 function nameAll(steps: readonly StepFact[]): string {
   const named = steps.slice(0, MOST_NAMED).map(({ title }) => `“${title}”`);
-  return inWords(
+  return listWords(
     steps.length > MOST_NAMED ? [...named, `${steps.length - MOST_NAMED} more`] : named,
+    'and',
   );
 }
 

@@ -30,13 +30,3 @@ export function forFace(
   const tip = pick(family, tips);
   return family && tip ? `For ${aFace(family)}, ${tip}` : undefined;
 }
-
-export const uncapitalize = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);
-
-export const counting = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
-
-/** "A, B and C". Hermes has no Intl.ListFormat. */
-export function inWords(items: readonly string[]): string {
-  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
-}

@@ -1,3 +1,4 @@
+import { listWords } from '@/data/phrases';
 import { beards } from '@/data/styles/beards';
 import { haircuts } from '@/data/styles/haircuts';
 import type { StyleKind } from '@/types/guidance';
@@ -10,8 +11,6 @@ import {
   type HaircutId,
   type StyleId,
 } from '@/types/styleIds';
-
-import { listWords } from './phrases';
 
 export const STYLE_IDS: Record<StyleKind, readonly StyleId[]> = {
   haircut: HAIRCUT_IDS,

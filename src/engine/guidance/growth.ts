@@ -1,3 +1,4 @@
+import { counting } from '@/data/phrases';
 import { haircuts } from '@/data/styles/haircuts';
 import { TOP_TODAY } from '@/data/styles/hairQuestions';
 import type { HairOrder, Units } from '@/types/barberCard';
@@ -31,8 +32,7 @@ export function monthsToGrow(order: HairOrder, profile: HairProfile): number | n
   return Math.round((needs - has) / SHOWN[profile.texture ?? 'straight'] / MM_PER_MONTH);
 }
 
-export const describeWait = (months: number): string =>
-  `About ${months} ${months === 1 ? 'month' : 'months'} away`;
+export const describeWait = (months: number): string => `About ${counting(months, 'month')} away`;
 
 /** What to ask for at each visit until the top is long enough. */
 export function sayMeanwhile({ sides, back }: HairOrder, units: Units): string {

@@ -1,8 +1,7 @@
+import { capitalize } from '@/data/phrases';
 import { hairQuestions, TOP_TOPICS, TOPICS_OF, type HairTopic } from '@/data/styles/hairQuestions';
 import type { StyleKind } from '@/types/guidance';
 import type { HairProfile } from '@/types/hairProfile';
-
-import { capitalize } from './phrases';
 
 export const topicsFor = (kind: StyleKind, { hairline }: HairProfile): HairTopic[] =>
   TOPICS_OF[kind].filter((topic) => hairline !== 'bald' || !TOP_TOPICS.includes(topic));

@@ -1,3 +1,4 @@
+import { listWords, toSentences } from '@/data/phrases';
 import { beards } from '@/data/styles/beards';
 import { FRONT_WORDS, TRAIT_WORDS } from '@/data/styles/cardWords';
 import { haircuts } from '@/data/styles/haircuts';
@@ -13,7 +14,6 @@ import { isBeard, isHaircut, kindOf } from './catalog';
 import { monthsToGrow, sayMeanwhile } from './growth';
 import { isSameLength, sayLength } from './lengths';
 import { adviseOn, findPitfall, outlinesOf, steerClear } from './outline';
-import { listWords, toSentences } from './phrases';
 import { shunsRazor, traitsOf } from './traits';
 
 /** `avoid` is a style that no change takes off his family's avoid list. */

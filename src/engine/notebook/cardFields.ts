@@ -1,3 +1,4 @@
+import { capitalize } from '@/data/phrases';
 import {
   BEARD_NECKLINE_WORDS,
   CHEEK_LINE_WORDS,
@@ -33,7 +34,6 @@ import {
 } from '../guidance/card/settle';
 import { STYLE_IDS, styleOf } from '../guidance/catalog';
 import { isShorter } from '../guidance/lengths';
-import { capitalize } from '../guidance/phrases';
 import { choiceField, lengthField, type CardField } from './field';
 
 interface Wearer {

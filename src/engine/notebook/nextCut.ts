@@ -1,8 +1,9 @@
+import { counting } from '@/data/phrases';
 import type { DatedReminder, DateKey } from '@/types/routine';
 import { LONGEST_CUT_INTERVAL } from '@/types/stored/notebook';
 
 import { daysBetween, shiftDate } from '../routine/calendar';
-import { countDays, nameLaterDay } from '../routine/wording';
+import { nameLaterDay } from '../routine/wording';
 
 /** His rhythm is read from this many of his latest haircuts. */
 export const RHYTHM_CUTS = 6;
@@ -52,13 +53,12 @@ export function remindOfCut({ dueOn, days }: NextCut): DatedReminder {
 }
 
 export function describeInterval(days: number): string {
-  if (days % 7 !== 0) return countDays(days);
-  return days === 7 ? '1 week' : `${days / 7} weeks`;
+  return days % 7 === 0 ? counting(days / 7, 'week') : counting(days, 'day');
 }
 
 export function describeDue(inDays: number): string {
   const days = Math.abs(inDays);
-  const span = days < 14 ? countDays(days) : `${Math.round(days / 7)} weeks`;
+  const span = days < 14 ? counting(days, 'day') : `${Math.round(days / 7)} weeks`;
   if (inDays < 0) return `Next cut was due ${days === 1 ? 'yesterday' : `${span} ago`}`;
   return `Next cut ${['due today', 'due tomorrow'][inDays] ?? `in ${span}`}`;
 }

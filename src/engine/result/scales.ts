@@ -1,5 +1,5 @@
+import { capitalize } from '@/data/phrases';
 import { POPULATIONS } from '@/data/scan/calibration';
-import { capitalize } from '@/engine/guidance/phrases';
 import { sideOf, type Side } from '@/engine/guidance/standing';
 import {
   placeProportions,

@@ -1,6 +1,6 @@
 import { families } from '@/data/families';
+import { listWords } from '@/data/phrases';
 import { FAMILY_CENTERS } from '@/data/scan/calibration';
-import { listWords } from '@/engine/guidance/phrases';
 import { sideOf } from '@/engine/guidance/standing';
 import { placeProportions, type ProportionName } from '@/engine/scan/proportions';
 import { FAMILY_IDS, type FamilyId } from '@/types/family';

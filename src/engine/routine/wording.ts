@@ -78,5 +78,3 @@ export function describeSettled(agenda: Agenda): string {
 
 export const describeSettledToday = (agenda: Agenda): string =>
   `${describeSettled(agenda)} ${agenda.dueIds.length > 0 ? 'for today' : 'today'}`;
-
-export const countDays = (days: number): string => (days === 1 ? '1 day' : `${days} days`);

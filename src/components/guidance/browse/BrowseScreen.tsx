@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { TopBar } from '@/components/ui/TopBar';
 import { space } from '@/constants/theme';
+import { counting } from '@/data/phrases';
 import { browseStyles, NO_FILTER, type StyleFilter } from '@/engine/guidance/browse';
 import { useFace } from '@/state/guidance/guidance';
 import { useHairProfile } from '@/state/guidance/hairProfile';
@@ -89,7 +90,7 @@ function Browse({ kind, scanId }: { kind: StyleKind; scanId?: string }): ReactNo
             <Column gap="md">
               {!isSearching && <Filters filter={filter} onChange={change} />}
               <Text role="status" variant="eyebrow" color="muted">
-                {styleIds.length} {styleIds.length === 1 ? 'style' : 'styles'}
+                {counting(styleIds.length, 'style')}
                 {!isSearching && face && styleIds.length > 1 && ', best for you first'}
               </Text>
             </Column>

@@ -5,9 +5,9 @@ import { TouchableCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
+import { toSentences } from '@/data/phrases';
 import { styleOf } from '@/engine/guidance/catalog';
 import { describeWait } from '@/engine/guidance/growth';
-import { toSentences } from '@/engine/guidance/phrases';
 import type { FamilyId } from '@/types/family';
 import type { StyleId } from '@/types/styleIds';
 

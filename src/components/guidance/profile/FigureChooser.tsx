@@ -8,7 +8,7 @@ import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius } from '@/constants/theme';
 import { HAIR_INKS, SKIN_INKS } from '@/data/drawings/inks';
-import { capitalize } from '@/engine/guidance/phrases';
+import { capitalize } from '@/data/phrases';
 import { answerQuestion, useHairProfile } from '@/state/guidance/hairProfile';
 import { HAIR_COLORS, SKIN_TONES, type Figure } from '@/types/figure';
 

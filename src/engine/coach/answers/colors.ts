@@ -1,7 +1,7 @@
-import { paragraphs, say, uncapitalize } from '@/data/coach/sentences';
+import { paragraphs, say } from '@/data/coach/sentences';
 import { palettes } from '@/data/palettes';
 import { swatches } from '@/data/palettes/swatches';
-import { capitalize, listWords } from '@/engine/guidance/phrases';
+import { capitalize, listWords, uncapitalize } from '@/data/phrases';
 import type { Him } from '@/types/coachKnowledge';
 import type { Palette, Swatch } from '@/types/guidance';
 import { COLORS } from '../reading/colors';

@@ -1,4 +1,5 @@
-import { counting, paragraphs, say } from '@/data/coach/sentences';
+import { paragraphs, say } from '@/data/coach/sentences';
+import { capitalize, counting } from '@/data/phrases';
 import {
   GUARD_LENGTHS,
   guardOf,
@@ -6,7 +7,6 @@ import {
   millimetersOf,
   sayLength,
 } from '@/engine/guidance/lengths';
-import { capitalize } from '@/engine/guidance/phrases';
 import type { Length } from '@/types/barberCard';
 import type { Him } from '@/types/coachKnowledge';
 import type { Draft } from './draft';

@@ -1,5 +1,6 @@
 import { NOTEBOOK_CUES, type NotebookPage } from '@/data/coach/recordCues';
-import { counting, paragraphs, say } from '@/data/coach/sentences';
+import { paragraphs, say } from '@/data/coach/sentences';
+import { counting } from '@/data/phrases';
 import type { NotebookFacts, VisitFacts } from '@/types/coach';
 import type { Him } from '@/types/coachKnowledge';
 import type { StyleId } from '@/types/styleIds';

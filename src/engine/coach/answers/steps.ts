@@ -1,7 +1,7 @@
 import { CARE, type CareId } from '@/data/coach/care';
 import { ADDING, CHECKING } from '@/data/coach/recordCues';
 import { paragraphs, say, wordFor } from '@/data/coach/sentences';
-import { capitalize } from '@/engine/guidance/phrases';
+import { capitalize } from '@/data/phrases';
 import { findTitleFault } from '@/engine/routine/steps';
 import type { OfferedStep, StepFact } from '@/types/coach';
 import type { Him } from '@/types/coachKnowledge';

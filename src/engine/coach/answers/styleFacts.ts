@@ -1,5 +1,6 @@
-import { aFace, counting, paragraphs, say, uncapitalize } from '@/data/coach/sentences';
+import { aFace, paragraphs, say } from '@/data/coach/sentences';
 import { PROPER_NAME } from '@/data/coach/styleWords';
+import { capitalize, counting, listWords, toSentences, uncapitalize } from '@/data/phrases';
 import { beards } from '@/data/styles/beards';
 import { haircuts } from '@/data/styles/haircuts';
 import { makeCard } from '@/engine/guidance/card/make';
@@ -8,7 +9,6 @@ import { sayCard, spanTop } from '@/engine/guidance/card/sentence';
 import { describeFit, isBeard, kindOf, styleOf } from '@/engine/guidance/catalog';
 import { monthsToGrow, sayMeanwhile } from '@/engine/guidance/growth';
 import { guardOf, millimetersOf, sayLength } from '@/engine/guidance/lengths';
-import { capitalize, listWords, toSentences } from '@/engine/guidance/phrases';
 import { explainStyle } from '@/engine/guidance/reason';
 import { recommendStyles } from '@/engine/guidance/recommend';
 import { describeUpkeep } from '@/engine/guidance/upkeep';

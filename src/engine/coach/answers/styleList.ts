@@ -1,10 +1,10 @@
 import type { Leaning } from '@/data/coach/asking';
-import { aFace, paragraphs, pick, say, uncapitalize } from '@/data/coach/sentences';
+import { aFace, paragraphs, pick, say } from '@/data/coach/sentences';
 import { SMART_BEARDS, SMART_CUTS } from '@/data/coach/styleWords';
+import { capitalize, listWords, uncapitalize } from '@/data/phrases';
 import { kindOf, styleOf } from '@/engine/guidance/catalog';
 import { millimetersOf } from '@/engine/guidance/lengths';
 import { adviseOn, findPitfall } from '@/engine/guidance/outline';
-import { capitalize, listWords } from '@/engine/guidance/phrases';
 import { rankStyles, recommendStyles } from '@/engine/guidance/recommend';
 import { traitsOf } from '@/engine/guidance/traits';
 import { describeUpkeep } from '@/engine/guidance/upkeep';

@@ -1,3 +1,4 @@
+import { capitalize, toSentences } from '@/data/phrases';
 import {
   BEARD_NECKLINE_WORDS,
   CHEEK_LINE_WORDS,
@@ -13,7 +14,6 @@ import type { BarberCard, CardRow, CardSection, Fade, Length, Units } from '@/ty
 import type { HairTrait } from '@/types/hairProfile';
 
 import { measureLength } from '../lengths';
-import { capitalize, toSentences } from '../phrases';
 import { shunsRazor } from '../traits';
 import { BEARD_PLACES, beardOn, haircutOn, nameFade } from './orders';
 import { isKeptWhole, nameCard, sayCard, spanTop } from './sentence';

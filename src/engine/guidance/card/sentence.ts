@@ -1,3 +1,4 @@
+import { listWords, toSentences } from '@/data/phrases';
 import {
   BEARD_NECKLINE_WORDS,
   FRONT_WORDS,
@@ -8,7 +9,6 @@ import type { BarberCard, BeardOrder, Fade, HairOrder, Length, Units } from '@/t
 import type { Haircut, Style } from '@/types/style';
 
 import { guardOf, sayLength, type Span } from '../lengths';
-import { listWords, toSentences } from '../phrases';
 import { shunsRazor } from '../traits';
 import { BEARD_PLACES, beardOn, haircutOn, nameFade } from './orders';
 import { necklineChoices, settleCard, sideburnChoices } from './settle';
