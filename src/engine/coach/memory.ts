@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { REFUSALS } from '@/data/coach/refusals/wording';
 import { OF_HIMSELF } from '@/data/coach/toldCues';
 import { kindOf } from '@/engine/guidance/catalog';
@@ -9,8 +11,6 @@ import type { Reading } from './reading/read';
 import { findStyles } from './reading/styles';
 import { isDistress } from './refusal';
 import { stylesOf } from './routing/thread';
-
-const DAY_MS = 86_400_000;
 
 export const NO_MEMORY: CoachMemory = {
   concern: null,
@@ -33,7 +33,7 @@ function recallRefusal({ urgency, text }: CoachMessage): CoachMemory {
 export function recall(last: CoachMessage | undefined, now: Date): CoachMemory {
   if (!last) return NO_MEMORY;
   const memory = last.memory ?? recallRefusal(last);
-  if (now.getTime() - Date.parse(last.createdAt) < DAY_MS) return memory;
+  if (now.getTime() - Date.parse(last.createdAt) < millisecondsInDay) return memory;
   const wasInDistress = memory.wasInDistress && memory.concern !== null;
   return { ...memory, wasInDistress, told: [], supposed: [] };
 }

@@ -8,6 +8,7 @@ import { adviseOn, findPitfall } from '@/engine/guidance/outline';
 import { rankStyles, recommendStyles } from '@/engine/guidance/recommend';
 import { traitsOf } from '@/engine/guidance/traits';
 import { describeUpkeep } from '@/engine/guidance/upkeep';
+import { mean } from '@/engine/scan/statistics';
 import type { Aspect, Him } from '@/types/coachKnowledge';
 import type { StyleKind } from '@/types/guidance';
 import type { Advice, Silhouette } from '@/types/style';
@@ -173,7 +174,7 @@ export function answerOthers(
     const usual = (seen.length > 0 ? seen : hisPicks(kind, him)).map((one) =>
       MEASURES[toward](one, him),
     );
-    return MEASURES[toward](id, him) > usual.reduce((sum, one) => sum + one) / usual.length;
+    return MEASURES[toward](id, him) > mean(usual);
   };
   const ids = ranking
     .filter((id) => (leaning ? leans(id, leaning) : !seen.includes(id)))
