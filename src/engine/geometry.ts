@@ -52,13 +52,6 @@ export function between(from: Point, to: Point, share: number): Point {
   return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
 }
 
-/** The angle at `corner`, in degrees. */
-export function angleAt(from: Point, corner: Point, to: Point): number {
-  const a = { x: from.x - corner.x, y: from.y - corner.y };
-  const b = { x: to.x - corner.x, y: to.y - corner.y };
-  return toDegrees(Math.abs(Math.atan2(a.x * b.y - a.y * b.x, a.x * b.x + a.y * b.y)));
-}
-
 /** About the origin, by radians. With y pointing down, that is clockwise. */
 export function rotate({ x, y }: Point, angle: number): Point {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
