@@ -1,6 +1,6 @@
 import { delMany, keys } from 'idb-keyval';
 
-import { photoAt, photoStore, readPhotos, writePhotos } from './browserStore';
+import { photoAt, photoDatabase, readPhotos, writePhotos } from './indexedDb';
 import type { Photos } from './types';
 
 // An address keeps its photo's bytes alive, so each photo gets one, which ends when it is deleted.
@@ -15,10 +15,10 @@ export const photos: Photos = {
     return addresses.get(path) ?? null;
   },
 
-  list: () => keys<string>(photoStore),
+  list: () => keys<string>(photoDatabase),
 
   async remove(paths) {
-    await delMany(paths, photoStore);
+    await delMany(paths, photoDatabase);
     for (const path of paths) {
       URL.revokeObjectURL(addresses.get(path) ?? '');
       addresses.delete(path);

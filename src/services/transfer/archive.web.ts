@@ -3,7 +3,7 @@ import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { inBatches } from '@/engine/transfer/job';
 import { DATA_FILE, entriesOf, findExport, PHOTO_FOLDER } from '@/engine/transfer/layout';
 
-import { jpegOf, readPhotos, writePhotos } from '../photos/browserStore';
+import { jpegOf, readPhotos, writePhotos } from '../photos/indexedDb';
 import { listEntries, openBytes, readEntry } from './readZip';
 import type { Archive } from './types';
 

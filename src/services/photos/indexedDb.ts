@@ -1,6 +1,6 @@
 import { createStore, getMany, setMany } from 'idb-keyval';
 
-export const photoStore = createStore('chairnote-photos', 'photos');
+export const photoDatabase = createStore('chairnote-photos', 'photos');
 
 export const jpegOf = (bytes: Uint8Array<ArrayBuffer>): Blob =>
   new Blob([bytes], { type: 'image/jpeg' });
@@ -18,9 +18,9 @@ export const photoAt = async (url: string): Promise<Blob> =>
 
 /** Release 1.0.0 stored data URLs. */
 export async function readPhotos(paths: string[]): Promise<(Blob | undefined)[]> {
-  const stored = await getMany<Blob | string | undefined>(paths, photoStore);
+  const stored = await getMany<Blob | string | undefined>(paths, photoDatabase);
   return stored.map((photo) => (typeof photo === 'string' ? decodeDataUrl(photo) : photo));
 }
 
 export const writePhotos = (photos: [path: string, photo: Blob][]): Promise<void> =>
-  setMany(photos, photoStore);
+  setMany(photos, photoDatabase);
