@@ -26,6 +26,8 @@ module.exports = {
   // The first screen test of a cold run also compiles React Native.
   testTimeout: 300_000,
   maxWorkers: '100%',
+  // A worker keeps each file's modules, and slows down as its heap grows.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',

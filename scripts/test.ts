@@ -20,6 +20,8 @@ interface Outcome {
 }
 
 const REPORTS = '.cache/reports';
+// Screen tests spend a fifth of their time collecting garbage in Node's small default nursery.
+const JEST = 'node --max-semi-space-size=128 node_modules/jest/bin/jest.js';
 const PASSED = ['passed', 'expected'];
 const SKIPPED = ['pending', 'skipped'];
 
@@ -82,7 +84,7 @@ async function main(): Promise<void> {
 
   // Each source check uses one core, so they run beside the exports.
   await Promise.all([checkSource(), checkExports()]);
-  await runSuite('jest', `jest --json --outputFile ${REPORTS}/jest.json`, readJest);
+  await runSuite('jest', `${JEST} --json --outputFile ${REPORTS}/jest.json`, readJest);
   await runSuite('playwright', 'playwright test', readPlaywright);
 
   const failed = outcomes.filter(hasFailed);

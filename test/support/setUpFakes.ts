@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join, parse } from 'node:path';
 
+import { DRAWINGS } from './drawings';
 import { nativeModules } from './nativeModules';
 
 Object.assign(globalThis.expo.modules, nativeModules);
@@ -27,3 +28,10 @@ jest.mock('react-native-keyboard-controller', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// Drawings are slow under Jest and decide nothing. test/app/phone/screens.test.ts has the real ones.
+for (const name of DRAWINGS)
+  jest.doMock(`@/components/drawings/${name}`, () => ({ [name]: () => null }));
+
+// React records a stack for every element, and Jest would make each one 100 frames deep.
+Error.stackTraceLimit = 8;

@@ -12,7 +12,8 @@ const quick = {
 };
 
 // Expo's Babel preset is many times slower, so it gets only worklets and the settings that it inlines.
-const choose = (source) => (/'worklet'|process\.env\.EXPO_/.test(source) ? babel : quick);
+const NEEDS_BABEL = /'worklet'|'react-native-reanimated'|process\.env\.EXPO_/;
+const choose = (source) => (NEEDS_BABEL.test(source) ? babel : quick);
 
 module.exports = {
   process: (source, ...rest) => choose(source).process(source, ...rest),

@@ -1,5 +1,3 @@
-import './withoutDrawings';
-
 import { act, screen } from '@testing-library/react-native';
 import { millisecondsInMinute as MINUTE } from 'date-fns/constants';
 

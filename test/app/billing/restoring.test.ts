@@ -1,5 +1,3 @@
-import './withoutDrawings';
-
 import { act } from '@testing-library/react-native';
 
 import { services } from '@/services/chosen';

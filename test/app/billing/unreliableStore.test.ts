@@ -1,5 +1,3 @@
-import './withoutDrawings';
-
 import { act } from '@testing-library/react-native';
 import { millisecondsInDay as DAY, millisecondsInMinute as MINUTE } from 'date-fns/constants';
 

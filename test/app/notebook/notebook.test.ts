@@ -27,7 +27,6 @@ import { RELEASED_ZIP } from '../../support/releasedExport';
 import { importZip, restartUnseen } from '../data/transfer';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'cGljdHVyZQ==' }));
-jest.mock('@/components/drawings/StyleDrawing', () => ({ StyleDrawing: () => null }));
 
 const PHOTO = encode({ width: 2560, height: 16, data: Buffer.alloc(2560 * 16 * 4) }).data;
 const NOTE = `Shorter <b>here</b>'); DROP TABLE haircuts; -- 💈`;

@@ -2,6 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { given, goTo, openHome } from '../../support/app';
 import { beginPracticeScan } from '../../support/scan';
+import { DRAWINGS } from '../../support/drawings';
+
+for (const name of DRAWINGS) jest.dontMock(`@/components/drawings/${name}`);
 
 /** What a browser forgives, while a phone rejects it or hides it from VoiceOver. */
 function findFaults(node, ancestors = []) {

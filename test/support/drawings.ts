@@ -1,0 +1,3 @@
+export const DRAWINGS = ['Answer', 'Family', 'Scene', 'Style', 'Turn', 'Welcome'].map(
+  (kind) => `${kind}Drawing`,
+);
