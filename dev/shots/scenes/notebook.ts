@@ -2,7 +2,14 @@ import type { Scene } from '../shoot';
 
 export const scene: Scene = async (app, shoot) => {
   await app.given('givenOnboarded');
+  await app.open('/haircuts');
+  await app.see('The notebook is part of Pro');
+  await shoot('locked');
   await app.given('givenPro', 'lifetime');
+  await app.see('No haircuts yet');
+  await shoot('timeline-empty');
+  await app.tap('Back');
+  await app.tap('Home');
   await app.given('givenScan', { familyId: 'square' });
   await shoot('home-empty');
   await app.tap('Make your barber card');
@@ -59,6 +66,8 @@ export const scene: Scene = async (app, shoot) => {
   await app.given('givenDaysPassed', 70);
   await app.given('givenLapsed');
   await app.open();
+  await app.see('Your card');
+  await shoot('home-lapsed');
   await app.scrollTo('Your card');
   await shoot('home-growing-lapsed');
 };

@@ -15,6 +15,8 @@ export const scene: Scene = async (app, shoot) => {
   await app.tap('Back');
   await app.see('View result');
   await shoot('home-free');
+  await app.scrollTo('Make your barber card');
+  await shoot('home-free-below');
 
   await app.given('givenScan', { familyId: 'square' });
   await app.tap('View result');

@@ -23,5 +23,9 @@ export const scene: Scene = async (app, shoot) => {
   await shoot('imported');
   await app.tap('Done');
   await app.tap('History');
+  await app.scrollTo(/^Scans$/);
   await shoot('without-photos');
+  await app.tap(/high confidence$/);
+  await app.see('Why this family');
+  await shoot('result-without-photos');
 };
