@@ -5,7 +5,7 @@ import { BEARD_LINES } from '@/data/drawings/beards/lines';
 import { FRONT_HEAD } from '@/data/drawings/frontHead';
 import { HAIRCUT_DRAWINGS } from '@/data/drawings/haircuts';
 import { SIDE_HEAD } from '@/data/drawings/sideHead';
-import type { FaceView, HairLayers, HeadView, Sides } from '@/data/drawings/types';
+import type { FaceView, Haircut, HairLayers, HeadView, Sides } from '@/data/drawings/types';
 import { haircuts } from '@/data/styles/haircuts';
 import type { FamilyId } from '@/types/family';
 import type { Answer } from '@/types/hairProfile';
@@ -25,10 +25,21 @@ export interface StyleSitting extends Sides {
 }
 
 const HEADS = { front: FRONT_HEAD, side: SIDE_HEAD, back: BACK_HEAD };
+/** A bald man's buzz cut is guard 1 all over. */
+const GUARD_1_COVER = 0.55;
+
+/** On a bare top, a cut that needs no hair there shows only at the back and sides. */
+function drawnCut(haircutId: HaircutId, { bald }: OwnHair): Haircut {
+  const cut: Haircut = HAIRCUT_DRAWINGS[haircutId];
+  const sides = cut.clipping?.cover?.[1];
+  if (!bald || !haircuts[haircutId].bareTop || !sides) return cut;
+  const { clipping, ...views } = HAIRCUT_DRAWINGS['close-horseshoe'];
+  return { ...views, clipping: { ...clipping, cover: [0, Math.min(sides, GUARD_1_COVER)] } };
+}
 
 function hairOf({ view, haircutId, ...card }: StyleSitting, own: OwnHair): HairLayers {
   const style = haircutId && haircuts[haircutId];
-  const named = haircutId ? HAIRCUT_DRAWINGS[haircutId] : plainCut(own);
+  const named = haircutId ? drawnCut(haircutId, own) : plainCut(own);
   // A cut that his hair cannot wear is shown on hair that can.
   const texture = style ? style.textures.find((worn) => worn === own.texture) : own.texture;
   const cut = (texture === 'coily' && named.coily) || named;

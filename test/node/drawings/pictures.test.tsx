@@ -169,6 +169,14 @@ test("a bald man's beard drawings wear no hair", async () => {
       expect(hairAt(await pixels(marks), -24, 84)).toBeCloseTo(bald ? 0 : 1, 1);
 });
 
+test("a bald man's buzz cut has hair at the sides and none on top", async () => {
+  for (const bald of [true, false]) {
+    const picture = await pixels(draw({ haircutId: 'buzz-cut' }, { bald }));
+    expect(hairAt(picture, 0, 44) > 0.5).toBe(!bald);
+    expect(hairAt(picture, -34, 96)).toBeGreaterThan(0.3);
+  }
+});
+
 test.each(SKIN_TONES)('every hair color parts from %s skin, and both from the disc', (tone) => {
   const apart = differenceCiede2000();
   for (const scheme of ['light', 'dark'] as const) {
