@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useBottomEdge } from '@/components/ui/useBottomEdge';
 import { space } from '@/constants/theme';
 import { describeFailure } from '@/engine/failure';
 import { useVisitList } from '@/state/notebook/visits';
@@ -41,6 +42,7 @@ export function ExportScreen(): ReactNode {
   const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());
   const { start, progress } = useJob('Export');
   const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const bottomEdge = useBottomEdge();
   const scans = useScanList(withPhotos ? EVERY_SCAN : 0) ?? [];
   const hasHaircuts = !!useVisitList(withPhotos ? 1 : 0)?.length;
   const ticks = new Set([...scans.map(({ id }) => id), ...(hasHaircuts ? [HAIRCUTS] : [])]);
@@ -66,14 +68,13 @@ export function ExportScreen(): ReactNode {
     <Column gap="lg">
       <ScreenTitle eyebrow="Your data" title="Export" />
       <Text color="secondary">
-        One ZIP file with everything Chairnote has stored. Keep it somewhere safe, or import it on a
-        new phone.
+        One ZIP file of your data. Keep it safe, or import it on a new phone.
       </Text>
       <Card>
-        <IconLine icon="scan-outline" text="Scans, measurements and guidance" />
+        <IconLine icon="scan-outline" text="Scans and their guidance" />
         <IconLine icon="cut-outline" text="Your card and haircut log" />
-        <IconLine icon="checkmark-circle-outline" text="Routine steps and every tick" />
-        <IconLine icon="chatbubble-outline" text="Your Coach thread" />
+        <IconLine icon="checkmark-circle-outline" text="Routine steps and history" />
+        <IconLine icon="chatbubble-outline" text="Your Coach conversation" />
         <IconLine icon="options-outline" text="Hair profile and settings" />
       </Card>
       <TickCard
@@ -126,6 +127,7 @@ export function ExportScreen(): ReactNode {
           />
         )}
         contentContainerStyle={styles.list}
+        {...bottomEdge}
       />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { space } from '@/constants/theme';
 import { Column } from './Layout';
 import { AboveKeyboard, KeyboardPage } from './moving/keyboardViews';
 import { useTheme } from './theme';
+import { useBottomEdge } from './useBottomEdge';
 
 /** True inside the tabs, whose bar already keeps content clear of the home bar. */
 export const AboveTabBar = createContext(false);
@@ -41,6 +42,7 @@ export function Screen({
   const bottom = isInTabs ? 0 : insets.bottom;
   const contentBottom = footer ? 0 : bottom;
   const [isScrolled, setScrolled] = useState(false);
+  const bottomEdge = useBottomEdge();
   const [page, setPage] = useState<ScrollView | null>(null);
   useImperativeHandle<ScrollView | null, ScrollView | null>(scrollRef, () => page, [page]);
 
@@ -58,6 +60,7 @@ export function Screen({
     scrollEventThrottle: 16,
     onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0),
     contentContainerStyle: styles.grow,
+    ...(!!footer && bottomEdge),
     children: (
       <>
         {hero}

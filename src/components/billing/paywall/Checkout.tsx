@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
 import { refreshOffers } from '@/state/billing/products';
 import { buy } from '@/state/billing/transactions';
@@ -40,14 +39,13 @@ function MainButton({ record, product }: CheckoutProps): ReactNode {
 }
 
 export function Checkout(checkout: CheckoutProps): ReactNode {
-  const { colors } = useTheme();
   const { product, record } = checkout;
   const isOverdue = useBilling(({ purchase }) => purchase === 'overdue');
   const smallPrint = isOverdue ? OVERDUE : product && offerWords(product, record).terms;
   const mustCancel = product?.id === 'lifetime' && record.plan?.renews;
   const cancel = mustCancel && storeLink(record.plan, 'Cancel in the store');
   return (
-    <Column gap="sm" style={[styles.checkout, { borderColor: colors.hairline }]}>
+    <Column gap="sm">
       {smallPrint !== undefined && (
         <Text variant="caption" color="secondary" align="center" aria-live="polite">
           {smallPrint}
@@ -64,13 +62,5 @@ export function Checkout(checkout: CheckoutProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // A rule along the footer's edge keeps the terms apart from text that scrolls beneath them.
-  checkout: {
-    marginHorizontal: -space.gutter,
-    marginTop: -space.md,
-    paddingHorizontal: space.gutter,
-    paddingTop: space.md,
-    borderTopWidth: 1,
-  },
   cancel: { marginVertical: -space.sm },
 });

@@ -8,6 +8,7 @@ import { goBackOr } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useBottomEdge } from '@/components/ui/useBottomEdge';
 import { space } from '@/constants/theme';
 import { useVisitList } from '@/state/notebook/visits';
 
@@ -30,6 +31,7 @@ const NoVisits = (): ReactNode => (
 function Timeline(): ReactNode {
   const [limit, setLimit] = useState(FIRST_PAGE);
   const visits = useVisitList(limit);
+  const bottomEdge = useBottomEdge();
   return (
     <Screen
       scroll={false}
@@ -49,6 +51,7 @@ function Timeline(): ReactNode {
         onEndReachedThreshold={0.25}
         windowSize={5}
         contentContainerStyle={styles.list}
+        {...bottomEdge}
       />
     </Screen>
   );

@@ -15,12 +15,14 @@ import { isStrayTap } from '../strayTap';
 import { Text } from '../Text';
 import { ForcedScheme, useTheme } from '../theme';
 import { Toast } from '../Toast';
+import { useBottomEdge } from '../useBottomEdge';
 import { Dialog } from './Dialog';
 import { useOpenSheets, type SheetProps } from './openSheets';
 
 function SheetCard({ title, onClose, footer, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const bottomEdge = useBottomEdge();
   return (
     <PullDown
       header={
@@ -45,6 +47,7 @@ function SheetCard({ title, onClose, footer, children }: SheetProps): ReactNode 
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        {...(!!footer && bottomEdge)}
       >
         {children}
       </ScrollView>
