@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { useOnLeave } from '@/components/ui/useOnLeave';
-import { space } from '@/constants/theme';
+import { space, TOUCH_TARGET } from '@/constants/theme';
 import { useAccess } from '@/state/access';
 import { useRoutineLoaded } from '@/state/routine/routine';
 import { useScanList } from '@/state/scan/library';
@@ -55,17 +55,19 @@ export function HistoryScreen(): ReactNode {
       <ScreenTitle eyebrow="Your record" title="History" />
       {isRoutineLoaded && hasChart && <StreakCard />}
       {hasNotebook && <RecentHaircuts />}
-      {!!scans?.length && (
+      {scans && (hasNotebook || scans.length > 0) && (
         <Row style={styles.heading}>
           <Text role="heading" variant="heading" fill>
             Scans
           </Text>
-          <Button
-            label={isEditing ? 'Done' : 'Edit'}
-            variant="quiet"
-            compact
-            onPress={() => setIsEditing(!isEditing)}
-          />
+          {scans.length > 0 && (
+            <Button
+              label={isEditing ? 'Done' : 'Edit'}
+              variant="quiet"
+              compact
+              onPress={() => setIsEditing(!isEditing)}
+            />
+          )}
         </Row>
       )}
     </Column>
@@ -98,6 +100,6 @@ export function HistoryScreen(): ReactNode {
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.xl },
   // The button's word, not its touch target, lines up with the gutter.
-  heading: { marginTop: -space.sm, marginRight: -space.md },
+  heading: { minHeight: TOUCH_TARGET, marginTop: -space.sm, marginRight: -space.md },
   footer: { marginTop: space.lg },
 });

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 
 import { ScanCard } from '@/components/result/ScanCard';
 import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { scanTitle } from '@/data/families';
@@ -29,7 +30,10 @@ export const ScanRow = memo(function ScanRow({
           onPress={() => router.navigate(`/result/${scan.id}`)}
           onDelete={() => onDelete(scan.id)}
         >
-          <ScanCard scan={scan} />
+          <ScanCard
+            scan={scan}
+            accessory={!showsDelete && <Icon name="chevron-forward" size={18} color="muted" />}
+          />
         </SwipeRow>
       </Column>
       {showsDelete && (

@@ -13,6 +13,13 @@ interface ScanPhotoProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Fills the frame of a photo that is not on this device. */
+export const PhotoStandIn = (): ReactNode => (
+  <View style={photoStyles.standIn}>
+    <SceneDrawing scene="photo" />
+  </View>
+);
+
 /** A saved photo in a 3:4 frame. */
 export function ScanPhoto({ imagePath, label, style }: ScanPhotoProps): ReactNode {
   const { colors } = useTheme();
@@ -25,11 +32,7 @@ export function ScanPhoto({ imagePath, label, style }: ScanPhotoProps): ReactNod
       aria-hidden={!label}
       style={[photoStyles.frame, { backgroundColor: colors.inset }, style]}
     >
-      {uri === null && (
-        <View style={photoStyles.standIn}>
-          <SceneDrawing scene="photo" />
-        </View>
-      )}
+      {uri === null && <PhotoStandIn />}
       {!!uri && <Image source={{ uri }} style={photoStyles.mirrored} />}
     </View>
   );
@@ -43,7 +46,8 @@ export const photoStyles = StyleSheet.create({
     borderRadius: radius.control,
     overflow: 'hidden',
   },
-  standIn: { width: '86%' },
+  // The drawing's disc reaches past the frame's corners.
+  standIn: { position: 'absolute', width: '176%' },
   // Photos are stored as the camera saw him, and shown as a mirror would.
   mirrored: { position: 'absolute', width: '100%', height: '100%', transform: [{ scaleX: -1 }] },
 });

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { SceneDrawing } from '@/components/drawings/SceneDrawing';
-import { photoStyles } from '@/components/result/ScanPhoto';
+import { PhotoStandIn, photoStyles } from '@/components/result/ScanPhoto';
 import { Column, Row } from '@/components/ui/Layout';
 import { useTheme } from '@/components/ui/theme';
 import { usePhotoUri } from '@/state/scan/library';
@@ -21,7 +20,7 @@ export function VisitPhoto({ path, uri: unsaved, whole, style }: VisitPhotoProps
   const uri = unsaved ?? saved;
   return (
     <View aria-hidden style={[photoStyles.frame, { backgroundColor: colors.inset }, style]}>
-      {uri === null && <SceneDrawing scene="photo" />}
+      {uri === null && <PhotoStandIn />}
       {!!uri && (
         <Image
           source={{ uri }}
