@@ -31,8 +31,8 @@ export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactNode 
       }
     >
       <Text color="secondary">
-        Your scans, photos, card, haircuts, routine, Coach thread and settings are removed from this
-        device for good.
+        Your scans, photos, card, haircuts, routine, Coach conversation and settings are removed
+        from this device for good.
       </Text>
       <Text color="secondary">
         <Text variant="strong">This does not cancel a subscription.</Text> A purchase can be

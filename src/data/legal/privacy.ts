@@ -8,7 +8,7 @@ export const privacy: LegalDocument = {
     {
       heading: 'What stays on your device',
       paragraphs: [
-        'Scan photos, measurements, results, your hair profile, card, haircut log, routine and Coach thread are worked out and stored on this device. Scan data is never uploaded.',
+        'Scan photos, measurements, results, your hair profile, card, haircut log, routine and Coach conversation are worked out and stored on this device. Scan data is never uploaded.',
         'They are also kept out of iCloud and Android backups. To take them to a new phone, export them and import the file there. Photos carry no location or camera details.',
         'In a browser, everything is kept in that browser’s storage. Chairnote asks it not to clear them, but clearing the site’s data deletes them.',
       ],

@@ -42,7 +42,7 @@ export const terms: LegalDocument = {
     {
       heading: 'When Pro ends',
       paragraphs: [
-        'Nothing is deleted. Your scans, card, haircuts, routine and Coach thread stay readable, and you can still export and import them. Guidance, new Coach questions and edits lock, and reminders stop.',
+        'Nothing is deleted. Your scans, card, haircuts, routine and Coach conversation stay readable, and you can still export and import them. Guidance, new Coach questions and edits lock, and reminders stop.',
         'Pro works offline. A subscription needs a connection around each renewal, so that the store can confirm it.',
       ],
     },

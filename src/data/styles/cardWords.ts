@@ -15,7 +15,7 @@ export const FRONT_WORDS: Record<Front, Words & { group: string }> = {
   bluntFringe: { group: 'fringe', label: 'Blunt fringe',     say: 'with a short, blunt fringe' },
   lightFringe: { group: 'fringe', label: 'Light fringe',     say: 'with a light, broken fringe well above the brows' },
   longFringe:  { group: 'fringe', label: 'Long fringe',      say: 'with a fringe to just above the brows' },
-  lifted:      { group: 'up',     label: 'Worn up',          say: 'styled up' },
+  lifted:      { group: 'up',     label: 'Styled up',        say: 'styled up' },
   aside:       { group: 'part',   label: 'Pushed aside',     say: 'pushed to one side with no set part' },
   sidePart:    { group: 'part',   label: 'Side part',        say: 'swept across from my natural part' },
   offCenter:   { group: 'part',   label: 'Off-center part',  say: 'parted off center' },

@@ -33,7 +33,7 @@ const READINGS: readonly Reading[] = [
 
 function citeScale(proportion: keyof Proportions, measurement: Measurement): string {
   const { title, figure, average } = readScale(proportion, measurement);
-  return `${title}: ${figure}. The average man’s is ${average}.`;
+  return `${title}: ${figure}. The average is ${average}.`;
 }
 
 /** Why a style suits him: by the most marked of his proportions that it serves. */

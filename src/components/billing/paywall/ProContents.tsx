@@ -17,7 +17,7 @@ const CONTENTS: (Words & { drawing: PaywallReason })[] = [
   {
     drawing: 'plan',
     title: 'Cuts and beards',
-    message: 'Styles for your family, with lengths, upkeep and what to ask the barber.',
+    message: 'Styles for your face and hair, with lengths, upkeep and what to ask the barber.',
   },
   {
     drawing: 'notebook',
@@ -80,8 +80,8 @@ export function ProContents(): ReactNode {
       <Section title="What stays free">
         <Text color="secondary">
           Your first scan and its styling family, and exporting or deleting your data. If Pro ends,
-          your scans, barber card, haircut log, routine and Coach thread stay readable. There are no
-          ads on any plan.
+          your scans, barber card, haircut log, routine and Coach conversation stay readable. There
+          are no ads on any plan.
         </Text>
       </Section>
     </Column>

@@ -19,7 +19,7 @@ export const closeBeards = {
       broadJaw: 'Your jaw has the line that other men grow beards to fake.',
       narrowJaw: 'Smooth skin shows the hollow under your cheekbones.',
       wideForehead: 'It keeps the clean taper from your forehead to your chin.',
-      narrowForehead: 'It adds nothing to a jaw that is already your widest line.',
+      narrowForehead: 'It adds no width below your narrower forehead.',
     },
     order: { cheeks: 'shaved', chin: 'shaved', mustache: 'shaved' },
     shaping: {},

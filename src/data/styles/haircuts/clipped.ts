@@ -17,7 +17,7 @@ export const clippedCuts = {
       balanced: 'It shows the whole outline, which your even proportions suit.',
       long: 'Flat on top with hair left at the sides, it adds nothing to your length.',
       broadJaw: 'One plain outline leaves your broad jaw as the strongest line.',
-      wideForehead: 'It takes all the bulk off the top, where your face is widest.',
+      wideForehead: 'It leaves no bulk around your wider forehead.',
       broadChin: 'A close, even crop suits the squareness of your chin.',
     },
     order: { top: { guard: 3 }, front: 'natural', sides: { guard: 2 }, neckline: 'tapered' },
