@@ -66,6 +66,7 @@ export const scene: Scene = async (app, shoot) => {
   await app.tap('Cancel');
   await app.tap(`Edit ${UNBROKEN_TITLE}`);
   await app.tap('Delete step');
+  await app.see('Undo');
   await shoot('undo');
   await app.tap('Home');
   await app.scrollTo('Today’s routine');
@@ -73,7 +74,7 @@ export const scene: Scene = async (app, shoot) => {
 
   await app.given('givenReminders');
   await app.tap('Settings');
-  await app.scrollTo('Daily reminder time');
+  await app.scrollTo(/^Your routine$/);
   await shoot('reminders');
   await app.tap('Daily reminder time');
   await shoot('reminder-time');

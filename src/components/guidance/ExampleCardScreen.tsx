@@ -14,6 +14,7 @@ import { nameCard } from '@/engine/guidance/card/sentence';
 import { useAccess } from '@/state/access';
 import { UNANSWERED } from '@/types/hairProfile';
 
+import { CardName } from './styles/CardName';
 import { CardView } from './styles/CardView';
 import { CardPortraits } from './styles/StylePortrait';
 
@@ -36,13 +37,11 @@ export function ExampleCardScreen(): ReactNode {
     <Screen header={<TopBar title="Example card" leave="Close" />} footer={footer}>
       <Column gap="lg">
         <CardPortraits card={card} familyId="oval" />
-        <Column gap="xs">
+        <Column gap="sm">
           <Row>
             <Badge label="Example" icon="eye-outline" />
           </Row>
-          <Text role="heading" variant="title">
-            {nameCard(card)}
-          </Text>
+          <CardName role="heading" variant="title" name={nameCard(card)} />
           <Text color="secondary">
             Written for thick, receding hair. Yours is written for your own face and hair.
           </Text>

@@ -6,8 +6,10 @@ import { openPaywall } from '@/components/billing/paywallLink';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Column } from '@/components/ui/Layout';
 import { Loading } from '@/components/ui/Loading';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
+import { WEAKNESS_WORDS } from '@/data/scanWords';
 import { faceOf } from '@/engine/guidance/face';
 import { useAccess } from '@/state/access';
 import { useGuidance } from '@/state/guidance/guidance';
@@ -68,13 +70,28 @@ function OpenTab(tab: TabProps): ReactNode {
 export function GuidanceTabs({ record }: { record: ScanRecord }): ReactNode {
   const { tab } = useLocalSearchParams();
   const kind = GUIDANCE_KINDS.find((known) => known === tab) ?? 'haircut';
-  const guidance = useGuidance(record.scan.id);
-  if (!useAccess('guidance'))
-    return <LockedCards band={record.scan.confidenceBand} onOpen={unlockTab} />;
+  const { id, confidenceBand, weakness } = record.scan;
+  const guidance = useGuidance(id);
+  const isOpen = useAccess('guidance');
+  const tabSaysWhatToChange = isOpen && guidance && !guidance[kind].gatePassed;
   return (
-    <Column gap="md">
-      {guidance ? <OpenTab kind={kind} guidance={guidance} record={record} /> : <Loading />}
-    </Column>
+    <>
+      {isOpen ? (
+        <Column gap="md">
+          {guidance ? <OpenTab kind={kind} guidance={guidance} record={record} /> : <Loading />}
+        </Column>
+      ) : (
+        <LockedCards band={confidenceBand} onOpen={unlockTab} />
+      )}
+      {weakness && !tabSaysWhatToChange && (
+        <Notice
+          tone="caution"
+          icon="contrast"
+          title="For High confidence next time"
+          message={WEAKNESS_WORDS[weakness].changes.join(' ')}
+        />
+      )}
+    </>
   );
 }
 

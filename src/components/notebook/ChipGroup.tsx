@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
@@ -25,7 +26,7 @@ export function ChipGroup<Option>({
   options,
   labelOf,
   spokenLabelOf = labelOf,
-  shareOf = () => '22%',
+  shareOf = () => '24.9%',
   onChange,
 }: ChipGroupProps<Option>): ReactNode {
   return (
@@ -35,18 +36,26 @@ export function ChipGroup<Option>({
           {label}
         </Text>
       )}
-      <Row wrap gap="sm" role="radiogroup" aria-label={label}>
+      <Row wrap role="radiogroup" aria-label={label} style={styles.cells}>
         {options.map((option) => (
-          <Chip
-            key={labelOf(option)}
-            label={labelOf(option)}
-            aria-label={spokenLabelOf(option)}
-            selected={option === value}
-            onPress={() => onChange(option)}
-            style={{ flexGrow: 1, minWidth: shareOf(option), paddingHorizontal: space.sm }}
-          />
+          <Column key={labelOf(option)} style={[styles.cell, { minWidth: shareOf(option) }]}>
+            <Chip
+              label={labelOf(option)}
+              aria-label={spokenLabelOf(option)}
+              selected={option === value}
+              onPress={() => onChange(option)}
+              style={styles.chip}
+            />
+          </Column>
         ))}
       </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  cells: { margin: -space.xs },
+  // Padding in place of a gap lets the shares add up to a whole row.
+  cell: { flexGrow: 1, maxWidth: '100%', padding: space.xs },
+  chip: { paddingHorizontal: space.sm },
+});

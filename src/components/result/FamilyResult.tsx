@@ -4,12 +4,10 @@ import { GuidanceTabs } from '@/components/guidance/GuidanceTabs';
 import { FadeIn } from '@/components/ui/FadeIn';
 import { Hero } from '@/components/ui/Hero';
 import { Column } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { families } from '@/data/families';
-import { WEAKNESS_WORDS } from '@/data/scanWords';
 import type { FamilyId } from '@/types/family';
 import type { ScanRecord } from '@/types/scanRecord';
 
@@ -45,14 +43,6 @@ export function FamilyResult({ record, familyId, header }: FamilyResultProps): R
         <WhyThisFamily record={record} familyId={familyId} />
       </Column>
       <GuidanceTabs record={record} />
-      {scan.weakness && (
-        <Notice
-          tone="caution"
-          icon="contrast"
-          title="For High confidence next time"
-          message={WEAKNESS_WORDS[scan.weakness].changes.join(' ')}
-        />
-      )}
     </Screen>
   );
 }

@@ -56,7 +56,13 @@ export function ProportionScale({
 const styles = StyleSheet.create({
   figures: { columnGap: space.sm },
   scale: { height: MARKER, justifyContent: 'center', marginHorizontal: MARKER / 2 },
-  track: { alignItems: 'center', marginHorizontal: -MARKER / 2, borderRadius: radius.pill },
+  // The padding puts the band on the marker's own scale.
+  track: {
+    alignItems: 'center',
+    marginHorizontal: -MARKER / 2,
+    paddingHorizontal: MARKER / 2,
+    borderRadius: radius.pill,
+  },
   middle: { height: 4, width: `${(100 * MID_RANGE) / SCALE_END}%`, opacity: 0.6 },
   marker: {
     position: 'absolute',

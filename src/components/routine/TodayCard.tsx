@@ -35,7 +35,7 @@ export function TodayCard(): ReactNode {
           <ListRow
             icon="checkmark-circle-outline"
             title="Build a daily routine"
-            detail="A short checklist, with reminders and a streak"
+            detail="A checklist, with reminders"
             locked={!canEdit}
             onPress={canEdit ? openRoutine : () => openPaywall('routine', '/routine')}
           />

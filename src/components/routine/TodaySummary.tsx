@@ -28,7 +28,7 @@ export function TodaySummary({ accessory }: { accessory?: ReactNode }): ReactNod
     <Row gap="lg">
       <ProgressRing {...agenda} isPaused={isAllPaused(steps)} size={74} />
       <Column fill gap="xs">
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={3}>
           {headline}
         </Text>
         <Row gap="xs">

@@ -11,6 +11,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
+import { useSize } from '@/components/ui/useSize';
+import { clamp } from '@/engine/clamp';
 import { formatDate } from '@/engine/dates';
 import { describeFailure } from '@/engine/failure';
 import { chooseExport, type ChosenExport } from '@/state/transfer/importData';
@@ -28,11 +30,19 @@ const failure = (error: unknown): Outcome => ({
   message: describeFailure(error),
 });
 
+const DRAWING = { least: 140, most: 260 };
+
 function Introduction(): ReactNode {
+  const [{ height }, onLayout] = useSize();
   return (
     <>
-      <Column align="center">
-        <SceneDrawing scene="import" size={140} />
+      <Column
+        align="center"
+        justify="center"
+        style={{ flexGrow: 1, height: DRAWING.least }}
+        onLayout={onLayout}
+      >
+        <SceneDrawing scene="import" size={clamp(height, DRAWING.least, DRAWING.most)} />
       </Column>
       <Card>
         <IconLine
@@ -121,7 +131,7 @@ export function ImportSteps({ onLeave }: { onLeave?: () => void }): ReactNode {
   );
   return (
     <Screen header={<TopBar onLeave={onLeave} />} footer={progress ?? buttons} scrollRef={page}>
-      <Column gap="lg">
+      <Column gap="lg" style={{ flexGrow: 1 }}>
         <ScreenTitle eyebrow="Your data" title="Import" />
         {outcome && <Notice {...outcome} />}
         {chosen ? <Preview {...chosen} /> : <Introduction />}

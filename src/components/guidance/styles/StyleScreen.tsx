@@ -85,12 +85,11 @@ function StyleDetail({ id, face }: { id: StyleId; face: Face | null }): ReactNod
     </Hero>
   );
   const footer = (
-    <Row wrap gap="xs" align="stretch">
+    <Row wrap gap="sm">
       <Button
         label="Barber card"
         variant="secondary"
-        compact
-        style={{ flexGrow: 1, paddingHorizontal: space.xs }}
+        style={{ flexGrow: 1, paddingHorizontal: space.sm }}
         onPress={() => openBarberCard([id], familyId)}
       />
       <MakeCardButton styleIds={[id]} familyId={familyId} />

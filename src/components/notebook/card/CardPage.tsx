@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { CardName } from '@/components/guidance/styles/CardName';
 import { CardView } from '@/components/guidance/styles/CardView';
 import { CardPortraits } from '@/components/guidance/styles/StylePortrait';
 import { useScreenAwake } from '@/components/guidance/useScreenAwake';
 import { FixedSchemeRoute } from '@/components/ui/FixedSchemeRoute';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { TopBar } from '@/components/ui/TopBar';
 import { nameCard } from '@/engine/guidance/card/sentence';
 
@@ -32,9 +32,7 @@ export function CardPage({ title, footer, children, after, ...content }: CardPag
       <Screen header={header} footer={footer}>
         <Column gap="lg">
           <CardPortraits card={order} familyId={familyId} />
-          <Text role="heading" variant="display">
-            {nameCard(order)}
-          </Text>
+          <CardName role="heading" variant="display" name={nameCard(order)} />
           <CardView card={order}>
             <CardNotes notes={notes} />
             {children}

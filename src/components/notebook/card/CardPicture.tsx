@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { space } from '@/constants/theme';
 import { listCard } from '@/engine/guidance/card/rows';
-import { nameCard, sayCard } from '@/engine/guidance/card/sentence';
+import { nameCard, sayParts } from '@/engine/guidance/card/sentence';
 import type { CardNote } from '@/engine/notebook/ownCard';
 import { readUnits } from '@/state/guidance/units';
 import type { BarberCard } from '@/types/barberCard';
@@ -67,7 +67,9 @@ export function CardPicture({
         <PictureText variant="title">{nameCard(order)}</PictureText>
       </Column>
       <Likeness order={order} familyId={familyId} photos={photos} />
-      <PictureText>“{sayCard(order, units)}”</PictureText>
+      {sayParts(order, units).map((part) => (
+        <PictureText key={part}>“{part}”</PictureText>
+      ))}
       <CardNotes notes={notes} inPicture />
       <Row wrap align="flex-start" style={[styles.lengths, { borderColor: colors.brass }]}>
         {rows.map(

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { space } from '@/constants/theme';
 import { putOnCard, useIsOnCard } from '@/state/notebook/card';
 import { reportFailure } from '@/state/toast';
 import type { FamilyId } from '@/types/family';
@@ -21,7 +22,7 @@ export function MakeCardButton({ styleIds, familyId }: MakeCardButtonProps): Rea
     <Button
       label={isOnCard ? 'Open my card' : 'Make it my card'}
       icon={isOnCard ? 'bookmark' : 'bookmark-outline'}
-      style={{ flexGrow: 1 }}
+      style={{ flexGrow: 1, paddingHorizontal: space.sm }}
       onPress={isOnCard ? openOwnCard : put}
     />
   );

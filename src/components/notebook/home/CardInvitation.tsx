@@ -12,7 +12,7 @@ export function CardInvitation(): ReactNode {
     <ListRow
       icon="bookmark-outline"
       title="Make your barber card"
-      detail="What to ask for, ready for every haircut"
+      detail="What to ask for, every time"
       locked={!canEdit}
       onPress={canEdit ? openOwnCard : () => openPaywall('notebook', '/card')}
     />

@@ -53,8 +53,8 @@ export function IntervalSheet({
   return (
     <Sheet title="Next cut" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <Text color="secondary">
-        Due {dayName(nextCut.dueOn)}. Automatic goes by your cut’s upkeep, and from your third
-        haircut by your own rhythm.
+        Due {dayName(nextCut.dueOn)}. Automatic follows your cut’s usual upkeep. After three
+        haircuts, it follows your own rhythm.
       </Text>
       <ChipGroup
         label="Time between cuts"
@@ -63,7 +63,7 @@ export function IntervalSheet({
         labelOf={(days) =>
           days ? describeInterval(days) : `Automatic: ${describeInterval(usual.days)}`
         }
-        shareOf={(days) => (days ? '30%' : '100%')}
+        shareOf={(days) => (days ? '33.3%' : '100%')}
         onChange={(days) => reportFailure(setDaysBetweenCuts(days), 'That could not be saved.')}
       />
       <ReminderNotice nextCut={nextCut} />

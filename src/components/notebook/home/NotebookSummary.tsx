@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CardName } from '@/components/guidance/styles/CardName';
 import { CardPortrait } from '@/components/guidance/styles/StylePortrait';
 import { Icon } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -35,15 +36,17 @@ function CardRow({ order }: { order: BarberCard }): ReactNode {
         <CardPortrait card={order} familyId={useOwnFamily()} />
       </Column>
       <Column fill>
-        <Text variant="eyebrow" color="accent">
-          Your card
-        </Text>
-        <Text variant="heading">{name}</Text>
+        <Row>
+          <Text variant="eyebrow" color="accent" fill>
+            Your card
+          </Text>
+          <Icon name="chevron-forward" size={18} color="muted" />
+        </Row>
+        <CardName variant="heading" name={name} />
         <Text variant="caption" color="muted">
           {lengths.map((length) => length.replaceAll(' ', '\u00A0')).join(' · ')}
         </Text>
       </Column>
-      <Icon name="chevron-forward" size={18} color="muted" />
     </Touchable>
   );
 }

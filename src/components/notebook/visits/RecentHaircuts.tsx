@@ -42,7 +42,7 @@ export function RecentHaircuts(): ReactNode {
           <ListRow
             icon="cut-outline"
             title="Log your first haircut"
-            detail="With photos, and a note for next time"
+            detail="With photos and a note"
             locked={!canEdit}
             onPress={openNewVisit}
           />

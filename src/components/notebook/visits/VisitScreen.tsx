@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { openPaywall } from '@/components/billing/paywallLink';
+import { CardName } from '@/components/guidance/styles/CardName';
 import { CardView } from '@/components/guidance/styles/CardView';
 import { CardPortraits } from '@/components/guidance/styles/StylePortrait';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -74,9 +75,7 @@ function VisitDetails({ visit }: { visit: Visit }): ReactNode {
       footer={footer}
     >
       <Column gap="sm" align="flex-start">
-        <Text role="heading" variant="display">
-          {nameVisit(visit)}
-        </Text>
+        <CardName role="heading" variant="display" name={nameVisit(visit)} />
         <Text color="secondary">{describeOccasion(visit)}</Text>
         <AgainBadge visit={visit} />
       </Column>
