@@ -31,6 +31,8 @@ test('the keyboard alone works tabs, steps, sheets, links and the thread', async
 
   await tabTo('Edit Moisturize');
   await press('Enter');
+  await tabTo('Edit step');
+  await press('Enter');
   await tabTo('Cancel');
   await press('Enter');
   await expect(app.control('Edit Moisturize')).toBeFocused();

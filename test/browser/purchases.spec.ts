@@ -43,7 +43,7 @@ test('he buys, relaunches with no locked frame while the store hangs, then lapse
   await expect(app.control('Add step')).toBeVisible();
   expect(await page.evaluate('wasLocked')).toBe(false);
 
-  await inPanel(app, 'Online', 'Cancel renewal', '+31 days');
+  await inPanel(app, 'Online', 'Cancel renewal', 'Continue', '+31 days');
   await expect(app.control('Add step')).toBeHidden();
   expect(await page.evaluate('wasLocked')).toBe(true);
   await app.tap('Home');
@@ -70,6 +70,8 @@ test('Lifetime survives a kill after the charge, and is restored after a reinsta
   await openOffers(app);
   await buy(app, 'Lifetime');
   await app.tap('Launch again');
+  await app.see('Pro is unlocked');
+  await app.tap('Continue');
   await app.tap('Settings');
   await app.see('Pro Lifetime');
 
