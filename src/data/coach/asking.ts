@@ -16,7 +16,7 @@ export const ZONE_CUES: Readonly<Record<Zone, RegExp>> = {
 
 /** Said before the question proper. */
 export const PREAMBLE =
-  /^((ok|okay|k(?! pop)|cool|nice|great|good|thanks|thank you|cheers|hm+|ah|oh|um|so|well|right|yeah|yes|yep|no(?! (beard|\d))|nah|alright|anyway|but|wait|sorry|got it|fair enough|fine|sounds good|makes sense|perfect|sweet|hey|hello|yo|ugh|damn|then|now|sick|bet|class|sound|lovely|dude|man|bruh|lmao|haha|gotcha|sure|also|nice one|never mind|nvm|whatever|aight|ight|kk) )+/;
+  /^((ok|okay|k(?! pop)|cool|nice|great|good|thanks|thank you|cheers|hm+|ah|oh|um|so|well|right|yeah|yes|yep|no(?! (beard|\d))|nah|alright|anyway|but|wait|sorry|got it|fair enough|fine|sounds good|makes sense|perfect|sweet|hey|hello|yo|ugh|damn|then|now|sick|bet|class|sound|lovely|dude|man|bruh|lmao|haha|gotcha|sure|also|nice one|never mind|nvm|whatever|aight|ight|kk|go on then|(different|new|another|separate|unrelated|last|quick) (q|question|topic)|one more thing|on another note|changing the subject) )+/;
 
 /** And after it. */
 export const POSTAMBLE =
@@ -30,7 +30,8 @@ export const POINTING = cue`
   (?<!(is|worth) )it(?! is (\w+ )?(to|that))|is it(?! (\w+ ){1,2}(to|if|that) \w+ \w+)|
   (that|this)( one| cut| style| haircut| beard| look| color)|
   that(?! (\w+s|will|would|do|can|is|are|i|work|suit|look|go|stick|hide|make)\b)|^that|
-  this(?! (morning|week|weekend|evening|app|month|year))|those|these|them|they|
+  (?<=\b(would|will|does|could|can) )that|
+  this(?! (morning|week|weekend|evening|app|month|year))|(those|these)(?! _)|them|they|
   (get|grow|use|need|want|for|of) one$|either|both|which one`;
 
 export const PLACES: readonly (readonly [place: number, RegExp])[] = [
@@ -45,7 +46,8 @@ export const PLACES: readonly (readonly [place: number, RegExp])[] = [
         (the )?(${nth}) (one|option|pick|choice|cut|haircut|beard|style|suggestion)|
         the (${bare})(?! (time|day|week|month|few|place|thing|step|pass|two|2))|^(${bare})$|
         (${bare})(?= (or|and|versus) (the )?(second|third|last))|(?<=(or|and|versus) )(${bare})$|
-        (?<!\ba )(number|option|no(?! one)) ${count}(?! (guard|on|all|or|sides))|^${count}$`,
+        (?<!\ba )(number|option|no(?! one)) ${count}( (on|in|from) (that|the|your|my) list|
+        (?! (guard|on|all|or|sides)))|^${count}$`,
     ] as const;
   }),
 ];
@@ -63,7 +65,7 @@ export const LEANINGS = {
     keeps? (some |the |more |my )?length(?! on)`,
   smarter: cue`
     professional|smart(er|est)?|formal|office|corporate|conservative|classic|safe(r|st)|for work|
-    interview|job|bank`,
+    interview|job|bank|tamer|subtler|toned down`,
   bolder: cue`
     bold(er|est)?|edg(y|ier)|daring|modern|trend(y|ier)|interesting|boring|
     something that stands out|fun`,
@@ -84,6 +86,16 @@ export const WANTS_ANOTHER = cue`
 
 export const WANTS_A_CHANGE = cue`
   (bored|sick|tired) (of|with)|(for|need|want|fancy) a change|had the same|what next`;
+
+/** The style that he names is the change that he has in mind, not the one that he is tired of. */
+export const HAS_ONE_IN_MIND = cue`
+  thinking|considering|(what|how) about|(?<!what )(would|will|could) (an?|the|that|it)|
+  (?<!what )should i (get|try|go|grow)`;
+
+export const ON_TOP = cue`
+  (\d+|one|two|three|four|five|six|seven|eight|inch(es)?|cm|mm) (long |left )?(on|up) (the )?top`;
+
+export const OF_VISITS = cue`barbers?|chair|(hair)?cuts?|cutting|trim(s|med)?|redone|go back`;
 
 /** He asks for a list in so many words. */
 export const WHICH_STYLE = cue`

@@ -33,13 +33,16 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     (?<=(what|which) (\w+ ){0,2})(do|does|would|will) not suit`,
   diy: cue`
     (?<!what (\w+ ){1,5})((do|cut|trim|shape|maintain|keep) )?((it|that|this) )?(up )?(by )?(myself|
-    yourself|at home|on my own)|diy|can my (wife|girlfriend|partner|mum|mom|dad|friend) (do|cut)|
-    my own|(without|need|go to) (a|the) (barber|salon)`,
+    yourself|at home|on my own)|diy|can my (wife|girlfriend|gf|missus|partner|mum|mom|dad|brother|
+    friend) (do|cut)|my own|(without|need|go to) (a|the) (barber|salon)`,
   cost: cue`
     costs?|price|prices|pricey|expensive|cheap(er|est)?|budget|
     how much (is|are|will it be|should i (spend|pay))`,
   lasts: cue`
-    how long ${MODAL} (\w+ ){1,4}(last|stay|hold)|lasts? longer|grows? out (better|faster|slower)`,
+    how long ${MODAL} (\w+ ){1,4}(last|stay|hold)|lasts? longer|grows? out (better|faster|slower)|
+    (will|would|does|do) (\w+ ){1,3}last( me)?( (\w+ ){1,3}(weeks?|months?|fortnight)| long|$)|
+    how (fast|quick(ly)?|soon) (does|do|will|would) (\w+ ){1,3}grow out|
+    how long (before|until) (\w+ ){1,3}grows out|how long ${MODAL} i (keep|leave) (them|_+) in`,
   often: cue`
     (how )?often|(how )?(frequently|regularly)|
     how many (times|(weeks|days)(?! (is|for|of|to))|shaves|uses)|
@@ -52,14 +55,15 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     upkeep|(high |low |much )?maintenance|(hard |easy |difficult )?(to )?maintain(ing)?|
     (hard|easy|difficult) to (keep|style|manage|look after|do)|keep (it |that )?up$|
     (much |lot of )?effort|(much|lot of|hard) work|is (it|that) (hard|easy|difficult)$|
-    (look after|take care of|care for)|
+    (look after|take care of|care for)|downsides?|drawbacks?|(pros and )?cons|the catch|
     how (long|much time|many minutes) (\w+ ){0,6}(morning|to style)|
     at home|keep (\w+ ){1,3}(looking )?(neat|tidy|sharp|fresh|good|clean)`,
   time: cue`
     how long (\w+ ){0,4}(take|takes|until|till|til|before|wait)( to)?( grow)?|
     how long (${MODAL} i (need|have) )?to (grow|get|see|reach)|how many months|
-    how many (days|weeks) (is|for|of|to)|(is )?long enough|how (soon|fast|quickly)|
-    when (will|would|do|should) (i|it) (see|notice|stop|start|work|be|go away|end|fill)|
+    how many (days|weeks) (is|for|of|to)|(is )?long enough|(?<=is (it|that) )enough(?= for|$)|
+    how (soon|fast|quickly)|
+    when (will|would|do|should) (i|it) (see|notice|stop|start(?! using)|work|be|go away|end|fill)|
     (see|notice) (a |any )?(results?|difference)|time to grow|how far (away|off)|
     (will|does) (it|that) (ever )?(stop|go away|pass|get better)|how long( for)?$|
     how long (do|should) i (leave|keep|give)|grow (it|that|one)( out| in)?$`,
@@ -74,7 +78,8 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     are you sure|what is wrong with (it|that)`,
   need: cue`
     (?<!what )(do|would|will) i (even |still )?(need|have to)(?! to)|what is the point|necessary|
-    any good|worth (it|using|buying)|can i skip|does (it|that) matter`,
+    any good|worth (it|using|buying)|can i skip|does (it|that) matter|
+    (?<=(does|do|will|would) _+ )help$`,
   when: cue`
     ^when|when (${MODAL}|to)|(in the )?mornings? or (at |in the )?(night|evening)|
     night or (in the )?(morning|day)|am or pm|before or after|after or before|(what|which) order|

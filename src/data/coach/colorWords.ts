@@ -62,4 +62,4 @@ export const CLOTHES = cue`
 
 export const PAIRING = cue`
   (go|goes|pair|pairs|wear|put|works?) (\w+ ){0,2}with(?! my (skin|face|color))|match(es)?|together|
-  combine`;
+  combine|^with what`;

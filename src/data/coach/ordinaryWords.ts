@@ -3,7 +3,7 @@
  * "cancel" is not "cancer", nor "blending" "bleeding".
  */
 export const ORDINARY_WORDS = `
-  absolutely act actually add alike along also alter ambiance among angle anvil arise aspiring
+  absolutely act actually add alice alike along also alter ambiance among angle anvil arise aspiring
   asteroid attach ballet basically basis battery beach bear bets beyond billion bind bitten bitter
   blame blank blaster blending blind blink block bloke blond bloody bloom bluster board bolster
   bother braids brain braise brake brand breach bread breeding brought browse brush bugger built

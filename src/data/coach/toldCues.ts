@@ -88,7 +88,9 @@ export const TOLD_CUES: readonly (readonly [Told, RegExp])[] = [
   ['length:long', cue`(?<=${HAIR_IS})long(?! enough)|(?<=(have|got) )long(?= (\w+ )?hair)`],
   ...(['warm', 'cool', 'neutral'] as const).map((tone): [Told, RegExp] => [
     `undertone:${tone}`,
-    cue`(?<!or )${tone} (undertones?|toned|skin)|(?<=i am (a )?)${tone}(?! (or|with))`,
+    cue`
+      (?<!or )${tone} (undertones?|toned|skin)|(?<=i am (a )?)${tone}(?! (or|with))|
+      (?<=colors (\w+ )?(with|for|suit) )${tone}$`,
   ]),
 ];
 

@@ -3,6 +3,7 @@ import {
   HAS_ACTED,
   IS_HURT,
   MAY_BE_MEANS,
+  OF_GUARDS,
   OF_THE_APP,
   SAME_TROUBLE,
   STILL_RATING,
@@ -50,7 +51,8 @@ const standsAlone = ({ pointsBack, carriesOn, aspects, line }: Reading): boolean
 
 /** After a medical or a rating question, any other that makes sense by itself will do. */
 function leavesRefusal(earlier: Concern, { reading, draft, score }: Heard): boolean {
-  const { line, styleIds, places, rest, isForeign } = reading;
+  const { line, zone, styleIds, lengths, places, rest, isForeign } = reading;
+  if (earlier === 'rating' && lengths.length > 0 && !zone && !OF_GUARDS.test(line)) return false;
   const answer = draft?.isGuess ? null : draft;
   const isOfStyles = styleIds.length + places.length > 0 || WHICH_STYLE.test(line);
   if ((answer?.styleIds?.length && isOfStyles && hasSubject(reading)) || answer?.isCertain)

@@ -3,6 +3,7 @@ import { ASPECT_CUES } from '@/data/coach/aspects';
 import { CARE } from '@/data/coach/care';
 import { CONCEPTS } from '@/data/coach/concepts';
 import { wordFor } from '@/data/coach/sentences';
+import { ROUNDABOUT_NAMES } from '@/data/coach/styleWords';
 import { PLAIN_WORDS, STOP_WORDS, SYNONYMS } from '@/data/coach/synonyms';
 import { TOLD_CUES } from '@/data/coach/toldCues';
 import { TOPIC_GROUPS } from '@/data/coach/topics';
@@ -18,6 +19,7 @@ function listVocabulary(): string[] {
   const cues = [
     ...Object.values({ ...ASPECT_CUES, ...LEANINGS }),
     ...[...PLACES, ...TOLD_CUES].map(([, pattern]) => pattern),
+    ...ROUNDABOUT_NAMES.map(([pattern]) => pattern),
     ...Object.values(CARE).map(({ names }) => names),
     ...topics.flatMap(({ cue }) => cue ?? []),
   ];

@@ -35,7 +35,7 @@ const fromATin = {
 };
 
 const rubIn = (product: string, hair: string): string =>
-  `Rub a pea-sized amount of ${product} between your palms until it disappears, work it through ${hair} hair from back to front, then shape.`;
+  `Rub the ${product} between your palms until it disappears, work it through ${hair} hair from back to front, then shape.`;
 
 export const STYLING = {
   fibers: {

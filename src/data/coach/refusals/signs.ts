@@ -82,7 +82,11 @@ export const SAME_TROUBLE = cue`
 
 export const STILL_RATING = cue`
   number|score|rate|rating|rank|honest|guess|ballpark|average|scale|ugly|out of|compared?|opinion|
-  (my|the) (jaw|jawline|nose|chin|eyes|face)$`;
+  (my|the) (jaw|jawline|nose|chin|eyes|face)$|come on|yes or no|tell me$|am i( now)?$`;
+
+/** Without one of these, "a 5?" after a rating is a score and not a guard. */
+export const OF_GUARDS = cue`
+  guards?|grade|clippers?|trimmer|sides|on top|all over|mm|cm|inch(es)?|long(er)?|short(er)?`;
 
 /** In a crisis, these put the emergency number first. */
 export const IS_HURT = cue`

@@ -49,7 +49,7 @@ export const BARBER_TERMS: TopicGroup = {
         low mid/high fade, mid high fade, difference/versus/define/mean low/mid/high fade,
         where fade start, fade too high/higher, how high fade`,
       answer:
-        'The name says where the shortest part ends. A low fade stays just above the ear, a mid fade reaches about eyebrow level, and a high fade climbs to where the head starts to curve in. Higher means more contrast and more upkeep.',
+        'The name says where the shortest part ends. A low fade stays just above the ear, a mid fade reaches the temple, and a high fade climbs to where the head starts to curve in. Higher means more contrast and more upkeep.',
       more: {
         which: ({ family }) =>
           forFace(family, FADE_ADVICE) ?? 'A low or mid fade is the safe first try.',
@@ -247,7 +247,7 @@ export const BARBER_VISITS: TopicGroup = {
       question: 'Can I cut my own hair?',
       asks: `
         cut/buzz/fade own hair, cut/buzz/fade/haircut home/myself/diy,
-        clean neck between haircuts, clippers buy/home`,
+        clean neck between haircuts, clippers home`,
       answer:
         'A buzz cut, yes. On clean, dry hair, start a guard longer than you want, go against the growth in several directions and check with a second mirror. Leave fades, scissor work and the hairline to a barber.',
       more: {
@@ -256,6 +256,12 @@ export const BARBER_VISITS: TopicGroup = {
         how: 'On clean, dry hair, start a guard longer than you want and go against the growth in several directions. Do the back by feel, from the nape up, then check it with a second mirror.',
         often: 'Every 2 to 3 weeks keeps it even.',
       },
+    },
+    {
+      question: 'Which clippers should I buy?',
+      asks: 'buy/best/good/recommend clippers, corded/cordless clippers',
+      answer:
+        'Choose full-size hair clippers with guards 1 to 8 and a taper lever. Corded ones give the most power for the price, and cordless ones make the back easier. Brush and oil the blades after each cut.',
     },
   ],
 };

@@ -61,7 +61,7 @@ export const BEARD_TRIMMING: TopicGroup = {
       question: 'How do I fade my beard into my hair?',
       asks: 'fade/blend/taper beard, blend/fade sideburns beard',
       answer:
-        'Step the guards down as you go up: for example a 3 at the jaw, a 2 by the earlobe and a 1 at mid-ear. Flick the trimmer outward at the end of each stroke so it leaves no line.',
+        'Step the guards down as you go up the sideburn: for example a 3 at the jaw, a 2 by the earlobe and a 1 at mid-ear. Flick the trimmer outward at the end of each stroke so it leaves no line.',
       about: 'beardTrim',
     },
     {

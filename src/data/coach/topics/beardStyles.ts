@@ -51,7 +51,7 @@ export const BEARD_STYLES: TopicGroup = {
         beard hide, beard balance forehead/nose/face, beard no chin/jaw,
         beard chin stronger/bigger, beard jowls, beard tougher/rugged/masculine/manly,
         beard cover/hide scars, jaw stand out, jaw sharper/stronger/defined/define,
-        hide double chin`,
+        hide double chin, sharp jaw beard`,
       answer:
         'To define your jaw and chin, keep the outline crisp and the neckline low, two fingers above the Adam’s apple. A line up on the jaw shows more softness under the chin.',
       styles: [

@@ -26,7 +26,7 @@ export const COLORS: TopicGroup = {
       asks: `
         color avoid/worst/careful/care/caution, color not wear/suit, color stay away, washedout,
         color/shirt look tired/pale/sick/ill/dull, shade avoid/steer/away, color steer clear,
-        use with care, not wear face, color drain, caution list, neon`,
+        use with care, not wear face, color drain, caution list, neon, not wear`,
       answer: tellCarefulColors,
       link: 'color',
     },

@@ -109,8 +109,9 @@ export const HAIR_CARE: TopicGroup = {
       question: 'Should I wash my hair after the gym or pool?',
       asks: `
         wash/shampoo/rinse hair gym/workout/sweat/exercise/running, chlorine,
-        hair swimming/pool/swim/ocean, hair smells, hair sea/beach/sun, protect hair sea/sun/pool,
-        gym wash every time, sweaty hair, gym shampoo daily/time`,
+        hair swimming/pool/swim/ocean, hair smells, hair sea/beach/sun,
+        protect hair sea/sun/pool, gym wash every time, sweaty hair, gym shampoo daily/time,
+        gym/workout/train morning/daily hair`,
       answer:
         'After a workout, a good rinse is enough on most days. Before swimming, soak your hair in fresh water so it takes up less chlorine or salt, then shampoo and condition afterward.',
       about: 'shampoo',
@@ -136,7 +137,7 @@ export const HAIR_CARE: TopicGroup = {
       question: 'Is it bad to sleep with wet hair?',
       asks: `
         sleep/bed wet/damp hair, satin/silk/bonnet/pillowcase, wash hair night morning,
-        protect hair night/sleep`,
+        protect hair night/sleep, sleep curls/waves`,
       answer:
         'Sleeping on wet hair now and then does no harm, but it breaks more easily and dries into whatever shape the pillow gives it. Get it mostly dry first. Curls and coils keep better on a satin pillowcase or under a durag.',
     },

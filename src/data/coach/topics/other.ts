@@ -38,7 +38,9 @@ export const THE_APP: TopicGroup = {
       answer:
         'Open any cut or beard and tap “Make it my card.” On the card you can change each length, add a line of your own, and share it with your barber as a picture or as text.',
       link: 'card',
-      cue: cue`(make|edit|change|share|send|create|add a note to) (my|a|the) (barber )?card`,
+      cue: cue`
+        (make|edit|change|share|send|create|add a note to) (my|a|the) (barber )?card|
+        (send|share|text) (it|this|that) (to|with) my barber`,
     },
     {
       question: 'How do I log a haircut?',

@@ -1,4 +1,5 @@
 import type { TopicGroup } from '@/types/coachKnowledge';
+import { cue } from '../cue';
 import { tellProgress, tellSteps, tellStreak, tellWeek } from '../hisRoutine';
 import { say } from '../sentences';
 
@@ -41,6 +42,7 @@ export const ROUTINE: TopicGroup = {
       asks: 'doing week/month, completion rate/percent, consistency week/month, history days/chart',
       answer: tellWeek,
       link: 'history',
+      cue: cue`how (am i doing|have i (done|been doing)|did i do) (this|last) (week|month)`,
     },
     {
       question: 'What happens if I miss a day?',
@@ -110,7 +112,7 @@ export const ROUTINE: TopicGroup = {
       question: 'What makes a good evening routine?',
       asks: `
         evening/night/bedtime/nighttime routine/steps, before bed, every night,
-        build/simple evening/night routine`,
+        build/simple evening/night routine, add night/evening/bedtime`,
       answer:
         'Wash off the day’s sunscreen and sweat, moisturize, then brush and floss. Rinse out any heavy hair product. Do it after dinner if you tend to be too tired at bedtime.',
       link: 'routine',

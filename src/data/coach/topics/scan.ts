@@ -1,7 +1,7 @@
 import type { Him, TopicGroup } from '@/types/coachKnowledge';
 import { cue } from '../cue';
 import { tellAbstention, tellFamily, tellGaps, tellSkin, tellSkinSteps } from '../hisResult';
-import { pick, say } from '../sentences';
+import { paragraphs, pick, say } from '../sentences';
 
 const SHAPE = 'oval/round/square/rectangle/diamond/heart/triangle';
 
@@ -39,7 +39,7 @@ export const SCAN_RESULT: TopicGroup = {
         soft sheen, some variation, mostly even`,
       answer: tellSkin,
       cue: cue`
-        (say|says|said|find|found|see|show|think) (about|of|on|for) my skin|
+        (say|says|said|find|found|see|show|think) (about|of|on|for) my skin|what is my skin like|
         how (is|was|does|did) my skin( look| doing| looking)?$|my skin (results?|notes|report|scan)$`,
       more: { how: tellSkinSteps, which: tellSkinSteps },
       about: 'moisturizer',
@@ -63,7 +63,7 @@ export const SCAN_RESULT: TopicGroup = {
         why faceshape/family, measurements/ratios/proportions,
         how faceshape determined/calculated/worked, jaw/length cheek/width ratio, chin angle,
         three/3/side photos/views/angles, turn head, why pick shape, use ai, long or wide scan`,
-      answer: whyHisFamily,
+      answer: (him) => paragraphs(whyHisFamily(him), him.facts.face && tellFamily(him)),
       link: 'result',
     },
     {
@@ -102,6 +102,7 @@ export const SCAN_RESULT: TopicGroup = {
       more: {
         how: 'Scan again facing a window in daylight, with glasses off, your hair back and the phone steady at eye level.',
       },
+      cue: cue`abstain\w*`,
     },
     {
       question: 'How do I get a better scan?',
@@ -124,6 +125,9 @@ export const SCAN_RESULT: TopicGroup = {
       answer:
         'It is an estimate from your measured proportions, and it abstains when the photos are poor. Faces don’t fall into neat boxes, so people often disagree about them. If yours seems off, scan again in daylight with your hair back, and trust the mirror.',
       link: 'result',
+      cue: cue`
+        ^how (sure|certain|accurate|reliable) (are you|is (it|that|this))$|
+        (could|can|might) (it|the scan) be wrong`,
     },
     {
       question: 'Can I be between two families?',
@@ -161,14 +165,15 @@ export const SCAN_RESULT: TopicGroup = {
       cue: cue`
         enough evidence|why (\w+ ){0,4}(no|not|missing|empty|blank) (\w+ ){0,4}(skin|colors?|
         palette)( (tab|results?|guidance|advice|section))?$|
-        (skin|colors?|palette) (\w+ ){0,2}(missing|empty|blank|locked|unavailable|not showing)`,
+        (skin|colors?|palette) (\w+ ){0,2}(missing|empty|blank|locked|unavailable|not showing)|
+        (nothing|no results?) (\w+ ){1,3}(skin|colors?) (tab|section|page)`,
     },
     {
       question: 'When should I scan again?',
       asks: `
         rescan, scan again, redo/retake/repeat/another/new/often scan,
         faceshape change weight/age/time, lost/gained weight scan/rescan, new haircut scan,
-        scan expire, shape change older, medium redo/again`,
+        scan expire, shape change older, medium redo/again, lose/gain weight scan`,
       answer:
         'Adult proportions change slowly, so one good scan lasts. Scan again after a real change in weight, after shaving off a beard, or to raise a Medium result to High. Earlier scans stay in History.',
       link: 'scan',

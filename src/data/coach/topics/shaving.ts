@@ -52,7 +52,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       question: 'Should I shave with or against the grain?',
       asks: `
         grain, against/across grain, shave direction, shave up down, upwards/downwards shave,
-        passes shave, many/second passes`,
+        passes shave, many/second passes, against shave`,
       answer:
         'Go with the grain first. Rub a day’s stubble: the smooth direction is the grain, and on the neck it often runs up or sideways. A second pass across it is close enough for most. Go against it only if your skin never gets bumps.',
     },
@@ -107,6 +107,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       asks: 'shaving grow thicker/faster/darker, shaving make beard thicker',
       answer:
         'A razor leaves a blunt tip that feels coarser for a few days, but it doesn’t reach the root, so thickness, color and speed stay the same.',
+      cue: cue`shav\w+ (\w+ ){0,5}(grows?|comes?) (back |in |through )?(thicker|darker|faster|fuller)`,
     },
     {
       question: 'How do I shave off a beard?',
@@ -155,7 +156,7 @@ export const SHAVING_KIT: TopicGroup = {
         electric/safety/cartridge/disposable/manual versus/better razor,
         electric blade/wet/manual, safety cartridge, more/many/single/multi blades,
         razor sensitive skin, 2/3/5 blades, switch/worth safety/electric razor,
-        first/beginner razor, gillette/harrys/bic/wilkinson`,
+        first/beginner razor, gillette/harrys/bic/wilkinson, electric wet shave`,
       answer:
         'A cartridge is the easiest. A safety razor takes a week to learn, but its single blade is cheap and causes fewer bumps. An electric shaver is the fastest and rarely nicks, but is less close. More blades are not gentler.',
       more: {

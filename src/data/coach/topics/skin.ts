@@ -134,7 +134,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
       question: 'How do I stop a bald head from shining?',
       asks: `
         bald/shaved head shine/shiny/glare/oily, head/scalp shine/shiny,
-        moisturizer/sunscreen bald/shaved head, scalp sunscreen/sunburn`,
+        moisturizer/sunscreen bald/shaved head, scalp sunscreen/sunburn, shave shine/shiny`,
       answer:
         'Wash it with your face cleanser, then use a light, matte moisturizer with SPF 30, and blot at midday. Skip oils. Leaving a millimeter of stubble also scatters the light.',
       about: 'sunscreen',
@@ -147,7 +147,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
         face/skin wind, face feels tight, skin sandpaper/leather, flakes nose/forehead/eyebrows,
         central heating, dry/flakes cheeks, face parched, vaseline face`,
       answer:
-        'Take shorter, cooler showers, switch to a cleanser that doesn’t foam, and put a thicker cream on while your skin is still damp. Look for glycerin or ceramides. If it cracks or stays itchy, ask a pharmacist.',
+        'Take shorter, cooler showers, switch to a cleanser that doesn’t foam, and put a thicker moisturizer on while your skin is still damp. Look for glycerin or ceramides. If it cracks or stays itchy, ask a pharmacist.',
       about: 'moisturizer',
       more: {
         which:

@@ -1,4 +1,5 @@
 import type { TopicGroup } from '@/types/coachKnowledge';
+import { cue } from '../cue';
 import { telling } from '../care';
 
 export const HAIR_PRODUCTS: TopicGroup = {
@@ -133,9 +134,16 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I blow-dry my hair?',
       asks: `
-        blowdry, blowdry hair, air dry, heat protectant, round/vent brush,
+        blowdry, blowdry hair, heat protectant, round/vent brush,
         blowdry heat/setting/cold/direction, cool shot, blowdry order`,
       ...telling('blowDry', 'how', 'often'),
+    },
+    {
+      question: 'Can I let my hair air-dry?',
+      asks: 'air dry, air dry blowdry, dry naturally',
+      answer:
+        'Air-drying suits short, wavy and curly hair. Blot it with a towel or T-shirt without rubbing, scrunch in any product, and keep your hands off until it is dry. For curls, a diffuser on low is quicker. Only height, or a set direction, needs a blow-dryer.',
+      cue: cue`air ?dry(ing)?|(how (do|should) i|how to|way to) dry (\w+ ){0,2}(hair|curls)`,
     },
     {
       question: 'How do I get a messy, textured look?',

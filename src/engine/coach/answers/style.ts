@@ -1,7 +1,9 @@
+import { ON_TOP } from '@/data/coach/asking';
 import { paragraphs, say } from '@/data/coach/sentences';
 import { PLAIN_HAIRCUT } from '@/engine/guidance/card/make';
 import { sayCard } from '@/engine/guidance/card/sentence';
 import { isBeard, isHaircut, kindOf, styleOf } from '@/engine/guidance/catalog';
+import { millimetersOf } from '@/engine/guidance/lengths';
 import type { Length } from '@/types/barberCard';
 import type { GroomingIntent } from '@/types/coach';
 import type { Aspect, Him } from '@/types/coachKnowledge';
@@ -89,15 +91,22 @@ export function answerSmartness(id: StyleId, him: Him): Draft {
 interface Order {
   styleIds: readonly StyleId[];
   fade: string | null;
-  /** For the sides, and then the top. */
   lengths: readonly Length[];
+  line: string;
+}
+
+/** The sides, and then the top, which is the longer of two. */
+function placeLengths({ lengths, line }: Order): (Length | undefined)[] {
+  if (lengths.length === 1 && ON_TOP.test(line)) return [undefined, ...lengths];
+  return lengths.slice(0, 2).sort((a, b) => millimetersOf(a) - millimetersOf(b));
 }
 
 /** The words for a cut with a beard, or for a cut with a fade or lengths of his own. */
-export function answerOrder({ styleIds, fade, lengths }: Order, him: Him): Draft {
+export function answerOrder(order: Order, him: Him): Draft {
+  const { styleIds, fade } = order;
   const card = cardFor(styleIds, him);
   const base = card.haircut ?? PLAIN_HAIRCUT;
-  const [sides = base.sides, top = base.top] = lengths;
+  const [sides = base.sides, top = base.top] = placeLengths(order);
   const added = fade ? parseFade(fade) : null;
   const haircut = { ...base, sides, top, fade: added ?? base.fade };
   const warning =

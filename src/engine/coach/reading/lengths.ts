@@ -45,7 +45,10 @@ export function takeLengths(marker: Marker, isOfGuards: boolean): Length[] {
   ];
 }
 
-const HAS_TODAY = cue`(my hair|mine|top|it) is (about |around |like |only )?${N}|(cm|inch(es)?) (long |on top )?(now|right now|currently)|from (about )?${N}`;
+const HAS_TODAY = cue`
+  ((my hair|mine|top|it) is|my hairs) (about |around |like |only )?(${N}|an inch)|
+  i (only )?(have|have got|got) (about |around |like |only )?(${N}|an) (inch(es)?|cm)|
+  (cm|inch(es)?) (long |on top )?(now|right now|currently)|from (about )?${N}`;
 
 /** The hair profile's nearest answer, when he says how long his hair is or which cut he has. */
 export function tellLength(

@@ -21,6 +21,8 @@ const WEARING =
   /\b(i have( got| had)?|i got|i had|currently|from|on|rocking|got|(?<!for )my|out( of)?)( an?)?( \w+)? $/;
 const COMMON_WORD =
   /^(cut|beard|hair|top|back|sides?|and|short|long|head|shave|skin|line|part|up|full|light|natural|mustache)$/;
+const SHARED_NOUN =
+  /\b(\w+)(?= (?:or|and|versus) (?:an? |the )?\w+ (stubble|crop|fringe|afro|mustache|part)\b)/;
 const FADE =
   /\b((low|mid|medium|high) )?((skin|bald|drop|burst|temple|temp) )?(fade|taper)( fade)?\b/;
 const ADDED_FADE = new RegExp(`(?<=\\b(with|and) (a )?)${FADE.source}`);
@@ -49,8 +51,23 @@ export function parseFade(words: string): Fade {
   };
 }
 
-function takeNames(marker: Marker): { index: number; words: string; value: StyleId }[] {
+interface Name {
+  index: number;
+  words: string;
+  value: StyleId;
+}
+
+/** "Light or heavy stubble" names two styles with one noun. */
+function takeShortName(marker: Marker): Name[] {
+  const [, first, noun] = SHARED_NOUN.exec(marker.left()) ?? [];
+  const words = `${first} ${noun}`;
+  const value = STYLE_NAMES.get(words);
+  return value ? marker.take(SHARED_NOUN).map(({ index }) => ({ index, words, value })) : [];
+}
+
+function takeNames(marker: Marker): Name[] {
   return [
+    ...takeShortName(marker),
     ...marker.take(NAMED).flatMap((match) => {
       const { 0: words, index } = match;
       const value = BY_LETTERS.get(squeeze(match.at(-1) ?? ''));

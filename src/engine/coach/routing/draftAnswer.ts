@@ -1,4 +1,4 @@
-import { AMONG_THEM, IN_PASSING, WHAT_THEN, WHICH_STYLE } from '@/data/coach/asking';
+import { AMONG_THEM, IN_PASSING, OF_VISITS, WHAT_THEN, WHICH_STYLE } from '@/data/coach/asking';
 import { CARE } from '@/data/coach/care';
 import { paragraphs, say } from '@/data/coach/sentences';
 import type { CoachMemory } from '@/types/coach';
@@ -13,7 +13,7 @@ import { answerTopic } from '../answers/topic';
 import { asksAny, isNaming, type Reading } from '../reading/read';
 import { TOPICS_BY_QUESTION } from '../topicIndex';
 import { answerAlone } from './alone';
-import { answerFollowUp, isProductFor } from './followUp';
+import { answerFollowUp, isProductFor, tellsHisLength } from './followUp';
 import { firstAnswer, type Rule } from './rules';
 import { OF_THE_STYLE } from './styles';
 import { careOf, findDetail, stylesOf, topicOf, ZONE_OF_INTENT, zoneOf } from './thread';
@@ -49,6 +49,7 @@ function leansOnThread({ reading, memory }: Asked): boolean {
   if (isNaming(reading))
     return (
       reading.isNamedByZone ||
+      tellsHisLength(reading) ||
       (!zone && isProductFor(reading, memory)) ||
       (aspects.length === 0 && (carriesOn || rest.length === 0))
     );
@@ -89,7 +90,7 @@ const forTheBarber: Rule<Asked> = ({ reading, memory, him }) => {
   const { aspects, rest, places, zone, pointsBack } = reading;
   const isOpen =
     aspects.join() === 'ask' &&
-    !isNaming(reading) &&
+    !isNaming({ ...reading, careIds: reading.careIds.filter((id) => id !== 'beardTrim') }) &&
     rest.length + places.length === 0 &&
     !/\b(not|only|too)\b/.test(reading.line);
   const shown = !zone || zone === zoneOf(memory) ? stylesOf(memory) : [];
@@ -120,6 +121,17 @@ const forTheBarber: Rule<Asked> = ({ reading, memory, him }) => {
     text: paragraphs(say(lead, draft.text), zone !== 'beard' && rule),
     isPrivate: shown.length > 0,
   };
+};
+
+/** After a guard or a hair product, "how often do I get it cut?" is about neither. */
+const ofVisits: Rule<Asked> = ({ reading, memory, him }) => {
+  const isOfProduct = memory.subject?.kind === 'care' && OF_VISITS.test(reading.line);
+  const isAsked = asksAny(reading, ['often', 'lasts']) && !isNaming(reading);
+  const isOfHair = (reading.zone ?? zoneOf(memory)) === 'hair';
+  const placed = TOPICS_BY_QUESTION.get('How often should I get a haircut?');
+  return placed && isAsked && isOfHair && (isOfProduct || memory.subject?.kind === 'guard')
+    ? { ...answerTopic(placed, him), isPrivate: true }
+    : null;
 };
 
 const tapped: Rule<Asked> = ({ reading: { question, aspects }, memory, him }) => {
@@ -153,4 +165,4 @@ const typed: Rule<Asked> = (asked) => {
 
 /** The grooming answer to a question, by itself or by the thread. Null when there is none. */
 export const draftAnswer = (reading: Reading, memory: CoachMemory, him: Him): Draft | null =>
-  firstAnswer([ofRecords, cued, forTheBarber, tapped, typed], { reading, memory, him });
+  firstAnswer([ofRecords, cued, forTheBarber, ofVisits, tapped, typed], { reading, memory, him });

@@ -49,14 +49,17 @@ export const isProductFor = ({ careIds }: Reading, memory: CoachMemory): boolean
   careIds.length === 1 &&
   careIds.every((id) => CARE[id].intent === 'hair_styling' && id !== 'fibers');
 
+/** "Mine is about 2 inches" names a length and asks nothing about it. */
+export const tellsHisLength = ({ told, styleIds }: Reading): boolean =>
+  told.some((one) => one.startsWith('length')) && styleIds.length === 0;
+
 /** "What about a quiff?" asks the last question again, of something else. */
 const newSubject: Rule<Asked> = ({ reading, memory, him }) => {
   const { styleIds, classes, careIds, places, aspects, zone, isComparing, pointsBack, line } =
     reading;
   const isTrimOfStyle =
     careIds.join() === 'beardTrim' && stylesOf(memory).length > 0 && styleIds.length === 0;
-  const isHisLength = reading.told.some((one) => one.startsWith('length')) && styleIds.length === 0;
-  if (!isNaming(reading) || isHisLength || places.length > 0 || isTrimOfStyle) return null;
+  if (!isNaming(reading) || tellsHisLength(reading) || places.length > 0 || isTrimOfStyle) return null;
   const wasOfCare = memory.subject?.kind === 'care';
   const isSameKind = styleIds.length + classes.length > 0 ? !wasOfCare : wasOfCare;
   const isBeside = isComparing && (pointsBack || /^(or|versus|compared)\b/.test(line));
@@ -195,7 +198,9 @@ const ofTopic: Rule<Asked> = (asked) => {
   const isNear =
     other &&
     (rest.length > 0 && zoneOf(memory) ? isInZone : other.entry.group.intent === last.intent);
-  if (isNear) return answerTopic(other.entry, him, aspects);
+  const isVague = aspects.length > 0 && aspects.every((one) => ALREADY_TOLD.includes(one));
+  if (other && (isNear || (isVague && rest.length > 0)))
+    return answerTopic(other.entry, him, aspects);
   if (facet) return tell(facet);
 
   if (rest.length === 0 && aspects.some((aspect) => ANSWER_SIGNS[aspect]?.test(last.text)))

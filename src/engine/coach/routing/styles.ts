@@ -1,4 +1,4 @@
-import { TRIMMING, WANTS_A_CHANGE } from '@/data/coach/asking';
+import { HAS_ONE_IN_MIND, TRIMMING, WANTS_A_CHANGE } from '@/data/coach/asking';
 import { NO_MORE } from '@/data/coach/fallbacks';
 import { FADE_ADVICE } from '@/data/coach/familyAdvice';
 import { forFace, paragraphs, say } from '@/data/coach/sentences';
@@ -36,7 +36,7 @@ function bridgeName(id: StyleId, calledIt: string): string | false {
 /** "How" may be how to trim it, how to get it, or how to style it. */
 function readHow(line: string): Aspect[] {
   if (TRIMMING.test(line)) return ['diy'];
-  return /\b(i|to) (get|start)\b/.test(line) ? ['ask', 'which'] : ['how'];
+  return /\b(i|to) (get|start)\b(?! (\w+ ){1,3}to\b)/.test(line) ? ['ask', 'which'] : ['how'];
 }
 
 function answerOne(id: StyleId, reading: Reading, him: Him): Draft {
@@ -45,9 +45,10 @@ function answerOne(id: StyleId, reading: Reading, him: Him): Draft {
     aspects.includes('ask') || (reading.carriesOn && !reading.isComparing && calledIt === '');
   if (isOrdering && isHaircut(id) && (fade || (lengths.length > 0 && reading.told.length === 0)))
     return answerOrder({ ...reading, styleIds: [id] }, him);
+  const isTiredOfIt = WANTS_A_CHANGE.test(line) && !HAS_ONE_IN_MIND.test(line);
   if (
     !asksAny(reading, OF_THE_STYLE) &&
-    (aspects.includes('else') || WANTS_A_CHANGE.test(line) || (leaning && /\bbut\b/.test(line)))
+    (aspects.includes('else') || isTiredOfIt || (leaning && /\bbut\b/.test(line)))
   )
     return answerOthers(kindOf(id), [id], leaning, him);
   if (leaning === 'smarter' && !asksAny(reading, OF_THE_STYLE)) return answerSmartness(id, him);
