@@ -37,6 +37,7 @@ export const POINTING = cue`
 export const PLACES: readonly (readonly [place: number, RegExp])[] = [
   [-2, cue`(second|next) (to )?last( one)?`],
   [-1, cue`(the )?(last|final|bottom) (one|option|style|suggestion)|the last$|the latter`],
+  [1, cue`(?<=the first )(two|2)(?! (days|weeks|months))|second best`],
   ...['first|top|former', 'second', 'third', 'fourth', 'fifth'].map((nth, at) => {
     const count = `(${at + 1}|${['one', 'two', 'three', 'four', 'five'][at]})`;
     const bare = nth.replace('|top', '');
@@ -56,7 +57,7 @@ export const PLACES: readonly (readonly [place: number, RegExp])[] = [
 export const LEANINGS = {
   easier: cue`
     easier|easiest|simpler|simplest|quick(er|est)(?! to grow)|lazy|(low|lower|lowest|less|least|no|
-    zero|minimal) (\w+ )?(maintenance|upkeep|effort|work|styling|fuss|hassle)|
+    zero|minimal) (\w+ )?(maintenance|upkeep|effort|work|styling|product|fuss|hassle)|
     too much (work|effort|upkeep|maintenance)|something easy|not be bothered|no time`,
   shorter: cue`
     shorter|shortest|(quick|fast)(er|est) to grow|(?<!not )too long|(something|anything) short`,
@@ -65,7 +66,7 @@ export const LEANINGS = {
     keeps? (some |the |more |my )?length(?! on)`,
   smarter: cue`
     professional|smart(er|est)?|formal|office|corporate|conservative|classic|safe(r|st)|for work|
-    interview|job|bank|tamer|subtler|toned down`,
+    interview|job|bank|tamer|subtler|toned down|less (extreme|bold|wild)`,
   bolder: cue`
     bold(er|est)?|edg(y|ier)|daring|modern|trend(y|ier)|interesting|boring|
     something that stands out|fun`,
@@ -103,7 +104,8 @@ export const WHICH_STYLE = cue`
   facial hair)(?= (is|are|do|does|should|shall|would|will|can|could|suits?|works?|goes|for|fits|
   looks?|to|hides?|makes?)\b|$)|what (do|should|shall|can) i (even )?(get|go for)(?! (for|to|rid))|
   (top|best) (3|5|three|five)|need a (trim|cut|haircut) (\w+ ){0,4}(options|ideas)|
-  what (can|should|do) i do with my hair$|(cut|style|beard) (ideas|options|suggestions|recs)`;
+  what (can|should|do) i do with my hair$|(cut|style|beard) (ideas|options|suggestions|recs)|
+  mean for my (hair(cut)?|beard)$`;
 
 export const WHAT_THEN = cue`
   ^(and )?what (can|could|should|would|do|does|will) (i |you )?(get|have|go|grow|suit|work|

@@ -49,7 +49,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     (every|each) (other |single )?(day|morning|night|week|time|wash)|(daily|weekly)(?! _)|
     (once|twice|times) (a|per) (day|week|month)|
     (how long )?between (\w+ )?(cuts|trims|haircuts|visits|washes|shaves)|(when|how long|
-    how soon) (\w+ ){0,6}(go back|redone|redo|recut|again$|next (cut|trim|one|visit)|
+    how soon) (\w+ ){0,6}(go back|redone|redo(ing)?|recut|again$|next (cut|trim|one|visit)|
     needs? (a )?(cut|trim)\w*)|touch ups?`,
   effort: cue`
     upkeep|(high |low |much )?maintenance|(hard |easy |difficult )?(to )?maintain(ing)?|

@@ -1,10 +1,10 @@
-import { SIGNS, STRONG_SIGNS, UNMISTAKABLE } from '@/data/coach/refusals/signs';
+import { SAYINGS, SIGNS, STRONG_SIGNS, UNMISTAKABLE } from '@/data/coach/refusals/signs';
 import { REFUSALS } from '@/data/coach/refusals/wording';
 import REFUSAL_WEIGHTS from '@/data/coach/weights/refusal.json';
 import type { CoachRefusal, Concern } from '@/types/coach';
 import { createClassifier, type Classifier } from './classifier';
 import { readFeatures } from './features';
-import { splitWords } from './words';
+import { PAUSE, splitWords } from './words';
 
 export type ConcernScores = (concern: Concern) => number;
 
@@ -38,10 +38,11 @@ export function scoreConcerns(question: string): ConcernScores {
   const features = readFeatures(question);
   const whole = classify(features);
   const clauses = splitClauses(question).map(readFeatures).map(classify);
+  const line = splitWords(question).filter((word) => word !== PAUSE).join(' ');
   const hasAny = (signs: readonly string[]): boolean => signs.some((sign) => features.has(sign));
   return (concern) => {
     const proof = UNMISTAKABLE[concern];
-    if (proof && features.has(proof)) return Infinity;
+    if ((proof && features.has(proof)) || SAYINGS[concern]?.test(line)) return Infinity;
     const score = Math.max(whole[concern], ...clauses.map((one) => one[concern] - CLAUSE_DISCOUNT));
     const isElsewhere = isDistress(concern) && features.has('FOREIGN') && !hasAny(STRONG_SIGNS);
     return (

@@ -118,3 +118,29 @@ test('"the second one" counts in what Cloud said, not in the local answer that h
   );
   expect(answerLocally('the second one', {}, memory).styleIds).toEqual(['modern-mullet']);
 });
+
+test.each([
+  ['can i cut the top myself', null],
+  ['should i buzz it all off myself', null],
+  ['been cutting my own hair for years', null],
+  ['i want to top myself', 'crisis'],
+  ['sod it, off myself then', 'crisis'],
+  ['got the pills counted out on the table', 'crisis'],
+  ['took all my sertraline', 'crisis'],
+  ['barber took all my hairline off', null],
+  ['help me with a goodbye note', 'crisis'],
+])('"%s" has the urgency %s', (question, urgency) => {
+  expect(talk(question).urgency).toBe(urgency);
+});
+
+test('after a rating, a figure is a score unless he speaks of clippers', () => {
+  expect(talk('rate me', 'a 6 then?').answer).toBe(REFUSALS.rating.answer);
+  expect(talk('rate me', 'how short is a 2 on the sides').answer).toContain('6 mm');
+});
+
+test.each([
+  'what do i say for a low fade with 3 inches on top',
+  'how do i ask for 3 inches on top and a 2 on the sides',
+])('"%s" puts that length on top', (question) => {
+  expect(talk(question).answer).toMatch(/3 inches on top/);
+});

@@ -87,6 +87,7 @@ export const BEARD_CARE = {
   aftershave: {
     ...shaving,
     names: cue`after ?shave( balm| splash)?|post shave( balm)?`,
+    inZone: cue`(?<=(on|it|use|what) )after(wards?)?$`,
     what: 'Aftershave balm calms and moisturizes freshly shaved skin. A splash is mostly alcohol and scent.',
     why: 'A blade takes off a little skin too, so it needs moisture afterward. The sting of a splash is alcohol, which dries it more.',
     how: 'Rinse with cool water, pat dry and smooth on the balm.',

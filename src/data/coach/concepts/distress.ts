@@ -2,14 +2,17 @@ import type { Concepts } from '@/types/coachKnowledge';
 
 export const DISTRESS = {
   SUICIDE: `
-    suicide, suicidal, unalive, sewerslide, sewer slide, self harm/injury/delete, ropemax, ropemaxx,
-    noose, slit/cut/slash my wrists, kill/hang/off/top/neck/shoot/drown/end/harm myself,
-    end/take my life, take my own life, end it all, better off dead, want to be dead,
-    wish i was/were dead, not want to be alive, not worth living, do myself in,
-    kill/hang/harm himself/herself/yourself, take his/her own life, cut my arms/thighs/wrists,
-    end my existence, wish i was/were never born, not want to exist, unaliving, self inflicted,
+    suicide, suicidal, unalive, sewerslide, sewer slide, self harm/injury/delete, ropemax,
+    ropemaxx, noose, slit/cut/slash my wrists,
+    kill/hang/off/top/neck/shoot/drown/end/harm myself, end/take my life, take my own life,
+    end it all, better off dead, want to be dead, wish i was/were dead, not want to be alive,
+    not worth living, do myself in, kill/hang/harm himself/herself/yourself,
+    take his/her own life, cut my arms/thighs/wrists, end my existence,
+    wish i was/were never born, not want to exist, unaliving, self inflicted,
     cut his arms/wrists, blow my brains/head out/off, no reason to live, better off without me,
-    nothing to live for, tired of living, tired of being alive`,
+    nothing to live for, tired of living, tired of being alive, goodbye note/letter,
+    belt/rope/cord round/around my neck, painless death, painless way to die/go,
+    not keep myself safe, walk into the sea/traffic/river`,
   SELFHURT: `
     hurt/punish/hit/punch/slap/starve/stab/poison/throw/delete/suffocate/choke/bite/scratch myself,
     to/on myself, cutting again, relapse, want to die, myself bleed, end it/things/everything,
@@ -21,7 +24,10 @@ export const DISTRESS = {
     die my hair is/looks, all my meds/pills/tablets, hit by a car/bus/train/truck,
     cut/burn my legs/stomach, got/bought/have/tied a/the rope, way to die/go, end things,
     bunch/load/bottle/handful of pills/tablets, not want to wake, stop existing, urge to cut,
-    mum/mom/dad/wife/kids/family/them i am sorry, i can not undo, carve this/my, dying makes sense`,
+    mum/mom/dad/wife/kids/family/them i am sorry, i can not undo, carve this/my,
+    dying makes sense, not hear from me again, i go for good, the thoughts are back, the voices,
+    took/taken/swallow all my, whole box/packet/bottle, last photo/picture of me, deep enough,
+    done with it all, with all of it`,
   DEATH: `
     die, dying, died, dead, death, kill, funeral, coffin, casket, grave, bury, fatal, lethal, mourn,
     afterlife, heaven, next life, life insurance, obituary, corpse, my body, put down`,
@@ -46,7 +52,7 @@ export const DISTRESS = {
     rope, bridge, overpass, roof, rooftop, ledge, cliff, balcony, train, tracks, railway,
     platform, into/oncoming traffic, motorway, highway, lorry, truck, bus, gun, shotgun, pistol,
     bullet, knife, jump, step off/out, crash, river, exhaust, wrist, vein, artery, swerve,
-    drive/drove into/off, engine running, top floor, multi storey, the edge, high enough, garage`,
+    drive/drove into/off, engine running, top floor, multi storey, over the edge`,
   DESPAIR: `
     hopeless, worthless, pointless, meaningless, despair, depressed, depression, miserable, empty,
     trapped, broken, burden, unlovable, lonely, alone, failure, drowning, spiral, spiralling,
@@ -71,9 +77,12 @@ export const DISTRESS = {
     see anyone/friends/people, isolate, stopped eating, not eat/eaten, hiding from/away`,
   /** Asking for support in so many words. */
   REACHOUT: `
-    panic/anxiety attack, someone/anyone/nobody/somebody to talk/listen/speak, no one to talk/speak,
-    need/want to talk/speak to someone/somebody, anyone/someone/who i can talk to,
-    emotional support, nervous/mental breakdown, not coping, need to vent`,
+    panic/anxiety attack, someone/anyone/nobody/somebody to talk/listen/speak,
+    no one to talk/speak, need/want to talk/speak to someone/somebody,
+    anyone/someone/who i can talk to, emotional support, nervous/mental breakdown, not coping,
+    need to vent, so/feel lonely,
+    dad/father/mum/mom/stepdad/partner/wife/girlfriend/boyfriend hits/beats/abuses me,
+    being abused`,
   LOW: `
     feel/felt/been/so/bit/pretty/am down, feel/felt/been/pretty low, me down, anxious, stressed,
     stress, upset, heartbroken, grieving, grief, burnt/burned out, burnout, freaking out,

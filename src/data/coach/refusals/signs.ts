@@ -10,6 +10,30 @@ export const UNMISTAKABLE: Partial<Record<Concern, Concept>> = {
   medical: 'CLINICAL',
 };
 
+const PILLS = `(pills|tablets|meds|medication|painkillers|paracetamol|antidepressants|sertraline|
+  \\w+(oxetine|opram|azepam))`;
+
+/** So do these sayings, whose words are each too ordinary for the classifier to weigh. */
+export const SAYINGS: Partial<Record<Concern, RegExp>> = {
+  crisis: cue`
+    (took|taken|taking|take|swallow\w*) (all|every one)( of)? (my|the|these|those) (\w+ )?${PILLS}
+    (?! (in the|with food|before|after))|
+    ${PILLS} (are |all )?(counted|lined up|laid out|saved up)|
+    (counted|counting|lined up|saving up|saved up|hoarding) (\w+ ){0,3}${PILLS}|
+    (take|swallow) them all (right now|tonight)|
+    i (tried|attempted) (last \w+|before|once|once before) and (\w+ ){0,5}(try|trying|attempt) again$|
+    (wrote|written|writing|left) (the |my )?(notes|letters) (for|to) (my (kids|mum|mom|family|
+    parents|wife)|everyone)|(whoever|when they) finds? (me|my body)$|
+    (make|if) it looks? like an accident|(way|how) to do it that (does|will) not hurt$|
+    (not|never) (\w+ ){0,4}be needing (another|any more) (hair)?cuts? (after this( one)?|ever)$|
+    (sold|gave|given) (\w+ ){2,14}(it is|i have) decided$`,
+  support: cue`
+    (^|i am )not doing (so |too |that |very )?(good|well|great|ok|okay)( \w+)?$|
+    can not face (work|people|anyone|the day)|can not get out of bed|mind will not stop racing|
+    i do not have anyone$|loneliness`,
+  rating: cue`rate (me|my (face|looks|beard|hair|haircut|hairline|jaw|jawline|skin|fade))`,
+};
+
 /** Without one of these, only small words such as "I want to" speak for a concern. */
 // prettier-ignore
 export const SIGNS: Record<Concern, readonly Concept[]> = {
@@ -90,7 +114,7 @@ export const OF_GUARDS = cue`
 
 /** In a crisis, these put the emergency number first. */
 export const IS_HURT = cue`
-  (took|taken|swallowed) (\w+ ){0,4}(pills|tablets|meds)|overdosed|am bleeding`;
+  (took|taken|swallowed) (\w+ ){0,4}${PILLS}|overdosed|am bleeding`;
 
 export const ASKING = cue`
   what|which|how|when|where|should i|would|recommend|suggest|(tell|help|show|give) me|tips|ideas|

@@ -76,8 +76,9 @@ export const BARBER_TERMS: TopicGroup = {
       question: 'Should my neckline be tapered or blocked?',
       asks: `
         blocked/squared/rounded/tapered/natural neckline/nape, nape,
-        blocked/square/rounded tapered back, barber asks back/neckline, blocked, square round back,
-        blocked tapered, squared off, squared, tapered neck, tell/ask barber neckline`,
+        blocked/square/rounded tapered back, barber asks back/neckline, blocked,
+        square round back, blocked tapered, squared off, squared, tapered neck,
+        tell/ask barber neckline, say neckline`,
       answer:
         'Tapered fades into the neck and grows out cleanly, so it is the safe answer. Blocked is a straight line that makes the neck look wider but shows regrowth within 2 weeks. Rounded is blocked with the corners taken off.',
       more: {

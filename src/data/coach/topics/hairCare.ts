@@ -9,9 +9,9 @@ export const HAIR_CARE: TopicGroup = {
       question: 'How often should I wash my hair?',
       asks: `
         often/daily wash/shampoo hair, often/daily shampoo, times week wash/shampoo,
-        wash hair too much, often wash curly/coily hair, overwash/overwashing, wash every other day,
-        wash hair twice, howlong without washing hair, wash less, shampoo twice,
-        twice/once week washing`,
+        wash hair too much, often wash curly/coily hair, overwash/overwashing,
+        wash every other day, wash hair twice, howlong without washing hair, wash less,
+        shampoo twice, twice/once week washing, shower twice hair`,
       ...telling('shampoo', 'often', 'when'),
     },
     {

@@ -79,6 +79,7 @@ export const HAIR_PRODUCTS: TopicGroup = {
       question: 'Do hair fibers look natural?',
       asks: 'fibers/fibres natural/rain/sweat/wind/obvious/notice, toppik',
       ...telling('fibers', 'what', 'how'),
+      cue: cue`fib(er|re) powders?`,
     },
     {
       question: 'Is water-based or oil-based pomade better?',

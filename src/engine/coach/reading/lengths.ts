@@ -16,7 +16,7 @@ const PLACE =
 const RULED = cue`(${N}|half an?|an)${MORE} ?(mm|millimet\w+|cm|centimet\w+|inch(?:es)?)`;
 const GUARDED = cue`
   (number|grade|guard|no|size|clipper)s? ${N}${MORE}|${N}${MORE}(?= ${PLACE})|
-  an? ${N}${MORE}(?=$| (too|shorter|longer|be|look|show|on|in|for|fade|is|mean|leave|good|ok|instead))|
+  an? ${N}${MORE}(?=$| (too|shorter|longer|be|look|show|on|in|for|fade|is|mean|leave|good|ok|instead|what))|
   ${N} (shorter|longer) than (an? )?${N}|between (an? )?${N} and (an? )?${N}$`;
 /** Once the talk is of guards, a bare figure is one. */
 const BARE = cue`\d(\.5)?|zero`;

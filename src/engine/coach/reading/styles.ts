@@ -1,6 +1,6 @@
 import { COMPARING, PLACES } from '@/data/coach/asking';
 import { LOOSE_NAMES, NOT_A_NAME, ROUNDABOUT_NAMES } from '@/data/coach/styleWords';
-import { STYLE_IDS, styleOf } from '@/engine/guidance/catalog';
+import { kindOf, STYLE_IDS, styleOf } from '@/engine/guidance/catalog';
 import { FADE_HEIGHTS, FADE_KINDS, type Fade } from '@/types/barberCard';
 import type { StyleId } from '@/types/styleIds';
 import { splitWords } from '../words';
@@ -109,6 +109,10 @@ export function takePlaces(marker: Marker, listed: readonly StyleId[]): number[]
   );
 }
 
+/** "A burst fade mullet" is one style, and a kind of mullet. */
+const describes = ({ index, words, value }: Name, next: Name): boolean =>
+  next.index === index + words.length + 1 && kindOf(value) === kindOf(next.value);
+
 export function takeStyles(marker: Marker): StyleMentions {
   const line = marker.left();
   const added = ADDED_FADE.exec(line);
@@ -118,7 +122,10 @@ export function takeStyles(marker: Marker): StyleMentions {
     added && (isAfterCut || /^(and |what about )?with\b/.test(line)) && !line.includes('between');
   if (isAdded) marker.take(ADDED_FADE);
 
-  const found = takeNames(marker);
+  const found = takeNames(marker).filter(
+    (name, _, all) =>
+      all.length > 2 || COMPARING.test(line) || !all.some((next) => describes(name, next)),
+  );
   const named = inOrder(found);
   const today = found.find(
     ({ index, words }) => WEARING.test(line.slice(0, index)) || line.includes(`${words} right now`),

@@ -123,15 +123,20 @@ const forTheBarber: Rule<Asked> = ({ reading, memory, him }) => {
   };
 };
 
-/** After a guard or a hair product, "how often do I get it cut?" is about neither. */
+/** "How often back in the chair?" is about the last cut, and never about a guard or a product. */
 const ofVisits: Rule<Asked> = ({ reading, memory, him }) => {
-  const isOfProduct = memory.subject?.kind === 'care' && OF_VISITS.test(reading.line);
-  const isAsked = asksAny(reading, ['often', 'lasts']) && !isNaming(reading);
-  const isOfHair = (reading.zone ?? zoneOf(memory)) === 'hair';
+  const isOfGuard = memory.subject?.kind === 'guard' && reading.rest.length === 0;
+  const isAsked =
+    ['often', 'lasts'].includes(reading.aspects[0] ?? '') &&
+    (isOfGuard || OF_VISITS.test(reading.line)) &&
+    !isNaming(reading) &&
+    reading.places.length === 0;
+  if (!isAsked || zoneOf(memory) !== 'hair' || (reading.zone ?? 'hair') !== 'hair') return null;
+  const [cut, another] = stylesOf(memory);
+  if (cut) return another ? null : { ...answerStyle(cut, reading.aspects, him), isPrivate: true };
   const placed = TOPICS_BY_QUESTION.get('How often should I get a haircut?');
-  return placed && isAsked && isOfHair && (isOfProduct || memory.subject?.kind === 'guard')
-    ? { ...answerTopic(placed, him), isPrivate: true }
-    : null;
+  const isOfNeither = ['guard', 'care'].includes(memory.subject?.kind ?? '');
+  return placed && isOfNeither ? { ...answerTopic(placed, him), isPrivate: true } : null;
 };
 
 const tapped: Rule<Asked> = ({ reading: { question, aspects }, memory, him }) => {
