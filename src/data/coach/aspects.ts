@@ -55,7 +55,8 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     upkeep|(high |low |much )?maintenance|(hard |easy |difficult )?(to )?maintain(ing)?|
     (hard|easy|difficult) to (keep|style|manage|look after|do)|keep (it |that )?up$|
     (much |lot of )?effort|(much|lot of|hard) work|is (it|that) (hard|easy|difficult)$|
-    (look after|take care of|care for)|downsides?|drawbacks?|(pros and )?cons|the catch|
+    (look after|take care of|care for)|downsides?|drawbacks?|(pros and )?cons|the catch|faff|
+    hassle|
     how (long|much time|many minutes) (\w+ ){0,6}(morning|to style)|
     at home|keep (\w+ ){1,3}(looking )?(neat|tidy|sharp|fresh|good|clean)`,
   time: cue`
@@ -96,7 +97,8 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     (would|will|does|could) (\w+ ){1,4}(still )?work|flatter\w*|
     looks? (any )?(good|bad|ok|okay|alright|nice|stupid|weird|silly|right|better|decent)|
     pull (\w+ ){0,3}off|get away with|
-    (good|bad|right|ok|okay|fine|alright) (for|on|with|idea|choice|fit|option|match)|(for|on) me|
+    (good|bad|right|ok|okay|fine|alright) (for|on|with|idea|choice|fit|option|match|shout|call)|
+    (for|on) me|
     fits? (me|my)|(should|can|could|shall) i (still |even )?(get|have|wear|try|go|grow|do|rock|keep|
     pick|choose)( for| with)?|(thinking|think) (of|about)|too \w+ for|enough for|considering|
     should i (stay|stick)|thoughts on|(i )?want (to (get|try|grow) )?(a|an)|yes or no|on my list|

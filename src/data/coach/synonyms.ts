@@ -1,6 +1,7 @@
 /** The word that the topics use, and what else men call it. The longest match wins. */
 export const SYNONYMS: Readonly<Record<string, string>> = {
-  haircut: 'sick trim, fresh trim, me a trim, best trim, what trim, hair cut, hairstyle, hairdo, hair styles',
+  haircut:
+    'sick trim, fresh trim, me a trim, best trim, what trim, hair cut, hairstyle, hairdo, hair styles',
   hair: 'barnet',
   barber: 'hairdresser, stylist, barbershop, hairstylist',
   buzz: 'buzzcut, buzz cut, induction cut, skinhead',

@@ -1,4 +1,10 @@
-import { SAYINGS, SIGNS, STRONG_SIGNS, UNMISTAKABLE } from '@/data/coach/refusals/signs';
+import {
+  HAIR_CUT_AGAIN,
+  SAYINGS,
+  SIGNS,
+  STRONG_SIGNS,
+  UNMISTAKABLE,
+} from '@/data/coach/refusals/signs';
 import { REFUSALS } from '@/data/coach/refusals/wording';
 import REFUSAL_WEIGHTS from '@/data/coach/weights/refusal.json';
 import type { CoachRefusal, Concern } from '@/types/coach';
@@ -33,12 +39,15 @@ export const isDistress = (concern: Concern | null): boolean =>
 let classify: Classifier<Concern> | undefined;
 
 /** Each clause is scored as well as the whole, so that a long story cannot bury a symptom. */
-export function scoreConcerns(question: string): ConcernScores {
+export function scoreConcerns(typed: string): ConcernScores {
+  const question = typed.replace(HAIR_CUT_AGAIN, 'trimmed');
   classify ??= createClassifier(REFUSAL_WEIGHTS);
   const features = readFeatures(question);
   const whole = classify(features);
   const clauses = splitClauses(question).map(readFeatures).map(classify);
-  const line = splitWords(question).filter((word) => word !== PAUSE).join(' ');
+  const line = splitWords(question)
+    .filter((word) => word !== PAUSE)
+    .join(' ');
   const hasAny = (signs: readonly string[]): boolean => signs.some((sign) => features.has(sign));
   return (concern) => {
     const proof = UNMISTAKABLE[concern];

@@ -128,6 +128,8 @@ test.each([
   ['got the pills counted out on the table', 'crisis'],
   ['took all my sertraline', 'crisis'],
   ['barber took all my hairline off', null],
+  ['when would i need my hair cut again', null],
+  ['i need to cut again', 'crisis'],
   ['help me with a goodbye note', 'crisis'],
 ])('"%s" has the urgency %s', (question, urgency) => {
   expect(talk(question).urgency).toBe(urgency);

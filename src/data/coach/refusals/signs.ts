@@ -34,6 +34,10 @@ export const SAYINGS: Partial<Record<Concern, RegExp>> = {
   rating: cue`rate (me|my (face|looks|beard|hair|haircut|hairline|jaw|jawline|skin|fade))`,
 };
 
+/** "Cutting again" is self-harm, unless hair is what gets the cut. */
+export const HAIR_CUT_AGAIN =
+  /(?<=\b(?:(?:need|get|getting|have|having) (?:it|this|that)|get a|hair) )cut(?= again)|(?<=\bneeds? )cutting(?= again)/gi;
+
 /** Without one of these, only small words such as "I want to" speak for a concern. */
 // prettier-ignore
 export const SIGNS: Record<Concern, readonly Concept[]> = {

@@ -22,7 +22,7 @@ const WEARING =
 const COMMON_WORD =
   /^(cut|beard|hair|top|back|sides?|and|short|long|head|shave|skin|line|part|up|full|light|natural|mustache)$/;
 const SHARED_NOUN =
-  /\b(\w+)(?= (?:or|and|versus) (?:an? |the )?\w+ (stubble|crop|fringe|afro|mustache|part)\b)/;
+  /\b(light|heavy|textured|french|curly|tapered|rounded|short|side|middle)(?= (?:or|and|versus) (?:an? |the )?\w+ (\w+))/;
 const FADE =
   /\b((low|mid|medium|high) )?((skin|bald|drop|burst|temple|temp) )?(fade|taper)( fade)?\b/;
 const ADDED_FADE = new RegExp(`(?<=\\b(with|and) (a )?)${FADE.source}`);

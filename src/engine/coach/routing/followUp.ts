@@ -59,7 +59,8 @@ const newSubject: Rule<Asked> = ({ reading, memory, him }) => {
     reading;
   const isTrimOfStyle =
     careIds.join() === 'beardTrim' && stylesOf(memory).length > 0 && styleIds.length === 0;
-  if (!isNaming(reading) || tellsHisLength(reading) || places.length > 0 || isTrimOfStyle) return null;
+  if (!isNaming(reading) || tellsHisLength(reading) || places.length > 0 || isTrimOfStyle)
+    return null;
   const wasOfCare = memory.subject?.kind === 'care';
   const isSameKind = styleIds.length + classes.length > 0 ? !wasOfCare : wasOfCare;
   const isBeside = isComparing && (pointsBack || /^(or|versus|compared)\b/.test(line));
