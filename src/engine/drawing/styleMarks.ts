@@ -32,7 +32,7 @@ const GUARD_1_COVER = 0.55;
 function drawnCut(haircutId: HaircutId, { bald }: OwnHair): Haircut {
   const cut: Haircut = HAIRCUT_DRAWINGS[haircutId];
   const sides = cut.clipping?.cover?.[1];
-  if (!bald || !haircuts[haircutId].bareTop || !sides) return cut;
+  if (!bald || haircuts[haircutId].bareTop !== 'allowed' || !sides) return cut;
   const { clipping, ...views } = HAIRCUT_DRAWINGS['close-horseshoe'];
   return { ...views, clipping: { ...clipping, cover: [0, Math.min(sides, GUARD_1_COVER)] } };
 }
