@@ -53,7 +53,7 @@ export function tellSkinSteps({ facts: { skin } }: Him): string | undefined {
   const suggestions = [shineWords[skin.shine], evennessWords[skin.evenness]].flatMap(
     (words) => words.suggestions,
   );
-  const steps = suggestions.map(({ title }) => uncapitalize(title));
+  const steps = suggestions.map(({ title }) => `“${title}”`);
   return `Your skin result suggests these steps: ${listWords(steps, 'and')}.`;
 }
 

@@ -35,7 +35,7 @@ export function tellProgress(him: Him): string {
   const later = left.filter(({ title }) => title !== nextStep);
   return say(
     `You have done ${done.length} of ${done.length + left.length} today.`,
-    nextStep ? `Next up: ${nextStep}.` : 'Nothing is left.',
+    nextStep ? `Next up: “${nextStep}.”` : 'Nothing is left.',
     later.length > 0 && `Also left: ${nameAll(later)}.`,
   );
 }

@@ -6,7 +6,7 @@ import type { HairProfile, Texture } from '@/types/hairProfile';
 
 import { millimetersOf, sayLength } from './lengths';
 
-const MM_PER_MONTH = 12.5;
+export const MM_PER_MONTH = 12.5;
 /** A barber can make a cut from this share of its length. */
 const ENOUGH = 0.8;
 /** Sides up to this long are kept short while the top grows. */

@@ -122,7 +122,7 @@ describe('his facts', () => {
     ['gold or silver', 'With your cool undertone, choose silver'],
     ['what did the scan say about my skin', 'noticeable shine on your forehead and nose'],
     ['why are my colours missing', 'The light looked tinted'],
-    ['whats left today', '1 of 2 today. Next up: Floss.'],
+    ['whats left today', '1 of 2 today. Next up: “Floss.”'],
     ['did i wash my face', 'is done for today'],
     ['do i need to shave today', 'next due Friday'],
     ['hows my streak', '6-day streak'],

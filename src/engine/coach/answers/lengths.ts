@@ -1,5 +1,6 @@
 import { paragraphs, say } from '@/data/coach/sentences';
 import { capitalize, counting } from '@/data/phrases';
+import { MM_PER_MONTH } from '@/engine/guidance/growth';
 import {
   GUARD_LENGTHS,
   guardOf,
@@ -11,7 +12,6 @@ import type { Length } from '@/types/barberCard';
 import type { Him } from '@/types/coachKnowledge';
 import type { Draft } from './draft';
 
-const MM_PER_MONTH = 12.5;
 const LONGEST_GUARD_MM = 27;
 
 /** How a length looks, up to so many millimeters. */
