@@ -3,6 +3,7 @@ import { BeyondRepair, RestoredFromCopy } from '@/engine/recovery/damage';
 import { services } from '@/services/chosen';
 import { readTimeSettings } from '@/services/clock/timeSettings';
 import { query, renewSpareCopy, watchDatabase } from '@/services/database/connection';
+import { isCopyDue } from '@/services/database/spareCopy';
 import { clearStamp, readStamps } from '@/services/database/stamps';
 import { FLAG_NAMES } from '@/services/flags/flags';
 import { hasStrayPhotos } from '@/services/photos/owners';
@@ -29,11 +30,16 @@ export async function followStamps(): Promise<void> {
 
 export const acceptRestoredCopy = (): Promise<void> => query((db) => clearStamp(db, 'wasRestored'));
 
-/** Checks the database and renews its spare copy, soon after launch and after every change. */
+async function copyIfDue(): Promise<void> {
+  const now = services.clock.now();
+  if (await query((db) => isCopyDue(db, now))) await renewSpareCopy(now);
+}
+
+/** Checks the database and renews its spare copy, soon after launch and after a change. */
 export function startSafeguards(onDamage: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   // If this fails, the last copy stays, and the next change tries again.
-  const copy = (): void => void renewSpareCopy(services.clock.now()).catch(() => undefined);
+  const copy = (): void => void copyIfDue().catch(() => undefined);
   const onChange = (): void => {
     clearTimeout(timer);
     timer = setTimeout(copy, QUIET_BEFORE_COPY_MS);

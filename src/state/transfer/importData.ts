@@ -44,6 +44,8 @@ async function addToDevice(incoming: IncomingExport, zip: OpenedArchive, job: Jo
   await addPhotos(photosOf(incoming.rowsOf).filter(zip.hasPhoto), keepPhotos, async (db) => {
     added.unshift(...(await mergeExport(db, incoming, services.clock.now())));
     await clearStamp(db, 'isNew');
+    // The spare copy has none of this, however recent it is.
+    await clearStamp(db, 'copiedAt');
     await setStamp(db, 'onboardingDone');
     if (incoming.freeScanUsed) await setStamp(db, 'freeScanUsed');
     if (added.length > 0) await setStamp(db, 'hasImported');

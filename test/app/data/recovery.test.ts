@@ -1,5 +1,5 @@
 import { closeDatabase, DATABASE_NAME, query } from '@/services/database/connection';
-import { SPARE_NAME } from '@/services/database/spareCopy';
+import { QUICK_COPY_BYTES, SPARE_NAME } from '@/services/database/spareCopy';
 import { saveWithPhotos } from '@/services/photos/owners';
 import { QUIET_BEFORE_COPY_MS } from '@/state/recovery';
 import { deleteScan } from '@/state/scan/library';
@@ -7,7 +7,7 @@ import { deleteScan } from '@/state/scan/library';
 import { picker } from '../../fakes/expo-document-picker';
 import { files } from '../../fakes/expo-file-system';
 import { databaseFiles } from '../../fakes/expo-sqlite';
-import { killApp, openApp, restartApp, see, tap, wait } from '../../support/app';
+import { given, killApp, openApp, restartApp, see, tap, wait } from '../../support/app';
 import { device } from '../../support/device';
 import { RELEASED_ZIP, releasedData, ZIP_WITHOUT_PHOTOS } from '../../support/releasedExport';
 import { everything, importZip, photoFiles, restartUnseen } from './transfer';
@@ -94,6 +94,18 @@ describe('when the copy is damaged too', () => {
     await see('Know what to ask for in the chair');
     expect(photoFiles()).toEqual({});
   });
+});
+
+test('a large database is copied once a day, not after every change', async () => {
+  const spareBytes = () => databaseFiles.get(SPARE_NAME).length;
+  const filler = JSON.stringify('a'.repeat(QUICK_COPY_BYTES));
+  await query((db) => db.runAsync("INSERT INTO settings VALUES ('filler', ?)", [filler]));
+  await wait(QUIET_BEFORE_COPY_MS);
+  expect(spareBytes()).toBeLessThan(QUICK_COPY_BYTES);
+  await given('givenDaysPassed', 1);
+  await restartApp();
+  await wait(QUIET_BEFORE_COPY_MS);
+  expect(spareBytes()).toBeGreaterThan(QUICK_COPY_BYTES);
 });
 
 test('a damaged copy is replaced', async () => {
