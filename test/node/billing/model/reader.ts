@@ -50,9 +50,9 @@ export class Reader {
       this.isOwedRestoreOutcome = false;
     }
     if (outcome === 'unlocked') this.#hold(before.entitlement === 'none', 'TOLD TWICE of Pro');
-    if (about === 'plan' && useSettings.getState().entitlementSource === this.waitingFor) {
-      this.waitingFor = null;
-    }
+    const runs = ({ entitlement, entitlementSource }) =>
+      entitlement === 'pro' && entitlementSource === this.waitingFor;
+    if (about === 'plan' && runs(useSettings.getState()) && !runs(before)) this.waitingFor = null;
     // A success that cannot be checked is also called unverified.
     if (about === 'purchase' && FAILURE_REASONS.includes(outcome)) {
       const isItsAnswer = this.refusal?.reason === outcome && this.refusal.productId === productId;
