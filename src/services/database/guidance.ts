@@ -35,16 +35,20 @@ export async function readGuidance(scanId: string): Promise<ScanGuidance | null>
   return rows.length > 0 ? Object.fromEntries(entries) : null;
 }
 
-async function readLatestOf<Kind extends GuidanceKind>(
-  kind: Kind,
-): Promise<(ScanGuidance[Kind] & ScanSource) | null> {
-  const source = await query((db) =>
+// CROSS JOIN makes SQLite walk the scans' index from the newest, and stop at the first match.
+const findLatest = (kind: GuidanceKind, condition: string): Promise<ScanSource | null> =>
+  query((db) =>
     db.getFirstAsync<ScanSource>(
-      `SELECT scanId, createdAt AS scannedAt FROM scans JOIN guidance ON scanId = scans.id
-       WHERE kind = ? AND status = 'complete' ORDER BY gatePassed DESC, sequence DESC LIMIT 1`,
+      `SELECT scanId, createdAt AS scannedAt FROM scans CROSS JOIN guidance ON scanId = scans.id
+       WHERE kind = ? AND status = 'complete' AND ${condition} ORDER BY sequence DESC LIMIT 1`,
       [kind],
     ),
   );
+
+async function readLatestOf<Kind extends GuidanceKind>(
+  kind: Kind,
+): Promise<(ScanGuidance[Kind] & ScanSource) | null> {
+  const source = (await findLatest(kind, 'gatePassed')) ?? (await findLatest(kind, 'TRUE'));
   const guidance = source && (await readGuidance(source.scanId));
   return guidance && { ...guidance[kind], ...source };
 }
