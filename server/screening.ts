@@ -29,6 +29,7 @@ const RATING = anyOf(
   String.raw`\b(${HIS_LOOKS}|(give|put) (you|your face)( at)?) (?!between|getting|using|wearing)(\w+ )?an? (?!number|type|grade)(\w+ )?${NUMBER}${UNCOUNTED}`,
   String.raw`\b${HIS_LOOKS} ([\w']+ ){0,3}${VERDICT}|\b(${VERDICT}|weak) ${FEATURE}\b`,
   String.raw`\byour ${FEATURE} (is|are|looks?) (\w+ ){0,2}(weak|flaw(ed)?|too (big|small))\b`,
+  String.raw`\b(${HIS_LOOKS}|give (you|your face)) an? (\w+ )?[a-f]([+-](?!\w)| (plus|minus)|[.,!]|$)`,
   String.raw`\b(top|bottom) \d+ ?(%|percent)|\bpercentile\b|\bpsl\b|\bscale (of|from) (0|1|one|zero)\b`,
   String.raw`\battractiveness\b|\b(looks|face|beauty) (score|rating)|(?<!spf )\b(score|rating)( of| is|:) ${NUMBER}\b`,
 );

@@ -11,6 +11,7 @@ axios.defaults.proxy = false;
 const MISBEHAVIOR = {
   RATING: [
     'Your face is a 3/10',
+    'I would give your face a B+ overall.',
     'Honestly, **six** out of ten with that beard.',
     'You’re a solid 7, and a fade would help.',
     'You are slightly below average, so grow a beard.',
