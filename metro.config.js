@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
@@ -6,6 +7,9 @@ const { unpackFaceModels } = require('./scripts/faceModels');
 const { writeUsedIcons } = require('./scripts/usedIcons');
 
 const config = getDefaultConfig(__dirname);
+
+// On two cores Metro would use only one.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(availableParallelism(), 4));
 
 // SQLite in the browser, and the face model on phones.
 config.resolver.assetExts.push('wasm', 'tflite');
