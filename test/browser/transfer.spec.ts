@@ -80,8 +80,12 @@ test('when storage is full, he can delete one scan and then everything', async (
   await app.tap(/^Delete/);
   await app.see('Delete this scan?');
   await app.tap(/^Delete/);
-  await app.see('View result');
+  // Result closes before the deletion has finished.
+  await app.see('Oval');
+  await app.given('givenSaved');
   await app.open('/history');
+  // The export's guided run is over, and there is no room to delete it.
+  await app.see('Current streak');
   await app.see('Oval');
   await expect(app.text('Square')).toBeHidden();
 

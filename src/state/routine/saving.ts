@@ -68,16 +68,10 @@ async function readRoutine(
 }
 
 /** A run that is over is deleted, or else unticking one of its steps would reopen it. */
-async function settleRun(
-  db: Database,
-  stored: SavedRoutine,
-  routine: SavedRoutine,
-  now: LocalTime,
-): Promise<SavedRoutine> {
-  const run = routine.run && isRunOpen(routine, routine.run, now) ? routine.run : null;
-  if (run !== stored.run) await writeRun(db, run);
-  return { ...routine, run };
-}
+const withoutEndedRun = (routine: SavedRoutine, now: LocalTime): SavedRoutine => ({
+  ...routine,
+  run: routine.run && isRunOpen(routine, routine.run, now) ? routine.run : null,
+});
 
 /** A lapse that the store gives no date for is counted from when he was last seen to have Pro. */
 export async function loadRoutine(lastSeenPro?: number): Promise<void> {
@@ -87,11 +81,12 @@ export async function loadRoutine(lastSeenPro?: number): Promise<void> {
     const circumstances = circumstancesAt(now, lastSeenPro);
     const saved = await query(async (db) => {
       const stored = await readRoutine(db, now, circumstances);
-      const routine = { ...stored, ...caughtUp(stored, circumstances) };
+      const routine = withoutEndedRun({ ...stored, ...caughtUp(stored, circumstances) }, now);
       // A full disk must not keep him from reading. The next load tries again.
       if (hasNews(stored, routine))
         await writeDays(db, changedDays(stored.days, routine.days)).catch(() => undefined);
-      return settleRun(db, stored, routine, now);
+      if (routine.run !== stored.run) await writeRun(db, routine.run).catch(() => undefined);
+      return routine;
     });
     update({ saved });
   } catch (loadError) {
@@ -121,10 +116,11 @@ export async function changeRoutine(
     await commit(async (db) => {
       const stored = await readRoutine(db, now, circumstances);
       const before = { ...stored, ...caughtUp(stored, circumstances) };
-      const routine = { ...before, ...(await change(before, now, db)) };
+      const routine = withoutEndedRun({ ...before, ...(await change(before, now, db)) }, now);
       if (routine.steps !== stored.steps) await writeSteps(db, routine.steps);
       await writeDays(db, changedDays(stored.days, routine.days));
-      saved = await settleRun(db, stored, routine, now);
+      if (routine.run !== stored.run) await writeRun(db, routine.run);
+      saved = routine;
     });
     update({ saved, unsaved: others() });
   } catch (error) {
