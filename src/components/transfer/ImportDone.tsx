@@ -7,25 +7,29 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { TopBar } from '@/components/ui/TopBar';
-import type { Tally } from '@/engine/transfer/tally';
 import { currentTier } from '@/state/access';
+import type { Imported } from '@/state/transfer/importData';
+import { PHOTO_POSITIONS } from '@/types/stored/notebook';
 
 import { TallyCard } from './TallyCard';
 
 const goHome = (): void => router.dismissTo('/');
 
-export function ImportDone({ added }: { added: Tally }): ReactNode {
+function describe({ added, unplacedPhotos }: Imported, isPro: boolean): string {
+  if (unplacedPhotos > 0) {
+    const photos = unplacedPhotos === 1 ? '1 photo stays' : `${unplacedPhotos} photos stay`;
+    return `${photos} in the export, because a haircut holds up to ${PHOTO_POSITIONS.length}. To make room, remove some and import again.`;
+  }
+  if (added.length === 0) return 'You already have all that this export holds.';
+  return isPro
+    ? 'It is all here, beside what you already had.'
+    : 'It is all here to read. If you have Pro, restore your purchase to use it on this device.';
+}
+
+export function ImportDone(imported: Imported): ReactNode {
+  const { added } = imported;
   // Read once, so that the button outlives a restore and can tell him how it went.
   const [isPro] = useState(() => currentTier() === 'pro');
-  const words =
-    added.length === 0
-      ? { title: 'Nothing new to add', message: 'You already have all that this export holds.' }
-      : {
-          title: 'Import complete',
-          message: isPro
-            ? 'It is all here, beside what you already had.'
-            : 'It is all here to read. If you have Pro, restore your purchase to use it on this device.',
-        };
   const footer = (
     <>
       <Button label="Done" onPress={goHome} />
@@ -34,7 +38,11 @@ export function ImportDone({ added }: { added: Tally }): ReactNode {
   );
   return (
     <Screen header={<TopBar leave="Close" onLeave={goHome} />} footer={footer}>
-      <EmptyState drawing={<SceneDrawing scene="notebook" size={140} />} {...words}>
+      <EmptyState
+        drawing={<SceneDrawing scene="notebook" size={140} />}
+        title={added.length > 0 ? 'Import complete' : 'Nothing new to add'}
+        message={describe(imported, isPro)}
+      >
         {added.length > 0 && <TallyCard title="Added" tally={added} />}
       </EmptyState>
     </Screen>

@@ -6,7 +6,7 @@ import { ImportDone } from './ImportDone';
 import { ImportSteps } from './ImportSteps';
 
 export function ImportScreen({ onLeave }: { onLeave?: () => void }): ReactNode {
-  const { added } = useImported();
+  const { last } = useImported();
   useEffect(() => leaveImport, []);
-  return added ? <ImportDone added={added} /> : <ImportSteps onLeave={onLeave} />;
+  return last ? <ImportDone {...last} /> : <ImportSteps onLeave={onLeave} />;
 }

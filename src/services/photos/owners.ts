@@ -24,12 +24,11 @@ const inTurn = takeTurns();
 const selectPaths = async (db: Database, sql: string): Promise<string[]> =>
   (await db.getAllAsync<{ path: string }>(sql)).map(({ path }) => path);
 
-function ownedPaths(db: Database): Promise<string[]> {
-  const selects = storedTables.flatMap(({ name, photo }) =>
-    photo ? `SELECT "${photo.path}" AS path FROM ${name}` : [],
-  );
-  return selectPaths(db, selects.join(' UNION ALL '));
-}
+const OWNED = storedTables
+  .flatMap(({ name, photo }) => (photo ? `SELECT "${photo.path}" AS path FROM ${name}` : []))
+  .join(' UNION ALL ');
+
+export const ownedPaths = (db: Database): Promise<string[]> => selectPaths(db, OWNED);
 
 const loosePaths = (db: Database): Promise<string[]> =>
   selectPaths(db, 'SELECT * FROM loosePhotos');
@@ -50,23 +49,23 @@ async function removeLoosePhotos(): Promise<void> {
 const tidy = (): Promise<unknown> => Promise.allSettled([removeLoosePhotos()]);
 
 /** Afterward, the loose photos are those, old or new, that no row names. */
-function trackingPhotos(write: Write, newPaths: readonly string[]): Write {
+function trackingPhotos(write: Write): Write {
   return async (db) => {
-    const before = await ownedPaths(db);
+    // As one text, since reading a row for each photo would slow every save as the years pass.
+    const before = await db.getFirstAsync<{ paths: string }>(
+      `SELECT json_group_array(path) AS paths FROM (${OWNED})`,
+    );
     await write(db);
-    const owned = new Set(await ownedPaths(db));
-    await db.runAsync('DELETE FROM loosePhotos WHERE path IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(newPaths),
-    ]);
-    await markLoose(
-      db,
-      [...before, ...newPaths].filter((path) => !owned.has(path)),
+    await db.runAsync(`DELETE FROM loosePhotos WHERE path IN (${OWNED})`);
+    await db.runAsync(
+      `INSERT OR IGNORE INTO loosePhotos SELECT value FROM json_each(?) WHERE value NOT IN (${OWNED})`,
+      [before?.paths ?? '[]'],
     );
   };
 }
 
 export async function photosNotHere(paths: readonly string[]): Promise<string[]> {
-  const here = new Set(await photos.list());
+  const here = new Set(paths.length > 0 ? await photos.list() : []);
   return paths.filter((path) => !here.has(path));
 }
 
@@ -96,7 +95,7 @@ export function addPhotos(
     try {
       await query((db) => markLoose(db, newPaths));
       await storeFiles(newPaths);
-      await transaction(trackingPhotos(write, newPaths));
+      await transaction(trackingPhotos(write));
     } finally {
       await tidy();
     }
@@ -121,7 +120,7 @@ export function saveWithPhotos(
 /** One transaction for whatever the user deletes. It goes from the photos and the spare copy too. */
 export function deleteForGood(write: Write): Promise<void> {
   return inTurn(async () => {
-    await transactionEvenIfFull(trackingPhotos(write, []));
+    await transactionEvenIfFull(trackingPhotos(write));
     await tidy();
     await renewSpareCopy(services.clock.now()).catch((error: unknown) => {
       if (isDamage(error)) throw error;

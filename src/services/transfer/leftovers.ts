@@ -3,7 +3,7 @@ import { Directory, Paths } from 'expo-file-system';
 export const EXPORT_FOLDER = 'export';
 export const IMPORT_FOLDER = 'import';
 // Where expo-document-picker puts its copy of the chosen file.
-const PICKER_FOLDER = 'DocumentPicker';
+export const PICKER_FOLDER = 'DocumentPicker';
 
 /** Deletes any file that an export or import left. */
 export async function discardLeftovers(): Promise<void> {

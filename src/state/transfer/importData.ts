@@ -1,5 +1,3 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import { BeyondRepair } from '@/engine/recovery/damage';
 import { fillSettings } from '@/engine/transfer/fillSettings';
 import { readExport, type IncomingExport } from '@/engine/transfer/format';
@@ -10,9 +8,10 @@ import { services } from '@/services/chosen';
 import { destroyDatabase } from '@/services/database/connection';
 import { clearStamp, setStamp } from '@/services/database/stamps';
 import { mergeExport, photosOf } from '@/services/database/transfer';
-import { addPhotos, photosNotHere } from '@/services/photos/owners';
+import { addPhotos, ownedPaths, photosNotHere } from '@/services/photos/owners';
 import { archive } from '@/services/transfer/archive';
 import { discardLeftovers } from '@/services/transfer/leftovers';
+import { pickFile } from '@/services/transfer/pickFile';
 import type { OpenedArchive } from '@/services/transfer/types';
 import { storedFeatures, storedTables } from '@/types/stored/registry';
 
@@ -32,46 +31,60 @@ export interface ChosenExport {
   merge(job: Job): Promise<void>;
 }
 
-/** What the last import added. It is kept here because the app relaunches around its screen. */
-export const useImported = createStore<{ added: Tally | null }>({ added: null });
+export interface Imported {
+  added: Tally;
+  /** Photos of a haircut that has as many as it can hold. */
+  unplacedPhotos: number;
+}
 
-async function addToDevice(incoming: IncomingExport, zip: OpenedArchive, job: Job): Promise<Tally> {
-  const added: Tally = [];
+/** The last import. It is kept here because the app relaunches around its screen. */
+export const useImported = createStore<{ last: Imported | null }>({ last: null });
+
+async function addToDevice(
+  incoming: IncomingExport,
+  zip: OpenedArchive,
+  job: Job,
+): Promise<Imported> {
+  let newPaths: string[] = [];
+  const imported: Imported = { added: [], unplacedPhotos: 0 };
   const keepPhotos = (paths: string[]): Promise<void> => {
-    added.push(...counted(paths.length, PHOTOS));
+    newPaths = paths;
     return zip.keepPhotos(paths, partOf(job, 0, 0.85));
   };
   await addPhotos(photosOf(incoming.rowsOf).filter(zip.hasPhoto), keepPhotos, async (db) => {
-    added.unshift(...(await mergeExport(db, incoming, services.clock.now())));
+    const rows = await mergeExport(db, incoming, services.clock.now());
+    const owned = new Set(await ownedPaths(db));
+    const placed = newPaths.filter((path) => owned.has(path)).length;
+    imported.added = [...rows, ...counted(placed, PHOTOS)];
+    imported.unplacedPhotos = newPaths.length - placed;
     await clearStamp(db, 'isNew');
     // The spare copy has none of this, however recent it is.
     await clearStamp(db, 'copiedAt');
     await setStamp(db, 'onboardingDone');
     if (incoming.freeScanUsed) await setStamp(db, 'freeScanUsed');
-    if (added.length > 0) await setStamp(db, 'hasImported');
+    if (imported.added.length > 0) await setStamp(db, 'hasImported');
     advance(job, 1);
   });
-  return added;
+  return imported;
 }
 
 async function merge(incoming: IncomingExport, zip: OpenedArchive, job: Job): Promise<void> {
   const isRescue = useLaunch.getState().error instanceof BeyondRepair;
   if (isRescue) await destroyDatabase();
-  const added = await addToDevice(incoming, zip, job);
+  const last = await addToDevice(incoming, zip, job);
   // Permission to remind him does not come along from the other phone.
   const { remindersEnabled, remindersOffReason } = useSettings.getState();
   if (incoming.settings.remindersEnabled && !remindersEnabled && !remindersOffReason)
     await Promise.allSettled([services.reminders?.requestPermission()]);
   const relaunching = relaunch();
   if (isRescue) showToast('Your export was imported.');
-  else useImported.setState({ added });
+  else useImported.setState({ last });
   await relaunching;
 }
 
 /** Lets him pick a file, and checks it without changing anything. Null if he picks none. */
 export async function chooseExport(): Promise<ChosenExport | null> {
-  // Any type, since mail and chat apps often pass a ZIP on as an unknown one.
-  const picked = (await getDocumentAsync({ base64: false })).assets?.[0];
+  const picked = await pickFile();
   if (!picked) return null;
   if ((picked.size ?? 0) > LIMITS.whole) throw refusal('tooLarge');
   const zip = await archive.open(picked);
@@ -93,7 +106,7 @@ export async function chooseExport(): Promise<ChosenExport | null> {
 /** Forgets the import and the copy of its file, unless the screen is only gone for the relaunch. */
 export function leaveImport(): void {
   if (useLaunch.getState().phase === 'opening') return;
-  useImported.setState({ added: null });
+  useImported.setState({ last: null });
   // The next launch tries again.
   discardLeftovers().catch(() => undefined);
 }

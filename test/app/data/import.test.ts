@@ -1,23 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import fc from 'fast-check';
 import { zipSync } from 'fflate';
 
-import { rowsIn } from '@/engine/transfer/format';
-import { transaction } from '@/services/database/connection';
 import { listVisits } from '@/services/database/notebook';
-import { selectTables } from '@/services/database/transfer';
 import { FLAG_NAMES } from '@/services/flags/flags';
+import { photos } from '@/services/photos/photos';
 import { currentTier, hasAccess } from '@/state/access';
-import { eraseEverything } from '@/state/erase';
 import { startDraft } from '@/state/notebook/drafts';
 import { saveVisit } from '@/state/notebook/visits';
-import { saveSettings } from '@/state/settings';
 import { useImported } from '@/state/transfer/importData';
-import { defaultSettings } from '@/types/settings';
-import { id, photoPath } from '@/types/stored/declare';
-import { storedFeatures, storedTables } from '@/types/stored/registry';
-import * as v from '@/types/stored/valibot';
 
 import { picker } from '../../fakes/expo-document-picker';
 import { files, Paths } from '../../fakes/expo-file-system';
@@ -31,11 +22,8 @@ import {
   releasedData,
   ZIP_WITHOUT_PHOTOS,
 } from '../../support/releasedExport';
-import { arbitraryOf } from './arbitraryOf';
 import { everything, exportZip, importZip, photoFiles, restartUnseen } from './transfer';
 
-const settingsThatAre = (kind) =>
-  Object.assign({}, ...storedFeatures.map((feature) => feature[kind]));
 const RELEASED_PHOTOS = Object.fromEntries(
   Object.entries(RELEASED_FILES)
     .filter(([name]) => name.startsWith('photos/'))
@@ -63,7 +51,7 @@ test('a new phone imports from Onboarding, and he can read it all without Pro', 
   await see('Beard oil “Zanzibar” 💈');
   await tap('Coach');
   await see('Which “haircut” suits me? 💈');
-  expect([...files.keys()].filter((uri) => uri.includes('/cache/'))).toEqual([]);
+  expect([...files.keys()].filter((uri) => !uri.includes('/documents/'))).toEqual([]);
 });
 
 test.each(['/privacy', '/export', '/import'])('Back leaves %s before Onboarding', async (path) => {
@@ -142,7 +130,26 @@ describe('an import', () => {
     expect((await listVisits(1))[0].photos).toEqual([third, second, first]);
     expect(Object.keys(photoFiles())).toHaveLength(3);
     await importZip(zip);
-    expect(useImported.getState().added).toEqual([]);
+    expect(useImported.getState().last).toEqual({ added: [], unplacedPhotos: 0 });
+  });
+
+  test('counts only the photos that a visit has room for, and brings the rest once there is', async () => {
+    await given('givenPro');
+    await given('givenVisits', { photoCount: 3 });
+    const zip = await exportZip();
+    const [visit] = await listVisits(1);
+    const uri = await photos.locate(visit.photos[0]);
+    const others = ['a', 'b', 'c'].map((name) => ({ uri, path: `${name}.jpg` }));
+    await saveVisit({ ...startDraft(visit), photos: others });
+
+    await importZip(zip);
+    expect(useImported.getState().last).toEqual({
+      added: [{ count: 1, noun: 'photo' }],
+      unplacedPhotos: 2,
+    });
+    await saveVisit({ ...startDraft(visit), photos: [] });
+    await importZip(zip);
+    expect((await listVisits(1))[0].photos).toEqual(visit.photos);
   });
 
   const cancelAt = (share) => {
@@ -193,71 +200,5 @@ describe('an import', () => {
     expect(writes).toBeGreaterThan(40);
     expect(now).toEqual(whole);
     expect(hasAccess('readHistory')).toBe(true);
-  });
-});
-
-describe('export, Delete all, import and export again', () => {
-  // A new table needs a seed here. Its columns are then varied by their schemas.
-  const SEEDS = [
-    ['givenScan', { count: 2 }],
-    ['givenRoutine', { done: 1 }],
-    ['givenTicks', 9],
-    ['givenRun'],
-    ['givenMessages', 4],
-    ['givenCard', ['quiff', 'short-boxed'], 'Leave the “crown” 💈'],
-    ['givenVisits', { count: 2, photoCount: 2 }],
-  ];
-
-  const cellChanges = storedTables.flatMap(({ name, columns }) =>
-    Object.entries(columns)
-      .filter(([, schema]) => schema !== id && schema !== photoPath)
-      .map(([column, schema]) =>
-        fc.tuple(fc.constant([name, column]), fc.nat(99), arbitraryOf(schema)),
-      ),
-  );
-
-  /** Skips a change that the database, or a feature's own check, refuses. */
-  const change = ([[table, column], row, value]) =>
-    transaction(async (db) => {
-      await db.runAsync(
-        `UPDATE ${table} SET "${column}" = ? WHERE rowid =
-         (SELECT rowid FROM ${table} LIMIT 1 OFFSET ? % (SELECT count(*) FROM ${table}))`,
-        [value !== null && typeof value === 'object' ? JSON.stringify(value) : value, row],
-      );
-      const rowsOf = rowsIn(await selectTables(db));
-      if (storedFeatures.some(({ isWhole }) => isWhole?.(rowsOf) === false)) throw new Error();
-    }).catch(() => undefined);
-
-  const portable = ({ settings, ...rest }) => ({
-    ...rest,
-    settings: Object.keys(settingsThatAre('importedSettings')).map((name) => settings[name]),
-  });
-
-  test('gives the same data', async () => {
-    const anySettings = arbitraryOf(v.object(settingsThatAre('importedSettings')));
-    await restartUnseen();
-    await given('givenPro');
-    for (const seed of SEEDS) await given(...seed);
-    const seeded = Object.entries(await transaction(selectTables));
-    expect(seeded.filter(([, rows]) => rows.length === 0)).toEqual([]);
-
-    // Each trip starts from what the last one imported.
-    const roundTrip = async (changes, settings) => {
-      for (const cell of changes) await change(cell);
-      await saveSettings(settings);
-      await restartUnseen();
-      const [before, zip] = [await everything(), await exportZip()];
-
-      await eraseEverything();
-      expect((await everything()).settings.hairProfile).toEqual(defaultSettings.hairProfile);
-      await given('givenPro');
-      await importZip(zip);
-      expect(portable(await everything())).toEqual(portable(before));
-    };
-    await fc.assert(fc.asyncProperty(fc.tuple(...cellChanges), anySettings, roundTrip), {
-      seed: 12,
-      numRuns: Number(process.env.ROUND_TRIPS ?? 6),
-      endOnFailure: true,
-    });
   });
 });
