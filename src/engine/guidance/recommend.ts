@@ -9,7 +9,7 @@ import type { Advice, Face, FacePoint } from '@/types/style';
 import type { HaircutId, StyleId } from '@/types/styleIds';
 
 import { orderHaircut } from './card/orders';
-import { isHaircut, kindOf, STYLE_IDS, styleOf } from './catalog';
+import { isHaircut, STYLE_IDS, styleOf } from './catalog';
 import { typicalFace } from './face';
 import { monthsToGrow } from './growth';
 import { adviseOn, findPitfall, outlinesOf } from './outline';
@@ -57,20 +57,26 @@ function weighFamilies({ length, jaw, forehead, chin }: Proportions): Nearness {
   return pulls.map(({ familyId, pull }) => ({ familyId, share: pull / total }));
 }
 
+/** What is known of a style before his face is. */
+interface Candidate {
+  id: StyleId;
+  miss: ReturnType<typeof missWishes>;
+  hairScore: number;
+  avoidedBy: FamilyId[];
+}
+
 function scoreForFace(
-  id: StyleId,
+  { id, avoidedBy }: Candidate,
   [length, breadth]: FacePoint,
   nearness: Nearness,
-  traits: HairTrait[],
   weights: RankingWeights,
 ): number {
   const { bestFor, demand } = styleOf(id);
-  const outlines = outlinesOf(id, traits);
   const byFamily = nearness.map(({ familyId, share }) => {
+    if (avoidedBy.includes(familyId)) return -weights.avoided * share;
     const { haircutIds, beardIds } = families[familyId];
-    if (findPitfall(outlines, adviseOn(kindOf(id), familyId, traits)))
-      return -weights.avoided * share;
-    return [...haircutIds, ...beardIds].includes(id) ? weights.classic * share : 0;
+    const classics: readonly StyleId[] = isHaircut(id) ? haircutIds : beardIds;
+    return classics.includes(id) ? weights.classic * share : 0;
   });
   return (
     byFamily.reduce(
@@ -100,41 +106,58 @@ function scoreForHair(id: StyleId, profile: HairProfile, traits: HairTrait[]): n
 const presumesBald = (id: StyleId, { hairline }: HairProfile): boolean =>
   isHaircut(id) && haircuts[id].bareTop === 'needed' && hairline !== 'bald';
 
-/**
- * Every style that his hair can wear and his avoid list allows, best first. His hair is a fact and
- * his wishes are not, so styles that miss a wish come last instead of being dropped.
- */
-export function rankStyles(
-  kind: StyleKind,
-  { familyId, proportions }: Face,
-  profile: HairProfile,
-  weights = RANKING_WEIGHTS,
-): StyleId[] {
+function listCandidates(kind: StyleKind, profile: HairProfile): Candidate[] {
   const traits = traitsOf(profile);
-  const advice = adviseOn(kind, familyId, traits);
-  const [point, nearness] = [toPoint(proportions), weighFamilies(proportions)];
   return STYLE_IDS[kind]
     .filter((id) => !ruleOut(id, profile) && !presumesBald(id, profile))
-    .filter((id) => !findPitfall(outlinesOf(id, traits), advice))
-    .map((id) => ({
-      id,
-      miss: missWishes(id, profile),
-      score: scoreForFace(id, point, nearness, traits, weights) + scoreForHair(id, profile, traits),
-    }))
-    .sort((a, b) => a.miss.length - b.miss.length || a.miss.time - b.miss.time || b.score - a.score)
-    .map(({ id }) => id);
+    .map((id) => {
+      const outlines = outlinesOf(id, traits);
+      return {
+        id,
+        miss: missWishes(id, profile),
+        hairScore: scoreForHair(id, profile, traits),
+        avoidedBy: FAMILY_IDS.filter((one) => findPitfall(outlines, adviseOn(kind, one, traits))),
+      };
+    });
 }
 
-export function recommendStyles(
+/** His hair is a fact and his wishes are not, so styles that miss a wish come last, and stay. */
+function rank(
+  candidates: Candidate[],
+  { familyId, proportions }: Face,
+  weights: RankingWeights,
+): Candidate[] {
+  const [point, nearness] = [toPoint(proportions), weighFamilies(proportions)];
+  return candidates
+    .filter(({ avoidedBy }) => !avoidedBy.includes(familyId))
+    .map((one) => ({ ...one, score: scoreForFace(one, point, nearness, weights) + one.hairScore }))
+    .sort(
+      (a, b) => a.miss.length - b.miss.length || a.miss.time - b.miss.time || b.score - a.score,
+    );
+}
+
+/** Every style that his hair can wear and his avoid list allows, best first. */
+export const rankStyles = (kind: StyleKind, face: Face, profile: HairProfile): StyleId[] =>
+  rank(listCandidates(kind, profile), face, RANKING_WEIGHTS).map(({ id }) => id);
+
+/** For many faces with the same hair, which is most of the work and is judged once. */
+export function recommenderFor(
+  kind: StyleKind,
+  profile: HairProfile,
+  weights = RANKING_WEIGHTS,
+): (face: Face) => Recommendation {
+  const candidates = listCandidates(kind, profile);
+  return (face) => ({
+    ...adviseOn(kind, face.familyId, traitsOf(profile)),
+    styleIds: rank(candidates, face, weights)
+      .slice(0, MOST)
+      .filter(({ miss }, place) => place < FEWEST || (miss.length === 0 && miss.time === 0))
+      .map(({ id }) => id),
+  });
+}
+
+export const recommendStyles = (
   kind: StyleKind,
   face: Face,
   profile: HairProfile,
-  weights = RANKING_WEIGHTS,
-): Recommendation {
-  const meetsWishes = (id: StyleId): boolean =>
-    Object.values(missWishes(id, profile)).every((miss) => miss === 0);
-  const styleIds = rankStyles(kind, face, profile, weights)
-    .slice(0, MOST)
-    .filter((id, place) => place < FEWEST || meetsWishes(id));
-  return { ...adviseOn(kind, face.familyId, traitsOf(profile)), styleIds };
-}
+): Recommendation => recommenderFor(kind, profile)(face);

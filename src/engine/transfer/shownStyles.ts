@@ -3,7 +3,7 @@ import type { IncomingRows } from '@/types/stored/declare';
 import { measurementsTable, scansTable } from '@/types/stored/scans';
 
 import { faceOf } from '../guidance/face';
-import { recommendStyles } from '../guidance/recommend';
+import { recommenderFor } from '../guidance/recommend';
 import type { OutgoingExport } from './format';
 
 export function listShownStyles(
@@ -11,14 +11,16 @@ export function listShownStyles(
   profile: HairProfile,
 ): OutgoingExport['shownStyles'] {
   const measurements = new Map(rowsOf(measurementsTable).map((row) => [row.scanId, row]));
+  const haircutsFor = recommenderFor('haircut', profile);
+  const beardsFor = recommenderFor('beard', profile);
   return rowsOf(scansTable).flatMap((scan) => {
     const measurement = measurements.get(scan.id);
     const face = measurement && faceOf({ scan, measurement });
     if (!face) return [];
     return {
       scanId: scan.id,
-      haircutIds: recommendStyles('haircut', face, profile).styleIds,
-      beardIds: recommendStyles('beard', face, profile).styleIds,
+      haircutIds: haircutsFor(face).styleIds,
+      beardIds: beardsFor(face).styleIds,
     };
   });
 }
