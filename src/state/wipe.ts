@@ -11,7 +11,7 @@ import { discardLeftovers } from '@/services/transfer/leftovers';
 export async function wipeDevice(): Promise<void> {
   const outcomes = await Promise.allSettled([
     destroyDatabase(),
-    photos.list().then(photos.remove),
+    photos.removeAll(),
     discardLeftovers(),
     deleteAnonymousId(),
     services.reminders?.clear(),

@@ -21,6 +21,8 @@ export const photos: Photos = {
     for (const file of paths.map((path) => new File(parent, path))) if (file.exists) file.delete();
   },
 
+  removeAll: async () => photoFolder().delete(),
+
   async discardCaptures() {
     captureFolder().delete();
   },

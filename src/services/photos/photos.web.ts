@@ -1,10 +1,15 @@
-import { delMany, keys } from 'idb-keyval';
+import { clear, delMany, keys } from 'idb-keyval';
 
 import { photoAt, photoDatabase, readPhotos, writePhotos } from './indexedDb';
 import type { Photos } from './types';
 
 // An address keeps its photo's bytes alive, so each photo gets one, which ends when it is deleted.
 const addresses = new Map<string, string>();
+
+function forgetAddress(path: string): void {
+  URL.revokeObjectURL(addresses.get(path) ?? '');
+  addresses.delete(path);
+}
 
 export const photos: Photos = {
   keep: async (stillUri, path) => writePhotos([[path, await photoAt(stillUri)]]),
@@ -19,10 +24,12 @@ export const photos: Photos = {
 
   async remove(paths) {
     await delMany(paths, photoDatabase);
-    for (const path of paths) {
-      URL.revokeObjectURL(addresses.get(path) ?? '');
-      addresses.delete(path);
-    }
+    paths.forEach(forgetAddress);
+  },
+
+  async removeAll() {
+    await clear(photoDatabase);
+    [...addresses.keys()].forEach(forgetAddress);
   },
 
   // A browser's still is an address in memory, and leaves no file behind.

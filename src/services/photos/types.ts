@@ -6,6 +6,7 @@ export interface Photos {
   locate(path: string): Promise<string | null>;
   list(): Promise<string[]>;
   remove(paths: string[]): Promise<void>;
+  removeAll(): Promise<void>;
   /** Deletes the camera's stills. */
   discardCaptures(): Promise<void>;
 }
