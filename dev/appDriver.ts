@@ -48,7 +48,7 @@ export class AppDriver {
 
   async scrollTo(text: string | RegExp): Promise<void> {
     await this.text(text).evaluate((element) => {
-      element.style.scrollMarginTop = '16px';
+      element.style.scrollMarginTop = '48px';
       element.scrollIntoView();
     });
   }

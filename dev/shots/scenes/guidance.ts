@@ -10,7 +10,7 @@ export const scene: Scene = async (app, shoot) => {
   await app.given('givenScan', { familyId: 'round' });
   await app.tap('View result');
   await shootAt('Your guidance', 'locked');
-  await app.tap('See an example barber card');
+  await app.tap('See an example card');
   await shoot('example');
   await shootAt('Sideburns', 'example-rows');
   await app.tap('Close');

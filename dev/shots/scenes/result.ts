@@ -30,7 +30,7 @@ export const scene: Scene = async (app, shoot) => {
 
   await app.tap('Keep it');
   await app.given('givenPro');
-  await app.see('Your card');
+  await app.control('Your card').waitFor();
   await shoot('pro');
   await app.open(`/result/${await app.given('givenScan', { wears: 'fullBeard' })}`);
   await app.see('your outline with the beard');

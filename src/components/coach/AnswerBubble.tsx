@@ -13,6 +13,9 @@ import { AnswerStyles } from './AnswerStyles';
 import { Bubble } from './Bubble';
 import { Contacts } from './Contacts';
 
+/** A helpline's number must not break across lines. */
+const withWholeNumbers = (text: string): string => text.replace(/(\d) (?=\d)/g, '$1\u00A0');
+
 /** Says where an answer came from, when the question went to Cloud. */
 function Source({ question, answer }: Exchange): ReactNode {
   if (answer.mode === 'cloud') return <Badge icon="cloud-outline" label="AI answer from Cloud" />;
@@ -53,7 +56,7 @@ export function AnswerBubble({ exchange }: { exchange: Exchange }): ReactNode {
       )}
       {answer.text.split(/\n\s*\n/).map((paragraph, index) => (
         <Fragment key={index}>
-          <Text selectable>{paragraph}</Text>
+          <Text selectable>{withWholeNumbers(paragraph)}</Text>
           {answer.urgency && <Contacts words={paragraph} isFirst={index === 0} />}
         </Fragment>
       ))}

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useFieldInk } from '@/components/ui/useFieldInk';
 import { radius, space, typeScale } from '@/constants/theme';
 import { checkQuestion, QUESTION_LIMIT, questionLength } from '@/engine/coach/question';
 import { askCoach, editDraft, useComposer } from '@/state/coach/ask';
@@ -30,6 +31,7 @@ export function Composer(): ReactNode {
   const length = questionLength(draft);
   const isTooLong = !check.ok && check.fault === 'tooLong';
   const problem = isTooLong ? check.message : fault;
+  const ink = useFieldInk(isTooLong);
   useAnnouncement(problem);
   return (
     <>
@@ -66,15 +68,7 @@ export function Composer(): ReactNode {
             keyboardAppearance={scheme}
             placeholderTextColor={colors.muted}
             maxFontSizeMultiplier={2}
-            style={[
-              StyleSheet.absoluteFill,
-              styles.words,
-              {
-                color: colors.text,
-                backgroundColor: colors.card,
-                borderColor: isTooLong ? colors.bad : colors.edge,
-              },
-            ]}
+            style={[StyleSheet.absoluteFill, styles.words, { color: colors.text }, ink]}
           />
         </View>
         <IconButton

@@ -51,7 +51,7 @@ export function LockedCards({ band, onOpen }: LockedCardsProps): ReactNode {
   return (
     <Section title="Your guidance" accessory={<Badge label="Pro" icon="lock-closed" />}>
       <Button
-        label="See an example barber card"
+        label="See an example card"
         icon="reader-outline"
         variant="secondary"
         compact

@@ -83,7 +83,12 @@ export function HistoryScreen(): ReactNode {
         ListHeaderComponent={header}
         ListEmptyComponent={scans ? <NoScans /> : <Loading />}
         ListFooterComponent={
-          isRoutineLoaded && !hasChart && scans?.length ? <LockedStreakCard /> : null
+          isRoutineLoaded && !hasChart && scans?.length ? (
+            <Column gap="xl">
+              {!hasNotebook && <RecentHaircuts />}
+              <LockedStreakCard />
+            </Column>
+          ) : null
         }
         ListFooterComponentStyle={styles.footer}
         onEndReached={() => scans?.length === limit && setLimit(limit + NEXT_PAGE)}

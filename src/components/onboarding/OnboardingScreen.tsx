@@ -65,7 +65,7 @@ export function OnboardingScreen(): ReactNode {
       ) : (
         <Button label="Continue" onPress={goOn} />
       )}
-      <Row wrap justify="space-around">
+      <Row wrap justify="space-evenly" style={styles.links}>
         <RestoreButton />
         <Button
           label="Import data"
@@ -108,6 +108,8 @@ export function OnboardingScreen(): ReactNode {
 const styles = StyleSheet.create({
   // The button's word, not its touch target, lines up with the gutter.
   header: { paddingTop: space.xs, marginRight: -space.md },
+  // Their padding may use the gutter, so both fit one line of a small phone.
+  links: { marginHorizontal: -space.md },
   dots: { marginTop: -space.xs, marginBottom: space.md },
   dot: { width: 6, height: 6, borderRadius: radius.pill, backgroundColor: schemes.dark.edge },
   currentDot: { width: 22, backgroundColor: schemes.dark.accent },

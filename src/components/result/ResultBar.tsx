@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { OwnCardButton } from '@/components/notebook/OwnCardButton';
+import { openOwnCard } from '@/components/notebook/links';
 import { IconButton } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
 import { TopBar } from '@/components/ui/TopBar';
 import { formatDate } from '@/engine/dates';
+import { useAccess } from '@/state/access';
 import type { Scan } from '@/types/scan';
 
 import { DeleteScanSheet } from './DeleteScanSheet';
@@ -17,20 +17,28 @@ export function ResultBar({
   onDelete: () => Promise<void>;
 }): ReactNode {
   const [isConfirming, setConfirming] = useState(false);
+  const hasCard = useAccess('readNotebook');
   return (
     <>
       <TopBar
         title={formatDate(scan.createdAt)}
-        action={
-          <Row>
-            <OwnCardButton />
+        secondAction={
+          hasCard && (
             <IconButton
-              icon="trash-outline"
-              label="Delete"
-              color="secondary"
-              onPress={() => setConfirming(true)}
+              icon="bookmark-outline"
+              label="Your card"
+              color="accent"
+              onPress={openOwnCard}
             />
-          </Row>
+          )
+        }
+        action={
+          <IconButton
+            icon="trash-outline"
+            label="Delete"
+            color="secondary"
+            onPress={() => setConfirming(true)}
+          />
         }
       />
       {isConfirming && (

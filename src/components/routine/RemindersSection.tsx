@@ -21,8 +21,7 @@ import type { RoutineStep } from '@/types/routine';
 
 import { DailyTimeSheet } from './DailyTimeSheet';
 
-const IN_A_BROWSER =
-  'A browser can’t schedule reminders or show the widget. Both need the phone app.';
+const IN_A_BROWSER = 'They need the phone app, as does the widget.';
 
 const reminderRow = (detail: string) =>
   ({

@@ -7,8 +7,8 @@ import { Column } from './Layout';
 import { PickerInput } from './picker/PickerInput';
 import type { PickerProps } from './picker/types';
 import { Text } from './Text';
-import { useTheme } from './theme';
 import { useAnnouncement } from './useAnnouncement';
+import { useFieldInk } from './useFieldInk';
 
 export interface PickerFieldProps extends PickerProps {
   hint?: string;
@@ -17,9 +17,8 @@ export interface PickerFieldProps extends PickerProps {
 
 /** A time or a date, chosen with the platform's own picker. */
 export function PickerField({ hint, error, ...picker }: PickerFieldProps): ReactNode {
-  const { colors } = useTheme();
+  const ink = useFieldInk(!!error);
   useAnnouncement(error);
-  const ink = { backgroundColor: colors.card, borderColor: error ? colors.bad : colors.edge };
   const note = error ?? hint;
   return (
     <Column gap="xs">

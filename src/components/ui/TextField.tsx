@@ -7,6 +7,7 @@ import { Column } from './Layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { useAnnouncement } from './useAnnouncement';
+import { useFieldInk } from './useFieldInk';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -17,6 +18,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, hint, error, style, ...rest }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
+  const ink = useFieldInk(!!error);
   useAnnouncement(error);
   return (
     <Column gap="xs">
@@ -29,15 +31,7 @@ export function TextField({ label, hint, error, style, ...rest }: TextFieldProps
         keyboardAppearance={scheme}
         placeholderTextColor={colors.muted}
         maxFontSizeMultiplier={2}
-        style={[
-          styles.input,
-          {
-            color: colors.text,
-            backgroundColor: colors.card,
-            borderColor: error ? colors.bad : colors.edge,
-          },
-          style,
-        ]}
+        style={[styles.input, { color: colors.text }, ink, style]}
         {...rest}
       />
       {error ? (

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space, TOUCH_TARGET } from '@/constants/theme';
 
@@ -14,6 +14,7 @@ interface TopBarProps {
   leave?: 'Back' | 'Close' | 'Cancel';
   onLeave?: () => void;
   action?: ReactNode;
+  secondAction?: ReactNode;
 }
 
 export function TopBar({
@@ -21,19 +22,27 @@ export function TopBar({
   leave = 'Back',
   onLeave = goBack,
   action,
+  secondAction,
 }: TopBarProps): ReactNode {
   useEffect(() => keyboard.restoreFocus, []);
+  // Equal sides keep the title in the middle.
+  const side = { width: (secondAction ? 2 : 1) * TOUCH_TARGET };
   return (
-    <Row gap="sm" style={styles.bar}>
-      <IconButton
-        icon={leave === 'Back' ? 'chevron-back' : 'close'}
-        label={leave}
-        onPress={onLeave}
-      />
+    <Row style={styles.bar}>
+      <Row style={side}>
+        <IconButton
+          icon={leave === 'Back' ? 'chevron-back' : 'close'}
+          label={leave}
+          onPress={onLeave}
+        />
+      </Row>
       <Text variant="eyebrow" color="secondary" align="center" fill>
         {title}
       </Text>
-      <View style={styles.action}>{action}</View>
+      <Row justify="flex-end" style={side}>
+        {secondAction}
+        {action}
+      </Row>
     </Row>
   );
 }
@@ -41,5 +50,4 @@ export function TopBar({
 const styles = StyleSheet.create({
   // The icons, not their touch targets, line up with the gutter.
   bar: { marginHorizontal: -space.md, paddingVertical: space.xs },
-  action: { minWidth: TOUCH_TARGET },
 });

@@ -57,13 +57,14 @@ const THINNING: Layer[] = [
 const PATCHES = `= 0,125.4 8,124.8 16,131! 0,131.6; = 0,144 coils 10,146 15,154 8,161 0,162; = 38,102! 43,102! 41,122! coils 35,118;
   -36,131 coils -28,130 -23,139 -26,148 -35,143; 35,133 coils 29,135 23,143 25,150 34,144`;
 
+// Larger than life, since the picture is a thumb wide.
 const BUMPS = [
-  circle(-1, 144, 2.2),
-  circle(7, 152, 2.6),
-  circle(-6, 152, 2),
-  circle(18, 159, 2.2),
-  circle(4, 161, 2),
-  circle(14, 167, 2.2),
+  circle(-4, 143, 4.2),
+  circle(8, 152, 4.8),
+  circle(-8, 156, 4),
+  circle(21, 160, 4.2),
+  circle(3, 165, 4),
+  circle(16, 172, 4.2),
 ].join('');
 
 /** A picture of each answer to the profile's questions that no style shows. */

@@ -47,7 +47,7 @@ test('a locked card hides his guidance, and Pro opens that very tab with no resc
 test('a free user reads one whole card, marked as an example, in his own units', async () => {
   Object.assign(locale, { regionCode: 'DE', measurementSystem: 'metric' });
   await openResult({}, null);
-  await tap('See an example barber card');
+  await tap('See an example card');
   await see('Example');
   await see(/^“Textured crop: 3 to 5 cm on top/);
   await see(/^“Short boxed beard/);

@@ -89,7 +89,7 @@ export function ProContents(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  checklist: { rowGap: space.xs, paddingLeft: space.gutter },
+  checklist: { rowGap: space.xs, paddingLeft: space.xs },
   contents: { paddingTop: space.lg },
   item: { width: '50%' },
 });

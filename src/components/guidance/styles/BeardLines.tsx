@@ -19,7 +19,11 @@ export function BeardLines(): ReactNode {
           ))}
         </Row>
         <IconLine icon="arrow-up-circle-outline" title="Cheek line" text={beardLines.cheek} />
-        <IconLine icon="arrow-down-circle-outline" title="Neckline" text={beardLines.neck} />
+        <IconLine
+          icon="arrow-down-circle-outline"
+          title="Neckline, under the jaw"
+          text={beardLines.neck}
+        />
       </Card>
     </Section>
   );

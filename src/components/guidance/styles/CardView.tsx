@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   quote: { gap: space.md, borderLeftWidth: 2, paddingLeft: space.lg },
   order: { columnGap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   // With large text the place outgrows its share, and the words drop below it.
-  place: { minWidth: '24%' },
-  words: { flexGrow: 1, flexBasis: '72%' },
+  place: { minWidth: 80 },
+  words: { flexGrow: 1, flexBasis: '62%' },
   measures: { columnGap: space.md },
 });

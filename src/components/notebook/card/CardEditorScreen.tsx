@@ -133,5 +133,5 @@ export const CardEditorScreen = (): ReactNode => (
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  sentence: { flexGrow: 0, marginBottom: space.md, paddingLeft: space.md, borderLeftWidth: 2 },
+  sentence: { flexGrow: 0, marginBottom: space.lg, paddingLeft: space.md, borderLeftWidth: 2 },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode, type SyntheticEvent } from 'react';
 import { View } from 'react-native';
 
-import { typeScale } from '@/constants/theme';
+import { radius, space, typeScale } from '@/constants/theme';
 
 import { useTheme } from '../theme';
 import type { PickerInputProps } from './types';
@@ -36,9 +36,13 @@ export function PickerInput(props: PickerInputProps): ReactNode {
           ...typeScale.field,
           flex: 1,
           minWidth: 0,
-          padding: 0,
+          // It covers the box's padding, so that its focus ring follows the box.
+          margin: `-${space.md}px -${space.lg}px`,
+          padding: `${space.md}px ${space.lg}px`,
+          alignSelf: 'stretch',
           border: 0,
-          outlineOffset: 6,
+          borderRadius: radius.control,
+          outlineColor: 'inherit',
           fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
           background: 'none',
           color: value === null ? colors.muted : colors.text,
