@@ -1,18 +1,20 @@
 import type { TopicGroup } from '@/types/coachKnowledge';
-import { BARBER_TERMS, BARBER_VISITS } from './barber';
+import { BARBER_TERMS } from './barberTerms';
+import { BARBER_VISITS } from './barberVisits';
 import { BEARD_GROWING, BEARD_TRIMMING } from './beardCare';
 import { BEARD_STYLES } from './beardStyles';
 import { COLORS } from './colors';
 import { CUTS_BY_HAIR } from './cutsByHair';
 import { HAIR_CARE } from './hairCare';
 import { CHOOSING_A_CUT } from './haircuts';
+import { HAIR_PRODUCTS } from './hairProducts';
+import { HAIR_TECHNIQUE } from './hairTechnique';
 import { OCCASIONS } from './occasions';
 import { FINISHING_TOUCHES, SMALL_TALK, THE_APP } from './other';
 import { ROUTINE } from './routine';
 import { SCAN_RESULT } from './scan';
 import { SHAVING_KIT, SHAVING_TECHNIQUE } from './shaving';
 import { SKIN_APPEARANCE, SKIN_BASICS } from './skin';
-import { HAIR_PRODUCTS, HAIR_TECHNIQUE } from './styling';
 
 export const TOPIC_GROUPS: readonly TopicGroup[] = [
   CHOOSING_A_CUT,

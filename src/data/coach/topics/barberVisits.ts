@@ -1,0 +1,123 @@
+import type { TopicGroup } from '@/types/coachKnowledge';
+
+export const BARBER_VISITS: TopicGroup = {
+  intent: 'barber_talk',
+  topics: [
+    {
+      question: 'How often should I get a haircut?',
+      asks: `
+        often cut/trim hair, weeks/howlong between haircuts/cuts/visits/trims,
+        howlong fade/haircut/cut last, keep/maintain fade fresh/sharp, often get haircut/fade/trim,
+        touch up fade, every weeks fade/taper/haircut/cut/trim/barber, weeks overkill/enough,
+        go back barber, grown out fade, often tidy up, often haircut/barber/cut/fade,
+        too soon again, often go/visit/see barber, fade grew/grows out, make fade/cut/haircut last`,
+      answer:
+        'Every 2 to 3 weeks for a fade or buzz cut, 4 to 5 for a classic short cut, 6 to 8 for medium hair and about 12 for long. A quick neck and ear tidy between cuts buys 2 more weeks.',
+      more: {
+        why: 'Hair grows about half an inch a month. That doubles the length of clipped sides in 2 weeks, but hardly shows on long hair.',
+      },
+    },
+    {
+      question: 'How much should I tip my barber?',
+      asks: `
+        howmuch tip, tip barber/owner/cash/percent, gratuity, supposed/rude/need/expected tip,
+        howmuch tip haircut, tip cut/haircut, tip shop, tipping etiquette, not tip,
+        decent/okay/enough/fiver/quid/dollars tip, tip chair/rents, tip card, still tip, tipping`,
+      answer:
+        'In the US and Canada, 15 to 20 percent is usual, and about $5 at least. In the UK it is optional: round up or add about 10 percent. Cash is welcome, and owners take tips too.',
+    },
+    {
+      question: 'How long before an event should I get a cut?',
+      asks: `
+        haircut/cut/barber before wedding/event/interview/date/photos/holiday,
+        days/when/howlong haircut/cut before, when haircut/cut wedding/interview, book advance,
+        cut/haircut day interview/wedding, event cut now wait, days cut now wait,
+        event days cut/haircut`,
+      answer:
+        'About a week before for a scissor cut, so it can settle, and 2 or 3 days before for a fade. Use a barber you know, and try any new style at least one cut earlier.',
+    },
+    {
+      question: 'Should I bring a photo to the barber?',
+      asks: 'bring/show photo/reference, show barber photo/phone/app, weird photo barber',
+      answer:
+        'Barbers like a photo. Bring a front and a side view of someone whose hair is like yours, and say what you like about it. After a good cut, photograph your own for next time.',
+      more: {
+        why: 'Words such as “short” mean something different to every barber, and a photo doesn’t.',
+      },
+    },
+    {
+      question: 'What do I do about a bad haircut?',
+      asks: `
+        bad/botched/uneven/terrible/wonky haircut/fade/cut,
+        barber messed/ruined/butchered/screwed/botched/wrong, hate/unhappy haircut/cut,
+        not like/happy haircut/cut, cut too short, complain/refund barber, tell barber not like,
+        haircut crime/disaster/awful, last cut crime/disaster/awful,
+        lopsided/patchy/crooked haircut/fade, speak up, go back fix barber, say something mid cut,
+        rude say something, correct politely, ask redo/fix sides/fade/cut,
+        barber massacred/murdered/destroyed, took off too much/short, fade too high fix,
+        hide bad haircut`,
+      answer:
+        'Speak up in the chair, or call within a few days: most barbers fix it free. Be specific, as in “this side is heavier.” If it is too short, have it evened out and wait. Sides recover in about 2 weeks.',
+      more: {
+        time: 'Hair grows about half an inch (1.25 cm) a month. Sides look normal in about 2 weeks, and a top in 4 to 8.',
+        ask: 'Be plain and polite: “This isn’t quite what I had in mind. This side is heavier: could you even it out?” Next time, bring a photo and give lengths.',
+      },
+    },
+    {
+      question: 'How do I find a good barber?',
+      asks: `
+        find/choose/pick/new/switch/change barber, barber salon, know barber good,
+        different barber, barber curly/coily/afro, cheating barber, barber reviews,
+        break up barber, leave barber feelings, switch feelings, cheating regular`,
+      answer:
+        'Look for photos of their work on hair like yours, or ask someone whose cut you like. A good one asks questions before starting. Barbers are strongest on short cuts and beards, and salons on long hair and color. Switching needs no excuse.',
+    },
+    {
+      question: 'What happens at a first barber visit?',
+      asks: `
+        first time/visit barber, expect barber, turkish barber, never been barber,
+        barber hot towel/flame/singe, book walk, early arrive/turn, earbuds/phone chair,
+        flame/fire ears, wet shave barber, hot towel shave barber, glasses off cut`,
+      answer:
+        'You talk through the cut, sit for about half an hour, then check the back in a mirror, which is the moment to ask for changes. Turkish and traditional shops may add a hot towel, a razor on the neck or singeing of ear hair. You can decline any of it.',
+    },
+    {
+      question: 'Should I wash my hair before a haircut?',
+      asks: `
+        wash/product/clean/dirty hair before haircut/barber/cut,
+        prepare barber/haircut/appointment, barber etiquette, small talk,
+        chat/awkward/nervous/anxious/quiet barber, turn/show/arrive/go washed/clean/dirty hair,
+        chat/talk chair, barber wash first`,
+      answer:
+        'Come with clean, dry hair and little or no product or hat marks, so your barber can see how it falls. Arrive five minutes early. Once you have agreed on the cut, chatting is optional.',
+    },
+    {
+      question: 'What should a haircut cost?',
+      asks: `
+        haircut/barber/fade cost/price/pay/expensive/cheap/charge, howlong haircut take,
+        howlong appointment take, howmuch normal/average cut/haircut, howlong cut take`,
+      answer:
+        'Prices vary too much by town for me to quote, so compare three local menus. You are mostly paying for time: expect about 30 minutes for a standard cut, and 45 for a skin fade or a new style.',
+    },
+    {
+      question: 'Can I cut my own hair?',
+      asks: `
+        cut/buzz/fade own hair, cut/buzz/fade/haircut home/myself/diy,
+        clean neck between haircuts, clippers home`,
+      answer:
+        'A buzz cut, yes. On clean, dry hair, start a guard longer than you want, go against the growth in several directions and check with a second mirror. Leave fades, scissor work and the hairline to a barber.',
+      more: {
+        which: 'You need clippers with a set of guards, a comb and a second mirror.',
+        length: 'Start with a number 4 (13 mm) all over. You can always go shorter.',
+        how: 'On clean, dry hair, start a guard longer than you want and go against the growth in several directions. Do the back by feel, from the nape up, then check it with a second mirror.',
+        often: 'Every 2 to 3 weeks keeps it even.',
+      },
+    },
+    {
+      question: 'Which clippers should I buy?',
+      asks: 'buy/best/good/recommend clippers, corded/cordless clippers',
+      answer:
+        'Choose full-size hair clippers with guards 1 to 8 and a taper lever. Corded ones give the most power for the price, and cordless ones make the back easier. Brush and oil the blades after each cut.',
+    },
+  ],
+};
