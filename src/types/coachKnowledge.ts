@@ -47,6 +47,8 @@ export type Zone = 'hair' | 'beard' | 'shave' | 'skin' | 'color';
 
 export type Words = string | ((him: Him) => string | undefined);
 export type Facets = Partial<Record<Aspect, Words>>;
+/** Short answers on the details of a subject, each under key words as in a topic's `asks`. */
+export type Notes = Readonly<Record<string, Words>>;
 
 /** A product or a habit. */
 export interface Care extends Facets {
@@ -78,6 +80,7 @@ export interface CoachTopic extends TopicTraits {
   asks: string;
   /** Wording that can mean nothing else. */
   cue?: RegExp;
+  notes?: Notes;
   /** It names no style or color to wear: `styles` and `colors` do, as far as his result allows. */
   answer: Words;
   /** His whole list of a kind, or those of these that he can wear. */

@@ -11,7 +11,7 @@ export const ZONE_CUES: Readonly<Record<Zone, RegExp>> = {
   hair: cue`hair ?(cut|style|do)s?|hair|(?<!(i|to) )cuts?|curls|scalp`,
   color: cue`colors?|palette|shirts?|clothes`,
   shave: cue`shav(e|ing)|razors?`,
-  skin: cue`skin|face(?! shape)`,
+  skin: cue`skin|(?<!(better for|suits?|fits?|with) my )face(?! shape)`,
 };
 
 /** Said before the question proper. */
@@ -21,6 +21,17 @@ export const PREAMBLE =
 /** And after it. */
 export const POSTAMBLE =
   /( (then|though|man|dude|lmao|haha|innit|yeah|right|exactly|anyway|thanks|cheers|roughly|or nah))+$/;
+
+const HELPER = '(is|are|am|do|does|did|can|could|should|shall|would|will)';
+
+export const OPENS_ASKING = new RegExp(
+  String.raw`^((and|or|so|like|just|please) )*((what|which|how|why|where|any|anything|tips|give|show|tell|help|recommend|suggest|list|explain|walk|(i )?(just )?(want|need))\b|(when )?${HELPER} )`,
+);
+
+/** Where a question starts in the middle of a clause. */
+export const ASKS_FROM = cue`
+  (?<!\b(know|knows|sure|about|matter|of) )((what|which|how|why|where|when) (\w+ ){0,2}${HELPER}|
+  how (to|often|long|much|many)|${HELPER} (i|it|that|there)|any (tips|advice|ideas))`;
 
 /** It goes on from the last question without asking it again. */
 export const CARRYING_ON =
@@ -57,15 +68,16 @@ export const PLACES: readonly (readonly [place: number, RegExp])[] = [
 export const LEANINGS = {
   easier: cue`
     easier|easiest|simpler|simplest|quick(er|est)(?! to grow)|lazy|(low|lower|lowest|less|least|no|
-    zero|minimal) (\w+ )?(maintenance|upkeep|effort|work|styling|product|fuss|hassle)|
-    too much (work|effort|upkeep|maintenance)|something easy|not be bothered|no time`,
+    zero|minimal) (\w+ )?(maintenance|upkeep|effort|work|styling|product|fuss|faff|hassle)|
+    too much (work|effort|upkeep|maintenance)|something easy|not be bothered|
+    (no|zero) time|cheapest|not (have|need|want) to (touch|style|do anything)`,
   shorter: cue`
     shorter|shortest|(quick|fast)(er|est) to grow|(?<!not )too long|(something|anything) short`,
   longer: cue`
-    longer|longest|(?<!not )too short|(something|anything) long|
+    (?<!(makes?|looks?|lasts?|fresh|sharp|stays?) (\w+ ){0,2})longe(r|st)|(?<!not )too short|(something|anything) long|
     keeps? (some |the |more |my )?length(?! on)`,
   smarter: cue`
-    professional|smart(er|est)?|formal|office|corporate|conservative|classic|safe(r|st)|for work|
+    professional|smart(er|est)?|formal|office|corporate|conservative|classic|safe(r|st)|(for|at) work|
     interview|job|bank|tamer|subtler|toned down|less (extreme|bold|wild)`,
   bolder: cue`
     bold(er|est)?|edg(y|ier)|daring|modern|trend(y|ier)|interesting|boring|
@@ -78,7 +90,7 @@ export const AMONG_THEM = cue`
   ^(and )?which (one|style|cut|beard|of|is|are|would|will|needs|takes|has|do you|should i|suits|
   works|looks)|^which$|^which \w+s (\w+ ){0,3}(better|best|more|most|less|least)$|
   (shortest|longest|easiest) one|(pick|choose) one|your (top )?(pick|favou?rite)|
-  what would you (pick|choose|go)|of (those|these|them|the two)|
+  what would you (pick|choose|go)|(?<=(which|one|any|best|\w+est) )of (those|these|them|the two)|^of (those|these|them|the two)|
   what is the (difference|easiest|shortest|best one)`;
 
 export const WANTS_ANOTHER = cue`
@@ -105,7 +117,8 @@ export const WHICH_STYLE = cue`
   looks?|to|hides?|makes?)\b|$)|what (do|should|shall|can) i (even )?(get|go for)(?! (for|to|rid))|
   (top|best) (3|5|three|five)|need a (trim|cut|haircut) (\w+ ){0,4}(options|ideas)|
   what (can|should|do) i do with my hair$|(cut|style|beard) (ideas|options|suggestions|recs)|
-  mean for my (hair(cut)?|beard)$`;
+  (give|show|list|recommend|suggest)( me)?( some| a few| a)? ((hair ?)?(cut|style)|beard)s?(?! (oil|balm|trimmer|wash|brush))|
+  what is a (good|decent) (hair ?)?(cut|style)|anything i can pull off|mean for my (hair(cut)?|beard)$`;
 
 export const WHAT_THEN = cue`
   ^(and )?what (can|could|should|would|do|does|will) (i |you )?(get|have|go|grow|suit|work|
@@ -116,13 +129,23 @@ export const OF_HIS_PICKS = cue`which (one )?of my`;
 
 export const OF_HIS_STYLE = cue`my (top|best|first|recommended|main) (pick|cut|haircut|style|beard)`;
 
+/** "After shaving?" sets the product that it names beside the last one. */
+export const AS_OBJECT = /^(and )?(before|after|with|over|under)\b|\bsame (day|time|night)\b/;
+
 export const OF_ONE = cue`it|that|this`;
 
-export const TRIMMING = cue`trim|shape|go from|cut (it|a|the)`;
+export const TRIMMING = cue`
+  trim|shape|go from|cut (it|a|the)|keep (\w+ ){1,3}(length|tidy|neat|even)`;
+
+export const STARTING = cue`(i|to) (get|start|begin)(?! (\w+ ){1,3}to\b)`;
+
+export const OF_PRODUCTS = cue`products?|use|put|buy|need|stuff|tools?|with what|look for`;
+
+export const OF_ONE_PART = cue`(longer|shorter) (on|at|up) (the )?(top|sides|back|front)`;
 
 /** In "which is better for thin hair", the hair is not what he asks about. */
 export const IN_PASSING =
   /^(?!.*\b(cuts?|haircuts?|styles?|beards)\b).*\b(for|with|on|in) (\w+ ){0,3}(hair|skin|face|beard)$/;
 
 export const NOT_OF_STYLES = cue`
-  products?|use|buy|put|skin|wear(?! (my|it))|colors?|shav\w+|razors?|shirts?`;
+  products?|use|buy|put|skin|wear(?! (my|it|\w* ?glasses))|colors?|shav\w+|razors?|shirts?`;

@@ -52,7 +52,7 @@ export const NOT_CLOTHES = cue`
   hairs?|(hair)?cut|beard|mustache|stubble|dye|temples|bumps?|spots?|dots|flakes|cast|razor|shav\w+|
   sunscreen|eyes|shoes|boots|belt|frames|(black|white|brown) (guys?|man|men)|
   (olive|brown|black|tan|red|white|gray) (skin|face|neck)|
-  (skin|face|neck|cheeks|nose) (is|are|gets?|goes|looks)|(going|gone) (\w+ )?gray|
+  (skin|face|neck|cheeks|nose) (is|are|gets?|goes|looks)|(going|gone|goes|turning|turns) (\w+ ){0,2}(gray|yellow|orange)|
   (fake|self|a|to|i) tan$`;
 
 export const CLOTHES = cue`
@@ -62,4 +62,6 @@ export const CLOTHES = cue`
 
 export const PAIRING = cue`
   (go|goes|pair|pairs|wear|put|works?) (\w+ ){0,2}with(?! my (skin|face|color))|match(es)?|together|
-  combine|^with what`;
+  combine|^with what|(under|underneath|over) (it|that)`;
+
+export const WANTS_OTHER_COLORS = cue`instead|better than|else|washe[ds] (me )?out`;

@@ -14,6 +14,11 @@ export const ROUNDABOUT_NAMES: readonly (readonly [RegExp, StyleId])[] = [
   [cue`mohawk|faux ?hawk|mohican`, 'burst-fade'],
   [cue`goatee with (a )?mustache`, 'circle-beard'],
   [cue`short (on the )?sides (and )?long(er)? on top`, 'short-back-and-sides'],
+  [cue`(tom )?selleck|ted lasso|freddie mercury`, 'chevron-mustache'],
+  [cue`^light(?= or heavy$)|(?<=^heavy or )light$`, 'light-stubble'],
+  [cue`(?<=or )heavy$|^heavy(?= or)`, 'heavy-stubble'],
+  [cue`tapered fro`, 'tapered-afro'],
+  [cue`(edged|lined|shaped) up(?! (my|the) beard)(?<!beard \w+ up)`, 'line-up'],
   [cue`ivy`, 'ivy-league'],
   [cue`short boxed`, 'short-boxed'],
   [cue`anchor|tony stark( beard)?|iron man beard`, 'balbo'],
@@ -23,7 +28,7 @@ export const ROUNDABOUT_NAMES: readonly (readonly [RegExp, StyleId])[] = [
   [cue`(?<=bald (\w+ ){0,3})shave it (to the skin|smooth)`, 'clean-shave'],
   [cue`leave (\w+ ){0,3}shadow`, 'shadow-shave'],
   [cue`2 block|korean (one|cut|haircut|style)`, 'two-block'],
-  [cue`5 oclock shadow|3 day (beard|stubble)`, 'light-stubble'],
+  [cue`5 oclock shadow|(3|three) day (beard|stubble|look|growth)`, 'light-stubble'],
   [cue`middle parting|centre part(ing)?`, 'curtains'],
 ];
 
@@ -54,7 +59,7 @@ export const LOOSE_NAMES: readonly (readonly [RegExp, readonly StyleId[]])[] = [
   [cue`fringe|bangs`, FRINGES],
   [
     cue`
-    (?<!(have|had|got|my|with) )(long|shoulder length) hair|
+    (?<!(have|had|got|my|with|tie|for) )(long|shoulder length) hair|
     (?<=(can|could|should) i )grow (it|my hair) long(er)?`,
     LONG_CUTS,
   ],
@@ -80,11 +85,14 @@ export const PROPER_NAME = /^(Caesar|Ivy|French|Van|Balbo)/;
 
 /** A style's name that means something else here. */
 export const NOT_A_NAME = cue`
-  line up (my|the|a) (beard|neck)|horseshoe mustache|(?<=(my|natural|make) )waves|spikes? (it|my)|
+  line up (my|the|a) (own )?(beard|neck)|long hair back|horseshoe mustache|(?<=(my|natural|make) )waves|spikes? (it|my)|
   (?<=(to|i) )buzz (my own|the)`;
 
 export const WHY_SO_OFTEN =
   'Hair grows about half an inch (1.25 cm) a month, and the shorter or crisper a style is, the sooner that blurs its shape.';
+
+export const TO_ADJUST =
+  'Then name your change, such as “half an inch longer on top” or “one guard shorter on the sides.”';
 
 /** Names that are also everyday words for hair, and so may be said only in passing. */
 export const EVERYDAY_NAME =

@@ -63,7 +63,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   sunscreen:
     'spf, factor 15, factor 30, factor 50, suncream, sun cream, sunblock, sun block, sun screen',
   minute: 'min',
-  oily: 'oil slick, greasy, grease, oiliness',
+  oily: 'chip pan, oil slick, greasy, grease, oiliness',
   pimple: 'zit, breakout, break out, whitehead, blemish',
   blackheads: 'black heads',
   tzone: 't zone',
@@ -98,6 +98,9 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   howlong: 'how long',
   howmuch: 'how much',
   define: 'what is a, what is an, what exactly is, what even is, definition',
+  damage: 'harm, harmful, fry',
+  'shave head': 'bic my head, bicing my head, bicking my head',
+  head: 'dome, noggin',
   look: 'looks, looking',
 };
 

@@ -11,7 +11,7 @@ import { NO_MEMORY, rememberAnswer, rememberRefusal, rememberTold } from './memo
 import { isNaming, readQuestion } from './reading/read';
 import { findConcern, isDistress, scoreConcerns } from './refusal';
 import { draftAnswer } from './routing/draftAnswer';
-import { zoneOf } from './routing/thread';
+import { intentOf, zoneOf } from './routing/thread';
 
 const FOLLOW_UP_COUNT = 3;
 /** From here, a question that gets no sure answer may be about his health or his feelings. */
@@ -28,7 +28,8 @@ const offer = (questions: readonly string[], asked: string): string[] =>
 function orFallback({ draft, reading, score }: Heard): Draft {
   if (draft && !draft.isGuess) return draft;
   const isOfGrooming = reading.zone !== null || isNaming(reading) || /\bbarber/.test(reading.line);
-  const isGrooming = (isOfGrooming && !reading.isForeign) || draft?.isPrivate;
+  const isGrooming =
+    (isOfGrooming && !reading.isForeign) || draft?.isPrivate || draft?.isOfOneClause;
   const net = (!isGrooming || OF_WELLBEING.some((one) => score(one) > FAINT_SIGN)) && SAFETY_NET;
   if (!draft)
     return { intent: 'out_of_scope', text: paragraphs(isGrooming ? UNSURE : OFF_TOPIC, net) };
@@ -51,6 +52,7 @@ export function answerLocally(
 ): CoachReply {
   const reading = readQuestion(question, {
     zone: zoneOf(earlier),
+    intent: intentOf(earlier),
     listed: earlier.listed,
     isOfGuards: earlier.subject?.kind === 'guard',
   });

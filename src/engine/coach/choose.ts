@@ -3,14 +3,17 @@ import INTENT_WEIGHTS from '@/data/coach/weights/intent.json';
 import { createClassifier, type Classifier } from './classifier';
 import { readFeatures } from './features';
 import { matchTopics, type TopicMatch } from './match';
+import { readClauses } from './reading/clauses';
+import type { Reading } from './reading/read';
 import { isPlain, termsOf } from './terms';
-import { mendWord } from './vocabulary';
-import { splitWords, stem } from './words';
+import { isNear, ZONE_OF_INTENT } from './zones';
 
 // All on the scale of a match's score.
 const INTENT_WEIGHT = 5;
 /** Being off topic competes with the topics as a match of this score. */
 const OFF_TOPIC_SCORE = 3.5;
+/** For a topic near the thread, when a question names no zone, and against hair for a beard. */
+const NEAR_BONUS = 3;
 const SURE_SCORE = 3.5;
 /** A low score will do when the match covers this much of the question. */
 const SURE_SHARE = 0.6;
@@ -29,16 +32,29 @@ export function isSure(match: TopicMatch): boolean {
   );
 }
 
+type Context = Partial<Pick<Reading, 'carriedIntent' | 'zone'>>;
+
 let scoreIntents: Classifier<keyof typeof INTENT_WEIGHTS> | undefined;
 
-/** Best first. Empty when the question is not about anything that the Coach covers. */
-export function rankTopics(question: string): TopicMatch[] {
+/**
+ * Best first. Empty when the question is not about anything that the Coach covers. To leave the
+ * thread's intent, it has to fill a whole phrasing.
+ */
+export function rankTopics(
+  question: string,
+  { carriedIntent: carried, zone }: Context = {},
+): TopicMatch[] {
   scoreIntents ??= createClassifier(INTENT_WEIGHTS);
   const intents = scoreIntents(readFeatures(question));
-  const standing = ({ entry, score }: TopicMatch): number =>
-    score + INTENT_WEIGHT * intents[entry.group.intent];
-  const matches = matchTopics(splitWords(question).map((word) => stem(mendWord(word))))
+  const isCarried = ({ entry }: TopicMatch): boolean => isNear(carried, entry.group.intent);
+  const standing = (match: TopicMatch): number =>
+    match.score +
+    INTENT_WEIGHT * intents[match.entry.group.intent] +
+    (isCarried(match) ? NEAR_BONUS : 0) +
+    (zone === 'beard' && ZONE_OF_INTENT[match.entry.group.intent] === 'hair' ? -NEAR_BONUS : 0);
+  const matches = matchTopics(readClauses(question))
     .filter(({ entry, share }) => entry.group !== SMALL_TALK || share === 1)
+    .filter((match) => !carried || isCarried(match) || match.filled.length > 0)
     .sort((a, b) => standing(b) - standing(a));
 
   const [best] = matches;

@@ -1,17 +1,15 @@
-import { isPlain, toTerms, type Phrasing } from './terms';
+import type { Clause } from './reading/clauses';
+import { isPlain, termsOf, type Phrasing } from './terms';
 import { topicIndex, type TopicEntry } from './topicIndex';
-import { PAUSE } from './words';
 
-const STORY_WEIGHT = 0.6;
+const STORY_WEIGHT = 0.75;
 const IN_ORDER_BONUS = 1.25;
 /** A missing "not" matters, although the word weighs little when present. */
 const LEAST_GAP_COST = 3.5;
-const ANSWER_TEXT_BOOST = 0.2;
-const RELEVANCE_WEIGHT = 0.03;
-
-// Read against stems, hence "ar", "doe" and "ani".
-const ASKING =
-  /^(?:\w+ )?(?:is|ar|do|doe|can|would|will|ani) |\b(?:what|which|how|why|where|should)\b/;
+/** What a term counts for when it fills another phrasing than the best. */
+const FURTHER_WEIGHT = 0.3;
+/** Between two that fit as well, the topic that uses his words most often wins. */
+const RELEVANCE_WEIGHT = 0.06;
 
 type Weights = ReadonlyMap<string, number>;
 
@@ -36,17 +34,15 @@ interface Fit {
 }
 
 /** In a long message, the clause that asks counts for more than the story around it. */
-function weighTerms(stems: readonly string[]): Weights {
+function weighTerms(clauses: readonly Clause[]): Weights {
   const { rarity } = topicIndex();
-  const clauses = stems.join(' ').split(` ${PAUSE} `);
-  const hasAsking = clauses.some((clause) => ASKING.test(clause));
   const weights = new Map<string, number>();
-  for (const clause of clauses) {
-    const share = hasAsking && !ASKING.test(clause) ? STORY_WEIGHT : 1;
-    for (const term of toTerms(clause.split(' '))) {
-      weights.set(term, Math.max(weights.get(term) ?? 0, share * rarity(term)));
-    }
-  }
+  for (const { text, isStory } of clauses)
+    for (const term of termsOf(text))
+      weights.set(
+        term,
+        Math.max(weights.get(term) ?? 0, (isStory ? STORY_WEIGHT : 1) * rarity(term)),
+      );
   return weights;
 }
 
@@ -70,33 +66,37 @@ function fitPhrasing(phrasing: Phrasing, weights: Weights, terms: readonly strin
 }
 
 /** The topics that share anything with the question. */
-export function matchTopics(stems: readonly string[]): TopicMatch[] {
-  const { entries, search } = topicIndex();
-  const terms = toTerms(stems);
-  const weights = weighTerms(stems);
+export function matchTopics(clauses: readonly Clause[]): TopicMatch[] {
+  const { entriesWith } = topicIndex();
+  const terms = clauses.flatMap(({ text }) => termsOf(text));
+  const weights = weighTerms(clauses);
   const asked = [...weights.keys()];
+  // A topic that knows none of the question's own terms is about the story alone.
+  const pointed = clauses
+    .flatMap(({ text, isStory }) => (isStory ? [] : termsOf(text)))
+    .filter((term) => !isPlain(term) && entriesWith(term).length > 0);
   const weigh = (some: string[]): number =>
     some.reduce((sum, term) => sum + (weights.get(term) ?? 0), 0);
 
-  return search
-    .search(asked.join(' '), {
-      boost: { answer: ANSWER_TEXT_BOOST },
-      boostTerm: (term) => weigh([term]),
-    })
-    .flatMap(({ id, score, queryTerms, match }) => {
-      const entry = entries[id];
-      if (!entry) return [];
-      const fits = entry.phrasings.map((phrasing) => fitPhrasing(phrasing, weights, terms));
-      // MiniSearch multiplies by the number of terms matched, which favors wordy topics.
-      const relevance = score / queryTerms.length;
-      const shared = queryTerms.filter((term) => match[term]?.includes('asks'));
-      return {
-        entry,
-        score: Math.max(...fits.map((fit) => fit.score)) + RELEVANCE_WEIGHT * relevance,
-        share: weigh(shared) / weigh(asked),
-        hasTitle: fits[0]?.isWhole === true && fits[0].used.length > 1,
-        unknown: asked.filter((term) => !shared.includes(term) && !isPlain(term)),
-        filled: fits.flatMap(({ used, isWhole }) => (isWhole ? [used] : [])),
-      };
-    });
+  return [...new Set(asked.flatMap(entriesWith))].map((entry) => {
+    const fits = entry.phrasings.map((phrasing) => fitPhrasing(phrasing, weights, terms));
+    const shared = asked.filter((term) => entry.counts.has(term));
+    const relevance = shared.reduce(
+      (sum, term) => sum + weigh([term]) * Math.log1p(entry.counts.get(term) ?? 0),
+      0,
+    );
+    const best = fits.reduce((a, b) => (b.score > a.score ? b : a));
+    const filled = fits.flatMap(({ used, isWhole }) => (isWhole ? [used] : []));
+    const further = [...new Set(filled.flat())].filter((term) => !best.used.includes(term));
+    return {
+      entry,
+      score:
+        (best.score + FURTHER_WEIGHT * weigh(further) + RELEVANCE_WEIGHT * relevance) *
+        (pointed.length > 0 && !pointed.some((term) => shared.includes(term)) ? STORY_WEIGHT : 1),
+      share: weigh(shared) / weigh(asked),
+      hasTitle: fits[0]?.isWhole === true && fits[0].used.length > 1,
+      unknown: asked.filter((term) => !shared.includes(term) && !isPlain(term)),
+      filled,
+    };
+  });
 }

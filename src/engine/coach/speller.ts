@@ -44,14 +44,21 @@ function isLikelySlip(typed: string, meant: string, distance: number): boolean {
  */
 export function createSpeller(vocabulary: readonly string[]): (word: string) => string {
   const tally = countWords(vocabulary);
-  const counts = SearchableMap.from<number>(tally);
-  const knownStems = new Set([...tally.keys(), ...wordsIn(ORDINARY_WORDS)].map(stem));
+  const realWords = [...tally.keys(), ...wordsIn(ORDINARY_WORDS)];
+  // Stemming every word, or building the tree, would hold up a first question that needs neither.
+  const stemsFrom = remembering(
+    (letter) => new Set(realWords.filter((word) => word.startsWith(letter)).map(stem)),
+  );
+  const isKnown = (word: string): boolean =>
+    tally.has(word) || stemsFrom(word.charAt(0)).has(stem(word));
+  let counts: SearchableMap<number> | undefined;
 
   function mend(word: string): string {
     const slip = fingerSlips(word).find((candidate) =>
-      candidate.length >= 6 ? knownStems.has(stem(candidate)) : tally.has(candidate),
+      candidate.length >= 6 ? isKnown(candidate) : tally.has(candidate),
     );
     if (slip || word.length < 4) return slip ?? word;
+    counts ??= SearchableMap.from<number>(tally);
     const [nearest] = [...counts.fuzzyGet(word, slipsAllowed(word))]
       .filter(([meant, [, distance]]) => isLikelySlip(word, meant, distance))
       .sort(
@@ -61,7 +68,5 @@ export function createSpeller(vocabulary: readonly string[]): (word: string) => 
     return nearest?.[0] ?? word;
   }
 
-  return remembering((word) =>
-    knownStems.has(stem(word)) || !/^[a-z]{3,24}$/.test(word) ? word : mend(word),
-  );
+  return remembering((word) => (!/^[a-z]{3,24}$/.test(word) || isKnown(word) ? word : mend(word)));
 }

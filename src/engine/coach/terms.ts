@@ -1,6 +1,6 @@
 import { PLAIN_WORDS, STOP_WORDS, SYNONYMS, WEAK_WORDS } from '@/data/coach/synonyms';
 import { splitPhrases } from './phrases';
-import { wordsIn, PAUSE, splitWords, stem, stemSet } from './words';
+import { wordsIn, PAUSE, remembering, splitWords, stem, stemSet } from './words';
 
 const stemsOf = (phrase: string): string[] => phrase.trim().split(' ').map(stem);
 
@@ -27,11 +27,19 @@ export const isPlain = (term: string): boolean => PLAIN.has(term);
 /** A way of asking, as slots. Any one of a slot's terms fills it. */
 export type Phrasing = string[][];
 
-export function parsePhrasing(text: string): Phrasing {
-  // The odd pieces are choices, and the even ones are the plain words between them.
-  return text.split(/(\S+\/\S+)/).flatMap((piece, at) => {
-    if (at % 2 === 1)
-      return [piece.split('/').flatMap((word) => toTerms([stem(word)]).slice(0, 1))];
-    return piece.trim() ? toTerms(stemsOf(piece)).map((term) => [term]) : [];
-  });
-}
+const parseChoice = remembering((piece): Phrasing => [
+  piece.split('/').flatMap((word) => toTerms([stem(word)]).slice(0, 1)),
+]);
+
+const parseWords = remembering((piece): Phrasing =>
+  piece ? toTerms(stemsOf(piece)).map((term) => [term]) : [],
+);
+
+/** Commas part the phrasings, and `a/b` is either word. */
+export const parsePhrasings = (list: string): Phrasing[] =>
+  list.split(',').map((text) =>
+    // The odd pieces are choices, and the even ones are the plain words between them.
+    text
+      .split(/(\S+\/\S+)/)
+      .flatMap((piece, at) => (at % 2 === 1 ? parseChoice(piece) : parseWords(piece.trim()))),
+  );

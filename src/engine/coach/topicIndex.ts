@@ -1,10 +1,7 @@
-import MiniSearch from 'minisearch';
-import { wordFor } from '@/data/coach/sentences';
 import { WEAK_WORDS } from '@/data/coach/synonyms';
 import { TOPIC_GROUPS } from '@/data/coach/topics';
 import type { CoachTopic, TopicGroup } from '@/types/coachKnowledge';
-import { pictureHim } from './him';
-import { parsePhrasing, termsOf, type Phrasing } from './terms';
+import { parsePhrasings, termsOf, type Phrasing } from './terms';
 import { countWords, stemSet } from './words';
 
 const WEAK_RARITY = 2;
@@ -16,12 +13,13 @@ export interface PlacedTopic {
 
 export interface TopicEntry extends PlacedTopic {
   phrasings: Phrasing[];
+  /** How often its phrasings use each term. */
+  counts: ReadonlyMap<string, number>;
 }
 
 export interface TopicIndex {
-  entries: TopicEntry[];
-  /** A result's ID is its place in `entries`. */
-  search: MiniSearch;
+  /** The topics whose phrasings hold a term. */
+  entriesWith: (term: string) => readonly TopicEntry[];
   /** From about 2 for a term that many topics use, to about 5 for a term of one topic. */
   rarity: (term: string) => number;
 }
@@ -30,43 +28,25 @@ export const TOPICS_BY_QUESTION: ReadonlyMap<string, PlacedTopic> = new Map(
   TOPIC_GROUPS.flatMap((group) => group.topics.map((topic) => [topic.question, { topic, group }])),
 );
 
-function listEntries(group: TopicGroup): TopicEntry[] {
-  return group.topics.map((topic) => {
-    const asOffered = termsOf(topic.question).map((term) => [term]);
-    return {
-      topic,
-      group,
-      phrasings: [asOffered, ...topic.asks.split(',').map(parsePhrasing)],
-    };
-  });
+function toEntry(placed: PlacedTopic): TopicEntry {
+  const asOffered = termsOf(placed.topic.question).map((term) => [term]);
+  const phrasings = [asOffered, ...parsePhrasings(placed.topic.asks)];
+  return { ...placed, phrasings, counts: countWords(phrasings.flat(2)) };
 }
 
 function buildIndex(): TopicIndex {
-  const entries = TOPIC_GROUPS.flatMap(listEntries);
-  const anyone = pictureHim({});
-  const texts = entries.map(({ topic, phrasings }) => ({
-    asks: phrasings.flat(2),
-    answer: termsOf(wordFor(topic.answer, anyone) ?? ''),
-  }));
+  const byTerm = new Map<string, TopicEntry[]>();
+  for (const entry of [...TOPICS_BY_QUESTION.values()].map(toEntry))
+    for (const term of entry.counts.keys()) byTerm.set(term, [...(byTerm.get(term) ?? []), entry]);
 
-  const search = new MiniSearch({
-    fields: ['asks', 'answer'],
-    tokenize: (text) => text.split(' '),
-  });
-  search.addAll(
-    texts.map(({ asks, answer }, id) => ({ id, asks: asks.join(' '), answer: answer.join(' ') })),
-  );
-
-  const topicCounts = countWords(texts.flatMap(({ asks }) => [...new Set(asks)]));
   const weak = stemSet(WEAK_WORDS);
-
+  const entriesWith = (term: string): TopicEntry[] => byTerm.get(term) ?? [];
   return {
-    entries,
-    search,
+    entriesWith,
     rarity: (term) =>
       weak.has(term)
         ? WEAK_RARITY
-        : Math.log(entries.length / ((topicCounts.get(term) ?? 0) + 3)) + 1,
+        : Math.log(TOPICS_BY_QUESTION.size / (entriesWith(term).length + 3)) + 1,
   };
 }
 

@@ -16,11 +16,13 @@ const STANDARD = new Map(
 const UNSTEMMED = new Set(wordsIn(KEPT_WHOLE));
 
 /** Works a word out once. It forgets at a limit, because the server reads strangers' text for months. */
-export function remembering(work: (word: string) => string): (word: string) => string {
-  const results = new Map<string, string>();
+export function remembering<Result>(work: (word: string) => Result): (word: string) => Result {
+  const results = new Map<string, Result>();
   return (word) => {
+    const known = results.get(word);
+    if (known !== undefined) return known;
     if (results.size >= MOST_REMEMBERED) results.clear();
-    const result = results.get(word) ?? work(word);
+    const result = work(word);
     results.set(word, result);
     return result;
   };

@@ -54,7 +54,7 @@ export const HAIR_WASHING = {
   shampoo: {
     ...hair,
     names: cue`shampoos?|shampooing`,
-    inZone: cue`(?<!face )wash(ing)?(?! (\w+ )?out)`,
+    inZone: cue`(?<!face |without |every )wash(ing)?(?! (\w+ ){0,2}out)`,
     elsewhere: { beard: 'beardWash', skin: 'cleanser' },
     what: 'Shampoo is for the scalp: it takes off oil, sweat and product.',
     why: 'Washing too often strips the oil that keeps hair soft, and too seldom lets oil and product build up. Oil travels slowly down curls, so they need it less.',

@@ -12,6 +12,8 @@ export type CareId = keyof typeof ALL;
 /** Products and habits, each with an answer to every short question that may follow. */
 export const CARE: Readonly<Record<CareId, Care>> = ALL;
 
+export const CARE_IDS = Object.keys(CARE) as CareId[];
+
 export const isCare = (id: string): id is CareId => Object.hasOwn(CARE, id);
 
 /** A topic whose answer is these things about one product or habit. */

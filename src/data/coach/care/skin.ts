@@ -14,7 +14,7 @@ export const SKIN_CARE = {
       'Put sunscreen on every morning, all year, and reapply it every 2 hours in the sun or after swimming or heavy sweat.',
     amount:
       'Two finger-lengths of sunscreen, about half a teaspoon, covers the face, ears and neck.',
-    when: 'Sunscreen goes on last in the morning, after moisturizer, about 15 minutes before you go out. Skip it at night.',
+    when: 'Put moisturizer on before sunscreen, which goes on last in the morning, about 15 minutes ahead of going out. Skip it at night.',
     which:
       'Choose broad-spectrum SPF 30 or more. A clear gel or fluid leaves the least grease and no white cast, and a moisturizer with SPF 30 counts.',
     time: 'Sunscreen protects from the first day. A more even look takes 6 to 8 weeks.',

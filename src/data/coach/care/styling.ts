@@ -42,7 +42,7 @@ export const STYLING = {
     ...styling,
     names: cue`
       (hair|keratin|thickening) (building )?fib(er|re)s|fib(er|re)s|toppik|(hair|scalp) concealer|
-      concealer powder`,
+      concealer powder|fib(er|re) (sprinkle|spray|stuff|thing)s?( things?)?`,
     what: 'Hair fibers are tinted keratin dust that clings to your own hair. In a light layer and the right shade they look natural on a thin crown or part, but not on bare skin or along the hairline.',
     how: 'Shake fibers lightly over dry, styled hair, pat them in, and set them with hairspray. They stand up to wind and light rain, but not to swimming or heavy sweat.',
     often: 'Fibers last until your next shampoo, and daily use is fine.',

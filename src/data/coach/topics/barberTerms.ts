@@ -71,6 +71,9 @@ export const BARBER_TERMS: TopicGroup = {
         drop/burst/temple/temp fade, define/mean/difference drop/burst/temple fade, blowout taper`,
       answer:
         'A drop fade dips behind the ear and keeps weight at the back. A burst fade curves around the ear only and leaves the nape long. A temple fade cleans up just the temples and sideburns.',
+      notes: {
+        mullet: 'A burst fade is the one for a mullet, since it leaves the back long.',
+      },
     },
     {
       question: 'Should my neckline be tapered or blocked?',
@@ -82,6 +85,7 @@ export const BARBER_TERMS: TopicGroup = {
       answer:
         'Tapered fades into the neck and grows out cleanly, so it is the safe answer. Blocked is a straight line that makes the neck look wider but shows regrowth within 2 weeks. Rounded is blocked with the corners taken off.',
       more: {
+        lasts: 'Tapered stays neat for 3 to 4 weeks, and blocked for about 2.',
         which: 'Tapered is the safe answer, since it grows out cleanly.',
         why: 'A tapered neckline has no hard edge for regrowth to blur.',
         ask: 'Say: “Taper the neckline, please,” or “Block it off square.”',
@@ -95,15 +99,31 @@ export const BARBER_TERMS: TopicGroup = {
         enhancements`,
       answer:
         'A hard part, or surgical line, is a thin line cut along the parting with a trimmer or razor. Ask for it “thin, on my natural part.” At the hairline, say “keep my natural line, don’t push it back.” Either lasts 1 to 2 weeks.',
+      notes: {
+        'push/pushed hairline':
+          'Before the clippers start, say: “Keep my natural hairline, and don’t push it back.” A pushed line grows back in 2 to 3 weeks.',
+      },
     },
     {
       question: 'What do texturizing and point cutting mean?',
       asks: `
         texturizing, point cutting, thinning shears/scissors, define/mean/ask texture/layers,
         take/remove weight/bulk out, barber thin out, razor cut, thinned out, razor cutting,
-        get thinned, thinned, thick/puffy/bulky hair ask`,
+        get thinned, thinned`,
       answer:
         'Point cutting snips into the ends so they look choppy and move. Layers are different lengths stacked to remove weight. Thinning shears take out bulk and keep the length: good for thick hair, and best skipped on thin or curly hair.',
+      notes: {
+        'bad/damage, grow back':
+          'Thinning does no harm, and it grows back just as it was. Overdone, or on thin or curly hair, it looks wispy or frizzy until then.',
+      },
+    },
+    {
+      question: 'What do I ask for if my hair is too thick?',
+      asks: `
+        thick/puffy/bulky hair ask/tell/say, hair too thick/heavy/bulky,
+        thick hair ball/helmet/mushroom`,
+      answer:
+        'Say: “Keep the length on top, but take some weight out with point cutting, and take the sides shorter.” Go back every 3 to 4 weeks, before it rounds out.',
     },
     {
       question: 'What do blended and disconnected mean?',
@@ -141,6 +161,10 @@ export const BARBER_TERMS: TopicGroup = {
       asks: 'sideburns, sideburns length/howlong/even/level, sideburns long short',
       answer:
         'Mid-ear is the standard. Go higher with a very short cut, and have them blended in if you wear a beard. Level them facing the mirror with a finger on each, since ears are rarely even.',
+      notes: {
+        'even/level/wonky/uneven/match':
+          'Face the mirror with a fingertip at the bottom of each, and trim the longer one. Don’t go by your ears, which are rarely even.',
+      },
     },
   ],
 };

@@ -32,13 +32,19 @@ export const BARBER_VISITS: TopicGroup = {
         haircut/cut/barber before wedding/event/interview/date/photos/holiday,
         days/when/howlong haircut/cut before, when haircut/cut wedding/interview, book advance,
         cut/haircut day interview/wedding, event cut now wait, days cut now wait,
-        event days cut/haircut`,
+        event days cut/haircut, when get cut wedding/interview/married/photos, married days before,
+        many days before cut/haircut`,
       answer:
         'About a week before for a scissor cut, so it can settle, and 2 or 3 days before for a fade. Use a barber you know, and try any new style at least one cut earlier.',
+      notes: {
+        'beard/stubble': 'Trim your beard 1 or 2 days before, and tidy its lines on the morning.',
+      },
     },
     {
       question: 'Should I bring a photo to the barber?',
-      asks: 'bring/show photo/reference, show barber photo/phone/app, weird photo barber',
+      asks: `
+        bring/show photo/reference, show barber photo/phone/app, weird photo barber,
+        show barber/him something, show something chair`,
       answer:
         'Barbers like a photo. Bring a front and a side view of someone whose hair is like yours, and say what you like about it. After a good cut, photograph your own for next time.',
       more: {
@@ -55,12 +61,20 @@ export const BARBER_VISITS: TopicGroup = {
         lopsided/patchy/crooked haircut/fade, speak up, go back fix barber, say something mid cut,
         rude say something, correct politely, ask redo/fix sides/fade/cut,
         barber massacred/murdered/destroyed, took off too much/short, fade too high fix,
-        hide bad haircut`,
+        hide bad haircut, barber scalped, barber wrong halfway, doing wrong halfway`,
       answer:
         'Speak up in the chair, or call within a few days: most barbers fix it free. Be specific, as in “this side is heavier.” If it is too short, have it evened out and wait. Sides recover in about 2 weeks.',
       more: {
         time: 'Hair grows about half an inch (1.25 cm) a month. Sides look normal in about 2 weeks, and a top in 4 to 8.',
         ask: 'Be plain and polite: “This isn’t quite what I had in mind. This side is heavier: could you even it out?” Next time, bring a photo and give lengths.',
+      },
+      notes: {
+        'next time, stop/avoid/prevent happening/again':
+          'Next time, show a photo, give a guard number for the sides and a length for the top, and ask to start longer. Your barber card has the words.',
+        'halfway/middle/during':
+          'Say it right away: “Can we pause? That’s shorter than I meant.” Barbers would rather hear it then.',
+        'until/meantime/hide':
+          'Until it grows, a little matte clay and a messier finish hide uneven lengths.',
       },
     },
     {
@@ -71,6 +85,10 @@ export const BARBER_VISITS: TopicGroup = {
         break up barber, leave barber feelings, switch feelings, cheating regular`,
       answer:
         'Look for photos of their work on hair like yours, or ask someone whose cut you like. A good one asks questions before starting. Barbers are strongest on short cuts and beards, and salons on long hair and color. Switching needs no excuse.',
+      notes: {
+        'salon/hairdresser long/short/difference/versus':
+          'Barbers are strongest on short cuts, fades and beards, and salons on long hair and color.',
+      },
     },
     {
       question: 'What happens at a first barber visit?',
@@ -102,8 +120,9 @@ export const BARBER_VISITS: TopicGroup = {
     {
       question: 'Can I cut my own hair?',
       asks: `
-        cut/buzz/fade own hair, cut/buzz/fade/haircut home/myself/diy,
-        clean neck between haircuts, clippers home`,
+        cut/buzz/fade own hair, cut/buzz/fade/haircut home/myself/diy, clean neck between haircuts,
+        clippers home, buzz own head, cut/trim own fringe, learn fade, touch up myself,
+        tidy/trim own neck`,
       answer:
         'A buzz cut, yes. On clean, dry hair, start a guard longer than you want, go against the growth in several directions and check with a second mirror. Leave fades, scissor work and the hairline to a barber.',
       more: {
@@ -111,6 +130,12 @@ export const BARBER_VISITS: TopicGroup = {
         length: 'Start with a number 4 (13 mm) all over. You can always go shorter.',
         how: 'On clean, dry hair, start a guard longer than you want and go against the growth in several directions. Do the back by feel, from the nape up, then check it with a second mirror.',
         often: 'Every 2 to 3 weeks keeps it even.',
+      },
+      notes: {
+        'do/reach/see back':
+          'Do the back by feel, from the nape up in overlapping passes, then check it with a second mirror.',
+        fade: 'For a simple fade, clip the sides with a 3, the lower half with a 2 and the bottom inch with a 1, flicking outward at the top of each stroke.',
+        fringe: 'Trim a fringe dry, a few millimeters at a time, snipping upward into the ends.',
       },
     },
     {

@@ -10,7 +10,7 @@ export const BEARD_TRIMMING: TopicGroup = {
         neckline, beard neckline/neck, where beard end/stop, adams apple, neckbeard,
         high/far shave/trim neck beard, line under chin/jaw, shave under chin/jaw beard,
         neckline too high, neck hair beard, beard throat, shave neck keep beard, tidy neck beard,
-        shave neck stubble`,
+        shave neck stubble, where line beard`,
       answer: ({ shunsRazor }) =>
         `About two fingers above your Adam’s apple. From there, curve it up to just behind each corner of the jaw, and ${shunsRazor ? 'clear everything below with a trimmer' : 'shave everything below'}. Set it with your head level, and never on the jawbone itself. If you went too high, it fills back in about 2 weeks.`,
       about: 'beardLines',
@@ -45,6 +45,12 @@ export const BEARD_TRIMMING: TopicGroup = {
       about: 'beardTrim',
     },
     {
+      question: 'Should a barber shape my beard?',
+      asks: 'barber shape/trim/do beard, beard barber worth, beard trim professional',
+      answer:
+        'It is worth it once the beard passes about an inch, or to set lines that you can follow at home. Say: “Keep the length, even it out, and clean up the neck and cheeks.” Go back every 4 to 6 weeks.',
+    },
+    {
       question: 'How do I trim my mustache?',
       asks: `
         trim/groom/maintain/train mustache, mustache lip/mouth/food, mustache wax/curl,
@@ -63,14 +69,29 @@ export const BEARD_TRIMMING: TopicGroup = {
       answer:
         'Step the guards down as you go up the sideburn: for example a 3 at the jaw, a 2 by the earlobe and a 1 at mid-ear. Flick the trimmer outward at the end of each stroke so it leaves no line.',
       about: 'beardTrim',
+      more: {
+        ask: 'Say: “Fade the sideburns into the beard, from a number 1 at mid-ear to full length at the jaw.”',
+      },
     },
     {
       question: 'What should I look for in a beard trimmer?',
-      asks: `
-        trimmer, beard trimmer/tools/kit, clean/oil trimmer/clippers, trimmer pulls/snags,
-        clippers beard`,
+      asks: 'trimmer, beard trimmer/tools/kit, clippers beard',
       answer:
-        'Rigid guards in steps of 1 mm or less, steel blades and a head you can rinse. Brush it out after each use and add a drop of oil every few. If it pulls, it needs charging, oil or a new blade.',
+        'Rigid guards in steps of 1 mm or less, steel blades and a head you can rinse. Choose a cordless one with a narrow head for the lines.',
+    },
+    {
+      question: 'How do I clean my trimmer or clippers?',
+      asks: `
+        clean/oil/maintain/disinfect/sharpen trimmer/clippers,
+        trimmer/clippers pulls/snags/tugs/dull/blunt`,
+      answer:
+        'Take off the guard, brush the hair out, and rinse the blade only if it is washable. Dry it, add two drops of clipper oil and run it for a few seconds.',
+      more: { often: 'Brush it out after each use, and oil it every third or fourth.' },
+      notes: {
+        'pulls/snags/tugs':
+          'If it pulls, it needs cleaning, oil or a charge. If it still does, replace the blade.',
+        oil: 'Use two drops of clipper oil or light mineral oil, and never cooking oil.',
+      },
     },
     {
       question: 'Can I use one trimmer for my head and my beard?',
@@ -145,7 +166,8 @@ export const BEARD_GROWING: TopicGroup = {
         beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner,
         conditioner beard, beard brillo/wire/sandpaper/steel/straw, kissing, make softer,
         hair conditioner beard, soften length, beard burn, spiky/prickly/scratchy kiss,
-        beard winter/healthy, beard scratches`,
+        beard winter/healthy, beard scratches, stubble/beard scratches girlfriend/wife/partner/gf,
+        girlfriend/wife/partner/gf hates/complains stubble, wiry`,
       answer:
         'Leave conditioner in it for two minutes in the shower, then add beard oil while it is damp and brush it daily. It is sharpest just after a trim, and feels softer past about 10 mm.',
       about: 'beardOil',
@@ -163,7 +185,8 @@ export const BEARD_GROWING: TopicGroup = {
       asks: `
         patchy beard, beard fill, beard/mustache thicker/fuller/denser, beard gaps/patches,
         growing gaps, gaps wait, bald spots beard, thin cheeks fill, patchy thicken/weeks,
-        give up growing, join up, fill in, connect, come in later, bumfluff, fill out older/age`,
+        give up growing, join up, fill in, connect, come in later, bumfluff, fill out older/age,
+        mustache connect, keep patchy`,
       answer:
         'A patchy beard often fills in with length. Give it 8 to 12 weeks, so longer hairs can cover the gaps, and brush them that way with a little balm. Beards can keep thickening into your thirties. Sharp edges make any beard look denser.',
       more: {
@@ -171,6 +194,10 @@ export const BEARD_GROWING: TopicGroup = {
         time: 'Give it 8 to 12 weeks before you judge it.',
         fails: 'Then keep it short: 2 to 3 mm of stubble evens out the gaps.',
         why: 'Where a beard grows is mostly inherited, and the cheeks are the last to fill in. Oil and shaving don’t change that.',
+      },
+      notes: {
+        'look fuller/thicker/denser':
+          'Brush it over the gaps with a little balm, keep the edges sharp, and trim the dense parts to match the thin ones.',
       },
     },
     {
@@ -180,10 +207,13 @@ export const BEARD_GROWING: TopicGroup = {
         beard brush/comb, boar bristle, beard sticks/sticking out, beard directions,
         beard pubes/scraggly/straggly, boar brush, dry/blowdry beard fluffy, blowdry beard,
         beard curls/flicks ends/under, beard lie flat/down, pubes, beard splits chin,
-        stray hairs poking/sticking beard, comb beard up down`,
+        stray hairs poking/sticking beard, comb beard up down, beard grows sideways, beard bush`,
       answer:
         'Comb it damp, then blow-dry it downward on low heat and smooth on some balm. A bristle brush suits a short beard and a wide comb a long one. Snip only the hairs that still stand out.',
       about: 'beardBalm',
+      more: {
+        time: 'Daily brushing trains it in 2 to 4 weeks.',
+      },
     },
     {
       question: 'How do I get knots out of my beard?',
@@ -212,17 +242,26 @@ export const BEARD_GROWING: TopicGroup = {
       answer:
         'Take the rest down a guard or two, so that it blends, or go to even stubble. Then leave it alone: a beard grows about half an inch a month, so most slips are gone in 1 to 2 weeks.',
       about: 'beardTrim',
+      more: {
+        time: 'Most slips are gone in 1 to 2 weeks. Until then, even stubble with clean edges looks meant.',
+      },
     },
     {
       question: 'Should I dye my beard?',
       asks: `
         dye/color/darken beard/mustache, gray/white/ginger/red beard, beard different color hair,
-        gray hairs beard`,
+        gray hairs beard, mustache lighter/darker/blond, beard dye leave/own`,
       answer:
         'Gray or red in a beard is common, and looks deliberate with a neat trim. If you do dye it, use one made for beards, a shade lighter than your hair, and do the box’s patch test 48 hours before. Roots show in 1 to 2 weeks.',
       more: {
         often: 'Roots show in 1 to 2 weeks, so expect to redo it that often.',
         which: 'Use a dye made for beards, a shade lighter than your hair.',
+      },
+      notes: {
+        'wiry/coarse':
+          'Gray hair is wirier. Conditioner, beard oil and a daily brush with a little balm will calm it.',
+        'fake/obvious/natural/notice':
+          'It looks natural if you go a shade lighter and rinse early. Solid, dark color is what gives it away.',
       },
     },
   ],

@@ -11,7 +11,7 @@ export const BEARD_STYLES: TopicGroup = {
         beard, beard suit/best/good/recommend, beard style/type/kind/ideas, beard faceshape/face,
         beard style/shape/length suit,
         beard oval/round/square/rectangle/diamond/heart/triangle/long face, beard get/go,
-        shape beard suit/best, beard shape, beard square jaw`,
+        shape beard suit/best, beard shape, beard square jaw, howlong beard, best beard length`,
       answer: '',
       styles: 'beard',
     },
@@ -26,11 +26,12 @@ export const BEARD_STYLES: TopicGroup = {
       asks: `
         beard/stubble cleanshaven, cleanshaven suit/better, beard or no/not, keep beard shave off,
         better without beard, pull off beard, should grow beard, lose/ditch beard,
-        beard worth trying, with without beard`,
+        beard worth trying, with without beard, should have beard`,
       answer:
         'Give a beard four weeks and see, since going back to clean-shaven takes ten minutes.',
       styles: 'beard',
-      cue: cue`^should i shave( (it|my beard) off| for (it|the \w+)| or not)?$`,
+      cue: cue`
+        ^should i shave( (it|my beard) (all )?off| it all| too| as well| for (it|the \w+)| or not)?$`,
     },
     {
       question: 'Which beard style works with patchy growth?',
@@ -38,7 +39,8 @@ export const BEARD_STYLES: TopicGroup = {
         style/suit/options/best/work patchy/sparse/thin beard, not grow full beard,
         beard/mustache not connect, only grows chin/neck, cheeks bare/patchy style, not grow beard,
         style thin/weak/light mustache, weak/thin cheeks beard, gap mustache beard,
-        wispy beard style, neckbeard only, thick chin nothing/hardly sides/cheeks, gaps side mouth`,
+        wispy beard style, neckbeard only, thick chin nothing/hardly sides/cheeks, gaps side mouth,
+        gaps cheeks, gap style`,
       answer:
         'With patchy or light growth, build on where it grows best, and keep it short: 2 to 3 mm evens out the gaps.',
       styles: 'beard',
@@ -48,10 +50,10 @@ export const BEARD_STYLES: TopicGroup = {
       asks: `
         beard/stubble jaw, beard/hide double/weak/small/pointy/receding chin,
         beard sharper/stronger/defined jaw, beard chubby/fat/slimmer/thinner/longer face,
-        beard hide, beard balance forehead/nose/face, beard no chin/jaw,
-        beard chin stronger/bigger, beard jowls, beard tougher/rugged/masculine/manly,
-        beard cover/hide scars, jaw stand out, jaw sharper/stronger/defined/define,
-        hide double chin, sharp jaw beard`,
+        beard hide, beard no chin/jaw, beard chin stronger/bigger, beard jowls,
+        beard tougher/rugged/masculine/manly, beard cover/hide scars, jaw stand out,
+        jaw sharper/stronger/defined/define, hide double chin, sharp jaw beard,
+        beard balance forehead/nose`,
       answer:
         'To define your jaw and chin, keep the outline crisp and the neckline low, two fingers above the Adam’s apple. A line up on the jaw shows more softness under the chin.',
       styles: [
@@ -67,10 +69,21 @@ export const BEARD_STYLES: TopicGroup = {
     {
       question: 'Would a long beard suit me?',
       asks: `
-        long/big/short beard suit, viking, beard short or long, howlong beard, best beard length,
-        long beard face, big bushy suit/face, yeard, keep beard short grow`,
-      answer: '',
+        long/big beard suit, viking, beard short or long, long beard face,
+        big bushy suit/face, yeard, keep beard short grow`,
+      answer: 'A long beard needs dense growth and 6 to 12 months, and it lengthens the face.',
       styles: 'beard',
+      more: {
+        time: 'A beard grows about half an inch a month, so a big one takes 6 to 12 months.',
+      },
+    },
+    {
+      question: 'Which mustache suits me?',
+      asks: 'which/kind/type/style/best mustache, mustache options/ideas',
+      answer:
+        'A mustache should end at the corners of your mouth and stay clear of your lip. Give it 4 to 8 weeks.',
+      styles: ['chevron-mustache', 'beardstache', 'short-mustache'],
+      cue: cue`(which|what) (kind of |type of |style of )?mustache(?! wax)|mustache (\w+ ){0,3}(which|what) (kind|type|style)`,
     },
     {
       question: 'Should my beard be rounded, square or pointed?',
@@ -102,7 +115,7 @@ export const BEARD_STYLES: TopicGroup = {
       asks: `
         beard/stubble/mustache professional/office/interview/corporate/job/wedding/unprofessional,
         beard older/younger/mature, beard baby face, beard less teenager/young/kid,
-        beard look older, beard law firm`,
+        beard look older, beard law firm, beard for work, beard help older`,
       answer:
         'Any short beard looks professional with a clean neckline, tidy cheeks and nothing over the lip. It also reads a few years older than a bare face.',
       styles: SMART_BEARDS,

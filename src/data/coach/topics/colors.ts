@@ -61,6 +61,11 @@ export const COLORS: TopicGroup = {
       answer: 'A dark suit with a pale shirt is right almost anywhere.',
       link: 'color',
       colors: 'navy, off white, white, light blue, charcoal, maroon',
+      notes: {
+        tie: 'Choose a plain tie, darker than your shirt, in one of your deeper colors.',
+        'summer/july/june/august/beach/outdoors':
+          'In summer, a lighter suit in linen or cotton works too.',
+      },
     },
     {
       question: 'What color should I wear for a date or a photo?',

@@ -37,6 +37,10 @@ export const CUTS_BY_HAIR: TopicGroup = {
       answer:
         'While the spot is small, keep 1 to 2 inches (3 to 5 cm) of texture around the crown, with a short back to cut the contrast. Once it is wider than your palm, clippers all over look cleaner than covering it.',
       styles: 'haircut',
+      notes: {
+        'grow/keep/leave longer, sidepart':
+          'Growing it longer to cover tends to backfire: long, thin hair separates and shows more scalp. Shorter looks fuller.',
+      },
     },
     {
       question: 'Is it time to shave my head?',
@@ -62,9 +66,9 @@ export const CUTS_BY_HAIR: TopicGroup = {
     {
       question: 'Which haircut suits gray hair?',
       asks: `
-        haircut/cut/style gray/graying/silver hair, going gray, salt and pepper,
-        embrace/keep gray, gray temples, gray hair look good, haircut/cut gray,
-        hair going silver/gray/white, gone/fully/all gray, white/gray sides, salt pepper hair/cut`,
+        haircut/cut/style gray/graying/silver hair, going gray, salt and pepper, embrace/keep gray,
+        gray temples, gray hair look good, haircut/cut gray, hair going silver/gray/white,
+        gone/fully/all gray, white/gray sides, salt pepper hair/cut, fully/all silver`,
       answer:
         'Gray looks best with a sharp outline, and short sides take most of it off the temples. Use a matte product, and conditioner, since gray hair is often wirier.',
       styles: 'haircut',

@@ -94,7 +94,8 @@ export const HAIR_CARE: TopicGroup = {
       question: 'How do I wash out product buildup?',
       asks: `
         buildup/residue, build up, wash/rinse/remove/get product/pomade/wax/clay/gel out,
-        clarifying shampoo, hard water, sleep/bed/overnight product hair, hair waxy/coated/gunky`,
+        clarifying shampoo, hard water, sleep/bed/overnight product hair, hair waxy/coated/gunky,
+        wash stuff out`,
       answer:
         'Rub conditioner into dry hair to loosen wax or clay, rinse, then shampoo. Try to get heavy product out before bed. A clarifying shampoo every week or two clears what is left, and a chelating one helps with hard water.',
     },
@@ -115,6 +116,9 @@ export const HAIR_CARE: TopicGroup = {
       answer:
         'After a workout, a good rinse is enough on most days. Before swimming, soak your hair in fresh water so it takes up less chlorine or salt, then shampoo and condition afterward.',
       about: 'shampoo',
+      notes: {
+        cap: 'A swim cap helps, above all over hair that you have soaked and smoothed with a little conditioner.',
+      },
     },
     {
       question: 'How do I care for curls and coils?',
@@ -123,7 +127,7 @@ export const HAIR_CARE: TopicGroup = {
         water only hair, stop using shampoo, detangle/tangles/knots, 4 c dry/moisture,
         keep moisture, look after/maintain twists/locs/braids/afro/curls,
         care/wash/moisturize twists, never/not use shampoo, quit/skip shampoo, porosity,
-        wash cornrows/braids/twists/locs`,
+        wash cornrows/braids/twists/locs, wash/shampoo twists/locs/braids`,
       answer:
         'Keep them moist. Shampoo about weekly, since water or conditioner alone won’t clean the scalp for long. Detangle with conditioner in and a wide comb, add a leave-in while wet, and let it dry before sleeping on satin.',
       about: 'leaveIn',
@@ -143,7 +147,9 @@ export const HAIR_CARE: TopicGroup = {
     },
     {
       question: 'Are hats bad for my hair?',
-      asks: 'hat/cap/beanie bad/damage hair, wearing hat/cap daily hair',
+      asks: `
+        hat/cap/beanie bad/damage hair, wearing hat/cap daily hair,
+        wearing hat/cap/beanie ruin/damage hair`,
       answer:
         'A hat that fits doesn’t harm hair, and it shields your scalp from the sun. Let your hair dry before you put it on, and wash the hat now and then, since sweat and oil build up in the band.',
     },
@@ -156,6 +162,10 @@ export const HAIR_CARE: TopicGroup = {
         'About half an inch (1.25 cm) a month, or 6 inches a year. Trims and shampoos don’t speed that up. You can keep more of the length by conditioning and going easy on heat.',
       cue: cue`
         (how long|will it|how fast|how quickly) (\w+ ){0,6}grows? back(?! (thicker|darker|faster))`,
+      notes: {
+        'next time':
+          'Next time, give your barber a guard number and a length for the top, show a photo, and ask to start longer.',
+      },
     },
     {
       question: 'Should I dye my hair?',
@@ -170,7 +180,8 @@ export const HAIR_CARE: TopicGroup = {
       question: 'How do I look after gray or colored hair?',
       asks: `
         care/shampoo/conditioner gray/dyed/bleached hair, look after gray/dyed/bleached hair,
-        purple/silver shampoo, hair yellow/brassy, dye last/fade/dark, orange after bleaching`,
+        purple/silver shampoo, hair yellow/brassy, dye last/fade/dark, orange after bleaching,
+        gray yellow`,
       answer:
         'Gray and colored hair tend to be drier, so use a gentle shampoo, condition every time and keep the water lukewarm. If gray or blond turns yellow, use a purple shampoo once a week. More often can tint it lilac.',
     },

@@ -1,6 +1,6 @@
 import type { TopicGroup } from '@/types/coachKnowledge';
-import { cue } from '../cue';
 import { telling } from '../care';
+import { cue } from '../cue';
 
 export const HAIR_PRODUCTS: TopicGroup = {
   intent: 'hair_styling',
@@ -77,7 +77,9 @@ export const HAIR_PRODUCTS: TopicGroup = {
     },
     {
       question: 'Do hair fibers look natural?',
-      asks: 'fibers/fibres natural/rain/sweat/wind/obvious/notice, toppik',
+      asks: `
+        fibers/fibres natural/rain/sweat/wind/obvious/notice, toppik,
+        fiber/fibre sprinkle/spray/work`,
       ...telling('fibers', 'what', 'how'),
       cue: cue`fib(er|re) powders?`,
     },

@@ -1,6 +1,6 @@
 import type { TopicGroup } from '@/types/coachKnowledge';
-import { cue } from '../cue';
 import { telling } from '../care';
+import { cue } from '../cue';
 
 export const HAIR_TECHNIQUE: TopicGroup = {
   intent: 'hair_styling',
@@ -19,7 +19,8 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       question: 'How do I recreate my barber’s finish at home?',
       asks: `
         recreate/replicate/copy hair/barber/style, never look same barber, hair home barber,
-        hair after first wash, look like shop/barber left`,
+        hair after first wash, look like shop/barber left, great/good leave barber,
+        barber next day`,
       answer:
         'The difference is nearly always the dryer. Dry it into shape first, and use product only to finish. Next visit, ask your barber to talk you through it, and note which product they use and how much.',
       about: 'blowDry',
@@ -88,22 +89,35 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       question: 'How do I tame a cowlick?',
       asks: `
         cowlick, double crown, hair/crown/sides sticks/sticking/stands/poof/puff up/out,
-        hair lie/lay flat/down, bed head/hair, bedhead, hat/helmet hair, flatten, sticky up, tuft,
-        hair pokes/spikes out, wake up hair, crown swirl, sides stick/poke out, back sticks up,
-        springs back, beanie/hat/cap flatten/ruin/quiff`,
+        hair lie/lay flat/down, bed head/hair, bedhead, flatten, sticky up, tuft,
+        hair pokes/spikes out, wake up hair, crown swirl, back sticks up, springs back`,
       answer:
-        'Wet it at the root, since that is where the bend is. Blow-dry it left, then right, then the way you want it, and hold it down under cool air. The same resets bed or hat hair. For a stubborn one, have it left longer or cut very short.',
+        'Wet it at the root, since that is where the bend is. Blow-dry it left, then right, then the way you want it, and hold it down under cool air. The same resets bed hair. For a stubborn one, ask your barber to leave it longer, for weight, or to cut it very short.',
       about: 'clay',
       more: {
         why: 'The hair there grows out at another angle, so only water and heat at the root, or weight, will move it.',
         fails:
           'Ask your barber to leave it longer, so that its weight holds it down, or to take it to a number 3 or less.',
       },
+      notes: {
+        'cut shorter/short/longer':
+          'Either works: a number 3 or less can’t stand up, and 3 inches (8 cm) or more lies down. In between is worst.',
+      },
+    },
+    {
+      question: 'How do I deal with hat or helmet hair?',
+      asks: `
+        hat/helmet hair, hat/helmet/cap/beanie flat/flatten/sweaty/squashed,
+        beanie/hat/cap flatten/ruin/quiff, hard hat flat/sweaty`,
+      answer:
+        'Let your hair dry before the hat goes on, and wear little or no product under it. Afterward, dampen the roots and ruffle them with your fingers. If you wear one all day, a short, textured cut recovers best.',
+      about: 'powder',
     },
     {
       question: 'How do I stop the sides from sticking out?',
       asks: `
-        sides stick/puff/poke/poof out, sides puffy/bulky/mushroom, flatten sides`,
+        sides stick/puff/poke/poof out, sides puffy/bulky/mushroom, flatten sides,
+        hair sticks out sides, sides stick straight out`,
       answer:
         'Blow-dry the sides downward from damp, pressing with your palm, and finish with cool air and a little firm paste. If they lift again within a week or two of a cut, ask for them shorter, or grow them long enough to lie down.',
     },
@@ -124,7 +138,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
         style/product/defined/enhance curly/wavy, style/product curly/wavy hair, curl cream,
         diffuser, scrunch, curls pop, waves/curls defined/define, refresh/revive curls,
         curls clump/crunchy/gel/mousse, second day curls, bring out waves/curls, plopping,
-        curls wet dry, curls bounce/limp/flat, waves show`,
+        curls wet dry, curls bounce/limp/flat, waves show, fix curls morning`,
       answer:
         'Scrunch curl cream into soaking-wet hair, or a light mousse for waves. Air-dry or use a diffuser on low, and keep your hands off until it is dry. Never brush it dry. Revive it the next morning with a little water.',
       about: 'curlCream',
@@ -142,10 +156,11 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       question: 'How do I wear long hair neatly?',
       asks: `
         style long/longer/medium hair, tie hair/bun/ponytail, hair out of face/eyes, headband,
-        how bun/ponytail, hair tie/band, tuck ears`,
+        how bun/ponytail, hair tie/band, tuck ears, tie long hair, tie back, tie up`,
       answer:
         'Work a light cream through damp hair, push it back and let it dry behind your ears. Tie it loosely with a fabric band and move the spot around, since daily tight pulling strains the hairline.',
       about: 'stylingCream',
+      more: { often: 'Have the ends trimmed every 10 to 12 weeks.' },
     },
     {
       question: 'Should I straighten or perm my hair?',
@@ -156,6 +171,10 @@ export const HAIR_TECHNIQUE: TopicGroup = {
         lasts: 'A perm or relaxer lasts about 3 months on short hair.',
         length: 'A perm needs at least 3 inches (8 cm).',
         diy: 'Leave perms and relaxers to a salon: the chemicals can burn the scalp.',
+      },
+      notes: {
+        'need perm':
+          'Try salt spray and a dryer first. A perm is worth it only if your hair is too straight to hold any bend.',
       },
     },
   ],

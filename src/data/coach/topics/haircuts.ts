@@ -41,7 +41,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
         haircut/cut hat/helmet/cap, haircut/cut leave/last months/longest, hard hat, trim helmet,
         towel dry leave/go, roll out bed haircut, no fuss/faff, fuss free, haircut/cut swimming,
         under cap/hat/helmet, looks good grows out, survives helmet, not spend time hair,
-        no time hair morning`,
+        no time hair morning, towel dry haircut/cut, haircut/cut not touch, no time fuss`,
       answer:
         'The lowest maintenance is a cut that takes about a minute in the morning and has no skin fade to keep sharp.',
       styles: [
@@ -62,7 +62,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
       asks: `
         haircut/cut/hair professional/office/corporate/business/smart/formal/conservative/classic,
         haircut/cut job interview, haircut/cut for work/lawyer/bank, work going out, tidy new job,
-        army/police/military/strict/teacher/nurse/uniform haircut/cut/tidy`,
+        army/police/military/strict/teacher/nurse/uniform haircut/cut/tidy, haircut/cut law firm`,
       answer:
         'For a professional look, tidy edges count for more than length, so keep the neckline and ears clean and use a matte product.',
       styles: SMART_CUTS,
@@ -187,7 +187,9 @@ export const CHOOSING_A_CUT: TopicGroup = {
     },
     {
       question: 'Which haircut works with glasses?',
-      asks: 'haircut/cut/hair/fringe with glasses, wear glasses haircut/cut',
+      asks: `
+        haircut/cut/hair/fringe with glasses, wear glasses haircut/cut, glasses sides/sideburns,
+        wear glasses`,
       answer:
         'Glasses work with any cut. Keep the sides neat where the arms sit, and any fringe above the frames. Bring them to the barber, so that you can check the sideburns with them on.',
       styles: 'haircut',
@@ -243,6 +245,8 @@ export const CHOOSING_A_CUT: TopicGroup = {
       answer:
         'Let the top grow, and have only the neck and ears tidied every 8 to 10 weeks so the back doesn’t run ahead. Tell your barber the goal. Months 3 to 8 are the awkward part: push it back with a light cream.',
       more: {
+        meanwhile:
+          'Until then, have only the neck and ears tidied, and push it back with a light cream.',
         time: 'Hair grows about half an inch (1.25 cm) a month, so allow 3 to 4 months for a short cut, 8 for a medium one and 2 years to reach the shoulders.',
         often: 'Have just the neck and ears trimmed every 8 to 10 weeks.',
         ask: 'Tell your barber: “I’m growing it out. Leave the length, and only tidy around the ears and the neck.”',

@@ -15,7 +15,7 @@ export const OCCASIONS: TopicGroup = {
         look good/sharp/best/nice date/wedding/interview/prom/party,
         ready/prepare/prep/groom/grooming/tips/plan date/wedding/interview/prom/event,
         wedding/interview/date tomorrow/tonight/saturday/friday/weekend/week/month,
-        getting married, night/day/morning before wedding/date/interview/prom`,
+        getting married, night/day/morning before wedding/date/interview/prom, first date look`,
       answer:
         'Get your usual haircut about a week before, or 2 to 3 days for a fade, and try nothing new. The day before, trim your beard and neckline and check your brows, nose and nails. On the day, shave if you do, moisturize, and go light on product and cologne. Wear a solid color near your face.',
       colors: 'navy, off white, green, red',
@@ -23,6 +23,10 @@ export const OCCASIONS: TopicGroup = {
       leadsTo: ['Which haircut suits me?'],
       more: {
         when: 'Get the haircut about a week before, or 2 to 3 days for a fade. Trim your beard the day before, and shave on the morning.',
+      },
+      notes: {
+        'beard/stubble trim, when beard':
+          'Trim your beard 1 or 2 days before, and tidy its lines on the morning.',
       },
     },
     {

@@ -34,12 +34,12 @@ export const THE_APP: TopicGroup = {
     },
     {
       question: 'How do I make or share my card?',
-      asks: 'make/edit/change/share/send/create card',
+      asks: 'make/edit/change/share/send/create card, show card',
       answer:
         'Open any cut or beard and tap “Make it my card.” On the card you can change each length, add a line of your own, and share it with your barber as a picture or as text.',
       link: 'card',
       cue: cue`
-        (make|edit|change|share|send|create|add a note to) (my|a|the) (barber )?card|
+        (make|edit|change|share|send|create|add a note to|show (him|them|my barber)) (my|a|the) (barber )?card|
         (send|share|text) (it|this|that) (to|with) my barber`,
     },
     {
@@ -146,8 +146,8 @@ export const SMALL_TALK: TopicGroup = {
       answer:
         'Hello. I’m Chairnote’s Coach, a set of written answers that runs on your device. Ask me about haircuts, what to tell your barber, beards, shaving, skin, colors, your routine or your scan.',
       cue: cue`
-        ^(hello|hey|hiya|yo|sup|howdy|good (morning|afternoon|evening))( there| coach| man)?$|
-        ^help( me)?$|^(what|who) are you$|what (else )?can (you|i) (do for me|help|ask)|
+        ^(hello|hey|hiya|yo|sup|howdy|(good )?(morning|afternoon|evening))( there| coach| man)?$|
+        ^help( me)?$|are you (a |an )?(real|human|bot|robot|ai)|^(what|who) are you$|what (else )?can (you|i) (do for me|help|ask)|
         ^what (can|do) you (even )?do$`,
     },
     {

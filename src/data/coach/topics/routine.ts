@@ -50,7 +50,8 @@ export const ROUTINE: TopicGroup = {
         miss/skip/forgot day/yesterday/step, lose/lost/broke/break/reset streak,
         missed/skipped routine, streak zero/gone, fell off routine, back on track, fell off wagon,
         get back routine, streak start again, killed streak, forgot log/tick, backdate,
-        tick yesterday, start over, get back into, skip weekends/today`,
+        tick yesterday, start over, get back into, skip weekends/today, fix/correct yesterday,
+        skip break streak`,
       answer:
         'A day that ends with a step undone starts the streak again, but “Skip today,” under a step’s three dots, keeps it. If you only forgot to tick, tap that day in the week strip: you can correct the last seven. Don’t double up: just do the next step.',
       link: 'routine',

@@ -149,7 +149,8 @@ export const SCAN_RESULT: TopicGroup = {
       asks: `
         beard/glasses/hair/hat/smile affect/change/mess/throw scan/result,
         scan beard/glasses/hat/smile, shave before scan, take off glasses scan,
-        know/see/measure jaw beard, shaving change/affect result/scan, hair forehead matter`,
+        know/see/measure jaw beard, shaving change/affect result/scan, hair forehead matter,
+        beard/glasses throw off`,
       answer:
         'A full beard hides the jaw and can make it read longer or wider, a fringe hides the forehead, and glasses can shift the points around the eyes. Take glasses off, push your hair back and scan just after a trim.',
       link: 'scan',

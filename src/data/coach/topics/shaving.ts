@@ -30,7 +30,8 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         shave sensitive skin, neck/face/skin red/irritated/burns after shaving,
         neck/face fire shave, cleanshaven irritation, shave blotchy/tender/angry,
         soothe/calm after shaving, plucked chicken shave, razor murdering/killing/destroying neck,
-        shaving torture/painful, neck sore/raw/red shave, skin hates shaving, neck after shaving`,
+        shaving torture/painful, neck sore/raw/red shave, skin hates shaving, neck after shaving,
+        neck murdered/wrecked/shredded shave`,
       answer:
         'It comes from pressure, a dull blade or too many passes. Shave after a shower, with a fresh blade and plenty of lather, with the grain, and never over bare skin. Rinse cool and use an alcohol-free balm. Rest irritated skin for a day or two.',
     },
@@ -46,6 +47,12 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         which:
           'Use a single-blade safety razor or an electric trimmer, a slick gel and an alcohol-free balm. Exfoliate gently once or twice a week.',
         often: 'Shave no more than every 2 or 3 days, and leave the bumps alone until they settle.',
+      },
+      notes: {
+        'electric/trimmer blade/razor':
+          'An electric trimmer is the safer choice for bumps, since it leaves the hair just above the skin. If you use a razor, make it a single blade.',
+        'pluck/tweeze/dig/pick/squeeze':
+          'Don’t pluck or dig, which leaves marks. Hold a warm cloth on it, and leave the spot unshaved until the hair comes free.',
       },
     },
     {
@@ -104,7 +111,8 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     },
     {
       question: 'Does shaving make hair grow back thicker?',
-      asks: 'shaving grow thicker/faster/darker, shaving make beard thicker',
+      asks: `
+        shaving grow thicker/faster/darker, shaving make beard thicker, shaving more make grow`,
       answer:
         'A razor leaves a blunt tip that feels coarser for a few days, but it doesn’t reach the root, so thickness, color and speed stay the same.',
       cue: cue`shav\w+ (\w+ ){0,5}(grows?|comes?) (back |in |through )?(thicker|darker|faster|fuller)`,
@@ -122,24 +130,33 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       question: 'How do I shave my head with a razor?',
       asks: `
         how/way/often/tips shave head, razor/shaver head/scalp, shave head smooth/without,
-        back of head blind`,
+        back of head blind, shave head back, first time shave head, walk shave head`,
       answer:
         'Clip it to stubble, shower and lather well. Shave with the grain in light strokes, feeling for missed spots with your free hand, and fold each ear down as you pass. Repeat every 2 or 3 days, and wear sunscreen.',
       more: { often: 'Shave your head every 2 or 3 days to keep it smooth.' },
-      cue: cue`how (do i|to|should i) (shave|bic) (my|your|a) head`,
+      cue: cue`(how (do i|to|should i)|first time) (shave|shaving|bic\w*) (my|your|a) head`,
+      notes: {
+        'do/reach/see back':
+          'Do the back by feel, with your free hand leading the razor, then check with a second mirror.',
+      },
     },
     {
       question: 'How do I trim body hair?',
       asks: `
         manscape, shave/trim/wax/groom chest/body/armpits/pubes/pubic/balls/groin/legs,
-        chest/body/armpit/pubic hair, hairy back, shave/trim/wax back/shoulders, down there,
-        below belt, tidy/trim pubes, shave/trim arms`,
+        chest/body/armpit/pubic hair, hairy back, below belt, tidy/trim pubes, shave/trim arms,
+        trimmer balls/chest/pubes/body/groin, shave/trim/groom/hair downstairs,
+        wax/hairy back/shoulders, shave/trim shoulders, back hair,
+        beard trimmer balls/chest/pubes/body/groin`,
       answer:
         'Use a body trimmer with a guard, on dry hair, and keep it apart from the one for your face. About 6 to 10 mm looks natural on the chest and avoids the itch of shaving. Below the belt, go slowly and hold the skin taut.',
       more: {
         often: 'Every 2 to 4 weeks is enough.',
         which: 'Use a body trimmer with a guard, kept apart from the one for your face.',
         length: 'About 6 to 10 mm, a number 2 or 3, looks natural and doesn’t itch.',
+      },
+      notes: {
+        itch: 'Itch comes from cutting too close, so leave at least 3 mm, moisturize, and wear loose cotton for a day.',
       },
     },
   ],
@@ -162,6 +179,11 @@ export const SHAVING_KIT: TopicGroup = {
       more: {
         often: 'Change the blade every 5 to 7 shaves, or as soon as it tugs.',
         cost: 'A safety razor is the cheapest to run, since its blades cost cents. Cartridges cost the most over time.',
+      },
+      notes: {
+        sensitive:
+          'For sensitive skin, an electric foil shaver is the gentlest, then a single blade with plenty of lather.',
+        'beginner/first/teenager': 'Start with a cartridge of two or three blades.',
       },
     },
     {
@@ -193,12 +215,21 @@ export const SHAVING_KIT: TopicGroup = {
         cutthroat/shavette, de razor, angle razor, use safety`,
       answer:
         'Hold it at about 30 degrees and let its weight do the work, in short strokes with the grain. Don’t press as you would with a cartridge. A straight razor uses the same angle, but have a barber show you first.',
+      notes: {
+        'need brush/soap': 'You don’t need a brush and soap. Any slick cream or gel will do.',
+      },
     },
     {
       question: 'How do I use an electric shaver?',
       asks: 'shaver, electric shaver/razor, foil/rotary, electric',
       answer:
         'An electric shaver is quicker and gentler than a blade, but less close. Use it before you wash, on dry skin, unless it is a wet model. Move a foil in straight lines and a rotary in small circles. Foils suit daily shaving, and rotaries longer growth.',
+      notes: {
+        'foam/gel/cream/wet':
+          'Use foam or gel only if yours is a wet-and-dry model. It is gentler that way, but slower.',
+        'foil rotary':
+          'A foil is closer and gentler for daily shaving. A rotary copes better with longer, coarse growth.',
+      },
     },
   ],
 };

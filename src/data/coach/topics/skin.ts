@@ -14,7 +14,7 @@ export const SKIN_BASICS: TopicGroup = {
         morning/night skin care routine, need face simple/basic, only/just/anything water face,
         minimum/basics/essentials face/skin, put on face, things worth buying face, skin care men,
         nothing face start, what do/use for skin, 3 products, only/just/but soap,
-        never used/done anything face`,
+        never used/done anything face, basic/simple face routine`,
       answer: (him) =>
         say(
           'In the morning, rinse or wash, then moisturizer and sunscreen of SPF 30. At night, a gentle cleanser and moisturizer. Keep that up for a month before adding anything.',
@@ -134,7 +134,8 @@ export const SKIN_APPEARANCE: TopicGroup = {
       question: 'How do I stop a bald head from shining?',
       asks: `
         bald/shaved head shine/shiny/glare/oily, head/scalp shine/shiny,
-        moisturizer/sunscreen bald/shaved head, scalp sunscreen/sunburn, shave shine/shiny`,
+        moisturizer/sunscreen bald/shaved head, scalp sunscreen/sunburn, shave shine/shiny,
+        shine bowling/cue ball`,
       answer:
         'Wash it with your face cleanser, then use a light, matte moisturizer with SPF 30, and blot at midday. Skip oils. Leaving a millimeter of stubble also scatters the light.',
       about: 'sunscreen',
@@ -152,6 +153,10 @@ export const SKIN_APPEARANCE: TopicGroup = {
       more: {
         which:
           'A cream cleanser, and a thick, fragrance-free moisturizer with glycerin or ceramides.',
+      },
+      notes: {
+        'oily/shiny/tzone':
+          'Shine in the middle with dry cheeks is combination skin: use a light gel all over, and a cream on the cheeks.',
       },
     },
     {
@@ -173,6 +178,10 @@ export const SKIN_APPEARANCE: TopicGroup = {
       more: {
         why: 'Squeezing pushes it deeper, so it lasts longer and can leave a mark.',
         time: 'Left alone, most go down in 3 to 7 days.',
+      },
+      notes: {
+        'pomade/wax/gel/clay/product':
+          'Switch to a water-based or matte product, keep it back from your hairline, and wash it out before bed.',
       },
     },
     {

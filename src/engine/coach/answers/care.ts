@@ -1,12 +1,10 @@
-import { ASPECT_CUES } from '@/data/coach/aspects';
 import { CARE, type CareId } from '@/data/coach/care';
 import { BARE_TOP, CHEAP_IS_FINE } from '@/data/coach/fallbacks';
 import { paragraphs, say, wordFor } from '@/data/coach/sentences';
 import { TOPIC_GROUPS } from '@/data/coach/topics';
 import type { OfferedStep, StepFact } from '@/types/coach';
-import type { Aspect, Facets, Him, Words } from '@/types/coachKnowledge';
+import type { Aspect, Facets, Him } from '@/types/coachKnowledge';
 import { readQuestion } from '../reading/read';
-import { termsOf } from '../terms';
 import type { Draft } from './draft';
 import { chooseAspects } from './style';
 
@@ -32,6 +30,7 @@ const STAND_INS: Partial<Record<Aspect, readonly Aspect[]>> = {
   length: ['time'],
   lasts: ['time', 'often'],
   else: ['fails', 'which'],
+  fails: ['which'],
 };
 
 export function tellFacets(facets: Facets, asked: readonly Aspect[], him: Him): string {
@@ -44,22 +43,6 @@ export function tellFacets(facets: Facets, asked: readonly Aspect[], him: Him): 
   const told = chooseAspects(asked, (aspect) => tell(aspect).length).flatMap(tell);
   return say(...[...new Set(told)].map((aspect) => wordFor(facets[aspect], him)));
 }
-
-/** What is known of a subject that mentions most of these terms: "rain", for hair fibers. */
-export function findMention(
-  texts: readonly (Words | undefined)[],
-  terms: readonly string[],
-  him: Him,
-): string | undefined {
-  const mentions = texts
-    .map((words) => wordFor(words, him) ?? '')
-    .map((text) => ({ text, count: terms.filter((term) => termsOf(text).includes(term)).length }));
-  const [best] = mentions.sort((a, b) => b.count - a.count);
-  return best && best.count > 0 && best.count >= terms.length / 2 ? best.text : undefined;
-}
-
-export const textsOf = (facets: Facets): (Words | undefined)[] =>
-  (Object.keys(ASPECT_CUES) as Aspect[]).map((aspect) => facets[aspect]).reverse();
 
 export const facetsOf = (id: CareId): Facets => ({
   cost: (him) => say(CHEAP_IS_FINE, wordFor(CARE[id].which, him)),

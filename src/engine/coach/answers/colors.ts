@@ -1,3 +1,5 @@
+import { COMPARING } from '@/data/coach/asking';
+import { PAIRING, WANTS_OTHER_COLORS } from '@/data/coach/colorWords';
 import { paragraphs, say } from '@/data/coach/sentences';
 import { palettes } from '@/data/palettes';
 import { swatches } from '@/data/palettes/swatches';
@@ -9,6 +11,7 @@ import type { Draft } from './draft';
 
 const MOST = 4;
 const NEUTRALS = 'navy, off white, white, gray, beige, tan';
+const STAPLES = 'navy, teal, green, gray, off white';
 
 const paletteOf = ({ coloring }: Him): Palette | null =>
   coloring && palettes[coloring.undertone][coloring.depth];
@@ -85,8 +88,18 @@ export function suggestColors(words: string, him: Him): string {
   return `${own ? 'From your palette' : 'Safe on nearly anyone'}: ${nameAll(found)}.`;
 }
 
-export function answerColors(words: readonly string[], isPairing: boolean, him: Him): Draft {
+/** Of two colors, the one that his palette favors, or else that most palettes do. */
+function chooseColor(words: readonly string[], palette: Palette | null): string | false {
+  const judges = palette ? [palette] : Object.values(palettes).flatMap(Object.values<Palette>);
+  const favor = (word: string): number =>
+    judges.filter(({ best }) => within(best, word).length > 0).length;
+  const [first = '', second = ''] = [...words].sort((a, b) => favor(b) - favor(a));
+  return favor(first) > favor(second) && `I’d choose ${first}.`;
+}
+
+export function answerColors(words: readonly string[], line: string, him: Him): Draft {
   const palette = paletteOf(him);
+  const isPairing = PAIRING.test(line);
   const partners = NEUTRALS.split(', ').filter((word) => !words.includes(word));
   const verdicts = words
     .slice(0, 3)
@@ -99,7 +112,9 @@ export function answerColors(words: readonly string[], isPairing: boolean, him: 
           `Wear ${listWords(words, 'and')} with plain neutrals.`,
           suggestColors(partners.join(', '), him),
         ),
+      !isPairing && words.length > 1 && COMPARING.test(line) && chooseColor(words, palette),
       ...verdicts,
+      words.length === 1 && WANTS_OTHER_COLORS.test(line) && suggestColors(STAPLES, him),
       !palette &&
         !isPairing &&
         'You have no palette yet, so hold it under your chin at a mirror in daylight. A High-confidence scan in neutral light gives you your own colors.',

@@ -19,6 +19,10 @@ export interface Draft {
   isPrivate?: boolean;
   /** The nearest that the Coach has, which may not be what he asked. */
   isGuess?: boolean;
+  /** It answers one clause of a message, and makes nothing of the others. */
+  isOfOneClause?: boolean;
+  /** How many of the question's loose terms its topic's phrasings take in. */
+  termsRead?: number;
   /** His wording could mean nothing else. */
   isCertain?: boolean;
 }

@@ -67,6 +67,10 @@ export function answerLengths(
   return {
     intent: isBeard ? 'beard_care' : 'barber_talk',
     text: paragraphs(
+      isChoosing &&
+        lengths.length > 1 &&
+        lengths.every(guardOf) &&
+        'The lower the number, the shorter the hair.',
       ...lengths.slice(0, 3).map((length) => describe(length, isBeard, him)),
       isChoosing &&
         lengths.length > 1 &&

@@ -21,7 +21,7 @@ const TODAY: Record<StepFact['today'], string> = {
 const MORNING = /\b(in the |every |each )?mornings?\b/;
 const EVENING = /\b(in the |every |each |at |before )?(evenings?|nights?|bed|bedtime)\b/;
 const NO_TITLE =
-  /^(it|that|this|them|those|one|something|anything|(a |an |another )?(new )?steps?\b.*)$/;
+  /^((it|that|this|them|those)( to .*)?|one|something|anything|(a |an |another )?(new )?steps?\b.*)$/;
 
 const tellStep = ({ title, today, schedule, nextDay }: StepFact): string =>
   say(

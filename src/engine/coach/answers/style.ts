@@ -24,6 +24,7 @@ export function chooseAspects(
 ): Aspect[] {
   return asked
     .filter((aspect) => has(aspect) && (aspect !== 'need' || !asked.includes('which')))
+    .filter((aspect, at, all) => all.indexOf(aspect) === at)
     .filter((aspect, at) => at === 0 || !VAGUE.includes(aspect))
     .slice(0, MOST_ASPECTS);
 }

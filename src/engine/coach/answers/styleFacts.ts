@@ -115,7 +115,7 @@ const tellTime: Telling = (id, him) => {
   if (isBeard(id)) {
     const { growIn } = beards[id];
     return growIn
-      ? `${name} would take ${uncapitalize(growIn)} to grow in from a clean shave. ${tellMeanwhile(id, him)}`
+      ? `${name} would take ${uncapitalize(growIn)} to grow in from a clean shave. ${id.includes('stubble') ? tellTrims(id, him) : tellMeanwhile(id, him)}`
       : `${name} takes no growing: you can have it today.`;
   }
   const order = cardFor([id], him).haircut;
@@ -158,7 +158,7 @@ const tellAtHome: Telling = (id, him) => {
       tellDaily(id, him),
     );
   if (!order) {
-    const start = `You can do ${name} yourself with a trimmer. Work on it dry, start longer than you need, and do a little on each side in turn.`;
+    const start = `You can keep up ${name} yourself with a trimmer. Work on it dry, start longer than you need, and do a little on each side in turn.`;
     const isFiddly = styleOf(id).effort === 'high';
     return paragraphs(
       say(start, isFiddly && 'It helps to have a barber set the outline the first time.'),

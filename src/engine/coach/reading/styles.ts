@@ -128,7 +128,9 @@ export function takeStyles(marker: Marker): StyleMentions {
   );
   const named = inOrder(found);
   const today = found.find(
-    ({ index, words }) => WEARING.test(line.slice(0, index)) || line.includes(`${words} right now`),
+    ({ index, words }) =>
+      WEARING.test(line.slice(0, index)) ||
+      /^ (right now|(cut )?(out )?into)\b/.test(line.slice(index + words.length)),
   );
   const worn =
     today &&

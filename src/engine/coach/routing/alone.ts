@@ -20,6 +20,7 @@ import { kindListedBy } from '../answers/topic';
 import { findTopicOn, isSure, isTitledBy, rankTopics } from '../choose';
 import { asksAny, isNaming, type Reading } from '../reading/read';
 import { isPlain, termsOf } from '../terms';
+import { KIND_OF_ZONE } from '../zones';
 import { CHOOSING, written, type Asked } from './asked';
 import {
   classOfStyles,
@@ -31,7 +32,6 @@ import {
 } from './named';
 import { firstAnswer, type Rule } from './rules';
 import { OF_THE_STYLE, routeStyles } from './styles';
-import { KIND_OF_ZONE } from './thread';
 
 /** He asks a topic's own question, and nothing more. */
 const ownQuestion: Rule<Asked> = (asked) => {
@@ -47,8 +47,9 @@ const ownQuestion: Rule<Asked> = (asked) => {
 };
 
 function findKind({ zone, told, rest, aspects, line }: Reading): StyleKind | undefined {
-  if (zone && zone !== 'skin') return KIND_OF_ZONE[zone];
+  if (zone && zone !== 'skin' && zone !== 'shave') return KIND_OF_ZONE[zone];
   if (told.some((one) => one.startsWith('beard'))) return 'beard';
+  if (zone === 'shave') return undefined;
   const isOfHair = told.some((one) => /^(texture|density|hairline|crown|gray)/.test(one));
   return isOfHair ||
     WHICH_STYLE.test(line) ||
@@ -174,7 +175,13 @@ export function answerAlone(reading: Reading, him: Him): Draft | null {
     !OF_THE_APP.test(reading.line)
   )
     return null;
-  const matches = rankTopics(named && rest.length > 0 ? `${question} ${kindOf(named)}` : question);
+  // A list of styles is no answer to "when should I get my hair cut?"
+  const isOfDoing =
+    asksAny(reading, ['when', 'often', 'cost', 'diy']) && !WHICH_STYLE.test(reading.line);
+  const matches = rankTopics(
+    named && rest.length > 0 ? `${question} ${kindOf(named)}` : question,
+    reading,
+  ).filter(({ entry }) => !isOfDoing || entry.topic.answer !== '');
   // "How do I crop a photo" names a cut only by chance.
   if (
     matches.length === 0 &&

@@ -1,46 +1,26 @@
-import { ANSWER_SIGNS } from '@/data/coach/aspects';
 import { CARE, isCare } from '@/data/coach/care';
-import { PAIRING } from '@/data/coach/colorWords';
-import { NO_MORE } from '@/data/coach/fallbacks';
 import { paragraphs } from '@/data/coach/sentences';
 import { kindOf } from '@/engine/guidance/catalog';
 import type { CoachMemory } from '@/types/coach';
-import type { Aspect, Him, Zone } from '@/types/coachKnowledge';
-import { answerCare, facetsOf, findMention, tellFacets, textsOf } from '../answers/care';
-import { answerColors } from '../answers/colors';
+import type { Zone } from '@/types/coachKnowledge';
+import { answerCare } from '../answers/care';
 import type { Draft } from '../answers/draft';
+import { findMention, textsOf } from '../answers/lookUp';
 import { answerNotebook, isNotebookPage, stylesOn } from '../answers/notebook';
 import { answerStyle } from '../answers/style';
 import { answerAvoid, answerPicks, hisPicks } from '../answers/styleList';
-import { answerTopic, tellMore } from '../answers/topic';
-import { findTopicOn, isSure, isTitledBy, rankTopics } from '../choose';
+import { answerTopic } from '../answers/topic';
+import { findTopicOn, isSure, rankTopics } from '../choose';
 import { asksAny, isNaming, readQuestion, type Reading } from '../reading/read';
-import { isPlain, termsOf } from '../terms';
+import { termsOf } from '../terms';
+import { KIND_OF_ZONE, ZONE_OF_INTENT } from '../zones';
 import { answerAlone } from './alone';
+import type { InThread } from './asked';
 import { followStyles } from './followStyles';
+import { ofTopic } from './followTopic';
 import { firstAnswer, type Rule } from './rules';
-import {
-  aspectsOf,
-  careOf,
-  findDetail,
-  idsOf,
-  KIND_OF_ZONE,
-  stylesOf,
-  topicOf,
-  ZONE_OF_INTENT,
-  zoneOf,
-} from './thread';
+import { aspectsOf, careOf, idsOf, stylesOf, topicOf, zoneOf } from './thread';
 
-interface Asked {
-  reading: Reading;
-  memory: CoachMemory;
-  him: Him;
-}
-
-/** These have one plain answer, whatever else he says beside them. */
-const MEASURED: readonly Aspect[] = ['often', 'lasts', 'amount', 'time', 'fails'];
-/** The last answer has already told him these. */
-const ALREADY_TOLD: readonly Aspect[] = ['what', 'how', 'which', 'suit'];
 const ZONE_NOUN = /\b(hair(cut)?s?|beards?|skin|colors?|cut)\b/g;
 
 /** "Do I need wax?", after a style. */
@@ -54,7 +34,7 @@ export const tellsHisLength = ({ told, styleIds }: Reading): boolean =>
   told.some((one) => one.startsWith('length')) && styleIds.length === 0;
 
 /** "What about a quiff?" asks the last question again, of something else. */
-const newSubject: Rule<Asked> = ({ reading, memory, him }) => {
+const newSubject: Rule<InThread> = ({ reading, memory, him }) => {
   const { styleIds, classes, careIds, places, aspects, zone, isComparing, pointsBack, line } =
     reading;
   const isTrimOfStyle =
@@ -80,6 +60,8 @@ const newSubject: Rule<Asked> = ({ reading, memory, him }) => {
         !/^(can|is|does|should|will|would)\b/.test(line)
           ? aspectsOf(memory)
           : aspects,
+      // After products, "which one for a quiff?" asks for a product.
+      line: wasOfCare && aspects.includes('which') ? `${line} product` : line,
       styleIds: [...new Set([...earlier, ...styleIds])],
       careIds:
         isBeside && careIds.length === 1 ? [...new Set([...careOf(memory), ...careIds])] : careIds,
@@ -88,7 +70,7 @@ const newSubject: Rule<Asked> = ({ reading, memory, him }) => {
   );
 };
 
-function askTopicAgain(zone: Zone, { memory, him }: Asked): Draft | null {
+function askTopicAgain(zone: Zone, { memory, him }: InThread): Draft | null {
   const noun = KIND_OF_ZONE[zone] ?? zone;
   const again = readQuestion(`${memory.topic?.replace(ZONE_NOUN, noun) ?? ''} ${noun}`);
   const match = findTopicOn(again.rest, rankTopics(again.question));
@@ -98,7 +80,7 @@ function askTopicAgain(zone: Zone, { memory, him }: Asked): Draft | null {
 }
 
 /** "And for the beard?" asks the last question again, of another part of him. */
-const newZone: Rule<Asked> = (asked) => {
+const newZone: Rule<InThread> = (asked) => {
   const {
     reading: { zone, places, told, aspects, rest },
     memory,
@@ -113,7 +95,7 @@ const newZone: Rule<Asked> = (asked) => {
   if (kind && memory.aspect === 'avoid') return answerAvoid(kind, him);
   const placed = topicOf(memory);
   const foreseen = findMention(textsOf(placed?.topic.more ?? {}), termsOf(kind ?? zone), him);
-  if (placed && foreseen) return { ...answerTopic(placed, him), text: foreseen };
+  if (placed && foreseen) return { ...answerTopic(placed, him), text: foreseen.text };
   const twins = careOf(memory)
     .flatMap((id) => CARE[id].elsewhere?.[zone] ?? [])
     .filter(isCare);
@@ -130,7 +112,7 @@ const newZone: Rule<Asked> = (asked) => {
     : { ...draft, text: paragraphs(picks.text, draft.text), listed: picks.listed };
 };
 
-const ofNotebook: Rule<Asked> = ({ reading, memory, him }) => {
+const ofNotebook: Rule<InThread> = ({ reading, memory, him }) => {
   const page = idsOf(memory, 'notebook').find(isNotebookPage);
   const isOfStyle =
     stylesOf(memory).length > 0 &&
@@ -145,78 +127,14 @@ const ofNotebook: Rule<Asked> = ({ reading, memory, him }) => {
   );
 };
 
-const ofMeasure: Rule<Asked> = ({ reading, memory, him }) => {
+const ofMeasure: Rule<InThread> = ({ reading, memory, him }) => {
   const measures = [...idsOf(memory, 'guard'), ...idsOf(memory, 'fade')];
   if (measures.length === 0 || reading.places.length > 0) return null;
   return answerAlone(readQuestion(`${reading.line}, ${measures.join(' or ')}`), him);
 };
 
-/** The last answer, as it would be given now. */
-function repeat({ reading, memory, him }: Asked): Draft | null {
-  const [colors, placed] = [idsOf(memory, 'color'), topicOf(memory)];
-  if (colors.length > 0) return answerColors(colors, PAIRING.test(reading.line), him);
-  if (placed) return answerTopic(placed, him);
-  return answerCare(careOf(memory), reading.told.length > 0 ? aspectsOf(memory) : [], him);
-}
-
-/** What is known of the last subject comes before a topic that merely shares a word with him. */
-const ofTopic: Rule<Asked> = (asked) => {
-  const { reading, memory, him } = asked;
-  const { aspects, rest, told, toldTerms, line } = reading;
-  const last = repeat(asked);
-  if (!last) return null;
-  const tell = (text: string): Draft => ({
-    ...last,
-    text,
-    subject: memory.subject,
-    aspect: aspects[0] ?? last.aspect,
-  });
-  if (memory.subject?.kind === 'color' && PAIRING.test(line)) return last;
-
-  const { topic, group } = topicOf(memory) ?? {};
-  const careIds = careOf(memory);
-  const facets = Object.assign({}, group?.more, ...careIds.slice(0, 1).map(facetsOf), topic?.more);
-  const facet =
-    tellMore(topic, aspects.slice(0, 1), him) ||
-    (careIds.length > 1
-      ? answerCare(careIds, aspects, him)?.text
-      : tellFacets(facets, aspects, him));
-  const terms =
-    facet || rest.length > 0
-      ? [...rest, ...toldTerms]
-      : termsOf(line).filter((term) => !isPlain(term));
-  if (facet && (terms.length === 0 || asksAny(reading, MEASURED))) return tell(facet);
-
-  const found = findDetail(line, terms, memory);
-  const other = found && found.entry.topic !== topic ? found : undefined;
-  const isInZone = other && ZONE_OF_INTENT[other.entry.group.intent] === zoneOf(memory);
-  const isForeseen = findMention(textsOf(isInZone ? (topic?.more ?? {}) : facets), terms, him);
-  if (other && !isForeseen && isTitledBy(rest, other))
-    return answerTopic(other.entry, him, aspects);
-  const mention =
-    terms.length > 0 && findMention([facet, ...textsOf(facets), last.text], terms, him);
-  if (mention) return tell(mention);
-  const isNear =
-    other &&
-    (rest.length > 0 && zoneOf(memory) ? isInZone : other.entry.group.intent === last.intent);
-  const isVague = aspects.length > 0 && aspects.every((one) => ALREADY_TOLD.includes(one));
-  if (other && (isNear || (isVague && rest.length > 0)))
-    return answerTopic(other.entry, him, aspects);
-  if (facet) return tell(facet);
-
-  if (rest.length === 0 && aspects.some((aspect) => ANSWER_SIGNS[aspect]?.test(last.text)))
-    return tell(last.text);
-  const isAskedAgain =
-    rest.length === 0 &&
-    aspects.length + told.length > 0 &&
-    aspects.every((one) => ALREADY_TOLD.includes(one));
-  return isAskedAgain || (found && !other)
-    ? tell(last.text)
-    : { ...tell(paragraphs(NO_MORE, last.text)), isGuess: true };
-};
-
 /** "The second one" may count in products or colors that he has just compared. */
-const ofCompared: Rule<Asked> = ({ reading, memory, him }) => {
+const ofCompared: Rule<InThread> = ({ reading, memory, him }) => {
   const { subject } = memory;
   const ids = reading.places.flatMap((place) => subject?.ids.at(place) ?? []);
   if (
@@ -233,12 +151,8 @@ const ofCompared: Rule<Asked> = ({ reading, memory, him }) => {
   });
 };
 
-const ofStyles: Rule<Asked> = ({ reading, memory, him }) => followStyles(reading, memory, him);
+const ofStyles: Rule<InThread> = ({ reading, memory, him }) => followStyles(reading, memory, him);
 
 /** The answer to a question that leans on the thread, or null when the thread is no help. */
-export const answerFollowUp = (reading: Reading, memory: CoachMemory, him: Him): Draft | null =>
-  firstAnswer([newSubject, ofMeasure, newZone, ofNotebook, ofCompared, ofStyles, ofTopic], {
-    reading,
-    memory,
-    him,
-  });
+export const answerFollowUp: Rule<InThread> = (asked) =>
+  firstAnswer([newSubject, ofMeasure, newZone, ofNotebook, ofCompared, ofStyles, ofTopic], asked);

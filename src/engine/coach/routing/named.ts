@@ -1,12 +1,14 @@
-import { WHICH_STYLE } from '@/data/coach/asking';
+import { POINTING, WHICH_STYLE } from '@/data/coach/asking';
 import { CARE } from '@/data/coach/care';
 import { CLOTHES, PAIRING } from '@/data/coach/colorWords';
-import { paragraphs } from '@/data/coach/sentences';
+import { paragraphs, say } from '@/data/coach/sentences';
+import { EVERYDAY_NAME } from '@/data/coach/styleWords';
 import { kindOf } from '@/engine/guidance/catalog';
 import { guardOf } from '@/engine/guidance/lengths';
-import { answerCare, findMention, textsOf } from '../answers/care';
+import { answerCare } from '../answers/care';
 import { answerColors } from '../answers/colors';
 import { answerLengths } from '../answers/lengths';
+import { findMention, textsOf } from '../answers/lookUp';
 import { answerOrder } from '../answers/style';
 import { isRuledOut } from '../answers/styleFacts';
 import { answerPicks } from '../answers/styleList';
@@ -63,27 +65,45 @@ export const writtenForName: Rule<Asked> = (asked) => {
   return best.filled.some(isOfIt) ? written(best, asked) : null;
 };
 
-export const namedStyles: Rule<Asked> = ({ reading, him, detail }) => {
-  const { styleIds, careIds, line, fade, isComparing } = reading;
+export const namedStyles: Rule<Asked> = (asked) => {
+  const { reading, him, detail, matches } = asked;
+  const { styleIds, careIds, line, fade, isComparing, calledIt, aspects } = reading;
   // "What beard goes with a buzz cut" asks for beards, and a drop fade is no style to set beside one.
   const wanted = WHICH_STYLE.exec(line)?.[0];
-  const isOfOtherKind =
-    wanted && styleIds.every((id) => (kindOf(id) === 'beard') !== wanted.includes('beard'));
-  if (isOfOtherKind && /beard|cut/.test(wanted) && styleIds.length > 0)
-    return answerPicks(wanted.includes('beard') ? 'beard' : 'haircut', him);
+  const kind = wanted && /beard|facial/.test(wanted) ? 'beard' : 'haircut';
+  if (
+    wanted &&
+    /beard|cut/.test(wanted) &&
+    styleIds.length > 0 &&
+    styleIds.every((id) => kindOf(id) !== kind)
+  ) {
+    const paired = matches.find(
+      ({ entry, filled }) =>
+        entry.topic.styles === kind && entry.topic.answer !== '' && filled.length > 0,
+    );
+    return paired ? written(paired, asked) : answerPicks(kind, him);
+  }
+  // In "my mustache is ginger", a mustache is hair that he has and no style.
+  const isInPassing =
+    styleIds.length === 1 &&
+    EVERYDAY_NAME.test(calledIt) &&
+    (wanted !== undefined ||
+      (!reading.asking.includes(calledIt) && !POINTING.test(reading.asking)) ||
+      (aspects.length === 0 && reading.rest.length > 0 && line.includes(`my ${calledIt}`)));
+  if (isInPassing) return null;
   if (fade && isComparing && detail && styleIds.length === 1)
     return answerTopic(detail.entry, him, reading.aspects);
   const isOfCare =
     careIds.some((id) => id !== 'beardTrim') && !asksAny(reading, ['ask', 'suit', 'diy', 'length']);
   const isOfProduct = careIds.every((id) => CARE[id].intent === 'hair_styling');
   if (!isOfCare) return routeStyles(styleIds, reading, him, detail);
+  const care = reading.zone === 'hair' && answerCare(careIds, aspects, him)?.text;
   const own = isOfProduct ? routeStyles(styleIds, { ...reading, aspects: ['which'] }, him) : null;
   return (
     own && {
       ...own,
       text: paragraphs(
-        own.text,
-        reading.zone === 'hair' && answerCare(careIds, reading.aspects, him)?.text,
+        ...(asksAny(reading, ['often', 'amount', 'when']) ? [care, own.text] : [own.text, care]),
       ),
     }
   );
@@ -97,7 +117,7 @@ export const namedColors: Rule<Asked> = ({
   const isOfClothes =
     rest.length === 0 || CLOTHES.test(line) || PAIRING.test(line) || aspects.includes('suit');
   const isAbout = detail ? detail.entry.group.intent === 'color' : isOfClothes || rest.length < 3;
-  return colors.length > 0 && isAbout ? answerColors(colors, PAIRING.test(line), him) : null;
+  return colors.length > 0 && isAbout ? answerColors(colors, line, him) : null;
 };
 
 /** "How do I ask for a fringe" is answered for the first fringe that he can wear. */
@@ -137,18 +157,22 @@ export const namedCare: Rule<Asked> = (asked) => {
     terms,
     him,
   );
-  if (
-    !detail ||
-    (mention && careIds.join() === detail.entry.topic.about && !isTitledBy(rest, detail))
-  )
-    return mention && !own.text.includes(mention)
-      ? { ...own, text: paragraphs(mention, own.text) }
-      : own;
+  const isOfItself = careIds.join() === detail?.entry.topic.about && !isTitledBy(rest, detail);
+  if (!detail || (isOfItself && (mention || isAskedOfIt))) {
+    if (!mention || own.text.startsWith(mention.whole)) return own;
+    const others = own.text.split(mention.whole).map((part) => part.trim());
+    return { ...own, text: paragraphs(mention.whole, say(...others)) };
+  }
 
   const draft = written(detail, asked);
   const isMissed =
     asksAny(reading, ['often', 'amount']) &&
     !detail.entry.topic.more?.often &&
     !draft.text.includes(own.text);
-  return { ...own, ...draft, text: paragraphs(isMissed && own.text, draft.text) };
+  return {
+    ...own,
+    ...draft,
+    subject: own.subject,
+    text: paragraphs(isMissed && own.text, draft.text),
+  };
 };

@@ -1,12 +1,21 @@
-import { HAS_ONE_IN_MIND, TRIMMING, WANTS_A_CHANGE } from '@/data/coach/asking';
+import {
+  HAS_ONE_IN_MIND,
+  OF_ONE_PART,
+  OF_PRODUCTS,
+  STARTING,
+  TRIMMING,
+  WANTS_A_CHANGE,
+} from '@/data/coach/asking';
 import { NO_MORE } from '@/data/coach/fallbacks';
 import { FADE_ADVICE } from '@/data/coach/familyAdvice';
 import { forFace, paragraphs, say } from '@/data/coach/sentences';
-import { EVERYDAY_NAME } from '@/data/coach/styleWords';
+import { EVERYDAY_NAME, TO_ADJUST } from '@/data/coach/styleWords';
 import { isHaircut, kindOf, styleOf } from '@/engine/guidance/catalog';
+import { describeUpkeep } from '@/engine/guidance/upkeep';
 import type { Aspect, Him } from '@/types/coachKnowledge';
 import type { StyleId } from '@/types/styleIds';
 import type { Draft } from '../answers/draft';
+import { findMention } from '../answers/lookUp';
 import { answerOrder, answerSmartness, answerStyle } from '../answers/style';
 import { tellFit, theStyle } from '../answers/styleFacts';
 import { answerChoice, answerEach, answerOthers } from '../answers/styleList';
@@ -15,6 +24,7 @@ import type { TopicMatch } from '../match';
 import { squeeze } from '../reading/marker';
 import { asksAny, type Reading } from '../reading/read';
 import { STYLE_NAMES } from '../reading/styles';
+import { countFilled } from './thread';
 
 /** Of a style, these are answered from the catalog whatever else he says. */
 // prettier-ignore
@@ -33,10 +43,14 @@ function bridgeName(id: StyleId, calledIt: string): string | false {
   );
 }
 
-/** "How" may be how to trim it, how to get it, or how to style it. */
-function readHow(line: string): Aspect[] {
-  if (TRIMMING.test(line)) return ['diy'];
-  return /\b(i|to) (get|start)\b(?! (\w+ ){1,3}to\b)/.test(line) ? ['ask', 'which'] : ['how'];
+/** "How" may be how to trim it, how to get it or how to style it, and "which" need not be a product. */
+function readAspects(id: StyleId, { aspects, line, careIds }: Reading): Aspect[] {
+  const isDoing = ['how', 'effort', 'effort,how'].includes(aspects.join());
+  if (isDoing && TRIMMING.test(line) && (aspects.join() === 'how' || !isHaircut(id)))
+    return ['diy', 'often'];
+  if (aspects.join() === 'how' && STARTING.test(line)) return ['ask', 'which'];
+  const isOfProduct = careIds.length > 0 || OF_PRODUCTS.test(line);
+  return aspects.map((one) => (one === 'which' && !isOfProduct ? 'suit' : one));
 }
 
 function answerOne(id: StyleId, reading: Reading, him: Him): Draft {
@@ -45,6 +59,10 @@ function answerOne(id: StyleId, reading: Reading, him: Him): Draft {
     aspects.includes('ask') || (reading.carriesOn && !reading.isComparing && calledIt === '');
   if (isOrdering && isHaircut(id) && (fade || (lengths.length > 0 && reading.told.length === 0)))
     return answerOrder({ ...reading, styleIds: [id] }, him);
+  if ((leaning === 'longer' || leaning === 'shorter') && OF_ONE_PART.test(line)) {
+    const words = answerStyle(id, ['ask'], him);
+    return { ...words, text: paragraphs(words.text, TO_ADJUST) };
+  }
   const isTiredOfIt = WANTS_A_CHANGE.test(line) && !HAS_ONE_IN_MIND.test(line);
   if (
     !asksAny(reading, OF_THE_STYLE) &&
@@ -52,7 +70,7 @@ function answerOne(id: StyleId, reading: Reading, him: Him): Draft {
   )
     return answerOthers(kindOf(id), [id], leaning, him);
   if (leaning === 'smarter' && !asksAny(reading, OF_THE_STYLE)) return answerSmartness(id, him);
-  const draft = answerStyle(id, aspects.join() === 'how' ? readHow(line) : aspects, him);
+  const draft = answerStyle(id, readAspects(id, reading), him);
   const onFades =
     draft.aspect === 'suit' &&
     /^(\w+ )?(skin|bald|mid|high) fade$/.test(calledIt) &&
@@ -88,16 +106,35 @@ export function routeStyles(
     reading.pointsBack &&
     reading.aspects.length + reading.places.length === 0 &&
     reading.rest.length > 0;
-  if (isSettled || (!detail && !isUnheard)) return own;
+  // "He keeps pushing my line-up back, so what do I tell him?" needs more than the usual words.
+  const isOfMore =
+    detail?.entry.group.intent === 'barber_talk' && countFilled(reading.rest, detail) > 1;
+  if (isSettled)
+    return isOfMore && own.aspect === 'ask'
+      ? { ...own, text: paragraphs(answerTopic(detail.entry, him).text, own.text) }
+      : own;
+  const { daily } = describeUpkeep(id, him.profile);
+  const mention = findMention(
+    [daily],
+    reading.aspects.includes('why') ? [] : reading.restAsked,
+    him,
+  );
+  if (mention && mention.terms.length >= countFilled(reading.rest, detail))
+    return { ...answerStyle(id, ['how'], him), termsRead: mention.terms.length };
+  if (!detail && !isUnheard) return own;
   if (!detail) return { ...own, text: paragraphs(NO_MORE, own.text), isGuess: true };
 
   const written = answerTopic(detail.entry, him, reading.aspects);
   const isOfChoosing = written.intent === 'haircut' || written.intent === 'beard_style';
-  if (detail.entry.topic.answer === '') return own;
+  const isOfOthers =
+    detail.entry.topic.styles === kindOf(id) &&
+    reading.restAsked.length + reading.told.length === 0;
+  if (detail.entry.topic.answer === '' || isOfOthers) return own;
   if (!isOfChoosing && reading.aspects[0] === 'suit' && !reading.pointsBack) return own;
   if (EVERYDAY_NAME.test(reading.calledIt) && !reading.aspects.includes('suit')) return written;
   const needsFit =
-    isOfChoosing && (written.listed !== undefined || !reading.aspects.includes('how'));
+    isOfChoosing &&
+    (written.listed !== undefined || reading.aspects.includes('suit') || reading.calledIt !== '');
   return {
     ...written,
     text: paragraphs(needsFit && tellFit(id, him), written.text),

@@ -1,29 +1,16 @@
-import { ASPECT_CUES } from '@/data/coach/aspects';
+import { ASPECTS } from '@/data/coach/aspects';
 import { CARE, isCare, type CareId } from '@/data/coach/care';
-import { isBeard, isStyle } from '@/engine/guidance/catalog';
+import { isBeard, isStyle, styleOf } from '@/engine/guidance/catalog';
 import type { AnsweredIntent, CoachMemory } from '@/types/coach';
 import type { Aspect, Zone } from '@/types/coachKnowledge';
-import type { StyleKind } from '@/types/guidance';
 import type { StyleId } from '@/types/styleIds';
-import { findTopicOn, rankTopics } from '../choose';
+import { rankTopics } from '../choose';
 import type { TopicMatch } from '../match';
+import { isPlain, termsOf } from '../terms';
 import { TOPICS_BY_QUESTION, type PlacedTopic } from '../topicIndex';
+import { isNear, ZONE_OF_INTENT } from '../zones';
 
 type SubjectKind = NonNullable<CoachMemory['subject']>['kind'];
-
-export const KIND_OF_ZONE: Partial<Record<Zone, StyleKind>> = { hair: 'haircut', beard: 'beard' };
-
-export const ZONE_OF_INTENT: Partial<Record<AnsweredIntent, Zone>> = {
-  haircut: 'hair',
-  barber_talk: 'hair',
-  hair_styling: 'hair',
-  hair_care: 'hair',
-  beard_style: 'beard',
-  beard_care: 'beard',
-  shaving: 'shave',
-  skin_care: 'skin',
-  color: 'color',
-};
 
 /** The words that a follow-up leaves unsaid. */
 const UNSAID: Partial<Record<AnsweredIntent, string>> = {
@@ -48,9 +35,9 @@ export const careOf = (memory: CoachMemory): CareId[] => idsOf(memory, 'care').f
 export const stylesOf = ({ subject }: CoachMemory): StyleId[] => subject?.ids.filter(isStyle) ?? [];
 
 export const aspectsOf = ({ aspect }: CoachMemory): Aspect[] =>
-  (Object.keys(ASPECT_CUES) as Aspect[]).filter((one) => one === aspect);
+  ASPECTS.filter((one) => one === aspect);
 
-function intentOf(memory: CoachMemory): AnsweredIntent | undefined {
+export function intentOf(memory: CoachMemory): AnsweredIntent | undefined {
   const [[style], [care]] = [stylesOf(memory), careOf(memory)];
   if (style) return isBeard(style) ? 'beard_style' : 'haircut';
   return (
@@ -62,15 +49,33 @@ function intentOf(memory: CoachMemory): AnsweredIntent | undefined {
 export const zoneOf = (memory: CoachMemory): Zone | null =>
   ZONE_OF_INTENT[intentOf(memory) ?? 'out_of_scope'] ?? null;
 
-const unsaidIn = (memory: CoachMemory): string => UNSAID[intentOf(memory) ?? 'out_of_scope'] ?? '';
+/** The words for what the thread is about: its zone, its style or product, and its topic. */
+function unsaidIn(memory: CoachMemory): string {
+  const [style, another] = stylesOf(memory);
+  const care = careOf(memory).map((id) => id.replace(/[A-Z]/, ' $&'));
+  return [
+    UNSAID[intentOf(memory) ?? 'out_of_scope'],
+    style && !another && styleOf(style).name,
+    ...care,
+    ...termsOf(memory.topic ?? '').filter((term) => !isPlain(term)),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
-/** A written answer on these terms of a follow-up, once its unsaid words are put back. */
+/** How many of these terms a topic's whole phrasings take in. */
+export const countFilled = (terms: readonly string[], match: TopicMatch | undefined): number =>
+  terms.filter((term) => match?.filled.flat().includes(term)).length;
+
+/** A written answer near the thread on these terms of a follow-up, with its unsaid words put back. */
 export function findDetail(
   line: string,
   terms: readonly string[],
   memory: CoachMemory,
 ): TopicMatch | undefined {
-  return terms.length > 0
-    ? findTopicOn(terms, rankTopics(`${line} ${unsaidIn(memory)}`))
-    : undefined;
+  if (terms.length === 0) return undefined;
+  const intent = intentOf(memory);
+  return rankTopics(`${line} ${unsaidIn(memory)}`)
+    .filter((match) => isNear(intent, match.entry.group.intent) && countFilled(terms, match) > 0)
+    .sort((a, b) => countFilled(terms, b) - countFilled(terms, a))[0];
 }
