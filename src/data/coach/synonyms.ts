@@ -101,6 +101,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   damage: 'harm, harmful, fry',
   'shave head': 'bic my head, bicing my head, bicking my head',
   head: 'dome, noggin',
+  advice: 'any tips, some tips, got tips, tips for, tips on',
   look: 'looks, looking',
 };
 
@@ -125,4 +126,4 @@ export const PLAIN_WORDS = `
   mean sure give list top result option idea type actually other each both either again usually
   getting going done like love nice sounds interesting curious question quick yes thanks apply
   someone guy men person myself wear hey hello before after less least most enough now currently
-  redone thoughts reckon shout yay nay damn decent probably hit through`;
+  advice redone thoughts reckon shout yay nay damn decent probably hit through`;

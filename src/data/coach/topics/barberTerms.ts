@@ -128,8 +128,8 @@ export const BARBER_TERMS: TopicGroup = {
     {
       question: 'What do blended and disconnected mean?',
       asks: `
-        blend, disconnected, graduated/graduation, weight line,
-        barber terms/terminology/lingo/jargon, define/mean disconnected/blend`,
+        blend, disconnected, weight line, barber terms/terminology/lingo/jargon,
+        define/mean disconnected/blend, graduated cut/mean/sides`,
       answer:
         'Blended or graduated means the sides melt into the top with no visible step. Disconnected means a deliberate jump in length, as in an undercut. The weight line is where the longer hair begins.',
     },

@@ -37,11 +37,11 @@ export const CHOOSING_A_CUT: TopicGroup = {
         low maintenance/effort, easy/easiest/lazy/simple/practical haircut/cut,
         haircut/cut no/zero/without/not styling/product/effort, haircut/cut wash and go,
         haircut/cut gym/sport/helmet/summer/running, haircut/cut grows out well,
-        haircut/cut hot weather, least upkeep, not want style, not bothered styling,
-        haircut/cut hat/helmet/cap, haircut/cut leave/last months/longest, hard hat, trim helmet,
-        towel dry leave/go, roll out bed haircut, no fuss/faff, fuss free, haircut/cut swimming,
-        under cap/hat/helmet, looks good grows out, survives helmet, not spend time hair,
-        no time hair morning, towel dry haircut/cut, haircut/cut not touch, no time fuss`,
+        haircut/cut hot weather, least upkeep, not bothered styling, haircut/cut hat/helmet/cap,
+        haircut/cut leave/last months/longest, hard hat, trim helmet, towel dry leave/go,
+        roll out bed haircut, no fuss/faff, fuss free, haircut/cut swimming, under cap/hat/helmet,
+        looks good grows out, survives helmet, not spend time hair, no time hair morning,
+        towel dry haircut/cut, haircut/cut not touch, no time fuss, not want styling hair`,
       answer:
         'The lowest maintenance is a cut that takes about a minute in the morning and has no skin fade to keep sharp.',
       styles: [
@@ -85,11 +85,11 @@ export const CHOOSING_A_CUT: TopicGroup = {
     {
       question: 'Which haircut suits my age?',
       asks: `
-        haircut/cut/hair age/older/younger/mature/teenager/teen,
-        haircut/cut man/guy 30/40/45/50/60/forties/fifties, haircut/cut year old,
+        haircut/cut/hair age/older/younger/mature/teenager/teen, haircut/cut year old,
         too old haircut/fade/hair, haircut baby face, haircut/cut 20/30/40/50/60 s,
         haircut/cut dad/grandad/student/school/college, middle aged, too old/young,
-        haircut 35/42/48/52/55/65/70, style/haircut/cut over 40/50/60/70`,
+        haircut 35/42/48/52/55/65/70, style/haircut/cut over 40/50/60/70,
+        haircut/cut forties/fifties/sixties, turning 30/40/50/60`,
       answer:
         'Choose by the hair you have today and not by your age: no cut has an age limit. Neat edges read as more mature, and loose texture as younger. As hair gets finer, shorter usually looks fuller.',
       styles: 'haircut',
@@ -178,9 +178,9 @@ export const CHOOSING_A_CUT: TopicGroup = {
     {
       question: 'What if the cut I want is not in the catalog?',
       asks: `
-        warrior/blowout/mod/bowl/hime/jellyfish cut,
-        like beckham/pitt/shelby/ronaldo/celebrity/actor/footballer, peaky blinders, mohawk,
-        haircut/cut saw tiktok/instagram/online, not in catalog/list`,
+        warrior/blowout/mod/bowl/hime/jellyfish cut, peaky blinders, mohawk,
+        haircut/cut saw tiktok/instagram/online, not in catalog/list,
+        beckham/pitt/shelby/ronaldo/momoa/mescal/celebrity/actor/footballer`,
       answer:
         'That one is not in the catalog, so bring a front and a side photo, of someone whose hair is like yours, and ask your barber what would need to change for you. These are safe starting points to compare it with.',
       styles: 'haircut',

@@ -42,7 +42,7 @@ export const OCCASIONS: TopicGroup = {
       asks: `
         look better/sharper/good/presentable/professional, improve look/appearance, glow up,
         put together, biggest difference, what improve/change/fix, level up look,
-        more attractive/handsome, where start grooming, make most`,
+        more attractive/handsome, where start grooming`,
       answer:
         'Four things do the most: a haircut that suits you, kept fresh; clean edges on your beard or shave; a face wash, moisturizer and sunscreen every day; and tidy brows. Start with the cut.',
       styles: 'haircut',

@@ -14,8 +14,8 @@ export const ROUTINE: TopicGroup = {
         what is next, on track, need today/tonight, anything left, completion rate,
         miss/forget anything today, todo, list tonight/today/morning, left evening/morning,
         tick/ticked off already/yet/today, tick already/yet,
-        tick wash/face/moisturizer/sunscreen already/yet, done day, meant doing, still/else todo,
-        outstanding, ticked everything, first tonight/today, far through routine, unticked`,
+        tick wash/face/moisturizer/sunscreen already/yet, done day, still/else todo, outstanding,
+        ticked everything, first tonight/today, far through routine, unticked`,
       answer: tellProgress,
       link: 'routine',
     },
@@ -39,7 +39,8 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'How am I doing this week?',
-      asks: 'doing week/month, completion rate/percent, consistency week/month, history days/chart',
+      asks: `
+        completion rate/percent, consistency week/month, history days/chart, progress week/month`,
       answer: tellWeek,
       link: 'history',
       cue: cue`how (am i doing|have i (done|been doing)|did i do) (this|last) (week|month)`,
@@ -63,7 +64,7 @@ export const ROUTINE: TopicGroup = {
         motivated/lazy/bothered routine, forget/remember routine/steps, keep streak,
         always skip steps/routine, never remember, slacking/slipping, sack off,
         too tired routine/steps, discipline, give up routine, too tired night, give up week,
-        sticking things, keep skipping, not keep up steps/routine, make myself do`,
+        keep skipping, not keep up steps/routine`,
       answer:
         'Cut it to two or three steps, and tie them to something you already do, such as brushing your teeth. Leave the products where you can see them, and set a reminder for when you are usually in the bathroom.',
       link: 'routine',
@@ -104,7 +105,7 @@ export const ROUTINE: TopicGroup = {
       asks: `
         morning routine/steps, build/start/create/make/simple/basic/good routine,
         daily/grooming routine, order routine/steps, first morning,
-        grooming basics/tips/beginner/start, this morning`,
+        grooming basics/tips/beginner/start`,
       answer:
         'In this order: wash your face, shave or oil your beard, moisturize, put on sunscreen, then style your hair. It takes about five minutes without the shave.',
       link: 'routine',

@@ -36,7 +36,7 @@ export const SCAN_RESULT: TopicGroup = {
       question: 'What did my scan say about my skin?',
       asks: `
         skin result/scan/tab/notes/appearance, scan/app say/see/find skin, noticeable shine,
-        soft sheen, some variation, mostly even`,
+        soft sheen, mostly even, variation`,
       answer: tellSkin,
       cue: cue`
         (say|says|said|find|found|see|show|think) (about|of|on|for) my skin|what is my skin like|

@@ -1,5 +1,6 @@
 import type { TopicGroup } from '@/types/coachKnowledge';
 import { telling } from '../care';
+import { cue } from '../cue';
 import { tellSkinSteps } from '../hisResult';
 import { say } from '../sentences';
 
@@ -70,6 +71,7 @@ export const SKIN_BASICS: TopicGroup = {
       answer:
         'Wash your face, put nothing on it and wait an hour. Shine all over means oily, tightness means dry, and shine on just the forehead and nose means combination. It can shift with the seasons.',
       link: 'skin',
+      cue: cue`(what|which) (kind|type|sort) of skin`,
     },
     {
       question: 'How often should I exfoliate?',
