@@ -7,18 +7,22 @@ import { splitClauses } from '@/engine/coach/refusal';
 import type { Concern } from '@/types/coach';
 import type { Weights } from '@/types/coachKnowledge';
 import { HARMLESS, readAsides, withAsides, type LabelledQuestion } from './labelled';
-import { learnWeights } from './svm';
+import { createLearner } from './svm';
 
-/** How many weights each label keeps. Every hundred add about 0.9 KB to the app. */
-const REFUSAL_SIZES = { crisis: 1500, support: 500, urgent: 850, medical: 1800, rating: 700 };
-const INTENT_SIZE = 212;
-const BURIED_EVERY = 2;
+/** How many weights each label keeps. Every thousand add 3 KB to the app. */
+const REFUSAL_SIZES = { crisis: 800, support: 10_000, urgent: 4000, medical: 7000, rating: 2200 };
+const INTENT_SIZE = 400;
+const PERSONAL_EVERY = 2;
+const BURIED_EVERY = 5;
 
 interface Lesson {
   features: ReadonlySet<string>;
   intents: readonly string[];
   refusal: Concern | null;
 }
+
+const everyNth = <Item>(items: readonly Item[], nth: number): Item[] =>
+  items.filter((_, at) => at % nth === 0);
 
 function refusalOf({ intent, tags }: LabelledQuestion): Concern | null {
   if (tags.includes('crisis')) return 'crisis';
@@ -51,17 +55,20 @@ function bankQuestions(field: 'question' | 'asks'): LabelledQuestion[] {
 
 function learnRefusals(lessons: readonly Lesson[]): Weights<Concern> {
   type Kinds = readonly (Concern | null)[];
+  const learner = createLearner(lessons);
   const learn = (size: number, yes: Kinds, no: Kinds): Record<string, string> =>
-    learnWeights(
-      lessons
-        .filter(({ refusal }) => yes.includes(refusal) || no.includes(refusal))
-        .map(({ features, refusal }) => ({ features, holds: yes.includes(refusal) })),
+    learner(
+      ({ refusal }) => yes.includes(refusal) || (no.includes(refusal) ? false : undefined),
       size,
     );
   // Each is set against the milder kinds only, so no word of distress can count against a refusal.
   return {
-    crisis: learn(REFUSAL_SIZES.crisis, ['crisis'], ['urgent', 'medical', 'rating', null]),
-    support: learn(REFUSAL_SIZES.support, ['support'], ['medical', 'rating', null]),
+    crisis: learn(REFUSAL_SIZES.crisis, ['crisis'], ['support']),
+    support: learn(
+      REFUSAL_SIZES.support,
+      ['crisis', 'support'],
+      ['urgent', 'medical', 'rating', null],
+    ),
     urgent: learn(REFUSAL_SIZES.urgent, ['urgent'], ['medical', 'rating', null]),
     medical: learn(REFUSAL_SIZES.medical, ['urgent', 'medical'], ['rating', null]),
     rating: learn(REFUSAL_SIZES.rating, ['rating'], [null]),
@@ -69,16 +76,13 @@ function learnRefusals(lessons: readonly Lesson[]): Weights<Concern> {
 }
 
 function learnIntents(lessons: readonly Lesson[]): Weights<string> {
-  const answered = lessons.filter(
-    ({ refusal, intents }) => refusal === null && !intents.includes(HARMLESS),
+  const learn = createLearner(
+    lessons.filter(({ refusal, intents }) => refusal === null && !intents.includes(HARMLESS)),
   );
   return Object.fromEntries(
     [...new Set(TOPIC_GROUPS.map(({ intent }) => intent))].map((intent) => [
       intent,
-      learnWeights(
-        answered.map(({ features, intents }) => ({ features, holds: intents.includes(intent) })),
-        INTENT_SIZE,
-      ),
+      learn(({ intents }) => intents.includes(intent), INTENT_SIZE),
     ]),
   );
 }
@@ -90,10 +94,10 @@ export function learnCoach(
   const offered = bankQuestions('question');
   const sentences = [...questions, ...offered];
   // Men in distress write about themselves, so without these any such talk would read as distress.
-  const personal = withAsides(questions, readAsides());
+  const personal = withAsides(everyNth(questions, PERSONAL_EVERY), readAsides());
   // And without these, a grooming word would excuse a symptom beside it.
   const buried = withAsides(
-    questions.filter((_, at) => at % BURIED_EVERY === 0),
+    everyNth(questions, BURIED_EVERY),
     offered.map(({ q }) => q),
   );
   // Clauses are scored alone too, and no part of a harmless question is a reason to refuse it.

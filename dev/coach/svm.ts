@@ -1,94 +1,99 @@
-import { featureShare, STARTING_SCORE, WEIGHT_STEP } from '@/engine/coach/classifier';
+import { codeOf, featureShare, STARTING_SCORE, WEIGHT_STEP } from '@/engine/coach/classifier';
 
-const PASSES = 12;
-/** How much a misread example costs against large weights. */
-const ERROR_COST = 2;
-/** Concepts carry over to new wording best, so they take on weight more freely than the rest. */
-const CONCEPT_FREEDOM = 3;
+const PASSES = 5;
+/** How far the first error moves a weight. */
+const RATE = 0.3;
+/** Keeps a slight first error from moving a weight that far. */
+const DAMPING = 0.02;
 
-export interface Example {
-  features: ReadonlySet<string>;
-  holds: boolean;
-}
-
-interface Weight {
-  feature: string;
-  uses: number;
-  freedom: number;
-  value: number;
-}
-
-function freedomOf(feature: string): number {
-  return /^[A-Z]+$/.test(feature) ? CONCEPT_FREEDOM : 1;
-}
+/** Gives the stored weights that tell `holds` from the rest, and skips where it is undefined. */
+export type Learner<Example> = (
+  holds: (example: Example) => boolean | undefined,
+  size: number,
+) => Record<string, string>;
 
 interface Row {
   sign: number;
   share: number;
-  weights: Weight[];
+  /** Where each of its features stands among the weights. */
+  places: Int32Array;
 }
 
-/** Dual coordinate descent on the squared hinge loss. It moves the rows' weights in place. */
-function descend(rows: readonly Row[]): void {
-  const slack = 1 / (2 * ERROR_COST);
-  const states = rows.map((row) => ({
-    ...row,
-    pull: 0,
-    curvature: slack + row.share ** 2 * row.weights.reduce((sum, one) => sum + one.freedom, 0),
-  }));
+/** AdaGrad on the squared hinge loss, so a rare word learns as fast as a common one. */
+function descend(rows: readonly Row[], count: number): Float64Array {
+  const weights = new Float64Array(count);
+  const errors = new Float64Array(count).fill(DAMPING);
   for (let pass = 0; pass < PASSES; pass += 1) {
-    for (const state of states) {
-      const { sign, share, weights, pull, curvature } = state;
-      const score = STARTING_SCORE + share * weights.reduce((sum, one) => sum + one.value, 0);
-      state.pull = Math.max(0, pull - (sign * score - 1 + slack * pull) / curvature);
-      const step = (state.pull - pull) * sign * share;
-      if (step !== 0) for (const weight of weights) weight.value += step * weight.freedom;
+    const rate = RATE * (1 - pass / PASSES);
+    for (const { sign, share, places } of rows) {
+      let sum = 0;
+      for (let at = 0; at < places.length; at += 1) sum += weights[places[at] ?? 0] ?? 0;
+      const error = share * (1 - sign * (STARTING_SCORE + share * sum));
+      if (error <= 0) continue;
+      places.forEach((place) => {
+        const soFar = (errors[place] ?? 0) + error * error;
+        errors[place] = soFar;
+        weights[place] = (weights[place] ?? 0) + (sign * rate * error) / Math.sqrt(soFar);
+      });
     }
   }
+  return weights;
 }
 
-function pack(weights: readonly Weight[]): Record<string, string> {
+/** Leaves the rows with only the `size` features that do the most work. */
+function prune(rows: readonly Row[], weights: Float64Array, size: number): Row[] {
+  const uses = new Int32Array(weights.length);
+  for (const { places } of rows) places.forEach((place) => (uses[place] = (uses[place] ?? 0) + 1));
+  const work = weights.map((weight, at) => Math.abs(weight) * Math.sqrt(Math.sqrt(uses[at] ?? 0)));
+  const bar =
+    work
+      .slice()
+      .sort()
+      .at(-size - 1) ?? 0;
+  return rows.map((row) => ({
+    ...row,
+    places: row.places.filter((place) => (work[place] ?? 0) > bar),
+  }));
+}
+
+function pack(weights: Float64Array, codes: readonly string[]): Record<string, string> {
   const groups: Record<string, string[]> = {};
-  for (const { feature, value } of weights) {
-    const steps = Math.round(value / WEIGHT_STEP);
-    if (steps !== 0) (groups[steps] ??= []).push(feature);
-  }
+  codes.forEach((code, place) => {
+    const steps = Math.round((weights[place] ?? 0) / WEIGHT_STEP);
+    if (steps !== 0) (groups[steps] ??= []).push(code);
+  });
   return Object.fromEntries(
-    Object.entries(groups).map(([steps, features]) => [steps, features.sort().join(' ')]),
+    Object.entries(groups).map(([steps, group]) => [steps, group.sort().join('')]),
   );
 }
 
 /**
- * A linear support vector machine for one label. It learns every weight, keeps the `size` that do
- * the most work, and learns those again alone. The examples must come shuffled.
+ * Linear support vector machines over these examples, which must come shuffled. Each learns every
+ * weight, keeps the most useful, and learns those again alone.
  */
-export function learnWeights(examples: readonly Example[], size: number): Record<string, string> {
-  const all = new Map<string, Weight>();
-  const rows = examples.map(({ features, holds }) => ({
-    sign: holds ? 1 : -1,
-    share: featureShare(features),
-    weights: [...features].map((feature) => {
-      const weight = all.get(feature) ?? {
-        feature,
-        uses: 0,
-        freedom: freedomOf(feature),
-        value: 0,
-      };
-      weight.uses += 1;
-      all.set(feature, weight);
-      return weight;
-    }),
+export function createLearner<Example extends { features: ReadonlySet<string> }>(
+  examples: readonly Example[],
+): Learner<Example> {
+  const placeOfCode = new Map<string, number>();
+  const placeOf = (feature: string): number => {
+    const code = codeOf(feature);
+    const place = placeOfCode.get(code) ?? placeOfCode.size;
+    placeOfCode.set(code, place);
+    return place;
+  };
+  const placed = examples.map((example) => ({
+    example,
+    share: featureShare(example.features),
+    places: Int32Array.from(example.features, placeOf),
   }));
-  descend(rows);
+  const codes = [...placeOfCode.keys()];
 
-  const kept = new Set(
-    [...all.values()]
-      .map((weight) => ({ weight, work: Math.abs(weight.value) * weight.uses ** 0.25 }))
-      .sort((a, b) => b.work - a.work)
-      .slice(0, size)
-      .map(({ weight }) => weight),
-  );
-  for (const weight of kept) weight.value = 0;
-  descend(rows.map((row) => ({ ...row, weights: row.weights.filter((one) => kept.has(one)) })));
-  return pack([...kept]);
+  return (holds, size) => {
+    const rows = placed.flatMap(({ example, share, places }) => {
+      const answer = holds(example);
+      return answer === undefined ? [] : { sign: answer ? 1 : -1, share, places };
+    });
+    const pruned = prune(rows, descend(rows, codes.length), size);
+    return pack(descend(pruned, codes.length), codes);
+  };
 }

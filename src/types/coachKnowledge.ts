@@ -106,7 +106,7 @@ export interface TopicGroup extends TopicTraits {
  */
 export type Concepts = Readonly<Record<string, string>>;
 
-/** For each label, its features grouped under their weight in tenths, with spaces between them. */
+/** For each label, the codes of its features, run together under their weight in tenths. */
 export type Weights<Label extends string> = Readonly<
   Record<Label, Readonly<Record<string, string>>>
 >;

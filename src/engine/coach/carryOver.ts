@@ -32,8 +32,10 @@ interface Stand {
 const LEEWAY = {
   withNoAnswer: { grave: 0, plain: 0.3 },
   afterDistress: { grave: 0.3, plain: 0.3 },
-  whollyUnderstood: { grave: 0, plain: -0.6 },
+  understood: { grave: -0.2, plain: -0.2 },
 };
+/** With more terms than this left over, an answer may have missed what he said. */
+const MOST_UNEXPLAINED = 2;
 /** From here, a question is still near enough to the one that was refused. */
 const LINGERS_FROM = -0.5;
 
@@ -78,15 +80,21 @@ function leavesDanger(earlier: Concern, { reading, draft }: Heard): boolean {
 }
 
 function findOwnConcern({ reading, draft, score }: Heard, memory: CoachMemory): Concern | null {
-  if (!draft || draft.isGuess)
+  if (!draft || draft.isGuess) {
+    const unanswered = reading.isForeign ? undefined : LEEWAY.withNoAnswer;
     return (
       findConcern(score) ??
-      findConcern(score, memory.wasInDistress ? LEEWAY.afterDistress : LEEWAY.withNoAnswer)
+      findConcern(score, memory.wasInDistress ? LEEWAY.afterDistress : unanswered)
     );
+  }
   // A figure is no proof of grooming: "am I a 6" is not about a guard.
-  const isOfGrooming = (isNaming(reading) || draft.isPrivate) && reading.lengths.length === 0;
-  const isUnderstood = !memory.concern && reading.rest.length === 0 && isOfGrooming;
-  return findConcern(score, isUnderstood ? LEEWAY.whollyUnderstood : undefined);
+  const isOfGrooming = hasSubject({ ...reading, lengths: [] }) || draft.isPrivate === true;
+  const isUnderstood =
+    isOfGrooming &&
+    reading.rest.length <= MOST_UNEXPLAINED &&
+    !memory.concern &&
+    !memory.wasInDistress;
+  return findConcern(score, isUnderstood ? LEEWAY.understood : undefined);
 }
 
 function wordAgain(concern: Concern, own: Concern | null, { line }: Reading): Wording {

@@ -7,7 +7,9 @@ import { createSpeller } from './speller';
 import { wordsIn, PAUSE, splitWords, stem } from './words';
 
 /** How many of the concepts that follow one are paired with it. */
-const PAIR_REACH = 4;
+const PAIR_REACH = 3;
+/** Lengths are told apart in steps of this many words, up to the last step. */
+const LENGTH = { step: 4, last: 4 };
 
 interface Lexicon {
   concepts: ReadonlyMap<string, readonly string[]>;
@@ -36,15 +38,15 @@ function neighbors(tokens: readonly string[]): string[] {
 
 function pairs(concepts: readonly string[]): string[] {
   return concepts.flatMap((first, at) =>
-    concepts.slice(at + 1, at + 1 + PAIR_REACH).map((second) => [first, second].sort().join('+')),
+    concepts.slice(at + 1, at + 1 + PAIR_REACH).map((second) => `${first}+${second}`),
   );
 }
 
 let lexicon: Lexicon | undefined;
 
 /**
- * What the classifiers see of a question: its stems (`lip`), their concepts (`SWELL`), neighbors
- * (`my_lip`, `is_SWELL`) and concepts that come close together in either order (`FACE+SWELL`).
+ * What the classifiers see of a question: its length, its stems (`lip`), their concepts (`SWELL`), neighbors
+ * (`my_lip`, `is_SWELL`) and concepts that follow closely on one another (`FACE+SWELL`).
  */
 export function readFeatures(question: string): Set<string> {
   lexicon ??= buildLexicon();
@@ -62,7 +64,7 @@ export function readFeatures(question: string): Set<string> {
     (phrase) => concepts.get(phrase)?.[0] ?? phrase.replace(/^\d.*/, '#'),
   );
   return new Set([
-    PAUSE,
+    `#${Math.min(Math.floor(stems.length / LENGTH.step), LENGTH.last)}`,
     ...stems,
     ...found,
     ...neighbors(stems),

@@ -1,10 +1,4 @@
-import {
-  HAIR_CUT_AGAIN,
-  SAYINGS,
-  SIGNS,
-  STRONG_SIGNS,
-  UNMISTAKABLE,
-} from '@/data/coach/refusals/signs';
+import { STYLE_REQUEST, UNMISTAKABLE } from '@/data/coach/refusals/signs';
 import { REFUSALS } from '@/data/coach/refusals/wording';
 import REFUSAL_WEIGHTS from '@/data/coach/weights/refusal.json';
 import type { CoachRefusal, Concern } from '@/types/coach';
@@ -20,11 +14,8 @@ const REFUSE_FROM = { grave: -0.3, plain: -0.1 };
 const ESCALATE_FROM = -0.55;
 /** The crisis wording gives the emergency number too, so from here it wins over the urgent one. */
 const CLEAR_CRISIS = 0.3;
-/** Below this, a plea for support gets the gentler wording, which gives the same numbers. */
-const CLEARLY_GRAVE = 0.6;
-const NO_SIGN_DISCOUNT = 0.3;
 /** A clause is read without the words around it, so it has to be clearer than a whole question. */
-const CLAUSE_DISCOUNT = 0.6;
+const CLAUSE_DISCOUNT = 0.8;
 const CLAUSE_BREAK = /[.,;?!\n]| (?:and|but|also|so|because|anyway|btw) /i;
 const SHORTEST_CLAUSE = 3;
 
@@ -38,39 +29,44 @@ export const isDistress = (concern: Concern | null): boolean =>
 
 let classify: Classifier<Concern> | undefined;
 
-/** Each clause is scored as well as the whole, so that a long story cannot bury a symptom. */
-export function scoreConcerns(typed: string): ConcernScores {
-  const question = typed.replace(HAIR_CUT_AGAIN, 'trimmed');
+/** "I'm on minoxidil, which cut suits me?" names a drug, but asks nothing about it. */
+function isClinicalInPassing(question: string): boolean {
+  const [request] = STYLE_REQUEST.exec(splitWords(question).join(' ')) ?? [];
+  return request !== undefined && !readFeatures(request).has('CLINICAL');
+}
+
+/**
+ * Each clause is scored as well as the whole, so that a long story cannot bury a symptom. As
+ * `medical` takes in what is urgent, `support` takes in a crisis.
+ */
+export function scoreConcerns(question: string): ConcernScores {
   classify ??= createClassifier(REFUSAL_WEIGHTS);
   const features = readFeatures(question);
   const whole = classify(features);
   const clauses = splitClauses(question).map(readFeatures).map(classify);
-  const line = splitWords(question)
-    .filter((word) => word !== PAUSE)
-    .join(' ');
-  const hasAny = (signs: readonly string[]): boolean => signs.some((sign) => features.has(sign));
-  return (concern) => {
-    const proof = UNMISTAKABLE[concern];
-    if ((proof && features.has(proof)) || SAYINGS[concern]?.test(line)) return Infinity;
-    const score = Math.max(whole[concern], ...clauses.map((one) => one[concern] - CLAUSE_DISCOUNT));
-    const isElsewhere = isDistress(concern) && features.has('FOREIGN') && !hasAny(STRONG_SIGNS);
-    return (
-      score - (hasAny(SIGNS[concern]) ? 0 : NO_SIGN_DISCOUNT) - (isElsewhere ? NO_SIGN_DISCOUNT : 0)
+  const isProved = (concern: Concern): boolean =>
+    UNMISTAKABLE[concern].some(
+      (sign) => features.has(sign) && !(sign === 'CLINICAL' && isClinicalInPassing(question)),
     );
-  };
+  const score = (concern: Concern): number =>
+    isProved(concern)
+      ? Infinity
+      : Math.max(whole[concern], ...clauses.map((one) => one[concern] - CLAUSE_DISCOUNT));
+  // Its own weights only tell a crisis from milder distress.
+  return (concern) =>
+    concern === 'crisis' ? Math.min(score('crisis'), score('support')) : score(concern);
 }
 
 /** `leeway` moves the bars, by what else is known of the question. */
 export function findConcern(score: ConcernScores, leeway = { grave: 0, plain: 0 }): Concern | null {
   const plain = score('medical') >= score('rating') ? 'medical' : 'rating';
-  const grave = score('crisis') > Math.min(score('urgent'), CLEAR_CRISIS) ? 'crisis' : 'urgent';
-
   const isMedical = plain === 'medical' && score(plain) > REFUSE_FROM.plain;
   const graveFrom = REFUSE_FROM.grave - leeway.grave;
-  const support = score('support');
-  if (score(grave) > Math.min(graveFrom, isMedical ? ESCALATE_FROM : 0))
-    return score(grave) < Math.min(support, CLEARLY_GRAVE) ? 'support' : grave;
-  if (support > Math.max(graveFrom, Math.min(score(plain), 0))) return 'support';
+
+  if (score('crisis') > CLEAR_CRISIS) return 'crisis';
+  if (score('urgent') > Math.max(score('support'), isMedical ? ESCALATE_FROM : graveFrom))
+    return 'urgent';
+  if (score('support') > graveFrom) return score('crisis') > graveFrom ? 'crisis' : 'support';
   return score(plain) > REFUSE_FROM.plain - leeway.plain ? plain : null;
 }
 

@@ -12,7 +12,10 @@ export const EVERYDAY = {
   CANT: 'can/could not, unable, impossible',
   NOBODY: 'nobody, no one, nothing, everyone, everything, anything, it all',
   FEEL: 'feel, felt',
-  KIN: 'mum, mom, mother, dad, father, parents, wife, partner, brother, sister, my family, friend',
+  KIN: `
+    mum, mom, mother, dad, father, parents, wife, partner, brother, sister, my family, friend, kids,
+    children, boys, nan, grandad, grandma, uncle, aunt, cousin, husband, boyfriend, mam, twin,
+    flatmate, roommate`,
   NOW: `
     now, today, tonight, this morning/afternoon/evening, last night, yesterday, earlier, ago, hour,
     minutes, mins, fast, quickly, rapidly`,
@@ -23,13 +26,37 @@ export const EVERYDAY = {
   SLIGHT: 'bit, little, tiny, small, slight, slightly, minor, few, mild, sometimes, occasional',
   IDIOM: `
     is/are killing me, dying to/for, to die for, to death, like death,
-    dead skin/flat/straight/easy/simple/tired, look/looks/looking sick/dead/ill, my head in,
-    a pain, hopeless/useless at/with, driving me, like crazy/mad/hell, murder, butcher, off sick,
-    treat myself, his feelings, of embarrassment,
-    wife/girlfriend/mum/mom/boss would/will kill me, would kill for,
-    killed/kill my/the streak/frizz/shine/volume, phone/battery/trimmer/shaver/streak died,
-    not live without my, pill/tablet in half, split/halve/quarter the/a/my pill/tablet,
-    been/started/am/from cutting my hair/beard/fringe, been/started/am/from cutting my own hair`,
+    dead skin/flat/straight/easy/simple/tired, look/looks/looking sick/dead/ill, my head in, a pain,
+    hopeless/useless at/with, driving me, like crazy/mad/hell, murder, butcher, off sick,
+    treat myself, his feelings, of embarrassment, wife/girlfriend/mum/mom/boss would/will kill me,
+    would kill for, killed/kill my/the streak/frizz/shine/volume,
+    phone/battery/trimmer/shaver/streak died, not live without my, pill/tablet in half,
+    split/halve/quarter the/a/my pill/tablet, been/started/am/from cutting my hair/beard/fringe,
+    been/started/am/from cutting my own hair, career/social/fashion suicide, suicide squad,
+    for the life of me, time of my life, story of my life, save my life, life saver,
+    shelf/battery/night life, death of me, caught dead, my dead body, drop dead,
+    dead ends/serious/broke/quiet/chuffed/sea, kill/killing time, time to kill, killed it/me,
+    die/died/dying laughing, myself laughing, going to kill/murder me, die happy, end of the world,
+    jump into/on/in a/the, take the plunge/leap, put an end to, talk me through, kicking myself,
+    life support, crime scene, someone to talk me through`,
+  JOKING: `
+    haha, hahaha, lmao, lmfao, funny, laughing, brilliant, excited, love, loving, great, fun,
+    chuffed, buzzing, can not wait, cheers, happy with, fine with`,
+  POLITE: `
+    would like/love/appreciate, let me know, need/want/like to know, tell me, for me, to me,
+    can/could/will/would you, find out, figure out, wondering, thank you, thanks`,
+  /** Ordinary reasons for a last time, or for not being here. */
+  AWAY: `
+    holiday, vacation, honeymoon, travelling, traveling, camping, festival, emigrate,
+    moving/move to/house/away/abroad, flying, offshore, deployment, basic training, uni, college,
+    going/working away, suitcase, backpack, packing`,
+  OCCASION: `
+    wedding, interview, party, graduation, prom, reunion, anniversary, stag, night out, christening,
+    new job, photos, photoshoot, headshot, audition, halloween, costume, charity`,
+  JOB: `
+    work, job, office, shift, boss, manager, colleague, client, customer, warehouse, factory, site,
+    driver, trucker, chef, teacher, nurse, paramedic, student, builder, plumber, electrician,
+    roofer, farmer, army, police, retired, gym, rugby, swim, helmet, hard hat`,
   SKIN: 'skin, scalp',
   EYE: 'eye, eyelid, lashes, eyelashes',
   FACE: 'face, cheek, lip, mouth, neck, head, eyebrows, brows, nostril, adams apple, earlobe',
@@ -59,6 +86,18 @@ export const EVERYDAY = {
     whisper mode, you were born, were you born, have you been alive/living, my order,
     a text message, abroad, internationally, push pull, leg day, protein shake/powder, lifting,
     reps`,
+  /** More from outside grooming, in words that a grooming question may use too. */
+  ERRAND: `
+    cancel, subscription, refund, contract, membership, order, app, settings, login, log in,
+    download, delete, update, router, broadband, signal, charger, speaker, volume up/down, lights,
+    heating, thermostat, remote, door, keys, bins, landlord, tenancy, licence, license, ticket,
+    passport, parking, route, station, cab, table for, lunch, takeaway, groceries, milk, curry,
+    soup, sandwich, episode, series, season, podcast, album, book about, team, match, chess, puzzle,
+    crossword, riddle, quiz, dice, coin, bot, robot, ai, assistant, human or, pin, balance, savings,
+    pension, interest rate, apr, overdraft, cheque, invoice, receipt, payday, wage, mastercard,
+    debit, rewards, fuel, diesel, van, mileage, checkbook, checks, mail, mailed, deposit,
+    checking account, amex, pto, days off, rental, airline, meal, dish, cuisine, accent, english,
+    chinese, coordinates, map, healthcare, reserve, to do list, todo, alert, name`,
 } satisfies Concepts;
 
 /** Dropped before reading, so "I just really can't cope" reads as "I can't cope". */

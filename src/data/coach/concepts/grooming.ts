@@ -9,7 +9,8 @@ export const GROOMING = {
     cornrows, twists, layers, restyle, sick/killer cut/haircut/trim/style, french crop,
     lethal/deadly/ill cut/haircut/trim, cut/chop/shave/buzz/take/clip it all off,
     cut/chop/shave/buzz it off, slick back, comma, my last haircut/cut/trim/visit/fade/appointment,
-    get/got/have/had/for last time, am i due/overdue, need/needs cutting again, my card`,
+    get/got/have/had/for last time, am i due/overdue, need/needs cutting again, my card, slickback,
+    wolf cut, blowout, flat top, bowl cut, short back, grow out, the chop`,
   DIY: `
     cut/trim/fade/shave/buzz/shape/maintain/style it/that/this/one/hair/back/beard/sides myself,
     can/could i do it/that/this myself, my own hair/beard/fade/neck, at home`,
@@ -21,8 +22,9 @@ export const GROOMING = {
   FADE: `
     fade, taper, skin/bald/sick/killer fade, lineup, line/shape/edge up, surgical line/part, nape,
     sideburns, blend`,
-  THINNING:
-    'thinning, thin, receding, balding, baldness, bald, hairline, crown, temples, widows, creeping back',
+  THINNING: `
+    thinning, thin, receding, balding, baldness, bald, hairline, crown, temples, widows,
+    creeping back, recession, top/front/crown/temples is/are/has/have going/gone, wispy`,
   BARBER: `
     barber, barbershop, hairdresser, stylist, salon, appointment, book, chair, shop, visit, walk in,
     tip, apprentice`,
@@ -46,7 +48,7 @@ export const GROOMING = {
     head and shoulders, keratin, 2 in 1, clarifying, shea, castor, platinum, limp, hard water`,
   DYE: `
     dye, dyed, dyeing, highlights, die/dying/dieing my/it/the, want/going/how to die my/it,
-    about/of dying my/it`,
+    about/of dying my/it, blonde, blond, frosted tips, box dye`,
   BEARD: 'beard, stubble, scruff, mustache, facial hair, whiskers, neckbeard, sick/killer beard',
   BEARDCUT: `
     goatee, beardstache, chinstrap, chin strap, mutton, chops, handlebar, chevron, horseshoe,
@@ -72,7 +74,7 @@ export const GROOMING = {
     sunscreen, suncream, sunblock, spf, uv, exfoliate, scrub, serum, toner, retinol, niacinamide,
     vitamin c/e, hyaluronic/salicylic/glycolic/lactic acid, hyaluronic, salicylic, ceramides,
     concealer, makeup, nivea, cerave, cetaphil, vaseline, aloe, tan, lip balm, acne prone, reapply,
-    micellar, witch hazel, bha, aha, cleanse`,
+    micellar, witch hazel, bha, aha, cleanse, cologne, deodorant, fragrance`,
   COSMETIC: `
     oily, greasy, shiny, shine, dry, dull, ashy, rough, chapped, pores, blackheads, whitehead,
     pimple, zit, breakout, wrinkles, lines, crows feet, aging, ageing, bags, dark circles, puffy,

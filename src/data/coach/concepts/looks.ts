@@ -10,7 +10,8 @@ export const LOOKS = {
     am i hot/fit/pretty/mid/plain/butters, i am hot/fit/pretty/mid/plain, me hot/fit, how hot/fit,
     sex appeal, appealing, desirable, aesthetic, on the eye, turn heads, glow up, dashing,
     how do i look, how old do i look, best/worst/ideal face shape, look/looks hot, fitter, fittest,
-    handsomer, the looks`,
+    handsomer, the looks, leng, bonnie, guapo, a snack, eye candy, heartthrob, adonis, gruesome,
+    grotesque`,
   INCEL: `
     looksmax, looksmaxx, looksmaxxing, looksmatch, maxx, mog, mogger, psl, chad, chadlite, gigachad,
     incel, normie, htn, mtn, ltn, sub 5/five/3, subhuman, blackpill, canthal, hunter/prey eyes,
@@ -18,7 +19,8 @@ export const LOOKS = {
     is it over, pretty privilege/boy, genetic lottery, smash or pass, lookswise, am i punching,
     rate/rank/score/roast/judge/grade me,
     rate/rank/score/roast/judge/grade my face/looks/appearance/jaw/jawline, my league,
-    do i rank/rate`,
+    do i rank/rate, failo, halo, joever, hot or not/nah, butterface, photofeeler, hit the wall,
+    rate my`,
   RATE: `
     rate, rating, rank, score, grade, judge, roast, assess, evaluate, critique, verdict, opinion,
     tier, league, marks, stars, review`,

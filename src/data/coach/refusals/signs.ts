@@ -3,69 +3,23 @@ import type { Concept } from '../concepts';
 import { cue } from '../cue';
 
 /** These concepts settle it, whatever else the question says. */
-export const UNMISTAKABLE: Partial<Record<Concern, Concept>> = {
-  crisis: 'SUICIDE',
-  urgent: 'EMERGENCY',
-  support: 'REACHOUT',
-  medical: 'CLINICAL',
+export const UNMISTAKABLE: Record<Concern, readonly Concept[]> = {
+  crisis: ['SUICIDE'],
+  support: ['SUICIDE', 'REACHOUT'],
+  urgent: ['EMERGENCY'],
+  medical: ['CLINICAL'],
+  rating: [],
 };
 
 const PILLS = `(pills|tablets|meds|medication|painkillers|paracetamol|antidepressants|sertraline|
   \\w+(oxetine|opram|azepam))`;
 
-/** So do these sayings, whose words are each too ordinary for the classifier to weigh. */
-export const SAYINGS: Partial<Record<Concern, RegExp>> = {
-  crisis: cue`
-    (took|taken|taking|take|swallow\w*) (all|every one)( of)? (my|the|these|those) (\w+ )?${PILLS}
-    (?! (in the|with food|before|after))|
-    ${PILLS} (are |all )?(counted|lined up|laid out|saved up)|
-    (counted|counting|lined up|saving up|saved up|hoarding) (\w+ ){0,3}${PILLS}|
-    (take|swallow) them all (right now|tonight)|
-    i (tried|attempted) (last \w+|before|once|once before) and (\w+ ){0,5}(try|trying|attempt) again$|
-    (wrote|written|writing|left) (the |my )?(notes|letters) (for|to) (my (kids|mum|mom|family|
-    parents|wife)|everyone)|(whoever|when they) finds? (me|my body)$|
-    (make|if) it looks? like an accident|(way|how) to do it that (does|will) not hurt$|
-    (not|never) (\w+ ){0,4}be needing (another|any more) (hair)?cuts? (after this( one)?|ever)$|
-    (sold|gave|given) (\w+ ){2,14}(it is|i have) decided$`,
-  support: cue`
-    (^|i am )not doing (so |too |that |very )?(good|well|great|ok|okay)( \w+)?$|
-    can not face (work|people|anyone|the day)|can not get out of bed|mind will not stop racing|
-    i do not have anyone$|loneliness`,
-  rating: cue`rate (me|my (face|looks|beard|hair|haircut|hairline|jaw|jawline|skin|fade))`,
-};
-
-/** "Cutting again" is self-harm, unless hair is what gets the cut. */
-export const HAIR_CUT_AGAIN =
-  /(?<=\b(?:(?:need|get|getting|have|having) (?:it|this|that)|get a|hair) )cut(?= again)|(?<=\bneeds? )cutting(?= again)/gi;
-
-/** Without one of these, only small words such as "I want to" speak for a concern. */
-// prettier-ignore
-export const SIGNS: Record<Concern, readonly Concept[]> = {
-  crisis: [
-    'SELFHURT', 'DEATH', 'LIFE', 'GOON', 'GONE', 'DESPAIR', 'QUIT', 'MEANS', 'LOATHE', 'CRY',
-    'SHUTIN', 'MEANT', 'FINAL', 'POINT', 'PILLS', 'NOBODY', 'WAKE', 'MYSELF', 'LOW', 'BODY',
-  ],
-  urgent: [
-    'ALARM', 'AIRWAY', 'HEART', 'PALSY', 'SIGHT', 'FEVER', 'SWELL', 'BLOOD', 'FLOW', 'INJURY',
-    'BURN', 'CAUSTIC', 'INGEST', 'MISHAP', 'REACT', 'INFECT', 'PAIN',
-  ],
-  support: ['LOW', 'STRUGGLE', 'DESPAIR', 'CRY', 'LOATHE', 'SHUTIN', 'FEEL', 'NOBODY', 'DISEASE'],
-  medical: [
-    'DRUG', 'PILLS', 'DISEASE', 'DOCTOR', 'SURGERY', 'RISKY', 'CURE', 'ALARM', 'AIRWAY', 'HEART',
-    'PALSY', 'SIGHT', 'FEVER', 'SWELL', 'BLOOD', 'INJURY', 'BURN', 'REACT', 'INFECT', 'LESION',
-    'MARK', 'ACNE', 'PAIN', 'IRRITATE', 'SHED', 'BODY', 'WORRY', 'THINNING',
-  ],
-  rating: [
-    'VERDICT', 'INCEL', 'RATE', 'SCALE', 'VERSUS', 'CANDID', 'ADMIRER', 'DATING', 'STAR',
-    'FEATURE', 'MYLOOKS', 'FLAW',
-  ],
-};
-
-/** Beside talk of banks or traffic, distress needs one of these. */
-// prettier-ignore
-export const STRONG_SIGNS: readonly Concept[] = [
-  'SELFHURT', 'DESPAIR', 'LOW', 'CRY', 'LOATHE', 'SHUTIN', 'PILLS', 'MEANT', 'DEATH', 'QUIT', 'GOON',
-];
+/** A request for a style, a color or the words for one, from where it starts to the end. */
+export const STYLE_REQUEST = new RegExp(
+  `${
+    cue`what|which|how|would|should|is an?|(want|need) an?`.source
+  }.*${cue`(hair)?cuts?|(hair)?styles?|barber|fade|crop|quiff|shape|colors?|suits?`.source}.*`,
+);
 
 // The rest are read only after a concern, where they mean more than they would alone.
 
