@@ -22,7 +22,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
   else: cue`
     (what|anything|something|which) else|(any )?(other|more|different) (options?|ideas?|ones?|
     suggestions?|choices?|styles?|cuts?|haircuts?|beards?|colors?)|(any )?others|alternatives?|
-    another( one| option)?$|(some|any)thing (different|similar|close|like (it|that))|any more$|
+    another( one| option)?$|(some|any)thing (a bit |a little )?(different|similar|close|like (it|that))|any more$|
     (do not|not) (like|want|love|fancy|keen on|into|feeling|a fan of) (any of )?(those|them|these|
     that|it|either)(?! (to|too|so|that))|none of (those|them|these)|hate (all of )?(those|them)|
     what (\w+ ){0,4}instead$|what (would|does|will) then`,
@@ -39,7 +39,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     costs?|price|prices|pricey|expensive|cheap(er|est)?|budget|
     how much (is(?! too| enough)|are|will it be|should i (spend|pay))`,
   lasts: cue`
-    how long ${MODAL} (\w+ ){1,4}(last|stay|hold)|lasts? longer|grows? out (better|faster|slower)|
+    how long ${MODAL} (\w+ ){1,4}(last|stay|hold)|lasts? longer|grows? out (better|nice\w*|well|faster|slower)|
     (will|would|does|do) (\w+ ){1,3}last( me)?( (\w+ ){1,3}(weeks?|months?|fortnight)| long|$)|
     how (fast|quick(ly)?|soon) (does|do|will|would) (\w+ ){1,4}grown? out|
     how (long|many \w+) (\w+ ){1,3}get out of|
@@ -85,7 +85,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     any good|worth (it|using|buying)|needed|(can i|i can) (skip|bin|ditch|drop)|^skip|does (it|that) matter|
     (?<=(does|do|will|would) _+ )help$`,
   when: cue`
-    ^when|when (${MODAL}|to)|(in the )?mornings? or (at |in the )?(night|evening)|
+    ^when|when (${MODAL}|to|it is time)|(in the )?mornings? or (at |in the )?(night|evening)|
     night or (in the )?(morning|day)|am or pm|before or after|after or before|(what|which) order|
     (wet|damp|dry) or (wet|damp|dry)|(goes|comes|go on|which) first|
     (at night|in the morning|before bed)( too| as well)?$|(on|in) (wet|damp|dry)( hair|$)|
@@ -94,7 +94,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     products?|what ${MODAL} (i|you) (use|buy|put|need|look for)|what to (use|buy|put|look for)|
     (what|which) (kind|type|sort|brand|tool)s?( of)?|what is (a )?(good|decent)|safest|with what|
     what(?= _+ ${MODAL} i (use|buy|get|need))|^what(?= _)|
-    what(?= (hair ?)?(cut|style|beard|facial hair)s?\b)|what (should|do|can|could) i (get|do with)|
+    what(?= (hair ?)?(cut|style|beard|facial hair)s?\b)|what (should|do|can|could) i (get|try|do with(?! it| that| them))|
     which(?! way| side| direction)( ones?)?|recommend\w*|suggest\w*|best(?! way| man)|switch to|
     options|ideas|what (would|do) you (pick|choose|go)`,
   suit: cue`
@@ -111,7 +111,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
   how: cue`
     how (exactly )?(${MODAL} (i|you)|to)( style| use| apply| wear| do| put| get| make| keep)?|^how$|
     (best|good|right|proper|easiest) way( to)?|walk me (through|thru)|where do i (start|begin)|
-    styling|style (it|that|them)|(any )?(tips|advice)|technique|steps`,
+    what (should|do) i do with|styling|style (it|that|them)|(any )?(tips|advice)|technique|steps`,
   what: cue`
     what (exactly |even )?(is|are)|what (does|do) (\w+ ){1,4}(do|mean|look like)|
     tell me( a bit)?( more)?( about)?|more (about|on|details?|info)|describe|explain|looks? like|

@@ -62,6 +62,6 @@ export const CLOTHES = cue`
 
 export const PAIRING = cue`
   (go|goes|pair|pairs|wear|put|works?) (\w+ ){0,2}with(?! my (skin|face|color))|match(es)?|together|
-  combine|^with what|(under|underneath|over) (it|that)`;
+  combine|^with what|(with|under|over) (it|that)`;
 
 export const WANTS_OTHER_COLORS = cue`instead|better than|else|washe[ds] (me )?out`;

@@ -9,11 +9,13 @@ import { isPlain, termsOf } from './terms';
 import { isNear, ZONE_OF_INTENT } from './zones';
 
 // All on the scale of a match's score.
-const INTENT_WEIGHT = 5;
+const INTENT_WEIGHT = 4;
 /** Being off topic competes with the topics as a match of this score. */
 const OFF_TOPIC_SCORE = 3.5;
 /** For a topic near the thread, when a question names no zone, and against hair for a beard. */
 const NEAR_BONUS = 3;
+/** A topic that shares only "which haircut" with him should lose to one that shares his subject. */
+const PLAIN_WEIGHT = 0.6;
 const SURE_SCORE = 3.5;
 /** A low score will do when the match covers this much of the question. */
 const SURE_SHARE = 0.6;
@@ -48,7 +50,7 @@ export function rankTopics(
   const intents = scoreIntents(readFeatures(question));
   const isCarried = ({ entry }: TopicMatch): boolean => isNear(carried, entry.group.intent);
   const standing = (match: TopicMatch): number =>
-    match.score +
+    match.score * (match.hasSubject ? 1 : PLAIN_WEIGHT) +
     INTENT_WEIGHT * intents[match.entry.group.intent] +
     (isCarried(match) ? NEAR_BONUS : 0) +
     (zone === 'beard' && ZONE_OF_INTENT[match.entry.group.intent] === 'hair' ? -NEAR_BONUS : 0);
@@ -62,15 +64,16 @@ export function rankTopics(
   return !best || (!isKnown(best) && standing(best) < offTopic) ? [] : matches;
 }
 
-/** The best topic with a whole phrasing that takes in one of these terms. */
+/** Whether a topic is about one of these terms, and does not merely know it. */
+export const isTitledBy = (terms: readonly string[], { entry }: TopicMatch): boolean =>
+  termsOf(entry.topic.question).some((term) => terms.includes(term));
+
+/** The best topic with a whole phrasing that takes in one of these terms, or else with a title that does. */
 export const findTopicOn = (
   terms: readonly string[],
   matches: readonly TopicMatch[],
 ): TopicMatch | undefined =>
   matches
     .slice(0, DETAIL_DEPTH)
-    .find(({ filled }) => filled.flat().some((term) => terms.includes(term)));
-
-/** Whether a topic is about one of these terms, and does not merely know it. */
-export const isTitledBy = (terms: readonly string[], { entry }: TopicMatch): boolean =>
-  termsOf(entry.topic.question).some((term) => terms.includes(term));
+    .find(({ filled }) => filled.flat().some((term) => terms.includes(term))) ??
+  matches.slice(0, 1).find((match) => isTitledBy(terms, match));

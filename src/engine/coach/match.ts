@@ -6,8 +6,8 @@ const STORY_WEIGHT = 0.75;
 const IN_ORDER_BONUS = 1.25;
 /** A missing "not" matters, although the word weighs little when present. */
 const LEAST_GAP_COST = 3.5;
-/** What a term counts for when it fills another phrasing than the best. */
-const FURTHER_WEIGHT = 0.3;
+/** What a term counts for when the topic knows it from another phrasing than the best. */
+const FURTHER_WEIGHT = 0.5;
 /** Between two that fit as well, the topic that uses his words most often wins. */
 const RELEVANCE_WEIGHT = 0.06;
 
@@ -23,6 +23,8 @@ export interface TopicMatch {
   filled: string[][];
   /** The question has every term of the topic's own. */
   hasTitle: boolean;
+  /** It shares a term that is not plain. */
+  hasSubject: boolean;
   /** The terms of the question that it does not know, weak ones aside. */
   unknown: string[];
 }
@@ -62,7 +64,7 @@ function fitPhrasing(phrasing: Phrasing, weights: Weights, terms: readonly strin
       used.push(term);
     }
   }
-  return { score: found * (found / (found + missing)) ** 2, used, isWhole: missing === 0 };
+  return { score: found * (found / (found + missing)) ** 1.5, used, isWhole: missing === 0 };
 }
 
 /** The topics that share anything with the question. */
@@ -86,8 +88,7 @@ export function matchTopics(clauses: readonly Clause[]): TopicMatch[] {
       0,
     );
     const best = fits.reduce((a, b) => (b.score > a.score ? b : a));
-    const filled = fits.flatMap(({ used, isWhole }) => (isWhole ? [used] : []));
-    const further = [...new Set(filled.flat())].filter((term) => !best.used.includes(term));
+    const further = shared.filter((term) => !best.used.includes(term) && !isPlain(term));
     return {
       entry,
       score:
@@ -96,7 +97,8 @@ export function matchTopics(clauses: readonly Clause[]): TopicMatch[] {
       share: weigh(shared) / weigh(asked),
       hasTitle: fits[0]?.isWhole === true && fits[0].used.length > 1,
       unknown: asked.filter((term) => !shared.includes(term) && !isPlain(term)),
-      filled,
+      hasSubject: !shared.every(isPlain),
+      filled: fits.flatMap(({ used, isWhole }) => (isWhole ? [used] : [])),
     };
   });
 }

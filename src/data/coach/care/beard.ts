@@ -77,7 +77,7 @@ export const BEARD_CARE = {
     why: 'Hairs grow at different speeds, so the outline blurs. Wet hair hangs longer, which is why you trim it dry.',
     how: 'Trim it clean, dry and combed. Start with a longer guard than you need and step down. Take the cheeks one guard shorter than the chin, then do the neckline and snip strays with scissors.',
     often:
-      'Trim stubble every 2 to 3 days, a short beard every week and a long one every 3 to 4 weeks.',
+      'Trim stubble every 2 to 3 days, a short beard every week and a long one every 3 to 4 weeks. Leave a new beard’s length alone for the first month.',
     length:
       'Use 1 to 2 mm for light stubble, 3 to 5 mm for heavy, and a number 3 or 4 guard (10 to 13 mm) for a short beard.',
     when: 'Trim it dry, after washing, since wet hair hangs longer and you would take too much.',

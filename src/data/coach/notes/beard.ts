@@ -17,11 +17,6 @@ export const BEARD_NOTES = {
       'Moisturizer and sunscreen go on the bare skin first, and oil goes into the beard last.',
     conditioner:
       'Conditioner does soften a beard. Leave it in for two minutes, and rinse it well off your skin.',
-    'oil grow/growth': 'No oil makes a beard grow. It only softens it and calms the skin.',
-  },
-  beardBalm: {
-    'train/behave/settle, brushing fix/help':
-      'Daily brushing with a little balm trains a beard in 2 to 4 weeks, and more length weighs it down.',
   },
   beardLines: {
     'too high/low/far':
@@ -37,8 +32,6 @@ export const BEARD_NOTES = {
   beardTrim: {
     'grain/direction/upward/downward':
       'Go with the grain to take off a little, and against it for an even length at the guard’s setting.',
-    'scissors trimmer/clippers':
-      'Use a trimmer for the length, and scissors for strays and the lip.',
   },
   blade: BLADES,
   shave: {

@@ -42,8 +42,6 @@ export const HAIR_NOTES = {
   leaveIn: CURLS,
   saltSpray: {
     ...PRODUCT,
-    'make own, homemade':
-      'You can make it: a teaspoon of sea salt in a cup of warm water, with a drop of conditioner.',
     'dry out, damage': 'Salt does dry hair a little, so use conditioner whenever you wash.',
   },
   blowDry: {
@@ -58,7 +56,8 @@ export const HAIR_NOTES = {
       'Use warm water, since hot dries hair and scalp. A cold rinse is optional.',
     'lather twice/repeat, shampoo twice row, rinse repeat':
       'One lather is enough, unless there is heavy product in it.',
-    'rinse/water/wet between/only/other': 'On the days between, a rinse with plain water is fine.',
+    'water only/wash/rinse':
+      'Plain water is fine on the days between, but it won’t lift oil or product for long.',
     'how dry, towel':
       'Blot it with a towel without rubbing, then air-dry, or use a dryer on medium.',
   },

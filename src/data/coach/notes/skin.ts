@@ -19,8 +19,6 @@ export const SKIN_NOTES = {
     'make/feel/look oily/shiny/pimple':
       'A light, oil-free gel won’t leave you greasy or clog pores. Use a pea-sized amount.',
     'head/scalp': 'A bare scalp needs it as much as your face, and the same one will do.',
-    'body/hand lotion/cream':
-      'Body lotion will do in a pinch, but it is heavier and often scented, so a face one is better.',
   },
   cleanser: {
     'soap/bodywash/shampoo':
@@ -41,9 +39,6 @@ export const SKIN_NOTES = {
     strips:
       'Pore strips work for a few days, and then the pores refill. Salicylic acid keeps them clearer.',
     'squeeze/pop/pick': 'Don’t squeeze: it pushes oil deeper and can leave a mark.',
-  },
-  lipBalm: {
-    'vaseline/petroleum': 'Plain petroleum jelly works as well as any balm.',
   },
   brows: {
     'barber/threading/threaded':

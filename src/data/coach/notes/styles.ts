@@ -7,7 +7,6 @@ export const STYLE_NOTES = {
       'Without a dryer, push it into shape while damp and let it dry before you add product. You get less height, but the same shape.',
     'cut wet dry':
       'Curls and coils are best cut dry, since they shrink. Straight hair is usually cut damp and checked dry.',
-    'hurt/painful': 'It shouldn’t hurt. If anything pulls or stings, say so straight away.',
     'when get/book done/cut':
       'For an event, have it cut about a week before, or 2 to 3 days for a fade.',
     'still cool/fashionable/popular/trendy, dated/outdated/fashion':

@@ -8,12 +8,11 @@ export const BARBER_TERMS: TopicGroup = {
     {
       question: 'What do I say to my barber?',
       asks: `
-        barber, say/tell/ask barber, explain/describe/ask/order haircut/cut,
-        words/script/instructions barber, never know say, say in chair, barber never gets right,
-        talk/communicate/explain barber, barber asks want, describe/explain not know,
-        describe names, ask longer top shorter sides, barber understand/language/english,
-        tell not touch/cut, ask for barber, barber card, be specific barber, script appointment,
-        describe want, not explain, telling him, not listen`,
+        barber, say/tell/ask/words/script/instructions/talk/communicate/explain barber,
+        explain/describe/ask/order haircut/cut, never know say, say in chair,
+        barber never gets right, describe/explain not know, describe names,
+        ask longer top shorter sides, barber understand/language/english/card, tell not touch/cut,
+        be specific barber, script appointment, describe want, not explain/listen, telling him`,
       answer:
         'A barber needs four things: the length to leave on top, the guard for the sides, how high to fade or taper, and the neckline. A photo helps too.',
       link: 'haircut',
@@ -21,10 +20,10 @@ export const BARBER_TERMS: TopicGroup = {
     {
       question: 'What do clipper guard numbers mean?',
       asks: `
-        guard, guard/clipper numbers/sizes/lengths, number/guard 0/1/2/3/4/5/6/7/8,
-        howlong/short number/guard, number/guard mm/inches, number sides, difference 1/2/3 2/3/4,
-        1/2/3/4 all over, half guard, define number, 1/2/3/4 shorter/longer 1/2/3/4,
-        number 0.5/1.5, which number, number back sides, number show scalp, zero guard`,
+        guard, guard/clipper numbers/sizes/lengths, number/guard 0/1/2/3/4/5/6/7/8/mm/inches,
+        howlong/short number/guard, number sides/0.5/1.5, difference 1/2/3 2/3/4, 1/2/3/4 all over,
+        half/zero guard, define number, 1/2/3/4 shorter/longer 1/2/3/4, which number,
+        number back sides, number show scalp`,
       answer:
         'Each number leaves another ⅛ inch. Number 1 is 3 mm, 2 is 6 mm (¼ inch), 3 is 10 mm, 4 is 13 mm (½ inch), 5 is 16 mm, 6 is 19 mm (¾ inch), 7 is 22 mm and 8 is 25 mm (1 inch). A 0 is the bare blade. Scalp shows at 2 and under, so start at 3 if you are unsure.',
     },
@@ -46,8 +45,8 @@ export const BARBER_TERMS: TopicGroup = {
     {
       question: 'How do low, mid and high fades differ?',
       asks: `
-        low mid/high fade, mid high fade, difference/versus/define/mean low/mid/high fade,
-        where fade start, fade too high/higher, how high fade`,
+        low mid/high fade, mid/how high fade, difference/versus/define/mean low/mid/high fade,
+        where fade start, fade too high/higher`,
       answer:
         'The name says where the shortest part ends. A low fade stays just above the ear, a mid fade reaches the temple, and a high fade climbs to where the head starts to curve in. Higher means more contrast and more upkeep.',
       more: {
@@ -61,7 +60,7 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'How do skin, zero and shadow fades differ?',
-      asks: 'skinfade versus/difference, shadow fade, foil finish/fade, zero fade, zero skinfade',
+      asks: 'shadow fade, foil finish/fade, zero fade',
       answer:
         'A skin or bald fade is shaved bare at the bottom and blends up into hair. A zero fade stops at the bare clipper blade, and a shadow fade at a half or number 1 guard. Say which, and how high. A foil shaver gives the barest finish. Skin looks sharp for about 2 weeks.',
     },
@@ -79,9 +78,9 @@ export const BARBER_TERMS: TopicGroup = {
       question: 'Should my neckline be tapered or blocked?',
       asks: `
         blocked/squared/rounded/tapered/natural neckline/nape, nape,
-        blocked/square/rounded tapered back, barber asks back/neckline, blocked,
-        square round back, blocked tapered, squared off, squared, tapered neck,
-        tell/ask barber neckline, say neckline`,
+        blocked/square/rounded tapered back, barber asks back/neckline, blocked, square round back,
+        blocked tapered, squared, tapered neck, tell/ask barber neckline, say neckline,
+        squared off, asks about back, back straight/square faded`,
       answer:
         'Tapered fades into the neck and grows out cleanly, so it is the safe answer. Blocked is a straight line that makes the neck look wider but shows regrowth within 2 weeks. Rounded is blocked with the corners taken off.',
       more: {
@@ -94,9 +93,8 @@ export const BARBER_TERMS: TopicGroup = {
     {
       question: 'What is a hard part?',
       asks: `
-        hard part, barber pushed hairline back, shave line part, called line, surgical/razor line,
-        line/design in fade, push hairline back, go easy hairline, sharp/natural hairline ask,
-        enhancements`,
+        hard part, shave line part, called/surgical/razor line, line/design in fade,
+        push hairline back, go easy hairline, sharp/natural hairline ask, enhancements`,
       answer:
         'A hard part, or surgical line, is a thin line cut along the parting with a trimmer or razor. Ask for it “thin, on my natural part.” At the hairline, say “keep my natural line, don’t push it back.” Either lasts 1 to 2 weeks.',
       notes: {
@@ -108,8 +106,7 @@ export const BARBER_TERMS: TopicGroup = {
       question: 'What do texturizing and point cutting mean?',
       asks: `
         texturizing, point cutting, thinning shears/scissors, define/mean/ask texture/layers,
-        take/remove weight/bulk out, barber thin out, razor cut, thinned out, razor cutting,
-        get thinned, thinned`,
+        take/remove weight/bulk out, razor cut, thinned out, thinned`,
       answer:
         'Point cutting snips into the ends so they look choppy and move. Layers are different lengths stacked to remove weight. Thinning shears take out bulk and keep the length: good for thick hair, and best skipped on thin or curly hair.',
       notes: {
@@ -148,11 +145,10 @@ export const BARBER_TERMS: TopicGroup = {
     {
       question: 'How do I ask for just a trim?',
       asks: `
-        ask/just trim, barber not/stop/always too short, keep length barber, tidy/clean up ask,
-        little off top, barber cuts/takes too much, tell barber growing out,
-        inches/howmuch off/leave top, ask grow out, restyle, leave top alone, only/just sides,
-        only/just ends off, keep curls clean edges, not touch top, neck tidy between,
-        keep length top tidy sides, keep length top`,
+        ask/just trim, barber not/stop/always too short, keep length barber/top, tidy/clean up ask,
+        little off top, barber cuts/takes too much, inches/howmuch off/leave top, ask grow out,
+        restyle, leave top alone, only/just sides, only/just ends off, keep curls clean edges,
+        not touch top, neck tidy between, keep length top tidy sides, less/tiny/little off`,
       answer:
         'Say how much should stay as well as how much goes: “Half an inch off, keep the shape, and clean up the ears and neck.” Show it with your fingers, and ask to see the first section before they carry on.',
     },
@@ -161,10 +157,6 @@ export const BARBER_TERMS: TopicGroup = {
       asks: 'sideburns, sideburns length/howlong/even/level, sideburns long short',
       answer:
         'Mid-ear is the standard. Go higher with a very short cut, and have them blended in if you wear a beard. Level them facing the mirror with a finger on each, since ears are rarely even.',
-      notes: {
-        'even/level/wonky/uneven/match':
-          'Face the mirror with a fingertip at the bottom of each, and trim the longer one. Don’t go by your ears, which are rarely even.',
-      },
     },
   ],
 };

@@ -2,15 +2,18 @@ import type { TopicGroup } from '@/types/coachKnowledge';
 
 export const BARBER_VISITS: TopicGroup = {
   intent: 'barber_talk',
+  more: {
+    ask: 'Say what should stay as well as what goes: “Keep the length on top, and only tidy the sides and neck.”',
+  },
   topics: [
     {
       question: 'How often should I get a haircut?',
       asks: `
-        often cut/trim hair, weeks/howlong between haircuts/cuts/visits/trims,
-        howlong fade/haircut/cut last, keep/maintain fade fresh/sharp, often get haircut/fade/trim,
-        touch up fade, every weeks fade/taper/haircut/cut/trim/barber, weeks overkill/enough,
-        go back barber, grown out fade, often tidy up, often haircut/barber/cut/fade,
-        too soon again, often go/visit/see barber, fade grew/grows out, make fade/cut/haircut last`,
+        weeks/howlong between haircuts/cuts/visits/trims, keep/maintain fade fresh/sharp,
+        often get haircut/fade/trim, touch up fade, every weeks fade/taper/haircut/cut/trim/barber,
+        weeks overkill/enough, go back barber, grown out fade, often tidy up,
+        often haircut/barber/cut/fade, too soon again, often go/visit/see barber,
+        fade grew/grows out, make fade/cut/haircut last`,
       answer:
         'Every 2 to 3 weeks for a fade or buzz cut, 4 to 5 for a classic short cut, 6 to 8 for medium hair and about 12 for long. A quick neck and ear tidy between cuts buys 2 more weeks.',
       more: {
@@ -20,9 +23,9 @@ export const BARBER_VISITS: TopicGroup = {
     {
       question: 'How much should I tip my barber?',
       asks: `
-        howmuch tip, tip barber/owner/cash/percent, gratuity, supposed/rude/need/expected tip,
-        howmuch tip haircut, tip cut/haircut, tip shop, tipping etiquette, not tip,
-        decent/okay/enough/fiver/quid/dollars tip, tip chair/rents, tip card, still tip, tipping`,
+        howmuch/supposed/rude/need/expected/not/decent/okay/enough/fiver/quid/dollars tip,
+        tip barber/owner/cash/percent/cut/haircut/shop/chair/rents/card, gratuity,
+        tipping etiquette, still tip, give barber extra`,
       answer:
         'In the US and Canada, 15 to 20 percent is usual, and about $5 at least. In the UK it is optional: round up or add about 10 percent. Cash is welcome, and owners take tips too.',
     },
@@ -31,9 +34,9 @@ export const BARBER_VISITS: TopicGroup = {
       asks: `
         haircut/cut/barber before wedding/event/interview/date/photos/holiday,
         days/when/howlong haircut/cut before, when haircut/cut wedding/interview, book advance,
-        cut/haircut day interview/wedding, event cut now wait, days cut now wait,
-        event days cut/haircut, when get cut wedding/interview/married/photos, married days before,
-        many days before cut/haircut`,
+        cut/haircut day interview/wedding, event/days cut now wait, event days cut/haircut,
+        when get cut wedding/interview/married/photos, married days before,
+        many days before cut/haircut, when book barber/haircut graduation/prom`,
       answer:
         'About a week before for a scissor cut, so it can settle, and 2 or 3 days before for a fade. Use a barber you know, and try any new style at least one cut earlier.',
       notes: {
@@ -44,7 +47,7 @@ export const BARBER_VISITS: TopicGroup = {
       question: 'Should I bring a photo to the barber?',
       asks: `
         bring/show photo/reference, show barber photo/phone/app, weird photo barber,
-        show barber/him something, show something chair`,
+        show barber something, show something chair`,
       answer:
         'Barbers like a photo. Bring a front and a side view of someone whose hair is like yours, and say what you like about it. After a good cut, photograph your own for next time.',
       more: {
@@ -55,13 +58,12 @@ export const BARBER_VISITS: TopicGroup = {
       question: 'What do I do about a bad haircut?',
       asks: `
         bad/botched/uneven/terrible/wonky haircut/fade/cut,
-        barber messed/ruined/butchered/screwed/botched/wrong, hate/unhappy haircut/cut,
-        not like/happy haircut/cut, cut too short, complain/refund barber, tell barber not like,
-        haircut crime/disaster/awful, last cut crime/disaster/awful,
-        lopsided/patchy/crooked haircut/fade, speak up, go back fix barber, say something mid cut,
-        rude say something, correct politely, ask redo/fix sides/fade/cut,
-        barber massacred/murdered/destroyed, took off too much/short, fade too high fix,
-        hide bad haircut, barber scalped, barber wrong halfway, doing wrong halfway`,
+        barber messed/ruined/butchered/screwed/botched/wrong/massacred/murdered/destroyed,
+        hate/unhappy haircut/cut, not happy haircut/cut, cut too short, complain/refund barber,
+        tell barber not like, haircut crime/disaster/awful, last cut crime/disaster/awful,
+        lopsided/patchy/crooked haircut/fade, speak up, say something mid cut, rude say something,
+        correct politely, ask redo/fix sides/fade/cut, took off too much/short, fade too high fix,
+        hide bad haircut, barber scalped, doing wrong halfway, took more off, rude go back`,
       answer:
         'Speak up in the chair, or call within a few days: most barbers fix it free. Be specific, as in “this side is heavier.” If it is too short, have it evened out and wait. Sides recover in about 2 weeks.',
       more: {
@@ -80,22 +82,18 @@ export const BARBER_VISITS: TopicGroup = {
     {
       question: 'How do I find a good barber?',
       asks: `
-        find/choose/pick/new/switch/change barber, barber salon, know barber good,
-        different barber, barber curly/coily/afro, cheating barber, barber reviews,
-        break up barber, leave barber feelings, switch feelings, cheating regular`,
+        find/choose/pick/new/switch/change/different/cheating barber,
+        barber salon/curly/coily/afro/reviews, know barber good, break up barber,
+        leave barber feelings, switch feelings, cheating regular`,
       answer:
         'Look for photos of their work on hair like yours, or ask someone whose cut you like. A good one asks questions before starting. Barbers are strongest on short cuts and beards, and salons on long hair and color. Switching needs no excuse.',
-      notes: {
-        'salon/hairdresser long/short/difference/versus':
-          'Barbers are strongest on short cuts, fades and beards, and salons on long hair and color.',
-      },
     },
     {
       question: 'What happens at a first barber visit?',
       asks: `
-        first time/visit barber, expect barber, turkish barber, never been barber,
+        first time/visit barber, expect/turkish barber, never been barber,
         barber hot towel/flame/singe, book walk, early arrive/turn, earbuds/phone chair,
-        flame/fire ears, wet shave barber, hot towel shave barber, glasses off cut`,
+        flame/fire ears, wet shave barber, glasses off cut`,
       answer:
         'You talk through the cut, sit for about half an hour, then check the back in a mirror, which is the moment to ask for changes. Turkish and traditional shops may add a hot towel, a razor on the neck or singeing of ear hair. You can decline any of it.',
     },
@@ -105,15 +103,16 @@ export const BARBER_VISITS: TopicGroup = {
         wash/product/clean/dirty hair before haircut/barber/cut,
         prepare barber/haircut/appointment, barber etiquette, small talk,
         chat/awkward/nervous/anxious/quiet barber, turn/show/arrive/go washed/clean/dirty hair,
-        chat/talk chair, barber wash first`,
+        chat/talk chair, barber wash first, arrive/come product`,
       answer:
         'Come with clean, dry hair and little or no product or hat marks, so your barber can see how it falls. Arrive five minutes early. Once you have agreed on the cut, chatting is optional.',
     },
     {
       question: 'What should a haircut cost?',
       asks: `
-        haircut/barber/fade cost/price/pay/expensive/cheap/charge, howlong haircut take,
-        howlong appointment take, howmuch normal/average cut/haircut, howlong cut take`,
+        haircut/barber/fade cost/price/pay/expensive/cheap/charge,
+        howlong haircut/appointment/cut take, howmuch normal/average cut/haircut,
+        dollars/quid/pounds cut/haircut, howlong chair`,
       answer:
         'Prices vary too much by town for me to quote, so compare three local menus. You are mostly paying for time: expect about 30 minutes for a standard cut, and 45 for a skin fade or a new style.',
     },
@@ -122,7 +121,7 @@ export const BARBER_VISITS: TopicGroup = {
       asks: `
         cut/buzz/fade own hair, cut/buzz/fade/haircut home/myself/diy, clean neck between haircuts,
         clippers home, buzz own head, cut/trim own fringe, learn fade, touch up myself,
-        tidy/trim own neck`,
+        tidy/trim own neck, do hair home, neck between cuts`,
       answer:
         'A buzz cut, yes. On clean, dry hair, start a guard longer than you want, go against the growth in several directions and check with a second mirror. Leave fades, scissor work and the hairline to a barber.',
       more: {
@@ -132,15 +131,13 @@ export const BARBER_VISITS: TopicGroup = {
         often: 'Every 2 to 3 weeks keeps it even.',
       },
       notes: {
-        'do/reach/see back':
-          'Do the back by feel, from the nape up in overlapping passes, then check it with a second mirror.',
         fade: 'For a simple fade, clip the sides with a 3, the lower half with a 2 and the bottom inch with a 1, flicking outward at the top of each stroke.',
         fringe: 'Trim a fringe dry, a few millimeters at a time, snipping upward into the ends.',
       },
     },
     {
       question: 'Which clippers should I buy?',
-      asks: 'buy/best/good/recommend clippers, corded/cordless clippers',
+      asks: 'buy/best/good/recommend/corded/cordless clippers',
       answer:
         'Choose full-size hair clippers with guards 1 to 8 and a taper lever. Corded ones give the most power for the price, and cordless ones make the back easier. Brush and oil the blades after each cut.',
     },

@@ -7,10 +7,9 @@ export const BEARD_TRIMMING: TopicGroup = {
     {
       question: 'Where should my beard neckline be?',
       asks: `
-        neckline, beard neckline/neck, where beard end/stop, adams apple, neckbeard,
-        high/far shave/trim neck beard, line under chin/jaw, shave under chin/jaw beard,
-        neckline too high, neck hair beard, beard throat, shave neck keep beard, tidy neck beard,
-        shave neck stubble, where line beard`,
+        neckline, beard neckline/neck/throat, where beard end/stop, adams apple, neckbeard,
+        high/far shave/trim neck beard, shave under chin/jaw beard, tidy neck beard,
+        shave neck stubble, where line beard, line under chin/jaw`,
       answer: ({ shunsRazor }) =>
         `About two fingers above your Adam’s apple. From there, curve it up to just behind each corner of the jaw, and ${shunsRazor ? 'clear everything below with a trimmer' : 'shave everything below'}. Set it with your head level, and never on the jawbone itself. If you went too high, it fills back in about 2 weeks.`,
       about: 'beardLines',
@@ -18,10 +17,9 @@ export const BEARD_TRIMMING: TopicGroup = {
     {
       question: 'How do I shape my cheek line?',
       asks: `
-        cheekline, beard cheekline, lineup/edge/outline beard,
+        cheekline, beard/natural/curved cheekline, lineup/edge/outline beard,
         beard lines even/symmetrical/sharp/straight, stray hairs cheeks,
-        cheeks crisp/sharp/clean/neat, far/high shave cheeks, shave cheeks, top line beard,
-        natural/curved cheekline, cheeks`,
+        cheeks crisp/sharp/clean/neat, far/high shave cheeks, cheeks, line cheeks, top edge beard`,
       answer:
         'Picture a line from where the sideburn meets the beard to the corner of your mouth, and clear only what is above it. Keep it as high as it naturally grows. Do a little on each side in turn, so they match.',
       about: 'beardLines',
@@ -30,31 +28,29 @@ export const BEARD_TRIMMING: TopicGroup = {
       question: 'How do I trim my beard?',
       asks: `
         trim/cut/groom/tidy/maintain beard/goatee, how shape beard home/myself/neatly,
-        trim beard wet/dry, beard guard/setting/number/mm, beard neat/even, beard scissors,
-        goatee even/neat/symmetrical, trim beard home, beard with/against grain trimmer,
-        take beard down shorter`,
+        trim beard wet/dry/home, beard guard/setting/number/mm/neat/even/scissors,
+        goatee even/neat/symmetrical, beard against grain trimmer, take beard down shorter,
+        beard same length all, full beard down stubble/shorter`,
       ...telling('beardTrim', 'how', 'length'),
     },
     {
       question: 'How often should I trim my beard?',
       asks: `
-        often trim beard, when start/first trim beard, trim beard while growing,
-        often tidy/groom/shape beard`,
-      answer:
-        'Stubble every 2 to 3 days, a short beard weekly and a long one every 3 to 4 weeks. While growing it, leave the length alone for the first month and keep just the neck and lip tidy.',
-      about: 'beardTrim',
+        often trim/tidy/groom/shape beard, when start/first trim beard, trim beard while growing`,
+      ...telling('beardTrim', 'often'),
     },
     {
       question: 'Should a barber shape my beard?',
-      asks: 'barber shape/trim/do beard, beard barber worth, beard trim professional',
+      asks: 'barber shape/trim beard, beard barber worth, beard trim professional',
       answer:
         'It is worth it once the beard passes about an inch, or to set lines that you can follow at home. Say: “Keep the length, even it out, and clean up the neck and cheeks.” Go back every 4 to 6 weeks.',
     },
     {
       question: 'How do I trim my mustache?',
       asks: `
-        trim/groom/maintain/train mustache, mustache lip/mouth/food, mustache wax/curl,
-        mustache coffee/drink/eating/tickles/long, mustache nose, hairs in mouth, eat/eating beard`,
+        trim/groom/maintain/train mustache,
+        mustache lip/mouth/food/wax/curl/coffee/drink/eating/tickles/long/nose, hairs in mouth,
+        eat beard, mustache soup`,
       answer:
         'Comb it down dry, relax your mouth, and snip along the top of the lip from the middle outward. If you are growing it longer, sweep it to the sides with a little warmed wax instead.',
       more: {
@@ -95,7 +91,9 @@ export const BEARD_TRIMMING: TopicGroup = {
     },
     {
       question: 'Can I use one trimmer for my head and my beard?',
-      asks: 'beard trimmer head/hair, clippers on beard, same trimmer',
+      asks: `
+        beard trimmer head/hair, clippers on beard, same trimmer,
+        difference/versus trimmer clippers`,
       answer:
         'Hair clippers are fine for a longer beard. A beard trimmer will manage a very short buzz or a neck tidy, but it is narrow, and snags in thick hair. Keep a separate one for your body.',
     },
@@ -108,11 +106,10 @@ export const BEARD_GROWING: TopicGroup = {
     {
       question: 'How long does it take to grow a beard?',
       asks: `
-        howlong grow beard/mustache, howlong take beard,
+        howlong grow beard/mustache, howlong take/until/till/til/before beard,
         beard grow/growth faster/fast/slow/quicker/rate, how/start/first growing beard,
-        beard awkward/ugly stage/phase, beard growth oil/kit, howlong until/till/til/before beard,
-        howlong get/grow full beard, howlong grow full beard, shaved off beard look/regret,
-        tramp/scruffy/homeless stage/phase, get/make beard grow`,
+        beard awkward/ugly stage/phase, beard growth oil/kit, howlong get/grow full beard,
+        shaved off beard look/regret, tramp/scruffy/homeless stage/phase, get/make beard grow`,
       answer:
         'A beard grows about half an inch (1 cm or so) a month: heavy stubble in 10 days, a short beard in 4 to 6 weeks and a full one in 2 to 4 months. No oil speeds it up. A clean neckline gets you through the scruffy weeks.',
       more: {
@@ -126,8 +123,8 @@ export const BEARD_GROWING: TopicGroup = {
     {
       question: 'How do I stop a new beard from itching?',
       asks: `
-        beard/stubble/mustache itch, new/growing beard itch, itch phase/stage, weeks itch,
-        growing itch, scratching beard, itch, scratchy stage/phase`,
+        beard/stubble/mustache/weeks/growing itch, new/growing beard itch, scratching beard, itch,
+        scratchy stage/phase`,
       answer:
         'The itch comes from sharp, shaved ends and dry skin, and usually passes by week 3 or 4. Wash with a gentle cleanser, then rub a few drops of beard oil or moisturizer down to the skin every day.',
       about: 'beardOil',
@@ -141,32 +138,28 @@ export const BEARD_GROWING: TopicGroup = {
     {
       question: 'How do I use beard oil?',
       asks: `
-        beard oil, apply/howmuch/often/need/when beard oil, drops oil,
-        jojoba/coconut/argan/castor beard, jojoba/argan beard`,
+        beard/drops oil, apply/howmuch/often/need/when beard oil,
+        jojoba/coconut/argan/castor beard`,
       ...telling('beardOil', 'amount', 'how', 'often', 'what'),
     },
     {
       question: 'Do I need beard oil or balm?',
       asks: 'oil balm, beard balm/butter/wax/products, difference oil balm',
-      answer:
-        'Oil is for the skin and for softness, and it is all a short beard needs. Balm has wax in it, so it also holds strays down once the beard passes an inch. Butter softens without the hold. If you use two, oil goes first.',
-      about: 'beardOil',
+      ...telling('beardBalm', 'why', 'what', 'when'),
     },
     {
       question: 'How do I wash my beard?',
       asks: `
-        wash/shampoo/clean/soap/cleanser beard, often wash beard, beard smells, care beard,
-        beard routine, look after beard, treat beard`,
+        wash/shampoo/clean/soap/cleanser/care/treat beard, often wash beard, beard smells/routine`,
       ...telling('beardWash', 'often', 'which', 'how'),
     },
     {
       question: 'How do I soften a wiry beard?',
       asks: `
-        beard/stubble soft/softer/soften,
-        beard/stubble wiry/coarse/rough/scratchy/prickly/dry/brittle, beard conditioner,
-        conditioner beard, beard brillo/wire/sandpaper/steel/straw, kissing, make softer,
-        hair conditioner beard, soften length, beard burn, spiky/prickly/scratchy kiss,
-        beard winter/healthy, beard scratches, stubble/beard scratches girlfriend/wife/partner/gf,
+        beard/stubble soft/softer/soften/wiry/coarse/rough/scratchy/prickly/dry/brittle,
+        beard conditioner/brillo/wire/sandpaper/steel/straw/burn/winter/healthy/scratches, kissing,
+        make softer, soften length, spiky/prickly/scratchy kiss,
+        stubble/beard scratches girlfriend/wife/partner/gf,
         girlfriend/wife/partner/gf hates/complains stubble, wiry`,
       answer:
         'Leave conditioner in it for two minutes in the shower, then add beard oil while it is damp and brush it daily. It is sharpest just after a trim, and feels softer past about 10 mm.',
@@ -175,7 +168,7 @@ export const BEARD_GROWING: TopicGroup = {
     },
     {
       question: 'What helps flakes under my beard?',
-      asks: 'beard flakes/flaky/dandruff, beardruff, dry skin under beard, moisturize under beard',
+      asks: 'beard flakes/dandruff, beardruff, dry skin under beard, moisturize under beard',
       answer:
         'Brush it before you shower to lift the flakes, wash gently with lukewarm water and rinse well. Then work moisturizer down to the skin. If the skin is red or sore, or it goes on for weeks, ask a pharmacist or doctor.',
       about: 'beardWash',
@@ -183,10 +176,10 @@ export const BEARD_GROWING: TopicGroup = {
     {
       question: 'Will my patchy beard fill in?',
       asks: `
-        patchy beard, beard fill, beard/mustache thicker/fuller/denser, beard gaps/patches,
-        growing gaps, gaps wait, bald spots beard, thin cheeks fill, patchy thicken/weeks,
-        give up growing, join up, fill in, connect, come in later, bumfluff, fill out older/age,
-        mustache connect, keep patchy`,
+        patchy beard/thicken/weeks, beard fill/gaps/patches, beard/mustache thicker/fuller/denser,
+        growing gaps, gaps wait, bald spots beard, thin cheeks fill, give up growing, join up,
+        fill in, connect, come in later, bumfluff, fill out older/age, mustache connect,
+        keep patchy`,
       answer:
         'A patchy beard often fills in with length. Give it 8 to 12 weeks, so longer hairs can cover the gaps, and brush them that way with a little balm. Beards can keep thickening into your thirties. Sharp edges make any beard look denser.',
       more: {
@@ -203,11 +196,12 @@ export const BEARD_GROWING: TopicGroup = {
     {
       question: 'How do I tame a bushy beard?',
       asks: `
-        beard bushy/curly/frizz/wild/unruly/puffy/scruffy/messy/flyaways, tame/straighten beard,
-        beard brush/comb, boar bristle, beard sticks/sticking out, beard directions,
-        beard pubes/scraggly/straggly, boar brush, dry/blowdry beard fluffy, blowdry beard,
+        beard bushy/curly/frizz/wild/unruly/puffy/scruffy/messy/flyaways/brush/comb/directions,
+        tame/straighten/blowdry beard, boar bristle/brush, beard sticks out,
+        beard pubes/scraggly/straggly/bush, dry/blowdry beard fluffy,
         beard curls/flicks ends/under, beard lie flat/down, pubes, beard splits chin,
-        stray hairs poking/sticking beard, comb beard up down, beard grows sideways, beard bush`,
+        stray hairs poking/sticking beard, beard grows sideways, beard every direction,
+        way dry beard`,
       answer:
         'Comb it damp, then blow-dry it downward on low heat and smooth on some balm. A bristle brush suits a short beard and a wide comb a long one. Snip only the hairs that still stand out.',
       about: 'beardBalm',
@@ -218,7 +212,7 @@ export const BEARD_GROWING: TopicGroup = {
     {
       question: 'How do I get knots out of my beard?',
       asks: `
-        beard knots/tangles/matted/detangle, beard overnight/sleep/morning/pillow,
+        beard knots/tangles/matted/detangle/overnight/sleep/morning/pillow,
         beard flat/dent/wave sleep`,
       answer:
         'Add oil or conditioner, then work from the tips upward with a wide comb, holding the hair above the knot. Comb it through before bed and let it dry first. In the morning, dampen any dents and brush them out.',
@@ -228,8 +222,8 @@ export const BEARD_GROWING: TopicGroup = {
       question: 'How do I even out a lopsided beard?',
       asks: `
         beard uneven/lopsided/wonky/asymmetrical, one side beard,
-        one side beard sticks/shorter/longer/fuller/thicker, beard side other,
-        both sides level/even, one cheek thinner`,
+        one side beard sticks/shorter/longer/fuller/thicker, both sides level/even,
+        one cheek thinner, left/right side beard`,
       answer:
         'The two sides usually grow in different directions, so train before you trim: brush both down damp and dry them that way. Then face the mirror squarely and take a little from the fuller side. Judge by the outline, not by length.',
       about: 'beardTrim',
@@ -249,8 +243,8 @@ export const BEARD_GROWING: TopicGroup = {
     {
       question: 'Should I dye my beard?',
       asks: `
-        dye/color/darken beard/mustache, gray/white/ginger/red beard, beard different color hair,
-        gray hairs beard, mustache lighter/darker/blond, beard dye leave/own`,
+        dye/color/darken beard/mustache, gray/white/ginger/red beard,
+        mustache lighter/darker/blond, beard dye leave/own`,
       answer:
         'Gray or red in a beard is common, and looks deliberate with a neat trim. If you do dye it, use one made for beards, a shade lighter than your hair, and do the box’s patch test 48 hours before. Roots show in 1 to 2 weeks.',
       more: {

@@ -8,16 +8,15 @@ export const BEARD_STYLES: TopicGroup = {
     {
       question: 'Which beard suits me?',
       asks: `
-        beard, beard suit/best/good/recommend, beard style/type/kind/ideas, beard faceshape/face,
-        beard style/shape/length suit,
-        beard oval/round/square/rectangle/diamond/heart/triangle/long face, beard get/go,
-        shape beard suit/best, beard shape, beard square jaw, howlong beard, best beard length`,
+        beard, beard suit/best/good/recommend/style/type/ideas/faceshape/face/get/go/shape,
+        beard oval/round/square/rectangle/diamond/heart/triangle/long face, beard square jaw,
+        howlong beard, best beard length`,
       answer: '',
       styles: 'beard',
     },
     {
       question: 'Which beards should I avoid?',
-      asks: 'beard avoid/worst/skip, beard style avoid, beard not suit, beard stay away',
+      asks: 'beard avoid/worst/skip, beard not suit, beard stay away',
       answer: '',
       styles: 'beard',
     },
@@ -25,8 +24,8 @@ export const BEARD_STYLES: TopicGroup = {
       question: 'Should I grow a beard or stay clean-shaven?',
       asks: `
         beard/stubble cleanshaven, cleanshaven suit/better, beard or no/not, keep beard shave off,
-        better without beard, pull off beard, should grow beard, lose/ditch beard,
-        beard worth trying, with without beard, should have beard`,
+        pull off beard, should grow beard, lose/ditch beard, beard worth trying,
+        with without beard, should have beard`,
       answer:
         'Give a beard four weeks and see, since going back to clean-shaven takes ten minutes.',
       styles: 'beard',
@@ -50,10 +49,9 @@ export const BEARD_STYLES: TopicGroup = {
       asks: `
         beard/stubble jaw, beard/hide double/weak/small/pointy/receding chin,
         beard sharper/stronger/defined jaw, beard chubby/fat/slimmer/thinner/longer face,
-        beard hide, beard no chin/jaw, beard chin stronger/bigger, beard jowls,
-        beard tougher/rugged/masculine/manly, beard cover/hide scars, jaw stand out,
-        jaw sharper/stronger/defined/define, hide double chin, sharp jaw beard,
-        beard balance forehead/nose`,
+        beard hide/jowls/tougher/rugged/masculine/manly, beard no chin/jaw,
+        beard chin stronger/bigger, beard cover/hide scars, jaw stand out,
+        jaw sharper/stronger/defined/define, sharp jaw beard, beard balance forehead/nose`,
       answer:
         'To define your jaw and chin, keep the outline crisp and the neckline low, two fingers above the Adam’s apple. A line up on the jaw shows more softness under the chin.',
       styles: [
@@ -79,7 +77,7 @@ export const BEARD_STYLES: TopicGroup = {
     },
     {
       question: 'Which mustache suits me?',
-      asks: 'which/kind/type/style/best mustache, mustache options/ideas',
+      asks: 'type/style/best mustache, mustache options/ideas',
       answer:
         'A mustache should end at the corners of your mouth and stay clear of your lip. Give it 4 to 8 weeks.',
       styles: ['chevron-mustache', 'beardstache', 'short-mustache'],
@@ -105,7 +103,7 @@ export const BEARD_STYLES: TopicGroup = {
       question: 'Which beard goes with my haircut?',
       asks: `
         beard bald/buzz, beard shaved/bald head, beard match/goes/pair haircut/hair/glasses,
-        beard haircut/hair combo, beard same length sides`,
+        beard haircut/hair combo`,
       answer:
         'Match crisp hair with crisp beard lines, and loose hair with softer ones. With a bald or buzzed head, fade the beard to nothing at mid-ear, so there is no hard step.',
       styles: 'beard',
@@ -114,8 +112,8 @@ export const BEARD_STYLES: TopicGroup = {
       question: 'Which beard looks professional?',
       asks: `
         beard/stubble/mustache professional/office/interview/corporate/job/wedding/unprofessional,
-        beard older/younger/mature, beard baby face, beard less teenager/young/kid,
-        beard look older, beard law firm, beard for work, beard help older`,
+        beard older/younger/mature, beard baby face, beard less teenager/young/kid, beard law firm,
+        beard for work`,
       answer:
         'Any short beard looks professional with a clean neckline, tidy cheeks and nothing over the lip. It also reads a few years older than a bare face.',
       styles: SMART_BEARDS,

@@ -14,28 +14,27 @@ export const COLORS: TopicGroup = {
     {
       question: 'Which colors suit me?',
       asks: `
-        color, palette, color suit/best/wear/good, color shirt/clothes, color undertone/complexion,
+        color, palette, color suit/best/wear/good/shirt/clothes/undertone/complexion/buy,
         what wear, wear near face, shade suit/best/wear, color look healthy/better/younger/alive,
-        best colors, color buy, go to color, wear warm/cool/neutral undertone,
-        add/more color clothes`,
+        go to color, wear warm/cool/neutral undertone, add/more color clothes`,
       answer: tellBestColors,
       link: 'color',
     },
     {
       question: 'Which colors should I wear with care?',
       asks: `
-        color avoid/worst/careful/care/caution, color not wear/suit, color stay away, washedout,
+        color avoid/worst/careful/caution/drain, color not wear/suit, color stay away, washedout,
         color/shirt look tired/pale/sick/ill/dull, shade avoid/steer/away, color steer clear,
-        use with care, not wear face, color drain, caution list, neon, not wear`,
+        use with care, not wear face, caution list, neon, not wear`,
       answer: tellCarefulColors,
       link: 'color',
     },
     {
       question: 'What is my undertone?',
       asks: `
-        undertone, warm cool, define/mean/find/know undertone, warm/cool/neutral undertone/toned,
-        veins, color season/analysis, autumn/winter/spring palette, tan/burn easily warm/cool,
-        warm/cool toned, am warm/cool/neutral`,
+        warm cool, define/mean/find/know undertone, warm/cool/neutral undertone/toned, veins,
+        color season/analysis, autumn/winter/spring palette, tan/burn easily warm/cool,
+        am warm/cool/neutral`,
       answer: ({ facts: { coloring } }) =>
         say(
           'Undertone is the hue of your skin, apart from how light or deep it is: golden is warm, pink is cool, and in between is neutral.',
@@ -57,14 +56,12 @@ export const COLORS: TopicGroup = {
       question: 'What colors work for an interview or a wedding?',
       asks: `
         color/wear/shirt interview/wedding/office/formal/work, color/navy/charcoal tie/blazer,
-        navy charcoal/gray suit, wear/color funeral/prom, which/color tie`,
+        navy charcoal/gray suit, wear/color funeral/prom`,
       answer: 'A dark suit with a pale shirt is right almost anywhere.',
       link: 'color',
       colors: 'navy, off white, white, light blue, charcoal, maroon',
       notes: {
         tie: 'Choose a plain tie, darker than your shirt, in one of your deeper colors.',
-        'summer/july/june/august/beach/outdoors':
-          'In summer, a lighter suit in linen or cotton works too.',
       },
     },
     {
@@ -79,8 +76,8 @@ export const COLORS: TopicGroup = {
       question: 'Which colors suit fair or deep skin?',
       asks: `
         color/wear/shirt/clothes pale/fair/light/dark/deep/brown/olive/tan skin,
-        color/wear ginger/redhead/blond/blonde/pale, color/wear/clothes gray/red/dark hair,
-        contrast, color go/suit gray/red/dark/blond hair`,
+        color/wear ginger/redhead/blond/pale, color/wear/clothes gray/red/dark hair, contrast,
+        color go/suit gray/red/dark/blond hair`,
       answer:
         'Aim for contrast with your skin: deeper colors on fair skin, and light or rich, bright ones on deep skin. Shades close to your own skin wash you out.',
       link: 'color',
@@ -89,10 +86,11 @@ export const COLORS: TopicGroup = {
     {
       question: 'How do I put colors together?',
       asks: `
-        color/clothes match/combine/together/pair, goes navy/olive/brown/gray,
-        capsule/basic/neutral clothes, neutrals, goes with shirt, color clash, pattern/stripes,
-        mix navy/black/brown black/navy/brown, goes chinos/trousers/pants,
-        color combos/combinations, easy combos, what goes with what, colorblind/colourblind`,
+        color/clothes match/combine/together/pair,
+        goes navy/olive/brown/gray/chinos/trousers/pants, capsule/neutral clothes, neutrals,
+        goes with shirt, color clash/combos/combinations, pattern/stripes,
+        mix navy/black/brown black/navy/brown, easy combos, what goes with what,
+        colorblind/colourblind, goes trousers`,
       answer: 'Keep to three colors: two neutrals as a base, and one of your best near the face.',
       link: 'color',
       colors: 'navy, off white, gray, beige, tan',

@@ -8,11 +8,10 @@ export const CUTS_BY_HAIR: TopicGroup = {
     {
       question: 'Which haircut works for thinning hair?',
       asks: `
-        haircut/cut thinning/thin/fine hair, style thinning, wear hair thinning,
-        thinning/thin/balding top, hide/disguise/cover thinning/balding, haircut/cut balding,
-        haircut/cut losing/loss hair, scalp showing through, hair getting thin/thinner,
-        thinning front, wispy/sparse hair/top, thinning cut, thinning sidepart/quiff/fringe,
-        losing top, long thin, fade/cut/haircut make thin hair look thicker/fuller`,
+        haircut/cut thinning/fine/losing/loss hair, style thinning, wear hair thinning,
+        thinning/balding/losing top, hide/disguise/cover thinning/balding, haircut/cut balding,
+        scalp showing through, hair getting thin/thinner, thinning front/cut/sidepart/quiff/fringe,
+        wispy/sparse hair/top, long thin, fade/cut/haircut make thin hair look thicker/fuller`,
       answer:
         'With thinning hair, go shorter, and keep the sides shorter than the top so that it looks fuller beside them. Ask for no thinning shears, and use a matte product.',
       styles: 'haircut',
@@ -21,10 +20,9 @@ export const CUTS_BY_HAIR: TopicGroup = {
       question: 'Which haircut works with a receding hairline?',
       asks: `
         receding, haircut/cut/style/hide receding hairline, widows peak,
-        high/uneven/bad/mature hairline, hairline going/moving back, haircut/cut temples,
-        m shaped hairline, norwood, haircut/cut norwood, haircut/cut hairline,
-        corners/temples creeping/going/moving back, hairline buzz/fringe/hide, hairline,
-        hair receding, corners/temples going/thin/go`,
+        high/uneven/bad/mature/haircut/cut hairline, haircut/cut temples/norwood,
+        m shaped hairline, norwood, corners/temples creeping/going/moving back,
+        hairline buzz/fringe/hide, hairline, corners/temples going/thin`,
       answer:
         'Work with a receding hairline. Short, broken texture softens the corners, while long hair pulled across or back shows more.',
       styles: 'haircut',
@@ -32,8 +30,8 @@ export const CUTS_BY_HAIR: TopicGroup = {
     {
       question: 'Which haircut hides a thin crown?',
       asks: `
-        thin/thinning/balding crown, hide/cover/haircut/cut bald spot/patch,
-        bald spot/patch back head, crown see through, haircut/cut/style crown, crown shows/showing`,
+        thin/balding/haircut/cut/style crown, hide/cover/haircut/cut bald spot/patch,
+        bald spot/patch back head, crown see through, crown shows`,
       answer:
         'While the spot is small, keep 1 to 2 inches (3 to 5 cm) of texture around the crown, with a short back to cut the contrast. Once it is wider than your palm, clippers all over look cleaner than covering it.',
       styles: 'haircut',
@@ -45,10 +43,10 @@ export const CUTS_BY_HAIR: TopicGroup = {
     {
       question: 'Is it time to shave my head?',
       asks: `
-        time shave head, shave/buzz all off, bald suit/look, shaved head suit/look, pull off bald,
-        embrace/go bald, balding/thinning/receding shave off/head, just shave head, horseshoe,
-        time give up buzz/shave, wispy/thin take all off, not much/little/nothing left top,
-        take clippers`,
+        shave/buzz all off, bald suit/look, shaved head suit/look, pull off bald, embrace/go bald,
+        balding/thinning/receding shave off/head, horseshoe, time give up buzz/shave,
+        wispy/thin take all off, not much/little/nothing left top, take clippers, just shave head,
+        give up buzz`,
       answer:
         'If you are tempted to take it all off, step down: a buzz cut at a number 3 or 2 for two weeks, then a 1, and only then a shaved head. It grows back half an inch a month. If you spend your mornings arranging it to cover, it is time to try.',
       styles: ['buzz-cut', 'shadow-shave', 'clean-shave'],
@@ -66,9 +64,9 @@ export const CUTS_BY_HAIR: TopicGroup = {
     {
       question: 'Which haircut suits gray hair?',
       asks: `
-        haircut/cut/style gray/graying/silver hair, going gray, salt and pepper, embrace/keep gray,
-        gray temples, gray hair look good, haircut/cut gray, hair going silver/gray/white,
-        gone/fully/all gray, white/gray sides, salt pepper hair/cut, fully/all silver`,
+        haircut/cut/style gray/silver hair, going/embrace/keep/haircut/cut/gone/fully/all gray,
+        salt and pepper, gray temples, hair going silver/gray/white, white/gray sides,
+        salt pepper hair/cut, fully/all silver`,
       answer:
         'Gray looks best with a sharp outline, and short sides take most of it off the temples. Use a matte product, and conditioner, since gray hair is often wirier.',
       styles: 'haircut',
@@ -76,15 +74,15 @@ export const CUTS_BY_HAIR: TopicGroup = {
     {
       question: 'Which haircut suits curly hair?',
       asks: `
-        haircut/cut curly hair, haircut/cut/fade curls, curly top/fringe, broccoli,
-        keep/embrace curls, loose/tight curls cut`,
+        haircut/cut curly hair, haircut/cut/fade/keep/embrace curls, curly top/fringe, broccoli,
+        loose/tight curls cut`,
       answer:
         'Leave enough on top for each curl to form. Ask for curly hair to be cut dry and layered, without thinning shears, which cause frizz.',
       styles: 'haircut',
     },
     {
       question: 'Which haircut suits coily hair?',
-      asks: 'haircut/cut/style coily/afro hair, haircut/cut black men/guy, haircut 4 c hair',
+      asks: 'haircut/cut/style coily/afro hair, haircut/cut black men, haircut 4 c hair',
       answer: 'Coily hair holds whatever shape it is given. Ask to keep your natural hairline.',
       styles: 'haircut',
     },

@@ -8,10 +8,10 @@ export const HAIR_CARE: TopicGroup = {
     {
       question: 'How often should I wash my hair?',
       asks: `
-        often/daily wash/shampoo hair, often/daily shampoo, times week wash/shampoo,
-        wash hair too much, often wash curly/coily hair, overwash/overwashing,
-        wash every other day, wash hair twice, howlong without washing hair, wash less,
-        shampoo twice, twice/once week washing, shower twice hair`,
+        often/daily wash/shampoo hair, often/daily shampoo, wash hair too much,
+        often wash curly/coily hair, overwash, wash every other day, wash hair twice,
+        howlong without washing hair, wash less, shampoo twice, twice/once week washing,
+        shower twice hair`,
       ...telling('shampoo', 'often', 'when'),
     },
     {
@@ -24,9 +24,8 @@ export const HAIR_CARE: TopicGroup = {
     {
       question: 'Which shampoo should I use?',
       asks: `
-        shampoo, best/good/choose shampoo, sulfate/sulphate/silicones/parabens, 2/3 in 1,
-        two/three in one, soap/bodywash hair, cheap/expensive shampoo, shampoo bar,
-        switch/change shampoo, thickening/volumizing shampoo`,
+        shampoo, best/good/choose/cheap/expensive/switch/change/thickening/volumizing shampoo,
+        sulfate/sulphate/silicones/parabens, 2/3 in 1, soap/bodywash hair, shampoo bar`,
       answer:
         'Choose for your scalp: a light daily shampoo if it is oily, and a moisturizing or sulfate-free one if it is dry or your hair is curly or dyed. A 2-in-1 is fine on very short hair. Bar soap and body wash leave it rough.',
       about: 'shampoo',
@@ -35,12 +34,10 @@ export const HAIR_CARE: TopicGroup = {
       question: 'What is the right way to wash my hair?',
       asks: `
         how/properly wash hair, shampoo conditioner first/order/before/after,
-        hot/cold water/shower hair, hair care routine, take care hair, healthy hair/scalp,
+        hot/cold water/shower hair, hair care routine, healthy hair/scalp,
         scalp massage/scrub/care, towel dry hair, rinse cold water,
         rubbing/microfibre/microfiber towel`,
-      answer:
-        'Soak it with warm water, massage a coin-sized amount of shampoo into the scalp with your fingertips, and rinse well. Conditioner comes second, on the lengths. Blot it dry, since wet hair breaks when rubbed.',
-      about: 'shampoo',
+      ...telling('shampoo', 'how', 'amount', 'when'),
     },
     {
       question: 'What helps greasy hair?',
@@ -65,11 +62,11 @@ export const HAIR_CARE: TopicGroup = {
     {
       question: 'What helps dry, rough hair?',
       asks: `
-        dry/rough/brittle/damaged/straw/dull hair, hair soft/softer/moisturize, split ends,
-        hair mask/oil, argan/coconut oil hair, breakage, deep conditioner, heat damage,
-        hair hay/frazzled/fried/crispy/coarse, brushing damage, hair breaking/snapping, ends dry,
-        hair shiny/shinier healthy, hair feels dead/thirsty, hot oil, protein moisture,
-        healthy growing`,
+        dry/rough/brittle/damaged/straw/dull hair,
+        hair soft/softer/moisturize/mask/oil/hay/frazzled/fried/crispy/coarse/breaking/snapping,
+        split ends, argan/coconut oil hair, breakage, deep conditioner, heat/brushing damage,
+        ends dry, hair shiny/shinier healthy, hair feels dead/thirsty, hot oil, protein moisture,
+        healthy growing, dry bleaching`,
       answer:
         'Shampoo less often, condition every time, and turn down the heat of the shower and dryer. Add a weekly mask, or a leave-in or two drops of oil on damp ends. Split ends can’t be mended, only trimmed.',
       about: 'conditioner',
@@ -84,8 +81,8 @@ export const HAIR_CARE: TopicGroup = {
     {
       question: 'What can I do about flakes in my hair?',
       asks: `
-        dandruff, flakes/flaky hair/scalp/shoulders, dry/itchy scalp, dandruff shampoo, flakes,
-        stop flakes, flakes shirt/clothes/collar, snow/snowy shoulders`,
+        dandruff, flakes hair/scalp/shoulders/shirt/clothes/collar, dry/itchy scalp,
+        dandruff shampoo, flakes, stop flakes, snow/snowy shoulders`,
       answer:
         'Light flakes are often dried product or too few washes. Wash regularly, rinse well, and try an everyday dandruff shampoo as its label says. If your scalp is red or sore, or it lasts a month, ask a pharmacist or doctor.',
       about: 'dandruffShampoo',
@@ -110,8 +107,8 @@ export const HAIR_CARE: TopicGroup = {
       question: 'Should I wash my hair after the gym or pool?',
       asks: `
         wash/shampoo/rinse hair gym/workout/sweat/exercise/running, chlorine,
-        hair swimming/pool/swim/ocean, hair smells, hair sea/beach/sun,
-        protect hair sea/sun/pool, gym wash every time, sweaty hair, gym shampoo daily/time,
+        hair swimming/pool/ocean/smells/sea/beach/sun, protect hair sea/sun/pool,
+        gym wash every time, sweaty hair, gym shampoo daily/time,
         gym/workout/train morning/daily hair`,
       answer:
         'After a workout, a good rinse is enough on most days. Before swimming, soak your hair in fresh water so it takes up less chlorine or salt, then shampoo and condition afterward.',
@@ -126,15 +123,15 @@ export const HAIR_CARE: TopicGroup = {
         care/moisturize/wash/hydrate curly/coily/afro/locs/braids, cowash, co wash, no poo,
         water only hair, stop using shampoo, detangle/tangles/knots, 4 c dry/moisture,
         keep moisture, look after/maintain twists/locs/braids/afro/curls,
-        care/wash/moisturize twists, never/not use shampoo, quit/skip shampoo, porosity,
-        wash cornrows/braids/twists/locs, wash/shampoo twists/locs/braids`,
+        care/wash/moisturize twists, never/not use shampoo, skip shampoo, porosity,
+        wash/shampoo twists/locs/braids, afro/locs/twists dry`,
       answer:
         'Keep them moist. Shampoo about weekly, since water or conditioner alone won’t clean the scalp for long. Detangle with conditioner in and a wide comb, add a leave-in while wet, and let it dry before sleeping on satin.',
       about: 'leaveIn',
     },
     {
       question: 'What does leave-in conditioner do?',
-      asks: 'leavein, leavein conditioner, hair oil/serum use',
+      asks: 'leavein conditioner, hair oil/serum use',
       ...telling('leaveIn', 'what', 'why', 'how', 'amount'),
     },
     {
@@ -156,8 +153,8 @@ export const HAIR_CARE: TopicGroup = {
     {
       question: 'How fast does hair grow?',
       asks: `
-        fast/faster/quickly/quicker hair grow, rate/speed hair growth, rate growth,
-        howlong hair grow, hair grow month/year, cutting hair grow faster/thicker`,
+        fast/faster/quickly/quicker/howlong hair grow, rate/speed hair growth, rate growth,
+        hair grow month/year, cutting hair grow faster/thicker`,
       answer:
         'About half an inch (1.25 cm) a month, or 6 inches a year. Trims and shampoos don’t speed that up. You can keep more of the length by conditioning and going easy on heat.',
       cue: cue`
@@ -170,8 +167,8 @@ export const HAIR_CARE: TopicGroup = {
     {
       question: 'Should I dye my hair?',
       asks: `
-        dye/bleach hair, dye/cover/hide/pluck gray, highlights, go blond/blonde/platinum, box dye,
-        hair dye, dye black/brown/darker`,
+        dye/bleach hair, dye/cover/hide/pluck gray, highlights, go blond/platinum, box dye,
+        dye black/brown/darker, blonde/platinum`,
       answer:
         'For gray, a demi-permanent blend a shade lighter than your own looks most natural and fades without a line. Do the box’s patch test 48 hours before. Leave bleach and highlights to a salon.',
       about: 'dye',
@@ -188,8 +185,8 @@ export const HAIR_CARE: TopicGroup = {
     {
       question: 'How do I look after a shaved head?',
       asks: `
-        care/wash/shampoo bald/shaved head, shampoo bald/buzz, use/put bald/shaved head,
-        put on scalp/head`,
+        care/wash/shampoo/use/put bald/shaved head, shampoo bald/buzz, put on scalp/head,
+        care shaved head`,
       answer:
         'Treat it like your face: a gentle wash, a light moisturizer, and SPF 30 or a hat whenever you are outside. A matte sunscreen keeps the shine down.',
       about: 'sunscreen',

@@ -10,9 +10,8 @@ export const HAIR_PRODUCTS: TopicGroup = {
     {
       question: 'Which hair product should I use?',
       asks: `
-        product, hair/styling product, product use/best/recommend/buy, put in hair,
-        product thick/straight/short/fine hair, product haircut/buzz/crew, hair brand,
-        stuff for hair, product beginner`,
+        product, hair/styling product, product use/best/recommend/buy/haircut/buzz/crew/beginner,
+        put in hair, product thick/straight/short/fine hair, hair brand, stuff for hair`,
       ...telling('paste', 'which', 'amount'),
       link: 'hairProfile',
     },
@@ -29,18 +28,20 @@ export const HAIR_PRODUCTS: TopicGroup = {
       question: 'How do I apply hair product?',
       asks: `
         apply/howmuch product/clay/wax/paste/pomade/gel,
-        product/clay/wax/pomade/gel wet/damp dry hair, style wet dry,
-        clay/wax/paste drags/clumps/clumpy, before after drying, too much product, emulsify,
-        work product in, mix/layer two products`,
-      answer:
-        'Rub a pea-sized amount between your palms until it disappears. Work it in from back to front and down to the roots, then shape. Clay, wax and paste go into dry hair, and pomade, gel and cream into damp.',
+        product/clay/wax/pomade/gel wet/damp dry hair, clay/wax/paste drags/clumps/clumpy,
+        before after drying, emulsify, work product in, mix/layer two products, too much product`,
+      ...telling('paste', 'amount', 'how'),
+      notes: {
+        'wet/damp dry':
+          'Clay, wax and paste go into dry hair, and pomade, gel and cream into damp.',
+      },
     },
     {
       question: 'How do I get hold without shine?',
       asks: `
         matte, hold without/no shine,
         product/gel/wax/pomade oily/shiny/crunchy/stiff/sticky/flakes, natural finish,
-        gel/product white bits/flakes/residue`,
+        gel/product white flakes/residue, hair look wet, white bits gel`,
       answer:
         'Use matte clay or texture powder on fully dry hair. If it looks greasy, stiff or flaky, there is too much in it: halve the amount, and don’t comb it once it has set.',
       about: 'clay',
@@ -48,14 +49,13 @@ export const HAIR_PRODUCTS: TopicGroup = {
     {
       question: 'How do I make my style last all day?',
       asks: `
-        hair/style hold/last/stay all day, hair/quiff/style falls/drops/collapses/flops,
-        stay place/up, hairspray, hair wind/windy/sweat, strong hold,
-        hair ruined/wrecked/mess commute/cycle/walk/afternoon/lunch,
-        pomade/wax/clay/gel/product stops/loses/not hold, hold hours, front not stay up,
-        loses shape, hair by lunch/lunchtime/midday/noon, hour collapses/drops/flops,
-        quiff/pompadour/style dies/collapses/drops, best/strong hold,
-        hold rain/sweat/humidity/heat, nothing holds, sweat kills/ruins style, melts product,
-        fringe drooping/drops, not stay, keep/stay up allday, allday, sweating/sweat product`,
+        hair/quiff/style falls/drops/collapses/flops, stay place/up, hairspray,
+        hair wind/windy/sweat, hair ruined/wrecked/mess commute/cycle/walk/afternoon/lunch,
+        pomade/wax/clay/gel/product stops/loses/not hold, hold hours/rain/sweat/humidity/heat,
+        front not stay up, loses shape, hair by lunch/lunchtime/midday/noon,
+        hour collapses/drops/flops, quiff/pompadour/style dies/collapses/drops, best/strong hold,
+        nothing holds, sweat kills/ruins style, melts/sweating product, fringe drooping/drops,
+        not stay, allday`,
       answer:
         'Hold comes from drying it into shape. Blow-dry it where you want it, set it with ten seconds of cool air, then add a little product. Finish with hairspray from a foot away. More wax only weighs it down.',
       about: 'hairspray',
@@ -85,16 +85,14 @@ export const HAIR_PRODUCTS: TopicGroup = {
     },
     {
       question: 'Is water-based or oil-based pomade better?',
-      asks: 'water/oil based, water/oil based pomade, hold washes out easy',
+      asks: 'water/oil based, hold washes out easy',
       answer:
         'Water-based rinses out and sets firmer, so start there. Oil-based stays combable all day and shines more, but takes several washes to remove and can clog skin along the hairline.',
       about: 'pomade',
     },
     {
       question: 'Can I style my hair without product?',
-      asks: `
-        style/hair without/no product, hate product hair, style/hold without gel/wax,
-        no product look`,
+      asks: 'hate product hair, style/hold without gel/wax, no product look',
       answer:
         'Without product, brush it into place while damp, blow-dry it in that direction and finish on cool. Tell your barber that you use nothing, so the cut follows the way your hair falls.',
       about: 'blowDry',

@@ -10,17 +10,16 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I style my hair?',
       asks: `
-        how style hair/haircut, styling tips/basics, quick/fast style hair morning,
-        comb/brush hair, comb/brush fingers`,
+        how style hair/haircut, styling tips, quick/fast style hair morning,
+        comb/brush hair/fingers`,
       answer:
         'Dampen it, dry it in the direction you want it to sit, then work in a pea-sized amount of product from back to front. Use fingers for texture, a comb for a neat finish and a vent brush for lift.',
     },
     {
       question: 'How do I recreate my barber’s finish at home?',
       asks: `
-        recreate/replicate/copy hair/barber/style, never look same barber, hair home barber,
-        hair after first wash, look like shop/barber left, great/good leave barber,
-        barber next day`,
+        recreate/replicate/copy hair/barber/style, hair after first wash,
+        look like shop/barber left, great/good leave barber, barber next day, never like barber`,
       answer:
         'The difference is nearly always the dryer. Dry it into shape first, and use product only to finish. Next visit, ask your barber to talk you through it, and note which product they use and how much.',
       about: 'blowDry',
@@ -28,7 +27,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I get more volume?',
       asks: `
-        volume, hair flat/limp/lifeless, hair lift/height/fluffy,
+        volume, hair flat/limp/lifeless/lift/height/fluffy,
         make thin/fine hair look thicker/fuller, hair look thicker/fuller,
         how style thin/fine hair, hair lies flat head, lift roots, floppy hair, height front`,
       answer:
@@ -38,8 +37,8 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I blow-dry my hair?',
       asks: `
-        blowdry, blowdry hair, heat protectant, round/vent brush,
-        blowdry heat/setting/cold/direction, cool shot, blowdry order`,
+        blowdry, blowdry hair/heat/setting/cold/direction/order, heat protectant, round/vent brush,
+        cool shot`,
       ...telling('blowDry', 'how', 'often'),
     },
     {
@@ -53,17 +52,15 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       question: 'How do I get a messy, textured look?',
       asks: `
         messy/tousled/piecey/spiky, get/add texture hair, style/product crop/fringe,
-        style textured crop/fringe, fringe splits/separates/forward,
-        effortless/undone/choppy look, separation, bedhead look, fringe gaps/clumps`,
+        fringe splits/separates/forward/gaps/clumps, effortless/undone/choppy/bedhead look,
+        separation`,
       answer:
         'Rough-dry it forward with your fingers, over sea salt spray if you have it. Rub a little matte clay through dry hair, then pinch and twist small pieces in different directions. Leave the comb alone.',
       about: 'clay',
     },
     {
       question: 'How do I style a fringe?',
-      asks: `
-        fringe splits/separates/gaps/drops/style, style/push/go forward, fringe not sit,
-        fringe eyes`,
+      asks: 'fringe splits/separates/gaps/drops/style/eyes, style/push/go forward, fringe not sit',
       answer:
         'Wet it, then blow-dry it forward while brushing it left and right, which takes out the split. Finish with a little clay or texture powder on the ends only, since product at the roots makes it stringy.',
       about: 'clay',
@@ -80,7 +77,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       question: 'How do I train my hair to go one way?',
       asks: `
         train hair/back/backwards/side/part, push/sweep/swept back/side/over stay, falls forward,
-        wet look, swoop front`,
+        swoop front, teach hair, only goes forward`,
       answer:
         'Comb it that way while damp, blow-dry it in place and finish on cool, then hold it with a little pomade or cream. Do the same each day, and it settles in 2 to 4 weeks. If it still falls, it needs more length.',
       about: 'blowDry',
@@ -88,9 +85,10 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I tame a cowlick?',
       asks: `
-        cowlick, double crown, hair/crown/sides sticks/sticking/stands/poof/puff up/out,
+        cowlick, double crown, hair/crown/sides sticks/stands/poof/puff up/out,
         hair lie/lay flat/down, bed head/hair, bedhead, flatten, sticky up, tuft,
-        hair pokes/spikes out, wake up hair, crown swirl, back sticks up, springs back`,
+        hair pokes/spikes out, wake up hair, crown swirl, back sticks up, springs back,
+        back stands up`,
       answer:
         'Wet it at the root, since that is where the bend is. Blow-dry it left, then right, then the way you want it, and hold it down under cool air. The same resets bed hair. For a stubborn one, ask your barber to leave it longer, for weight, or to cut it very short.',
       about: 'clay',
@@ -124,8 +122,8 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I control frizz?',
       asks: `
-        frizz, flyaways, hair humid/humidity/rain, tame/control hair, puffy/poofy/unruly/wild hair,
-        fringe/hair curl rain/damp, hair mushroom/helmet/triangle/bushy, humidity, poof humidity,
+        frizz, flyaways, hair humid/rain/mushroom/helmet/triangle/bushy,
+        tame/control/puffy/unruly/wild hair, fringe/hair curl rain/damp, humidity,
         dries puffy/fluffy/frizz, puffy after shower/wash, static, poof/puff up,
         hair turns triangle/mushroom`,
       answer:
@@ -135,10 +133,10 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I style curly or wavy hair?',
       asks: `
-        style/product/defined/enhance curly/wavy, style/product curly/wavy hair, curl cream,
-        diffuser, scrunch, curls pop, waves/curls defined/define, refresh/revive curls,
-        curls clump/crunchy/gel/mousse, second day curls, bring out waves/curls, plopping,
-        curls wet dry, curls bounce/limp/flat, waves show, fix curls morning`,
+        style/product/defined/enhance curly/wavy, curl cream, diffuser, scrunch,
+        curls pop/clump/crunchy/gel/mousse/bounce/limp/flat, waves/curls defined/define,
+        refresh/revive curls, second day curls, bring out waves/curls, plopping, curls wet dry,
+        waves show, fix curls morning`,
       answer:
         'Scrunch curl cream into soaking-wet hair, or a light mousse for waves. Air-dry or use a diffuser on low, and keep your hands off until it is dry. Never brush it dry. Revive it the next morning with a little water.',
       about: 'curlCream',
@@ -146,8 +144,8 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I get 360 waves or sponge coils?',
       asks: `
-        360 waves, get waves, durag, sponge, twists/coils how, pick afro, wolfing, wave brush/cap,
-        twist out, afro pick/shape, finger coils, lay edges`,
+        360/get waves, durag, sponge, twists/coils how, wolfing, wave brush/cap, twist out,
+        afro pick/shape, finger coils, lay edges`,
       answer:
         'For waves, brush short, moisturized hair out from the crown for ten minutes a day and sleep in a durag. Expect 4 to 8 weeks. For coils, add cream to 1 to 2 inches of damp hair and circle a sponge lightly, one way only.',
       about: 'leaveIn',
@@ -155,8 +153,8 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I wear long hair neatly?',
       asks: `
-        style long/longer/medium hair, tie hair/bun/ponytail, hair out of face/eyes, headband,
-        how bun/ponytail, hair tie/band, tuck ears, tie long hair, tie back, tie up`,
+        style long/longer/medium hair, tie hair/bun/ponytail/back/up, hair out of face/eyes,
+        headband, how bun/ponytail, hair tie/band, tuck ears, hair falling face`,
       answer:
         'Work a light cream through damp hair, push it back and let it dry behind your ears. Tie it loosely with a fabric band and move the spot around, since daily tight pulling strains the hairline.',
       about: 'stylingCream',
@@ -164,17 +162,13 @@ export const HAIR_TECHNIQUE: TopicGroup = {
     },
     {
       question: 'Should I straighten or perm my hair?',
-      asks: 'perm, straighten/straightener, flat iron, keratin/relaxer',
+      asks: 'perm, straighten, flat iron, keratin/relaxer',
       answer:
         'Try the washable version first: a dryer and brush to straighten, or salt spray for wave. Use a flat iron only on dry hair, on low, with a protectant. Perms and relaxers last about 3 months on short hair and are a job for a salon.',
       more: {
         lasts: 'A perm or relaxer lasts about 3 months on short hair.',
         length: 'A perm needs at least 3 inches (8 cm).',
         diy: 'Leave perms and relaxers to a salon: the chemicals can burn the scalp.',
-      },
-      notes: {
-        'need perm':
-          'Try salt spray and a dryer first. A perm is worth it only if your hair is too straight to hold any bend.',
       },
     },
   ],

@@ -13,12 +13,10 @@ export const CHOOSING_A_CUT: TopicGroup = {
       asks: `
         haircut, haircut/cut/style suit/best/good/recommend, haircut/cut/style/hair faceshape/face,
         haircut/cut/style/hair oval/round/square/rectangle/diamond/heart/triangle face,
-        haircut/cut get, haircut/cut/style suit faceshape, haircut/cut ideas,
-        haircut/cut based scan/result, haircut long face, haircut square/wide/strong jaw,
-        next cut/haircut, haircut/cut fit, cut/haircut go for, wear hair, hair face,
+        haircut/cut get/ideas/fit/need, haircut/cut based scan/result, haircut long face,
+        haircut square/wide/strong jaw, next cut/haircut, cut/haircut go for, wear hair,
         haircuts app pick/recommend, what do with hair, hair options, top/best 3/5 haircut/cut,
-        give/list/rank/show haircut/cut, haircut/cut need, style aim, next time get,
-        haircut/cut women/girls like`,
+        give/list/rank/show haircut/cut, style aim, next time get, haircut/cut women/girls like`,
       answer: '',
       leadsTo: ['What do I say to my barber?'],
       styles: 'haircut',
@@ -26,8 +24,8 @@ export const CHOOSING_A_CUT: TopicGroup = {
     {
       question: 'Which haircuts should I avoid?',
       asks: `
-        haircut/cut/style avoid/worst/skip, haircut/cut/style stay away, haircut/cut not suit,
-        haircut/cut avoid faceshape/face, haircut/cut/style steer clear`,
+        haircut/cut/style avoid/worst/skip, haircut/cut/style stay away,
+        haircut/cut/style steer clear`,
       answer: '',
       styles: 'haircut',
     },
@@ -36,12 +34,12 @@ export const CHOOSING_A_CUT: TopicGroup = {
       asks: `
         low maintenance/effort, easy/easiest/lazy/simple/practical haircut/cut,
         haircut/cut no/zero/without/not styling/product/effort, haircut/cut wash and go,
-        haircut/cut gym/sport/helmet/summer/running, haircut/cut grows out well,
-        haircut/cut hot weather, least upkeep, not bothered styling, haircut/cut hat/helmet/cap,
-        haircut/cut leave/last months/longest, hard hat, trim helmet, towel dry leave/go,
-        roll out bed haircut, no fuss/faff, fuss free, haircut/cut swimming, under cap/hat/helmet,
-        looks good grows out, survives helmet, not spend time hair, no time hair morning,
-        towel dry haircut/cut, haircut/cut not touch, no time fuss, not want styling hair`,
+        haircut/cut gym/sport/helmet/summer/running/hat/cap/swimming, haircut/cut grows out well,
+        haircut/cut hot weather, least upkeep, not bothered styling,
+        haircut/cut leave/last months/longest, hard hat, trim/survives helmet,
+        towel dry leave/go/haircut/cut, roll out bed haircut, no fuss/faff, fuss free,
+        under cap/hat/helmet, not spend time hair, no time hair morning, haircut/cut not touch,
+        not want styling hair, no time fuss, haircut needs nothing`,
       answer:
         'The lowest maintenance is a cut that takes about a minute in the morning and has no skin fade to keep sharp.',
       styles: [
@@ -74,9 +72,9 @@ export const CHOOSING_A_CUT: TopicGroup = {
         change/switch haircut/hair, trendy/popular/modern/trending/cool haircut/cut,
         fancy/need/time change, same haircut/cut/sides years/school,
         haircut/cut more attractive/handsome, hate hair, hottest/latest haircut, haircut right now,
-        different look, bowl cut, sick/bored/tired quiff/fade/buzz/crop/fringe next,
-        always had same, time change, never had anything, makeover, trending/trend, change ideas,
-        new style, fresh start, shapeless/mop`,
+        bowl cut, sick/bored/tired quiff/fade/buzz/crop/fringe next, always had same,
+        never had anything, makeover, trending, change ideas, fresh start, shapeless/mop,
+        same trim bored`,
       answer:
         'Change one thing at a time: the sides, the direction of the front, or an inch on top. Hair grows about half an inch a month, so go longer than you think on the first try.',
       styles: 'haircut',
@@ -87,9 +85,9 @@ export const CHOOSING_A_CUT: TopicGroup = {
       asks: `
         haircut/cut/hair age/older/younger/mature/teenager/teen, haircut/cut year old,
         too old haircut/fade/hair, haircut baby face, haircut/cut 20/30/40/50/60 s,
-        haircut/cut dad/grandad/student/school/college, middle aged, too old/young,
-        haircut 35/42/48/52/55/65/70, style/haircut/cut over 40/50/60/70,
-        haircut/cut forties/fifties/sixties, turning 30/40/50/60`,
+        haircut/cut dad/grandad/student/school/college/forties/fifties/sixties, middle aged,
+        too old/young, haircut 35/42/48/52/55/65/70, style/haircut/cut over 40/50/60/70,
+        turning 30/40/50/60`,
       answer:
         'Choose by the hair you have today and not by your age: no cut has an age limit. Neat edges read as more mature, and loose texture as younger. As hair gets finer, shorter usually looks fuller.',
       styles: 'haircut',
@@ -99,9 +97,9 @@ export const CHOOSING_A_CUT: TopicGroup = {
       asks: `
         haircut/cut/hair face slimmer/thinner/leaner/longer,
         haircut/cut/hair chubby/fat/wide face/cheeks, haircut/cut double/weak chin,
-        haircut/cut sharper/defined jaw, haircut/cut less round, haircut look taller,
-        haircut/cut heavier/bigger/overweight/heavy/fat, haircut/cut jaw,
-        face look slimmer/thinner/longer, slim face, less round/chubby face`,
+        haircut/cut sharper/defined jaw, haircut look taller,
+        haircut/cut heavier/bigger/overweight/heavy/fat/jaw, face look slimmer/thinner/longer,
+        slim face, less round/chubby face`,
       answer:
         'Short sides, square corners and some height on top make a face look slimmer. Bulk over the ears does the opposite.',
       styles: [
@@ -140,8 +138,8 @@ export const CHOOSING_A_CUT: TopicGroup = {
     {
       question: 'Which haircut suits a high forehead?',
       asks: `
-        big/high/tall/wide forehead, haircut/cut/hide/cover forehead, fivehead,
-        forehead fringe/cover, haircut small/low/narrow forehead`,
+        big/high/tall/wide/haircut/cut/hide/cover forehead, fivehead, forehead fringe/cover,
+        haircut small/low/narrow forehead, five head`,
       answer:
         'Bring a little hair forward to break up the forehead, and ask for the edge to be point-cut so that it looks light and not blunt. Hair pushed up or back shows more of it.',
       styles: FRINGES,
@@ -149,8 +147,8 @@ export const CHOOSING_A_CUT: TopicGroup = {
     {
       question: 'Which haircut works with ears that stick out?',
       asks: `
-        ears stick out, big/prominent/protruding ears, haircut/cut/hide/cover ears, jug ears,
-        ears fade/buzz, ears short sides, ears look`,
+        ears stick out, big/prominent/protruding/haircut/cut/hide/cover/jug ears,
+        ears fade/buzz/look, ears short sides`,
       answer:
         'Leave a little weight at the sides, about a number 4 (13 mm), and keep any fade low. That fills the gap between ear and head, while bare sides draw the eye to the ears.',
       styles: [
@@ -171,7 +169,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
       asks: `
         haircut/cut big/small/flat/bumpy/pointy/egg head, flat back head,
         haircut/cut/hair scar/birthmark, haircut/cut big nose, haircut/cut long/short neck,
-        big/small/flat/wide head, head shape`,
+        big/small/flat/wide head, head shape, scar fade/head/buzz, lumpy/bumpy head/skull`,
       answer:
         'A barber leaves weight where the head is flat or scarred and goes closer where it is full. A number 4 (13 mm) or longer covers most scars and bumps. Point out what you have in mind, and keep any fade below it.',
     },
@@ -187,9 +185,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
     },
     {
       question: 'Which haircut works with glasses?',
-      asks: `
-        haircut/cut/hair/fringe with glasses, wear glasses haircut/cut, glasses sides/sideburns,
-        wear glasses`,
+      asks: 'haircut/cut/hair/fringe with glasses, glasses sides/sideburns, wear glasses',
       answer:
         'Glasses work with any cut. Keep the sides neat where the arms sit, and any fringe above the frames. Bring them to the barber, so that you can check the sideburns with them on.',
       styles: 'haircut',
@@ -197,10 +193,9 @@ export const CHOOSING_A_CUT: TopicGroup = {
     {
       question: 'Which fade height suits my face?',
       asks: `
-        low/mid/high fade suit/best/better/get, low/mid/high fade face/faceshape,
-        low high fade suit/best/better/face, keep/leave length sides,
+        low/mid/high fade suit/best/better/get/face/faceshape, keep/leave length sides,
         sides longer/fuller/shorter suit, fade, fade/taper suit/good/work/get/try/best,
-        fade face/faceshape, pull off fade, which fade, fade long top`,
+        fade face/faceshape, pull off fade, fade long top`,
       answer: ({ family }) =>
         say(
           'A low fade keeps width and looks classic, and a high one adds height and looks sharper. Any of them needs the barber every 2 to 3 weeks.',
@@ -210,7 +205,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
     },
     {
       question: 'Would a fringe suit me?',
-      asks: 'fringe, fringe suit/good/work/get/try/best, fringe face/faceshape, pull off fringe',
+      asks: 'fringe, fringe suit/good/work/get/try/best/face/faceshape, pull off fringe',
       answer: ({ family }) =>
         say('A fringe shortens the face and covers the forehead.', forFace(family, FRINGE_ADVICE)),
       styles: FRINGES,
@@ -218,9 +213,8 @@ export const CHOOSING_A_CUT: TopicGroup = {
     {
       question: 'Should I go short or long?',
       asks: `
-        hair short or long, short/shorter hair suit, keep hair short grow, cut hair short,
-        go shorter, keep short let longer/grow, chop off, cut or grow, short long,
-        long hair chop/cut, chop`,
+        short/shorter hair suit, keep hair short grow, cut hair short, go shorter,
+        keep short let longer/grow, chop off, cut or grow, short long, long hair chop/cut, chop`,
       answer:
         'Short hair is quicker each morning but needs more visits. Long hair works best with medium or thick density, and thin hair looks fuller short.',
       styles: 'haircut',
@@ -229,7 +223,7 @@ export const CHOOSING_A_CUT: TopicGroup = {
       question: 'Would long hair suit me?',
       asks: `
         long/longer/medium hair suit, pull off long hair, shoulder/medium length hair/haircut,
-        long hair look good, long/longer hair work, long hair worth, long hair`,
+        long/longer hair work, long hair worth, long hair`,
       answer:
         'Long hair needs medium or thick density, some layers, and a year or more of growing.',
       styles: LONG_CUTS,
@@ -237,11 +231,11 @@ export const CHOOSING_A_CUT: TopicGroup = {
     {
       question: 'How do I grow my hair out?',
       asks: `
-        grow/growing hair out/long/longer, hair awkward/ugly stage/phase/length,
+        grow hair out/long/longer, hair awkward/ugly stage/phase/length,
         growing out buzz/fade/undercut/fringe/haircut, between stage, cut while/wait long/grow,
-        let grow buzz, hair transition, growing out buzz/fade/undercut, grow out shaved head,
-        awkward stage/phase buzz/hair, grow back, grow out, style while growing, growing months,
-        grow shoulders, awkward stage/phase haircut/hair`,
+        let grow buzz, hair transition, grow out shaved head,
+        awkward stage/phase buzz/hair/haircut, grow back/out/shoulders, style while growing,
+        growing months, between length, shoulder length from/get`,
       answer:
         'Let the top grow, and have only the neck and ears tidied every 8 to 10 weeks so the back doesn’t run ahead. Tell your barber the goal. Months 3 to 8 are the awkward part: push it back with a light cream.',
       more: {

@@ -13,7 +13,7 @@ export const OCCASIONS: TopicGroup = {
       question: 'How do I get ready for a date, a wedding or an interview?',
       asks: `
         look good/sharp/best/nice date/wedding/interview/prom/party,
-        ready/prepare/prep/groom/grooming/tips/plan date/wedding/interview/prom/event,
+        ready/prepare/prep/groom/tips/plan date/wedding/interview/prom/event,
         wedding/interview/date tomorrow/tonight/saturday/friday/weekend/week/month,
         getting married, night/day/morning before wedding/date/interview/prom, first date look`,
       answer:
@@ -62,7 +62,7 @@ export const OCCASIONS: TopicGroup = {
       question: 'How do I look my best in photos?',
       asks: `
         look good/best/better photo/headshot/camera/video/zoom, dating/profile/linkedin photo,
-        photo day/shoot/tomorrow`,
+        photo day/shoot/tomorrow, headshot`,
       answer:
         'Have your hair cut about a week before, tidy your neck and brows, use a matte product and blot any shine. Face a window, with the camera at eye level and a few steps away. Wear one solid color.',
       colors: 'navy, green, teal, red',

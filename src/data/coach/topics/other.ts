@@ -10,7 +10,7 @@ export const THE_APP: TopicGroup = {
     {
       question: 'What does Cloud Coach send?',
       asks: `
-        cloud coach/mode, local cloud, turn cloud, privacy, data private/safe/sold/sell/shared,
+        cloud coach/mode, local/turn cloud, privacy, data private/safe/sold/sell/shared,
         questions/chat private, ads, work offline`,
       answer:
         'Local answers are made on this device and work offline. Cloud is optional, and sends only your question, up to 10 routine step titles and your 7-day completion rate, with an anonymous ID. You can switch it off in Settings. There are no ads and no cross-app tracking.',
@@ -34,7 +34,7 @@ export const THE_APP: TopicGroup = {
     },
     {
       question: 'How do I make or share my card?',
-      asks: 'make/edit/change/share/send/create card, show card',
+      asks: 'make/edit/change/share/send/create/show card',
       answer:
         'Open any cut or beard and tap “Make it my card.” On the card you can change each length, add a line of your own, and share it with your barber as a picture or as text.',
       link: 'card',
@@ -44,7 +44,7 @@ export const THE_APP: TopicGroup = {
     },
     {
       question: 'How do I log a haircut?',
-      asks: 'log/record/save haircut/visit/trim, haircut log, add photo/note haircut',
+      asks: 'log/record/save haircut/visit/trim, add photo/note haircut',
       answer:
         'Tap “Log a haircut” on Home or on your card. It saves today’s visit with your card as it is, and you can add photos, the barber’s name and a note for next time. Home then shows when the next cut is due.',
       link: 'card',
@@ -71,7 +71,7 @@ export const THE_APP: TopicGroup = {
       asks: `
         book barber/appointment/haircut, barber near/nearby/nearest, virtual try,
         preview/simulate/render/generate haircut/beard/photo, show look like haircut/beard/buzz,
-        haircut on photo, show what look like, try on, see what look like`,
+        haircut on photo, show/see what look like, try on`,
       answer:
         'Chairnote doesn’t put styles on your photo, or find or book barbers. Each recommended style comes with a drawing and the words to say, which you can take to any shop.',
       link: 'haircut',
@@ -85,8 +85,7 @@ export const FINISHING_TOUCHES: TopicGroup = {
   topics: [
     {
       question: 'Which glasses suit my face?',
-      asks: `
-        glasses/frames suit/best/good, glasses/frames faceshape/face, glasses/frames go/work`,
+      asks: 'glasses/frames suit/best/good/faceshape/face/go/work, glasses shape',
       answer: ({ family }) =>
         say(
           'Choose frames as wide as your face, with your eyes near the middle of the lenses.',
@@ -99,7 +98,7 @@ export const FINISHING_TOUCHES: TopicGroup = {
     },
     {
       question: 'Which hats suit my face?',
-      asks: 'hat/cap/beanie suit/best/good, hat/cap/beanie face/faceshape',
+      asks: 'hat/cap/beanie suit/best/good/face/faceshape',
       answer: ({ family }) =>
         say(
           'Choose a crown about as wide as your cheekbones.',
@@ -119,7 +118,7 @@ export const FINISHING_TOUCHES: TopicGroup = {
     },
     {
       question: 'What belongs in a basic grooming kit?',
-      asks: 'grooming kit/essentials/tools/products, basic/starter kit, essentials buy',
+      asks: 'grooming kit/essentials/tools/products, starter kit, essentials buy',
       answer:
         'A face cleanser, a moisturizer, sunscreen, shampoo and conditioner, one styling product, a razor or a beard trimmer, nail clippers, tweezers and a nose trimmer. Drugstore ones are fine.',
     },

@@ -18,11 +18,11 @@ export const SCAN_RESULT: TopicGroup = {
     {
       question: 'What is my face shape?',
       asks: `
-        faceshape, scan/result say/mean/explain/show, my result/family, define/mean ${SHAPE},
-        ${SHAPE} face/faceshape mean, shape face, got ${SHAPE},
+        scan/result say/mean/explain/show, my result/family,
+        define/mean/got oval/round/square/rectangle/diamond/heart/triangle,
         app say oval/round/square/rectangle/diamond/heart/triangle,
-        diagnosed/classed/labeled/called ${SHAPE}, came out/back ${SHAPE}, ${SHAPE} result,
-        which family`,
+        diagnosed/classed/labeled/called oval/round/square/rectangle/diamond/heart/triangle,
+        came out/back oval/round/square/rectangle/diamond/heart/triangle`,
       answer: (him) =>
         say(
           tellFamily(him),
@@ -48,10 +48,12 @@ export const SCAN_RESULT: TopicGroup = {
     {
       question: 'What is a styling family?',
       asks: `
-        styling family, define/mean family, many/all/different/list faceshapes/families,
-        difference ${SHAPE}, faceshape matter, difference between ${SHAPE} ${SHAPE},
-        7/seven faceshapes/families, ${SHAPE} same ${SHAPE}, ${SHAPE} same, ${SHAPE} rare/common,
-        common faceshape, 7/seven shapes`,
+        styling/define/mean family, many/all/different/list/7/seven faceshapes/families,
+        difference oval/round/square/rectangle/diamond/heart/triangle, faceshape matter,
+        difference between oval/round/square/rectangle/diamond/heart/triangle oval/round/square/rectangle/diamond/heart/triangle,
+        oval/round/square/rectangle/diamond/heart/triangle same oval/round/square/rectangle/diamond/heart/triangle,
+        oval/round/square/rectangle/diamond/heart/triangle same/rare/common, common faceshape,
+        7/seven shapes`,
       answer:
         'It is a group of faces whose proportions suit similar cuts: an estimate, not an anatomical finding. Oval is balanced and rectangle is longer. Round and square are shorter, with a soft or an angular jaw. Heart, diamond and triangle carry their width at the forehead, cheekbones and jaw.',
       link: 'result',
@@ -59,20 +61,19 @@ export const SCAN_RESULT: TopicGroup = {
     {
       question: 'How does the scan choose my family?',
       asks: `
-        how scan work, scan/app measure/decide/calculate/determine, why ${SHAPE},
-        why faceshape/family, measurements/ratios/proportions,
-        how faceshape determined/calculated/worked, jaw/length cheek/width ratio, chin angle,
-        three/3/side photos/views/angles, turn head, why pick shape, use ai, long or wide scan`,
+        scan/app measure/decide/calculate/determine,
+        why oval/round/square/rectangle/diamond/heart/triangle/faceshape/family,
+        measurements/ratios/proportions, jaw/length cheek/width ratio, chin angle,
+        three/side photos/views/angles, turn head, why pick shape, use ai, long or wide scan`,
       answer: (him) => paragraphs(whyHisFamily(him), him.facts.face && tellFamily(him)),
       link: 'result',
     },
     {
       question: 'What does the confidence badge mean?',
       asks: `
-        confidence mean/score/badge/level/rating, high/medium/low confidence, why medium,
-        scan/result medium/high, scan/result confidence/confident, badge,
-        confidence calculated/worked, confidence, says low/medium/high, confidence percent/number,
-        medium bad`,
+        confidence mean/score/badge/level/rating/calculated/worked/percent/number,
+        high/medium/low confidence, why medium, scan/result medium/high/confidence/confident,
+        badge, confidence, says low/medium/high, medium bad, trust medium/confidence`,
       answer: ({ facts: { confidenceBand } }) =>
         say(
           'Confidence describes the photos and not your face: their light, sharpness and pose, and how well the three views agree.',
@@ -92,11 +93,10 @@ export const SCAN_RESULT: TopicGroup = {
     {
       question: 'Why would a scan abstain?',
       asks: `
-        abstain, why scan abstain/fail, scan failed/inconclusive/rejected/unsure,
-        no/not result/faceshape/family give/get, not measured/measure, scan not work/tell,
-        why no result, scan refuse/guess, why low confidence, not tell/show/give faceshape,
-        scan keeps low, gave no answer, not decide, kept rejecting, not read/detect/find face,
-        not get reading`,
+        abstain, why scan abstain/fail, scan failed/inconclusive/rejected/unsure/refuse/guess,
+        no/not result/faceshape/family give/get, not measured/decide, scan not work/tell,
+        why no result, why low confidence, not tell/show/give faceshape, scan keeps low,
+        gave no answer, kept rejecting, not read/detect/find face, not get reading`,
       answer: tellAbstention,
       link: 'scan',
       more: {
@@ -107,10 +107,10 @@ export const SCAN_RESULT: TopicGroup = {
     {
       question: 'How do I get a better scan?',
       asks: `
-        better/good/best/improve/tips scan, improve/higher/raise/increase confidence,
-        get high confidence, light/lighting scan, hold phone scan, how take scan,
-        scan distance/angle/camera/room, redo properly, lighting change/affect result/scan,
-        too dark light, do wrong scan, camera distortion`,
+        better/good/best/improve/tips/light scan, improve/higher/raise/increase confidence,
+        get high confidence, hold phone scan, scan distance/angle/camera/room, redo properly,
+        lighting change/affect result/scan, too dark light, do wrong scan, camera distortion,
+        hold phone, scan daylight`,
       answer:
         'Face a window in daylight, with no bright light behind you. Wipe the lens, take off glasses and hats, and push your hair back. Hold the phone at eye level, relax your mouth and turn your head slowly.',
       link: 'scan',
@@ -119,9 +119,8 @@ export const SCAN_RESULT: TopicGroup = {
       question: 'How accurate is the scan?',
       asks: `
         scan/result/faceshape accurate/reliable/wrong/trust/sure/correct/disagree,
-        says/said ${SHAPE} think/thought, app wrong, not think face oval/round/square,
-        scan guessing/random, another/other app said/says, barber says ${SHAPE}, reckon wrong,
-        ${SHAPE} sure, accurate, how confident/sure, am really ${SHAPE}, trust`,
+        app/reckon wrong, scan guessing/random, another/other app said/says, accurate,
+        how confident/sure, am really oval/round/square/rectangle/diamond/heart/triangle, trust`,
       answer:
         'It is an estimate from your measured proportions, and it abstains when the photos are poor. Faces don’t fall into neat boxes, so people often disagree about them. If yours seems off, scan again in daylight with your hair back, and trust the mirror.',
       link: 'result',
@@ -132,11 +131,13 @@ export const SCAN_RESULT: TopicGroup = {
     {
       question: 'Can I be between two families?',
       asks: `
-        between two faceshapes/families/shapes, between/close ${SHAPE},
+        between two faceshapes/families/shapes,
+        between/close oval/round/square/rectangle/diamond/heart/triangle,
         different/changed result/faceshape/family scan, result changed/different,
-        last/first time ${SHAPE} now, oval round/square, mix/both faceshapes,
-        ${SHAPE} last time ${SHAPE}, ${SHAPE} ${SHAPE} today/now, borderline, two results,
-        keeps changing, scanned twice, same do again, different answer`,
+        oval round/square, mix/both faceshapes,
+        oval/round/square/rectangle/diamond/heart/triangle last time oval/round/square/rectangle/diamond/heart/triangle,
+        oval/round/square/rectangle/diamond/heart/triangle oval/round/square/rectangle/diamond/heart/triangle today/now,
+        borderline, two results, keeps changing, scanned twice, same do again, different answer`,
       answer: (him) =>
         say(
           'Proportions run on a scale, so near a border a small change in angle or light can tip the result. Your styles are ranked by the proportions themselves, so they change little.',
@@ -148,9 +149,8 @@ export const SCAN_RESULT: TopicGroup = {
       question: 'Do a beard or glasses affect the scan?',
       asks: `
         beard/glasses/hair/hat/smile affect/change/mess/throw scan/result,
-        scan beard/glasses/hat/smile, shave before scan, take off glasses scan,
-        know/see/measure jaw beard, shaving change/affect result/scan, hair forehead matter,
-        beard/glasses throw off`,
+        scan beard/glasses/hat/smile, know/see/measure jaw beard,
+        shaving change/affect result/scan, hair forehead matter, beard/glasses throw off`,
       answer:
         'A full beard hides the jaw and can make it read longer or wider, a fringe hides the forehead, and glasses can shift the points around the eyes. Take glasses off, push your hair back and scan just after a trim.',
       link: 'scan',
@@ -159,8 +159,8 @@ export const SCAN_RESULT: TopicGroup = {
       question: 'Why does a tab say “Not enough evidence”?',
       asks: `
         enough evidence, skin/color/palette tab/section missing/locked/empty/unavailable,
-        why no/not palette, scan no/not color/skin, not see skin/color tab/guidance/results,
-        not get skin/color results, only haircut beard scan`,
+        not see skin/color tab/guidance/results, not get skin/color results,
+        only haircut beard scan`,
       answer: tellGaps,
       link: 'scan',
       cue: cue`
@@ -172,9 +172,9 @@ export const SCAN_RESULT: TopicGroup = {
     {
       question: 'When should I scan again?',
       asks: `
-        rescan, scan again, redo/retake/repeat/another/new/often scan,
-        faceshape change weight/age/time, lost/gained weight scan/rescan, new haircut scan,
-        scan expire, shape change older, medium redo/again, lose/gain weight scan`,
+        rescan, scan again/expire, redo/retake/repeat/another/new/often scan,
+        faceshape change weight/age/time, lost/gained weight scan/rescan, shape change older,
+        medium redo/again, lose/gain weight scan, old/earlier/previous scans`,
       answer:
         'Adult proportions change slowly, so one good scan lasts. Scan again after a real change in weight, after shaving off a beard, or to raise a Medium result to High. Earlier scans stay in History.',
       link: 'scan',

@@ -9,37 +9,38 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I get a close, comfortable shave?',
       asks: `
-        shave, how/properly/learn shave, close/closer/smooth/smoother shave, first time shaving,
-        shaving tips/technique/routine/steps, shave face, stubble after shaving, never shaved,
-        teach/show shave, shave quicker/faster/easier, baby smooth, start shaving,
-        rough after shave, never/nobody taught, hard press, quickest shave, shaving doing wrong,
-        stretch skin`,
+        shave, how/properly/learn/close/closer/smooth/smoother/teach/show/quickest shave,
+        first time shaving, shaving tips/technique/routine/steps, shave face/quicker/faster/easier,
+        stubble after shaving, baby smooth, start shaving, rough after shave, never/nobody taught,
+        hard press, shaving doing wrong, stretch skin, never shaved`,
       ...telling('shave', 'how'),
     },
     {
       question: 'Why is there a shadow after I shave?',
       asks: `
-        shadow after shaving, gray/blue shadow, shadow lip/smooth, shave lasts afternoon/lunch`,
+        shadow after shaving, gray/blue shadow, shadow lip/smooth, shave lasts afternoon/lunch,
+        shave shadow`,
       answer:
         'Dark hair shows through the skin from below the surface, so pressing harder only irritates it. Shave in the morning with a second pass across the grain, or wear it as even stubble. A peach-toned concealer hides it for photos.',
     },
     {
       question: 'How do I prevent razor burn?',
       asks: `
-        razor/shaving burn/rash, shave irritation/red/redness/stings/sore/itch/raw/hurts,
-        shave sensitive skin, neck/face/skin red/irritated/burns after shaving,
-        neck/face fire shave, cleanshaven irritation, shave blotchy/tender/angry,
-        soothe/calm after shaving, plucked chicken shave, razor murdering/killing/destroying neck,
-        shaving torture/painful, neck sore/raw/red shave, skin hates shaving, neck after shaving,
-        neck murdered/wrecked/shredded shave`,
+        razor/shaving burn/rash,
+        shave irritation/red/stings/sore/itch/raw/hurts/blotchy/tender/angry, shave sensitive skin,
+        neck/face/skin red/irritated/burns after shaving, neck/face fire shave,
+        cleanshaven irritation, soothe/calm/neck after shaving, plucked chicken shave,
+        razor murdering/killing/destroying neck, shaving torture/painful,
+        neck sore/raw/red/murdered/wrecked/shredded shave, skin hates shaving`,
       answer:
         'It comes from pressure, a dull blade or too many passes. Shave after a shower, with a fresh blade and plenty of lather, with the grain, and never over bare skin. Rinse cool and use an alcohol-free balm. Rest irritated skin for a day or two.',
     },
     {
       question: 'How do I prevent razor bumps and ingrown hairs?',
       asks: `
-        ingrown, razor/shaving bumps, ingrown hairs neck, bumps/pimples/spots after shaving,
-        shave curly/coarse, red bumps shave/neck, get bumps, stubble bumps, trapped hairs`,
+        ingrown, razor/shaving/get/stubble bumps, ingrown hairs neck,
+        bumps/pimples/spots after shaving, shave curly/coarse, red bumps shave/neck, trapped hairs,
+        hairs curling skin`,
       answer:
         'Shave less closely: one pass with the grain, a single blade, and no stretching of the skin. With curly growth, a trimmer at 1 mm avoids most of them. Don’t dig hairs out, and see a doctor about bumps that hurt or stay.',
       more: {
@@ -58,37 +59,34 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     {
       question: 'Should I shave with or against the grain?',
       asks: `
-        grain, against/across grain, shave direction, shave up down, upwards/downwards shave,
-        passes shave, many/second passes, against shave`,
+        grain, against/across grain, shave direction, shave up down,
+        upwards/downwards/passes/against shave, many/second passes`,
       answer:
         'Go with the grain first. Rub a day’s stubble: the smooth direction is the grain, and on the neck it often runs up or sideways. A second pass across it is close enough for most. Go against it only if your skin never gets bumps.',
     },
     {
       question: 'How do I prepare for a shave?',
       asks: `
-        shave before after shower, prepare/prep/before shaving, preshave, pre shave oil,
-        hot towel, shave hot/cold/warm water, exfoliate/wash before shaving, shave in shower,
-        soften stubble before shave`,
+        prepare/prep/before shaving, preshave, pre shave oil, hot towel, shave hot/cold/warm water,
+        exfoliate/wash before shaving, shave in shower, soften stubble before shave, before razor`,
       answer:
         'Shave after a shower, or hold a warm, wet towel to your face for two minutes, since wet hair cuts far more easily. Wash your face, then let the lather sit for a minute. Pre-shave oil is optional.',
     },
     {
       question: 'What should I put on after shaving?',
       asks: `
-        aftershave, put/use/apply/moisturize after shaving, aftershave balm/splash/stings/burn,
-        post shave, dry/tight after shaving, alum after, witch hazel after, after shaving,
-        afterwards shave`,
-      answer:
-        'Rinse with cool water, pat dry and use an alcohol-free balm or a plain moisturizer. A splash is optional: its sting is alcohol, which dries the skin. In the morning, finish with sunscreen.',
-      about: 'aftershave',
+        aftershave, put/use/apply/moisturize/dry/tight after shaving,
+        aftershave balm/splash/stings/burn, post/afterwards shave, alum after, witch hazel after,
+        after shaving`,
+      ...telling('aftershave', 'how', 'which', 'why'),
     },
     {
       question: 'How do I avoid nicks?',
       asks: `
-        nick, cut/cutting myself shaving, shaving cuts, styptic/alum,
-        shave around/over mole/pimples/spots, nick/cut bleeding, cut myself razor, keep nicking,
-        stop bleeding shave, specks/spots blood shaving, catching/slice ear/adams,
-        cut myself new razor/blade, nick neck, bleed shaving, tiny/small/little cut razor/shaving`,
+        nick, cut myself shaving/razor, shaving cuts, styptic/alum,
+        shave around/over mole/pimples/spots, nick/cut bleeding, keep nicking, stop bleeding shave,
+        specks/spots blood shaving, catching/slice ear/adams, cut myself new razor/blade,
+        nick neck, bleed shaving, tiny/small/little cut razor/shaving`,
       answer:
         'Use a sharp blade, plenty of lather and no pressure. Go with the grain in short strokes, never slide it sideways, and go around anything raised. For a small nick, press a clean tissue on it for a minute, then use cold water or a styptic pencil.',
       more: {
@@ -105,8 +103,8 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     {
       question: 'How often should I shave?',
       asks: `
-        often/daily shave, shave morning/night, shave every other day, shave days row,
-        shave twice, howlong between shaves`,
+        often/daily shave, shave morning/night/twice, shave every other day, shave days row,
+        howlong between shaves`,
       ...telling('shave', 'often', 'when'),
     },
     {
@@ -120,8 +118,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I shave off a beard?',
       asks: `
-        how shave off beard, shaving beard off, shave long/thick beard, beard take off,
-        rid beard clip/razor`,
+        shaving beard off, shave long/thick beard, beard take off, rid beard clip/razor, rid beard`,
       answer:
         'Clip it down to stubble first, or it will clog the razor. Shower, lather and shave once with the grain. Do it a few days before any event, and wear sunscreen, as the skin beneath may be paler and tender.',
       more: { time: 'It is back to heavy stubble in 10 days, and a short beard in 4 to 6 weeks.' },
@@ -129,25 +126,24 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
     {
       question: 'How do I shave my head with a razor?',
       asks: `
-        how/way/often/tips shave head, razor/shaver head/scalp, shave head smooth/without,
-        back of head blind, shave head back, first time shave head, walk shave head`,
+        how/way/often/tips/walk shave head, razor/shaver head/scalp,
+        shave head smooth/without/back, back of head blind, first time shave head`,
       answer:
         'Clip it to stubble, shower and lather well. Shave with the grain in light strokes, feeling for missed spots with your free hand, and fold each ear down as you pass. Repeat every 2 or 3 days, and wear sunscreen.',
       more: { often: 'Shave your head every 2 or 3 days to keep it smooth.' },
       cue: cue`(how (do i|to|should i)|first time) (shave|shaving|bic\w*) (my|your|a) head`,
       notes: {
-        'do/reach/see back':
-          'Do the back by feel, with your free hand leading the razor, then check with a second mirror.',
+        'foil/shaver/electric':
+          'A razor is closer. A foil shaver is quicker and gentler, and leaves a faint shadow.',
       },
     },
     {
       question: 'How do I trim body hair?',
       asks: `
         manscape, shave/trim/wax/groom chest/body/armpits/pubes/pubic/balls/groin/legs,
-        chest/body/armpit/pubic hair, hairy back, below belt, tidy/trim pubes, shave/trim arms,
+        chest/body/armpit/pubic/back hair, below belt, tidy/trim pubes, shave/trim arms/shoulders,
         trimmer balls/chest/pubes/body/groin, shave/trim/groom/hair downstairs,
-        wax/hairy back/shoulders, shave/trim shoulders, back hair,
-        beard trimmer balls/chest/pubes/body/groin`,
+        wax/hairy back/shoulders`,
       answer:
         'Use a body trimmer with a guard, on dry hair, and keep it apart from the one for your face. About 6 to 10 mm looks natural on the chest and avoids the itch of shaving. Below the belt, go slowly and hold the skin taut.',
       more: {
@@ -169,11 +165,10 @@ export const SHAVING_KIT: TopicGroup = {
     {
       question: 'Which razor should I use?',
       asks: `
-        razor, best/good/buy razor,
-        electric/safety/cartridge/disposable/manual versus/better razor,
-        electric blade/wet/manual, safety cartridge, more/many/single/multi blades,
-        razor sensitive skin, 2/3/5 blades, switch/worth safety/electric razor,
-        first/beginner razor, gillette/harrys/bic/wilkinson, electric wet shave`,
+        razor, best/good/buy/first/beginner razor,
+        electric/safety/cartridge/disposable/manual versus/better razor, electric blade/wet/manual,
+        safety cartridge, more/many/single/multi/2/3/5 blades, razor sensitive skin,
+        switch/worth safety/electric razor, gillette/harrys/bic/wilkinson, electric wet shave`,
       answer:
         'A cartridge is the easiest. A safety razor takes a week to learn, but its single blade is cheap and causes fewer bumps. An electric shaver is the fastest and rarely nicks, but is less close. More blades are not gentler.',
       more: {
@@ -189,10 +184,10 @@ export const SHAVING_KIT: TopicGroup = {
     {
       question: 'How often should I change my blade?',
       asks: `
-        change/replace/swap blade/razor/cartridge, dull/blunt/rusty/old blade/razor,
-        howlong blade/razor last, clean/store/clogged razor, razor tugs/pulls, many shaves blade,
-        change/replace razor head, many goes/uses blade, bin/throw/toss/new blade/razor/cartridge,
-        replace shaver heads, strip change, razor rips/drags/rusting, share razor`,
+        change/replace/swap/bin/throw/toss/new blade/razor/cartridge,
+        dull/blunt/rusty/old blade/razor, howlong blade/razor last,
+        clean/store/clogged/share razor, razor tugs/pulls/rips/drags/rusting,
+        many shaves/goes/uses blade, replace shaver heads, strip change`,
       ...telling('blade', 'often', 'how'),
     },
     {
@@ -204,15 +199,15 @@ export const SHAVING_KIT: TopicGroup = {
       question: 'What can I use instead of shaving cream?',
       asks: `
         instead/without/alternative/substitute shaving cream/foam/gel, ran/run out foam/cream,
-        no/instead/without foam, shave conditioner/water/oil, dry shave`,
+        no/instead/without foam, shave conditioner/water/oil, dry shave, out foam, shave bodywash`,
       answer:
         'Hair conditioner is the best stand-in, and a plain moisturizer or a few drops of oil also work. Soap dries too fast. Soak the stubble first, rinse the blade often, and never use one on dry skin.',
     },
     {
       question: 'How do I use a safety razor?',
       asks: `
-        use/angle/hold safety/straight razor, safety/straight razor, double edge, cut throat,
-        cutthroat/shavette, de razor, angle razor, use safety`,
+        use/angle/hold safety/straight razor, safety/straight/de/angle razor, double edge,
+        cut throat, cutthroat/shavette, use safety`,
       answer:
         'Hold it at about 30 degrees and let its weight do the work, in short strokes with the grain. Don’t press as you would with a cartridge. A straight razor uses the same angle, but have a barber show you first.',
       notes: {
@@ -227,8 +222,6 @@ export const SHAVING_KIT: TopicGroup = {
       notes: {
         'foam/gel/cream/wet':
           'Use foam or gel only if yours is a wet-and-dry model. It is gentler that way, but slower.',
-        'foil rotary':
-          'A foil is closer and gentler for daily shaving. A rotary copes better with longer, coarse growth.',
       },
     },
   ],

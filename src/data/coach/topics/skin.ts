@@ -10,12 +10,11 @@ export const SKIN_BASICS: TopicGroup = {
     {
       question: 'What is a simple skin care routine?',
       asks: `
-        skin, skin care, skin/face routine, basic/beginner/start/simple skin care,
-        better/clear/healthy/improve skin, skin/face products, look after skin/face,
-        morning/night skin care routine, need face simple/basic, only/just/anything water face,
-        minimum/basics/essentials face/skin, put on face, things worth buying face, skin care men,
-        nothing face start, what do/use for skin, 3 products, only/just/but soap,
-        never used/done anything face, basic/simple face routine`,
+        skin, skin care, skin/face routine/products, beginner/start/simple skin care,
+        better/clear/healthy/improve skin, look after skin/face, morning/night skin care routine,
+        need face simple, only/just/anything water face, minimum/essentials face/skin, put on face,
+        things worth buying face, nothing face start, what use for skin, 3 products,
+        only/just soap, never used/done anything face, simple face routine`,
       answer: (him) =>
         say(
           'In the morning, rinse or wash, then moisturizer and sunscreen of SPF 30. At night, a gentle cleanser and moisturizer. Keep that up for a month before adding anything.',
@@ -35,9 +34,8 @@ export const SKIN_BASICS: TopicGroup = {
     {
       question: 'How should I wash my face?',
       asks: `
-        cleanser, wash/clean face, often wash face, soap/bodywash/shampoo face,
-        face hot/cold water, wash face gym/shower, flannel/washcloth/wipes,
-        foaming/gentle cleanser, micellar`,
+        cleanser, wash/clean/soap/bodywash/shampoo face, often wash face, face hot/cold water,
+        wash face gym/shower, flannel/washcloth/wipes, foaming/gentle cleanser, micellar`,
       ...telling('cleanser', 'how', 'often', 'why'),
     },
     {
@@ -51,17 +49,16 @@ export const SKIN_BASICS: TopicGroup = {
       question: 'Do I need sunscreen every day?',
       asks: `
         sunscreen, sunscreen daily/winter/cloudy/indoors/howmuch/wear, sun protection, white cast,
-        sunscreen dark/black/oily skin, tan/tanning/sunburn, protect face/skin,
-        outside/outdoors/sun face/skin, moisturizer sunscreen enough, reapply sunscreen,
-        mineral/chemical sunscreen, uv, often reapply`,
+        sunscreen dark/black/oily skin, tan/tanning/sunburn,
+        protect/outside/outdoors/sun face/skin, moisturizer sunscreen enough,
+        reapply/mineral/chemical sunscreen, uv, often reapply`,
       ...telling('sunscreen', 'why', 'which', 'often'),
     },
     {
       question: 'What order do skin products go in?',
       asks: `
-        order skin/face products, order skin care, moisturizer/serum before/after/first sunscreen,
-        serum before/after moisturizer, layer/order apply products, order cleanser/moisturizer,
-        order put face`,
+        order skin care, moisturizer/serum before/after/first sunscreen,
+        layer/order apply products, order cleanser/moisturizer, order put face`,
       answer:
         'Thinnest to thickest: cleanser, then your shave, any serum, moisturizer, and sunscreen last. At night, skip the sunscreen.',
     },
@@ -76,18 +73,15 @@ export const SKIN_BASICS: TopicGroup = {
     {
       question: 'How often should I exfoliate?',
       asks: `
-        exfoliate, face scrub, dead skin, aha/bha/glycolic, rough/bumpy/smoother skin,
-        skin texture`,
+        exfoliate, face scrub, dead/rough/bumpy/smoother skin, aha/bha/glycolic, skin texture`,
       ...telling('exfoliate', 'often', 'which', 'when'),
     },
     {
       question: 'Do I need toner, serum or masks?',
       asks: `
-        toner, serum, face/clay/sheet/charcoal mask, niacinamide, hyaluronic/salicylic acid,
-        vitamin c, witch hazel, facials, gua sha, ice face, face roller, detox mask`,
-      answer:
-        'They are all optional. Niacinamide or a clay mask helps with shine, salicylic acid with clogged pores, hyaluronic acid with tightness and vitamin C with dullness. Add one at a time, as its label says.',
-      about: 'serum',
+        toner, serum, face/clay/sheet/charcoal/detox mask, niacinamide, hyaluronic/salicylic acid,
+        vitamin c, witch hazel, facials, gua sha, ice face, face roller`,
+      ...telling('serum', 'why', 'which', 'how'),
     },
     {
       question: 'Should I use retinol?',
@@ -97,8 +91,8 @@ export const SKIN_BASICS: TopicGroup = {
     {
       question: 'How do I look after sensitive skin?',
       asks: `
-        sensitive skin, products/moisturizer sting/irritate, fragrance free,
-        face/skin red/redness/blotchy, patch test, sunscreen/moisturizer stings`,
+        sensitive skin, products/moisturizer sting/irritate, fragrance free, face/skin red/blotchy,
+        patch test, sunscreen/moisturizer stings, face stings`,
       answer:
         'Use fewer things: a fragrance-free cleanser, a plain moisturizer and a mineral sunscreen, with lukewarm water. Try anything new on a small patch for a few days. Redness that stays is one for a doctor.',
       about: 'moisturizer',
@@ -107,7 +101,7 @@ export const SKIN_BASICS: TopicGroup = {
       question: 'Which brand should I buy?',
       asks: `
         brand, cerave/nivea/cetaphil/ordinary/bulldog/kiehls/neutrogena,
-        expensive/cheap/drugstore products/skin care`,
+        expensive/cheap/drugstore products/skin care, supermarket/own brand`,
       answer:
         'I don’t recommend brands. Go by the label: fragrance-free, made for your skin or hair type, and SPF 30 for sunscreen. Drugstore products do the job as well as costly ones.',
     },
@@ -135,9 +129,8 @@ export const SKIN_APPEARANCE: TopicGroup = {
     {
       question: 'How do I stop a bald head from shining?',
       asks: `
-        bald/shaved head shine/shiny/glare/oily, head/scalp shine/shiny,
-        moisturizer/sunscreen bald/shaved head, scalp sunscreen/sunburn, shave shine/shiny,
-        shine bowling/cue ball`,
+        bald/shaved head shine/shiny/glare/oily, head/scalp/shave shine/shiny,
+        moisturizer/sunscreen bald/shaved head, scalp sunscreen/sunburn, shine bowling/cue ball`,
       answer:
         'Wash it with your face cleanser, then use a light, matte moisturizer with SPF 30, and blot at midday. Skip oils. Leaving a millimeter of stubble also scatters the light.',
       about: 'sunscreen',
@@ -146,7 +139,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
       question: 'What helps dry, tight skin?',
       asks: `
         dry/tight/flaky/ashy/dehydrated/peeling skin/face, skin/face winter/cold,
-        skin/face tight after washing, dry hands/elbows/nose, dry patches, windburn/windburnt,
+        skin/face tight after washing, dry hands/elbows/nose/patches, windburn/windburnt,
         face/skin wind, face feels tight, skin sandpaper/leather, flakes nose/forehead/eyebrows,
         central heating, dry/flakes cheeks, face parched, vaseline face`,
       answer:
@@ -171,9 +164,8 @@ export const SKIN_APPEARANCE: TopicGroup = {
     {
       question: 'What do I do about the odd pimple?',
       asks: `
-        pimple, pop/squeeze/prevent/rid pimple/spot, breaking out, spots face/forehead/chin,
-        spot before date, acne prone, spot treatment/patch/cream, odd spot, getting spots,
-        pillowcase skin`,
+        pimple, pop/squeeze/prevent/rid pimple/spot, spots face/forehead/chin, spot before date,
+        acne prone, spot treatment/patch/cream, odd spot, getting spots, pillowcase skin`,
       answer:
         'Don’t squeeze it. Wash gently, cover it with a plain hydrocolloid patch overnight and shave around it. Clean pillowcases, and keeping hair product off your skin, help too. Frequent or painful ones are for a pharmacist or doctor.',
       about: 'salicylic',
@@ -189,8 +181,8 @@ export const SKIN_APPEARANCE: TopicGroup = {
     {
       question: 'How do I look less tired around the eyes?',
       asks: `
-        dark circles, eye bags/cream, under eyes, puffy eyes/face, look tired, eyebags/undereye,
-        hungover/hangover, look awake/rested/exhausted/knackered,
+        dark circles, eye bags/cream, under eyes, puffy eyes/face,
+        look tired/awake/rested/exhausted/knackered, eyebags/undereye, hungover/hangover,
         look death/zombie/dead/hungover morning/shifts, no sleep eyes`,
       answer:
         'A cold, damp cloth for a few minutes takes down morning puffiness, and moisturizer softens the shadows. Steady sleep and daily sunscreen help most. Dark circles are often inherited, so expect little from eye creams.',
@@ -199,9 +191,9 @@ export const SKIN_APPEARANCE: TopicGroup = {
     {
       question: 'How do I brighten dull, uneven skin?',
       asks: `
-        dull/uneven/tired/patchy skin/complexion, glow/glowing/brighter/fresher skin/face,
+        dull/uneven/tired/patchy skin/complexion, glow/brighter/fresher skin/face,
         even/uneven undertone, dark marks/spots, unevenness, water/diet/sleep skin, glow,
-        skin look dull, undertone look uneven, skin/face gray/sallow/lifeless`,
+        skin look dull, skin/face gray/sallow/lifeless`,
       answer:
         'Daily sunscreen does the most for an even look. Add moisturizer morning and night, gentle exfoliation once a week and regular sleep, and give it 6 to 8 weeks. Show a doctor any mark that is new or changing.',
       link: 'skin',
@@ -210,8 +202,8 @@ export const SKIN_APPEARANCE: TopicGroup = {
     {
       question: 'How do I keep lines from showing?',
       asks: `
-        wrinkles, fine/forehead lines, anti aging/ageing, antiaging, crows feet,
-        skin younger/aging/young, smile/laughter/frown lines, leathery/weathered face/skin`,
+        wrinkles, fine/forehead/smile/laughter/frown lines, anti aging, antiaging, crows feet,
+        skin younger/aging/young, leathery/weathered face/skin`,
       answer:
         'Sunscreen every day does more than any anti-aging cream, and not smoking comes next. Moisturizer softens the look of fine lines right away, and sunglasses save you from squinting.',
       about: 'sunscreen',
@@ -223,7 +215,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
     },
     {
       question: 'What helps chapped lips?',
-      asks: 'chapped/dry/cracked/peeling lips, lip balm, chapstick, lips, vaseline lips',
+      asks: 'chapped/dry/cracked/peeling/vaseline lips, lip balm, chapstick, lips',
       ...telling('lipBalm', 'which', 'often', 'how'),
     },
     {

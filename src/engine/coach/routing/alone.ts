@@ -179,7 +179,7 @@ export function answerAlone(reading: Reading, him: Him): Draft | null {
   const isOfDoing =
     asksAny(reading, ['when', 'often', 'cost', 'diy']) && !WHICH_STYLE.test(reading.line);
   const matches = rankTopics(
-    named && rest.length > 0 ? `${question} ${kindOf(named)}` : question,
+    named && rest.length > 0 ? `${question} ${kindOf(named)} ${reading.zone}` : question,
     reading,
   ).filter(({ entry }) => !isOfDoing || entry.topic.answer !== '');
   // "How do I crop a photo" names a cut only by chance.

@@ -20,6 +20,7 @@ import {
 import { answerTopic, tellMore } from '../answers/topic';
 import type { TopicMatch } from '../match';
 import { asksAny, type Reading } from '../reading/read';
+import { findSigned } from './followTopic';
 import { firstAnswer, type Rule } from './rules';
 import { routeStyles } from './styles';
 import { aspectsOf, findDetail, stylesOf, topicOf, zoneOf } from './thread';
@@ -58,7 +59,11 @@ const byPlace: Rule<Asked> = ({ reading, memory, him, ids, kind, detail }) => {
 /** The written answer that showed them may foresee the question. */
 const foreseen: Rule<Asked> = ({ reading, memory, him }) => {
   const placed = topicOf(memory);
-  const text = tellMore(placed?.topic, reading.aspects.slice(0, 1), him);
+  const { styles, answer } = placed?.topic ?? {};
+  const isTimed = !styles && reading.aspects.includes('time');
+  const text =
+    tellMore(placed?.topic, reading.aspects.slice(0, 1), him) ??
+    (isTimed && findSigned(reading, [answer], him));
   return placed && text ? { ...answerTopic(placed, him), text, subject: memory.subject } : null;
 };
 

@@ -4,7 +4,7 @@ import { CARE, CARE_IDS, type CareId } from '@/data/coach/care';
 import { PAIRING } from '@/data/coach/colorWords';
 import { NO_MORE } from '@/data/coach/fallbacks';
 import { paragraphs, wordFor } from '@/data/coach/sentences';
-import type { Aspect, Facets, Words } from '@/types/coachKnowledge';
+import type { Aspect, Facets, Him, Words } from '@/types/coachKnowledge';
 import { answerCare, facetsOf, tellFacets } from '../answers/care';
 import { answerColors } from '../answers/colors';
 import type { Draft } from '../answers/draft';
@@ -12,7 +12,7 @@ import { findMention, sentencesOf, textsOf } from '../answers/lookUp';
 import { STYLE_FACTS } from '../answers/styleFacts';
 import { answerTopic, tellMore } from '../answers/topic';
 import { isTitledBy } from '../choose';
-import { asksAny } from '../reading/read';
+import { asksAny, type Reading } from '../reading/read';
 import { isPlain, termsOf } from '../terms';
 import { splitWords } from '../words';
 import type { InThread } from './asked';
@@ -78,10 +78,14 @@ export const besideCare: Rule<InThread> = (asked) => {
 };
 
 /** A passage that bears the signs of an answer to what he asks, as "weeks" does to "how long?" */
-function findSigned({ reading, him }: InThread, texts: (Words | undefined)[]): string | undefined {
+export function findSigned(
+  { aspects }: Reading,
+  texts: (Words | undefined)[],
+  him: Him,
+): string | undefined {
   return texts
     .map((words) => wordFor(words, him) ?? '')
-    .find((text) => reading.aspects.some((one) => ANSWER_SIGNS[one]?.test(text.toLowerCase())));
+    .find((text) => aspects.some((one) => ANSWER_SIGNS[one]?.test(text.toLowerCase())));
 }
 
 /** What is known of the last subject comes before a topic that merely shares a word with him. */
@@ -117,7 +121,8 @@ export const ofTopic: Rule<InThread> = (asked) => {
   if (facet && (foreseen || recalled?.whole === facet)) return tell(facet);
   if (recalled) return tell(recalled.text);
   const mention = found ? undefined : findMention(textsOf(facets), terms, him);
-  const text = mention?.whole ?? (facet || findSigned(asked, [last.text, ...textsOf(facets)]));
+  const text =
+    mention?.whole ?? (facet || findSigned(reading, [last.text, ...textsOf(facets)], him));
   if (text) return tell(text);
 
   const isTold =

@@ -94,7 +94,11 @@ const newZone: Rule<InThread> = (asked) => {
   if (kind && page) return answerNotebook(page, kind === 'beard', him);
   if (kind && memory.aspect === 'avoid') return answerAvoid(kind, him);
   const placed = topicOf(memory);
-  const foreseen = findMention(textsOf(placed?.topic.more ?? {}), termsOf(kind ?? zone), him);
+  const foreseen = findMention(
+    [...textsOf(placed?.topic.more ?? {}), zoneOf(memory) ? undefined : placed?.topic.answer],
+    termsOf(kind ?? zone),
+    him,
+  );
   if (placed && foreseen) return { ...answerTopic(placed, him), text: foreseen.text };
   const twins = careOf(memory)
     .flatMap((id) => CARE[id].elsewhere?.[zone] ?? [])

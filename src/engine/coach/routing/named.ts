@@ -89,7 +89,7 @@ export const namedStyles: Rule<Asked> = (asked) => {
     EVERYDAY_NAME.test(calledIt) &&
     (wanted !== undefined ||
       (!reading.asking.includes(calledIt) && !POINTING.test(reading.asking)) ||
-      (aspects.length === 0 && reading.rest.length > 0 && line.includes(`my ${calledIt}`)));
+      (aspects.length === 0 && line.includes(`my ${calledIt}`)));
   if (isInPassing) return null;
   if (fade && isComparing && detail && styleIds.length === 1)
     return answerTopic(detail.entry, him, reading.aspects);

@@ -48,7 +48,9 @@ export const noted: Rule<InThread> = (asked) => {
     [...styleIds, ...careIds].some((id) => !own.includes(id)) ||
     (zone ?? zoneOf(memory)) !== zoneOf(memory);
   // A name is no new subject when it is what the note is about: "before or after shaving?"
-  const isExplained = note.terms.some((term) => !rest.includes(term) && !isPlain(term));
+  const isExplained = note.terms.some(
+    (term) => !rest.includes(term) && (reading.carriesOn || !isPlain(term)),
+  );
   const hasMovedOn =
     (names && !pointsBack && !isExplained) ||
     rest.filter((term) => !note.terms.includes(term)).length > MOST_OTHER_TERMS ||

@@ -101,6 +101,7 @@ export function routeStyles(
   const isSettled =
     own.subject?.ids.join() !== id ||
     reading.leaning === 'smarter' ||
+    (own.aspect === 'how' && (detail?.entry.topic.styles !== undefined || detail?.filled.length === 0)) ||
     asksAny(reading, OF_THE_STYLE);
   const isUnheard =
     reading.pointsBack &&
