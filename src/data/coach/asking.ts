@@ -141,7 +141,11 @@ export const STARTING = cue`(i|to) (get|start|begin)(?! (\w+ ){1,3}to\b)`;
 
 export const OF_PRODUCTS = cue`products?|use|put|buy|need|stuff|tools?|with what|look for`;
 
-export const OF_ONE_PART = cue`(longer|shorter) (on|at|up) (the )?(top|sides|back|front)`;
+export const REJECTING = cue`(not (want|like)|hate|without) (an? )?(fringe|fade|bangs)s?`;
+
+export const OF_A_PART = cue`the (sides|top|back|front|cheeks|chin|mustache)`;
+
+export const CHANGES_A_PART = cue`(longer|shorter) (on|at|up) (the )?(top|sides|back|front)`;
 
 /** In "which is better for thin hair", the hair is not what he asks about. */
 export const IN_PASSING =

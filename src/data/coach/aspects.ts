@@ -39,7 +39,8 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     costs?|price|prices|pricey|expensive|cheap(er|est)?|budget|
     how much (is(?! too| enough)|are|will it be|should i (spend|pay))`,
   lasts: cue`
-    how long ${MODAL} (\w+ ){1,4}(last|stay|hold)|lasts? longer|grows? out (better|nice\w*|well|faster|slower)|
+    how long ${MODAL} (\w+ ){1,4}(last|stay|hold)|(?<!make \w+ )lasts? longer|stretch it|
+    grows? out (better|nice\w*|well|faster|slower)|
     (will|would|does|do) (\w+ ){1,3}last( me)?( (\w+ ){1,3}(weeks?|months?|fortnight)| long|$)|
     how (fast|quick(ly)?|soon) (does|do|will|would) (\w+ ){1,4}grown? out|
     how (long|many \w+) (\w+ ){1,3}get out of|
@@ -52,7 +53,8 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     (once|twice|times) (a|per) (day|week|month)|
     (how long )?between (\w+ )?(cuts|trims|haircuts|visits|washes|shaves)|(when|how long|
     how soon) (\w+ ){0,6}(go back|redone|redo(ing)?|recut|again$|next (cut|trim|one|visit)|
-    needs? (a )?(cut|trim)\w*)|touch ups?|^(and )?trims$`,
+    needs? (a )?(cut|trim)\w*)|touch ups?|reapply|
+    (on|apply it) again|^(and )?trims$`,
   effort: cue`
     upkeep|(high |low |much )?maintenance|(hard |easy |difficult )?(to )?maintain(ing)?|
     (hard|easy|difficult) to (keep|style|manage|look after|do)|keep (it |that )?up$|
@@ -87,7 +89,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
   when: cue`
     ^when|when (${MODAL}|to|it is time)|(in the )?mornings? or (at |in the )?(night|evening)|
     night or (in the )?(morning|day)|am or pm|before or after|after or before|(what|which) order|
-    (wet|damp|dry) or (wet|damp|dry)|(goes|comes|go on|which) first|
+    (wet|damp|dry) or (wet|damp|dry)|(goes|comes|go on|which|_) first|how far (ahead|in advance)|
     (at night|in the morning|before bed)( too| as well)?$|(on|in) (wet|damp|dry)( hair|$)|
     (go|goes|put it) on (before|after|first|last)`,
   which: cue`

@@ -85,7 +85,8 @@ export const PROPER_NAME = /^(Caesar|Ivy|French|Van|Balbo)/;
 
 /** A style's name that means something else here. */
 export const NOT_A_NAME = cue`
-  line up (my|the|a) (own )?(beard|neck)|long hair back|horseshoe mustache|(?<=(my|natural|make) )waves|spikes? (it|my)|
+  line up (my|the|a) (own )?(beard|neck)|long hair back|horseshoe mustache|(?<=(my|the) )mustache(?! and stubble)|
+  (?<=(my|natural|make) )waves|spikes? (it|my)|
   (?<=(to|i) )buzz (my own|the)`;
 
 export const WHY_SO_OFTEN =

@@ -115,6 +115,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   beginner: 'first timer, newbie, novice',
   wedding: 'best man, groomsman, shaadi',
   travel: 'abroad, camping',
+  'air dry': 'i dry',
   look: 'looks, looking',
 };
 

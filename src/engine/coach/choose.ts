@@ -6,13 +6,13 @@ import { matchTopics, type TopicMatch } from './match';
 import { readClauses } from './reading/clauses';
 import type { Reading } from './reading/read';
 import { isPlain, termsOf } from './terms';
-import { isNear, ZONE_OF_INTENT } from './zones';
+import { isMistaken, isNear } from './zones';
 
 // All on the scale of a match's score.
 const INTENT_WEIGHT = 4;
 /** Being off topic competes with the topics as a match of this score. */
 const OFF_TOPIC_SCORE = 3.5;
-/** For a topic near the thread, when a question names no zone, and against hair for a beard. */
+/** For a topic near the thread, when a question names no zone, and against one of a mistaken zone. */
 const NEAR_BONUS = 3;
 /** A topic that shares only "which haircut" with him should lose to one that shares his subject. */
 const PLAIN_WEIGHT = 0.6;
@@ -53,7 +53,7 @@ export function rankTopics(
     match.score * (match.hasSubject ? 1 : PLAIN_WEIGHT) +
     INTENT_WEIGHT * intents[match.entry.group.intent] +
     (isCarried(match) ? NEAR_BONUS : 0) +
-    (zone === 'beard' && ZONE_OF_INTENT[match.entry.group.intent] === 'hair' ? -NEAR_BONUS : 0);
+    (isMistaken(zone, match.entry.group.intent) ? -NEAR_BONUS : 0);
   const matches = matchTopics(readClauses(question))
     .filter(({ entry, share }) => entry.group !== SMALL_TALK || share === 1)
     .filter((match) => !carried || isCarried(match) || match.filled.length > 0)

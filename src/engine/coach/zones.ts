@@ -21,3 +21,7 @@ export function isNear(from: AnsweredIntent | undefined, to: AnsweredIntent): bo
   const [here, there] = [from, to].map((intent) => intent && (ZONE_OF_INTENT[intent] ?? intent));
   return here === there || (here === 'shave' && there === 'skin');
 }
+
+/** Hair and beards share many words, such as "neckline" and "fade". */
+export const isMistaken = (named: Zone | null | undefined, intent: AnsweredIntent): boolean =>
+  [named, ZONE_OF_INTENT[intent]].sort().join() === 'beard,hair';

@@ -6,7 +6,7 @@ const skin = { intent: 'skin_care', zone: 'skin' } as const;
 export const SKIN_CARE = {
   sunscreen: {
     ...skin,
-    names: cue`sunscreens?|sun ?(cream|block|screen|protection|lotion)|spf( \d+)?|factor \d+`,
+    names: cue`sunscreens?|sun ?(cream|block|screen|protection|lotion)|spf( \d+)?|factor \d+|(?<=^what )factor`,
     what: 'Sunscreen shields skin from the sun, and does more for how it looks than any other product.',
     why: 'Sun is behind most early lines and uneven tone, on every skin tone and under cloud or in winter too, so sunscreen is worth it on any day you go outside.',
     how: 'Spread sunscreen over your face, ears, neck and any bare scalp, and work it through stubble.',

@@ -115,7 +115,7 @@ export const STYLING = {
   },
   powder: {
     ...daily,
-    names: cue`(texture |styling |volume |hair )?powder`,
+    names: cue`(texture |styling |volume |hair )?(?<!shav\w+ )powder`,
     what: 'Texture powder gives matte lift with no weight, so it is good for fine hair.',
     how: 'Tap a little onto the roots of dry hair and rub it in with your fingertips.',
     amount: '2 or 3 taps.',

@@ -62,7 +62,7 @@ export const HAIR_NOTES = {
       'Blot it with a towel without rubbing, then air-dry, or use a dryer on medium.',
   },
   conditioner: {
-    'scalp/roots':
+    'scalp, conditioner/put roots':
       'Keep conditioner mostly off the scalp. In short hair that hardly matters: just rinse well.',
     'oily/heavy/flat/weigh':
       'It won’t make hair greasy or flat if you use a little, away from the roots, and rinse well.',

@@ -7,7 +7,7 @@ export const STYLE_NOTES = {
       'Without a dryer, push it into shape while damp and let it dry before you add product. You get less height, but the same shape.',
     'cut wet dry':
       'Curls and coils are best cut dry, since they shrink. Straight hair is usually cut damp and checked dry.',
-    'when get/book done/cut':
+    'when get/book done/cut, far ahead/advance':
       'For an event, have it cut about a week before, or 2 to 3 days for a fade.',
     'still cool/fashionable/popular/trendy, dated/outdated/fashion':
       'I don’t follow trends. A cut that suits your face and hair, kept fresh, won’t look dated.',

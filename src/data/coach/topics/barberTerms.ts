@@ -23,7 +23,7 @@ export const BARBER_TERMS: TopicGroup = {
         guard, guard/clipper numbers/sizes/lengths, number/guard 0/1/2/3/4/5/6/7/8/mm/inches,
         howlong/short number/guard, number sides/0.5/1.5, difference 1/2/3 2/3/4, 1/2/3/4 all over,
         half/zero guard, define number, 1/2/3/4 shorter/longer 1/2/3/4, which number,
-        number back sides, number show scalp`,
+        number back sides, number show scalp, short showing skin/scalp`,
       answer:
         'Each number leaves another ⅛ inch. Number 1 is 3 mm, 2 is 6 mm (¼ inch), 3 is 10 mm, 4 is 13 mm (½ inch), 5 is 16 mm, 6 is 19 mm (¾ inch), 7 is 22 mm and 8 is 25 mm (1 inch). A 0 is the bare blade. Scalp shows at 2 and under, so start at 3 if you are unsure.',
     },
@@ -80,7 +80,7 @@ export const BARBER_TERMS: TopicGroup = {
         blocked/squared/rounded/tapered/natural neckline/nape, nape,
         blocked/square/rounded tapered back, barber asks back/neckline, blocked, square round back,
         blocked tapered, squared, tapered neck, tell/ask barber neckline, say neckline,
-        squared off, asks about back, back straight/square faded`,
+        squared off, asks about back, back straight/square faded, neckline haircut`,
       answer:
         'Tapered fades into the neck and grows out cleanly, so it is the safe answer. Blocked is a straight line that makes the neck look wider but shows regrowth within 2 weeks. Rounded is blocked with the corners taken off.',
       more: {

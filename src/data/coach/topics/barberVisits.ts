@@ -63,7 +63,8 @@ export const BARBER_VISITS: TopicGroup = {
         tell barber not like, haircut crime/disaster/awful, last cut crime/disaster/awful,
         lopsided/patchy/crooked haircut/fade, speak up, say something mid cut, rude say something,
         correct politely, ask redo/fix sides/fade/cut, took off too much/short, fade too high fix,
-        hide bad haircut, barber scalped, doing wrong halfway, took more off, rude go back`,
+        hide bad haircut, barber scalped, doing wrong halfway, took more off, rude go back,
+        go back someone`,
       answer:
         'Speak up in the chair, or call within a few days: most barbers fix it free. Be specific, as in “this side is heavier.” If it is too short, have it evened out and wait. Sides recover in about 2 weeks.',
       more: {
@@ -123,7 +124,7 @@ export const BARBER_VISITS: TopicGroup = {
         clippers home, buzz own head, cut/trim own fringe, learn fade, touch up myself,
         tidy/trim own neck, do hair home, neck between cuts`,
       answer:
-        'A buzz cut, yes. On clean, dry hair, start a guard longer than you want, go against the growth in several directions and check with a second mirror. Leave fades, scissor work and the hairline to a barber.',
+        'A buzz cut or a neck tidy, yes. On clean, dry hair, start a guard longer than you want, go against the growth in several directions and check with a second mirror. Leave fades, scissor work and the hairline to a barber.',
       more: {
         which: 'You need clippers with a set of guards, a comb and a second mirror.',
         length: 'Start with a number 4 (13 mm) all over. You can always go shorter.',

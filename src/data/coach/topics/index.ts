@@ -1,9 +1,11 @@
 import type { TopicGroup } from '@/types/coachKnowledge';
 import { BARBER_TERMS } from './barberTerms';
 import { BARBER_VISITS } from './barberVisits';
-import { BEARD_GROWING, BEARD_TRIMMING } from './beardCare';
+import { BEARD_GROWING } from './beardGrowing';
 import { BEARD_STYLES } from './beardStyles';
+import { BEARD_TRIMMING } from './beardTrimming';
 import { COLORS } from './colors';
+import { CUTS_BY_FACE } from './cutsByFace';
 import { CUTS_BY_HAIR } from './cutsByHair';
 import { HAIR_CARE } from './hairCare';
 import { CHOOSING_A_CUT } from './haircuts';
@@ -18,6 +20,7 @@ import { SKIN_APPEARANCE, SKIN_BASICS } from './skin';
 
 export const TOPIC_GROUPS: readonly TopicGroup[] = [
   CHOOSING_A_CUT,
+  CUTS_BY_FACE,
   CUTS_BY_HAIR,
   OCCASIONS,
   BARBER_TERMS,

@@ -15,7 +15,8 @@ export const OCCASIONS: TopicGroup = {
         look good/sharp/best/nice date/wedding/interview/prom/party,
         ready/prepare/prep/groom/tips/plan date/wedding/interview/prom/event,
         wedding/interview/date tomorrow/tonight/saturday/friday/weekend/week/month,
-        getting married, night/day/morning before wedding/date/interview/prom, first date look`,
+        getting married, night/day/morning before wedding/date/interview/prom, first date look,
+        night out`,
       answer:
         'Get your usual haircut about a week before, or 2 to 3 days for a fade, and try nothing new. The day before, trim your beard and neckline and check your brows, nose and nails. On the day, shave if you do, moisturize, and go light on product and cologne. Wear a solid color near your face.',
       colors: 'navy, off white, green, red',

@@ -31,7 +31,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         neck/face/skin red/irritated/burns after shaving, neck/face fire shave,
         cleanshaven irritation, soothe/calm/neck after shaving, plucked chicken shave,
         razor murdering/killing/destroying neck, shaving torture/painful,
-        neck sore/raw/red/murdered/wrecked/shredded shave, skin hates shaving`,
+        neck sore/raw/red/murdered/wrecked/shredded shave, skin hates shaving, neck shave daily`,
       answer:
         'It comes from pressure, a dull blade or too many passes. Shave after a shower, with a fresh blade and plenty of lather, with the grain, and never over bare skin. Rinse cool and use an alcohol-free balm. Rest irritated skin for a day or two.',
     },
@@ -40,7 +40,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       asks: `
         ingrown, razor/shaving/get/stubble bumps, ingrown hairs neck,
         bumps/pimples/spots after shaving, shave curly/coarse, red bumps shave/neck, trapped hairs,
-        hairs curling skin`,
+        hairs curling skin, bumps`,
       answer:
         'Shave less closely: one pass with the grain, a single blade, and no stretching of the skin. With curly growth, a trimmer at 1 mm avoids most of them. Don’t dig hairs out, and see a doctor about bumps that hurt or stay.',
       more: {

@@ -81,7 +81,9 @@ export const SKIN_BASICS: TopicGroup = {
       asks: `
         toner, serum, face/clay/sheet/charcoal/detox mask, niacinamide, hyaluronic/salicylic acid,
         vitamin c, witch hazel, facials, gua sha, ice face, face roller`,
-      ...telling('serum', 'why', 'which', 'how'),
+      answer:
+        'They are all optional. Niacinamide or a clay mask helps with shine, salicylic acid with clogged pores, hyaluronic acid with tightness and vitamin C with dullness. Add one at a time, as its label says.',
+      about: 'serum',
     },
     {
       question: 'Should I use retinol?',

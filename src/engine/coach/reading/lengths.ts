@@ -46,7 +46,7 @@ export function takeLengths(marker: Marker, isOfGuards: boolean): Length[] {
 }
 
 const HAS_TODAY = cue`
-  ((my hair|mine|top|it) is|my hairs) (about |around |like |only )?(${N}|an inch)|
+  ((my hair|mine|top|it) is( at)?|my hairs|i am at) (about |around |like |only )?(${N}|an inch)|
   i (only )?(have|have got|got) (about |around |like |only )?(${N}|an) (inch(es)?|cm)|
   (cm|inch(es)?) (long |on top )?(now|right now|currently)|from (about )?${N}`;
 

@@ -57,7 +57,8 @@ const forTheBarber: Rule<InThread> = ({ reading, memory, him }) => {
     return null;
   if (him.facts.notebook?.card) return answerNotebook('card', false, him);
 
-  const [pick] = [...shown, ...hisPicks(zone === 'beard' ? 'beard' : 'haircut', him)];
+  const isOfBeard = (zone ?? zoneOf(memory)) === 'beard';
+  const [pick] = [...shown, ...hisPicks(isOfBeard ? 'beard' : 'haircut', him)];
   if (!pick) return null;
   const draft = answerStyle(pick, ['ask'], him);
   const lead =
@@ -68,7 +69,7 @@ const forTheBarber: Rule<InThread> = ({ reading, memory, him }) => {
     'A barber needs lengths for the top and the sides, how high to fade or taper, and the neckline. A photo helps too.';
   return {
     ...draft,
-    text: paragraphs(say(lead, draft.text), zone !== 'beard' && rule),
+    text: paragraphs(say(lead, draft.text), !isOfBeard && rule),
     isPrivate: shown.length > 0,
   };
 };

@@ -1,4 +1,11 @@
-import { AMONG_THEM, OF_ONE, WANTS_ANOTHER, WHAT_THEN, WHICH_STYLE } from '@/data/coach/asking';
+import {
+  AMONG_THEM,
+  OF_A_PART,
+  OF_ONE,
+  WANTS_ANOTHER,
+  WHAT_THEN,
+  WHICH_STYLE,
+} from '@/data/coach/asking';
 import { paragraphs } from '@/data/coach/sentences';
 import { WHY_SO_OFTEN } from '@/data/coach/styleWords';
 import { kindOf } from '@/engine/guidance/catalog';
@@ -101,6 +108,12 @@ const ofOne: Rule<Asked> = ({ reading, memory, him, ids, detail }) => {
   if (ids.length !== 1) return null;
   if (reading.aspects.length === 0 && reading.told.some((one) => one.startsWith('length')))
     return routeStyles(ids, { ...reading, aspects: ['time'] }, him);
+  if (
+    memory.aspect === 'length' &&
+    OF_A_PART.test(reading.line) &&
+    !asksAny(reading, ['how', 'often'])
+  )
+    return routeStyles(ids, { ...reading, aspects: ['length'] }, him);
   if (memory.aspect !== 'often' || reading.aspects[0] !== 'why')
     return routeStyles(ids, reading, him, detail);
   const again = routeStyles(ids, { ...reading, aspects: ['lasts'] }, him);

@@ -17,7 +17,16 @@ import { isPlain, termsOf } from '../terms';
 import { splitWords } from '../words';
 import type { InThread } from './asked';
 import type { Rule } from './rules';
-import { aspectsOf, careOf, countFilled, findDetail, idsOf, stylesOf, topicOf } from './thread';
+import {
+  aspectsOf,
+  careOf,
+  countFilled,
+  findDetail,
+  idsOf,
+  stylesOf,
+  topicOf,
+  zoneOf,
+} from './thread';
 
 // Follow-ups to a written answer, a product or a color.
 
@@ -71,9 +80,10 @@ export const besideCare: Rule<InThread> = (asked) => {
     .flatMap((words) => sentencesOf(words, him))
     .find((sentence) => CARE[id].names.test(sentence.toLowerCase()));
   if (!mention) return null;
-  const isNeeded = aspects.includes('need');
-  const own =
-    isObject && !isNeeded ? null : answerCare([id], aspects.length > 0 ? aspects : ['need'], him);
+  const isOfSubject = isObject
+    ? !aspects.includes('need')
+    : CARE[id].zone === 'hair' && zoneOf(memory) === 'beard';
+  const own = isOfSubject ? null : answerCare([id], aspects.length > 0 ? aspects : ['need'], him);
   return { ...(own ?? last), topic: last.topic, text: paragraphs(own?.text, mention) };
 };
 

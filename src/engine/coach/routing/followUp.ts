@@ -39,7 +39,14 @@ const newSubject: Rule<InThread> = ({ reading, memory, him }) => {
     reading;
   const isTrimOfStyle =
     careIds.join() === 'beardTrim' && stylesOf(memory).length > 0 && styleIds.length === 0;
-  if (!isNaming(reading) || tellsHisLength(reading) || places.length > 0 || isTrimOfStyle)
+  const isOfGuard = pointsBack && isComparing && memory.subject?.kind === 'guard';
+  if (
+    !isNaming(reading) ||
+    tellsHisLength(reading) ||
+    places.length > 0 ||
+    isTrimOfStyle ||
+    isOfGuard
+  )
     return null;
   const wasOfCare = memory.subject?.kind === 'care';
   const isSameKind = styleIds.length + classes.length > 0 ? !wasOfCare : wasOfCare;

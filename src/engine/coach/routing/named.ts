@@ -1,4 +1,4 @@
-import { POINTING, WHICH_STYLE } from '@/data/coach/asking';
+import { POINTING, REJECTING, WHICH_STYLE } from '@/data/coach/asking';
 import { CARE } from '@/data/coach/care';
 import { CLOTHES, PAIRING } from '@/data/coach/colorWords';
 import { paragraphs, say } from '@/data/coach/sentences';
@@ -11,7 +11,7 @@ import { answerLengths } from '../answers/lengths';
 import { findMention, textsOf } from '../answers/lookUp';
 import { answerOrder } from '../answers/style';
 import { isRuledOut } from '../answers/styleFacts';
-import { answerPicks } from '../answers/styleList';
+import { answerOthers, answerPicks } from '../answers/styleList';
 import { answerTopic } from '../answers/topic';
 import { findTopicOn, isSure, isTitledBy } from '../choose';
 import { asksAny } from '../reading/read';
@@ -93,6 +93,8 @@ export const namedStyles: Rule<Asked> = (asked) => {
   if (isInPassing) return null;
   if (fade && isComparing && detail && styleIds.length === 1)
     return answerTopic(detail.entry, him, reading.aspects);
+  const [rival] = isComparing && styleIds.length === 1 ? reading.classes.flat() : [];
+  if (rival && rival !== styleIds[0]) return routeStyles([...styleIds, rival], reading, him);
   const isOfCare =
     careIds.some((id) => id !== 'beardTrim') && !asksAny(reading, ['ask', 'suit', 'diy', 'length']);
   const isOfProduct = careIds.every((id) => CARE[id].intent === 'hair_styling');
@@ -126,7 +128,11 @@ export const classOfStyles: Rule<Asked> = ({ reading, him, detail }) => {
     classes: [ids, other],
     careIds,
     rest,
+    aspects,
+    line,
   } = reading;
+  if (ids && (aspects.includes('else') || REJECTING.test(line)) && !aspects.includes('ask'))
+    return answerOthers('haircut', ids, null, him);
   if (!ids || other || careIds.length > 0 || !asksAny(reading, OF_THE_STYLE)) return null;
   if (detail && rest.length > 1) return null;
   const wearable = ids.filter((id) => !isRuledOut(id, him));

@@ -1,6 +1,6 @@
 import {
   HAS_ONE_IN_MIND,
-  OF_ONE_PART,
+  CHANGES_A_PART,
   OF_PRODUCTS,
   STARTING,
   TRIMMING,
@@ -59,7 +59,7 @@ function answerOne(id: StyleId, reading: Reading, him: Him): Draft {
     aspects.includes('ask') || (reading.carriesOn && !reading.isComparing && calledIt === '');
   if (isOrdering && isHaircut(id) && (fade || (lengths.length > 0 && reading.told.length === 0)))
     return answerOrder({ ...reading, styleIds: [id] }, him);
-  if ((leaning === 'longer' || leaning === 'shorter') && OF_ONE_PART.test(line)) {
+  if ((leaning === 'longer' || leaning === 'shorter') && CHANGES_A_PART.test(line)) {
     const words = answerStyle(id, ['ask'], him);
     return { ...words, text: paragraphs(words.text, TO_ADJUST) };
   }
@@ -101,7 +101,8 @@ export function routeStyles(
   const isSettled =
     own.subject?.ids.join() !== id ||
     reading.leaning === 'smarter' ||
-    (own.aspect === 'how' && (detail?.entry.topic.styles !== undefined || detail?.filled.length === 0)) ||
+    (own.aspect === 'how' &&
+      (detail?.entry.topic.styles !== undefined || detail?.filled.length === 0)) ||
     asksAny(reading, OF_THE_STYLE);
   const isUnheard =
     reading.pointsBack &&
@@ -131,7 +132,8 @@ export function routeStyles(
     detail.entry.topic.styles === kindOf(id) &&
     reading.restAsked.length + reading.told.length === 0;
   if (detail.entry.topic.answer === '' || isOfOthers) return own;
-  if (!isOfChoosing && reading.aspects[0] === 'suit' && !reading.pointsBack) return own;
+  const isHis = reading.pointsBack || reading.line.includes(`my ${reading.calledIt}`);
+  if (!isOfChoosing && reading.aspects[0] === 'suit' && !isHis) return own;
   if (EVERYDAY_NAME.test(reading.calledIt) && !reading.aspects.includes('suit')) return written;
   const needsFit =
     isOfChoosing &&

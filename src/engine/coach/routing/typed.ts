@@ -1,4 +1,4 @@
-import { AMONG_THEM, IN_PASSING, WHAT_THEN, WHICH_STYLE } from '@/data/coach/asking';
+import { AMONG_THEM, IN_PASSING, OF_A_PART, WHAT_THEN, WHICH_STYLE } from '@/data/coach/asking';
 import type { Draft } from '../answers/draft';
 import { findMention, textsOf } from '../answers/lookUp';
 import { readClauses } from '../reading/clauses';
@@ -45,6 +45,7 @@ function leansOnThread({ reading, memory }: InThread): boolean {
   if (!memory.subject && !memory.topic) return false;
   if (WHICH_STYLE.test(line) && memory.subject?.kind !== 'style') return false;
   if (zone === 'color' && told.length > 0) return false;
+  if (memory.aspect === 'length' && OF_A_PART.test(line) && !isNaming(reading)) return true;
   if (reading.pointsBack || (memory.subject?.kind === 'guard' && /\bscalp\b/.test(line)))
     return true;
   if (isNaming(reading))
