@@ -13,9 +13,10 @@ export const OCCASIONS: TopicGroup = {
       question: 'How do I get ready for a date, a wedding or an interview?',
       asks: `
         look good/sharp/best/nice date/wedding/interview/prom/party,
-        ready/prepare/prep/groom/grooming/tips/plan date/wedding/interview/prom/event,
+        ready/prepare/prep/groom/tips/plan date/wedding/interview/prom/event,
         wedding/interview/date tomorrow/tonight/saturday/friday/weekend/week/month,
-        getting married, night/day/morning before wedding/date/interview/prom, first date look`,
+        getting married, night/day/morning before wedding/date/interview/prom, first date look,
+        night out`,
       answer:
         'Get your usual haircut about a week before, or 2 to 3 days for a fade, and try nothing new. The day before, trim your beard and neckline and check your brows, nose and nails. On the day, shave if you do, moisturize, and go light on product and cologne. Wear a solid color near your face.',
       colors: 'navy, off white, green, red',
@@ -62,7 +63,7 @@ export const OCCASIONS: TopicGroup = {
       question: 'How do I look my best in photos?',
       asks: `
         look good/best/better photo/headshot/camera/video/zoom, dating/profile/linkedin photo,
-        photo day/shoot/tomorrow`,
+        photo day/shoot/tomorrow, headshot`,
       answer:
         'Have your hair cut about a week before, tidy your neck and brows, use a matte product and blot any shine. Face a window, with the camera at eye level and a few steps away. Wear one solid color.',
       colors: 'navy, green, teal, red',

@@ -39,7 +39,14 @@ const newSubject: Rule<InThread> = ({ reading, memory, him }) => {
     reading;
   const isTrimOfStyle =
     careIds.join() === 'beardTrim' && stylesOf(memory).length > 0 && styleIds.length === 0;
-  if (!isNaming(reading) || tellsHisLength(reading) || places.length > 0 || isTrimOfStyle)
+  const isOfGuard = pointsBack && isComparing && memory.subject?.kind === 'guard';
+  if (
+    !isNaming(reading) ||
+    tellsHisLength(reading) ||
+    places.length > 0 ||
+    isTrimOfStyle ||
+    isOfGuard
+  )
     return null;
   const wasOfCare = memory.subject?.kind === 'care';
   const isSameKind = styleIds.length + classes.length > 0 ? !wasOfCare : wasOfCare;
@@ -94,7 +101,11 @@ const newZone: Rule<InThread> = (asked) => {
   if (kind && page) return answerNotebook(page, kind === 'beard', him);
   if (kind && memory.aspect === 'avoid') return answerAvoid(kind, him);
   const placed = topicOf(memory);
-  const foreseen = findMention(textsOf(placed?.topic.more ?? {}), termsOf(kind ?? zone), him);
+  const foreseen = findMention(
+    [...textsOf(placed?.topic.more ?? {}), zoneOf(memory) ? undefined : placed?.topic.answer],
+    termsOf(kind ?? zone),
+    him,
+  );
   if (placed && foreseen) return { ...answerTopic(placed, him), text: foreseen.text };
   const twins = careOf(memory)
     .flatMap((id) => CARE[id].elsewhere?.[zone] ?? [])
