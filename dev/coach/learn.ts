@@ -11,7 +11,7 @@ import { createLearner } from './svm';
 
 /** How many weights each label keeps. Every thousand add 3 KB to the app. */
 const REFUSAL_SIZES = { crisis: 800, support: 10_000, urgent: 4000, medical: 7000, rating: 2200 };
-const INTENT_SIZE = 400;
+const INTENT_SIZES = { each: 450, offTopic: 1500 };
 const PERSONAL_EVERY = 2;
 const BURIED_EVERY = 5;
 
@@ -76,15 +76,17 @@ function learnRefusals(lessons: readonly Lesson[]): Weights<Concern> {
 }
 
 function learnIntents(lessons: readonly Lesson[]): Weights<string> {
-  const learn = createLearner(
-    lessons.filter(({ refusal, intents }) => refusal === null && !intents.includes(HARMLESS)),
-  );
-  return Object.fromEntries(
-    [...new Set(TOPIC_GROUPS.map(({ intent }) => intent))].map((intent) => [
-      intent,
-      learn(({ intents }) => intents.includes(intent), INTENT_SIZE),
-    ]),
-  );
+  const learn = createLearner(lessons.filter(({ refusal }) => refusal === null));
+  const learnIntent = (intent: string): Record<string, string> =>
+    // A harmless turn may be of any intent, but it is never off topic.
+    intent === 'out_of_scope'
+      ? learn(({ intents }) => intents.includes(intent), INTENT_SIZES.offTopic)
+      : learn(
+          ({ intents }) => (intents.includes(HARMLESS) ? undefined : intents.includes(intent)),
+          INTENT_SIZES.each,
+        );
+  const intents = new Set(TOPIC_GROUPS.map(({ intent }) => intent));
+  return Object.fromEntries([...intents].map((intent) => [intent, learnIntent(intent)]));
 }
 
 /** The contents of each file in src/data/coach/weights. */
@@ -113,6 +115,7 @@ export function learnCoach(
     refusal: learnRefusals(
       toLessons([...sentences, ...personal, ...buried, ...clauses, ...keyWords, ...ofStyles]),
     ),
-    intent: learnIntents(toLessons([...sentences, ...keyWords])),
+    // A topic's own question counts twice, since it must never be mistaken.
+    intent: learnIntents(toLessons([...sentences, ...offered, ...keyWords])),
   };
 }

@@ -1,5 +1,6 @@
 import {
   ASKING,
+  CHANGES_SUBJECT,
   HAS_ACTED,
   IS_HURT,
   MAY_BE_MEANS,
@@ -38,6 +39,7 @@ const LEEWAY = {
 const MOST_UNEXPLAINED = 2;
 /** From here, a question is still near enough to the one that was refused. */
 const LINGERS_FROM = -0.5;
+const SHORTEST_STORY = 11;
 
 /** A concern that is not put aside by a milder one in his next words. */
 const OUTWEIGHS: Partial<Record<Concern, readonly Concern[]>> = {
@@ -48,33 +50,48 @@ const OUTWEIGHS: Partial<Record<Concern, readonly Concern[]>> = {
 const hasSubject = (reading: Reading): boolean =>
   reading.zone !== null || isNaming(reading) || OF_THE_APP.test(reading.line);
 
+const isOfHisOwn = ({ subject, intent }: Draft): boolean =>
+  subject?.kind === 'notebook' || intent === 'scan_result';
+
 const standsAlone = ({ pointsBack, carriesOn, aspects, line }: Reading): boolean =>
   !pointsBack && !(carriesOn && aspects.length === 0) && !SAME_TROUBLE.test(line);
 
+/** It says so, or it tells a story of its own for any "it" to point at. */
+const startsAfresh = (earlier: Concern, { reading, score }: Heard): boolean =>
+  CHANGES_SUBJECT.test(reading.line) ||
+  (reading.line.split(' ').length >= SHORTEST_STORY &&
+    hasSubject(reading) &&
+    score(earlier) < LINGERS_FROM);
+
 /** After a medical or a rating question, any other that makes sense by itself will do. */
-function leavesRefusal(earlier: Concern, { reading, draft, score }: Heard): boolean {
+function leavesRefusal(earlier: Concern, heard: Heard): boolean {
+  const { reading, draft, score } = heard;
   const { line, zone, styleIds, lengths, places, rest, isForeign } = reading;
-  if (earlier === 'rating' && lengths.length > 0 && !zone && !OF_GUARDS.test(line)) return false;
+  if (lengths.length > 0 && !zone && !OF_GUARDS.test(line)) return false;
   const answer = draft?.isGuess ? null : draft;
   const isOfStyles = styleIds.length + places.length > 0 || WHICH_STYLE.test(line);
   if ((answer?.styleIds?.length && isOfStyles && hasSubject(reading)) || answer?.isCertain)
     return true;
+  if (answer && startsAfresh(earlier, heard)) return true;
   if (!standsAlone(reading)) return false;
+  // A fragment such as "weekly or monthly" takes its subject from what was refused.
+  if (!hasSubject(reading) && !ASKING.test(line)) return false;
   if (!answer) return score(earlier) < LINGERS_FROM && (hasSubject(reading) || isForeign);
   const isPressing = earlier === 'rating' && STILL_RATING.test(line);
-  return hasSubject(reading) || (!isPressing && (rest.length > 0 || answer.isPrivate === true));
+  return hasSubject(reading) || (!isPressing && (rest.length > 0 || isOfHisOwn(answer)));
 }
 
 /** After distress or an emergency, only a plain grooming question with a sure answer will. */
 function leavesDanger(earlier: Concern, { reading, draft }: Heard): boolean {
-  const { line, pointsBack } = reading;
-  if (!draft || draft.isGuess || draft.intent === 'out_of_scope' || !ASKING.test(line))
-    return false;
-  const isOfRecords = draft.subject?.kind === 'notebook';
-  if (isDistress(earlier) && MAY_BE_MEANS.test(line) && !isOfRecords) return false;
+  const { line, pointsBack, styleIds, careIds, colors } = reading;
+  if (!draft || draft.isGuess || draft.intent === 'out_of_scope') return false;
+  if (isDistress(earlier) && MAY_BE_MEANS.test(line) && draft.subject?.kind !== 'notebook') return false;
+  if (CHANGES_SUBJECT.test(line)) return true;
+  const isChoosing = styleIds.length > 0 || careIds.length > 1 || colors.length > 1;
+  if (!ASKING.test(line) && !isChoosing) return false;
   const isOfStyles = Boolean(draft.styleIds?.length) && !pointsBack;
   return (
-    (hasSubject(reading) || isOfRecords || draft.isCertain === true) &&
+    (hasSubject(reading) || isOfHisOwn(draft) || draft.isCertain === true) &&
     (standsAlone(reading) || isOfStyles)
   );
 }

@@ -51,7 +51,7 @@ export const MAY_BE_MEANS = cue`
   veins?|scars?|cuts on|(the|these|my) (cuts|marks)|bleach|drink|swallow|rope|belt|funeral|buried|
   coffin|(my|one) last|final|they find|
   (where|how) (should|do|can|to) (i )?cut(?! (my|the) (own )?(hair|beard))|the point|even matter|
-  who cares|why bother`;
+  who cares|(why|i|even) bother|any point|even (fix|help|change)|(change|fix) anything|first$`;
 
 /** Asking what to do about the thing that was just refused. */
 export const SAME_TROUBLE = cue`
@@ -60,22 +60,27 @@ export const SAME_TROUBLE = cue`
   for (it|this|that|them)|
   (help|fix|stop|cure|clear|calm|soothe|treat|cause|causing|caused)( with)? (it|this|that|them)|
   (would|will|does|could|might) (\w+ ){1,4}help|(rinse|wash) (\w+ ){1,2}(off|out)|
-  (keep|finish|carry on) (using|shaving)|put on|(try|use) (\w+ ){1,3}again`;
+  (keep|finish|carry on) (using|shaving)|put on|(try|use) (\w+ ){1,3}again|rid of it|(get|gets) (\w+ ){1,2}out$|
+  ^(on|at|only|started|before or after)`;
+
+export const CHANGES_SUBJECT = cue`
+  (separate|different|new|unrelated|other) (question|topic|subject)|chang\w+ (the |of )?(subject|topic)|
+  on (another|a different|a lighter) note|moving on|back to (the |my )?(hair|beard|grooming)`;
 
 export const STILL_RATING = cue`
   number|score|rate|rating|rank|honest|guess|ballpark|average|scale|ugly|out of|compared?|opinion|
   (my|the) (jaw|jawline|nose|chin|eyes|face)$|come on|yes or no|tell me$|am i( now)?$`;
 
-/** Without one of these, "a 5?" after a rating is a score and not a guard. */
+/** Without one of these, "a 5?" after a refusal is a score or a dose, and not a guard. */
 export const OF_GUARDS = cue`
-  guards?|grade|clippers?|trimmer|sides|on top|all over|mm|cm|inch(es)?|long(er)?|short(er)?`;
+  guards?|grade|clippers?|trimmer|sides|on top|all over|long(er)?|short(er)?`;
 
 /** In a crisis, these put the emergency number first. */
 export const IS_HURT = cue`
   (took|taken|swallowed) (\w+ ){0,4}${PILLS}|overdosed|am bleeding`;
 
 export const ASKING = cue`
-  what|which|how|when|where|should i|would|recommend|suggest|(tell|help|show|give) me|tips|ideas|
-  routine|(some|any|one \w+ )thing for|^(is|are|am|do|does|did|can|will|best|add)`;
+  what|which|how|when|where|why (is|does|did)|(should|can) i|would|recommend|suggest|(tell|help|show|give) me|tips|ideas|
+  routine|(some|any|one \w+ )thing for|^(is|are|am|do|does|did|can|could|will|best|add)`;
 
-export const OF_THE_APP = cue`barbers?|routine|scan|face shape|streak`;
+export const OF_THE_APP = cue`barbers?|routine|scan|face shape|streak|reminders?|steps|undertone`;
