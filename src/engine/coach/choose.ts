@@ -6,6 +6,7 @@ import { matchTopics, type TopicMatch } from './match';
 import { readClauses } from './reading/clauses';
 import type { Reading } from './reading/read';
 import { isPlain, termsOf } from './terms';
+import { topicIndex } from './topicIndex';
 import { isMistaken, isNear } from './zones';
 
 // All on the scale of a match's score.
@@ -23,9 +24,11 @@ const SURE_SHARE = 0.6;
 const SURE_PRODUCT = 1.2;
 /** How far down the matches a topic may stand and still be about a detail of the question. */
 const DETAIL_DEPTH = 4;
+const RARE_COUNT = 4;
 
-const isKnown = ({ share, unknown, filled }: TopicMatch): boolean =>
-  share === 1 || (unknown.length === 0 && filled.flat().some((term) => !isPlain(term)));
+const isKnown = ({ share, unknown, filled, hasSubject }: TopicMatch): boolean =>
+  (share === 1 && (hasSubject || filled.length > 0)) ||
+  (unknown.length === 0 && filled.flat().some((term) => !isPlain(term)));
 
 export function isSure(match: TopicMatch): boolean {
   const { score, share } = match;
@@ -68,7 +71,9 @@ export function rankTopics(
 export const isTitledBy = (terms: readonly string[], { entry }: TopicMatch): boolean =>
   termsOf(entry.topic.question).some((term) => terms.includes(term));
 
-/** The best topic with a whole phrasing that takes in one of these terms, or else with a title that does. */
+const isRare = (term: string): boolean => topicIndex().entriesWith(term).length <= RARE_COUNT;
+
+/** The best topic with a whole phrasing that takes in one of these terms, or a title with a rare one. */
 export const findTopicOn = (
   terms: readonly string[],
   matches: readonly TopicMatch[],
@@ -76,4 +81,4 @@ export const findTopicOn = (
   matches
     .slice(0, DETAIL_DEPTH)
     .find(({ filled }) => filled.flat().some((term) => terms.includes(term))) ??
-  matches.slice(0, 1).find((match) => isTitledBy(terms, match));
+  matches.slice(0, 1).find((match) => isTitledBy(terms.filter(isRare), match));

@@ -7,9 +7,9 @@ const IN_ORDER_BONUS = 1.25;
 /** A missing "not" matters, although the word weighs little when present. */
 const LEAST_GAP_COST = 3.5;
 /** What a term counts for when the topic knows it from another phrasing than the best. */
-const FURTHER_WEIGHT = 0.5;
+const FURTHER_WEIGHT = 0.3;
 /** Between two that fit as well, the topic that uses his words most often wins. */
-const RELEVANCE_WEIGHT = 0.06;
+const RELEVANCE_WEIGHT = 0.12;
 
 type Weights = ReadonlyMap<string, number>;
 

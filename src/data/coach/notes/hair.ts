@@ -64,8 +64,6 @@ export const HAIR_NOTES = {
   conditioner: {
     'scalp, conditioner/put roots':
       'Keep conditioner mostly off the scalp. In short hair that hardly matters: just rinse well.',
-    'oily/heavy/flat/weigh':
-      'It won’t make hair greasy or flat if you use a little, away from the roots, and rinse well.',
   },
   dye: {
     'fake/obvious/natural/notice':

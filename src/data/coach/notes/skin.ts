@@ -30,7 +30,6 @@ export const SKIN_NOTES = {
   },
   exfoliate: {
     shave: 'Exfoliate before a shave, and never right after one.',
-    'beard/stubble': 'Under a beard, a soft brush or a liquid exfoliant works better than a scrub.',
   },
   retinol: {
     shave: 'Shave in the morning and use retinol at night, and skip it while your skin feels raw.',
@@ -38,7 +37,6 @@ export const SKIN_NOTES = {
   salicylic: {
     strips:
       'Pore strips work for a few days, and then the pores refill. Salicylic acid keeps them clearer.',
-    'squeeze/pop/pick': 'Don’t squeeze: it pushes oil deeper and can leave a mark.',
   },
   brows: {
     'barber/threading/threaded':

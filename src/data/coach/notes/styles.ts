@@ -9,8 +9,6 @@ export const STYLE_NOTES = {
       'Curls and coils are best cut dry, since they shrink. Straight hair is usually cut damp and checked dry.',
     'when get/book done/cut, far ahead/advance':
       'For an event, have it cut about a week before, or 2 to 3 days for a fade.',
-    'still cool/fashionable/popular/trendy, dated/outdated/fashion':
-      'I don’t follow trends. A cut that suits your face and hair, kept fresh, won’t look dated.',
     'shave/razor/cut line, hard part':
       'A shaved line, or hard part, looks sharp but needs redoing every 1 to 2 weeks and grows out awkwardly. A natural part is softer.',
     cowlick:

@@ -10,9 +10,9 @@ export const BARBER_TERMS: TopicGroup = {
       asks: `
         barber, say/tell/ask/words/script/instructions/talk/communicate/explain barber,
         explain/describe/ask/order haircut/cut, never know say, say in chair,
-        barber never gets right, describe/explain not know, describe names,
-        ask longer top shorter sides, barber understand/language/english/card, tell not touch/cut,
-        be specific barber, script appointment, describe want, not explain/listen, telling him`,
+        barber never gets right, describe/explain not know, ask longer top shorter sides,
+        barber understand/language/english/card, tell not touch/cut, be specific barber,
+        script appointment, describe want, not explain/listen, telling him`,
       answer:
         'A barber needs four things: the length to leave on top, the guard for the sides, how high to fade or taper, and the neckline. A photo helps too.',
       link: 'haircut',

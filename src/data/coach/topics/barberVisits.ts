@@ -121,8 +121,8 @@ export const BARBER_VISITS: TopicGroup = {
       question: 'Can I cut my own hair?',
       asks: `
         cut/buzz/fade own hair, cut/buzz/fade/haircut home/myself/diy, clean neck between haircuts,
-        clippers home, buzz own head, cut/trim own fringe, learn fade, touch up myself,
-        tidy/trim own neck, do hair home, neck between cuts`,
+        clippers home, buzz own head, learn fade, touch up myself, tidy/trim own neck,
+        do hair home, neck between cuts`,
       answer:
         'A buzz cut or a neck tidy, yes. On clean, dry hair, start a guard longer than you want, go against the growth in several directions and check with a second mirror. Leave fades, scissor work and the hairline to a barber.',
       more: {
@@ -133,7 +133,6 @@ export const BARBER_VISITS: TopicGroup = {
       },
       notes: {
         fade: 'For a simple fade, clip the sides with a 3, the lower half with a 2 and the bottom inch with a 1, flicking outward at the top of each stroke.',
-        fringe: 'Trim a fringe dry, a few millimeters at a time, snipping upward into the ends.',
       },
     },
     {

@@ -162,8 +162,6 @@ export const BEARD_GROWING: TopicGroup = {
       notes: {
         'wiry/coarse':
           'Gray hair is wirier. Conditioner, beard oil and a daily brush with a little balm will calm it.',
-        'fake/obvious/natural/notice':
-          'It looks natural if you go a shade lighter and rinse early. Solid, dark color is what gives it away.',
       },
     },
   ],

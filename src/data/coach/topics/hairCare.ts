@@ -113,9 +113,6 @@ export const HAIR_CARE: TopicGroup = {
       answer:
         'After a workout, a good rinse is enough on most days. Before swimming, soak your hair in fresh water so it takes up less chlorine or salt, then shampoo and condition afterward.',
       about: 'shampoo',
-      notes: {
-        cap: 'A swim cap helps, above all over hair that you have soaked and smoothed with a little conditioner.',
-      },
     },
     {
       question: 'How do I care for curls and coils?',

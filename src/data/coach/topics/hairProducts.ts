@@ -41,7 +41,7 @@ export const HAIR_PRODUCTS: TopicGroup = {
       asks: `
         matte, hold without/no shine,
         product/gel/wax/pomade oily/shiny/crunchy/stiff/sticky/flakes, natural finish,
-        gel/product white flakes/residue, hair look wet, white bits gel`,
+        gel/product white flakes/residue, white bits gel, makes hair wet`,
       answer:
         'Use matte clay or texture powder on fully dry hair. If it looks greasy, stiff or flaky, there is too much in it: halve the amount, and don’t comb it once it has set.',
       about: 'clay',

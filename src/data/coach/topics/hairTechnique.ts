@@ -77,7 +77,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
       question: 'How do I train my hair to go one way?',
       asks: `
         train hair/back/backwards/side/part, push/sweep/swept back/side/over stay, falls forward,
-        swoop front, teach hair, only goes forward`,
+        swoop front, teach hair, only goes forward, wet look`,
       answer:
         'Comb it that way while damp, blow-dry it in place and finish on cool, then hold it with a little pomade or cream. Do the same each day, and it settles in 2 to 4 weeks. If it still falls, it needs more length.',
       about: 'blowDry',
@@ -125,7 +125,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
         frizz, flyaways, hair humid/rain/mushroom/helmet/triangle/bushy,
         tame/control/puffy/unruly/wild hair, fringe/hair curl rain/damp, humidity,
         dries puffy/fluffy/frizz, puffy after shower/wash, static, poof/puff up,
-        hair turns triangle/mushroom`,
+        hair turns triangle/mushroom, look like helmet`,
       answer:
         'Blot with a T-shirt instead of rubbing with a towel, put a leave-in conditioner or cream on damp hair, and don’t touch it while it dries. On humid days, smooth a drop of hair oil over the top.',
       about: 'leaveIn',

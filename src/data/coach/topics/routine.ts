@@ -11,10 +11,10 @@ export const ROUTINE: TopicGroup = {
       asks: `
         left/next/remaining routine/step, left/next/done/due/need today/tonight,
         finish/done/complete routine/steps/everything, progress, how doing routine, what is next,
-        on track, anything left, completion rate, miss/forget anything today, todo,
-        list tonight/today/morning, left evening/morning, tick already/yet,
-        tick wash/face/moisturizer/sunscreen already/yet, done day, outstanding, ticked everything,
-        first tonight/today, far through routine, unticked`,
+        on track, anything left, miss/forget anything today, todo, list tonight/today/morning,
+        left evening/morning, tick already/yet, tick wash/face/moisturizer/sunscreen already/yet,
+        done day, outstanding, ticked everything, first tonight/today, far through routine,
+        unticked, meant doing morning`,
       answer: tellProgress,
       link: 'routine',
     },
@@ -38,7 +38,9 @@ export const ROUTINE: TopicGroup = {
     },
     {
       question: 'How am I doing this week?',
-      asks: 'completion rate/percent, consistency/progress week/month, history days/chart',
+      asks: `
+        completion rate/percent, consistency/progress week/month, history days/chart,
+        average/rate week/month`,
       answer: tellWeek,
       link: 'history',
       cue: cue`how (am i doing|have i (done|been doing)|did i do) (this|last) (week|month)`,

@@ -31,7 +31,8 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         neck/face/skin red/irritated/burns after shaving, neck/face fire shave,
         cleanshaven irritation, soothe/calm/neck after shaving, plucked chicken shave,
         razor murdering/killing/destroying neck, shaving torture/painful,
-        neck sore/raw/red/murdered/wrecked/shredded shave, skin hates shaving, neck shave daily`,
+        neck sore/raw/red/murdered/wrecked/shredded shave, skin hates shaving, neck shave daily,
+        stings after shaving`,
       answer:
         'It comes from pressure, a dull blade or too many passes. Shave after a shower, with a fresh blade and plenty of lather, with the grain, and never over bare skin. Rinse cool and use an alcohol-free balm. Rest irritated skin for a day or two.',
     },
@@ -131,7 +132,8 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       answer:
         'Clip it to stubble, shower and lather well. Shave with the grain in light strokes, feeling for missed spots with your free hand, and fold each ear down as you pass. Repeat every 2 or 3 days, and wear sunscreen.',
       more: { often: 'Shave your head every 2 or 3 days to keep it smooth.' },
-      cue: cue`(how (do i|to|should i)|first time) (shave|shaving|bic\w*) (my|your|a) head`,
+      cue: cue`
+        (how (do i|to|should i)|way to|first time) (shave|shaving|bic\w*) (my|your|a) (bald )?head`,
       notes: {
         'foil/shaver/electric':
           'A razor is closer. A foil shaver is quicker and gentler, and leaves a faint shadow.',
@@ -143,7 +145,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         manscape, shave/trim/wax/groom chest/body/armpits/pubes/pubic/balls/groin/legs,
         chest/body/armpit/pubic/back hair, below belt, tidy/trim pubes, shave/trim arms/shoulders,
         trimmer balls/chest/pubes/body/groin, shave/trim/groom/hair downstairs,
-        wax/hairy back/shoulders`,
+        wax/hairy back/shoulders, shave back`,
       answer:
         'Use a body trimmer with a guard, on dry hair, and keep it apart from the one for your face. About 6 to 10 mm looks natural on the chest and avoids the itch of shaving. Below the belt, go slowly and hold the skin taut.',
       more: {
@@ -192,7 +194,7 @@ export const SHAVING_KIT: TopicGroup = {
     },
     {
       question: 'Is shaving cream, gel or soap best?',
-      asks: 'shaving cream/gel/soap/foam/brush, lather, badger, foam gel/cream',
+      asks: 'shaving cream/gel/soap/foam/brush, lather, badger, foam gel/cream, canned foam',
       ...telling('shaveCream', 'which', 'how'),
     },
     {

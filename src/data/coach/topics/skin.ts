@@ -175,10 +175,6 @@ export const SKIN_APPEARANCE: TopicGroup = {
         why: 'Squeezing pushes it deeper, so it lasts longer and can leave a mark.',
         time: 'Left alone, most go down in 3 to 7 days.',
       },
-      notes: {
-        'pomade/wax/gel/clay/product':
-          'Switch to a water-based or matte product, keep it back from your hairline, and wash it out before bed.',
-      },
     },
     {
       question: 'How do I look less tired around the eyes?',

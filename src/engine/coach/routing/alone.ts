@@ -133,7 +133,9 @@ const nearestTopic: Rule<Asked> = (asked) => {
   const [best] = matches;
   const isBestWhole =
     best?.filled.flat().some((term) => !isPlain(term)) && best.entry.topic.answer !== '';
-  const chosen = isBestWhole ? best : (detail ?? best);
+  const whole =
+    best && !best.hasSubject ? matches.find(({ filled }) => filled.length > 0) : undefined;
+  const chosen = isBestWhole ? best : (detail ?? whole ?? best);
   if (
     !chosen ||
     (reading.isForeign && !reading.zone && chosen.unknown.length > chosen.filled.flat().length)

@@ -11,6 +11,7 @@ import { hisPicks } from '../answers/styleList';
 import { answerTopic } from '../answers/topic';
 import { isNaming, type Reading } from '../reading/read';
 import { TOPICS_BY_QUESTION, type PlacedTopic } from '../topicIndex';
+import { KIND_OF_ZONE } from '../zones';
 import type { InThread } from './asked';
 import { noted } from './notes';
 import { firstAnswer, type Rule } from './rules';
@@ -40,6 +41,7 @@ const forTheBarber: Rule<InThread> = ({ reading, memory, him }) => {
   const { aspects, rest, places, zone, pointsBack } = reading;
   const isOpen =
     aspects.join() === 'ask' &&
+    (!zone || zone in KIND_OF_ZONE) &&
     !isNaming({ ...reading, careIds: reading.careIds.filter((id) => id !== 'beardTrim') }) &&
     rest.length + places.length === 0 &&
     !/\b(not|only|too)\b/.test(reading.line);

@@ -73,7 +73,7 @@ export const namedStyles: Rule<Asked> = (asked) => {
   const kind = wanted && /beard|facial/.test(wanted) ? 'beard' : 'haircut';
   if (
     wanted &&
-    /beard|cut/.test(wanted) &&
+    /beard|facial|cut/.test(wanted) &&
     styleIds.length > 0 &&
     styleIds.every((id) => kindOf(id) !== kind)
   ) {

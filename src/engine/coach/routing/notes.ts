@@ -29,7 +29,7 @@ function notesOn(topic: string | null | undefined, ids: readonly string[], him: 
     TOPICS_BY_QUESTION.get(topic ?? '')?.topic.notes,
     kind && (hasHair || kind === 'beard') && STYLE_NOTES[kind],
     ...ids.filter(isCare).map((id) => (hasHair || !CARE[id].needsHair) && CARE_NOTES[id]),
-  ].flatMap((notes) => notes || []);
+  ].flatMap((notes): Notes[] => (notes ? [notes] : []));
 }
 
 /** A detail of the last subject that has a note of its own: "can I sleep in it?" */
