@@ -16,7 +16,7 @@ export const ZONE_CUES: Readonly<Record<Zone, RegExp>> = {
 
 /** Said before the question proper. */
 export const PREAMBLE =
-  /^((ok|okay|k(?! pop)|cool|nice|great|good|thanks|thank you|cheers|hm+|ah|oh|um|so|well|right|yeah|yes|yep|no(?! (beard|\d))|nah|alright|anyway|but|wait|sorry|got it|fair enough|fine|sounds good|makes sense|perfect|sweet|hey|hello|yo|ugh|damn|then|now|sick|bet|class|sound|lovely|dude|man|bruh|lmao|haha|gotcha|sure|also|nice one|never mind|nvm|whatever|aight|ight|kk|go on then|(different|new|another|separate|unrelated|last|quick) (q|question|topic)|one more thing|on another note|changing the subject) )+/;
+  /^((ok|okay|k(?! pop)|cool|nice|great|good|thanks|thank you|cheers|hm+|ah|oh|um|so|well|right|yeah|yes|yep|no(?! (beard|\d))|nah|alright|anyway|but|wait|sorry|got it|fair enough|fine|sounds good|makes sense|perfect|sweet|hey|hello|yo|ugh|damn|then|now|sick|bet|class|sound|lovely|dude|man|bruh|lmao|haha|gotcha|sure|also|nice one|never mind|nvm|whatever|aight|ight|kk|go on then|(different|new|another|separate|unrelated|last|quick) (q|question|topic)|one more thing|on another note|changing the subject|meanwhile(?= how)) )+/;
 
 /** And after it. */
 export const POSTAMBLE =
@@ -35,7 +35,7 @@ export const ASKS_FROM = cue`
 
 /** It goes on from the last question without asking it again. */
 export const CARRYING_ON =
-  /^(and )?(what about|how about|what if|same (for|question|with)|even (with|if|in|for|when|on)|i meant?|and|or|for|with|in|if)\b/;
+  /^(and )?(what about|how about|what if|same (for|question|with)|even (with|if|in|for|when|on|after)|i meant?|and|or|for|with|in|if)\b/;
 
 export const POINTING = cue`
   (?<!(is|worth) )it(?! is (\w+ )?(to|that))|is it(?! (\w+ ){1,2}(to|if|that) \w+ \w+)|
@@ -47,7 +47,11 @@ export const POINTING = cue`
 
 export const PLACES: readonly (readonly [place: number, RegExp])[] = [
   [-2, cue`(second|next) (to )?last( one)?`],
-  [-1, cue`(the )?(last|final|bottom) (one|option|style|suggestion)|the last$|the latter`],
+  [
+    -1,
+    cue`(the )?(last|final|bottom) (one|option|style|suggestion)|the last$|the latter|
+    the one at the (bottom|end)( of the list)?`,
+  ],
   [1, cue`(?<=the first )(two|2)(?! (days|weeks|months))|second best`],
   ...['first|top|former', 'second', 'third', 'fourth', 'fifth'].map((nth, at) => {
     const count = `(${at + 1}|${['one', 'two', 'three', 'four', 'five'][at]})`;
@@ -118,7 +122,7 @@ export const WHICH_STYLE = cue`
   (top|best) (3|5|three|five)|need a (trim|cut|haircut) (\w+ ){0,4}(options|ideas)|
   what (can|should|do) i do with my hair$|(cut|style|beard) (ideas|options|suggestions|recs)|
   (give|show|list|recommend|suggest)( me)?( some| a few| a)? ((hair ?)?(cut|style)|beard)s?(?! (oil|balm|trimmer|wash|brush))|
-  what is a (good|decent) (hair ?)?(cut|style)|anything i can pull off|mean for my (hair(cut)?|beard)$`;
+  what is a (good|decent) (hair ?)?(cut|style)|anything i can pull off|^name (a few|some)|mean for my (hair(cut)?|beard)$`;
 
 export const WHAT_THEN = cue`
   ^(and )?what (can|could|should|would|do|does|will) (i |you )?(get|have|go|grow|suit|work|

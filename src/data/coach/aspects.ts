@@ -39,7 +39,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     costs?|price|prices|pricey|expensive|cheap(er|est)?|budget|
     how much (is(?! too| enough)|are|will it be|should i (spend|pay))`,
   lasts: cue`
-    how long ${MODAL} (\w+ ){1,4}(last|stay|hold)|(?<!make \w+ )lasts? longer|stretch it|
+    how long ${MODAL} (\w+ ){1,4}(last|stay|hold)|(?<!make \w+ )lasts? longer|stretch it|hold up for|
     grows? out (better|nice\w*|well|faster|slower)|
     (will|would|does|do) (\w+ ){1,3}last( me)?( (\w+ ){1,3}(weeks?|months?|fortnight)| long|$)|
     how (fast|quick(ly)?|soon) (does|do|will|would) (\w+ ){1,4}grown? out|
@@ -47,13 +47,13 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     how long (before|until) (\w+ ){1,3}grows out|how long ${MODAL} i (keep|leave) (them|_+) in`,
   often: cue`
     (how )?often|(how )?(frequently|regularly)|
-    how many (times|(weeks|days)(?! (is|for|of|to))|shaves|uses)|
+    how many (times|(weeks|days)(?! (is|for|of|to|growth))|shaves|uses)|
     (every|each) (other |single )?(day|morning|night|week|wash)|(every|each) time$|
     (still )?need (to get )?(it )?(cut|trimmed|trims)$|(daily|weekly)(?! _)|
     (once|twice|times) (a|per) (day|week|month)|
     (how long )?between (\w+ )?(cuts|trims|haircuts|visits|washes|shaves)|(when|how long|
     how soon) (\w+ ){0,6}(go back|redone|redo(ing)?|recut|again$|next (cut|trim|one|visit)|
-    needs? (a )?(cut|trim)\w*)|touch ups?|reapply|
+    needs? (a )?(cut|trim)\w*)|touch ups?|reapply|top it up|
     (on|apply it) again|^(and )?trims$`,
   effort: cue`
     upkeep|(high |low |much )?maintenance|(hard |easy |difficult )?(to )?maintain(ing)?|
@@ -67,15 +67,15 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     how long (\w+ ){0,4}(take|takes|until|till|til|before|wait)( to)?( grow)?|
     how long (${MODAL} i (need|have) )?to (grow|get|see|reach)|how many months|
     how much time|be back (by|in time)|
-    how many (days|weeks) (is|for|of|to)|(is )?long enough|(?<=is (it|that) )enough(?= for|$)|
+    how many (days|weeks) (is|for|of|to|growth)|(is )?long enough|(?<=is (it|that) )enough(?= for|$)|
     how (soon|fast|quickly)|
     when (will|would|do|should) (i|it) (see|notice|stop|start(?! using)|work|be|go away|end|fill)|
     (see|notice) (a |any )?(results?|difference)|time to grow|how far (away|off)|
     (will|does) (it|that) (ever )?(stop|go away|pass|get better)|how long( for)?$|
-    how long (do|should) i (leave|keep|give|wait)|how long to (a|an)(?= _)|grow (it|that|one)( out| in)?$`,
+    how long (do|should) i (leave|keep(?! it$)|give|wait)|how long to (a|an)(?= _)|grow (it|that|one)( out| in)?$`,
   length: cue`
     how (long|short)|(what|which) (\w+ )?(lengths?|numbers?|guards?|grade|setting|
-    size)( (\w+ ){1,5}(trimmer|clippers))?|in (grades|guards|numbers|mm|inches|cm)$|
+    size)( (\w+ ){1,5}(trimmer|clippers))?|in (grades|guards|numbers|mm|inches|cm|centimet\w+|metric)$|
     (?<=_ )(guard|length|setting)s?$|how many (mm|inches|cm|millimeters)|how much (length|hair)|
     (about|on|for|with|and) the (sides|top|back)$|what (kind of |type of )?fade (with|for|goes)`,
   amount: cue`how much|how many (drops|sprays|pumps|squirts)|(what )?amount|using too much`,

@@ -116,4 +116,4 @@ export const KEPT_WHOLE = `
   chopped cooked breathe fasting braces lonely squared blocked balding baldness thinning relaxer
   developer remover capsules several severed chills raised doubled collapsed fainted scales sores
   sweats darkness mentally mouthful hotness homely excessive closing flowing appearance
-  swallowed news shopping directions`;
+  swallowed past news shopping directions`;

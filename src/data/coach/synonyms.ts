@@ -140,4 +140,4 @@ export const PLAIN_WORDS = `
   mean sure give list top result option idea type actually other each both either again usually
   getting going done like love nice sounds interesting curious question quick yes thanks apply
   someone guy men person myself wear hey hello before after less least most enough now currently
-  advice wrong properly redone thoughts reckon shout yay nay damn decent probably hit through`;
+  advice wise wrong properly redone thoughts reckon shout yay nay damn decent probably hit through`;

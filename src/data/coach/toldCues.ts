@@ -42,7 +42,7 @@ export const TOLD_CUES: readonly (readonly [Told, RegExp])[] = [
     'density:thin',
     cue`
       ${NOT_OF_BEARD}(thinning|thin(?! (face|it|out|lips|mustache))|
-      (?<=getting )thinner)${NOT_BEARD}|fine(?= (\w+ )?hair)|(?<=hair is (\w+ ){0,2})fine|balding|
+      (?<=getting )thinner)${NOT_BEARD}|fine(?= (\w+ )?hair)|(?<=hair is (\w+ ){0,2})fine|(?<!not )balding|
       going bald|losing (my )?(?=hair)|hair loss|minoxidil|finasteride`,
   ],
   ['density:thick', cue`${NOT_OF_BEARD}thick${NOT_BEARD}`],

@@ -71,7 +71,8 @@ export function rankTopics(
 export const isTitledBy = (terms: readonly string[], { entry }: TopicMatch): boolean =>
   termsOf(entry.topic.question).some((term) => terms.includes(term));
 
-const isRare = (term: string): boolean => topicIndex().entriesWith(term).length <= RARE_COUNT;
+export const isRare = (term: string): boolean =>
+  topicIndex().entriesWith(term).length <= RARE_COUNT;
 
 /** The best topic with a whole phrasing that takes in one of these terms, or a title with a rare one. */
 export const findTopicOn = (

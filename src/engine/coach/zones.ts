@@ -22,6 +22,6 @@ export function isNear(from: AnsweredIntent | undefined, to: AnsweredIntent): bo
   return here === there || (here === 'shave' && there === 'skin');
 }
 
-/** Hair and beards share many words, such as "neckline" and "fade". */
+/** Hair and beards share words such as "neckline", and a shave and a routine "steps". */
 export const isMistaken = (named: Zone | null | undefined, intent: AnsweredIntent): boolean =>
-  [named, ZONE_OF_INTENT[intent]].sort().join() === 'beard,hair';
+  ['beard,hair', 'routine,shave'].includes([named, ZONE_OF_INTENT[intent] ?? intent].sort().join());

@@ -36,7 +36,7 @@ export const BEARD_CARE = {
   beardWash: {
     ...beard,
     names: cue`beard (wash|shampoo|soap)`,
-    inZone: cue`wash|washing|shampoo|soap`,
+    inZone: cue`wash(ing|ed)?|shampoo|soap`,
     elsewhere: { hair: 'shampoo', skin: 'cleanser' },
     what: 'Beard wash is a shampoo that is mild enough for the face.',
     why: 'Head shampoo and soap strip the face’s oil, which leaves the beard dry and the skin itchy.',
@@ -100,7 +100,7 @@ export const BEARD_CARE = {
     ...shaving,
     names: cue`shav(e|ing) (cream|gel|foam|soap)|lather`,
     what: 'Shaving cream keeps the hair wet and lets the blade glide.',
-    how: 'Work it into wet stubble, and let it sit for a minute before you start.',
+    how: 'Work it into wet stubble, and let it sit for a minute. With a brush, soak it, load it well, and add water a little at a time until the lather is glossy.',
     amount: 'An almond-sized amount, with fresh lather for each pass.',
     which:
       'Any of them works if it stays slick and wet. Cream is the easiest, clear gel lets you see beard lines, and soap with a brush lasts longest.',

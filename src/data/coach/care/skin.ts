@@ -6,7 +6,7 @@ const skin = { intent: 'skin_care', zone: 'skin' } as const;
 export const SKIN_CARE = {
   sunscreen: {
     ...skin,
-    names: cue`sunscreens?|sun ?(cream|block|screen|protection|lotion)|spf( \d+)?|factor \d+|(?<=^what )factor`,
+    names: cue`sunscreens?|sun ?(cream|block|screen|protection|lotion)|spf( \d+| number)?|factor \d+|(?<=^what )factor`,
     what: 'Sunscreen shields skin from the sun, and does more for how it looks than any other product.',
     why: 'Sun is behind most early lines and uneven tone, on every skin tone and under cloud or in winter too, so sunscreen is worth it on any day you go outside.',
     how: 'Spread sunscreen over your face, ears, neck and any bare scalp, and work it through stubble.',
@@ -173,7 +173,8 @@ export const SKIN_CARE = {
   },
   noseHair: {
     ...skin,
-    names: cue`(nose|ear|nostril|nasal)( and (nose|ear))? hairs?|nose trimmer`,
+    names: cue`(nose|ear|nostril|nasal)( and (nose|ear))? hairs?|nose trimmer|
+      hairs? (\w+ ){0,2}(in|out of) my (ears?|nose)`,
     what: 'With nose and ear hair, take only what shows. Your barber will do your ears if you ask.',
     why: 'Nose hair filters the air, and plucking or waxing it can leave the skin sore.',
     how: 'Run a nose trimmer just inside the rim. Don’t pluck or wax inside the nose, and put nothing into the ear canal.',

@@ -3,8 +3,6 @@ import type { Notes } from '@/types/coachKnowledge';
 const BLADES: Notes = {
   '3/4/5/multi/more/many blades':
     'More blades mean more scraping with each stroke, so they can make burn and bumps worse. Try a single blade, or a trimmer.',
-  'clog/clogged/rinse':
-    'Rinse the blade from the back every stroke or two, without knocking it. Clip long growth first.',
 };
 
 export const BEARD_NOTES = {
@@ -21,9 +19,6 @@ export const BEARD_NOTES = {
   beardLines: {
     'too high/low/far':
       'Leave it for about 2 weeks to grow back, or take the whole beard shorter so that it blends. Then set the neckline two fingers above your Adam’s apple.',
-    'double chin': 'With a double chin, keep the line low, so that the beard covers the fold.',
-    'hard/sharp fade/faded/natural':
-      'A hard line looks sharper, and a faded one grows out better. To fade it, use a guard shorter for the last half inch.',
     'razor trimmer':
       'A trimmer with no guard is enough. A razor is crisper, if your skin never gets bumps.',
     'even/symmetrical/level/match':

@@ -24,8 +24,6 @@ const CURLS: Notes = {
     'At night, a satin bonnet, durag or pillowcase keeps moisture in and frizz down. Cotton dries it out.',
   'blowdry/diffuser':
     'A dryer is fine with a diffuser, on low heat and low speed. Stop when it is nearly dry.',
-  'crunchy/stiff':
-    'Once it is fully dry, scrunch it with your hands to break the crunch, and use less next time.',
 };
 
 export const HAIR_NOTES = {
@@ -47,15 +45,14 @@ export const HAIR_NOTES = {
   blowDry: {
     'damage/bad':
       'Blow-drying does no harm on medium heat, kept moving about 6 inches (15 cm) away.',
-    'heat/hot/cold/setting/temperature': 'Use medium heat, then ten seconds of cool air to set it.',
+    'heat/hot/setting/temperature, hot cold':
+      'Use medium heat, then ten seconds of cool air to set it.',
     'brush/comb':
       'Fingers are enough for texture. A vent brush gives more lift, and a round one adds a bend.',
   },
   shampoo: {
     'hot/cold/warm water, hot cold, temperature':
       'Use warm water, since hot dries hair and scalp. A cold rinse is optional.',
-    'lather twice/repeat, shampoo twice row, rinse repeat':
-      'One lather is enough, unless there is heavy product in it.',
     'water only/wash/rinse':
       'Plain water is fine on the days between, but it won’t lift oil or product for long.',
     'how dry, towel':

@@ -8,8 +8,6 @@ export const SKIN_NOTES = {
       'Sunscreen is still worth wearing in winter and under cloud, since the rays that age skin get through all year.',
     'white/cast/marks/chalky/stubble/beard':
       'A clear gel or fluid sunscreen leaves no white marks, even in stubble or on deep skin.',
-    'sting/run eyes':
-      'Use a mineral stick around the eyes, and let it set for 15 minutes before you sweat.',
     'oily/shiny/sticky/pimple':
       'Choose a matte, oil-free gel or fluid, and skip moisturizer under it.',
     'head, scalp':
@@ -18,7 +16,6 @@ export const SKIN_NOTES = {
   moisturizer: {
     'make/feel/look oily/shiny/pimple':
       'A light, oil-free gel won’t leave you greasy or clog pores. Use a pea-sized amount.',
-    'head/scalp': 'A bare scalp needs it as much as your face, and the same one will do.',
   },
   cleanser: {
     'soap/bodywash/shampoo':
@@ -42,9 +39,5 @@ export const SKIN_NOTES = {
     'barber/threading/threaded':
       'Most barbers will trim brows in a minute if you ask. Say “just tidy them, don’t shape them.”',
     'shave/razor': 'Pluck between the brows. Shaving leaves stubble within days.',
-  },
-  cologne: {
-    'where/clothes/wrists':
-      'Spray it on the skin of your neck or chest. It lasts on clothes, but can stain them.',
   },
 } satisfies Record<string, Notes>;

@@ -70,9 +70,6 @@ export const BARBER_TERMS: TopicGroup = {
         drop/burst/temple/temp fade, define/mean/difference drop/burst/temple fade, blowout taper`,
       answer:
         'A drop fade dips behind the ear and keeps weight at the back. A burst fade curves around the ear only and leaves the nape long. A temple fade cleans up just the temples and sideburns.',
-      notes: {
-        mullet: 'A burst fade is the one for a mullet, since it leaves the back long.',
-      },
     },
     {
       question: 'Should my neckline be tapered or blocked?',

@@ -109,7 +109,7 @@ export const BEARD_GROWING: TopicGroup = {
         beard pubes/scraggly/straggly/bush, dry/blowdry beard fluffy,
         beard curls/flicks ends/under, beard lie flat/down, pubes, beard splits chin,
         stray hairs poking/sticking beard, beard grows sideways, beard every direction,
-        way dry beard`,
+        way dry beard, beard grows outwards`,
       answer:
         'Comb it damp, then blow-dry it downward on low heat and smooth on some balm. A bristle brush suits a short beard and a wide comb a long one. Snip only the hairs that still stand out.',
       about: 'beardBalm',
@@ -152,7 +152,7 @@ export const BEARD_GROWING: TopicGroup = {
       question: 'Should I dye my beard?',
       asks: `
         dye/color/darken beard/mustache, gray/white/ginger/red beard,
-        mustache lighter/darker/blond, beard dye leave/own`,
+        mustache lighter/darker/blond, beard dye leave/own, beard going white/gray`,
       answer:
         'Gray or red in a beard is common, and looks deliberate with a neat trim. If you do dye it, use one made for beards, a shade lighter than your hair, and do the box’s patch test 48 hours before. Roots show in 1 to 2 weeks.',
       more: {

@@ -24,13 +24,13 @@ export const BEARD_STYLES: TopicGroup = {
       question: 'Should I grow a beard or stay clean-shaven?',
       asks: `
         beard/stubble cleanshaven, cleanshaven suit/better, beard or no/not, keep beard shave off,
-        pull off beard, should grow beard, lose/ditch beard, beard worth trying,
-        with without beard, should have beard`,
+        pull off beard, lose/ditch beard, beard worth trying, with without beard`,
       answer:
         'Give a beard four weeks and see, since going back to clean-shaven takes ten minutes.',
       styles: 'beard',
       cue: cue`
-        ^should i shave( (it|my beard) (all )?off| it all| too| as well| for (it|the \w+)| or not)?$`,
+        ^should i shave( (it|my beard) (all )?off| it all| too| as well| for (it|the \w+)| or not)?$|
+        should i (even )?(grow|have) a beard$`,
     },
     {
       question: 'Which beard style works with patchy growth?',
@@ -103,7 +103,7 @@ export const BEARD_STYLES: TopicGroup = {
       question: 'Which beard goes with my haircut?',
       asks: `
         beard bald/buzz, beard shaved/bald head, beard match/goes/pair haircut/hair/glasses,
-        beard haircut/hair combo`,
+        beard haircut/hair combo, sideburn bald beard`,
       answer:
         'Match crisp hair with crisp beard lines, and loose hair with softer ones. With a bald or buzzed head, fade the beard to nothing at mid-ear, so there is no hard step.',
       styles: 'beard',

@@ -53,7 +53,7 @@ export const CUTS_BY_HAIR: TopicGroup = {
       cue: cue`
         (cut|chop|shav|buzz|tak|clip)\w* (it|my hair|everything) all off|
         (cut|shav|buzz)\w* all (of )?my hair|(time to|should i|i should) (shave|buzz) it( off)?$|
-        get rid of it all|take the clippers`,
+        time to shave my head|get rid of it all|take the clippers`,
       needsHair: false,
       more: {
         why: 'Once the top is thin, contrast with the sides is what draws the eye, and one even length takes it away.',

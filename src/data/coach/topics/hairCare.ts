@@ -156,10 +156,6 @@ export const HAIR_CARE: TopicGroup = {
         'About half an inch (1.25 cm) a month, or 6 inches a year. Trims and shampoos don’t speed that up. You can keep more of the length by conditioning and going easy on heat.',
       cue: cue`
         (how long|will it|how fast|how quickly) (\w+ ){0,6}grows? back(?! (thicker|darker|faster))`,
-      notes: {
-        'next time':
-          'Next time, give your barber a guard number and a length for the top, show a photo, and ask to start longer.',
-      },
     },
     {
       question: 'Should I dye my hair?',

@@ -97,10 +97,6 @@ export const HAIR_TECHNIQUE: TopicGroup = {
         fails:
           'Ask your barber to leave it longer, so that its weight holds it down, or to take it to a number 3 or less.',
       },
-      notes: {
-        'cut shorter/short/longer':
-          'Either works: a number 3 or less can’t stand up, and 3 inches (8 cm) or more lies down. In between is worst.',
-      },
     },
     {
       question: 'How do I deal with hat or helmet hair?',

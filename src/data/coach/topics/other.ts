@@ -36,11 +36,11 @@ export const THE_APP: TopicGroup = {
       question: 'How do I make or share my card?',
       asks: 'make/edit/change/share/send/create/show card',
       answer:
-        'Open any cut or beard and tap “Make it my card.” On the card you can change each length, add a line of your own, and share it with your barber as a picture or as text.',
+        'Your card holds the words to show your barber. Open any cut or beard and tap “Make it my card.” There you can change each length, add a line of your own, and share it with your barber as a picture or as text.',
       link: 'card',
       cue: cue`
         (make|edit|change|share|send|create|add a note to|show (him|them|my barber)) (my|a|the) (barber )?card|
-        (send|share|text) (it|this|that) (to|with) my barber`,
+        (send|share|text) (it|this|that) (to|with) my barber|what is (the|a) barber card`,
     },
     {
       question: 'How do I log a haircut?',
@@ -95,6 +95,7 @@ export const FINISHING_TOUCHES: TopicGroup = {
       more: {
         why: 'Frames that contrast with your face’s outline balance it, and ones that repeat it exaggerate it.',
       },
+      cue: cue`(what|which) (glasses|frames|sunglasses)`,
     },
     {
       question: 'Which hats suit my face?',

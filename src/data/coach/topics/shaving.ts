@@ -41,10 +41,11 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       asks: `
         ingrown, razor/shaving/get/stubble bumps, ingrown hairs neck,
         bumps/pimples/spots after shaving, shave curly/coarse, red bumps shave/neck, trapped hairs,
-        hairs curling skin, bumps`,
+        hairs curling skin, bumps, barber bump neck`,
       answer:
         'Shave less closely: one pass with the grain, a single blade, and no stretching of the skin. With curly growth, a trimmer at 1 mm avoids most of them. Don’t dig hairs out, and see a doctor about bumps that hurt or stay.',
       more: {
+        ask: 'Say: “No razor on my neck, please. Use a trimmer, with the grain.”',
         why: 'A hair that is cut below the surface, above all a curly one, grows back into the skin and raises a bump.',
         which:
           'Use a single-blade safety razor or an electric trimmer, a slick gel and an alcohol-free balm. Exfoliate gently once or twice a week.',
@@ -105,7 +106,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       question: 'How often should I shave?',
       asks: `
         often/daily shave, shave morning/night/twice, shave every other day, shave days row,
-        howlong between shaves`,
+        howlong between shaves, shave tonight morning`,
       ...telling('shave', 'often', 'when'),
     },
     {
@@ -152,9 +153,6 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         often: 'Every 2 to 4 weeks is enough.',
         which: 'Use a body trimmer with a guard, kept apart from the one for your face.',
         length: 'About 6 to 10 mm, a number 2 or 3, looks natural and doesn’t itch.',
-      },
-      notes: {
-        itch: 'Itch comes from cutting too close, so leave at least 3 mm, moisturize, and wear loose cotton for a day.',
       },
     },
   ],
@@ -212,9 +210,6 @@ export const SHAVING_KIT: TopicGroup = {
         cut throat, cutthroat/shavette, use safety`,
       answer:
         'Hold it at about 30 degrees and let its weight do the work, in short strokes with the grain. Don’t press as you would with a cartridge. A straight razor uses the same angle, but have a barber show you first.',
-      notes: {
-        'need brush/soap': 'You don’t need a brush and soap. Any slick cream or gel will do.',
-      },
     },
     {
       question: 'How do I use an electric shaver?',
@@ -222,6 +217,7 @@ export const SHAVING_KIT: TopicGroup = {
       answer:
         'An electric shaver is quicker and gentler than a blade, but less close. Use it before you wash, on dry skin, unless it is a wet model. Move a foil in straight lines and a rotary in small circles. Foils suit daily shaving, and rotaries longer growth.',
       notes: {
+        heads: 'Replace the heads about once a year, or when it starts to pull.',
         'foam/gel/cream/wet':
           'Use foam or gel only if yours is a wet-and-dry model. It is gentler that way, but slower.',
       },

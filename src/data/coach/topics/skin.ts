@@ -151,10 +151,6 @@ export const SKIN_APPEARANCE: TopicGroup = {
         which:
           'A cream cleanser, and a thick, fragrance-free moisturizer with glycerin or ceramides.',
       },
-      notes: {
-        'oily/shiny/tzone':
-          'Shine in the middle with dry cheeks is combination skin: use a light gel all over, and a cream on the cheeks.',
-      },
     },
     {
       question: 'What helps with blackheads and pores?',

@@ -18,7 +18,7 @@ export const STYLE_NAMES = new Map(
 const NAMED = new RegExp(`(?!${NOT_A_NAME.source})${anyOf(STYLE_NAMES.keys()).source}`);
 const BY_LETTERS = new Map([...STYLE_NAMES].map(([name, id]) => [squeeze(name), id]));
 const WEARING =
-  /\b(i have( got| had)?|i got|i had|currently|from|on|rocking|got|(?<!for )my|out( of)?)( an?)?( \w+)? $/;
+  /\b(i have( got| had)?|i got|i had|currently|(?<!differ\w* )from|on|rocking|got|(?<!for )my|out( of)?)( an?)?( \w+)? $/;
 const COMMON_WORD =
   /^(cut|beard|hair|top|back|sides?|and|short|long|head|shave|skin|line|part|up|full|light|natural|mustache)$/;
 const SHARED_NOUN =

@@ -193,5 +193,6 @@ export function answerAlone(reading: Reading, him: Him): Draft | null {
       reading.aspects.length === 0)
   )
     return null;
-  return firstAnswer(RULES, { reading, him, matches, detail: findTopicOn(rest, matches) });
+  const terms = reading.zone === 'shave' ? [...rest, ...reading.toldTerms] : rest;
+  return firstAnswer(RULES, { reading, him, matches, detail: findTopicOn(terms, matches) });
 }

@@ -129,7 +129,7 @@ export const ofTopic: Rule<InThread> = (asked) => {
   if (other && (lead > 0 || (lead === 0 && isTitledBy(rest, other))))
     return answerTopic(other.entry, him, aspects);
   if (facet && (foreseen || recalled?.whole === facet)) return tell(facet);
-  if (recalled) return tell(recalled.text);
+  if (recalled) return tell(aspects.includes('how') ? recalled.whole : recalled.text);
   const mention = found ? undefined : findMention(textsOf(facets), terms, him);
   const text =
     mention?.whole ?? (facet || findSigned(reading, [last.text, ...textsOf(facets)], him));

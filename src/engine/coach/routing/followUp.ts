@@ -1,6 +1,6 @@
 import { CARE, isCare } from '@/data/coach/care';
-import { paragraphs } from '@/data/coach/sentences';
-import { kindOf } from '@/engine/guidance/catalog';
+import { paragraphs, say } from '@/data/coach/sentences';
+import { kindOf, styleOf } from '@/engine/guidance/catalog';
 import type { CoachMemory } from '@/types/coach';
 import type { Zone } from '@/types/coachKnowledge';
 import { answerCare } from '../answers/care';
@@ -48,6 +48,7 @@ const newSubject: Rule<InThread> = ({ reading, memory, him }) => {
     isOfGuard
   )
     return null;
+  const [meant] = pointsBack ? stylesOf(memory) : [];
   const wasOfCare = memory.subject?.kind === 'care';
   const isSameKind = styleIds.length + classes.length > 0 ? !wasOfCare : wasOfCare;
   const isBeside = isComparing && (pointsBack || /^(or|versus|compared)\b/.test(line));
@@ -58,7 +59,9 @@ const newSubject: Rule<InThread> = ({ reading, memory, him }) => {
   return answerAlone(
     {
       ...reading,
-      question: zone ? reading.question : `${reading.question} ${zoneOf(memory) ?? ''}`,
+      question: zone
+        ? reading.question
+        : say(reading.question, zoneOf(memory), meant && styleOf(meant).name),
       zone: zone ?? zoneOf(memory),
       aspects:
         aspects.length === 0 &&

@@ -19,6 +19,7 @@ import { isPlain, termsOf } from '../terms';
 import { CHOOSING, written, type Asked } from './asked';
 import type { Rule } from './rules';
 import { OF_THE_STYLE, routeStyles } from './styles';
+import { countFilled } from './thread';
 
 // The rules for a question that names a length, a style, a color or a product.
 
@@ -37,11 +38,13 @@ export const measures: Rule<Asked> = ({ reading, him, matches, detail }) => {
     return answerOrder(reading, him);
 
   const isRuled = lengths.every((length) => guardOf(length) === null);
+  const isOfGrowth =
+    isRuled && aspects.includes('time') && styleIds.length + reading.told.length === 0;
   const isInPassing =
     (isRuled && (styleIds.length + reading.told.length > 0 || asksAny(reading, CHOOSING))) ||
     (asksAny(reading, ['ask', 'time', 'often', 'which']) && rest.length + styleIds.length > 0) ||
     (detail !== undefined && detail.entry.group.intent !== 'barber_talk');
-  return lengths.length === 0 || isInPassing
+  return lengths.length === 0 || (isInPassing && !isOfGrowth)
     ? null
     : answerLengths(lengths, zone === 'beard', reading.isComparing, him);
 };
@@ -90,14 +93,16 @@ export const namedStyles: Rule<Asked> = (asked) => {
     (wanted !== undefined ||
       (!reading.asking.includes(calledIt) && !POINTING.test(reading.asking)) ||
       (aspects.length === 0 && line.includes(`my ${calledIt}`)));
-  if (isInPassing) return null;
+  if (isInPassing || (wanted && !reading.asking.includes(calledIt))) return null;
   if (fade && isComparing && detail && styleIds.length === 1)
     return answerTopic(detail.entry, him, reading.aspects);
   const [rival] = isComparing && styleIds.length === 1 ? reading.classes.flat() : [];
   if (rival && rival !== styleIds[0]) return routeStyles([...styleIds, rival], reading, him);
   const isOfCare =
     careIds.some((id) => id !== 'beardTrim') && !asksAny(reading, ['ask', 'suit', 'diy', 'length']);
-  const isOfProduct = careIds.every((id) => CARE[id].intent === 'hair_styling');
+  const isOfProduct =
+    careIds.every((id) => CARE[id].intent === 'hair_styling') &&
+    countFilled(reading.rest, detail) < 2;
   if (!isOfCare) return routeStyles(styleIds, reading, him, detail);
   const care = reading.zone === 'hair' && answerCare(careIds, aspects, him)?.text;
   const own = isOfProduct ? routeStyles(styleIds, { ...reading, aspects: ['which'] }, him) : null;

@@ -37,11 +37,12 @@ export const noted: Rule<InThread> = (asked) => {
   const { reading, memory, him } = asked;
   const { line, rest, zone, styleIds, careIds, places, pointsBack } = reading;
   const own = memory.subject?.ids ?? [];
+  // A product that the last answer only named needs more of his words to be meant.
+  const aside = zone || isNaming(reading) ? [] : careNamedIn(asked);
+  const faint = findNote(notesOn(null, aside, him), line, him);
   const note =
     findNote(notesOn(memory.topic, own, him), line, him) ??
-    (zone || isNaming(reading)
-      ? undefined
-      : findNote(notesOn(null, careNamedIn(asked), him), line, him));
+    (faint && faint.terms.length > rest.length / 2 ? faint : undefined);
   if (!note || places.length > 0) return null;
   const [style] = stylesOf(memory);
   const names =
@@ -55,7 +56,7 @@ export const noted: Rule<InThread> = (asked) => {
     (names && !pointsBack && !isExplained) ||
     rest.filter((term) => !note.terms.includes(term)).length > MOST_OTHER_TERMS ||
     (style !== undefined && !memory.topic && asksAny(reading, OF_THE_STYLE)) ||
-    (note.terms.length === 1 && asksAny(reading, MEASURED));
+    (note.terms.length === 1 && asksAny(reading, MEASURED) && !rest.includes(note.terms.join()));
   const last = hasMovedOn ? null : (repeat(asked) ?? (style && answerStyle(style, [], him)));
   return last
     ? { ...last, text: note.text, subject: memory.subject, listed: undefined, isPrivate: true }

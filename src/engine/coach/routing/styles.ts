@@ -47,7 +47,7 @@ function bridgeName(id: StyleId, calledIt: string): string | false {
 function readAspects(id: StyleId, { aspects, line, careIds }: Reading): Aspect[] {
   const isDoing = ['how', 'effort', 'effort,how'].includes(aspects.join());
   if (isDoing && TRIMMING.test(line) && (aspects.join() === 'how' || !isHaircut(id)))
-    return ['diy', 'often'];
+    return aspects.includes('effort') ? ['effort', 'length'] : ['diy', 'often'];
   if (aspects.join() === 'how' && STARTING.test(line)) return ['ask', 'which'];
   const isOfProduct = careIds.length > 0 || OF_PRODUCTS.test(line);
   return aspects.map((one) => (one === 'which' && !isOfProduct ? 'suit' : one));

@@ -4,7 +4,7 @@ import { isBeard, isStyle, styleOf } from '@/engine/guidance/catalog';
 import type { AnsweredIntent, CoachMemory } from '@/types/coach';
 import type { Aspect, Zone } from '@/types/coachKnowledge';
 import type { StyleId } from '@/types/styleIds';
-import { rankTopics } from '../choose';
+import { isRare, isTitledBy, rankTopics } from '../choose';
 import type { TopicMatch } from '../match';
 import { isPlain, termsOf } from '../terms';
 import { TOPICS_BY_QUESTION, type PlacedTopic } from '../topicIndex';
@@ -75,7 +75,9 @@ export function findDetail(
 ): TopicMatch | undefined {
   if (terms.length === 0) return undefined;
   const intent = intentOf(memory);
+  const fit = (match: TopicMatch): number =>
+    countFilled(terms, match) + (isTitledBy(terms.filter(isRare), match) ? 0.5 : 0);
   return rankTopics(`${line} ${unsaidIn(memory)}`)
     .filter((match) => isNear(intent, match.entry.group.intent) && countFilled(terms, match) > 0)
-    .sort((a, b) => countFilled(terms, b) - countFilled(terms, a))[0];
+    .sort((a, b) => fit(b) - fit(a))[0];
 }

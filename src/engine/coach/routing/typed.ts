@@ -1,4 +1,11 @@
-import { AMONG_THEM, IN_PASSING, OF_A_PART, WHAT_THEN, WHICH_STYLE } from '@/data/coach/asking';
+import {
+  AMONG_THEM,
+  IN_PASSING,
+  OF_A_PART,
+  OF_PRODUCTS,
+  WHAT_THEN,
+  WHICH_STYLE,
+} from '@/data/coach/asking';
 import type { Draft } from '../answers/draft';
 import { findMention, textsOf } from '../answers/lookUp';
 import { readClauses } from '../reading/clauses';
@@ -71,7 +78,8 @@ function leansOnThread({ reading, memory }: InThread): boolean {
   if (memory.subject?.kind === 'care')
     return isSameZone && (IN_PASSING.test(line) || asksAny(reading, ['when', 'amount']));
   // "How often do I need a haircut?" is about the cut that was just named.
-  const isOfIt = stylesOf(memory).length === 1 && asksAny(reading, OF_THE_STYLE);
+  const isOfIt =
+    stylesOf(memory).length === 1 && (asksAny(reading, OF_THE_STYLE) || OF_PRODUCTS.test(line));
   return isSameZone && (isOfIt || aspects.includes('else'));
 }
 
@@ -102,7 +110,8 @@ export const typed: Rule<InThread> = (asked) => {
   };
   const beside = follow(besideCare);
   if (beside) return beside;
-  const followed = leansOnThread(asked) ? follow() : null;
+  const leaning = leansOnThread(asked) ? follow() : null;
+  const followed = leaning && isNaming(reading) ? leadWithNote(leaning, asked) : leaning;
   const isOpenChoice = !reading.pointsBack && asksAny(reading, ['avoid', 'suit', 'which']);
   if (followed && reading.rest.length === 0 && !(followed.isGuess && isOpenChoice)) return followed;
 
