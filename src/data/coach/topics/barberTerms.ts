@@ -10,9 +10,9 @@ export const BARBER_TERMS: TopicGroup = {
       asks: `
         barber, say/tell/ask/words/script/instructions/talk/communicate/explain barber,
         explain/describe/ask/order haircut/cut, never know say, say in chair,
-        barber never gets right, describe/explain not know, describe names,
-        ask longer top shorter sides, barber understand/language/english/card, tell not touch/cut,
-        be specific barber, script appointment, describe want, not explain/listen, telling him`,
+        barber never gets right, describe/explain not know, ask longer top shorter sides,
+        barber understand/language/english/card, tell not touch/cut, be specific barber,
+        script appointment, describe want, not explain/listen, telling him`,
       answer:
         'A barber needs four things: the length to leave on top, the guard for the sides, how high to fade or taper, and the neckline. A photo helps too.',
       link: 'haircut',
@@ -70,9 +70,6 @@ export const BARBER_TERMS: TopicGroup = {
         drop/burst/temple/temp fade, define/mean/difference drop/burst/temple fade, blowout taper`,
       answer:
         'A drop fade dips behind the ear and keeps weight at the back. A burst fade curves around the ear only and leaves the nape long. A temple fade cleans up just the temples and sideburns.',
-      notes: {
-        mullet: 'A burst fade is the one for a mullet, since it leaves the back long.',
-      },
     },
     {
       question: 'Should my neckline be tapered or blocked?',

@@ -31,7 +31,8 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         neck/face/skin red/irritated/burns after shaving, neck/face fire shave,
         cleanshaven irritation, soothe/calm/neck after shaving, plucked chicken shave,
         razor murdering/killing/destroying neck, shaving torture/painful,
-        neck sore/raw/red/murdered/wrecked/shredded shave, skin hates shaving, neck shave daily`,
+        neck sore/raw/red/murdered/wrecked/shredded shave, skin hates shaving, neck shave daily,
+        stings after shaving`,
       answer:
         'It comes from pressure, a dull blade or too many passes. Shave after a shower, with a fresh blade and plenty of lather, with the grain, and never over bare skin. Rinse cool and use an alcohol-free balm. Rest irritated skin for a day or two.',
     },
@@ -40,10 +41,11 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       asks: `
         ingrown, razor/shaving/get/stubble bumps, ingrown hairs neck,
         bumps/pimples/spots after shaving, shave curly/coarse, red bumps shave/neck, trapped hairs,
-        hairs curling skin, bumps`,
+        hairs curling skin, bumps, barber bump neck`,
       answer:
         'Shave less closely: one pass with the grain, a single blade, and no stretching of the skin. With curly growth, a trimmer at 1 mm avoids most of them. Don’t dig hairs out, and see a doctor about bumps that hurt or stay.',
       more: {
+        ask: 'Say: “No razor on my neck, please. Use a trimmer, with the grain.”',
         why: 'A hair that is cut below the surface, above all a curly one, grows back into the skin and raises a bump.',
         which:
           'Use a single-blade safety razor or an electric trimmer, a slick gel and an alcohol-free balm. Exfoliate gently once or twice a week.',
@@ -104,7 +106,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       question: 'How often should I shave?',
       asks: `
         often/daily shave, shave morning/night/twice, shave every other day, shave days row,
-        howlong between shaves`,
+        howlong between shaves, shave tonight morning`,
       ...telling('shave', 'often', 'when'),
     },
     {
@@ -131,7 +133,8 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       answer:
         'Clip it to stubble, shower and lather well. Shave with the grain in light strokes, feeling for missed spots with your free hand, and fold each ear down as you pass. Repeat every 2 or 3 days, and wear sunscreen.',
       more: { often: 'Shave your head every 2 or 3 days to keep it smooth.' },
-      cue: cue`(how (do i|to|should i)|first time) (shave|shaving|bic\w*) (my|your|a) head`,
+      cue: cue`
+        (how (do i|to|should i)|way to|first time) (shave|shaving|bic\w*) (my|your|a) (bald )?head`,
       notes: {
         'foil/shaver/electric':
           'A razor is closer. A foil shaver is quicker and gentler, and leaves a faint shadow.',
@@ -143,16 +146,13 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
         manscape, shave/trim/wax/groom chest/body/armpits/pubes/pubic/balls/groin/legs,
         chest/body/armpit/pubic/back hair, below belt, tidy/trim pubes, shave/trim arms/shoulders,
         trimmer balls/chest/pubes/body/groin, shave/trim/groom/hair downstairs,
-        wax/hairy back/shoulders`,
+        wax/hairy back/shoulders, shave back`,
       answer:
         'Use a body trimmer with a guard, on dry hair, and keep it apart from the one for your face. About 6 to 10 mm looks natural on the chest and avoids the itch of shaving. Below the belt, go slowly and hold the skin taut.',
       more: {
         often: 'Every 2 to 4 weeks is enough.',
         which: 'Use a body trimmer with a guard, kept apart from the one for your face.',
         length: 'About 6 to 10 mm, a number 2 or 3, looks natural and doesn’t itch.',
-      },
-      notes: {
-        itch: 'Itch comes from cutting too close, so leave at least 3 mm, moisturize, and wear loose cotton for a day.',
       },
     },
   ],
@@ -192,7 +192,7 @@ export const SHAVING_KIT: TopicGroup = {
     },
     {
       question: 'Is shaving cream, gel or soap best?',
-      asks: 'shaving cream/gel/soap/foam/brush, lather, badger, foam gel/cream',
+      asks: 'shaving cream/gel/soap/foam/brush, lather, badger, foam gel/cream, canned foam',
       ...telling('shaveCream', 'which', 'how'),
     },
     {
@@ -210,9 +210,6 @@ export const SHAVING_KIT: TopicGroup = {
         cut throat, cutthroat/shavette, use safety`,
       answer:
         'Hold it at about 30 degrees and let its weight do the work, in short strokes with the grain. Don’t press as you would with a cartridge. A straight razor uses the same angle, but have a barber show you first.',
-      notes: {
-        'need brush/soap': 'You don’t need a brush and soap. Any slick cream or gel will do.',
-      },
     },
     {
       question: 'How do I use an electric shaver?',
@@ -220,6 +217,7 @@ export const SHAVING_KIT: TopicGroup = {
       answer:
         'An electric shaver is quicker and gentler than a blade, but less close. Use it before you wash, on dry skin, unless it is a wet model. Move a foil in straight lines and a rotary in small circles. Foils suit daily shaving, and rotaries longer growth.',
       notes: {
+        heads: 'Replace the heads about once a year, or when it starts to pull.',
         'foam/gel/cream/wet':
           'Use foam or gel only if yours is a wet-and-dry model. It is gentler that way, but slower.',
       },

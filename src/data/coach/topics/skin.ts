@@ -151,10 +151,6 @@ export const SKIN_APPEARANCE: TopicGroup = {
         which:
           'A cream cleanser, and a thick, fragrance-free moisturizer with glycerin or ceramides.',
       },
-      notes: {
-        'oily/shiny/tzone':
-          'Shine in the middle with dry cheeks is combination skin: use a light gel all over, and a cream on the cheeks.',
-      },
     },
     {
       question: 'What helps with blackheads and pores?',
@@ -174,10 +170,6 @@ export const SKIN_APPEARANCE: TopicGroup = {
       more: {
         why: 'Squeezing pushes it deeper, so it lasts longer and can leave a mark.',
         time: 'Left alone, most go down in 3 to 7 days.',
-      },
-      notes: {
-        'pomade/wax/gel/clay/product':
-          'Switch to a water-based or matte product, keep it back from your hairline, and wash it out before bed.',
       },
     },
     {

@@ -133,7 +133,9 @@ const nearestTopic: Rule<Asked> = (asked) => {
   const [best] = matches;
   const isBestWhole =
     best?.filled.flat().some((term) => !isPlain(term)) && best.entry.topic.answer !== '';
-  const chosen = isBestWhole ? best : (detail ?? best);
+  const whole =
+    best && !best.hasSubject ? matches.find(({ filled }) => filled.length > 0) : undefined;
+  const chosen = isBestWhole ? best : (detail ?? whole ?? best);
   if (
     !chosen ||
     (reading.isForeign && !reading.zone && chosen.unknown.length > chosen.filled.flat().length)
@@ -191,5 +193,6 @@ export function answerAlone(reading: Reading, him: Him): Draft | null {
       reading.aspects.length === 0)
   )
     return null;
-  return firstAnswer(RULES, { reading, him, matches, detail: findTopicOn(rest, matches) });
+  const terms = reading.zone === 'shave' ? [...rest, ...reading.toldTerms] : rest;
+  return firstAnswer(RULES, { reading, him, matches, detail: findTopicOn(terms, matches) });
 }
