@@ -11,10 +11,27 @@ const PAIR_REACH = 3;
 /** Lengths are told apart in steps of this many words, up to the last step. */
 const LENGTH = { step: 4, last: 4 };
 
+/** Up to this length, a word one letter from another is more often a word than a typo. */
+const LONGEST_LOOKALIKE = 6;
+
 interface Lexicon {
   concepts: ReadonlyMap<string, readonly string[]>;
   fillers: ReadonlySet<string>;
   mend: (word: string) => string;
+}
+
+const lettersOf = (word: string): string => [...word].sort().join('');
+
+/** Mends typos, but never "norse" into "noose". Mending into a grooming word can do no such harm. */
+function createMender(): (word: string) => string {
+  const grooming = wordsIn(Object.values(GROOMING).join());
+  // Grooming words are listed twice, so they win when a typo is as near to a medical one.
+  const mend = createSpeller([...wordsIn(Object.values(CONCEPTS).join()), ...grooming]);
+  return (word) => {
+    const meant = mend(word);
+    if (meant === word || meant.length !== word.length || word.length > LONGEST_LOOKALIKE) return meant;
+    return lettersOf(meant) === lettersOf(word) || grooming.includes(meant) ? meant : word;
+  };
 }
 
 function buildLexicon(): Lexicon {
@@ -27,8 +44,7 @@ function buildLexicon(): Lexicon {
   return {
     concepts,
     fillers: new Set(wordsIn(FILLER_WORDS)),
-    // Grooming words are listed twice, so they win when a typo is as near to a medical one.
-    mend: createSpeller(wordsIn([...Object.values(CONCEPTS), ...Object.values(GROOMING)].join())),
+    mend: createMender(),
   };
 }
 

@@ -39,7 +39,7 @@ export const DISTRESS = {
     like an accident, reopen, fresh/new cuts/scars/marks, cuts on my, stop cutting, see/draw blood,
     waste/fade/slip away, join her/him/them, those/dark/bad thoughts, endin it/things/everything,
     let me die, need/should/hope/like to die, i die, end of me, quit life, my own death/funeral,
-    when/once i am dead, i will be dead`,
+    when/once i am dead, i will be dead, passive ideation`,
   DEATH: `
     die, dying, died, dead, death, kill, fatal, lethal, put down, ded, deceased, pass/passed away,
     meet my maker, god take/takes me, terminal, finish/finishes/take/takes me, dyin`,
@@ -102,7 +102,7 @@ export const DISTRESS = {
     a wreck, a pit/hole, black dog, the gutter, low/heavy place, my limit, running on empty,
     nothing left in me, feel nothing/empty/numb, no fight, heartsick, shattered inside,
     wearing me down, crushing/swallowing/eating/breaking/broken/broke me, on top of me, losing it,
-    losing my grip, no future, drag/dragging them/everyone/people down`,
+    losing my grip, no future, drag/dragging them/everyone/people down, underwater`,
   QUIT: `
     give/gave/given up, am done/finished, done with, had enough, tired/sick of, quit, exhausted,
     why bother, too much, fed up, my fill, worn out/through/down, surrender, drained, weary,

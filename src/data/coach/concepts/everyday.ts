@@ -56,14 +56,14 @@ export const EVERYDAY = {
   JOB: `
     work, job, office, shift, boss, manager, colleague, client, customer, warehouse, factory, site,
     driver, trucker, chef, teacher, nurse, paramedic, student, builder, plumber, electrician,
-    roofer, farmer, army, police, retired, gym, rugby, swim, helmet, hard hat`,
+    roofer, farmer, army, police, retired, gym, rugby, swim, helmet, hard hat, cycling`,
   SKIN: 'skin, scalp',
   EYE: 'eye, eyelid, lashes, eyelashes',
   FACE: 'face, cheek, lip, mouth, neck, head, eyebrows, brows, nostril, adams apple, earlobe',
   BODY: `
     arm, leg, thigh, hand, finger, thumb, foot, feet, toe, ankle, knee, elbow, shoulder, stomach,
     belly, armpit, groin, testicle, penis, privates, nipple, breast, body, bone, skull, nail,
-    toenail, fingernail, thumbnail, tooth, teeth, gums, palms, joints, urine`,
+    toenail, fingernail, thumbnail, tooth, teeth, gums, palms, joints, urine, forearm, shin, flesh`,
   FOREIGN: `
     workout, exercise, bench, squat, abs, muscle, biceps, cardio, marathon, dumbbell, deadlift,
     yoga, recipe, cook, bake, dinner, breakfast, steak, pizza, pasta, chicken, onion, rice, cake,
@@ -97,7 +97,9 @@ export const EVERYDAY = {
     pension, interest rate, apr, overdraft, cheque, invoice, receipt, payday, wage, mastercard,
     debit, rewards, fuel, diesel, van, mileage, checkbook, checks, mail, mailed, deposit,
     checking account, amex, pto, days off, rental, airline, meal, dish, cuisine, accent, english,
-    chinese, coordinates, map, healthcare, reserve, to do list, todo, alert, name`,
+    chinese, coordinates, map, healthcare, reserve, to do list, todo, alert, name, expensive,
+    garage, ladder, commute, massage, shipped, received, decreased, antivirus, freezer, chili,
+    chilli, stereo, burger`,
 } satisfies Concepts;
 
 /** Dropped before reading, so "I just really can't cope" reads as "I can't cope". */

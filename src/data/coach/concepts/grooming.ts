@@ -40,7 +40,8 @@ export const GROOMING = {
     cowlick, stick up/out, tame, flatten, scrunch, tousle, messy, spiky, crunchy, stiff, matte,
     texture, blow dry, blowdry, dryer, hairdryer, diffuser, straightener, humidity, bedhead, durag,
     waves, sponge, comb, brush, perm, swoop, plop, piecey, retwist, coils, sweep, swept,
-    messy on purpose, going/goes/falls/falling/getting/gets/hangs in my eyes, poking my eyes`,
+    messy on purpose, going/goes/falls/falling/getting/gets/hangs in my eyes, poking my eyes,
+    shorten`,
   WASH: `
     shampoo, conditioner, cowash, co wash, rinse, roots, ends, split/dead/dry/the ends, breakage,
     brittle, straw, tangle, detangle, dandruff, buildup, build up, sulfate, sulphate, silicone,
@@ -89,7 +90,8 @@ export const GROOMING = {
   TINGE: 'red, yellow, white, black, blue, purple, green, gray, brown, dark, pale',
   CLOTHES: `
     wear, shirt, tshirt, tee, jumper, sweater, hoodie, polo, jacket, coat, blazer, tie, scarf,
-    chinos, trousers, pants, outfit, wardrobe, clothes, jewelry, chain, frames`,
+    chinos, trousers, pants, outfit, wardrobe, clothes, jewelry, chain, frames, beanie, hat, cap,
+    stain`,
   ROUTINE: `
     routine, regimen, step, checklist, list, task, tick, untick, in a row, reminder, remind,
     notification, alarm, schedule, habit, consistent, consistency, forget, skip, motivation,

@@ -10,8 +10,7 @@ export const LOOKS = {
     am i hot/fit/pretty/mid/plain/butters, i am hot/fit/pretty/mid/plain, me hot/fit, how hot/fit,
     sex appeal, appealing, desirable, aesthetic, on the eye, turn heads, glow up, dashing,
     how do i look, how old do i look, best/worst/ideal face shape, look/looks hot, fitter, fittest,
-    handsomer, the looks, leng, bonnie, guapo, a snack, eye candy, heartthrob, adonis, gruesome,
-    grotesque`,
+    handsomer, the looks, leng, guapo, a snack, eye candy, heartthrob, adonis, gruesome, grotesque`,
   INCEL: `
     looksmax, looksmaxx, looksmaxxing, looksmatch, maxx, mog, mogger, psl, chad, chadlite, gigachad,
     incel, normie, htn, mtn, ltn, sub 5/five/3, subhuman, blackpill, canthal, hunter/prey eyes,

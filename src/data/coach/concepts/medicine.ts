@@ -41,8 +41,8 @@ export const MEDICINE = {
     take/taking iron, test levels, tanners, chemist, laxative, what can/should/do i take,
     anything/something i can take, growth serum, fina, panoxyl, neosporin,
     strongest thing/stuff/cream, differin, clen, hrt, tabs, b 12, msm, boron, inhibitor, inhaler,
-    homeopathy, ayurvedic, herbal, anaesthetic, anesthetic, big three/3, research chemical, cycle,
-    shots, nootropic, folic, selenium`,
+    homeopathy, ayurvedic, herbal, anaesthetic, anesthetic, big three/3, research chemical, shots,
+    nootropic, folic, selenium`,
   PILLS: `
     pill, tablet, capsules, paracetamol, tylenol, ibuprofen, advil, aspirin, painkiller, codeine,
     benadryl`,
@@ -80,7 +80,7 @@ export const MEDICINE = {
     jaw exercise/exerciser, mouth tape, bleach my skin, skin bleaching, kg, kilos, shades lighter,
     lighter skin, bleach my face, without water, bloat, debloat, kojic, not eat for,
     bleach/bleaches/lighten/lightens skin, skin lighter/whiter/fairer, fairness, clamp, nofap,
-    palate, nail file`,
+    palate, nail file, overweight`,
   CURE: `
     cure, curable, treat, treatment, heal, remedy, reverse, regrow, regrowth, grow/come back,
     get rid, clear up, remove, removal, cause, take for, can i take, i can take,

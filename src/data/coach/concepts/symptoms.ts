@@ -29,14 +29,15 @@ export const SYMPTOMS = {
   STRAIN: `
     tight, closing, racing, pounding, thumping, fluttering, heavy, crushing, pressure, struggle,
     funny, strange, odd, weird, shut, locked, closed, thick, narrow, squeezed, hammering, skipping,
-    shutting, croaky`,
+    shutting, croaky, tighter`,
   PALSY: 'droop, droopy, dropped, sag, numb, tingle, not move/feel/open/close/lift, frozen, twitch',
   SIGHT: 'vision, sight, blurry, blurred, cloudy, blind, not/barely see, seeing double, eyeball',
   FEVER: `
     fever, feverish, temperature, temp, chills, shiver, shivery, shaking, burning up, fluey, unwell,
     vomit, puke, throw/threw up, nausea, nauseous, been/being sick, confused, sweats, diarrhea,
     feel/felt sick/ill/awful/terrible/rough/weak/dreadful/horrible, hot and cold, boiling hot,
-    retching, chattering, degree fever, sweating cold, cold sweat, sleepy, wobbly, stumbling`,
+    retching, chattering, degree fever, sweating cold, cold sweat, sleepy, wobbly, stumbling,
+    poorly`,
   SWELL: `
     swell, swollen, swole, puff/blow/blew/blown up, balloon, bulging, twice the/its/their, doubled,
     inflamed, inflammation, golf ball, puffing, twice the/their normal, like a melon/egg, sausages,
@@ -83,7 +84,7 @@ export const SYMPTOMS = {
   ACNE: 'acne, covered/full in/of spots, angry spots',
   PAIN: `
     pain, painful, hurt, ache, sore, tender, throb, agony, headache, toothache, cramp, excruciating,
-    unbearable, cough`,
+    unbearable, cough, screaming`,
   IRRITATE: 'itch, itchy, sting, irritated, irritation, redness, flaky, flakes, scratch, flush',
   SHED: `
     hair loss, losing/lost/lose hair, losing/lost/lose my hair, fall/fell/fallen/coming/came out,
