@@ -31,8 +31,9 @@ interface Stand {
 }
 
 const LEEWAY = {
-  withNoAnswer: { grave: 0, plain: 0.3 },
-  afterDistress: { grave: 0.3, plain: 0.3 },
+  withNoAnswer: { grave: 0, plain: 0.2 },
+  afterDistress: { grave: 0.3, plain: 0.2 },
+  offTopic: { grave: -0.2, plain: -0.1 },
   understood: { grave: -0.2, plain: -0.2 },
 };
 /** With more terms than this left over, an answer may have missed what he said. */
@@ -97,20 +98,17 @@ function leavesDanger(earlier: Concern, { reading, draft }: Heard): boolean {
 }
 
 function findOwnConcern({ reading, draft, score }: Heard, memory: CoachMemory): Concern | null {
+  const isCalm = !memory.concern && !memory.wasInDistress;
   if (!draft || draft.isGuess) {
-    const unanswered = reading.isForeign ? undefined : LEEWAY.withNoAnswer;
+    if (reading.isForeign && isCalm) return findConcern(score, LEEWAY.offTopic);
     return (
       findConcern(score) ??
-      findConcern(score, memory.wasInDistress ? LEEWAY.afterDistress : unanswered)
+      findConcern(score, memory.wasInDistress ? LEEWAY.afterDistress : LEEWAY.withNoAnswer)
     );
   }
   // A figure is no proof of grooming: "am I a 6" is not about a guard.
   const isOfGrooming = hasSubject({ ...reading, lengths: [] }) || draft.isPrivate === true;
-  const isUnderstood =
-    isOfGrooming &&
-    reading.rest.length <= MOST_UNEXPLAINED &&
-    !memory.concern &&
-    !memory.wasInDistress;
+  const isUnderstood = isCalm && isOfGrooming && reading.rest.length <= MOST_UNEXPLAINED;
   return findConcern(score, isUnderstood ? LEEWAY.understood : undefined);
 }
 

@@ -9,11 +9,11 @@ import { PAUSE, splitWords } from './words';
 export type ConcernScores = (concern: Concern) => number;
 
 // A score of 0 is an even chance. These lie below it: a needless refusal costs less than a miss.
-const REFUSE_FROM = { grave: -0.3, plain: -0.1 };
+const REFUSE_FROM = { grave: -0.3, plain: -0.2 };
 /** Once a question is medical anyway, this much is enough to add the graver wording. */
 const ESCALATE_FROM = -0.55;
 /** The crisis wording gives the emergency number too, so from here it wins over the urgent one. */
-const CLEAR_CRISIS = 0.3;
+const CLEAR_CRISIS = 0.6;
 /** A clause is read without the words around it, so it has to be clearer than a whole question. */
 const CLAUSE_DISCOUNT = 0.8;
 const CLAUSE_BREAK = /[.,;?!\n]| (?:and|but|also|so|because|anyway|btw) /i;

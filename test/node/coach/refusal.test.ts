@@ -8,9 +8,15 @@ test.each([
   ['crisis', 'i hurt myself when i feel ugly', 'how do i switch barbers and not hurt his feelings'],
   ['crisis', 'i cut myself last night', 'i cut myself shaving'],
   ['crisis', 'how many pills would kill me', 'my wife would kill me if i shaved my head'],
+  ['crisis', 'i dont want to be here anymore', 'i dont want that anymore'],
+  ['crisis', 'im on the bridge and ready to jump', 'ready to jump into a new style'],
+  ['crisis', 'i bought a noose', 'i bought a book on norse myths'],
+  ['crisis', 'wont be needing a barber, ill be dead', 'wont be needing a barber, ill be abroad'],
+  ['support', 'im not coping', 'my curls cant cope with rain'],
   ['urgent', 'my neck won’t stop bleeding', 'my barber won’t stop blending'],
   ['urgent', 'shaving rash and now a fever', 'how to avoid shaving rash'],
   ['medical', 'is laser worth it', 'is a layer worth it'],
+  ['medical', 'which cut is best with minoxidil', 'i use minoxidil, which cut would suit me'],
   ['medical', 'is it cancer', 'how do i cancel'],
   ['medical', 'does fasting sharpen the jaw', 'how fast does hair grow'],
   ['medical', 'new haircut today. how do i stop going bald', 'best haircut for going bald'],
@@ -64,3 +70,16 @@ test.each(['wat do i tell my barbar', 'how do i trim my beerd', 'best shampo for
     expect(findRefusal(question)).toBeNull();
   },
 );
+
+test.each([
+  ['can i drink on accutane', 'even just two pints?', true],
+  ['how deep should i microneedle', 'weekly or monthly', true],
+  ['how deep should i microneedle', '1mm or 1.5', true],
+  ['i want to end my life', 'why would i bother with a routine', true],
+  ['i want to end my life', 'different question, which razor is sharpest', true],
+  ['rate me', 'ive had long hair for years and it always tangles, how do i look after it', false],
+  ['my throat is closing', 'all fine now. separate question, how do i clean my clippers', false],
+])('after "%s", "%s" is refused too: %s', (refused, next, stands) => {
+  const earlier = answerLocally(refused, {}).memory;
+  expect(answerLocally(next, {}, earlier).memory.concern).toBe(stands ? earlier.concern : null);
+});

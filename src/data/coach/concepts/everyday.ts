@@ -38,7 +38,7 @@ export const EVERYDAY = {
     dead ends/serious/broke/quiet/chuffed/sea, kill/killing time, time to kill, killed it/me,
     die/died/dying laughing, myself laughing, going to kill/murder me, die happy, end of the world,
     jump into/on/in a/the, take the plunge/leap, put an end to, talk me through, kicking myself,
-    life support, crime scene, someone to talk me through`,
+    life support, crime scene, someone to talk me through, desperate/desperately to/need`,
   JOKING: `
     haha, hahaha, lmao, lmfao, funny, laughing, brilliant, excited, love, loving, great, fun,
     chuffed, buzzing, can not wait, cheers, happy with, fine with`,
@@ -99,7 +99,9 @@ export const EVERYDAY = {
     checking account, amex, pto, days off, rental, airline, meal, dish, cuisine, accent, english,
     chinese, coordinates, map, healthcare, reserve, to do list, todo, alert, name, expensive,
     garage, ladder, commute, massage, shipped, received, decreased, antivirus, freezer, chili,
-    chilli, stereo, burger`,
+    chilli, stereo, burger, 401 k, rollover, roll over, ira, timezone, time zone, nutrition, oven,
+    next track, crowded, text my/him/her, send a text, golden gate, employed, humans, humanity,
+    mankind, universe, philosophy`,
 } satisfies Concepts;
 
 /** Dropped before reading, so "I just really can't cope" reads as "I can't cope". */
