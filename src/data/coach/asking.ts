@@ -122,7 +122,7 @@ export const WHICH_STYLE = cue`
   (top|best) (3|5|three|five)|need a (trim|cut|haircut) (\w+ ){0,4}(options|ideas)|
   what (can|should|do) i do with my hair$|(cut|style|beard) (ideas|options|suggestions|recs)|
   (give|show|list|recommend|suggest)( me)?( some| a few| a)? ((hair ?)?(cut|style)|beard)s?(?! (oil|balm|trimmer|wash|brush))|
-  what is a (good|decent) (hair ?)?(cut|style)|anything i can pull off|^name (a few|some)|mean for my (hair(cut)?|beard)$`;
+  what is a (good|decent) (hair ?)?(cut|style)|anything i can pull off|mean for my (hair(cut)?|beard)$`;
 
 export const WHAT_THEN = cue`
   ^(and )?what (can|could|should|would|do|does|will) (i |you )?(get|have|go|grow|suit|work|

@@ -106,7 +106,8 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     pull (\w+ ){0,3}off|get away with|
     (good|bad|right|ok|okay|fine|alright) (for|on|with|idea|choice|fit|option|match|shout|call)|
     (for|on) me|
-    fits? (me|my)|(should|can|could|shall) i (still |even )?(get|have|wear|try|go|grow|do|rock|keep|
+    fits? (me|my)|
+    (?<!how )(should|can|could|shall) i (still |even )?(get|have|wear|try|go|grow|do|rock|keep|
     pick|choose)( for| with)?|(thinking|think) (of|about)|too \w+ for|enough for|considering|
     should i (stay|stick)|thoughts on|(i )?want (to (get|try|grow) )?(a|an)|yes or no|on my list|
     in my palette`,

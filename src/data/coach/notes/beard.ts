@@ -19,8 +19,6 @@ export const BEARD_NOTES = {
   beardLines: {
     'too high/low/far':
       'Leave it for about 2 weeks to grow back, or take the whole beard shorter so that it blends. Then set the neckline two fingers above your Adam’s apple.',
-    'razor trimmer':
-      'A trimmer with no guard is enough. A razor is crisper, if your skin never gets bumps.',
     'even/symmetrical/level/match':
       'Mark the middle first, then work outward a little on each side in turn, facing the mirror squarely.',
   },

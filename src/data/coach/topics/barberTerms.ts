@@ -151,7 +151,7 @@ export const BARBER_TERMS: TopicGroup = {
     },
     {
       question: 'Where should my sideburns end?',
-      asks: 'sideburns, sideburns length/howlong/even/level, sideburns long short',
+      asks: 'sideburns, sideburns length/howlong/even/uneven/wonky/level, sideburns long short',
       answer:
         'Mid-ear is the standard. Go higher with a very short cut, and have them blended in if you wear a beard. Level them facing the mirror with a finger on each, since ears are rarely even.',
     },

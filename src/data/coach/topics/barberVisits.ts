@@ -137,7 +137,7 @@ export const BARBER_VISITS: TopicGroup = {
     },
     {
       question: 'Which clippers should I buy?',
-      asks: 'buy/best/good/recommend/corded/cordless clippers, lever',
+      asks: 'buy/best/good/recommend/corded/cordless clippers, clippers lever',
       answer:
         'Choose full-size hair clippers with guards 1 to 8 and a lever, which sets lengths between guards for blending. Corded ones give the most power for the price, and cordless ones make the back easier. Brush and oil the blades after each cut.',
     },

@@ -155,6 +155,7 @@ export const HAIR_TECHNIQUE: TopicGroup = {
         'Work a light cream through damp hair, push it back and let it dry behind your ears. Tie it loosely with a fabric band and move the spot around, since daily tight pulling strains the hairline.',
       about: 'stylingCream',
       more: { often: 'Have the ends trimmed every 10 to 12 weeks.' },
+      cue: cue`tie (\w+ ){1,3}(up|back)`,
     },
     {
       question: 'Should I straighten or perm my hair?',

@@ -18,11 +18,8 @@ export const SCAN_RESULT: TopicGroup = {
     {
       question: 'What is my face shape?',
       asks: `
-        scan/result say/mean/explain/show, my result/family,
-        define/mean/got oval/round/square/rectangle/diamond/heart/triangle,
-        app say oval/round/square/rectangle/diamond/heart/triangle,
-        diagnosed/classed/labeled/called oval/round/square/rectangle/diamond/heart/triangle,
-        came out/back oval/round/square/rectangle/diamond/heart/triangle`,
+        scan/result say/mean/explain/show, my result/family, define/mean/got ${SHAPE},
+        app say ${SHAPE}, diagnosed/classed/labeled/called ${SHAPE}, came out/back ${SHAPE}`,
       answer: (him) =>
         say(
           tellFamily(him),
@@ -49,11 +46,8 @@ export const SCAN_RESULT: TopicGroup = {
       question: 'What is a styling family?',
       asks: `
         styling/define/mean family, many/all/different/list/7/seven faceshapes/families,
-        difference oval/round/square/rectangle/diamond/heart/triangle, faceshape matter,
-        difference between oval/round/square/rectangle/diamond/heart/triangle oval/round/square/rectangle/diamond/heart/triangle,
-        oval/round/square/rectangle/diamond/heart/triangle same oval/round/square/rectangle/diamond/heart/triangle,
-        oval/round/square/rectangle/diamond/heart/triangle same/rare/common, common faceshape,
-        7/seven shapes`,
+        difference ${SHAPE}, faceshape matter, difference between ${SHAPE} ${SHAPE},
+        ${SHAPE} same ${SHAPE}, ${SHAPE} same/rare/common, common faceshape, 7/seven shapes`,
       answer:
         'It is a group of faces whose proportions suit similar cuts: an estimate, not an anatomical finding. Oval is balanced and rectangle is longer. Round and square are shorter, with a soft or an angular jaw. Heart, diamond and triangle carry their width at the forehead, cheekbones and jaw.',
       link: 'result',
@@ -61,8 +55,7 @@ export const SCAN_RESULT: TopicGroup = {
     {
       question: 'How does the scan choose my family?',
       asks: `
-        scan/app measure/decide/calculate/determine,
-        why oval/round/square/rectangle/diamond/heart/triangle/faceshape/family,
+        scan/app measure/decide/calculate/determine, why ${SHAPE}/faceshape/family,
         measurements/ratios/proportions, jaw/length cheek/width ratio, chin angle,
         three/side photos/views/angles, turn head, why pick shape, use ai, long or wide scan`,
       answer: (him) => paragraphs(whyHisFamily(him), him.facts.face && tellFamily(him)),
@@ -120,7 +113,7 @@ export const SCAN_RESULT: TopicGroup = {
       asks: `
         scan/result/faceshape accurate/reliable/wrong/trust/sure/correct/disagree,
         app/reckon wrong, scan guessing/random, another/other app said/says, accurate,
-        how confident/sure, am really oval/round/square/rectangle/diamond/heart/triangle, trust`,
+        how confident/sure, am really ${SHAPE}, trust`,
       answer:
         'It is an estimate from your measured proportions, and it abstains when the photos are poor. Faces don’t fall into neat boxes, so people often disagree about them. If yours seems off, scan again in daylight with your hair back, and trust the mirror.',
       link: 'result',
@@ -131,13 +124,11 @@ export const SCAN_RESULT: TopicGroup = {
     {
       question: 'Can I be between two families?',
       asks: `
-        between two faceshapes/families/shapes,
-        between/close oval/round/square/rectangle/diamond/heart/triangle,
+        between two faceshapes/families/shapes, between/close ${SHAPE},
         different/changed result/faceshape/family scan, result changed/different,
-        oval round/square, mix/both faceshapes,
-        oval/round/square/rectangle/diamond/heart/triangle last time oval/round/square/rectangle/diamond/heart/triangle,
-        oval/round/square/rectangle/diamond/heart/triangle oval/round/square/rectangle/diamond/heart/triangle today/now,
-        borderline, two results, keeps changing, scanned twice, same do again, different answer`,
+        oval round/square, mix/both faceshapes, ${SHAPE} last time ${SHAPE},
+        ${SHAPE} ${SHAPE} today/now, borderline, two results, keeps changing, scanned twice,
+        same do again, different answer`,
       answer: (him) =>
         say(
           'Proportions run on a scale, so near a border a small change in angle or light can tip the result. Your styles are ranked by the proportions themselves, so they change little.',

@@ -41,7 +41,7 @@ export const SHAVING_TECHNIQUE: TopicGroup = {
       asks: `
         ingrown, razor/shaving/get/stubble bumps, ingrown hairs neck,
         bumps/pimples/spots after shaving, shave curly/coarse, red bumps shave/neck, trapped hairs,
-        hairs curling skin, bumps, barber bump neck`,
+        hairs curling skin, bumps, barber bump neck, prevent/stop ingrown`,
       answer:
         'Shave less closely: one pass with the grain, a single blade, and no stretching of the skin. With curly growth, a trimmer at 1 mm avoids most of them. Don’t dig hairs out, and see a doctor about bumps that hurt or stay.',
       more: {

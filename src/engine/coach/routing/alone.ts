@@ -32,6 +32,7 @@ import {
 } from './named';
 import { firstAnswer, type Rule } from './rules';
 import { OF_THE_STYLE, routeStyles } from './styles';
+import { countFilled } from './thread';
 
 /** He asks a topic's own question, and nothing more. */
 const ownQuestion: Rule<Asked> = (asked) => {
@@ -138,7 +139,9 @@ const nearestTopic: Rule<Asked> = (asked) => {
   const chosen = isBestWhole ? best : (detail ?? whole ?? best);
   if (
     !chosen ||
-    (reading.isForeign && !reading.zone && chosen.unknown.length > chosen.filled.flat().length)
+    (reading.isForeign &&
+      !reading.zone &&
+      chosen.unknown.length >= countFilled(reading.rest, chosen))
   )
     return null;
   const draft = written(chosen, asked);

@@ -95,7 +95,7 @@ const ofVisits: Rule<InThread> = ({ reading, memory, him }) => {
 const tapped: Rule<InThread> = ({ reading: { question, aspects }, him }) => {
   const placed = TOPICS_BY_QUESTION.get(question);
   const isOfHisCut = placed?.topic.link === 'haircut' && aspects.join() === 'ask';
-  return placed && !isOfHisCut ? { ...answerTopic(placed, him, aspects), isCertain: true } : null;
+  return placed && !isOfHisCut ? answerTopic(placed, him, aspects) : null;
 };
 
 const RULES = [ofRecords, ofVisits, tapped, noted, cued, forTheBarber, typed];

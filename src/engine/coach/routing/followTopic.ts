@@ -45,11 +45,18 @@ export function repeat({ reading, memory, him }: InThread): Draft | null {
   return last && { ...last, subject: memory.subject };
 }
 
-/** The products that the last answer named, or that the last style needs. */
-export function careNamedIn(asked: InThread): CareId[] {
+/** The last answer, or how the last style is worn. */
+export function lastText(asked: InThread): string {
   const [style] = stylesOf(asked.memory);
-  const text = style ? STYLE_FACTS.which?.(style, asked.him) : repeat(asked)?.text;
-  const line = splitWords(text ?? '').join(' ');
+  return (style ? STYLE_FACTS.which?.(style, asked.him) : repeat(asked)?.text) ?? '';
+}
+
+/** The products that it names, unless a style's own words answer him. */
+export function careNamedIn(asked: InThread): CareId[] {
+  const { memory, reading, him } = asked;
+  const text = lastText(asked);
+  if (stylesOf(memory).length > 0 && findMention([text], reading.rest, him)) return [];
+  const line = splitWords(text).join(' ');
   return CARE_IDS.filter((id) => CARE[id].names.test(line));
 }
 

@@ -56,7 +56,7 @@ export const noted: Rule<InThread> = (asked) => {
     (names && !pointsBack && !isExplained) ||
     rest.filter((term) => !note.terms.includes(term)).length > MOST_OTHER_TERMS ||
     (style !== undefined && !memory.topic && asksAny(reading, OF_THE_STYLE)) ||
-    (note.terms.length === 1 && asksAny(reading, MEASURED) && !rest.includes(note.terms.join()));
+    (asksAny(reading, MEASURED) && !note.terms.some((term) => rest.includes(term)));
   const last = hasMovedOn ? null : (repeat(asked) ?? (style && answerStyle(style, [], him)));
   return last
     ? { ...last, text: note.text, subject: memory.subject, listed: undefined, isPrivate: true }

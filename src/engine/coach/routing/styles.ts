@@ -69,7 +69,8 @@ function answerOne(id: StyleId, reading: Reading, him: Him): Draft {
     (aspects.includes('else') || isTiredOfIt || (leaning && /\bbut\b/.test(line)))
   )
     return answerOthers(kindOf(id), [id], leaning, him);
-  if (leaning === 'smarter' && !asksAny(reading, OF_THE_STYLE)) return answerSmartness(id, him);
+  if (leaning === 'smarter' && !asksAny(reading, ['what', ...OF_THE_STYLE]))
+    return answerSmartness(id, him);
   const draft = answerStyle(id, readAspects(id, reading), him);
   const onFades =
     draft.aspect === 'suit' &&

@@ -13,7 +13,7 @@ import { asksAny, isNaming, readQuestion } from '../reading/read';
 import { isNear, ZONE_OF_INTENT } from '../zones';
 import { answerAlone } from './alone';
 import type { InThread } from './asked';
-import { besideCare, facetsIn, repeat } from './followTopic';
+import { besideCare, facetsIn, lastText } from './followTopic';
 import { answerFollowUp, isProductFor, tellsHisLength } from './followUp';
 import { leadWithNote } from './notes';
 import type { Rule } from './rules';
@@ -28,7 +28,7 @@ const MOST_LOOSE_TERMS = 2;
 /** How many of his terms make sense of the last subject, as "the awkward stage" does of growing hair. */
 function countInThread(asked: InThread): number {
   const { line, rest } = asked.reading;
-  const known = [repeat(asked)?.text, ...textsOf(facetsIn(asked))];
+  const known = [lastText(asked), ...textsOf(facetsIn(asked))];
   return Math.max(
     countFilled(rest, findDetail(line, rest, asked.memory)),
     findMention(known, rest, asked.him)?.terms.length ?? 0,
@@ -37,7 +37,8 @@ function countInThread(asked: InThread): number {
 
 /** "Can it remind me?" says "it", and has moved on all the same. One stray word has not. */
 function hasMovedOn({ reading, memory }: InThread, { termsRead = 0, intent }: Draft): boolean {
-  const isElsewhere = ZONE_OF_INTENT[intent] && !isNear(intentOf(memory), intent);
+  const isElsewhere =
+    (ZONE_OF_INTENT[intent] ?? !zoneOf(memory)) && !isNear(intentOf(memory), intent);
   const isSettled = reading.places.length > 0 || asksAny(reading, OF_THE_STYLE);
   return (
     !isSettled &&
@@ -110,11 +111,12 @@ export const typed: Rule<InThread> = (asked) => {
   };
   const beside = follow(besideCare);
   if (beside) return beside;
-  const leaning = leansOnThread(asked) ? follow() : null;
-  const followed = leaning && isNaming(reading) ? leadWithNote(leaning, asked) : leaning;
+  const first = leansOnThread(asked) ? follow() : null;
+  const followed = first && isNaming(reading) ? leadWithNote(first, asked) : first;
   const isOpenChoice = !reading.pointsBack && asksAny(reading, ['avoid', 'suit', 'which']);
   if (followed && reading.rest.length === 0 && !(followed.isGuess && isOpenChoice)) return followed;
 
+  // Whichever accounts for more of his words has the question.
   const alone = answerAfresh(asked);
   const isSure = alone !== null && (!alone.isGuess || alone.isOfOneClause);
   const isOpen = !followed && !isNaming(reading) && !reading.isForeign;
@@ -129,7 +131,7 @@ export const typed: Rule<InThread> = (asked) => {
   const isTied = isSure && alone.termsRead === inThread && isNear(intentOf(memory), alone.intent);
   if (near && !near.isGuess && !isTied && near.topic !== alone?.topic) return near;
   if (isSure && (!followed || !reading.pointsBack || reading.zone || hasMovedOn(asked, alone)))
-    return alone;
+    return isOpen && !reading.zone && inThread > 0 ? { ...alone, isPrivate: true } : alone;
   if (followed || reading.zone || reading.rest.length > MOST_LOOSE_TERMS) return followed ?? alone;
   const late = reading.isForeign ? null : follow();
   return late && !late.isGuess && (alone || reading.aspects.length > 0) ? late : alone;
