@@ -141,7 +141,8 @@ const nearestTopic: Rule<Asked> = (asked) => {
     !chosen ||
     (reading.isForeign &&
       !reading.zone &&
-      chosen.unknown.length >= countFilled(reading.rest, chosen))
+      chosen.unknown.length > 0 &&
+      countFilled(reading.rest, chosen) < 2)
   )
     return null;
   const draft = written(chosen, asked);

@@ -55,7 +55,8 @@ export function lastText(asked: InThread): string {
 export function careNamedIn(asked: InThread): CareId[] {
   const { memory, reading, him } = asked;
   const text = lastText(asked);
-  if (stylesOf(memory).length > 0 && findMention([text], reading.rest, him)) return [];
+  if (!memory.topic && stylesOf(memory).length > 0 && findMention([text], reading.rest, him))
+    return [];
   const line = splitWords(text).join(' ');
   return CARE_IDS.filter((id) => CARE[id].names.test(line));
 }
