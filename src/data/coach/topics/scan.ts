@@ -165,7 +165,8 @@ export const SCAN_RESULT: TopicGroup = {
       asks: `
         rescan, scan again/expire, redo/retake/repeat/another/new/often scan,
         faceshape change weight/age/time, lost/gained weight scan/rescan, shape change older,
-        medium redo/again, lose/gain weight scan, old/earlier/previous scans`,
+        medium redo/again, lose/gain weight scan, old/earlier/previous scans, faceshape changed,
+        kilos/pounds scan`,
       answer:
         'Adult proportions change slowly, so one good scan lasts. Scan again after a real change in weight, after shaving off a beard, or to raise a Medium result to High. Earlier scans stay in History.',
       link: 'scan',

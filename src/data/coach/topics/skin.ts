@@ -177,7 +177,7 @@ export const SKIN_APPEARANCE: TopicGroup = {
       asks: `
         dark circles, eye bags/cream, under eyes, puffy eyes/face,
         look tired/awake/rested/exhausted/knackered, eyebags/undereye, hungover/hangover,
-        look death/zombie/dead/hungover morning/shifts, no sleep eyes`,
+        look death/zombie/dead/hungover morning/shifts, no sleep eyes, tired eyes`,
       answer:
         'A cold, damp cloth for a few minutes takes down morning puffiness, and moisturizer softens the shadows. Steady sleep and daily sunscreen help most. Dark circles are often inherited, so expect little from eye creams.',
       about: 'eyeCream',
