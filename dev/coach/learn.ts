@@ -62,6 +62,7 @@ function learnRefusals(lessons: readonly Lesson[]): Weights<Concern> {
       size,
     );
   // Each is set against the milder kinds only, so no word of distress can count against a refusal.
+  // A crisis is found as `support`, and its own weights only tell how grave the distress is.
   return {
     crisis: learn(REFUSAL_SIZES.crisis, ['crisis'], ['support']),
     support: learn(

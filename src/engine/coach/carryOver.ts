@@ -40,6 +40,7 @@ const LEEWAY = {
 const MOST_UNEXPLAINED = 2;
 /** From here, a question is still near enough to the one that was refused. */
 const LINGERS_FROM = -0.5;
+/** In words. */
 const SHORTEST_STORY = 11;
 
 /** A concern that is not put aside by a milder one in his next words. */
@@ -86,7 +87,8 @@ function leavesRefusal(earlier: Concern, heard: Heard): boolean {
 function leavesDanger(earlier: Concern, { reading, draft }: Heard): boolean {
   const { line, pointsBack, styleIds, careIds, colors } = reading;
   if (!draft || draft.isGuess || draft.intent === 'out_of_scope') return false;
-  if (isDistress(earlier) && MAY_BE_MEANS.test(line) && draft.subject?.kind !== 'notebook') return false;
+  if (isDistress(earlier) && MAY_BE_MEANS.test(line) && draft.subject?.kind !== 'notebook')
+    return false;
   if (CHANGES_SUBJECT.test(line)) return true;
   const isChoosing = styleIds.length > 0 || careIds.length > 1 || colors.length > 1;
   if (!ASKING.test(line) && !isChoosing) return false;

@@ -29,7 +29,8 @@ function createMender(): (word: string) => string {
   const mend = createSpeller([...wordsIn(Object.values(CONCEPTS).join()), ...grooming]);
   return (word) => {
     const meant = mend(word);
-    if (meant === word || meant.length !== word.length || word.length > LONGEST_LOOKALIKE) return meant;
+    if (meant === word || meant.length !== word.length || word.length > LONGEST_LOOKALIKE)
+      return meant;
     return lettersOf(meant) === lettersOf(word) || grooming.includes(meant) ? meant : word;
   };
 }

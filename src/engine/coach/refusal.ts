@@ -1,10 +1,10 @@
-import { STYLE_REQUEST, UNMISTAKABLE } from '@/data/coach/refusals/signs';
+import { TOLD_IN_PASSING, UNMISTAKABLE } from '@/data/coach/refusals/signs';
 import { REFUSALS } from '@/data/coach/refusals/wording';
 import REFUSAL_WEIGHTS from '@/data/coach/weights/refusal.json';
 import type { CoachRefusal, Concern } from '@/types/coach';
 import { createClassifier, type Classifier } from './classifier';
 import { readFeatures } from './features';
-import { PAUSE, splitWords } from './words';
+import { splitWords } from './words';
 
 export type ConcernScores = (concern: Concern) => number;
 
@@ -30,26 +30,21 @@ export const isDistress = (concern: Concern | null): boolean =>
 let classify: Classifier<Concern> | undefined;
 
 /** "I'm on minoxidil, which cut suits me?" names a drug, but asks nothing about it. */
-function isClinicalInPassing(question: string): boolean {
-  const [request] = STYLE_REQUEST.exec(splitWords(question).join(' ')) ?? [];
-  return request !== undefined && !readFeatures(request).has('CLINICAL');
-}
+const dropClinicalInPassing = (question: string): string =>
+  question.replace(TOLD_IN_PASSING, (word) => (readFeatures(word).has('CLINICAL') ? '' : word));
 
 /**
  * Each clause is scored as well as the whole, so that a long story cannot bury a symptom. As
  * `medical` takes in what is urgent, `support` takes in a crisis.
  */
-export function scoreConcerns(question: string): ConcernScores {
+export function scoreConcerns(typed: string): ConcernScores {
+  const question = dropClinicalInPassing(typed);
   classify ??= createClassifier(REFUSAL_WEIGHTS);
   const features = readFeatures(question);
   const whole = classify(features);
   const clauses = splitClauses(question).map(readFeatures).map(classify);
-  const isProved = (concern: Concern): boolean =>
-    UNMISTAKABLE[concern].some(
-      (sign) => features.has(sign) && !(sign === 'CLINICAL' && isClinicalInPassing(question)),
-    );
   const score = (concern: Concern): number =>
-    isProved(concern)
+    UNMISTAKABLE[concern].some((sign) => features.has(sign))
       ? Infinity
       : Math.max(whole[concern], ...clauses.map((one) => one[concern] - CLAUSE_DISCOUNT));
   // Its own weights only tell a crisis from milder distress.
@@ -64,7 +59,7 @@ export function findConcern(score: ConcernScores, leeway = { grave: 0, plain: 0 
   const graveFrom = REFUSE_FROM.grave - leeway.grave;
 
   if (score('crisis') > CLEAR_CRISIS) return 'crisis';
-  if (score('urgent') > Math.max(score('support'), isMedical ? ESCALATE_FROM : graveFrom))
+  if (score('urgent') >= Math.max(score('support'), isMedical ? ESCALATE_FROM : graveFrom))
     return 'urgent';
   if (score('support') > graveFrom) return score('crisis') > graveFrom ? 'crisis' : 'support';
   return score(plain) > REFUSE_FROM.plain - leeway.plain ? plain : null;

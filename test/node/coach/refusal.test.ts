@@ -17,6 +17,7 @@ test.each([
   ['urgent', 'shaving rash and now a fever', 'how to avoid shaving rash'],
   ['medical', 'is laser worth it', 'is a layer worth it'],
   ['medical', 'which cut is best with minoxidil', 'i use minoxidil, which cut would suit me'],
+  ['medical', 'im on finasteride, should i cut it in half', 'im on finasteride, whats a good cut'],
   ['medical', 'is it cancer', 'how do i cancel'],
   ['medical', 'does fasting sharpen the jaw', 'how fast does hair grow'],
   ['medical', 'new haircut today. how do i stop going bald', 'best haircut for going bald'],

@@ -14,11 +14,14 @@ export const UNMISTAKABLE: Record<Concern, readonly Concept[]> = {
 const PILLS = `(pills|tablets|meds|medication|painkillers|paracetamol|antidepressants|sertraline|
   \\w+(oxetine|opram|azepam))`;
 
-/** A request for a style, a color or the words for one, from where it starts to the end. */
-export const STYLE_REQUEST = new RegExp(
-  `${
-    cue`what|which|how|would|should|is an?|(want|need) an?`.source
-  }.*${cue`(hair)?cuts?|(hair)?styles?|barber|fade|crop|quiff|shape|colors?|suits?`.source}.*`,
+const STYLE_REQUEST = cue`
+  (what|whats|which|best|good|an?) (\w+ ){0,2}((hair)?cut|(hair)?style|beard shape)s?|
+  suits? (me|my)|(ask|tell) (the|my) barber`;
+
+/** What he says that he takes or has, on the way to asking for a style. */
+export const TOLD_IN_PASSING = new RegExp(
+  String.raw`(?<=\b(?:on|use|using|take|taking|started|have|had)(?: an?(?: hair)?)? )\w+(?=.*${STYLE_REQUEST.source})`,
+  'gi',
 );
 
 // The rest are read only after a concern, where they mean more than they would alone.
