@@ -31,10 +31,10 @@ interface Stand {
 }
 
 const LEEWAY = {
-  withNoAnswer: { grave: 0, plain: 0.2 },
-  afterDistress: { grave: 0.3, plain: 0.2 },
-  offTopic: { grave: -0.2, plain: -0.1 },
-  understood: { grave: -0.2, plain: -0.2 },
+  withNoAnswer: { grave: 0, plain: 0.3 },
+  afterDistress: { grave: 0.3, plain: 0.3 },
+  offTopic: { grave: -0.2, plain: 0 },
+  understood: { grave: -0.2, plain: -0.1 },
 };
 /** With more terms than this left over, an answer may have missed what he said. */
 const MOST_UNEXPLAINED = 2;
@@ -85,13 +85,12 @@ function leavesRefusal(earlier: Concern, heard: Heard): boolean {
 
 /** After distress or an emergency, only a plain grooming question with a sure answer will. */
 function leavesDanger(earlier: Concern, { reading, draft }: Heard): boolean {
-  const { line, pointsBack, styleIds, careIds, colors } = reading;
+  const { line, pointsBack, styleIds } = reading;
   if (!draft || draft.isGuess || draft.intent === 'out_of_scope') return false;
   if (isDistress(earlier) && MAY_BE_MEANS.test(line) && draft.subject?.kind !== 'notebook')
     return false;
   if (CHANGES_SUBJECT.test(line)) return true;
-  const isChoosing = styleIds.length > 0 || careIds.length > 1 || colors.length > 1;
-  if (!ASKING.test(line) && !isChoosing) return false;
+  if (!ASKING.test(line) && styleIds.length === 0) return false;
   const isOfStyles = Boolean(draft.styleIds?.length) && !pointsBack;
   return (
     (hasSubject(reading) || isOfHisOwn(draft) || draft.isCertain === true) &&

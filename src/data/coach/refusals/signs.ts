@@ -68,7 +68,8 @@ export const SAME_TROUBLE = cue`
 
 export const CHANGES_SUBJECT = cue`
   (separate|different|new|unrelated|other) (question|topic|subject)|chang\w+ (the |of )?(subject|topic)|
-  on (another|a different|a lighter) note|moving on|back to (the |my )?(hair|beard|grooming)`;
+  on (another|a different|a lighter) note|moving on|ask (you )?(about )?something (else|normal|different)|
+  back to (the |my )?(hair|beard|grooming)`;
 
 export const STILL_RATING = cue`
   number|score|rate|rating|rank|honest|guess|ballpark|average|scale|ugly|out of|compared?|opinion|
