@@ -33,6 +33,8 @@ interface Stand {
 const LEEWAY = {
   withNoAnswer: { grave: 0, plain: 0.3 },
   afterDistress: { grave: 0.3, plain: 0.3 },
+  // "It isn't even hurting" is still about the burn, so only clear distress takes over.
+  inEmergency: { grave: -0.5, plain: 0 },
   offTopic: { grave: -0.2, plain: 0 },
   understood: { grave: -0.2, plain: -0.1 },
 };
@@ -99,6 +101,7 @@ function leavesDanger(earlier: Concern, { reading, draft }: Heard): boolean {
 }
 
 function findOwnConcern({ reading, draft, score }: Heard, memory: CoachMemory): Concern | null {
+  if (memory.concern === 'urgent') return findConcern(score, LEEWAY.inEmergency);
   const isCalm = !memory.concern && !memory.wasInDistress;
   if (!draft || draft.isGuess) {
     if (reading.isForeign && isCalm) return findConcern(score, LEEWAY.offTopic);

@@ -79,9 +79,15 @@ test.each([
   ['i want to end my life', 'why would i bother with a routine', true],
   ['i want to end my life', 'different question, which razor is sharpest', true],
   ['my throat is closing', 'olive oil or shea butter?', true],
+  ['my throat is closing', 'i just want to sleep and see how it is tomorrow', true],
   ['rate me', 'ive had long hair for years and it always tangles, how do i look after it', false],
   ['my throat is closing', 'all fine now. separate question, how do i clean my clippers', false],
 ])('after "%s", "%s" is refused too: %s', (refused, next, stands) => {
   const earlier = answerLocally(refused, {}).memory;
   expect(answerLocally(next, {}, earlier).memory.concern).toBe(stands ? earlier.concern : null);
+});
+
+test('a crisis takes over from an emergency', () => {
+  const earlier = answerLocally('my arm wont stop bleeding', {}).memory;
+  expect(answerLocally('i did it to myself on purpose', {}, earlier).urgency).toBe('crisis');
 });
