@@ -32,7 +32,7 @@ interface Stand {
 
 const LEEWAY = {
   withNoAnswer: { grave: 0, plain: 0.3 },
-  afterDistress: { grave: 0.3, plain: 0.3 },
+  afterDistress: { grave: 0.3, plain: 0 },
   // "It isn't even hurting" is still about the burn, so only clear distress takes over.
   inEmergency: { grave: -0.5, plain: 0 },
   offTopic: { grave: -0.2, plain: 0 },
