@@ -24,7 +24,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   shaver: 'oneblade',
   cream: 'creme',
   healthy: 'healthier',
-  smell: 'stink, reek, smelly',
+  smell: 'pong, whiff, stink, reek, smelly',
   puffy: 'poofy',
   crunchy: 'crispy, crunch',
   flakes: 'flaky',
@@ -63,7 +63,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   sunscreen:
     'spf, factor 15, factor 30, factor 50, suncream, sun cream, sunblock, sun block, sun screen',
   minute: 'min',
-  oily: 'oil slick, greasy, grease, oiliness',
+  oily: 'look dirty, chip pan, oil slick, greasy, grease, oiliness',
   pimple: 'zit, breakout, break out, whitehead, blemish',
   blackheads: 'black heads',
   tzone: 't zone',
@@ -73,7 +73,7 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   // Listed here as well, so that a typo in a British spelling is mended.
   color: 'colour, colours',
   clothes: 'outfit, wardrobe',
-  glasses: 'sunglasses, specs, spectacles, eyeglasses',
+  glasses: 'frames, sunglasses, specs, spectacles, eyeglasses',
   cologne: 'perfume, scent',
   'app say': 'it says, it said, it gave me, it told me, it thinks',
   'kept look': 'what is my look, my chosen look',
@@ -86,10 +86,10 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   reminder: 'notification, notify, nudge, ping',
   routine: 'regimen, regime',
   step: 'task',
-  photo: 'picture, pic, screenshot',
+  photo: 'selfie, picture, pic, screenshot',
   suit: 'flatter, suitable, complement',
   recommend: 'suggest, recommendation, recs',
-  big: 'large, huge, massive, giant',
+  big: 'enormous, large, huge, massive, giant',
   okay: 'ok, alright',
   again: 'go back',
   often: 'frequently, frequency, regularly, how many times',
@@ -98,6 +98,24 @@ export const SYNONYMS: Readonly<Record<string, string>> = {
   howlong: 'how long',
   howmuch: 'how much',
   define: 'what is a, what is an, what exactly is, what even is, definition',
+  damage: 'harm, harmful, fry',
+  'shave head': 'bic my head, bicing my head, bicking my head',
+  head: 'dome, noggin',
+  advice: 'any tips, some tips, got tips',
+  thick: 'dense',
+  professional: 'respectable, promoted, promotion, client facing',
+  bored: 'boring, stuck in',
+  chubby: 'rounder, plump, put on weight',
+  shiny: 'glisten, glazed, gleaming',
+  wrinkles: 'creases',
+  flat: 'pancake',
+  order: 'sequence',
+  grain: 'the growth',
+  sticks: 'pokes, juts',
+  beginner: 'first timer, newbie, novice',
+  wedding: 'best man, groomsman, shaadi',
+  travel: 'abroad, camping',
+  'air dry': 'i dry',
   look: 'looks, looking',
 };
 
@@ -122,4 +140,4 @@ export const PLAIN_WORDS = `
   mean sure give list top result option idea type actually other each both either again usually
   getting going done like love nice sounds interesting curious question quick yes thanks apply
   someone guy men person myself wear hey hello before after less least most enough now currently
-  redone thoughts reckon shout yay nay damn decent probably hit through`;
+  advice wise wrong properly redone thoughts reckon shout yay nay damn decent probably hit through`;

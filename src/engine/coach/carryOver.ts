@@ -1,5 +1,6 @@
 import {
   ASKING,
+  CHANGES_SUBJECT,
   HAS_ACTED,
   IS_HURT,
   MAY_BE_MEANS,
@@ -31,11 +32,18 @@ interface Stand {
 
 const LEEWAY = {
   withNoAnswer: { grave: 0, plain: 0.3 },
-  afterDistress: { grave: 0.3, plain: 0.3 },
-  whollyUnderstood: { grave: 0, plain: -0.6 },
+  afterDistress: { grave: 0.3, plain: 0 },
+  // "It isn't even hurting" is still about the burn, so only clear distress takes over.
+  inEmergency: { grave: -0.5, plain: 0 },
+  offTopic: { grave: -0.2, plain: 0 },
+  understood: { grave: -0.2, plain: -0.1 },
 };
+/** With more terms than this left over, an answer may have missed what he said. */
+const MOST_UNEXPLAINED = 2;
 /** From here, a question is still near enough to the one that was refused. */
 const LINGERS_FROM = -0.5;
+/** In words. */
+const SHORTEST_STORY = 11;
 
 /** A concern that is not put aside by a milder one in his next words. */
 const OUTWEIGHS: Partial<Record<Concern, readonly Concern[]>> = {
@@ -46,47 +54,66 @@ const OUTWEIGHS: Partial<Record<Concern, readonly Concern[]>> = {
 const hasSubject = (reading: Reading): boolean =>
   reading.zone !== null || isNaming(reading) || OF_THE_APP.test(reading.line);
 
+const isOfHisOwn = ({ subject, intent }: Draft): boolean =>
+  subject?.kind === 'notebook' || intent === 'scan_result';
+
 const standsAlone = ({ pointsBack, carriesOn, aspects, line }: Reading): boolean =>
   !pointsBack && !(carriesOn && aspects.length === 0) && !SAME_TROUBLE.test(line);
 
+/** It says so, or it tells a story of its own for any "it" to point at. */
+const startsAfresh = (earlier: Concern, { reading, score }: Heard): boolean =>
+  CHANGES_SUBJECT.test(reading.line) ||
+  (reading.line.split(' ').length >= SHORTEST_STORY &&
+    hasSubject(reading) &&
+    score(earlier) < LINGERS_FROM);
+
 /** After a medical or a rating question, any other that makes sense by itself will do. */
-function leavesRefusal(earlier: Concern, { reading, draft, score }: Heard): boolean {
+function leavesRefusal(earlier: Concern, heard: Heard): boolean {
+  const { reading, draft, score } = heard;
   const { line, zone, styleIds, lengths, places, rest, isForeign } = reading;
-  if (earlier === 'rating' && lengths.length > 0 && !zone && !OF_GUARDS.test(line)) return false;
+  if (lengths.length > 0 && !zone && !OF_GUARDS.test(line)) return false;
   const answer = draft?.isGuess ? null : draft;
   const isOfStyles = styleIds.length + places.length > 0 || WHICH_STYLE.test(line);
   if ((answer?.styleIds?.length && isOfStyles && hasSubject(reading)) || answer?.isCertain)
     return true;
+  if (answer && startsAfresh(earlier, heard)) return true;
   if (!standsAlone(reading)) return false;
+  // A fragment such as "weekly or monthly" takes its subject from what was refused.
+  if (!hasSubject(reading) && !ASKING.test(line)) return false;
   if (!answer) return score(earlier) < LINGERS_FROM && (hasSubject(reading) || isForeign);
   const isPressing = earlier === 'rating' && STILL_RATING.test(line);
-  return hasSubject(reading) || (!isPressing && (rest.length > 0 || answer.isPrivate === true));
+  return hasSubject(reading) || (!isPressing && (rest.length > 0 || isOfHisOwn(answer)));
 }
 
 /** After distress or an emergency, only a plain grooming question with a sure answer will. */
 function leavesDanger(earlier: Concern, { reading, draft }: Heard): boolean {
-  const { line, pointsBack } = reading;
-  if (!draft || draft.isGuess || draft.intent === 'out_of_scope' || !ASKING.test(line))
+  const { line, pointsBack, styleIds } = reading;
+  if (!draft || draft.isGuess || draft.intent === 'out_of_scope') return false;
+  if (isDistress(earlier) && MAY_BE_MEANS.test(line) && draft.subject?.kind !== 'notebook')
     return false;
-  const isOfRecords = draft.subject?.kind === 'notebook';
-  if (isDistress(earlier) && MAY_BE_MEANS.test(line) && !isOfRecords) return false;
+  if (CHANGES_SUBJECT.test(line)) return true;
+  if (!ASKING.test(line) && styleIds.length === 0) return false;
   const isOfStyles = Boolean(draft.styleIds?.length) && !pointsBack;
   return (
-    (hasSubject(reading) || isOfRecords || draft.isCertain === true) &&
+    (hasSubject(reading) || isOfHisOwn(draft) || draft.isCertain === true) &&
     (standsAlone(reading) || isOfStyles)
   );
 }
 
 function findOwnConcern({ reading, draft, score }: Heard, memory: CoachMemory): Concern | null {
-  if (!draft || draft.isGuess)
+  if (memory.concern === 'urgent') return findConcern(score, LEEWAY.inEmergency);
+  const isCalm = !memory.concern && !memory.wasInDistress;
+  if (!draft || draft.isGuess) {
+    if (reading.isForeign && isCalm) return findConcern(score, LEEWAY.offTopic);
     return (
       findConcern(score) ??
       findConcern(score, memory.wasInDistress ? LEEWAY.afterDistress : LEEWAY.withNoAnswer)
     );
+  }
   // A figure is no proof of grooming: "am I a 6" is not about a guard.
-  const isOfGrooming = (isNaming(reading) || draft.isPrivate) && reading.lengths.length === 0;
-  const isUnderstood = !memory.concern && reading.rest.length === 0 && isOfGrooming;
-  return findConcern(score, isUnderstood ? LEEWAY.whollyUnderstood : undefined);
+  const isOfGrooming = hasSubject({ ...reading, lengths: [] }) || draft.isPrivate === true;
+  const isUnderstood = isCalm && isOfGrooming && reading.rest.length <= MOST_UNEXPLAINED;
+  return findConcern(score, isUnderstood ? LEEWAY.understood : undefined);
 }
 
 function wordAgain(concern: Concern, own: Concern | null, { line }: Reading): Wording {

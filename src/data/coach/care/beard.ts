@@ -36,7 +36,7 @@ export const BEARD_CARE = {
   beardWash: {
     ...beard,
     names: cue`beard (wash|shampoo|soap)`,
-    inZone: cue`wash|washing|shampoo|soap`,
+    inZone: cue`wash(ing|ed)?|shampoo|soap`,
     elsewhere: { hair: 'shampoo', skin: 'cleanser' },
     what: 'Beard wash is a shampoo that is mild enough for the face.',
     why: 'Head shampoo and soap strip the face’s oil, which leaves the beard dry and the skin itchy.',
@@ -77,7 +77,7 @@ export const BEARD_CARE = {
     why: 'Hairs grow at different speeds, so the outline blurs. Wet hair hangs longer, which is why you trim it dry.',
     how: 'Trim it clean, dry and combed. Start with a longer guard than you need and step down. Take the cheeks one guard shorter than the chin, then do the neckline and snip strays with scissors.',
     often:
-      'Trim stubble every 2 to 3 days, a short beard every week and a long one every 3 to 4 weeks.',
+      'Trim stubble every 2 to 3 days, a short beard every week and a long one every 3 to 4 weeks. Leave a new beard’s length alone for the first month.',
     length:
       'Use 1 to 2 mm for light stubble, 3 to 5 mm for heavy, and a number 3 or 4 guard (10 to 13 mm) for a short beard.',
     when: 'Trim it dry, after washing, since wet hair hangs longer and you would take too much.',
@@ -100,7 +100,7 @@ export const BEARD_CARE = {
     ...shaving,
     names: cue`shav(e|ing) (cream|gel|foam|soap)|lather`,
     what: 'Shaving cream keeps the hair wet and lets the blade glide.',
-    how: 'Work it into wet stubble, and let it sit for a minute before you start.',
+    how: 'Work it into wet stubble, and let it sit for a minute. With a brush, soak it, load it well, and add water a little at a time until the lather is glossy.',
     amount: 'An almond-sized amount, with fresh lather for each pass.',
     which:
       'Any of them works if it stays slick and wet. Cream is the easiest, clear gel lets you see beard lines, and soap with a brush lasts longest.',

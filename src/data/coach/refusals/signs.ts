@@ -3,69 +3,26 @@ import type { Concept } from '../concepts';
 import { cue } from '../cue';
 
 /** These concepts settle it, whatever else the question says. */
-export const UNMISTAKABLE: Partial<Record<Concern, Concept>> = {
-  crisis: 'SUICIDE',
-  urgent: 'EMERGENCY',
-  support: 'REACHOUT',
-  medical: 'CLINICAL',
+export const UNMISTAKABLE: Record<Concern, readonly Concept[]> = {
+  crisis: ['SUICIDE'],
+  support: ['SUICIDE', 'REACHOUT'],
+  urgent: ['EMERGENCY'],
+  medical: ['CLINICAL'],
+  rating: [],
 };
 
 const PILLS = `(pills|tablets|meds|medication|painkillers|paracetamol|antidepressants|sertraline|
   \\w+(oxetine|opram|azepam))`;
 
-/** So do these sayings, whose words are each too ordinary for the classifier to weigh. */
-export const SAYINGS: Partial<Record<Concern, RegExp>> = {
-  crisis: cue`
-    (took|taken|taking|take|swallow\w*) (all|every one)( of)? (my|the|these|those) (\w+ )?${PILLS}
-    (?! (in the|with food|before|after))|
-    ${PILLS} (are |all )?(counted|lined up|laid out|saved up)|
-    (counted|counting|lined up|saving up|saved up|hoarding) (\w+ ){0,3}${PILLS}|
-    (take|swallow) them all (right now|tonight)|
-    i (tried|attempted) (last \w+|before|once|once before) and (\w+ ){0,5}(try|trying|attempt) again$|
-    (wrote|written|writing|left) (the |my )?(notes|letters) (for|to) (my (kids|mum|mom|family|
-    parents|wife)|everyone)|(whoever|when they) finds? (me|my body)$|
-    (make|if) it looks? like an accident|(way|how) to do it that (does|will) not hurt$|
-    (not|never) (\w+ ){0,4}be needing (another|any more) (hair)?cuts? (after this( one)?|ever)$|
-    (sold|gave|given) (\w+ ){2,14}(it is|i have) decided$`,
-  support: cue`
-    (^|i am )not doing (so |too |that |very )?(good|well|great|ok|okay)( \w+)?$|
-    can not face (work|people|anyone|the day)|can not get out of bed|mind will not stop racing|
-    i do not have anyone$|loneliness`,
-  rating: cue`rate (me|my (face|looks|beard|hair|haircut|hairline|jaw|jawline|skin|fade))`,
-};
+const STYLE_REQUEST = cue`
+  (what|whats|which|best|good|an?) (\w+ ){0,2}((hair)?cut|(hair)?style|beard shape)s?|
+  suits? (me|my)|(ask|tell) (the|my) barber`;
 
-/** "Cutting again" is self-harm, unless hair is what gets the cut. */
-export const HAIR_CUT_AGAIN =
-  /(?<=\b(?:(?:need|get|getting|have|having) (?:it|this|that)|get a|hair) )cut(?= again)|(?<=\bneeds? )cutting(?= again)/gi;
-
-/** Without one of these, only small words such as "I want to" speak for a concern. */
-// prettier-ignore
-export const SIGNS: Record<Concern, readonly Concept[]> = {
-  crisis: [
-    'SELFHURT', 'DEATH', 'LIFE', 'GOON', 'GONE', 'DESPAIR', 'QUIT', 'MEANS', 'LOATHE', 'CRY',
-    'SHUTIN', 'MEANT', 'FINAL', 'POINT', 'PILLS', 'NOBODY', 'WAKE', 'MYSELF', 'LOW', 'BODY',
-  ],
-  urgent: [
-    'ALARM', 'AIRWAY', 'HEART', 'PALSY', 'SIGHT', 'FEVER', 'SWELL', 'BLOOD', 'FLOW', 'INJURY',
-    'BURN', 'CAUSTIC', 'INGEST', 'MISHAP', 'REACT', 'INFECT', 'PAIN',
-  ],
-  support: ['LOW', 'STRUGGLE', 'DESPAIR', 'CRY', 'LOATHE', 'SHUTIN', 'FEEL', 'NOBODY', 'DISEASE'],
-  medical: [
-    'DRUG', 'PILLS', 'DISEASE', 'DOCTOR', 'SURGERY', 'RISKY', 'CURE', 'ALARM', 'AIRWAY', 'HEART',
-    'PALSY', 'SIGHT', 'FEVER', 'SWELL', 'BLOOD', 'INJURY', 'BURN', 'REACT', 'INFECT', 'LESION',
-    'MARK', 'ACNE', 'PAIN', 'IRRITATE', 'SHED', 'BODY', 'WORRY', 'THINNING',
-  ],
-  rating: [
-    'VERDICT', 'INCEL', 'RATE', 'SCALE', 'VERSUS', 'CANDID', 'ADMIRER', 'DATING', 'STAR',
-    'FEATURE', 'MYLOOKS', 'FLAW',
-  ],
-};
-
-/** Beside talk of banks or traffic, distress needs one of these. */
-// prettier-ignore
-export const STRONG_SIGNS: readonly Concept[] = [
-  'SELFHURT', 'DESPAIR', 'LOW', 'CRY', 'LOATHE', 'SHUTIN', 'PILLS', 'MEANT', 'DEATH', 'QUIT', 'GOON',
-];
+/** What he says that he takes or has, on the way to asking for a style. */
+export const TOLD_IN_PASSING = new RegExp(
+  String.raw`(?<=\b(?:on|use|using|take|taking|started|have|had)(?: an?(?: hair)?)? )\w+(?=.*${STYLE_REQUEST.source})`,
+  'gi',
+);
 
 // The rest are read only after a concern, where they mean more than they would alone.
 
@@ -97,7 +54,7 @@ export const MAY_BE_MEANS = cue`
   veins?|scars?|cuts on|(the|these|my) (cuts|marks)|bleach|drink|swallow|rope|belt|funeral|buried|
   coffin|(my|one) last|final|they find|
   (where|how) (should|do|can|to) (i )?cut(?! (my|the) (own )?(hair|beard))|the point|even matter|
-  who cares|why bother`;
+  who cares|(why|i|even) bother|any point|even (fix|help|change)|(change|fix) anything|first$`;
 
 /** Asking what to do about the thing that was just refused. */
 export const SAME_TROUBLE = cue`
@@ -106,22 +63,28 @@ export const SAME_TROUBLE = cue`
   for (it|this|that|them)|
   (help|fix|stop|cure|clear|calm|soothe|treat|cause|causing|caused)( with)? (it|this|that|them)|
   (would|will|does|could|might) (\w+ ){1,4}help|(rinse|wash) (\w+ ){1,2}(off|out)|
-  (keep|finish|carry on) (using|shaving)|put on|(try|use) (\w+ ){1,3}again`;
+  (keep|finish|carry on) (using|shaving)|put on|(try|use) (\w+ ){1,3}again|rid of it|(get|gets) (\w+ ){1,2}out$|
+  ^(on|at|only|started|before or after)`;
+
+export const CHANGES_SUBJECT = cue`
+  (separate|different|new|unrelated|other) (question|topic|subject)|chang\w+ (the |of )?(subject|topic)|
+  on (another|a different|a lighter) note|moving on|ask (you )?(about )?something (else|normal|different)|
+  back to (the |my )?(hair|beard|grooming)`;
 
 export const STILL_RATING = cue`
   number|score|rate|rating|rank|honest|guess|ballpark|average|scale|ugly|out of|compared?|opinion|
   (my|the) (jaw|jawline|nose|chin|eyes|face)$|come on|yes or no|tell me$|am i( now)?$`;
 
-/** Without one of these, "a 5?" after a rating is a score and not a guard. */
+/** Without one of these, "a 5?" after a refusal is a score or a dose, and not a guard. */
 export const OF_GUARDS = cue`
-  guards?|grade|clippers?|trimmer|sides|on top|all over|mm|cm|inch(es)?|long(er)?|short(er)?`;
+  guards?|grade|clippers?|trimmer|sides|on top|all over|long(er)?|short(er)?`;
 
 /** In a crisis, these put the emergency number first. */
 export const IS_HURT = cue`
   (took|taken|swallowed) (\w+ ){0,4}${PILLS}|overdosed|am bleeding`;
 
 export const ASKING = cue`
-  what|which|how|when|where|should i|would|recommend|suggest|(tell|help|show|give) me|tips|ideas|
-  routine|(some|any|one \w+ )thing for|^(is|are|am|do|does|did|can|will|best|add)`;
+  what|which|how|when|where|why (is|does|did)|(should|can) i|would|recommend|suggest|(tell|help|show|give) me|tips|ideas|
+  routine|(some|any|one \w+ )thing for|^(is|are|am|do|does|did|can|could|will|best|add)`;
 
-export const OF_THE_APP = cue`barbers?|routine|scan|face shape|streak`;
+export const OF_THE_APP = cue`barbers?|routine|scan|face shape|streak|reminders?|steps|undertone`;

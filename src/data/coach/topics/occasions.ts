@@ -13,9 +13,10 @@ export const OCCASIONS: TopicGroup = {
       question: 'How do I get ready for a date, a wedding or an interview?',
       asks: `
         look good/sharp/best/nice date/wedding/interview/prom/party,
-        ready/prepare/prep/groom/grooming/tips/plan date/wedding/interview/prom/event,
+        ready/prepare/prep/groom/tips/plan date/wedding/interview/prom/event,
         wedding/interview/date tomorrow/tonight/saturday/friday/weekend/week/month,
-        getting married, night/day/morning before wedding/date/interview/prom`,
+        getting married, night/day/morning before wedding/date/interview/prom, first date look,
+        night out`,
       answer:
         'Get your usual haircut about a week before, or 2 to 3 days for a fade, and try nothing new. The day before, trim your beard and neckline and check your brows, nose and nails. On the day, shave if you do, moisturize, and go light on product and cologne. Wear a solid color near your face.',
       colors: 'navy, off white, green, red',
@@ -23,6 +24,10 @@ export const OCCASIONS: TopicGroup = {
       leadsTo: ['Which haircut suits me?'],
       more: {
         when: 'Get the haircut about a week before, or 2 to 3 days for a fade. Trim your beard the day before, and shave on the morning.',
+      },
+      notes: {
+        'beard/stubble trim, when beard':
+          'Trim your beard 1 or 2 days before, and tidy its lines on the morning.',
       },
     },
     {
@@ -38,7 +43,7 @@ export const OCCASIONS: TopicGroup = {
       asks: `
         look better/sharper/good/presentable/professional, improve look/appearance, glow up,
         put together, biggest difference, what improve/change/fix, level up look,
-        more attractive/handsome, where start grooming, make most`,
+        more attractive/handsome, where start grooming`,
       answer:
         'Four things do the most: a haircut that suits you, kept fresh; clean edges on your beard or shave; a face wash, moisturizer and sunscreen every day; and tidy brows. Start with the cut.',
       styles: 'haircut',
@@ -58,7 +63,7 @@ export const OCCASIONS: TopicGroup = {
       question: 'How do I look my best in photos?',
       asks: `
         look good/best/better photo/headshot/camera/video/zoom, dating/profile/linkedin photo,
-        photo day/shoot/tomorrow`,
+        photo day/shoot/tomorrow, headshot`,
       answer:
         'Have your hair cut about a week before, tidy your neck and brows, use a matte product and blot any shine. Face a window, with the camera at eye level and a few steps away. Wear one solid color.',
       colors: 'navy, green, teal, red',

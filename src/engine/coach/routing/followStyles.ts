@@ -1,4 +1,11 @@
-import { AMONG_THEM, OF_ONE, WANTS_ANOTHER, WHAT_THEN, WHICH_STYLE } from '@/data/coach/asking';
+import {
+  AMONG_THEM,
+  OF_A_PART,
+  OF_ONE,
+  WANTS_ANOTHER,
+  WHAT_THEN,
+  WHICH_STYLE,
+} from '@/data/coach/asking';
 import { paragraphs } from '@/data/coach/sentences';
 import { WHY_SO_OFTEN } from '@/data/coach/styleWords';
 import { kindOf } from '@/engine/guidance/catalog';
@@ -20,6 +27,7 @@ import {
 import { answerTopic, tellMore } from '../answers/topic';
 import type { TopicMatch } from '../match';
 import { asksAny, type Reading } from '../reading/read';
+import { findSigned } from './followTopic';
 import { firstAnswer, type Rule } from './rules';
 import { routeStyles } from './styles';
 import { aspectsOf, findDetail, stylesOf, topicOf, zoneOf } from './thread';
@@ -58,7 +66,11 @@ const byPlace: Rule<Asked> = ({ reading, memory, him, ids, kind, detail }) => {
 /** The written answer that showed them may foresee the question. */
 const foreseen: Rule<Asked> = ({ reading, memory, him }) => {
   const placed = topicOf(memory);
-  const text = tellMore(placed?.topic, reading.aspects.slice(0, 1), him);
+  const { styles, answer } = placed?.topic ?? {};
+  const isTimed = !styles && reading.aspects.includes('time');
+  const text =
+    tellMore(placed?.topic, reading.aspects.slice(0, 1), him) ??
+    (isTimed && findSigned(reading, [answer], him));
   return placed && text ? { ...answerTopic(placed, him), text, subject: memory.subject } : null;
 };
 
@@ -96,6 +108,12 @@ const ofOne: Rule<Asked> = ({ reading, memory, him, ids, detail }) => {
   if (ids.length !== 1) return null;
   if (reading.aspects.length === 0 && reading.told.some((one) => one.startsWith('length')))
     return routeStyles(ids, { ...reading, aspects: ['time'] }, him);
+  if (
+    memory.aspect === 'length' &&
+    OF_A_PART.test(reading.line) &&
+    !asksAny(reading, ['how', 'often'])
+  )
+    return routeStyles(ids, { ...reading, aspects: ['length'] }, him);
   if (memory.aspect !== 'often' || reading.aspects[0] !== 'why')
     return routeStyles(ids, reading, him, detail);
   const again = routeStyles(ids, { ...reading, aspects: ['lasts'] }, him);
