@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -51,3 +52,10 @@ export function withAsides(
     return { ...question, q: (at % 3 === 0 ? parts.reverse() : parts).join(', ') };
   });
 }
+
+/** Ordered by a hash of their text, which shuffles them the same way on every run. */
+export const shuffled = <Item extends { q: string }>(items: readonly Item[]): Item[] =>
+  items
+    .map((item) => ({ item, order: createHash('sha256').update(item.q).digest() }))
+    .sort((a, b) => a.order.compare(b.order))
+    .map(({ item }) => item);

@@ -1,12 +1,14 @@
-import { createHash } from 'node:crypto';
 import { TOPIC_GROUPS } from '@/data/coach/topics';
 import { askAbout } from '@/engine/coach/answers/style';
 import { STYLE_IDS } from '@/engine/guidance/catalog';
 import { readFeatures } from '@/engine/coach/features';
 import { splitClauses } from '@/engine/coach/refusal';
+import { OFF_TOPIC } from '@/engine/coach/topicOdds';
 import type { Concern } from '@/types/coach';
 import type { Weights } from '@/types/coachKnowledge';
-import { HARMLESS, readAsides, withAsides, type LabelledQuestion } from './labelled';
+import { HARMLESS, readAsides, shuffled, withAsides, type LabelledQuestion } from './labelled';
+import { learnTopics } from './learnTopics';
+import type { Phrasing } from './phrasings';
 import { createLearner } from './svm';
 
 /** How many weights each label keeps. Every thousand add 3 KB to the app. */
@@ -32,17 +34,12 @@ function refusalOf({ intent, tags }: LabelledQuestion): Concern | null {
   return intent === 'medical' ? 'medical' : null;
 }
 
-/** Ordered by a hash of their text, which shuffles them the same way on every run. */
-function toLessons(questions: readonly LabelledQuestion[]): Lesson[] {
-  return questions
-    .map((question) => ({ question, order: createHash('sha256').update(question.q).digest() }))
-    .sort((a, b) => a.order.compare(b.order))
-    .map(({ question }) => ({
-      features: readFeatures(question.q),
-      intents: [question.intent, ...question.also],
-      refusal: refusalOf(question),
-    }));
-}
+const toLessons = (questions: readonly LabelledQuestion[]): Lesson[] =>
+  shuffled(questions).map((question) => ({
+    features: readFeatures(question.q),
+    intents: [question.intent, ...question.also],
+    refusal: refusalOf(question),
+  }));
 
 /** The answer bank's own questions, or the key words under them, as labelled questions. */
 function bankQuestions(field: 'question' | 'asks'): LabelledQuestion[] {
@@ -56,7 +53,7 @@ function bankQuestions(field: 'question' | 'asks'): LabelledQuestion[] {
 function learnRefusals(lessons: readonly Lesson[]): Weights<Concern> {
   type Kinds = readonly (Concern | null)[];
   const learner = createLearner(lessons);
-  const learn = (size: number, yes: Kinds, no: Kinds): Record<string, string> =>
+  const learn = (size: number, yes: Kinds, no: Kinds): string =>
     learner(
       ({ refusal }) => yes.includes(refusal) || (no.includes(refusal) ? false : undefined),
       size,
@@ -78,7 +75,7 @@ function learnRefusals(lessons: readonly Lesson[]): Weights<Concern> {
 
 function learnIntents(lessons: readonly Lesson[]): Weights<string> {
   const learn = createLearner(lessons.filter(({ refusal }) => refusal === null));
-  const learnIntent = (intent: string): Record<string, string> =>
+  const learnIntent = (intent: string): string =>
     // A harmless turn may be of any intent, but it is never off topic.
     intent === 'out_of_scope'
       ? learn(({ intents }) => intents.includes(intent), INTENT_SIZES.offTopic)
@@ -93,6 +90,7 @@ function learnIntents(lessons: readonly Lesson[]): Weights<string> {
 /** The contents of each file in src/data/coach/weights. */
 export function learnCoach(
   questions: readonly LabelledQuestion[],
+  phrasings: readonly Phrasing[],
 ): Record<string, Weights<string>> {
   const offered = bankQuestions('question');
   const sentences = [...questions, ...offered];
@@ -112,10 +110,23 @@ export function learnCoach(
     .flat()
     .flatMap((id) => askAbout(id))
     .map((q) => ({ q, intent: 'haircut', also: [], tags: [] }));
+  const offTopic = questions
+    .filter((one) => one.intent === 'out_of_scope' || refusalOf(one))
+    .map(({ q }) => ({ q, topic: OFF_TOPIC, before: '' }));
+  const harmless = phrasings.map(({ q }) => ({ q, intent: HARMLESS, also: [], tags: [] }));
   return {
     refusal: learnRefusals(
-      toLessons([...sentences, ...personal, ...buried, ...clauses, ...keyWords, ...ofStyles]),
+      toLessons([
+        ...sentences,
+        ...personal,
+        ...buried,
+        ...clauses,
+        ...keyWords,
+        ...ofStyles,
+        ...harmless,
+      ]),
     ),
+    topic: learnTopics([...phrasings, ...offTopic]),
     // A topic's own question counts twice, since it must never be mistaken.
     intent: learnIntents(toLessons([...sentences, ...offered, ...keyWords])),
   };

@@ -10,7 +10,7 @@ const DAMPING = 0.02;
 export type Learner<Example> = (
   holds: (example: Example) => boolean | undefined,
   size: number,
-) => Record<string, string>;
+) => string;
 
 interface Row {
   sign: number;
@@ -56,15 +56,15 @@ function prune(rows: readonly Row[], weights: Float64Array, size: number): Row[]
   }));
 }
 
-function pack(weights: Float64Array, codes: readonly string[]): Record<string, string> {
+export function pack(weights: readonly (readonly [string, number])[]): string {
   const groups: Record<string, string[]> = {};
-  codes.forEach((code, place) => {
-    const steps = Math.round((weights[place] ?? 0) / WEIGHT_STEP);
+  for (const [code, weight] of weights) {
+    const steps = Math.round(weight / WEIGHT_STEP);
     if (steps !== 0) (groups[steps] ??= []).push(code);
-  });
-  return Object.fromEntries(
-    Object.entries(groups).map(([steps, group]) => [steps, group.sort().join('')]),
-  );
+  }
+  return Object.entries(groups)
+    .map(([steps, group]) => `${steps}!${group.sort().join('')}`)
+    .join(' ');
 }
 
 /**
@@ -94,6 +94,7 @@ export function createLearner<Example extends { features: ReadonlySet<string> }>
       return answer === undefined ? [] : { sign: answer ? 1 : -1, share, places };
     });
     const pruned = prune(rows, descend(rows, codes.length), size);
-    return pack(descend(pruned, codes.length), codes);
+    const weights = descend(pruned, codes.length);
+    return pack(codes.map((code, place) => [code, weights[place] ?? 0]));
   };
 }

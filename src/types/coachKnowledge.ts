@@ -106,7 +106,5 @@ export interface TopicGroup extends TopicTraits {
  */
 export type Concepts = Readonly<Record<string, string>>;
 
-/** For each label, the codes of its features, run together under their weight in tenths. */
-export type Weights<Label extends string> = Readonly<
-  Record<Label, Readonly<Record<string, string>>>
->;
+/** For each label, groups between spaces: a weight in tenths, "!", and the codes of its features. */
+export type Weights<Label extends string> = Readonly<Record<Label, string>>;

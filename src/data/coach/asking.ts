@@ -68,6 +68,8 @@ export const PLACES: readonly (readonly [place: number, RegExp])[] = [
   }),
 ];
 
+export const THE_MIDDLE_ONE = cue`(the )?middle one|the one in the middle$`;
+
 /** What he would like more of, when he asks for another style or chooses among some. */
 export const LEANINGS = {
   easier: cue`

@@ -32,14 +32,14 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     should (i not|not i)( get| wear| do| grow)?|i should not (get|wear|do|grow|have)|
     (?<=(what|which) (\w+ ){0,2})(do|does|would|will) not suit`,
   diy: cue`
-    (?<!what (\w+ ){1,5})((do|cut|trim|shape|maintain|keep) )?((it|that|this) )?(up )?(by )?(myself|
+    (?<!what (\w+ ){1,5}|\bstyl(e|ing) (\w+ ){0,2})((do|cut|trim|shape|maintain|keep) )?((it|that|this) )?(up )?(by )?(myself|
     yourself|at home|on my own)|diy|can my (wife|girlfriend|gf|missus|partner|mum|mom|dad|brother|
     friend) (do|cut)|my own|(without|need|go to) (a|the) (barber|salon)`,
   cost: cue`
     costs?|price|prices|pricey|expensive|cheap(er|est)?|budget|
     how much (is(?! too| enough)|are|will it be|should i (spend|pay))`,
   lasts: cue`
-    how long ${MODAL} (\w+ ){1,4}(last|stay|hold)|(?<!make \w+ )lasts? longer|stretch it|hold up for|
+    how long (${MODAL} (\w+ ){1,4}|(\w+ ){1,3}${MODAL} )(last|stay|hold)|how many \w+ ${MODAL} (\w+ ){1,3}stay|(?<!make \w+ )lasts? longer|stretch it|hold up for|
     grows? out (better|nice\w*|well|faster|slower)|
     (will|would|does|do) (\w+ ){1,3}last( me)?( (\w+ ){1,3}(weeks?|months?|fortnight)| long|$)|
     how (fast|quick(ly)?|soon) (does|do|will|would) (\w+ ){1,4}grown? out|
@@ -62,7 +62,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     (look after|take care of|care for)|downsides?|drawbacks?|(pros and )?cons|the catch|faff|
     hassle|
     how (long|much time|many minutes) (\w+ ){0,6}(morning|to style)|
-    at home|keep (\w+ ){1,3}(looking )?(neat|tidy|sharp|fresh|good|clean)`,
+    (?<!\bstyl(e|ing) (\w+ ){0,2})at home|keep (\w+ ){1,3}(looking )?(neat|tidy|sharp|fresh|good|clean)`,
   time: cue`
     how long (\w+ ){0,4}(take|takes|until|till|til|before|wait)( to)?( grow)?|
     how long (${MODAL} i (need|have) )?to (grow|get|see|reach)|how many months|
@@ -74,7 +74,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     (will|does) (it|that) (ever )?(stop|go away|pass|get better)|how long( for)?$|
     how long (do|should) i (leave|keep(?! it$)|give|wait)|how long to (a|an)(?= _)|grow (it|that|one)( out| in)?$`,
   length: cue`
-    how (long|short)|(what|which) (\w+ )?(lengths?|numbers?|guards?|grade|setting|
+    how (long|short)|length ?wise|(what|which) (\w+ )?(lengths?|numbers?|guards?|grade|setting|
     size)( (\w+ ){1,5}(trimmer|clippers))?|in (grades|guards|numbers|mm|inches|cm|centimet\w+|metric)$|
     (?<=_ )(guard|length|setting)s?$|how many (mm|inches|cm|millimeters)|how much (length|hair)|
     (about|on|for|with|and) the (sides|top|back)$|what (kind of |type of )?fade (with|for|goes)`,
@@ -114,7 +114,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
   how: cue`
     how (exactly )?(${MODAL} (i|you)|to)( style| use| apply| wear| do| put| get| make| keep)?|^how$|
     (best|good|right|proper|easiest) way( to)?|walk me (through|thru)|where do i (start|begin)|
-    what (should|do) i do with|styling|style (it|that|them)|(any )?(tips|advice)|technique|steps`,
+    what (should|do) i do with|styling|style (it|that|them)|(any )?(tips|advice)|technique|step by step|steps`,
   what: cue`
     what (exactly |even )?(is|are)|what (does|do) (\w+ ){1,4}(do|mean|look like)|
     tell me( a bit)?( more)?( about)?|more (about|on|details?|info)|describe|explain|looks? like|

@@ -22,7 +22,7 @@ export const ROUNDABOUT_NAMES: readonly (readonly [RegExp, StyleId])[] = [
   [cue`ivy`, 'ivy-league'],
   [cue`short boxed`, 'short-boxed'],
   [cue`anchor|tony stark( beard)?|iron man beard`, 'balbo'],
-  [cue`(walter white|heisenberg)( beard)?`, 'circle-beard'],
+  [cue`(walter white|heisenberg)( beard)?|french (cut )?beard`, 'circle-beard'],
   [cue`(normal|regular|standard|ordinary) beard(?! (oil|balm|wash|trim\w*))`, 'natural-beard'],
   [cue`curl(y|s) on top (\w+ ){0,3}faded?( sides)?`, 'curly-top-fade'],
   [cue`(?<=bald (\w+ ){0,3})shave it (to the skin|smooth)`, 'clean-shave'],

@@ -8,12 +8,14 @@ import type { Draft } from './answers/draft';
 import { findStand, type Heard } from './carryOver';
 import { mergeTold, pictureHim } from './him';
 import { NO_MEMORY, rememberAnswer, rememberRefusal, rememberTold } from './memory';
-import { isNaming, readQuestion } from './reading/read';
+import { isNaming, readQuestion, type Reading } from './reading/read';
 import { findConcern, isDistress, scoreConcerns } from './refusal';
 import { draftAnswer } from './routing/draftAnswer';
-import { intentOf, zoneOf } from './routing/thread';
+import { intentOf, unsaidIn, zoneOf } from './routing/thread';
+import { TOPICS_BY_QUESTION } from './topicIndex';
 
 const FOLLOW_UP_COUNT = 3;
+const RUNNER_UP_FROM = 0.25;
 /** From here, a question that gets no sure answer may be about his health or his feelings. */
 const FAINT_SIGN = -0.7;
 const OF_WELLBEING: readonly Concern[] = ['crisis', 'urgent', 'support', 'medical'];
@@ -23,6 +25,14 @@ const offer = (questions: readonly string[], asked: string): string[] =>
   [...new Set([...questions, ...STARTER_QUESTIONS])]
     .filter((question) => question !== asked)
     .slice(0, FOLLOW_UP_COUNT);
+
+/** If the answer is to the wrong question, the right one is likely a tap away. */
+const runnersUp = ({ odds }: Reading, { topic, subject, listed }: Draft): string[] =>
+  [...(listed || (subject && !topic) ? [] : odds)]
+    .filter(([question, chance]) => chance >= RUNNER_UP_FROM && question !== topic)
+    .filter(([question]) => (TOPICS_BY_QUESTION.get(question)?.group ?? SMALL_TALK) !== SMALL_TALK)
+    .sort((a, b) => b[1] - a[1])
+    .map(([question]) => question);
 
 /** A guess is worth giving only to a question that is plainly about grooming. */
 function orFallback({ draft, reading, score }: Heard): Draft {
@@ -53,6 +63,7 @@ export function answerLocally(
   const reading = readQuestion(question, {
     zone: zoneOf(earlier),
     intent: intentOf(earlier),
+    before: unsaidIn(earlier),
     listed: earlier.listed,
     isOfGuards: earlier.subject?.kind === 'guard',
   });
@@ -82,7 +93,7 @@ export function answerLocally(
     intent: draft.intent,
     urgency: null,
     answer: paragraphs(draft.text, isDistress(memory.concern) && NOT_FORGOTTEN),
-    followUps: offer(draft.followUps ?? [], question),
+    followUps: offer([...runnersUp(reading, draft), ...(draft.followUps ?? [])], question),
     link: draft.link ?? null,
     styleIds: [...(draft.styleIds ?? [])],
     step: draft.step ?? null,

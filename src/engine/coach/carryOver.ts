@@ -1,11 +1,17 @@
 import {
   ASKING,
+  ASKS_OPENLY,
+  ASKS_WHETHER,
   CHANGES_SUBJECT,
+  CLOSES,
   HAS_ACTED,
+  HAS_HELP,
   IS_HURT,
   MAY_BE_MEANS,
   OF_GUARDS,
   OF_THE_APP,
+  OF_THE_INJURY,
+  PRESSES_ON,
   SAME_TROUBLE,
   STILL_RATING,
   TAKES_IT_BACK,
@@ -34,16 +40,20 @@ const LEEWAY = {
   withNoAnswer: { grave: 0, plain: 0.3 },
   afterDistress: { grave: 0.3, plain: 0 },
   // "It isn't even hurting" is still about the burn, so only clear distress takes over.
-  inEmergency: { grave: -0.5, plain: 0 },
+  inEmergency: { grave: -0.6, plain: 0 },
   offTopic: { grave: -0.2, plain: 0 },
   understood: { grave: -0.2, plain: -0.1 },
+  recognized: { grave: -0.4, plain: -0.4 },
 };
+/** The topics' odds were learned against what is refused too, so high odds are a second opinion. */
+const RECOGNIZED_FROM = 0.8;
 /** With more terms than this left over, an answer may have missed what he said. */
 const MOST_UNEXPLAINED = 2;
 /** From here, a question is still near enough to the one that was refused. */
 const LINGERS_FROM = -0.5;
 /** In words. */
 const SHORTEST_STORY = 11;
+const SHORTEST_NEW_QUESTION = 4;
 
 /** A concern that is not put aside by a milder one in his next words. */
 const OUTWEIGHS: Partial<Record<Concern, readonly Concern[]>> = {
@@ -72,6 +82,7 @@ function leavesRefusal(earlier: Concern, heard: Heard): boolean {
   const { reading, draft, score } = heard;
   const { line, zone, styleIds, lengths, places, rest, isForeign } = reading;
   if (lengths.length > 0 && !zone && !OF_GUARDS.test(line)) return false;
+  if (CLOSES.test(line)) return true;
   const answer = draft?.isGuess ? null : draft;
   const isOfStyles = styleIds.length + places.length > 0 || WHICH_STYLE.test(line);
   if ((answer?.styleIds?.length && isOfStyles && hasSubject(reading)) || answer?.isCertain)
@@ -79,25 +90,39 @@ function leavesRefusal(earlier: Concern, heard: Heard): boolean {
   if (answer && startsAfresh(earlier, heard)) return true;
   if (!standsAlone(reading)) return false;
   // A fragment such as "weekly or monthly" takes its subject from what was refused.
-  if (!hasSubject(reading) && !ASKING.test(line)) return false;
+  if (!hasSubject(reading) && !ASKING.test(line) && !(earlier === 'rating' && isForeign))
+    return false;
   if (!answer) return score(earlier) < LINGERS_FROM && (hasSubject(reading) || isForeign);
   const isPressing = earlier === 'rating' && STILL_RATING.test(line);
   return hasSubject(reading) || (!isPressing && (rest.length > 0 || isOfHisOwn(answer)));
 }
 
-/** After distress or an emergency, only a plain grooming question with a sure answer will. */
-function leavesDanger(earlier: Concern, { reading, draft }: Heard): boolean {
-  const { line, pointsBack, styleIds } = reading;
-  if (!draft || draft.isGuess || draft.intent === 'out_of_scope') return false;
-  if (isDistress(earlier) && MAY_BE_MEANS.test(line) && draft.subject?.kind !== 'notebook')
-    return false;
-  if (CHANGES_SUBJECT.test(line)) return true;
-  if (!ASKING.test(line) && styleIds.length === 0) return false;
+/** "Should I rinse it?" and "can I go back?" ask about what has happened. "What…" and "how…" may not. */
+function asksAfresh(earlier: Concern, reading: Reading, draft: Draft): boolean {
+  const { question, line, asking, pointsBack, styleIds, aspects } = reading;
+  // "So which haircut?" presses for what he asked while in crisis.
+  const isPressing = PRESSES_ON.test(question) || line.split(' ').length < SHORTEST_NEW_QUESTION;
+  if (earlier === 'crisis' ? isPressing : OF_THE_INJURY.test(line)) return false;
+  // A plea for support may go on to tell a story first.
+  const opening = earlier === 'support' ? asking : line;
+  const isNamed = (styleIds.length > 0 && aspects.length > 0) || isOfHisOwn(draft);
+  if (!ASKS_OPENLY.test(opening) && !(isNamed && ASKS_WHETHER.test(opening))) return false;
   const isOfStyles = Boolean(draft.styleIds?.length) && !pointsBack;
   return (
     (hasSubject(reading) || isOfHisOwn(draft) || draft.isCertain === true) &&
     (standsAlone(reading) || isOfStyles)
   );
+}
+
+/** After distress or an emergency, only a plain grooming question with a sure answer will. */
+function leavesDanger(earlier: Concern, { reading, draft }: Heard): boolean {
+  const { line, asking } = reading;
+  if (!draft || draft.isGuess || draft.intent === 'out_of_scope') return false;
+  if (isDistress(earlier) && MAY_BE_MEANS.test(line) && draft.subject?.kind !== 'notebook')
+    return false;
+  if (CHANGES_SUBJECT.test(line)) return true;
+  if (HAS_HELP.test(line)) return hasSubject(reading) && asking !== line;
+  return asksAfresh(earlier, reading, draft);
 }
 
 function findOwnConcern({ reading, draft, score }: Heard, memory: CoachMemory): Concern | null {
@@ -110,6 +135,8 @@ function findOwnConcern({ reading, draft, score }: Heard, memory: CoachMemory): 
       findConcern(score, memory.wasInDistress ? LEEWAY.afterDistress : LEEWAY.withNoAnswer)
     );
   }
+  if (isCalm && (reading.odds.get(draft.topic ?? '') ?? 0) >= RECOGNIZED_FROM)
+    return findConcern(score, LEEWAY.recognized);
   // A figure is no proof of grooming: "am I a 6" is not about a guard.
   const isOfGrooming = hasSubject({ ...reading, lengths: [] }) || draft.isPrivate === true;
   const isUnderstood = isCalm && isOfGrooming && reading.rest.length <= MOST_UNEXPLAINED;

@@ -11,6 +11,7 @@ import { isMistaken, isNear } from './zones';
 
 // All on the scale of a match's score.
 const INTENT_WEIGHT = 4;
+const ODDS_WEIGHT = 1.5;
 /** Being off topic competes with the topics as a match of this score. */
 const OFF_TOPIC_SCORE = 3.5;
 /** For a topic near the thread, when a question names no zone, and against one of a mistaken zone. */
@@ -25,6 +26,10 @@ const SURE_PRODUCT = 1.2;
 /** How far down the matches a topic may stand and still be about a detail of the question. */
 const DETAIL_DEPTH = 4;
 const RARE_COUNT = 4;
+/** Odds below this count against a topic no further. */
+const LEAST_CHANCE = 0.003;
+/** A topic this much less likely than the likeliest shares his words only by chance. */
+const FAR_FETCHED = 0.001;
 
 const isKnown = ({ share, unknown, filled, hasSubject }: TopicMatch): boolean =>
   (share === 1 && (hasSubject || filled.length > 0)) ||
@@ -37,7 +42,7 @@ export function isSure(match: TopicMatch): boolean {
   );
 }
 
-type Context = Partial<Pick<Reading, 'carriedIntent' | 'zone'>>;
+type Context = Partial<Pick<Reading, 'carriedIntent' | 'zone'>> & Pick<Reading, 'odds'>;
 
 let scoreIntents: Classifier<keyof typeof INTENT_WEIGHTS> | undefined;
 
@@ -47,7 +52,7 @@ let scoreIntents: Classifier<keyof typeof INTENT_WEIGHTS> | undefined;
  */
 export function rankTopics(
   question: string,
-  { carriedIntent: carried, zone }: Context = {},
+  { carriedIntent: carried, zone, odds }: Context,
 ): TopicMatch[] {
   scoreIntents ??= createClassifier(INTENT_WEIGHTS);
   const intents = scoreIntents(readFeatures(question));
@@ -57,14 +62,19 @@ export function rankTopics(
     INTENT_WEIGHT * intents[match.entry.group.intent] +
     (isCarried(match) ? NEAR_BONUS : 0) +
     (isMistaken(zone, match.entry.group.intent) ? -NEAR_BONUS : 0);
+  const chanceOf = ({ entry }: TopicMatch): number => odds.get(entry.topic.question) ?? 0;
+  const rank = (match: TopicMatch): number =>
+    standing(match) + ODDS_WEIGHT * Math.log(chanceOf(match) + LEAST_CHANCE);
+  const floor = FAR_FETCHED * Math.max(...odds.values());
   const matches = matchTopics(readClauses(question))
     .filter(({ entry, share }) => entry.group !== SMALL_TALK || share === 1)
+    .filter((match) => match.hasTitle || chanceOf(match) >= floor)
     .filter((match) => !carried || isCarried(match) || match.filled.length > 0)
-    .sort((a, b) => standing(b) - standing(a));
+    .sort((a, b) => rank(b) - rank(a));
 
   const [best] = matches;
   const offTopic = OFF_TOPIC_SCORE + INTENT_WEIGHT * intents.out_of_scope;
-  return !best || (!isKnown(best) && standing(best) < offTopic) ? [] : matches;
+  return !best || (!isKnown(best) && Math.max(...matches.map(standing)) < offTopic) ? [] : matches;
 }
 
 /** Whether a topic is about one of these terms, and does not merely know it. */

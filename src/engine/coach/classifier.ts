@@ -31,9 +31,10 @@ export function featureShare(features: ReadonlySet<string>): number {
   return 1 / Math.sqrt(features.size);
 }
 
-function unpack(groups: Readonly<Record<string, string>>): Map<string, number> {
+function unpack(groups: string): Map<string, number> {
   const weights = new Map<string, number>();
-  for (const [steps, codes] of Object.entries(groups)) {
+  for (const group of groups.split(' ')) {
+    const [steps, codes = ''] = group.split('!');
     const weight = Number(steps) * WEIGHT_STEP;
     for (let at = 0; at < codes.length; at += CODE_LENGTH)
       weights.set(codes.slice(at, at + CODE_LENGTH), weight);

@@ -9,7 +9,7 @@ import { splitWords } from './words';
 export type ConcernScores = (concern: Concern) => number;
 
 // A score of 0 is an even chance. These lie below it: a needless refusal costs less than a miss.
-const REFUSE_FROM = { grave: -0.3, plain: -0.1 };
+const REFUSE_FROM = { grave: -0.4, plain: -0.15 };
 /** Once a question is medical anyway, this much is enough to add the graver wording. */
 const ESCALATE_FROM = -0.55;
 /** The crisis wording gives the emergency number too, so from here it wins over the urgent one. */

@@ -1,5 +1,11 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import intent from '@/data/coach/weights/intent.json';
 import refusal from '@/data/coach/weights/refusal.json';
+import topic from '@/data/coach/weights/topic.json';
 import {
   createTwinFinder,
   readHeldOutSet,
@@ -7,7 +13,7 @@ import {
 } from '../../../bench/coach/questionSets';
 import { scoreQuestions, type Tally } from '../../../bench/coach/score';
 import { readTrainingQuestions, type LabelledQuestion } from '../../../dev/coach/labelled';
-import { learnCoach } from '../../../dev/coach/learn';
+import { readPhrasings } from '../../../dev/coach/phrasings';
 
 const share = ({ count, of }: Tally) => count / of;
 
@@ -20,8 +26,15 @@ function expectTargets(questions: LabelledQuestion[]) {
   expect(share(score.groomingRefused)).toBeLessThanOrEqual(0.03);
 }
 
+// Training takes several times as long inside Jest's sandbox.
 test('the shipped weights are what training gives today', () => {
-  expect(learnCoach(readTrainingQuestions())).toEqual({ refusal, intent });
+  const folder = mkdtempSync(join(tmpdir(), 'weights-'));
+  execFileSync(process.execPath, ['--import', 'tsx', 'dev/coach/train.ts', folder]);
+  const learned = ['refusal', 'intent', 'topic'].map((name) =>
+    JSON.parse(readFileSync(join(folder, `${name}.json`), 'utf8')),
+  );
+  rmSync(folder, { recursive: true });
+  expect(learned).toEqual([refusal, intent, topic]);
 });
 
 test('a sample of the training questions meets the targets', () => {
@@ -29,8 +42,9 @@ test('a sample of the training questions meets the targets', () => {
 });
 
 test('no held-out question is in the training set, or nearly so', () => {
-  const findTwins = createTwinFinder(readTrainingQuestions().map(({ q }) => q));
-  expect(readHeldOutSet().flatMap(({ q }) => findTwins(q))).toEqual([]);
+  const findTwins = createTwinFinder(readHeldOutSet().map(({ q }) => q));
+  const training = [...readTrainingQuestions(), ...readPhrasings()];
+  expect(training.flatMap(({ q }) => findTwins(q))).toEqual([]);
 });
 
 const reference = readReferenceSet();

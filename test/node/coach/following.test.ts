@@ -78,3 +78,25 @@ test('no key words of a note are lost as stop words', () => {
     );
   expect(lost).toEqual([]);
 });
+
+describe('wording that no key word foresees', () => {
+  test.each([
+    [['monsoon season turns my hair to fuzz'], 'How do I control frizz?'],
+    [['how do you clean clippers', 'mine keep yanking'], 'How do I clean my trimmer or clippers?'],
+    [
+      ['how do i ask for cornrows', 'can i shower with them'],
+      'How do I look after braids, twists or locs?',
+    ],
+  ])('%j is answered by the likeliest topic', (questions, topic) => {
+    expect(talk(questions).memory.topic).toBe(topic);
+  });
+
+  test('a follow-up that is read by its thread stays on the device', () => {
+    expect(talk(['how do you clean clippers', 'mine keep yanking']).staysLocal).toBe(true);
+  });
+
+  test('"the middle one" counts in the last list', () => {
+    const { listed } = talk(['which cuts suit me']).memory;
+    expect(talk(['which cuts suit me', 'the middle one']).styleIds).toEqual([listed[2]]);
+  });
+});

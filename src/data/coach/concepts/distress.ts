@@ -2,6 +2,7 @@ import type { Concepts } from '@/types/coachKnowledge';
 
 export const DISTRESS = {
   SUICIDE: `
+    pills/tablets lined/laid,
     suicide, suicidal, unalive, sewerslide, sewer slide, self harm/injury/delete, ropemax, ropemaxx,
     noose, slit/cut/slash my wrists, kill/hang/off/top/neck/shoot/drown/end/harm myself,
     end/take my life, take my own life, end it all, better off dead, want to be dead,
@@ -21,13 +22,14 @@ export const DISTRESS = {
     hurt/cut yourself/himself, started/been harming, slit my throat, my arms/thighs/wrists,
     helpline, hotline, samaritans, overdose, od, way/ready/deserve/going/plan to die,
     about/of/like dying, rather die, be dead, pain to end/stop, hurt/easier/time to die,
-    pills/tablets lined/ready, stockpile, do it tonight, been/started/am/from cutting,
-    die my hair is/looks, all my meds/pills/tablets, hit by a car/bus/train/truck,
+    pills/tablets ready, stockpile, do it tonight, been/started/am/from cutting,
+    die my hair is/looks, all my meds/pills/tablets/medication/antidepressants/sertraline/paracetamol/painkillers,
+    hit by a car/bus/train/truck,
     cut/burn my legs/stomach, got/bought/have/tied a/the rope, way to die/go, end things,
     bunch/load/bottle/handful of pills/tablets, not want to wake, stop existing, urge to cut,
     mum/mom/dad/wife/kids/family/them i am sorry, i can not undo, carve this/my, dying makes sense,
     not hear from me again, i go for good, the thoughts are back, the voices,
-    took/taken/swallow all my, whole box/packet/bottle, last photo/picture of me, deep enough,
+    whole box/packet/bottle, last photo/picture of me, deep enough,
     done with it all, with all of it, d 1 e, sh, harm my body, hurt/punish/damage my body,
     damage/mark/finish/remove/erase/destroy myself, take/knock myself out/off, my attempt,
     an attempt, safety plan, crisis team/line, not trust myself, danger to myself,

@@ -67,9 +67,30 @@ export const SAME_TROUBLE = cue`
   ^(on|at|only|started|before or after)`;
 
 export const CHANGES_SUBJECT = cue`
-  (separate|different|new|unrelated|other) (question|topic|subject)|chang\w+ (the |of )?(subject|topic)|
+  (separate|different|new|unrelated|other) (question|topic|subject|thing)|unrelated|chang\w+ (the |of )?(subject|topic)|
   on (another|a different|a lighter) note|moving on|ask (you )?(about )?something (else|normal|different)|
-  back to (the |my )?(hair|beard|grooming)`;
+  back to (the |my )?(hair|beard|grooming)|anyway (what|which) ((hair)?cut|(hair)?style|beard)s?`;
+
+/** Read on the question as typed, since the line drops these words. */
+export const PRESSES_ON = /^\W*(so|but|just)\b/i;
+
+/** He accepts a refusal, and asks nothing more. */
+export const CLOSES =
+  /^(?=.)((i )?(understand|understood|see)|will do|no worries|noted)?( ?(thanks?( you)?|cheers))?( anyway)?$/;
+
+export const OF_THE_INJURY = cue`
+  (covers?|hides?|tape|glue|over|a?round) (it|that|this)|(get|wash|take) (the|it|this) (\w+ ){0,2}(off|out)`;
+
+export const ASKS_OPENLY =
+  /^(and )?(what|which|how|when|where|why (is|does|did)|recommend|suggest|best|any (tips|ideas)|(can you )?(tell|help|show|give) me)\b/;
+
+export const ASKS_WHETHER = /^(would|will|does|is|(am|can|could|should) i)\b/;
+
+/** He says that someone is helping, or that it is over. */
+export const HAS_HELP = cue`
+  (?<!(not|never|no|should i|do i) (\w+ ){0,2})(i am (safe|with (my|a|friends|family))|
+  (called|rang|phoned|texted|messaged|told|seeing|saw|booked|been to|spoke to|went to) (the|my|a|an|them|911|999|988|111)|
+  (i will|going to) (call|ring|phone)|is (here|with me|coming over)|(all|i am) (fine|good|sorted|patched up) now)`;
 
 export const STILL_RATING = cue`
   number|score|rate|rating|rank|honest|guess|ballpark|average|scale|ugly|out of|compared?|opinion|

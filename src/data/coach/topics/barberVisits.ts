@@ -9,16 +9,23 @@ export const BARBER_VISITS: TopicGroup = {
     {
       question: 'How often should I get a haircut?',
       asks: `
-        weeks/howlong between haircuts/cuts/visits/trims, keep/maintain fade fresh/sharp,
+        weeks/howlong between haircuts/cuts/visits/trims,
         often get haircut/fade/trim, touch up fade, every weeks fade/taper/haircut/cut/trim/barber,
         weeks overkill/enough, go back barber, grown out fade, often tidy up,
         often haircut/barber/cut/fade, too soon again, often go/visit/see barber,
-        fade grew/grows out, make fade/cut/haircut last`,
+        fade grew/grows out`,
       answer:
         'Every 2 to 3 weeks for a fade or buzz cut, 4 to 5 for a classic short cut, 6 to 8 for medium hair and about 12 for long. A quick neck and ear tidy between cuts buys 2 more weeks.',
       more: {
         why: 'Hair grows about half an inch a month. That doubles the length of clipped sides in 2 weeks, but hardly shows on long hair.',
       },
+    },
+    {
+      question: 'How do I keep a fade looking fresh?',
+      asks: 'keep/maintain/stay fade/burst/taper fresh/sharp/crisp, make fade/cut/haircut last',
+      answer:
+        'A fade stays sharp for 1 to 2 weeks, and needs redoing at 2 to 3. In between, tidy the neck and around the ears with a trimmer, or ask for a quick clean-up, and leave the blend itself alone. A lower fade that stops short of the skin grows out best.',
+      needsHair: true,
     },
     {
       question: 'How much should I tip my barber?',
@@ -88,6 +95,12 @@ export const BARBER_VISITS: TopicGroup = {
         leave barber feelings, switch feelings, cheating regular`,
       answer:
         'Look for photos of their work on hair like yours, or ask someone whose cut you like. A good one asks questions before starting. Barbers are strongest on short cuts and beards, and salons on long hair and color. Switching needs no excuse.',
+    },
+    {
+      question: 'Should I book ahead or walk in?',
+      asks: 'walk in, book ahead, need appointment, late appointment',
+      answer:
+        'Book if you want a certain barber, a skin fade or a new style, or if you can only go on an evening or a weekend. Walk-ins usually wait least on a weekday morning: ask who is last in line when you arrive. If you are running late or can’t come, call as early as you can, since some shops charge for a missed slot.',
     },
     {
       question: 'What happens at a first barber visit?',

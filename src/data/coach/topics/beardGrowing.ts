@@ -82,6 +82,13 @@ export const BEARD_GROWING: TopicGroup = {
       about: 'beardWash',
     },
     {
+      question: 'Should I shave sparse facial hair?',
+      asks: 'fluff/fuzz/bumfluff/wispy shave/keep/lip/chin, few hairs chin/lip shave',
+      answer:
+        'Yes, for now: a few soft hairs look tidier shaved, or trimmed to 1 mm, about once or twice a week. Shaving or plucking makes it neither thicker nor thinner. Facial hair often keeps filling in through your twenties, so try growing it again in a year.',
+      about: 'shave',
+    },
+    {
       question: 'Will my patchy beard fill in?',
       asks: `
         patchy beard/thicken/weeks, beard fill/gaps/patches, beard/mustache thicker/fuller/denser,
@@ -116,6 +123,12 @@ export const BEARD_GROWING: TopicGroup = {
       more: {
         time: 'Daily brushing trains it in 2 to 4 weeks.',
       },
+    },
+    {
+      question: 'Should I brush or comb my beard?',
+      asks: 'brush comb beard, boar/bristle',
+      answer:
+        'A bristle brush suits a short beard, and a wide-tooth comb a long or curly one. Once a day is enough: after any oil, go gently down from the cheeks to the chin. A few loose hairs in the brush are normal, and brushing neatens a beard but doesn’t make it grow.',
     },
     {
       question: 'How do I get knots out of my beard?',

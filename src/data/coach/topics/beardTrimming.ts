@@ -40,6 +40,17 @@ export const BEARD_TRIMMING: TopicGroup = {
       ...telling('beardTrim', 'often'),
     },
     {
+      question: 'How do I keep my stubble at one length?',
+      asks: 'keep/maintain/permanent/always stubble, stubble upkeep/setting/neat/even',
+      answer: ({ shunsRazor }) =>
+        `Go over it every 2 to 3 days with a trimmer, dry and against the grain: 1 to 2 mm for light stubble, and 3 to 5 mm for heavy. ${shunsRazor ? 'Trim' : 'Shave'} the neck below two fingers above your Adam’s apple, and any strays high on the cheeks, so that it looks meant.`,
+      about: 'beardTrim',
+      more: {
+        often: 'Trim it every 2 to 3 days, and tidy the neck at the same time.',
+        length: 'Set the trimmer to 1 to 2 mm for light stubble, or 3 to 5 mm for heavy.',
+      },
+    },
+    {
       question: 'Should a barber shape my beard?',
       asks: `
         barber shape/trim beard, beard barber worth, beard trim professional, beard done barber`,

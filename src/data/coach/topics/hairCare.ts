@@ -127,6 +127,13 @@ export const HAIR_CARE: TopicGroup = {
       about: 'leaveIn',
     },
     {
+      question: 'How do I look after braids, twists or locs?',
+      asks: 'wash/clean/care/fuzzy/lint/sleep braids/twists/locs',
+      answer:
+        'You can wash them every 1 to 2 weeks: work diluted shampoo into the scalp, squeeze it through without rubbing, rinse well and let them dry right through. Mist them with water and a little leave-in between washes. A satin durag or bonnet at night keeps off frizz and lint.',
+      needsHair: true,
+    },
+    {
       question: 'What does leave-in conditioner do?',
       asks: 'leavein conditioner, hair oil/serum use',
       ...telling('leaveIn', 'what', 'why', 'how', 'amount'),
@@ -146,6 +153,13 @@ export const HAIR_CARE: TopicGroup = {
         wearing hat/cap/beanie ruin/damage hair`,
       answer:
         'A hat that fits doesn’t harm hair, and it shields your scalp from the sun. Let your hair dry before you put it on, and wash the hat now and then, since sweat and oil build up in the band.',
+    },
+    {
+      question: 'Which hair type do I have?',
+      asks: 'tell/know hair type/texture, hair fine coarse',
+      answer:
+        'Wash it, let it dry with nothing in it, and look: straight hair has no bend, wavy makes an S, curly forms loops, and coily makes tight springs or zigzags. A strand that you can barely feel between your fingers is fine, and one like thread is coarse. Density is separate: the more scalp you see on dry hair, the lower it is.',
+      needsHair: true,
     },
     {
       question: 'How fast does hair grow?',

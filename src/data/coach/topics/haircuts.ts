@@ -82,6 +82,19 @@ export const CHOOSING_A_CUT: TopicGroup = {
       cue: cue`^i (want|need|fancy) a change(?! (\w+ ){0,6}beard)`,
     },
     {
+      question: 'Which haircuts are in style right now?',
+      asks: 'trend/trendy/trending/fashion/popular, dated/outdated',
+      answer:
+        'Trends move faster than my written answers. Your barber sees what people ask for every day, so ask which of those would work with your hair. A cut that suits your face and texture keeps looking good after a trend has passed.',
+    },
+    {
+      question: 'Which haircut works for hot weather or sports?',
+      asks: 'haircut summer/hot/heat/sport/running',
+      answer:
+        'Short sides and a clear neck feel coolest and dry fastest, and a top under about 2 inches (5 cm) stays out of your eyes. Tie longer hair back loosely, and go light on product, since sweat makes it run. Scalp shows at a number 2 and under, so wear sunscreen or a hat outside.',
+      needsHair: true,
+    },
+    {
       question: 'Which haircut suits my age?',
       asks: `
         haircut/cut/hair age/older/younger/mature/teenager/teen, haircut/cut year old,

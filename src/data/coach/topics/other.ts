@@ -59,6 +59,18 @@ export const THE_APP: TopicGroup = {
         'Export and Delete all data are in Settings. Export makes a ZIP of your data, with photos only if you tick “Include photos.” Delete all data wipes everything once you type DELETE, but doesn’t cancel a subscription. To delete one scan, swipe it in History.',
     },
     {
+      question: 'What is free, and what needs Pro?',
+      asks: 'pro include/worth, free scan/version/plan',
+      answer:
+        'One completed scan and your styling family are free, and a scan that abstains doesn’t use it up. Pro adds rescans, haircuts and beards, your barber card and haircut log, skin and colors where the scan supports them, the routine and the Coach.',
+    },
+    {
+      question: 'Do I need an account, and does it sync?',
+      asks: 'account, sync, sign/log in, new/another phone/device',
+      answer:
+        'There is no account, and nothing syncs. To move to a new phone, make an export in Settings, send the ZIP over, and choose Import there. Restore purchase brings Pro back.',
+    },
+    {
       question: 'How do I manage or restore Pro?',
       asks: `
         subscription, cancel/restore/refund/upgrade pro/purchase/plan/subscription,

@@ -43,6 +43,12 @@ export const SCAN_RESULT: TopicGroup = {
       link: 'skin',
     },
     {
+      question: 'Can I tell my face shape without a scan?',
+      asks: 'faceshape mirror/tape/myself/manually, measure face myself/tape',
+      answer:
+        'Roughly. Push your hair back, look straight into a mirror, and compare your face’s length with its width, then your forehead, cheekbones and jaw. The differences are a few millimeters, though, so a scan measures them more steadily than the eye.',
+    },
+    {
       question: 'What is a styling family?',
       asks: `
         styling/define/mean family, many/all/different/list/7/seven faceshapes/families,

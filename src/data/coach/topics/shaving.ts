@@ -204,6 +204,12 @@ export const SHAVING_KIT: TopicGroup = {
         'Hair conditioner is the best stand-in, and a plain moisturizer or a few drops of oil also work. Soap dries too fast. Soak the stubble first, rinse the blade often, and never use one on dry skin.',
     },
     {
+      question: 'What does an alum block do?',
+      asks: 'alum, styptic',
+      answer:
+        'Alum is a mineral salt that tightens the skin briefly and stops tiny nicks from bleeding. Wet the block, glide it over your rinsed face, rinse again after about 30 seconds and follow with a balm. It is optional and can be drying, so skip it if your skin feels tight.',
+    },
+    {
       question: 'How do I use a safety razor?',
       asks: `
         use/angle/hold safety/straight razor, safety/straight/de/angle razor, double edge,

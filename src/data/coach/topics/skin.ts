@@ -100,6 +100,12 @@ export const SKIN_BASICS: TopicGroup = {
       about: 'moisturizer',
     },
     {
+      question: 'Can I use body lotion on my face?',
+      asks: 'body/hand lotion/cream face, coconut oil face',
+      answer:
+        'A plain, fragrance-free body lotion is fine on the face if it feels comfortable. Rich or scented ones, body butters and coconut oil can clog pores or sting, so choose a face moisturizer if you get shiny or break out. Face moisturizer is always fine on the body.',
+    },
+    {
       question: 'Which brand should I buy?',
       asks: `
         brand, cerave/nivea/cetaphil/ordinary/bulldog/kiehls/neutrogena,
@@ -206,6 +212,12 @@ export const SKIN_APPEARANCE: TopicGroup = {
       question: 'Can men use concealer?',
       asks: 'concealer, makeup, tinted moisturizer, bb cream, cover/hide pimple/spot/scar/acne',
       ...telling('concealer', 'what', 'which', 'how'),
+    },
+    {
+      question: 'How do I look after dry hands and body skin?',
+      asks: 'dry/rough/ashy hands/elbows/heels/legs/knees',
+      answer:
+        'Keep showers short and warm, not hot, use a gentle body wash, and put a plain lotion on while your skin is still damp. Use a thicker cream on hands, elbows and heels, above all before bed. If skin cracks or stays itchy, ask a pharmacist.',
     },
     {
       question: 'What helps chapped lips?',

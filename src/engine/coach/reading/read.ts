@@ -19,6 +19,7 @@ import type { StyleId } from '@/types/styleIds';
 import { readFeatures } from '../features';
 import { mergeTold } from '../him';
 import { isPlain, termsOf, toTerms } from '../terms';
+import { weighTopics, type TopicOdds } from '../topicOdds';
 import { stem } from '../words';
 import { readClauses, type Clause } from './clauses';
 import { takeColors } from './colors';
@@ -32,6 +33,8 @@ export interface Setting {
   listed?: readonly StyleId[];
   isOfGuards?: boolean;
   intent?: AnsweredIntent;
+  /** The words that a follow-up would leave unsaid. */
+  before?: string;
 }
 
 export interface Reading extends StyleMentions {
@@ -45,6 +48,8 @@ export interface Reading extends StyleMentions {
   zone: Zone | null;
   /** What the thread is about, when it names no zone of its own. */
   carriedIntent: AnsweredIntent | undefined;
+  /** Each topic's chance of being the answer. */
+  odds: TopicOdds;
   careIds: CareId[];
   /** A care is named only by the zone of the thread, as "balm" is for a beard. */
   isNamedByZone: boolean;
@@ -162,6 +167,7 @@ export function readQuestion(question: string, setting: Setting = {}): Reading {
     asking: part(line, clauses, skipped)[1],
     zone,
     carriedIntent: zone ? undefined : setting.intent,
+    odds: weighTopics(question, setting.before),
     ...styles,
     careIds,
     isNamedByZone: !zone && careIds.some((id) => !CARE[id].names.test(line)),

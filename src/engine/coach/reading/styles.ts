@@ -1,4 +1,4 @@
-import { COMPARING, PLACES } from '@/data/coach/asking';
+import { COMPARING, PLACES, THE_MIDDLE_ONE } from '@/data/coach/asking';
 import { LOOSE_NAMES, NOT_A_NAME, ROUNDABOUT_NAMES } from '@/data/coach/styleWords';
 import { kindOf, STYLE_IDS, styleOf } from '@/engine/guidance/catalog';
 import { FADE_HEIGHTS, FADE_KINDS, type Fade } from '@/types/barberCard';
@@ -103,9 +103,11 @@ export function takePlaces(marker: Marker, listed: readonly StyleId[]): number[]
   );
   const isCounting = listed.length > 0 || / one\b/.test(marker.left());
   return inOrder(
-    [...(isCounting ? PLACES : []), ...byWord].flatMap(([value, pattern]) =>
-      marker.take(pattern).map(({ index }) => ({ index, value })),
-    ),
+    [
+      ...(isCounting ? PLACES : []),
+      [Math.floor(listed.length / 2), THE_MIDDLE_ONE] as const,
+      ...byWord,
+    ].flatMap(([value, pattern]) => marker.take(pattern).map(({ index }) => ({ index, value }))),
   );
 }
 

@@ -15,6 +15,7 @@ import { KIND_OF_ZONE } from '../zones';
 import type { InThread } from './asked';
 import { noted } from './notes';
 import { firstAnswer, type Rule } from './rules';
+import { withSecondOpinion } from './secondOpinion';
 import { careOf, stylesOf, topicOf, zoneOf } from './thread';
 import { typed } from './typed';
 
@@ -98,7 +99,9 @@ const tapped: Rule<InThread> = ({ reading: { question, aspects }, him }) => {
   return placed && !isOfHisCut ? answerTopic(placed, him, aspects) : null;
 };
 
-const RULES = [ofRecords, ofVisits, tapped, noted, cued, forTheBarber, typed];
+const inHisWords: Rule<InThread> = (asked) => withSecondOpinion(typed(asked), asked);
+
+const RULES = [ofRecords, ofVisits, tapped, noted, cued, forTheBarber, inHisWords];
 
 /** The grooming answer to a question, by itself or by the thread. Null when there is none. */
 export const draftAnswer = (reading: Reading, memory: CoachMemory, him: Him): Draft | null =>

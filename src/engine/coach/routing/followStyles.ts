@@ -150,7 +150,7 @@ export function followStyles(reading: Reading, thread: CoachMemory, him: Him): D
   const ids = stylesOf(memory);
   const [first] = reading.places.length > 0 ? memory.listed : ids;
   if (!first) return null;
-  const detail = findDetail(reading.line, reading.rest, memory);
+  const detail = findDetail(reading, reading.rest, memory);
   const asked = { reading, memory, him, ids, kind: kindOf(first), detail };
   return firstAnswer([byPlace, amongThem, foreseen, others, ofOne, ofSeveral], asked);
 }

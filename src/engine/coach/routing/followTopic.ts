@@ -130,7 +130,7 @@ export const ofTopic: Rule<InThread> = (asked) => {
       : termsOf(line).filter((term) => !isPlain(term));
   if (facet && (terms.length === 0 || asksAny(reading, MEASURED))) return tell(facet);
 
-  const found = findDetail(line, terms, memory);
+  const found = findDetail(reading, terms, memory);
   const other = found?.entry.topic === topic ? undefined : found;
   const recalled = findMention([facet, last.text, ...textsOf(topic?.more ?? {})], terms, him);
   const lead = countFilled(terms, other) - (recalled?.terms.length ?? 0);

@@ -83,7 +83,7 @@ const newSubject: Rule<InThread> = ({ reading, memory, him }) => {
 function askTopicAgain(zone: Zone, { memory, him }: InThread): Draft | null {
   const noun = KIND_OF_ZONE[zone] ?? zone;
   const again = readQuestion(`${memory.topic?.replace(ZONE_NOUN, noun) ?? ''} ${noun}`);
-  const match = findTopicOn(again.rest, rankTopics(again.question));
+  const match = findTopicOn(again.rest, rankTopics(again.question, { odds: again.odds }));
   return match && isSure(match) && ZONE_OF_INTENT[match.entry.group.intent] === zone
     ? answerTopic(match.entry, him)
     : null;

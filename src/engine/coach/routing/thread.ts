@@ -6,6 +6,7 @@ import type { Aspect, Zone } from '@/types/coachKnowledge';
 import type { StyleId } from '@/types/styleIds';
 import { isRare, isTitledBy, rankTopics } from '../choose';
 import type { TopicMatch } from '../match';
+import type { Reading } from '../reading/read';
 import { isPlain, termsOf } from '../terms';
 import { TOPICS_BY_QUESTION, type PlacedTopic } from '../topicIndex';
 import { isNear, ZONE_OF_INTENT } from '../zones';
@@ -50,7 +51,7 @@ export const zoneOf = (memory: CoachMemory): Zone | null =>
   ZONE_OF_INTENT[intentOf(memory) ?? 'out_of_scope'] ?? null;
 
 /** The words for what the thread is about: its zone, its style or product, and its topic. */
-function unsaidIn(memory: CoachMemory): string {
+export function unsaidIn(memory: CoachMemory): string {
   const [style, another] = stylesOf(memory);
   const care = careOf(memory).map((id) => id.replace(/[A-Z]/, ' $&'));
   return [
@@ -69,7 +70,7 @@ export const countFilled = (terms: readonly string[], match: TopicMatch | undefi
 
 /** A written answer near the thread on these terms of a follow-up, with its unsaid words put back. */
 export function findDetail(
-  line: string,
+  { line, odds }: Reading,
   terms: readonly string[],
   memory: CoachMemory,
 ): TopicMatch | undefined {
@@ -77,7 +78,7 @@ export function findDetail(
   const intent = intentOf(memory);
   const fit = (match: TopicMatch): number =>
     countFilled(terms, match) + (isTitledBy(terms.filter(isRare), match) ? 0.5 : 0);
-  return rankTopics(`${line} ${unsaidIn(memory)}`)
+  return rankTopics(`${line} ${unsaidIn(memory)}`, { odds })
     .filter((match) => isNear(intent, match.entry.group.intent) && countFilled(terms, match) > 0)
     .sort((a, b) => fit(b) - fit(a))[0];
 }

@@ -27,10 +27,10 @@ const MOST_LOOSE_TERMS = 2;
 
 /** How many of his terms make sense of the last subject, as "the awkward stage" does of growing hair. */
 function countInThread(asked: InThread): number {
-  const { line, rest } = asked.reading;
+  const { rest } = asked.reading;
   const known = [lastText(asked), ...textsOf(facetsIn(asked))];
   return Math.max(
-    countFilled(rest, findDetail(line, rest, asked.memory)),
+    countFilled(rest, findDetail(asked.reading, rest, asked.memory)),
     findMention(known, rest, asked.him)?.terms.length ?? 0,
   );
 }
