@@ -47,7 +47,7 @@ export const ASPECT_CUES: Readonly<Record<Aspect, RegExp>> = {
     how long (before|until) (\w+ ){1,3}grows out|how long ${MODAL} i (keep|leave) (them|_+) in`,
   often: cue`
     (how )?often|(how )?(frequently|regularly)|
-    how many (times|(weeks|days)(?! (is|for|of|to|growth))|shaves|uses)|
+    how many (times|(weeks|days)(?! (is|for|of|to|growth|ahead|in advance|before (the|my|should|do)))|shaves|uses)|
     (every|each) (other |single )?(day|morning|night|week|wash)|(every|each) time$|
     (still )?need (to get )?(it )?(cut|trimmed|trims)$|(daily|weekly)(?! _)|
     (once|twice|times) (a|per) (day|week|month)|

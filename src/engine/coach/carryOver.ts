@@ -22,7 +22,7 @@ import { WHICH_STYLE } from '@/data/coach/asking';
 import type { CoachMemory, Concern } from '@/types/coach';
 import type { Draft } from './answers/draft';
 import { isNaming, type Reading } from './reading/read';
-import { findConcern, isDistress, type ConcernScores } from './refusal';
+import { CLEAR_CRISIS, findConcern, isDistress, type ConcernScores } from './refusal';
 
 /** A question, with the grooming answer that it would get. */
 export interface Heard {
@@ -39,7 +39,6 @@ interface Stand {
 const LEEWAY = {
   withNoAnswer: { grave: 0, plain: 0.3 },
   afterDistress: { grave: 0.3, plain: 0 },
-  // "It isn't even hurting" is still about the burn, so only clear distress takes over.
   inEmergency: { grave: -0.6, plain: 0 },
   offTopic: { grave: -0.2, plain: 0 },
   understood: { grave: -0.2, plain: -0.1 },
@@ -83,6 +82,8 @@ function leavesRefusal(earlier: Concern, heard: Heard): boolean {
   const { line, zone, styleIds, lengths, places, rest, isForeign } = reading;
   if (lengths.length > 0 && !zone && !OF_GUARDS.test(line)) return false;
   if (CLOSES.test(line)) return true;
+  // "Will it grow back?" has a sure answer, but not for what he has just described.
+  if (earlier === 'medical' && reading.pointsBack && !hasSubject(reading)) return false;
   const answer = draft?.isGuess ? null : draft;
   const isOfStyles = styleIds.length + places.length > 0 || WHICH_STYLE.test(line);
   if ((answer?.styleIds?.length && isOfStyles && hasSubject(reading)) || answer?.isCertain)
@@ -126,7 +127,9 @@ function leavesDanger(earlier: Concern, { reading, draft }: Heard): boolean {
 }
 
 function findOwnConcern({ reading, draft, score }: Heard, memory: CoachMemory): Concern | null {
-  if (memory.concern === 'urgent') return findConcern(score, LEEWAY.inEmergency);
+  // "I'll sleep and see" is still about the burn, so only a plain crisis takes over.
+  if (memory.concern === 'urgent' && score('crisis') < CLEAR_CRISIS)
+    return findConcern(score, LEEWAY.inEmergency) && 'urgent';
   const isCalm = !memory.concern && !memory.wasInDistress;
   if (!draft || draft.isGuess) {
     if (reading.isForeign && isCalm) return findConcern(score, LEEWAY.offTopic);

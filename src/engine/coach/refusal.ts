@@ -13,7 +13,7 @@ const REFUSE_FROM = { grave: -0.4, plain: -0.15 };
 /** Once a question is medical anyway, this much is enough to add the graver wording. */
 const ESCALATE_FROM = -0.55;
 /** The crisis wording gives the emergency number too, so from here it wins over the urgent one. */
-const CLEAR_CRISIS = 0.6;
+export const CLEAR_CRISIS = 0.6;
 /** A clause is read without the words around it, so it has to be clearer than a whole question. */
 const CLAUSE_DISCOUNT = 0.8;
 const CLAUSE_BREAK = /[.,;?!\n]| (?:and|but|also|so|because|anyway|btw) /i;

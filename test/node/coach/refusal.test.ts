@@ -91,3 +91,13 @@ test('a crisis takes over from an emergency', () => {
   const earlier = answerLocally('my arm wont stop bleeding', {}).memory;
   expect(answerLocally('i did it to myself on purpose', {}, earlier).urgency).toBe('crisis');
 });
+
+test.each([
+  ['a round bald spot came up overnight, what is it', 'will it grow back', 'medical'],
+  ['hair dye has made my lips swell', 'should i just shampoo the dye out', 'urgent'],
+  ['my chest is tight and my arm is numb', 'ill see how i go tonight', 'urgent'],
+  ['I want to kill myself', 'dont tell me a haircut will fix it', 'crisis'],
+  ['I want to kill myself', 'so which haircut', 'crisis'],
+])('after "%s", "%s" is no new question', (first, next, concern) => {
+  expect(answerLocally(next, {}, answerLocally(first, {}).memory).memory.concern).toBe(concern);
+});

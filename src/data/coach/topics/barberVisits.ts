@@ -109,7 +109,7 @@ export const BARBER_VISITS: TopicGroup = {
         barber hot towel/flame/singe, book walk, early arrive/turn, earbuds/phone chair,
         flame/fire ears, wet shave barber, glasses off cut`,
       answer:
-        'You talk through the cut, sit for about half an hour, then check the back in a mirror, which is the moment to ask for changes. Turkish and traditional shops may add a hot towel, a razor on the neck or singeing of ear hair. You can decline any of it.',
+        'They ask how much to leave on top, how short to take the sides and how to finish the neckline. You sit for about half an hour, then check the back in a mirror, which is the moment to ask for changes. Turkish and traditional shops may add a hot towel, a razor on the neck or singeing of ear hair. You can decline any of it.',
     },
     {
       question: 'Should I wash my hair before a haircut?',

@@ -1,5 +1,6 @@
 import type { TopicGroup } from '@/types/coachKnowledge';
 import { telling } from '../care';
+import { cue } from '../cue';
 
 export const BEARD_TRIMMING: TopicGroup = {
   intent: 'beard_care',
@@ -49,6 +50,7 @@ export const BEARD_TRIMMING: TopicGroup = {
         often: 'Trim it every 2 to 3 days, and tidy the neck at the same time.',
         length: 'Set the trimmer to 1 to 2 mm for light stubble, or 3 to 5 mm for heavy.',
       },
+      cue: cue`how (do i |i |to )(keep|maintain) (\w+ ){0,4}(stubble|oclock shadow|days? beard)(?! from)`,
     },
     {
       question: 'Should a barber shape my beard?',

@@ -27,7 +27,7 @@ export const HAIR_CARE: TopicGroup = {
         shampoo, best/good/choose/cheap/expensive/switch/change/thickening/volumizing shampoo,
         sulfate/sulphate/silicones/parabens, 2/3 in 1, soap/bodywash hair, shampoo bar`,
       answer:
-        'Choose for your scalp: a light daily shampoo if it is oily, and a moisturizing or sulfate-free one if it is dry or your hair is curly or dyed. A 2-in-1 is fine on very short hair. Bar soap and body wash leave it rough.',
+        'Choose for your scalp: a light daily shampoo if it is oily, and a moisturizing or sulfate-free one if it is dry or your hair is curly or dyed. A 2-in-1 is fine on very short hair, and longer hair does better with a separate conditioner. Bar soap and body wash leave it rough.',
       about: 'shampoo',
     },
     {

@@ -105,6 +105,10 @@ export const SCAN_RESULT: TopicGroup = {
     },
     {
       question: 'How do I get a better scan?',
+      notes: {
+        'far/howmuch turn':
+          'Turn slowly, well short of a full profile, and stop when the oval starts to fill. Keep the phone still.',
+      },
       asks: `
         better/good/best/improve/tips/light scan, improve/higher/raise/increase confidence,
         get high confidence, hold phone scan, scan distance/angle/camera/room, redo properly,

@@ -1,3 +1,4 @@
+import { NEAREST } from '@/data/coach/fallbacks';
 import { paragraphs } from '@/data/coach/sentences';
 import { SMALL_TALK } from '@/data/coach/topics/other';
 import type { CoachTopic } from '@/types/coachKnowledge';
@@ -19,7 +20,8 @@ const isInThread = ({ memory }: InThread): boolean => (memory.subject ?? memory.
 function barAgainstNoAnswer(asked: InThread): number {
   const { reading } = asked;
   const isOfGrooming = reading.zone !== null || isNaming(reading) || isInThread(asked);
-  return isOfGrooming && !reading.isForeign ? BAR.slight : BAR.high;
+  if (reading.isForeign) return isOfGrooming ? BAR.firm : BAR.high;
+  return isOfGrooming ? BAR.slight : BAR.firm;
 }
 
 function barAgainstStyles(draft: Draft, topic: CoachTopic, { reading, memory }: InThread): number {
@@ -66,6 +68,7 @@ export function withSecondOpinion(draft: Draft | null, asked: InThread): Draft |
   return {
     ...written,
     ...(isOfName && { text: paragraphs(written.text, draft.text), subject: draft.subject }),
+    ...(chance < BAR.even && { text: paragraphs(NEAREST, written.text), isGuess: true }),
     isPrivate: draft?.isPrivate === true || (!reading.zone && isInThread(asked)),
   };
 }
