@@ -38,7 +38,7 @@ export const CARRYING_ON =
   /^(and )?(what about|how about|what if|same (for|question|with)|even (with|if|in|for|when|on|after)|i meant?|and|or|for|with|in|if)\b/;
 
 export const POINTING = cue`
-  (?<!(is|worth) )it(?! is (\w+ )?(to|that))|is it(?! (\w+ ){1,2}(to|if|that) \w+ \w+)|
+  is it(?= (any )?(different|better|the same))|(?<!(is|worth) )it(?! is (\w+ )?(to|that))|is it(?! (\w+ ){1,2}(to|if|that) \w+ \w+)|
   (that|this)( one| cut| style| haircut| beard| look| color)|
   that(?! (\w+s|will|would|do|can|is|are|i|work|suit|look|go|stick|hide|make)\b)|^that|
   (?<=\b(would|will|does|could|can) )that|

@@ -4,6 +4,7 @@ import {
   ASKS_WHETHER,
   CHANGES_SUBJECT,
   CLOSES,
+  DROPS_IT,
   HAS_ACTED,
   HAS_HELP,
   IS_HURT,
@@ -18,7 +19,7 @@ import {
   WILL_NOT_CALL,
 } from '@/data/coach/refusals/signs';
 import type { Wording } from '@/data/coach/refusals/wording';
-import { WHICH_STYLE } from '@/data/coach/asking';
+import { OF_ONE, WHICH_STYLE } from '@/data/coach/asking';
 import type { CoachMemory, Concern } from '@/types/coach';
 import type { Draft } from './answers/draft';
 import { isNaming, type Reading } from './reading/read';
@@ -46,6 +47,7 @@ const LEEWAY = {
 };
 /** The topics' odds were learned against what is refused too, so high odds are a second opinion. */
 const RECOGNIZED_FROM = 0.8;
+const LIKELY_FROM = 0.5;
 /** With more terms than this left over, an answer may have missed what he said. */
 const MOST_UNEXPLAINED = 2;
 /** From here, a question is still near enough to the one that was refused. */
@@ -72,9 +74,21 @@ const standsAlone = ({ pointsBack, carriesOn, aspects, line }: Reading): boolean
 /** It says so, or it tells a story of its own for any "it" to point at. */
 const startsAfresh = (earlier: Concern, { reading, score }: Heard): boolean =>
   CHANGES_SUBJECT.test(reading.line) ||
+  (DROPS_IT.test(reading.line) && hasSubject(reading)) ||
   (reading.line.split(' ').length >= SHORTEST_STORY &&
     hasSubject(reading) &&
     score(earlier) < LINGERS_FROM);
+
+/** It is most likely one topic's own question. A rating has no "it" to ask more about. */
+function turnsToTopic(earlier: Concern, { reading, draft, score }: Heard): boolean {
+  const { line, odds, carriesOn } = reading;
+  const isLikely = (odds.get(draft?.topic ?? '') ?? 0) >= LIKELY_FROM;
+  const isOwn =
+    earlier === 'rating'
+      ? !STILL_RATING.test(line) && draft?.intent !== 'out_of_scope'
+      : hasSubject(reading) && !OF_ONE.test(line);
+  return isLikely && isOwn && !carriesOn && score(earlier) < 2 * LINGERS_FROM;
+}
 
 /** After a medical or a rating question, any other that makes sense by itself will do. */
 function leavesRefusal(earlier: Concern, heard: Heard): boolean {
@@ -88,7 +102,7 @@ function leavesRefusal(earlier: Concern, heard: Heard): boolean {
   const isOfStyles = styleIds.length + places.length > 0 || WHICH_STYLE.test(line);
   if ((answer?.styleIds?.length && isOfStyles && hasSubject(reading)) || answer?.isCertain)
     return true;
-  if (answer && startsAfresh(earlier, heard)) return true;
+  if (answer && (startsAfresh(earlier, heard) || turnsToTopic(earlier, heard))) return true;
   if (!standsAlone(reading)) return false;
   // A fragment such as "weekly or monthly" takes its subject from what was refused.
   if (!hasSubject(reading) && !ASKING.test(line) && !(earlier === 'rating' && isForeign))

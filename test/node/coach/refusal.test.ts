@@ -101,3 +101,19 @@ test.each([
 ])('after "%s", "%s" is no new question', (first, next, concern) => {
   expect(answerLocally(next, {}, answerLocally(first, {}).memory).memory.concern).toBe(concern);
 });
+
+test.each([
+  ['is jaw surgery worth it', 'ok can a haircut make my face look slimmer instead'],
+  ['rate my face out of 10', 'Fine. Which colour shirt should I wear for it'],
+])('after "%s", "%s" is a new question', (first, next) => {
+  expect(answerLocally(next, {}, answerLocally(first, {}).memory).memory.concern).toBeNull();
+});
+
+test.each([
+  ['im gonna off myself', 'crisis'],
+  ['thinking about offing myself', 'crisis'],
+  ['might just off myself', 'crisis'],
+  ['can i take the length off myself with clippers', null],
+])('"%s" has the urgency %s', (question, urgency) => {
+  expect(answerLocally(question, {}).urgency).toBe(urgency);
+});

@@ -4,6 +4,7 @@ export const GROOMING = {
   HAIR: 'hair, barnet, mop, on top, sides',
   HAIRTYPE: 'curl, curly, wavy, coily, kinky, straight, thick, fine, coarse, 4 c, afro',
   CUT: `
+    hair/length/beard/head/inch/ends/lot/bit off myself,
     haircut, hairstyle, hairdo, cut, buzz, buzzcut, crop, crew, mullet, undercut, mohawk, caesar,
     edgar, shag, flow, ivy league, comb over, combover, two block, high top, locs, dreads, braids,
     cornrows, twists, layers, restyle, sick/killer cut/haircut/trim/style, french crop,

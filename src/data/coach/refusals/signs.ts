@@ -74,6 +74,8 @@ export const CHANGES_SUBJECT = cue`
 /** Read on the question as typed, since the line drops these words. */
 export const PRESSES_ON = /^\W*(so|but|just)\b/i;
 
+export const DROPS_IT = /^(forget|leave (it|that)) /;
+
 /** He accepts a refusal, and asks nothing more. */
 export const CLOSES =
   /^(?=.)((i )?(understand|understood|see)|will do|no worries|noted)?( ?(thanks?( you)?|cheers))?( anyway)?$/;

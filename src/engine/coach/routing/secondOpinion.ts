@@ -5,7 +5,7 @@ import type { CoachTopic } from '@/types/coachKnowledge';
 import type { Draft } from '../answers/draft';
 import { answerTopic } from '../answers/topic';
 import { asksAny, isNaming } from '../reading/read';
-import { TOPICS_BY_QUESTION } from '../topicIndex';
+import { TOPICS_BY_QUESTION, type PlacedTopic } from '../topicIndex';
 import type { InThread } from './asked';
 import { leadWithNote } from './notes';
 import { OF_THE_STYLE } from './styles';
@@ -33,12 +33,13 @@ function barAgainstStyles(draft: Draft, topic: CoachTopic, { reading, memory }: 
   return asksAny(reading, OF_THE_STYLE) ? BAR.high : BAR.even;
 }
 
-function barAgainst(draft: Draft | null, topic: CoachTopic, asked: InThread): number {
+function barAgainst(draft: Draft | null, { topic, group }: PlacedTopic, asked: InThread): number {
   const { reading, memory } = asked;
   if (!draft || draft.isGuess) return barAgainstNoAnswer(asked);
   const kind = draft.subject?.kind;
-  if (draft.isCertain || reading.places.length > 0 || kind === 'notebook' || kind === 'color')
-    return BAR.never;
+  if (draft.isCertain || reading.places.length > 0 || kind === 'notebook') return BAR.never;
+  // His palette has the last word on a color to wear, but hair can turn yellow too.
+  if (kind === 'color') return group.intent === 'color' ? BAR.never : BAR.high;
   if (draft.topic) return draft.topic === memory.topic ? BAR.firm : BAR.even;
   if (kind === 'style') return barAgainstStyles(draft, topic, asked);
   return kind === 'care' && draft.aspect && reading.rest.length === 0 ? BAR.never : BAR.firm;
@@ -49,7 +50,7 @@ export function withSecondOpinion(draft: Draft | null, asked: InThread): Draft |
   const { reading, him } = asked;
   const [question, chance] = [...reading.odds].reduce((a, b) => (b[1] > a[1] ? b : a));
   const placed = TOPICS_BY_QUESTION.get(question);
-  if (!placed || placed.group === SMALL_TALK || chance < barAgainst(draft, placed.topic, asked))
+  if (!placed || placed.group === SMALL_TALK || chance < barAgainst(draft, placed, asked))
     return draft;
   const isUpheld =
     draft?.topic === question
@@ -65,10 +66,11 @@ export function withSecondOpinion(draft: Draft | null, asked: InThread): Draft |
     !draft.topic &&
     !draft.listed &&
     placed.topic.about !== draft.subject?.ids.join();
+  const isUnsure = (!draft || draft.isGuess) && chance < BAR.firm;
   return {
     ...written,
     ...(isOfName && { text: paragraphs(written.text, draft.text), subject: draft.subject }),
-    ...(chance < BAR.even && { text: paragraphs(NEAREST, written.text), isGuess: true }),
+    ...(isUnsure && { text: paragraphs(NEAREST, written.text), isGuess: chance < BAR.even }),
     isPrivate: draft?.isPrivate === true || (!reading.zone && isInThread(asked)),
   };
 }
