@@ -36,7 +36,7 @@ const config: ExpoConfig = {
   name: 'Chairnote',
   slug: 'chairnote',
   scheme: APP_SCHEME,
-  version: '1.1.0',
+  version: '1.1.1',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

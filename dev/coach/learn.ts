@@ -110,6 +110,7 @@ export function learnCoach(
     .flat()
     .flatMap((id) => askAbout(id))
     .map((q) => ({ q, intent: 'haircut', also: [], tags: [] }));
+  // So a likely topic is evidence that a question is neither foreign nor to be refused.
   const offTopic = questions
     .filter((one) => one.intent === 'out_of_scope' || refusalOf(one))
     .map(({ q }) => ({ q, topic: OFF_TOPIC, before: '' }));
