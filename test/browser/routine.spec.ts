@@ -9,30 +9,46 @@ async function centerOf(control) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-const drags = {
-  async mouse(page, control, dx, dy) {
-    const { x, y } = await centerOf(control);
-    await page.mouse.down();
-    await page.mouse.move(x + dx, y + dy, { steps: STEPS });
-    await page.mouse.up();
-  },
+const pointers = {
+  mouse: async ({ mouse }) => ({
+    press: () => mouse.down(),
+    move: (x, y) => mouse.move(x, y),
+    lift: () => mouse.up(),
+  }),
 
-  async finger(page, control, dx, dy) {
-    const { x, y } = await centerOf(control);
+  async finger(page) {
     const devtools = await page.context().newCDPSession(page);
     const touch = (type, ...touchPoints) =>
       devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
-    await touch('touchStart', { x, y });
-    for (let step = 1; step <= STEPS; step++)
-      await touch('touchMove', { x: x + (dx * step) / STEPS, y: y + (dy * step) / STEPS });
-    await touch('touchEnd');
+    return {
+      press: (x, y) => touch('touchStart', { x, y }),
+      move: (x, y) => touch('touchMove', { x, y }),
+      lift: () => touch('touchEnd'),
+    };
   },
 };
 
+/** As a hand does, it lets go only once the row that it passes has made way. */
+async function drag(pointer, control, dx, dy, passed?) {
+  const { x, y } = await centerOf(control);
+  const before = await passed?.boundingBox();
+  await pointer.press(x, y);
+  for (let step = 1; step <= STEPS; step++)
+    await pointer.move(x + (dx * step) / STEPS, y + (dy * step) / STEPS);
+  let tremor = 1;
+  if (passed)
+    await expect(async () => {
+      await pointer.move(x + dx, y + dy + (tremor *= -1));
+      expect((await passed.boundingBox()).y).not.toBe(before.y);
+    }).toPass({ intervals: [50], timeout: 30_000 });
+  await pointer.lift();
+}
+
 test.use({ hasTouch: true });
 
-for (const [pointer, drag] of Object.entries(drags)) {
-  test(`a ${pointer} drags steps into order and swipes a scan away`, async ({ app, page }) => {
+for (const [name, pointerFor] of Object.entries(pointers)) {
+  test(`a ${name} drags steps into order and swipes a scan away`, async ({ app, page }) => {
+    const pointer = await pointerFor(page);
     const steps = page.getByRole('checkbox');
     const scans = page.getByRole('button', { name: /, \w+ confidence$/ });
     await app.open();
@@ -42,9 +58,13 @@ for (const [pointer, drag] of Object.entries(drags)) {
     await app.given('givenScan', { familyId: 'square', count: 2 });
 
     await app.tap('Routine');
-    await drag(page, app.control('Reorder Wash face'), 0, 130);
+    // Sortables takes no drag until it has placed its rows, a tenth of a second after they show.
+    await expect(
+      page.locator('[style*="position: absolute"] [aria-label="Reorder Wash face"]'),
+    ).toBeVisible();
+    await drag(pointer, app.control('Reorder Wash face'), 0, 130, app.control('Style hair'));
     await expect(steps).toContainText(['Moisturize', 'Style hair', 'Wash face']);
-    await drag(page, app.control('Reorder Style hair'), 0, -65);
+    await drag(pointer, app.control('Reorder Style hair'), 0, -65, app.control('Moisturize'));
     await expect(steps).toContainText(['Style hair', 'Moisturize', 'Wash face']);
     await app.tap('Moisturize');
     // A tick shows at once, and reaches the widget once it is saved.
@@ -54,11 +74,11 @@ for (const [pointer, drag] of Object.entries(drags)) {
     await expect(app.control('Moisturize')).toBeChecked();
 
     await app.tap('History');
-    await drag(page, scans.first(), -40, 0);
-    await drag(page, scans.first(), -150, 0);
+    await drag(pointer, scans.first(), -40, 0);
+    await drag(pointer, scans.first(), -150, 0);
     await app.tap('Keep it');
     await expect(scans).toHaveCount(2);
-    await drag(page, scans.first(), -150, 0);
+    await drag(pointer, scans.first(), -150, 0);
     await app.tap('Delete scan');
     await expect(scans).toHaveCount(1);
     await scans.first().click();
