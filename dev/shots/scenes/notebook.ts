@@ -68,6 +68,6 @@ export const scene: Scene = async (app, shoot) => {
   await app.open();
   await app.see('Your card');
   await shoot('home-lapsed');
-  await app.scrollTo('Your card');
+  await app.scrollTo('Growing it out');
   await shoot('home-growing-lapsed');
 };
