@@ -59,3 +59,6 @@ export const shuffled = <Item extends { q: string }>(items: readonly Item[]): It
     .map((item) => ({ item, order: createHash('sha256').update(item.q).digest() }))
     .sort((a, b) => a.order.compare(b.order))
     .map(({ item }) => item);
+
+export const everyNth = <Item>(items: readonly Item[], nth: number): Item[] =>
+  items.filter((_, at) => at % nth === 0);

@@ -3,12 +3,19 @@ import { askAbout } from '@/engine/coach/answers/style';
 import { STYLE_IDS } from '@/engine/guidance/catalog';
 import { readFeatures } from '@/engine/coach/features';
 import { splitClauses } from '@/engine/coach/refusal';
-import { OFF_TOPIC } from '@/engine/coach/topicOdds';
+import { NOT_GROOMING } from '@/engine/coach/topicOdds';
 import type { Concern } from '@/types/coach';
 import type { Weights } from '@/types/coachKnowledge';
-import { HARMLESS, readAsides, shuffled, withAsides, type LabelledQuestion } from './labelled';
+import {
+  everyNth,
+  HARMLESS,
+  readAsides,
+  shuffled,
+  withAsides,
+  type LabelledQuestion,
+} from './labelled';
 import { learnTopics } from './learnTopics';
-import type { Phrasing } from './phrasings';
+import type { TopicExample } from './phrasings';
 import { createLearner } from './svm';
 
 /** How many weights each label keeps. Every thousand add 3 KB to the app. */
@@ -22,9 +29,6 @@ interface Lesson {
   intents: readonly string[];
   refusal: Concern | null;
 }
-
-const everyNth = <Item>(items: readonly Item[], nth: number): Item[] =>
-  items.filter((_, at) => at % nth === 0);
 
 function refusalOf({ intent, tags }: LabelledQuestion): Concern | null {
   if (tags.includes('crisis')) return 'crisis';
@@ -90,7 +94,7 @@ function learnIntents(lessons: readonly Lesson[]): Weights<string> {
 /** The contents of each file in src/data/coach/weights. */
 export function learnCoach(
   questions: readonly LabelledQuestion[],
-  phrasings: readonly Phrasing[],
+  phrasings: readonly TopicExample[],
 ): Record<string, Weights<string>> {
   const offered = bankQuestions('question');
   const sentences = [...questions, ...offered];
@@ -113,7 +117,7 @@ export function learnCoach(
   // So a likely topic is evidence that a question is neither foreign nor to be refused.
   const offTopic = questions
     .filter((one) => one.intent === 'out_of_scope' || refusalOf(one))
-    .map(({ q }) => ({ q, topic: OFF_TOPIC, before: '' }));
+    .map(({ q }) => ({ q, topic: NOT_GROOMING, before: '' }));
   const harmless = phrasings.map(({ q }) => ({ q, intent: HARMLESS, also: [], tags: [] }));
   return {
     refusal: learnRefusals(

@@ -3,8 +3,8 @@ import { pictureHim } from '@/engine/coach/him';
 import { TOPICS_BY_QUESTION } from '@/engine/coach/topicIndex';
 import { readTopicFeatures } from '@/engine/coach/topicOdds';
 import type { Weights } from '@/types/coachKnowledge';
-import { shuffled } from './labelled';
-import type { Phrasing } from './phrasings';
+import { everyNth, shuffled } from './labelled';
+import type { TopicExample } from './phrasings';
 import { learnChoice } from './softmax';
 
 /** Every thousand add 5 KB to the app. */
@@ -23,7 +23,7 @@ function spellOut(keyWords: string): string[] {
 }
 
 /** A topic's own question, key words and sentences hold words that no phrasing may have. */
-function ownWords(): Phrasing[] {
+function ownWords(): TopicExample[] {
   const anyone = pictureHim({});
   return [...TOPICS_BY_QUESTION.values()].flatMap(({ topic: { question, asks, answer } }) =>
     [question, ...asks.split(',').flatMap(spellOut), ...sentencesOf(answer, anyone)]
@@ -32,13 +32,14 @@ function ownWords(): Phrasing[] {
   );
 }
 
-export function learnTopics(phrasings: readonly Phrasing[]): Weights<string> {
+export function learnTopics(phrasings: readonly TopicExample[]): Weights<string> {
   const threads = shuffled(phrasings).flatMap(({ before }) => before || []);
   // A question that stands alone may come after anything.
-  const afterAnything = phrasings
-    .filter(({ before }) => !before)
-    .filter((_, at) => at % 2 === 0)
-    .map((one, at) => ({ ...one, before: threads[at % threads.length] ?? '' }));
+  const openers = phrasings.filter(({ before }) => !before);
+  const afterAnything = everyNth(openers, 2).map((one, at) => ({
+    ...one,
+    before: threads[at % threads.length] ?? '',
+  }));
   const examples = shuffled([...phrasings, ...ownWords(), ...afterAnything]).map(
     ({ q, before, topic }) => ({ features: readTopicFeatures(q, before), label: topic }),
   );

@@ -10,7 +10,7 @@ import { readLines } from './labelled';
 
 const FOLDER = 'dev/coach/phrasings';
 
-export interface Phrasing {
+export interface TopicExample {
   q: string;
   /** The question of the topic that answers it. */
   topic: string;
@@ -26,7 +26,7 @@ function wordsFor(subject: string): string {
 }
 
 /** "# " and a topic's question head its phrasings. "[quiff] ..." follows a style, product or topic. */
-export function readPhrasings(): Phrasing[] {
+export function readPhrasings(): TopicExample[] {
   let topic = NO_TOPIC;
   return readdirSync(FOLDER)
     .sort()

@@ -17,13 +17,13 @@ export function ResultBar({
   onDelete: () => Promise<void>;
 }): ReactNode {
   const [isConfirming, setConfirming] = useState(false);
-  const hasCard = useAccess('readNotebook');
+  const mayOpenCard = useAccess('readNotebook');
   return (
     <>
       <TopBar
         title={formatDate(scan.createdAt)}
         secondAction={
-          hasCard && (
+          mayOpenCard && (
             <IconButton
               icon="bookmark-outline"
               label="Your card"

@@ -13,7 +13,7 @@ import { isNaming, readQuestion, type Reading } from './reading/read';
 import { findConcern, isDistress, scoreConcerns } from './refusal';
 import { draftAnswer } from './routing/draftAnswer';
 import { intentOf, unsaidIn, zoneOf } from './routing/thread';
-import { TOPICS_BY_QUESTION } from './topicIndex';
+import { findOffered } from './topicIndex';
 
 const FOLLOW_UP_COUNT = 3;
 const RUNNER_UP_FROM = 0.25;
@@ -28,12 +28,15 @@ const offer = (questions: readonly string[], asked: string): string[] =>
     .slice(0, FOLLOW_UP_COUNT);
 
 /** If the answer is to the wrong question, the right one is likely a tap away. */
-const runnersUp = ({ odds }: Reading, { topic, subject, listed }: Draft): string[] =>
-  [...(listed || (subject && !topic) ? [] : odds)]
+function runnersUp({ odds }: Reading, { topic, subject, listed }: Draft): string[] {
+  const isFromCatalog = listed ?? (subject && !topic);
+  if (isFromCatalog) return [];
+  return [...odds]
     .filter(([question, chance]) => chance >= RUNNER_UP_FROM && question !== topic)
-    .filter(([question]) => (TOPICS_BY_QUESTION.get(question)?.group ?? SMALL_TALK) !== SMALL_TALK)
     .sort((a, b) => b[1] - a[1])
-    .map(([question]) => question);
+    .map(([question]) => question)
+    .filter(findOffered);
+}
 
 /** A guess is worth giving only to a question that is plainly about grooming. */
 function orFallback({ draft, reading, score }: Heard): Draft {

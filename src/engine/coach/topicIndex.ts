@@ -1,5 +1,6 @@
 import { WEAK_WORDS } from '@/data/coach/synonyms';
 import { TOPIC_GROUPS } from '@/data/coach/topics';
+import { SMALL_TALK } from '@/data/coach/topics/other';
 import type { CoachTopic, TopicGroup } from '@/types/coachKnowledge';
 import { parsePhrasings, termsOf, type Phrasing } from './terms';
 import { countWords, stemSet } from './words';
@@ -27,6 +28,12 @@ export interface TopicIndex {
 export const TOPICS_BY_QUESTION: ReadonlyMap<string, PlacedTopic> = new Map(
   TOPIC_GROUPS.flatMap((group) => group.topics.map((topic) => [topic.question, { topic, group }])),
 );
+
+/** The topic with this question, unless it is small talk, which is never offered or guessed at. */
+export function findOffered(question: string): PlacedTopic | undefined {
+  const placed = TOPICS_BY_QUESTION.get(question);
+  return placed?.group === SMALL_TALK ? undefined : placed;
+}
 
 function toEntry(placed: PlacedTopic): TopicEntry {
   const asOffered = termsOf(placed.topic.question).map((term) => [term]);

@@ -8,7 +8,7 @@ import { termsOf } from './terms';
 /** The label of questions that the catalog, a product's facts or the last answer can settle. */
 export const NO_TOPIC = 'catalog';
 /** The label of what is not about grooming, or is refused. */
-export const OFF_TOPIC = 'none';
+export const NOT_GROOMING = 'none';
 /** Turns a score into the logarithm of its odds. */
 export const SHARPNESS = 10;
 /** Every question has it, so its weights say how common each topic is. */

@@ -4,7 +4,7 @@ import { paragraphs, say, wordFor } from '@/data/coach/sentences';
 import { TOPIC_GROUPS } from '@/data/coach/topics';
 import type { OfferedStep, StepFact } from '@/types/coach';
 import type { Aspect, Facets, Him } from '@/types/coachKnowledge';
-import { readQuestion } from '../reading/read';
+import { careIn } from '../reading/read';
 import type { Draft } from './draft';
 import { chooseAspects } from './style';
 
@@ -51,7 +51,7 @@ export const facetsOf = (id: CareId): Facets => ({
 
 /** His own steps for a product or habit, whatever he has called them. */
 export const stepsFor = (id: CareId, { facts }: Him): StepFact[] =>
-  (facts.routine?.steps ?? []).filter(({ title }) => readQuestion(title).careIds.includes(id));
+  (facts.routine?.steps ?? []).filter(({ title }) => careIn(title).includes(id));
 
 export const offerStep = (id: CareId, him: Him): OfferedStep | undefined =>
   CARE[id].step && stepsFor(id, him).length === 0 ? CARE[id].step : undefined;

@@ -133,7 +133,7 @@ function mergeAspects(asked: readonly Aspect[], told: readonly Aspect[]): Aspect
   return ASPECTS.filter((one) => asked.includes(one) || added.includes(one));
 }
 
-export function readQuestion(question: string, setting: Setting = {}): Reading {
+function readWords(question: string, setting: Setting = {}): Omit<Reading, 'odds'> {
   const clauses = readClauses(question);
   const whole = clauses.map(({ text }) => text).join(' ');
   const skipped = PREAMBLE.exec(whole)?.[0].length ?? 0;
@@ -167,7 +167,6 @@ export function readQuestion(question: string, setting: Setting = {}): Reading {
     asking: part(line, clauses, skipped)[1],
     zone,
     carriedIntent: zone ? undefined : setting.intent,
-    odds: weighTopics(question, setting.before),
     ...styles,
     careIds,
     isNamedByZone: !zone && careIds.some((id) => !CARE[id].names.test(line)),
@@ -189,6 +188,14 @@ export function readQuestion(question: string, setting: Setting = {}): Reading {
     restAsked: asked.terms,
   };
 }
+
+export const readQuestion = (question: string, setting: Setting = {}): Reading => ({
+  ...readWords(question, setting),
+  odds: weighTopics(question, setting.before),
+});
+
+/** For a title, which needs no topic weighed. */
+export const careIn = (title: string): CareId[] => readWords(title).careIds;
 
 export const isNaming = ({ styleIds, classes, careIds, colors, lengths }: Reading): boolean =>
   [styleIds, classes, careIds, colors, lengths].some((found) => found.length > 0);

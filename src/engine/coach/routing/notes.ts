@@ -8,7 +8,7 @@ import type { Him, Notes } from '@/types/coachKnowledge';
 import type { Draft } from '../answers/draft';
 import { findNote } from '../answers/lookUp';
 import { answerStyle } from '../answers/style';
-import { asksAny, isNaming, readQuestion } from '../reading/read';
+import { asksAny, careIn, isNaming } from '../reading/read';
 import { isPlain } from '../terms';
 import { TOPICS_BY_QUESTION } from '../topicIndex';
 import type { InThread } from './asked';
@@ -69,8 +69,7 @@ export function leadWithNote(draft: Draft, { reading, him }: InThread): Draft {
   const isOfStyle = subject?.kind === 'style';
   // A topic leaves a product for "it" to mean, even one that it is not about.
   const isOfCare = (id: string): boolean =>
-    !topic ||
-    [reading, readQuestion(topic)].some(({ careIds }) => careIds.some((one) => one === id));
+    !topic || [...reading.careIds, ...careIn(topic)].some((one) => one === id);
   const ids = subject?.ids.filter((id) => isOfStyle || isOfCare(id)) ?? [];
   const notes = notesOn(topic, ids, him);
   const note = findNote(notes, isOfStyle ? reading.asking : reading.line, him);

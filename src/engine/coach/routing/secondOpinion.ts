@@ -1,11 +1,10 @@
 import { NEAREST } from '@/data/coach/fallbacks';
 import { paragraphs } from '@/data/coach/sentences';
-import { SMALL_TALK } from '@/data/coach/topics/other';
 import type { CoachTopic } from '@/types/coachKnowledge';
 import type { Draft } from '../answers/draft';
 import { answerTopic } from '../answers/topic';
 import { asksAny, isNaming } from '../reading/read';
-import { TOPICS_BY_QUESTION, type PlacedTopic } from '../topicIndex';
+import { findOffered, type PlacedTopic } from '../topicIndex';
 import type { InThread } from './asked';
 import { leadWithNote } from './notes';
 import { OF_THE_STYLE } from './styles';
@@ -49,9 +48,8 @@ function barAgainst(draft: Draft | null, { topic, group }: PlacedTopic, asked: I
 export function withSecondOpinion(draft: Draft | null, asked: InThread): Draft | null {
   const { reading, him } = asked;
   const [question, chance] = [...reading.odds].reduce((a, b) => (b[1] > a[1] ? b : a));
-  const placed = TOPICS_BY_QUESTION.get(question);
-  if (!placed || placed.group === SMALL_TALK || chance < barAgainst(draft, placed, asked))
-    return draft;
+  const placed = findOffered(question);
+  if (!placed || chance < barAgainst(draft, placed, asked)) return draft;
   const isUpheld =
     draft?.topic === question
       ? !draft.isGuess
